@@ -1,0 +1,22 @@
+import { routes, type RouteArguments, type RouteName } from './routes';
+import type { RouteSpec } from './routeSpec';
+
+export interface RouteRequest {
+  method: RouteSpec['method'];
+  /** Below /api. */
+  url: string;
+  query?: Record<string, unknown>;
+  body?: Record<string, unknown>;
+}
+
+/** Puts each of a caller's fields where the route expects it. */
+export function requestFor<N extends RouteName>(name: N, routeArguments: RouteArguments<N>): RouteRequest {
+  const spec: RouteSpec = routes[name];
+  const fields: Record<string, unknown> = { ...(routeArguments as object) };
+  const url = spec.path.replace(/:(\w+)/g, (_, param: string) => {
+    const value = String(fields[param]);
+    delete fields[param];
+    return encodeURIComponent(value);
+  });
+  return { method: spec.method, url, ...(spec.body ? { body: fields } : { query: fields }) };
+}

@@ -1,0 +1,46 @@
+import * as z from 'zod';
+import { syncQuery, syncReply } from '../schemas/sync';
+import { accountRoutes } from './accountRoutes';
+import { appointmentRoutes } from './appointmentRoutes';
+import { clientRoutes } from './clientRoutes';
+import { practiceRoutes } from './practiceRoutes';
+import type { RouteTable } from './routeSpec';
+
+/** The whole API. The server's handlers, the app's endpoints and the OpenAPI document all come from it. */
+export const routes = {
+  health: {
+    method: 'GET',
+    path: '/health',
+    summary: 'Check that the server is ready',
+    public: true,
+    status: 200,
+    reply: z.object({ status: z.literal('ok') }),
+  },
+  sync: {
+    method: 'GET',
+    path: '/sync',
+    summary: 'Fetch a snapshot, or what changed since a cursor',
+    query: syncQuery,
+    status: 200,
+    reply: syncReply,
+  },
+  ...accountRoutes,
+  ...practiceRoutes,
+  ...clientRoutes,
+  ...appointmentRoutes,
+} as const satisfies RouteTable;
+
+export type Routes = typeof routes;
+export type RouteName = keyof Routes;
+
+type Part = 'params' | 'query' | 'body';
+type Sent<N extends RouteName, P extends Part> = Routes[N] extends Record<P, infer S> ? z.input<S> : unknown;
+
+/** One part of a request, after validation. */
+export type Parsed<N extends RouteName, P extends Part> =
+  Routes[N] extends Record<P, infer S> ? z.output<S> : undefined;
+
+/** A caller's path, query and body fields in one object. */
+export type RouteArguments<N extends RouteName> = Sent<N, 'params'> & Sent<N, 'query'> & Sent<N, 'body'>;
+
+export type RouteReply<N extends RouteName> = Routes[N] extends { reply: infer S } ? z.output<S> : void;

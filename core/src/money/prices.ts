@@ -1,0 +1,71 @@
+import { toAsciiDigits } from '../text/digits';
+import { minorDigits } from './currencies';
+
+export const MAX_PRICE_MINOR = 100_000_000_000;
+
+export type ParsedPrice = { minor: number } | { error: string };
+
+const NOT_A_PRICE = { error: 'Enter the price as a number, such as 65.' };
+
+// Groups of three, or India's groups of two before the last three, all with one separator.
+const GROUPED = /^[1-9]\d{0,2}(?:([.,' ])\d{2,3}(?=\1))*[.,' ]\d{3}$/;
+
+function splitAmount(text: string, digits: number): { whole: string; fraction: string } | { error: string } {
+  const lone = /^(\d*)[.,](\d*)$/.exec(text);
+  if (lone) {
+    const [, whole = '', fraction = ''] = lone;
+    // Three digits after a lone mark are thousands to some readers and decimals to others.
+    if (!GROUPED.test(text) || digits === 3) return { whole, fraction };
+    if (digits === 0) return { whole: whole + fraction, fraction: '' };
+    return {
+      error: `“${text}” can be read in two ways. Type ${whole}${fraction}, or use ${digits} decimals.`,
+    };
+  }
+  if (/^\d+$/.test(text) || (GROUPED.test(text) && new Set(text.match(/\D/g)).size === 1)) {
+    return { whole: text.replace(/\D/g, ''), fraction: '' };
+  }
+  const [, whole = '', mark = '', fraction = ''] = /^(.+)([.,])(\d*)$/.exec(text) ?? [];
+  return GROUPED.test(whole) && !whole.includes(mark)
+    ? { whole: whole.replace(/\D/g, ''), fraction }
+    : NOT_A_PRICE;
+}
+
+/** Reads a price as people type it, with a decimal comma or point, grouping and a currency sign. */
+export function parsePrice(typed: string, currency: string): ParsedPrice {
+  const digits = minorDigits(currency);
+  const text = toAsciiDigits(typed)
+    .replace(new RegExp(`${currency}|\\p{Sc}`, 'giu'), '')
+    .replace(/’/g, "'")
+    .replace(/\s+/g, ' ')
+    .trim();
+  if (text === '') return { error: 'Enter a price, or 0 if it is free.' };
+  if (/^[-−]/.test(text)) return { error: 'A price cannot be negative.' };
+  if (!/\d/.test(text)) return NOT_A_PRICE;
+
+  const amount = splitAmount(text, digits);
+  if ('error' in amount) return amount;
+  if (/[1-9]/.test(amount.fraction.slice(digits))) {
+    return { error: `${currency} prices have ${digits === 0 ? 'no' : `at most ${digits}`} decimals.` };
+  }
+  const minor = Number(amount.whole + amount.fraction.slice(0, digits).padEnd(digits, '0'));
+  return minor > MAX_PRICE_MINOR ? { error: 'This price is too large.' } : { minor };
+}
+
+/** A price as plain text that `parsePrice` reads back. */
+export function priceText(minor: number, currency: string): string {
+  const digits = minorDigits(currency);
+  return (minor / 10 ** digits).toFixed(digits);
+}
+
+const formats = new Map<string, Intl.NumberFormat>();
+
+export function formatPrice(minor: number, currency: string, locale: string): string {
+  const digits = minorDigits(currency);
+  const key = `${locale} ${currency}`;
+  let format = formats.get(key);
+  if (!format) {
+    const precision = { minimumFractionDigits: digits, maximumFractionDigits: digits };
+    formats.set(key, (format = new Intl.NumberFormat(locale, { style: 'currency', currency, ...precision })));
+  }
+  return format.format(minor / 10 ** digits);
+}

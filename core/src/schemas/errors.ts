@@ -1,0 +1,32 @@
+import * as z from 'zod';
+
+export const ERROR_STATUS = {
+  malformed: 400,
+  unauthorized: 401,
+  not_found: 404,
+  overlap: 409,
+  outside_availability: 409,
+  version_conflict: 409,
+  invalid_transition: 409,
+  too_large: 413,
+  invalid: 422,
+  rate_limited: 429,
+  internal: 500,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUS;
+export type FieldErrors = Record<string, string>;
+
+export const errorReply = z.object({
+  code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
+  message: z.string(),
+  fields: z.record(z.string(), z.string()).optional(),
+});
+export type ErrorReply = z.infer<typeof errorReply>;
+
+/** The first complaint about each field, keyed by its dotted path. */
+export function fieldErrorsOf(error: z.ZodError): FieldErrors {
+  const fields: FieldErrors = {};
+  for (const issue of error.issues) fields[issue.path.join('.')] ??= issue.message;
+  return fields;
+}

@@ -1,0 +1,23 @@
+import * as z from 'zod';
+import { MAX_PRICE_MINOR } from '../money/prices';
+import { MAX_BUFFER_MIN, MAX_DURATION_MIN } from '../scheduling/overlap';
+import { recordId, requiredLine, stamped, wholeNumber } from './fields';
+
+export const serviceFields = z.object({
+  name: requiredLine(80, 'Enter a name for the service.'),
+  durationMin: wholeNumber(5, MAX_DURATION_MIN, 'minutes').multipleOf(5, 'Use steps of 5 minutes.'),
+  priceMinor: wholeNumber(0, MAX_PRICE_MINOR, 'minor units'),
+  bufferMin: wholeNumber(0, MAX_BUFFER_MIN, 'minutes').optional(),
+});
+
+export const serviceInput = serviceFields.extend({ id: recordId().optional() });
+export const servicePatch = serviceFields.partial();
+
+export const serviceRecord = stamped.extend({
+  name: z.string(),
+  durationMin: z.int(),
+  priceMinor: z.int(),
+  bufferMin: z.int(),
+  updatedAt: z.iso.datetime(),
+});
+export type Service = z.infer<typeof serviceRecord>;

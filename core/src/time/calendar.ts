@@ -1,0 +1,40 @@
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+export const DAY_MINUTES = 24 * 60;
+
+/** A calendar date as YYYY-MM-DD. It belongs to no zone and is never an instant. */
+export type LocalDate = string;
+
+/** Days since 1970-01-01. */
+export function dayNumberOf(date: LocalDate): number {
+  return Date.parse(date) / DAY_MS;
+}
+
+export function dateOfDayNumber(dayNumber: number): LocalDate {
+  return new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function addDays(date: LocalDate, days: number): LocalDate {
+  return dateOfDayNumber(dayNumberOf(date) + days);
+}
+
+/** 1 is Monday and 7 is Sunday. */
+export function weekdayOfDayNumber(dayNumber: number): number {
+  return ((((dayNumber + 3) % 7) + 7) % 7) + 1;
+}
+
+/** The Monday on or before a date. */
+export function startOfWeek(date: LocalDate): LocalDate {
+  return addDays(date, 1 - weekdayOfDayNumber(dayNumberOf(date)));
+}
+
+/** Minutes since midnight of an HH:MM time; 24:00 gives 1440. */
+export function minutesOfTime(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+}
+
+export function timeOfMinutes(minutes: number): string {
+  const pad = (value: number): string => String(value).padStart(2, '0');
+  return `${pad(Math.floor(minutes / 60))}:${pad(minutes % 60)}`;
+}

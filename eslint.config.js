@@ -1,0 +1,67 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+
+const forbid = (target, ...from) => ({ target, from });
+
+// components → redux → utils → types → core, and server → core.
+const importDirection = [
+  forbid('core/src', 'app', 'server'),
+  forbid('server/src', 'app'),
+  forbid('app/src', 'server'),
+  forbid('app/src/types', 'app/src/utils', 'app/src/redux', 'app/src/components'),
+  forbid('app/src/utils', 'app/src/redux', 'app/src/components'),
+  forbid('app/src/redux', 'app/src/components'),
+  forbid('app/src/components/ui', 'app/src/redux'),
+];
+
+// Tests run on Node, so they would not notice these.
+const missingOnHermes = [
+  ...['toSorted', 'formatToParts'].map((property) => ({ property })),
+  ...['supportedValuesOf', 'PluralRules', 'RelativeTimeFormat', 'DisplayNames'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+].map((entry) => ({ ...entry, message: 'Hermes lacks this.' }));
+
+export default defineConfig([
+  globalIgnores(['**/dist', '**/.expo', 'app/ios', 'app/android', 'data']),
+  expo,
+  {
+    settings: { react: { version: '19.2' } },
+    // tsc checks these, far faster.
+    rules: {
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  { files: ['**/*.js', '**/*.jsx'], languageOptions: { globals: globals.node } },
+  { files: ['app/test/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: importDirection }],
+    },
+  },
+  {
+    files: ['app/src/**', 'core/src/**'],
+    rules: { 'no-restricted-properties': ['error', ...missingOnHermes] },
+  },
+  {
+    files: ['core/src/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'MemberExpression[object.name="Date"][property.name="now"], NewExpression[callee.name="Date"][arguments.length=0]',
+          message: 'Rules take the time as an argument.',
+        },
+      ],
+    },
+  },
+]);

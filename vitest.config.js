@@ -1,0 +1,11 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { name: 'core', include: ['core/test/**/*.test.js'], testTimeout: 30_000 } },
+      { test: { name: 'server', include: ['server/test/**/*.test.js'], testTimeout: 30_000 } },
+      { test: { name: 'browser', include: ['e2e/**/*.test.js'], testTimeout: 90_000, hookTimeout: 60_000 } },
+    ],
+  },
+});
