@@ -27,3 +27,4 @@ export * from './text/search';
 export * from './time/calendar';
 export * from './time/wallClock';
 export * from './time/zones';
+export * from './time/iso';

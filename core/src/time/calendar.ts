@@ -11,8 +11,12 @@ export function dayNumberOf(date: LocalDate): number {
   return Date.parse(date) / DAY_MS;
 }
 
+const dates = new Map<number, LocalDate>();
+
 export function dateOfDayNumber(dayNumber: number): LocalDate {
-  return new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);
+  let date = dates.get(dayNumber);
+  if (!date) dates.set(dayNumber, (date = new Date(dayNumber * DAY_MS).toISOString().slice(0, 10)));
+  return date;
 }
 
 export function addDays(date: LocalDate, days: number): LocalDate {

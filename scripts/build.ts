@@ -1,0 +1,5 @@
+import { buildServer } from './buildServer';
+import { buildWeb } from './buildWeb';
+
+await buildServer();
+await buildWeb();

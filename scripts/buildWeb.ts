@@ -1,0 +1,36 @@
+import { execFileSync } from 'node:child_process';
+import { readFileSync, readdirSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { ROOT, buildIfStale } from './buildIfStale';
+
+const INPUTS = ['src', 'assets', 'App.tsx', 'index.ts', 'app.config.ts', 'babel.config.js'].map(
+  (path) => `app/${path}`,
+);
+
+function precompress(folder: string): void {
+  for (const name of readdirSync(folder, { recursive: true, encoding: 'utf8' })) {
+    if (!/\.(js|html|ttf)$/.test(name)) continue;
+    const file = join(folder, name);
+    const content = readFileSync(file);
+    writeFileSync(`${file}.gz`, gzipSync(content));
+    writeFileSync(
+      `${file}.br`,
+      brotliCompressSync(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+    );
+  }
+}
+
+export function buildWeb(): Promise<void> {
+  return buildIfStale('web', [...INPUTS, 'scripts/buildWeb.ts'], async (folder) => {
+    console.log('Building the web app. The first build takes about a minute.');
+    const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
+    execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', folder], {
+      cwd: join(ROOT, 'app'),
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      stdio: ['ignore', 'ignore', 'inherit'],
+    });
+    precompress(folder);
+  });
+}

@@ -1,0 +1,99 @@
+import { DAY_MS, HOUR_MS, type SignInReply } from '@wellness/core';
+import type { Context } from '../context';
+import { precompiled } from '../database/precompiled';
+import type { Database, PractitionerRow } from '../database/tables';
+import { Refusal } from '../http/refusal';
+import { getPractitioner, isNew } from '../practitioner/store';
+import { hashToken, newToken } from './secrets';
+
+const ACCESS_LIFETIME_MS = HOUR_MS;
+const REFRESH_LIFETIME_MS = 90 * DAY_MS;
+
+export interface Caller {
+  practitionerId: string;
+  sessionId: string;
+}
+
+const signedOut = (): Refusal => new Refusal('unauthorized', 'Sign in to continue.');
+
+function tokenFinder(column: 'accessHash' | 'refreshHash', lifetime: number) {
+  const select = precompiled((db, args: { hash: string; issuedAfter: number }) =>
+    db
+      .selectFrom('tokens')
+      .innerJoin('sessions', 'sessions.id', 'sessionId')
+      .select(['practitionerId', 'sessionId', 'tokens.generation'])
+      .where(column, '=', args.hash)
+      .where('createdAt', '>', args.issuedAfter),
+  );
+  return async ({ db, now }: Context, token: string) =>
+    (await select(db, { hash: hashToken(token), issuedAfter: now() - lifetime }))[0];
+}
+
+const findAccessToken = tokenFinder('accessHash', ACCESS_LIFETIME_MS);
+const findRefreshToken = tokenFinder('refreshHash', REFRESH_LIFETIME_MS);
+
+async function issueTokens(
+  db: Database,
+  practitioner: PractitionerRow,
+  grant: { sessionId: string; generation: number; createdAt: number },
+): Promise<SignInReply> {
+  const [accessToken, refreshToken] = [newToken(), newToken()];
+  await db
+    .insertInto('tokens')
+    .values({ ...grant, accessHash: hashToken(accessToken), refreshHash: hashToken(refreshToken) })
+    .execute();
+  return { accessToken, refreshToken, practitionerId: practitioner.id, isNew: isNew(practitioner) };
+}
+
+export async function authenticate(context: Context, authorization = ''): Promise<Caller> {
+  const token = await findAccessToken(context, authorization.replace(/^Bearer +/i, ''));
+  if (!token) throw signedOut();
+  return token;
+}
+
+export async function requireLiveSession({ db }: Context, sessionId: string): Promise<void> {
+  if (!(await db.selectFrom('sessions').select('id').where('id', '=', sessionId).executeTakeFirst()))
+    throw signedOut();
+}
+
+export function startSession({ db, now }: Context, practitioner: PractitionerRow): Promise<SignInReply> {
+  return db.transaction().execute(async (transaction) => {
+    const sessionId = crypto.randomUUID();
+    await transaction
+      .insertInto('sessions')
+      .values({ id: sessionId, practitionerId: practitioner.id, generation: 0 })
+      .execute();
+    return issueTokens(transaction, practitioner, { sessionId, generation: 0, createdAt: now() });
+  });
+}
+
+/**
+ * A reply can be lost, so a refresh token works until a successor of it is used. Use after that means that
+ * two parties hold the sign-in, and ends it.
+ */
+export async function rotateTokens(context: Context, refreshToken: string): Promise<SignInReply> {
+  const token = await findRefreshToken(context, refreshToken);
+  if (!token) throw signedOut();
+  const { practitionerId, sessionId, generation } = token;
+  const reply = await context.db.transaction().execute(async (db) => {
+    const current = await db
+      .updateTable('sessions')
+      .set({ generation })
+      .where('id', '=', sessionId)
+      .where('generation', '<=', generation)
+      .returning('id')
+      .executeTakeFirst();
+    const grant = { sessionId, generation: generation + 1, createdAt: context.now() };
+    return current && issueTokens(db, await getPractitioner({ db, practitionerId }), grant);
+  });
+  if (reply) return reply;
+  await endSession(context, refreshToken);
+  throw signedOut();
+}
+
+export async function endSession(context: Context, refreshToken: string): Promise<void> {
+  const token = await findRefreshToken(context, refreshToken);
+  if (!token) return;
+  await context.db.deleteFrom('sessions').where('id', '=', token.sessionId).execute();
+  context.changes.announce(token.practitionerId);
+}

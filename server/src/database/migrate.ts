@@ -1,0 +1,16 @@
+import { Migrator, type Migration } from 'kysely';
+import * as bookings from './migrations/0001-bookings';
+import type { Database } from './tables';
+
+// A released migration is never edited: stored data must open whole in every later release.
+const migrations: Record<string, Migration> = {
+  '0001-bookings': bookings,
+};
+
+export async function migrate(db: Database): Promise<void> {
+  const { error } = await new Migrator({
+    db,
+    provider: { getMigrations: async () => migrations },
+  }).migrateToLatest();
+  if (error) throw error;
+}

@@ -1,0 +1,34 @@
+import { resolve } from 'node:path';
+import * as z from 'zod';
+
+const onOrOff = z.stringbool('must be on or off');
+
+const environment = z.object({
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce
+    .number('must be a port number')
+    .pipe(z.int('must be a port number').min(0).max(65535))
+    .default(4000),
+  DATA_DIR: z.string().default('data'),
+  RATE_LIMITS: onOrOff.default(true),
+});
+
+export interface Settings {
+  host: string;
+  port: number;
+  dataDir: string;
+  rateLimits: boolean;
+}
+
+/** Throws an error that names each bad value. A blank value counts as unset. */
+export function readSettings(variables: Record<string, string | undefined>): Settings {
+  const given = Object.entries(variables).map(([name, value]) => [name, value?.trim() || undefined]);
+  const parsed = environment.safeParse(Object.fromEntries(given));
+  if (!parsed.success) {
+    throw new Error(
+      parsed.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`).join('\n'),
+    );
+  }
+  const env = parsed.data;
+  return { host: env.HOST, port: env.PORT, dataDir: resolve(env.DATA_DIR), rateLimits: env.RATE_LIMITS };
+}

@@ -1,0 +1,38 @@
+import type { Context } from '../context';
+import { precompiled } from '../database/precompiled';
+import type { Database, PractitionerRow } from '../database/tables';
+import { Refusal } from '../http/refusal';
+
+export interface Write {
+  /** The transaction. On SQLite, using the outer connection meanwhile would hang. */
+  db: Database;
+  practitionerId: string;
+  practitioner: PractitionerRow;
+  stamp: number;
+  now: number;
+}
+
+const advanceCounter = precompiled((db, args: { practitionerId: string }) =>
+  db
+    .updateTable('practitioners')
+    .set((column) => ({ changeCounter: column('changeCounter', '+', 1) }))
+    .where('id', '=', args.practitionerId)
+    .returningAll(),
+);
+
+/**
+ * Every change to a practice runs through here. Advancing the counter first locks the practitioner's row, so
+ * that no other write can come between a check and its write, and gives the stamp that sync goes by.
+ */
+export async function writePractice<Result>(
+  { context, practitionerId }: { context: Context; practitionerId: string },
+  work: (write: Write) => Promise<Result>,
+): Promise<Result> {
+  const result = await context.db.transaction().execute(async (db) => {
+    const [practitioner] = await advanceCounter(db, { practitionerId });
+    if (!practitioner) throw new Refusal('unauthorized', 'This account no longer exists.');
+    return work({ db, practitionerId, practitioner, stamp: practitioner.changeCounter, now: context.now() });
+  });
+  context.changes.announce(practitionerId);
+  return result;
+}

@@ -1,0 +1,73 @@
+import { routes } from '@wellness/core';
+import { expect, test } from 'vitest';
+import { readSettings } from '../src/settings';
+import { startPractice, startServer } from './support/testServer';
+
+test('text is tidied before it is checked', async () => {
+  const { api } = await startPractice();
+  expect(
+    await api.createClient({ fullName: '  Mara \n Lind ', phone: ' ', email: ' Lind@Example.com' }),
+  ).toMatchObject({
+    fullName: 'Mara Lind',
+    phone: null,
+    email: 'lind@example.com',
+  });
+  expect(await api.updatePractitioner({ timeZone: 'europe/berlin', currency: 'eur' })).toMatchObject({
+    timeZone: 'Europe/Berlin',
+    currency: 'EUR',
+  });
+});
+
+const range = (startLocal, endLocal) => ({ weekday: 1, startLocal, endLocal });
+
+test.each([
+  ['createClient', { fullName: '  ' }, 'fullName'],
+  ['createClient', { fullName: 'A\0B' }, 'fullName'],
+  ['createClient', { fullName: 'A', phone: 'call me' }, 'phone'],
+  ['createClient', { fullName: 'A', phone: '123456' }, 'phone'],
+  ['createClient', { fullName: 'A', phone: '1234567890123456' }, 'phone'],
+  ['createClient', { fullName: 'A', email: 'a@b' }, 'email'],
+  ['createService', { name: 'A', durationMin: 62, priceMinor: 0 }, 'durationMin'],
+  ['createService', { name: 'A', durationMin: 60, priceMinor: -5 }, 'priceMinor'],
+  ['updatePractitioner', { timeZone: 'Mars/Olympus' }, 'timeZone'],
+  ['updatePractitioner', { currency: 'XXX' }, 'currency'],
+  ['replaceAvailability', { rules: [range('22:00', '02:00')] }, 'rules.0.endLocal'],
+  ['replaceAvailability', { rules: [range('09:00', '12:00'), range('11:00', '13:00')] }, 'rules.1.endLocal'],
+  ['listSlots', { serviceId: crypto.randomUUID(), date: '2030-02-30' }, 'date'],
+  ['register', { email: 'a@example.com', password: 'short' }, 'password'],
+])('%s %j gets an error beside %s', async (route, input, field) => {
+  const { api } = await startPractice();
+  const { status, fields } = await api[route](input);
+  expect([status, Object.keys(fields)]).toEqual([422, [field]]);
+});
+
+test.each([
+  ['{"email":', 'malformed'],
+  ['[]', 'malformed'],
+  [JSON.stringify({ email: 'x'.repeat(70_000) }), 'too_large'],
+])('an unusable body is refused (%#)', async (body, code) => {
+  const { server } = await startServer();
+  const response = await server.inject({
+    method: 'POST',
+    url: '/api/auth/login',
+    headers: { 'content-type': 'application/json' },
+    body,
+  });
+  expect(response.json().code).toBe(code);
+});
+
+test('a bad setting is named', () => {
+  expect(() => readSettings({ PORT: 'eighty' })).toThrow(/^PORT: /);
+});
+
+test('the OpenAPI document lists every route', async () => {
+  const { server } = await startServer();
+  const { paths } = (await server.inject('/api/openapi.json')).json();
+  const operations = Object.values(paths).flatMap((methods) =>
+    Object.values(methods).map(({ operationId }) => operationId),
+  );
+  expect(operations.sort()).toEqual(Object.keys(routes).sort());
+  expect(paths['/clients'].post.requestBody.content['application/json'].schema.required).toEqual([
+    'fullName',
+  ]);
+});

@@ -1,0 +1,39 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { onTestFinished } from 'vitest';
+import { createServer } from '../../src/createServer';
+import { openDatabase } from '../../src/database/openDatabase';
+import { readSettings } from '../../src/settings';
+import { apiClient, newPractice } from './apiClient';
+
+/** 07:00 in London on a Monday. */
+export const MONDAY_MORNING = '2030-06-10T06:00:00.000Z';
+
+/** The instant of a London time on that Monday. */
+export const monday = (time) => new Date(`2030-06-10T${time}+01:00`).toISOString();
+
+export function temporaryFolder() {
+  const folder = mkdtempSync(join(tmpdir(), 'wellness-'));
+  onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
+  return folder;
+}
+
+/** The whole server on a real database, with a clock that the test moves. It closes when the test ends. */
+export async function startServer({ env, now = MONDAY_MORNING, ...parts } = {}) {
+  const clock = { now: Date.parse(now) };
+  const settings = readSettings({ DATA_DIR: temporaryFolder(), RATE_LIMITS: 'off', ...env });
+  const db = await openDatabase(settings);
+  const server = await createServer({ db, settings, now: () => clock.now, ...parts });
+  onTestFinished(() => server.close().then(() => db.destroy()));
+  const anonymous = apiClient(async (request) => {
+    const response = await server.inject(request);
+    return { status: response.statusCode, text: response.body };
+  });
+  return { server, db, settings, clock, anonymous };
+}
+
+export async function startPractice(options = {}) {
+  const started = await startServer(options.server);
+  return { ...started, ...(await newPractice(started.anonymous, options)) };
+}
