@@ -11,8 +11,12 @@ export function buildServer(): Promise<void> {
       platform: 'node',
       format: 'esm',
       target: 'node20',
-      packages: 'external',
-      alias: { '@wellness/core': join(ROOT, 'core/src/index.ts') },
+      // Native modules cannot be bundled.
+      external: ['better-sqlite3', '@node-rs/argon2'],
+      // Bundled CommonJS packages still call require().
+      banner: {
+        js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+      },
     });
   });
 }

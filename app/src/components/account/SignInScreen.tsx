@@ -1,0 +1,35 @@
+import { loginInput } from '@wellness/core';
+import type { ReactNode } from 'react';
+import { useAppDispatch } from '../../redux/hooks';
+import { signIn } from '../../redux/session/thunks';
+import type { ScreenProps } from '../../types/navigation';
+import { SubmitButton } from '../forms/SubmitButton';
+import { useForm } from '../forms/useForm';
+import { Button } from '../ui/Button';
+import { EMAIL_INPUT, TextField } from '../ui/TextField';
+import { WelcomeScreen } from './WelcomeScreen';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
+  const dispatch = useAppDispatch();
+  const form = useForm({
+    initial: { email: '', password: '' },
+    schema: loginInput,
+    submit: (credentials) => dispatch(signIn('login', credentials)),
+  });
+  return (
+    <WelcomeScreen title="Welcome back" message="Your schedule, clients and notes, in one calm place.">
+      <TextField label="Email" required {...EMAIL_INPUT} autoComplete="email" {...form.text('email')} />
+      <TextField
+        label="Password"
+        required
+        secureTextEntry
+        autoCapitalize="none"
+        autoComplete="current-password"
+        onSubmitEditing={form.submit}
+        {...form.text('password')}
+      />
+      <SubmitButton form={form} label="Sign in" />
+      <Button label="Create account" variant="soft" onPress={() => navigation.navigate('CreateAccount')} />
+    </WelcomeScreen>
+  );
+}

@@ -1,0 +1,47 @@
+import { statusInput, type Appointment, type Party } from '@wellness/core';
+import { useState, type ReactNode } from 'react';
+import { useApi } from '../../redux/hooks';
+import { SubmitButton } from '../forms/SubmitButton';
+import { useForm } from '../forms/useForm';
+import { Button } from '../ui/Button';
+import { Chips, type Option } from '../ui/Chips';
+import { Field } from '../ui/Field';
+import { Sheet } from '../ui/Sheet';
+import { TextField } from '../ui/TextField';
+
+const PARTIES: Option<Party>[] = [
+  { value: 'client', label: 'The client' },
+  { value: 'practitioner', label: 'Me' },
+];
+
+export function CancelButton({ appointment }: { appointment: Appointment }): ReactNode {
+  const api = useApi();
+  const [open, setOpen] = useState(false);
+  const form = useForm({
+    initial: { cancelledBy: 'practitioner' as Party, cancelReason: '' },
+    schema: statusInput,
+    toRequest: (values) => ({ ...values, status: 'cancelled', version: appointment.version }),
+    submit: (change) => api('setAppointmentStatus', { id: appointment.id, ...change }),
+  });
+  return (
+    <>
+      <Button label="Cancel appointment" icon="x" variant="danger" onPress={() => setOpen(true)} />
+      <Sheet title="Cancel this appointment?" open={open} onClose={() => setOpen(false)}>
+        <Field label="Who cancelled?">
+          <Chips
+            label="Who cancelled?"
+            options={PARTIES}
+            value={form.values.cancelledBy}
+            onChange={(cancelledBy) => form.set({ cancelledBy })}
+          />
+        </Field>
+        <TextField
+          label="Reason"
+          hint="Cancelling frees the time, and cannot be undone."
+          {...form.text('cancelReason')}
+        />
+        <SubmitButton form={form} label="Yes, cancel it" destructive />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { searchClients, selectClientsByName } from '../../redux/clients/selectors';
+import { useAppSelector } from '../../redux/hooks';
+import { ClientRow } from '../clients/ClientRow';
+import { NewClientButton } from '../clients/NewClientButton';
+import { Button } from '../ui/Button';
+import { RowGroup, Section } from '../ui/Card';
+import { FieldError } from '../ui/Field';
+import { SearchBox } from '../ui/SearchBox';
+import { Text } from '../ui/Text';
+
+const MAX_SHOWN = 4;
+
+interface Props {
+  clientId: string;
+  error?: string;
+  onChange: (clientId: string) => void;
+}
+
+function ClientSearch({ error, onChange }: Props): ReactNode {
+  const [query, setQuery] = useState('');
+  const clients = useAppSelector(selectClientsByName);
+  const found = searchClients(clients, useDeferredValue(query));
+  return (
+    <Section title="Client" action={<NewClientButton query={query} onCreated={onChange} />}>
+      {clients.length > 0 && (
+        <SearchBox label="Search by name or phone" value={query} onChangeText={setQuery} />
+      )}
+      {found.length > 0 ? (
+        <RowGroup>
+          {found.slice(0, MAX_SHOWN).map((client) => (
+            <ClientRow key={client.id} client={client} onPress={() => onChange(client.id)} />
+          ))}
+        </RowGroup>
+      ) : (
+        <Text color="muted">
+          {clients.length > 0 ? 'Nobody matches.' : 'No clients yet.'} Add them with “New client”.
+        </Text>
+      )}
+      {query !== '' && found.length > MAX_SHOWN && (
+        <Text variant="small" color="muted">
+          {found.length - MAX_SHOWN} more match. Keep typing to narrow them down.
+        </Text>
+      )}
+      <FieldError error={error} />
+    </Section>
+  );
+}
+
+export function ClientChooser(props: Props): ReactNode {
+  const client = useAppSelector((state) => state.records.clients[props.clientId]);
+  if (!client) return <ClientSearch {...props} />;
+  return (
+    <Section title="Client">
+      <RowGroup>
+        <ClientRow
+          client={client}
+          trailing={<Button label="Change" variant="plain" onPress={() => props.onChange('')} />}
+        />
+      </RowGroup>
+      <FieldError error={props.error} />
+    </Section>
+  );
+}

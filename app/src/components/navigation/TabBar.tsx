@@ -1,0 +1,55 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { TabParams } from '../../types/navigation';
+import { Icon, type IconName } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { radius, readableColumn, space, themedStyles } from '../ui/theme';
+import { Touchable } from '../ui/Touchable';
+
+const ICONS: Record<keyof TabParams, IconName> = {
+  Dashboard: 'sun',
+  Schedule: 'calendar',
+  Clients: 'users',
+  Services: 'layers',
+  Settings: 'sliders',
+};
+
+// The stock bar clips its labels in a browser and stretches across a wide window.
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map(({ key, name }, index) => {
+          const selected = index === state.index;
+          const color = selected ? 'accent' : 'muted';
+          return (
+            <Touchable
+              key={key}
+              role="tab"
+              aria-selected={selected}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <View style={[styles.icon, selected && styles.selected]}>
+                <Icon name={ICONS[name as keyof TabParams]} color={color} />
+              </View>
+              <Text variant="caption" color={color} numberOfLines={1} allowFontScaling={false}>
+                {name}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.line },
+  tabs: { ...readableColumn, flexDirection: 'row' },
+  tab: { flex: 1, alignItems: 'center', gap: space.xxs, paddingVertical: space.sm },
+  icon: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: radius.round },
+  selected: { backgroundColor: colors.accentSoft },
+}));

@@ -1,0 +1,27 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import type { TabParams } from '../../types/navigation';
+import { ClientsScreen } from '../clients/ClientsScreen';
+import { DashboardScreen } from '../dashboard/DashboardScreen';
+import { ScheduleScreen } from '../schedule/ScheduleScreen';
+import { ServicesScreen } from '../services/ServicesScreen';
+import { SettingsScreen } from '../settings/SettingsScreen';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export function Tabs(): ReactNode {
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tab.Screen name="Dashboard" component={DashboardScreen} />
+      <Tab.Screen name="Schedule" component={ScheduleScreen} />
+      <Tab.Screen name="Clients" component={ClientsScreen} />
+      <Tab.Screen name="Services" component={ServicesScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

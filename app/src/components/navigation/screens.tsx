@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { Screen, type ScreenLayout } from '../ui/Screen';
+
+export function TabScreen(props: PropsWithChildren<ScreenLayout>): ReactNode {
+  return <Screen {...props} aboveTabBar />;
+}
+
+export function StackScreen(props: PropsWithChildren<ScreenLayout>): ReactNode {
+  const navigation = useNavigation();
+  return <Screen onBack={navigation.goBack} {...props} />;
+}
+
+export function MissingScreen({ noun }: { noun: string }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <StackScreen title="Not found">
+      <EmptyState
+        icon="help-circle"
+        title={`No such ${noun}`}
+        message="It may have been removed, or the link is wrong."
+      >
+        <Button label="Go back" variant="soft" onPress={navigation.goBack} />
+      </EmptyState>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,38 @@
+import { daysFrom, startOfWeek, type LocalDate } from '@wellness/core';
+import type { ReactNode } from 'react';
+import { Row } from '../ui/Layout';
+import { useColors } from '../ui/theme';
+import { DayButton, DayMark } from './DayButton';
+
+interface Props {
+  date: LocalDate;
+  today: LocalDate;
+  /** A day that has something to say gets a mark. */
+  describe: (date: LocalDate) => string | undefined;
+  onChange: (date: LocalDate) => void;
+}
+
+export function WeekStrip({ date, today, describe, onChange }: Props): ReactNode {
+  const colors = useColors();
+  return (
+    <Row gap="xxs" role="radiogroup" aria-label="Day">
+      {daysFrom(startOfWeek(date), 7).map((day) => {
+        const description = describe(day);
+        return (
+          <DayButton
+            key={day}
+            date={day}
+            today={today}
+            withWeekday
+            selected={day === date}
+            dimmed={!description}
+            description={description}
+            onPress={onChange}
+          >
+            {!!description && <DayMark color={colors.accent} />}
+          </DayButton>
+        );
+      })}
+    </Row>
+  );
+}

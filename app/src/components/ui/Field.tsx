@@ -1,0 +1,59 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Column } from './Layout';
+import { Text } from './Text';
+import { radius, space, themedStyles, typeScale } from './theme';
+
+export interface FieldProps {
+  label: string;
+  required?: boolean;
+  hint?: string;
+  error?: string;
+}
+
+export function FieldError({ error }: { error?: string }): ReactNode {
+  return error ? (
+    <Text variant="small" color="danger" role="alert">
+      {error}
+    </Text>
+  ) : null;
+}
+
+/** A control with its label above, and its error or hint below. */
+export function Field({ label, required, hint, error, children }: PropsWithChildren<FieldProps>): ReactNode {
+  return (
+    <Column gap="xs">
+      <Text variant="label">
+        {label}
+        {required && (
+          <Text variant="label" color="danger" aria-hidden>
+            {' '}
+            *
+          </Text>
+        )}
+      </Text>
+      {children}
+      <FieldError error={error} />
+      {!error && !!hint && (
+        <Text variant="small" color="muted">
+          {hint}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+/** The look shared by everything that one types in or picks from. */
+export const useInputStyles = themedStyles((colors) => ({
+  box: {
+    minHeight: 48,
+    paddingHorizontal: space.md,
+    paddingVertical: space.md,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.md,
+    backgroundColor: colors.surface,
+  },
+  text: { fontFamily: typeScale.body.fontFamily, fontSize: typeScale.body.fontSize, color: colors.text },
+  invalid: { borderColor: colors.danger },
+  picker: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
+}));

@@ -1,0 +1,37 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+import { radius, space, tones, useColors, type Tone } from './theme';
+
+interface Props {
+  /** Without one, nothing is shown. */
+  message?: string | null | false;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+export function Notice({
+  message,
+  tone = 'danger',
+  icon = 'alert-circle',
+  children,
+}: PropsWithChildren<Props>): ReactNode {
+  const { ink, wash } = tones[tone];
+  const colors = useColors();
+  if (!message) return null;
+  return (
+    <Column gap="sm" style={[styles.notice, { backgroundColor: colors[wash] }]}>
+      <Row gap="sm">
+        <Icon name={icon} color={ink} size={18} />
+        <Text variant="label" color={ink} role="alert">
+          {message}
+        </Text>
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { padding: space.md, borderRadius: radius.md } });

@@ -1,0 +1,1 @@
+export { BottomSheetTextInput as Input } from '@gorhom/bottom-sheet';

@@ -1,0 +1,8 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { foldText } from '@wellness/core';
+import { sortedBy } from '../../utils/sortedBy';
+import type { RootState } from '../state';
+
+export const selectServices = createSelector([(state: RootState) => state.records.services], (services) =>
+  sortedBy(Object.values(services), ({ name }) => foldText(name)),
+);

@@ -1,0 +1,37 @@
+import type { RouteArguments } from '@wellness/core';
+import noop from 'lodash/noop';
+import { callApi } from '../api';
+import type { Thunk } from '../state';
+import { signedIn, signedOut, vaultUnreadable } from './slice';
+
+/** Follows the saved sign-in: at start, and whenever another tab changes it. */
+export function restoreSession(): Thunk {
+  return async (dispatch, getState, { session }) => {
+    // A keychain that cannot be read just now is not a sign-out.
+    const practitionerId = await session.restore().catch(() => undefined);
+    if (practitionerId === undefined) return void dispatch(vaultUnreadable());
+    const previous = getState().session.practitionerId;
+    if (practitionerId === null || (previous && previous !== practitionerId)) dispatch(signedOut());
+    if (practitionerId && practitionerId !== previous) dispatch(signedIn(practitionerId));
+    session.revokeEnded().catch(noop);
+  };
+}
+
+export function signIn(route: 'login' | 'register', credentials: RouteArguments<'login'>): Thunk {
+  return async (dispatch, _, { session }) => {
+    const tokens = await dispatch(callApi(route, credentials));
+    await session.begin(tokens);
+    dispatch(signedIn(tokens.practitionerId));
+    session.revokeEnded().catch(noop);
+  };
+}
+
+export function signOut(): Thunk {
+  return async (dispatch, _, { session }) => {
+    const forgotten = session.end();
+    dispatch(signedOut());
+    // If the vault keeps the tokens, revoking them still makes them useless.
+    await forgotten.catch(noop);
+    await session.revokeEnded().catch(noop);
+  };
+}

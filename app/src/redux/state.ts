@@ -1,0 +1,12 @@
+import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+import type { ApiSession } from '../utils/http/apiSession';
+import type { rootReducer } from './rootReducer';
+
+export type RootState = ReturnType<typeof rootReducer>;
+
+/** What thunks and listeners are given besides the store. */
+export interface Services {
+  session: ApiSession;
+}
+
+export type Thunk<Result = Promise<void>> = ThunkAction<Result, RootState, Services, UnknownAction>;

@@ -1,0 +1,38 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import { MAX_SYNC_WAIT_S } from '@wellness/core';
+import type { StartListening } from '../listeners';
+import { signedIn, signedOut } from '../session/slice';
+import { foregroundChanged, syncFailed, syncRequested } from './connection';
+import { synced } from './records';
+
+const FIRST_RETRY_MS = 500;
+const LAST_RETRY_MS = 10_000;
+
+/** Holds one long poll while the app is in front and signed in. Each trigger replaces the running loop. */
+export function keepInSync(startListening: StartListening): void {
+  startListening({
+    matcher: isAnyOf(signedIn, signedOut, foregroundChanged, syncRequested),
+    async effect(_, { cancelActiveListeners, getState, dispatch, extra, pause, delay, signal }) {
+      cancelActiveListeners();
+      // The first call does not wait, so that the app learns at once whether the server can be reached.
+      let wait = 0;
+      let retryMs = FIRST_RETRY_MS;
+      while (getState().session.status === 'signedIn' && getState().connection.inFront) {
+        const query = { cursor: getState().records.cursor ?? undefined, wait };
+        const { data } = await pause(extra.session.send('sync', query, { signal, holdMs: wait * 1000 }));
+        if (data) {
+          dispatch(synced(data));
+          [wait, retryMs] = [MAX_SYNC_WAIT_S, FIRST_RETRY_MS];
+        } else if (wait > 0) {
+          // Proxies and network changes cut held requests. Only a plain request shows that the server is gone.
+          wait = 0;
+          await delay(FIRST_RETRY_MS);
+        } else {
+          dispatch(syncFailed());
+          await delay(retryMs);
+          retryMs = Math.min(retryMs * 2, LAST_RETRY_MS);
+        }
+      }
+    },
+  });
+}

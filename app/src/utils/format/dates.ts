@@ -1,0 +1,64 @@
+import { DAY_MS, MINUTE_MS, dateAt, dayNumberOf, minutesAt, type LocalDate } from '@wellness/core';
+import memoize from 'lodash/memoize';
+import { deviceLocale } from '../device/locale';
+
+// Intl only words a wall-clock reading, given to it as UTC. The zone's offset always comes from core.
+const intlFormat = (options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat =>
+  new Intl.DateTimeFormat(deviceLocale.languageTag, { ...options, timeZone: 'UTC' });
+
+function dateFormat(options: Intl.DateTimeFormatOptions): (date: LocalDate) => string {
+  const format = memoize(() => intlFormat(options));
+  return memoize((date: LocalDate) => format().format(dayNumberOf(date) * DAY_MS));
+}
+
+function clockFormat(options: Intl.DateTimeFormatOptions): (minutes: number) => string {
+  const format = memoize(() => intlFormat(options));
+  return memoize((minutes: number) => format().format(minutes * MINUTE_MS));
+}
+
+export const formatLongDay = dateFormat({ weekday: 'long', day: 'numeric', month: 'long' });
+export const formatFullDay = dateFormat({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' });
+export const formatShortDay = dateFormat({ weekday: 'short', day: 'numeric', month: 'short' });
+export const formatDate = dateFormat({ day: 'numeric', month: 'short', year: 'numeric' });
+export const formatMonth = dateFormat({ month: 'long', year: 'numeric' });
+export const formatShortWeekday = dateFormat({ weekday: 'short' });
+
+const longWeekday = dateFormat({ weekday: 'long' });
+// 1 January 2024 was a Monday.
+export const formatWeekday = (weekday: number): string => longWeekday(`2024-01-0${weekday}`);
+
+const TWENTY_FOUR_HOUR = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;
+// A browser has no such setting, so its language decides.
+const uses24hourClock =
+  deviceLocale.uses24hourClock ?? !intlFormat({ hour: 'numeric' }).resolvedOptions().hour12;
+
+export const formatMinutes = clockFormat(
+  uses24hourClock ? TWENTY_FOUR_HOUR : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
+);
+export const formatHourMark = clockFormat(
+  uses24hourClock ? TWENTY_FOUR_HOUR : { hour: 'numeric', hourCycle: 'h12' },
+);
+
+export function formatTime(instant: number, timeZone: string): string {
+  return formatMinutes(minutesAt(instant, timeZone));
+}
+
+export function formatTimeRange(
+  { startsAt, endsAt }: { startsAt: string; endsAt: string },
+  timeZone: string,
+): string {
+  return `${formatTime(Date.parse(startsAt), timeZone)} – ${formatTime(Date.parse(endsAt), timeZone)}`;
+}
+
+const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+export function formatRelativeDay(date: LocalDate, today: LocalDate): string {
+  const sameYear = date.slice(0, 4) === today.slice(0, 4);
+  return (
+    NEAR_DAYS[dayNumberOf(date) - dayNumberOf(today)] ?? (sameYear ? formatShortDay(date) : formatDate(date))
+  );
+}
+
+export function formatMoment(instant: number, timeZone: string, today: LocalDate): string {
+  return `${formatRelativeDay(dateAt(instant, timeZone), today)}, ${formatTime(instant, timeZone)}`;
+}

@@ -1,0 +1,39 @@
+// Only what needs a phone is replaced. The store, the HTTP client and the server are the real ones.
+
+jest.mock('expo-constants', () => ({ expoConfig: { extra: { apiUrl: `${process.env.TEST_SERVER}/api` } } }));
+jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageTag: 'en-GB', currencyCode: 'GBP', regionCode: 'GB' }],
+  getCalendars: () => [{ timeZone: 'Europe/London', uses24hourClock: true }],
+}));
+jest.mock('expo-secure-store', () => {
+  const values = new Map();
+  return {
+    values,
+    getItemAsync: jest.fn(async (key) => values.get(key) ?? null),
+    setItemAsync: async (key, value) => void values.set(key, value),
+  };
+});
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-modal-datetime-picker', () => {
+  const { View } = require('react-native');
+  return function SystemPicker(props) {
+    return <View testID="system-picker" {...props} />;
+  };
+});
+jest.mock('@gorhom/bottom-sheet', () => {
+  const { ScrollView, TextInput, View } = require('react-native');
+  return {
+    __esModule: true,
+    default: View,
+    BottomSheetScrollView: ScrollView,
+    BottomSheetTextInput: TextInput,
+  };
+});
+jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+
+beforeEach(() => require('expo-secure-store').values.clear());

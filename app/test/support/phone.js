@@ -1,0 +1,51 @@
+import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { addDays, dateAt, instantOf, isoOf, minutesOfTime } from '@wellness/core';
+import axios from 'axios';
+import { PASSWORD, apiClient, newPractice } from '../../../server/test/support/apiClient';
+import { App } from '../../App';
+
+configure({ asyncUtilTimeout: 15_000 });
+// A real server answers when it likes, not inside act().
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
+
+export const anonymous = apiClient(async ({ body, ...request }) => {
+  const { status, data } = await axios({
+    ...request,
+    baseURL: process.env.TEST_SERVER,
+    data: body,
+    responseType: 'text',
+    validateStatus: null,
+  });
+  return { status, text: data };
+});
+
+export const dayFromNow = (days) => addDays(dateAt(Date.now(), 'Europe/London'), days);
+export const londonTime = (date, time) => isoOf(instantOf(date, minutesOfTime(time), 'Europe/London'));
+
+export const launch = () => render(<App />);
+export const control = async (role, name) => (await screen.findAllByRole(role, { name })).at(-1);
+export const tap = async (name, role = 'button') => fireEvent.press(await control(role, name));
+export const choose = (name) => tap(name, 'radio');
+export const tab = (name) => tap(name, 'tab');
+export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+export const sees = (text) => screen.findAllByText(text);
+
+/** Answers the system's date or time picker, which speaks in the device's zone. */
+export async function pick(name, wallClock) {
+  await tap(name);
+  fireEvent(await screen.findByTestId('system-picker'), 'confirm', new Date(wallClock));
+}
+
+export async function signIn(email) {
+  await type('Email', email);
+  await type('Password', PASSWORD);
+  await tap('Sign in');
+  await control('tab', 'Dashboard');
+}
+
+export async function startWorking(options) {
+  const practice = await newPractice(anonymous, options);
+  launch();
+  await signIn(practice.email);
+  return practice;
+}

@@ -1,0 +1,56 @@
+import { join } from 'node:path';
+import { test as base, expect } from 'vitest';
+import { newPractice } from '../../server/test/support/apiClient';
+import { startServer } from '../../server/test/support/testServer';
+import { chromiumPath, launchChromium } from './chromium';
+import { openDevice, userOf } from './user';
+
+const webRoot = join(import.meta.dirname, '../../dist/web');
+
+const withBrowser = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's needs from this pattern
+  browser: [
+    async ({}, provide) => {
+      const browser = await launchChromium();
+      await provide(browser);
+      await browser.close();
+    },
+    { scope: 'file' },
+  ],
+
+  /** Starts the real server with the built web app. An uncaught error in any page fails the test. */
+  async startProduct({ browser }, provide) {
+    const errors = [];
+    await provide(async (serverOptions) => {
+      const started = await startServer({ webRoot, ...serverOptions });
+      const address = await started.server.listen({ host: '127.0.0.1', port: 0 });
+      const open = async ({ path = '/', ...device } = {}) => {
+        const context = await openDevice(browser, { baseURL: address, now: started.clock.now, ...device });
+        context.on('weberror', (error) => errors.push(error.error().stack));
+        const page = await context.newPage();
+        await page.goto(path);
+        return userOf(page);
+      };
+      const signedIn = async (email, device) => {
+        const user = await open(device);
+        await user.signIn(email);
+        await user.control('tab', 'Dashboard').waitFor();
+        return user;
+      };
+      return { ...started, address, open, signedIn };
+    });
+    await Promise.all(browser.contexts().map((context) => context.close()));
+    expect(errors).toEqual([]);
+  },
+
+  /** The same, with an onboarded practice and its practitioner signed in. */
+  async startWorking({ startProduct }, provide) {
+    await provide(async (options = {}) => {
+      const product = await startProduct(options.server);
+      const practice = await newPractice(product.anonymous, options);
+      return { ...product, ...practice, user: await product.signedIn(practice.email, options.device) };
+    });
+  },
+});
+
+export const test = withBrowser.skipIf(!chromiumPath);
