@@ -8,8 +8,8 @@ import { openDevice, userOf } from './user';
 const webRoot = join(import.meta.dirname, '../../dist/web');
 
 const withBrowser = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's needs from this pattern
   browser: [
+    // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's needs from this pattern
     async ({}, provide) => {
       const browser = await launchChromium();
       await provide(browser);
