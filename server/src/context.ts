@@ -1,4 +1,5 @@
 import type { Database } from './database/tables';
+import type { Mailer } from './mail/mailer';
 import type { Settings } from './settings';
 import type { ChangeFeed } from './sync/changeFeed';
 
@@ -8,4 +9,9 @@ export interface Context {
   now: () => number;
   settings: Settings;
   changes: ChangeFeed;
+  mailer: Mailer;
+  /** The base of every link. Never taken from a request, whose Host header anyone can set. */
+  publicUrl: () => string;
+  /** Has the outbox looked at now, without waiting for its next round. */
+  wakeOutbox: () => void;
 }

@@ -3,12 +3,13 @@ import helmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { Context } from './context';
 import { handlers } from './handlers';
-import { sendError } from './http/sendError';
 import { mountApi } from './http/mountApi';
+import { sendError } from './http/sendError';
 import { serveWebApp } from './http/webApp';
+import { BackgroundJobs } from './jobs/backgroundJobs';
 import { ChangeFeed } from './sync/changeFeed';
 
-export interface ServerParts extends Omit<Context, 'changes'> {
+export interface ServerParts extends Omit<Context, 'changes' | 'publicUrl' | 'wakeOutbox'> {
   /** The folder with the app's web build. Without it, only the API is served. */
   webRoot?: string;
 }
@@ -16,12 +17,21 @@ export interface ServerParts extends Omit<Context, 'changes'> {
 const MAX_BODY_BYTES = 64 * 1024;
 
 export async function createServer({ webRoot, ...parts }: ServerParts): Promise<FastifyInstance> {
-  const context: Context = { ...parts, changes: new ChangeFeed() };
   const server = Fastify({
     bodyLimit: MAX_BODY_BYTES,
     logger: { level: 'warn' },
     frameworkErrors: sendError,
   });
+  const context: Context = {
+    ...parts,
+    changes: new ChangeFeed(),
+    publicUrl: () => parts.settings.publicUrl ?? server.listeningOrigin,
+    wakeOutbox: () => jobs.wakeOutbox(),
+  };
+  const jobs = new BackgroundJobs(context, server.log);
+  server.decorate('jobs', jobs);
+  server.addHook('onListen', async () => jobs.start());
+  server.addHook('onClose', () => jobs.stop());
   server.setErrorHandler(sendError);
   // Held polls would keep close() waiting.
   server.addHook('preClose', async () => context.changes.close());

@@ -1,4 +1,13 @@
-import { loginInput, refreshInput, registerInput, signInReply } from '../schemas/account';
+import {
+  emailInput,
+  loginInput,
+  passwordChangeInput,
+  refreshInput,
+  registerInput,
+  resetInput,
+  signInReply,
+} from '../schemas/account';
+import { recordLists } from '../schemas/sync';
 import type { RouteTable } from './routeSpec';
 
 export const accountRoutes = {
@@ -38,5 +47,42 @@ export const accountRoutes = {
     public: true,
     body: refreshInput,
     status: 204,
+  },
+  requestPasswordReset: {
+    method: 'POST',
+    path: '/auth/password-reset',
+    summary: 'Mail a reset link, if the email has an account',
+    public: true,
+    body: emailInput,
+    status: 202,
+  },
+  resetPassword: {
+    method: 'POST',
+    path: '/auth/password-reset/confirm',
+    summary: 'Set a password with a reset link, ending every sign-in',
+    public: true,
+    body: resetInput,
+    status: 204,
+  },
+  changePassword: {
+    method: 'POST',
+    path: '/auth/password',
+    summary: 'Change the password, ending every other sign-in',
+    body: passwordChangeInput,
+    status: 204,
+  },
+  exportAccount: {
+    method: 'GET',
+    path: '/account/export',
+    summary: 'Fetch every record of the practice',
+    status: 200,
+    reply: recordLists,
+  },
+  deleteAccount: {
+    method: 'POST',
+    path: '/account/deletion',
+    summary: 'Close the account and have its data erased',
+    body: emailInput,
+    status: 202,
   },
 } as const satisfies RouteTable;

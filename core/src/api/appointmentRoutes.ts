@@ -1,11 +1,14 @@
+import { activityRecord } from '../schemas/activity';
 import {
   appointmentInput,
+  appointmentPatch,
   appointmentRecord,
+  appointmentsQuery,
   slotsQuery,
   slotsReply,
   statusInput,
 } from '../schemas/appointment';
-import { idParams } from '../schemas/fields';
+import { idParams, listOf, pageQuery } from '../schemas/fields';
 import type { RouteTable } from './routeSpec';
 
 export const appointmentRoutes = {
@@ -17,6 +20,24 @@ export const appointmentRoutes = {
     status: 200,
     reply: slotsReply,
   },
+  listAppointments: {
+    method: 'GET',
+    path: '/appointments',
+    summary: 'List appointments in order of start',
+    query: appointmentsQuery,
+    status: 200,
+    reply: listOf(appointmentRecord),
+    stores: 'appointments',
+  },
+  getAppointment: {
+    method: 'GET',
+    path: '/appointments/:id',
+    summary: 'Fetch an appointment',
+    params: idParams,
+    status: 200,
+    reply: appointmentRecord,
+    stores: 'appointments',
+  },
   createAppointment: {
     method: 'POST',
     path: '/appointments',
@@ -27,15 +48,34 @@ export const appointmentRoutes = {
     errors: ['overlap', 'outside_availability'],
     stores: 'appointments',
   },
+  updateAppointment: {
+    method: 'PATCH',
+    path: '/appointments/:id',
+    summary: 'Change or move an appointment',
+    params: idParams,
+    body: appointmentPatch,
+    status: 200,
+    reply: appointmentRecord,
+    errors: ['version_conflict', 'invalid_transition', 'overlap', 'outside_availability'],
+    stores: 'appointments',
+  },
   setAppointmentStatus: {
     method: 'POST',
     path: '/appointments/:id/status',
-    summary: 'Cancel an appointment',
+    summary: 'Accept, cancel or complete an appointment, or mark a no-show',
     params: idParams,
     body: statusInput,
     status: 200,
     reply: appointmentRecord,
-    errors: ['not_found', 'version_conflict', 'invalid_transition'],
+    errors: ['version_conflict', 'invalid_transition'],
     stores: 'appointments',
+  },
+  listActivity: {
+    method: 'GET',
+    path: '/activity',
+    summary: 'List activity, newest first',
+    query: pageQuery,
+    status: 200,
+    reply: listOf(activityRecord),
   },
 } as const satisfies RouteTable;

@@ -1,4 +1,6 @@
-import { clientInput, clientRecord } from '../schemas/client';
+import { clientInput, clientPatch, clientRecord } from '../schemas/client';
+import { idParams, listOf, pageQuery } from '../schemas/fields';
+import { noteInput, notePatch, noteRecord, notesQuery } from '../schemas/progressNote';
 import type { RouteTable } from './routeSpec';
 
 export const clientRoutes = {
@@ -10,5 +12,88 @@ export const clientRoutes = {
     status: 201,
     reply: clientRecord,
     stores: 'clients',
+  },
+  listClients: {
+    method: 'GET',
+    path: '/clients',
+    summary: 'List clients',
+    query: pageQuery,
+    status: 200,
+    reply: listOf(clientRecord),
+  },
+  getClient: {
+    method: 'GET',
+    path: '/clients/:id',
+    summary: 'Fetch a client',
+    params: idParams,
+    status: 200,
+    reply: clientRecord,
+    stores: 'clients',
+  },
+  updateClient: {
+    method: 'PATCH',
+    path: '/clients/:id',
+    summary: 'Change a client',
+    params: idParams,
+    body: clientPatch,
+    status: 200,
+    reply: clientRecord,
+    errors: ['version_conflict'],
+    stores: 'clients',
+  },
+  deleteClient: {
+    method: 'DELETE',
+    path: '/clients/:id',
+    summary: 'Delete a client and their notes',
+    params: idParams,
+    status: 204,
+    errors: ['has_upcoming'],
+    removes: 'clients',
+  },
+  listNotes: {
+    method: 'GET',
+    path: '/progress-notes',
+    summary: 'List a client’s notes, newest first',
+    query: notesQuery,
+    status: 200,
+    reply: listOf(noteRecord),
+    stores: 'progressNotes',
+  },
+  getNote: {
+    method: 'GET',
+    path: '/progress-notes/:id',
+    summary: 'Fetch a note',
+    params: idParams,
+    status: 200,
+    reply: noteRecord,
+    stores: 'progressNotes',
+  },
+  createNote: {
+    method: 'POST',
+    path: '/progress-notes',
+    summary: 'Add a note',
+    body: noteInput,
+    status: 201,
+    reply: noteRecord,
+    stores: 'progressNotes',
+  },
+  updateNote: {
+    method: 'PATCH',
+    path: '/progress-notes/:id',
+    summary: 'Correct a note',
+    params: idParams,
+    body: notePatch,
+    status: 200,
+    reply: noteRecord,
+    errors: ['version_conflict'],
+    stores: 'progressNotes',
+  },
+  deleteNote: {
+    method: 'DELETE',
+    path: '/progress-notes/:id',
+    summary: 'Delete a note',
+    params: idParams,
+    status: 204,
+    removes: 'progressNotes',
   },
 } as const satisfies RouteTable;

@@ -16,8 +16,10 @@ export interface RouteSpec {
   reply?: z.ZodType;
   /** Refusals beyond those that any route can give. */
   errors?: readonly ErrorCode[];
-  /** The reply is one record of this resource. */
+  /** The reply is a record of this resource, or a list of them. */
   stores?: Resource;
+  /** The record that the path names is deleted from this resource. */
+  removes?: Resource;
 }
 
 export type RouteTable = Record<string, RouteSpec>;

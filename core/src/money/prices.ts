@@ -57,6 +57,12 @@ export function priceText(minor: number, currency: string): string {
   return (minor / 10 ** digits).toFixed(digits);
 }
 
+/** The same face value in another currency's minor units: 65.00 stays 65, with no exchange rate. */
+export function sameFaceValue(minor: number, from: string, to: string): number {
+  const shift = minorDigits(to) - minorDigits(from);
+  return Math.min(MAX_PRICE_MINOR, shift < 0 ? Math.round(minor / 10 ** -shift) : minor * 10 ** shift);
+}
+
 const formats = new Map<string, Intl.NumberFormat>();
 
 export function formatPrice(minor: number, currency: string, locale: string): string {

@@ -30,3 +30,7 @@ export function subtractIntervals(whole: Interval, holes: readonly Interval[]): 
   }
   return start < whole.end ? [...rest, { start, end: whole.end }] : rest;
 }
+
+export function intervalOf({ startsAt, endsAt }: { startsAt: string; endsAt: string }): Interval {
+  return { start: Date.parse(startsAt), end: Date.parse(endsAt) };
+}

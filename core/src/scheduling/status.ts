@@ -10,3 +10,21 @@ export const SLOT_BLOCKING_STATUSES: readonly AppointmentStatus[] = [...OPEN_STA
 export function isOpen(status: AppointmentStatus): boolean {
   return OPEN_STATUSES.includes(status);
 }
+
+const NEXT_STATUSES: Partial<Record<AppointmentStatus, AppointmentStatus[]>> = {
+  requested: ['confirmed', 'cancelled'],
+  confirmed: ['cancelled', 'completed', 'no_show'],
+};
+
+/** Why an appointment cannot take a status now, or null if it can. */
+export function statusChangeFault(
+  current: { status: AppointmentStatus; start: number },
+  next: AppointmentStatus,
+  now: number,
+): string | null {
+  if (!NEXT_STATUSES[current.status]?.includes(next)) {
+    return `A ${current.status} appointment cannot be marked ${next}.`.replace(/_/g, '-');
+  }
+  const needsStart = next === 'completed' || next === 'no_show';
+  return needsStart && now < current.start ? 'This appointment has not started yet.' : null;
+}

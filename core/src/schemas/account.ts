@@ -16,6 +16,10 @@ export const registerInput = z.object({ email, password: newPassword });
 export const loginInput = z.object({ email, password: currentPassword });
 export const refreshInput = z.object({ refreshToken: z.string().max(200) });
 
+export const emailInput = z.object({ email });
+export const resetInput = z.object({ token: z.string().max(200), password: newPassword });
+export const passwordChangeInput = z.object({ currentPassword, password: newPassword });
+
 export const signInReply = z.object({
   accessToken: z.string(),
   refreshToken: z.string(),

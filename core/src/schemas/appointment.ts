@@ -3,7 +3,10 @@ import { MAX_SLOT_DAYS } from '../scheduling/slots';
 import { APPOINTMENT_STATUSES } from '../scheduling/status';
 import {
   clearable,
+  flag,
+  instant,
   localDate,
+  pageQuery,
   paragraphs,
   recordId,
   stamped,
@@ -12,7 +15,7 @@ import {
   wholeNumber,
 } from './fields';
 
-const party = z.enum(['client', 'practitioner'], 'Say who cancelled.');
+export const party = z.enum(['client', 'practitioner'], 'Say who cancelled.');
 export type Party = z.infer<typeof party>;
 
 export const appointmentFields = z.object({
@@ -20,19 +23,30 @@ export const appointmentFields = z.object({
   serviceId: recordId('Choose a service.'),
   startsAt: wholeMinuteInstant('Choose a time.'),
   practitionerNote: clearable(paragraphs(2000)),
+  overrideAvailability: flag
+    .optional()
+    .describe('Allows a time outside the hours or in time off, never a clash.'),
 });
 
 export const appointmentInput = appointmentFields.extend({ id: recordId().optional() });
 
+export const appointmentPatch = appointmentFields.partial().extend({ version });
+
+export const appointmentsQuery = pageQuery.extend({
+  from: instant().optional().describe('The earliest start.'),
+  to: instant().optional().describe('Starts from here on are left out.'),
+  clientId: recordId().optional(),
+});
+
 export const statusInput = z.object({
   version,
-  status: z.enum(['cancelled']),
+  status: z.enum(APPOINTMENT_STATUSES, 'Choose a status.'),
   cancelReason: clearable(paragraphs(500)),
   cancelledBy: party.optional(),
 });
 
 export const appointmentRecord = stamped.extend({
-  clientId: z.guid(),
+  clientId: z.guid().nullable().describe('Null once the client has been deleted.'),
   serviceId: z.guid(),
   startsAt: z.iso.datetime(),
   endsAt: z.iso.datetime(),
@@ -42,6 +56,8 @@ export const appointmentRecord = stamped.extend({
   bufferMin: z.int(),
   priceMinor: z.int(),
   currency: z.string(),
+  source: z.enum(['platform', 'practitioner']),
+  clientNote: z.string().nullable(),
   practitionerNote: z.string().nullable(),
   cancelledBy: party.nullable(),
   cancelReason: z.string().nullable(),
@@ -53,6 +69,7 @@ export type Appointment = z.infer<typeof appointmentRecord>;
 export const slotsQuery = z.object({
   serviceId: recordId('Choose a service.'),
   date: localDate,
+  excludeAppointmentId: recordId().optional().describe('An appointment that is being moved.'),
   days: z.coerce
     .number()
     .pipe(wholeNumber(1, MAX_SLOT_DAYS, 'days'))

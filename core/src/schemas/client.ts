@@ -1,18 +1,30 @@
 import * as z from 'zod';
-import { clearable, email, phone, recordId, requiredLine, stamped } from './fields';
+import { clearable, email, paragraphs, phone, recordId, requiredLine, stamped, version } from './fields';
 
 export const clientFields = z.object({
   fullName: requiredLine(100, 'Enter the client’s name.'),
   phone: clearable(phone),
   email: clearable(email),
+  birthDate: clearable(
+    z.iso
+      .date('Choose a date, as YYYY-MM-DD.')
+      .refine((date) => date >= '1900' && date < '2200', 'Check the year of birth.'),
+  ),
+  preferences: clearable(paragraphs(4000)),
 });
 
 export const clientInput = clientFields.extend({ id: recordId().optional() });
+
+export const clientPatch = clientFields.partial().extend({ version: version.optional() });
 
 export const clientRecord = stamped.extend({
   fullName: z.string(),
   phone: z.string().nullable(),
   email: z.string().nullable(),
+  birthDate: z.iso.date().nullable(),
+  preferences: z.string().nullable(),
+  lastVisitAt: z.iso.datetime().nullable().describe('The start of the latest completed appointment.'),
+  noteCount: z.int(),
   version: z.int(),
   createdAt: z.iso.datetime(),
 });

@@ -8,6 +8,8 @@ export const ERROR_STATUS = {
   outside_availability: 409,
   version_conflict: 409,
   invalid_transition: 409,
+  has_upcoming: 409,
+  has_appointments: 409,
   too_large: 413,
   invalid: 422,
   rate_limited: 429,

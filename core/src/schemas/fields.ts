@@ -79,3 +79,13 @@ export const stamped = z.object({ id: z.guid(), stamp: z.int() });
 export const idParams = z.object({ id: recordId() });
 
 export const version = z.int('Send the version that this change started from.').min(1).max(2_000_000_000);
+
+export const flag = z.boolean('Give true or false.');
+
+export const pageQuery = z.object({ cursor: line(200).optional() });
+
+export function listOf<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodOptional<z.ZodString> }> {
+  return z.object({ items: z.array(item), nextCursor: z.string().optional() });
+}

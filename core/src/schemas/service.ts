@@ -1,13 +1,17 @@
 import * as z from 'zod';
 import { MAX_PRICE_MINOR } from '../money/prices';
 import { MAX_BUFFER_MIN, MAX_DURATION_MIN } from '../scheduling/overlap';
-import { recordId, requiredLine, stamped, wholeNumber } from './fields';
+import { clearable, flag, line, paragraphs, recordId, requiredLine, stamped, wholeNumber } from './fields';
 
 export const serviceFields = z.object({
   name: requiredLine(80, 'Enter a name for the service.'),
   durationMin: wholeNumber(5, MAX_DURATION_MIN, 'minutes').multipleOf(5, 'Use steps of 5 minutes.'),
   priceMinor: wholeNumber(0, MAX_PRICE_MINOR, 'minor units'),
   bufferMin: wholeNumber(0, MAX_BUFFER_MIN, 'minutes').optional(),
+  category: clearable(line(60)),
+  instructions: clearable(paragraphs(2000)),
+  bookableOnline: flag.optional(),
+  archived: flag.optional(),
 });
 
 export const serviceInput = serviceFields.extend({ id: recordId().optional() });
@@ -18,6 +22,10 @@ export const serviceRecord = stamped.extend({
   durationMin: z.int(),
   priceMinor: z.int(),
   bufferMin: z.int(),
+  category: z.string().nullable(),
+  instructions: z.string().nullable(),
+  bookableOnline: z.boolean(),
+  archived: z.boolean(),
   updatedAt: z.iso.datetime(),
 });
 export type Service = z.infer<typeof serviceRecord>;

@@ -5,17 +5,21 @@ import { availabilityRecord } from './availability';
 import { clientRecord } from './client';
 import { wholeNumber } from './fields';
 import { practitionerRecord } from './practitioner';
+import { noteRecord } from './progressNote';
 import { serviceRecord } from './service';
+import { timeOffRecord } from './timeOff';
 
 /** A snapshot reaches this far back. */
 export const SYNC_WINDOW_DAYS = 90;
 export const MAX_SYNC_WAIT_S = 25;
 
-const recordLists = z.object({
+export const recordLists = z.object({
   practitioner: z.array(practitionerRecord),
   availability: z.array(availabilityRecord),
+  timeOff: z.array(timeOffRecord),
   services: z.array(serviceRecord),
   clients: z.array(clientRecord),
+  progressNotes: z.array(noteRecord),
   appointments: z.array(appointmentRecord),
   activity: z.array(activityRecord),
 });

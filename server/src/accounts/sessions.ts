@@ -4,6 +4,7 @@ import { precompiled } from '../database/precompiled';
 import type { Database, PractitionerRow } from '../database/tables';
 import { Refusal } from '../http/refusal';
 import { getPractitioner, isNew } from '../practitioner/store';
+import { writePractice, type Write } from '../sync/writePractice';
 import { hashToken, newToken } from './secrets';
 
 const ACCESS_LIFETIME_MS = HOUR_MS;
@@ -56,14 +57,13 @@ export async function requireLiveSession({ db }: Context, sessionId: string): Pr
     throw signedOut();
 }
 
-export function startSession({ db, now }: Context, practitioner: PractitionerRow): Promise<SignInReply> {
-  return db.transaction().execute(async (transaction) => {
+export function startSession(context: Context, { id, passwordHash }: PractitionerRow): Promise<SignInReply> {
+  return writePractice({ context, practitionerId: id }, async ({ db, practitioner, now }) => {
+    // The password may have been reset while the old one was being checked.
+    if (practitioner.passwordHash !== passwordHash) throw signedOut();
     const sessionId = crypto.randomUUID();
-    await transaction
-      .insertInto('sessions')
-      .values({ id: sessionId, practitionerId: practitioner.id, generation: 0 })
-      .execute();
-    return issueTokens(transaction, practitioner, { sessionId, generation: 0, createdAt: now() });
+    await db.insertInto('sessions').values({ id: sessionId, practitionerId: id, generation: 0 }).execute();
+    return issueTokens(db, practitioner, { sessionId, generation: 0, createdAt: now });
   });
 }
 
@@ -96,4 +96,28 @@ export async function endSession(context: Context, refreshToken: string): Promis
   if (!token) return;
   await context.db.deleteFrom('sessions').where('id', '=', token.sessionId).execute();
   context.changes.announce(token.practitionerId);
+}
+
+/** Ends every way into an account: its sign-ins and its unused reset links. */
+export async function endAllSessions({ db, practitionerId }: Write, { except = '' } = {}): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('practitionerId', '=', practitionerId)
+    .where('id', '<>', except)
+    .execute();
+  await db.deleteFrom('passwordResets').where('practitionerId', '=', practitionerId).execute();
+}
+
+export async function removeExpiredTokens({ db, now }: Context): Promise<void> {
+  await db
+    .deleteFrom('tokens')
+    .where('createdAt', '<=', now() - REFRESH_LIFETIME_MS)
+    .execute();
+  await db
+    .deleteFrom('sessions')
+    .where(({ not, exists, selectFrom }) =>
+      not(exists(selectFrom('tokens').select('sessionId').whereRef('sessionId', '=', 'sessions.id'))),
+    )
+    .execute();
+  await db.deleteFrom('passwordResets').where('expiresAt', '<=', now()).execute();
 }

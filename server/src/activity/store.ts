@@ -1,5 +1,6 @@
 import { isoOf, type Activity } from '@wellness/core';
 import { OwnedTable, type Fields } from '../database/ownedTable';
+import { pageAfter, type Position } from '../database/paging';
 import { precompiled } from '../database/precompiled';
 import type { ActivityRow } from '../database/tables';
 import type { Write } from '../sync/writePractice';
@@ -7,8 +8,8 @@ import type { Write } from '../sync/writePractice';
 export const activity = new OwnedTable('activity', 'activity item');
 
 export function activityOf(row: ActivityRow): Activity {
-  const { id, stamp, kind, appointmentId, clientId } = row;
-  return { id, stamp, kind, appointmentId, clientId, at: isoOf(row.at) };
+  const { id, stamp, kind, detail, appointmentId, clientId } = row;
+  return { id, stamp, kind, detail, appointmentId, clientId, at: isoOf(row.at) };
 }
 
 export async function recordActivity(write: Write, event: Omit<Fields<ActivityRow>, 'at'>): Promise<void> {
@@ -21,4 +22,13 @@ export const activitySince = precompiled((db, args: { practitionerId: string; fr
     .selectAll()
     .where('practitionerId', '=', args.practitionerId)
     .where('at', '>=', args.from),
+);
+
+export const activityPage = precompiled((db, args: Position & { practitionerId: string }) =>
+  pageAfter(
+    db.selectFrom('activity').selectAll().where('practitionerId', '=', args.practitionerId),
+    'at',
+    'desc',
+    args,
+  ),
 );

@@ -6,28 +6,68 @@ import {
   type Parsed,
   type VisitLength,
 } from '@wellness/core';
-import { recordActivity } from '../activity/store';
-import { availabilityOf } from '../availability/store';
+import { workingHoursOf } from '../availability/store';
 import { clients } from '../clients/store';
-import type { AppointmentRow } from '../database/tables';
-import { Refusal } from '../http/refusal';
+import type { Fields } from '../database/ownedTable';
+import type { AppointmentRow, ServiceRow } from '../database/tables';
+import { invalid, Refusal } from '../http/refusal';
 import { services } from '../services/store';
 import type { Write } from '../sync/writePractice';
-import { appointments, clashesWith } from './store';
+import { announce } from './announce';
+import { appointments, clashesWith, lengthOf } from './store';
 
-type Placement = Pick<AppointmentRow, 'startsAt' | 'endsAt' | 'heldUntil'>;
+interface Claim {
+  start: number;
+  length: VisitLength;
+  overrideAvailability?: boolean;
+  moving?: AppointmentRow;
+}
 
-async function claimTime(write: Write, start: number, length: VisitLength): Promise<Placement> {
+async function claimTime(
+  write: Write,
+  { start, length, overrideAvailability, moving }: Claim,
+): Promise<Pick<AppointmentRow, 'startsAt' | 'endsAt' | 'heldUntil'>> {
   const visit = visitInterval(start, length);
   const held = heldInterval(start, length);
-  if ((await clashesWith(write, held)).length > 0) {
+  if ((await clashesWith(write, held, moving)).length > 0) {
     throw new Refusal('overlap', 'This time overlaps another appointment. Choose another time.');
   }
-  const { timeZone } = write.practitioner;
-  if (!isWithinHours(visit, { timeZone, rules: availabilityOf(write.practitioner).rules, timeOff: [] })) {
-    throw new Refusal('outside_availability', 'This time is outside your working hours.');
+  if (
+    !overrideAvailability &&
+    !isWithinHours(visit, await workingHoursOf(write.db, write.practitioner, visit))
+  ) {
+    throw new Refusal(
+      'outside_availability',
+      'This time is outside your working hours, or in your time off.',
+    );
   }
   return { startsAt: start, endsAt: visit.end, heldUntil: held.end };
+}
+
+async function activeService(write: Write, serviceId: string): Promise<ServiceRow> {
+  const service = await services.referencedBy('serviceId', write, serviceId);
+  if (service.archived) throw invalid({ serviceId: 'This service is archived.' });
+  return service;
+}
+
+function termsOf(
+  write: Write,
+  service: ServiceRow,
+): Pick<AppointmentRow, 'serviceId' | 'priceMinor' | 'currency'> {
+  return { serviceId: service.id, priceMinor: service.priceMinor, currency: write.practitioner.currency };
+}
+
+/** Stores changes as the appointment's next version. */
+export function revise(
+  write: Write,
+  appointment: AppointmentRow,
+  changes: Partial<Fields<AppointmentRow>>,
+): Promise<AppointmentRow> {
+  return appointments.update(write, appointment, {
+    ...changes,
+    version: appointment.version + 1,
+    updatedAt: write.now,
+  });
 }
 
 export async function book(
@@ -35,16 +75,21 @@ export async function book(
   request: Parsed<'createAppointment', 'body'>,
 ): Promise<AppointmentRow> {
   const client = await clients.referencedBy('clientId', write, request.clientId);
-  const service = await services.referencedBy('serviceId', write, request.serviceId);
+  const service = await activeService(write, request.serviceId);
+  const time = await claimTime(write, {
+    start: Date.parse(request.startsAt),
+    length: service,
+    overrideAvailability: request.overrideAvailability,
+  });
   const appointment = await appointments.insert(
     write,
     {
-      ...(await claimTime(write, Date.parse(request.startsAt), service)),
+      ...time,
+      ...termsOf(write, service),
       clientId: client.id,
-      serviceId: service.id,
       status: 'confirmed',
-      priceMinor: service.priceMinor,
-      currency: write.practitioner.currency,
+      source: 'practitioner',
+      clientNote: null,
       practitionerNote: request.practitionerNote ?? null,
       cancelledBy: null,
       cancelReason: null,
@@ -53,29 +98,43 @@ export async function book(
     },
     request.id,
   );
-  await recordActivity(write, { kind: 'booked', appointmentId: appointment.id, clientId: client.id });
+  await announce(write, 'booked', appointment);
   return appointment;
 }
 
-export async function cancel(
+/** An edit keeps the price and length copied at booking, unless it changes the service. */
+export async function edit(
   write: Write,
   appointment: AppointmentRow,
-  request: Parsed<'setAppointmentStatus', 'body'>,
+  request: Omit<Parsed<'updateAppointment', 'body'>, 'version'>,
 ): Promise<AppointmentRow> {
-  if (request.version !== appointment.version)
-    throw new Refusal('version_conflict', 'This appointment changed elsewhere');
+  const { clientId, serviceId, practitionerNote, overrideAvailability } = request;
+  const start = request.startsAt ? Date.parse(request.startsAt) : appointment.startsAt;
+  const moved = start !== appointment.startsAt;
+  const newClient = clientId !== undefined && clientId !== appointment.clientId;
+  const newService = serviceId !== undefined && serviceId !== appointment.serviceId;
+
+  if (appointment.status === 'cancelled')
+    throw new Refusal('invalid_transition', 'A cancelled appointment cannot be edited.');
+  if (!moved && !newClient && !newService) return revise(write, appointment, { practitionerNote });
   if (!isOpen(appointment.status))
-    throw new Refusal('invalid_transition', 'This appointment can no longer be cancelled.');
-  await recordActivity(write, {
-    kind: 'cancelled',
-    appointmentId: appointment.id,
-    clientId: appointment.clientId,
+    throw new Refusal('invalid_transition', 'This appointment is over. Only its note can change.');
+
+  if (newClient) await clients.referencedBy('clientId', write, clientId);
+  const service = newService ? await activeService(write, serviceId) : undefined;
+  const claim = {
+    start,
+    length: service ?? lengthOf(appointment),
+    overrideAvailability,
+    moving: appointment,
+  };
+  const edited = await revise(write, appointment, {
+    ...((moved || service) && (await claimTime(write, claim))),
+    ...(service && termsOf(write, service)),
+    // What the previous client wrote is theirs, and would outlive their deletion here.
+    ...(newClient && { clientId, clientNote: null }),
+    practitionerNote,
   });
-  return appointments.update(write, appointment, {
-    status: 'cancelled',
-    cancelledBy: request.cancelledBy ?? 'practitioner',
-    cancelReason: request.cancelReason,
-    version: appointment.version + 1,
-    updatedAt: write.now,
-  });
+  await announce(write, moved ? 'moved' : 'changed', edited);
+  return edited;
 }

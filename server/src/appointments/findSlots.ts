@@ -1,13 +1,23 @@
-import { MINUTE_MS, freeSlots, spanOfDays, type LocalDate, type VisitLength } from '@wellness/core';
-import { availabilityOf } from '../availability/store';
-import type { Database, PractitionerRow } from '../database/tables';
+import {
+  freeSlots,
+  isoOf,
+  MINUTE_MS,
+  spanOfDays,
+  visitInterval,
+  type LocalDate,
+  type RouteReply,
+  type VisitLength,
+} from '@wellness/core';
+import { workingHoursOf } from '../availability/store';
+import type { AppointmentRow, Database, PractitionerRow } from '../database/tables';
 import { takenTimes } from './store';
 
-interface SlotSearch {
+export interface SlotSearch {
   service: VisitLength;
   date: LocalDate;
   days: number;
   notBefore: number;
+  moving?: AppointmentRow;
 }
 
 export async function findSlots(
@@ -15,12 +25,18 @@ export async function findSlots(
   practitioner: PractitionerRow,
   search: SlotSearch,
 ): Promise<number[]> {
-  const { id: practitionerId, timeZone } = practitioner;
-  const { start, end } = spanOfDays(search.date, search.days, timeZone);
+  const span = spanOfDays(search.date, search.days, practitioner.timeZone);
   // The last slot's buffer can run past midnight.
-  const held = await takenTimes(
-    { db, practitionerId },
-    { start, end: end + search.service.bufferMin * MINUTE_MS },
-  );
-  return freeSlots({ ...search, timeZone, rules: availabilityOf(practitioner).rules, timeOff: [], held });
+  const reach = { start: span.start, end: span.end + search.service.bufferMin * MINUTE_MS };
+  const held = await takenTimes({ db, practitionerId: practitioner.id }, reach, search.moving);
+  return freeSlots({ ...search, ...(await workingHoursOf(db, practitioner, span)), held });
+}
+
+export function slotListOf(starts: number[], length: VisitLength): RouteReply<'listSlots'> {
+  return {
+    items: starts.map((start) => ({
+      startsAt: isoOf(start),
+      endsAt: isoOf(visitInterval(start, length).end),
+    })),
+  };
 }

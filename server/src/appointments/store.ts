@@ -1,18 +1,26 @@
 import {
+  isoOf,
+  isOpen,
   LONGEST_HOLD_MS,
   MINUTE_MS,
   OPEN_STATUSES,
   SLOT_BLOCKING_STATUSES,
-  isoOf,
   type Appointment,
   type AppointmentStatus,
   type Interval,
+  type VisitLength,
 } from '@wellness/core';
 import { OwnedTable } from '../database/ownedTable';
+import { pageAfter, type Position } from '../database/paging';
 import { precompiled } from '../database/precompiled';
-import type { AppointmentRow, Database } from '../database/tables';
+import type { AppointmentRow, Scope } from '../database/tables';
+import type { Write } from '../sync/writePractice';
 
 export const appointments = new OwnedTable('appointments', 'appointment');
+
+export function lengthOf({ startsAt, endsAt, heldUntil }: AppointmentRow): VisitLength {
+  return { durationMin: (endsAt - startsAt) / MINUTE_MS, bufferMin: (heldUntil - endsAt) / MINUTE_MS };
+}
 
 export function appointmentOf(row: AppointmentRow): Appointment {
   return {
@@ -23,10 +31,11 @@ export function appointmentOf(row: AppointmentRow): Appointment {
     startsAt: isoOf(row.startsAt),
     endsAt: isoOf(row.endsAt),
     status: row.status,
-    durationMin: (row.endsAt - row.startsAt) / MINUTE_MS,
-    bufferMin: (row.heldUntil - row.endsAt) / MINUTE_MS,
+    ...lengthOf(row),
     priceMinor: row.priceMinor,
     currency: row.currency,
+    source: row.source,
+    clientNote: row.clientNote,
     practitionerNote: row.practitionerNote,
     cancelledBy: row.cancelledBy,
     cancelReason: row.cancelReason,
@@ -43,7 +52,53 @@ export const appointmentsFrom = precompiled((db, args: { practitionerId: string;
     .where('startsAt', '>=', args.from),
 );
 
-type HeldTimes = (scope: { db: Database; practitionerId: string }, span: Interval) => Promise<Interval[]>;
+type Page = Position & { practitionerId: string; to: number };
+
+export const appointmentsPage = precompiled((db, args: Page) =>
+  pageAfter(
+    db
+      .selectFrom('appointments')
+      .selectAll()
+      .where('practitionerId', '=', args.practitionerId)
+      .where('startsAt', '<', args.to),
+    'startsAt',
+    'asc',
+    args,
+  ),
+);
+
+/** The client must be known to be the caller's. */
+export const clientAppointmentsPage = precompiled((db, args: Page & { clientId: string }) =>
+  pageAfter(
+    db
+      .selectFrom('appointments')
+      .selectAll()
+      .where('clientId', '=', args.clientId)
+      .where('startsAt', '<', args.to),
+    'startsAt',
+    'asc',
+    args,
+  ),
+);
+
+/** Those still open that have not ended. */
+export async function upcomingAppointments({ db, practitionerId, now }: Write): Promise<AppointmentRow[]> {
+  const rows = await appointmentsFrom(db, { practitionerId, from: now - LONGEST_HOLD_MS });
+  return rows.filter(({ status, endsAt }) => isOpen(status) && endsAt > now);
+}
+
+export async function wasEverBooked({ db, practitionerId }: Scope, serviceId: string): Promise<boolean> {
+  const booking = await db
+    .selectFrom('appointments')
+    .select('practitionerId')
+    .where('serviceId', '=', serviceId)
+    .limit(1)
+    .executeTakeFirst();
+  return booking?.practitionerId === practitionerId;
+}
+
+/** The held intervals that touch a span. An appointment that is being moved never blocks itself. */
+type HeldTimes = (scope: Scope, span: Interval, moving?: AppointmentRow) => Promise<Interval[]>;
 
 function heldBy(statuses: readonly AppointmentStatus[]): HeldTimes {
   const select = precompiled((db, args: Interval & { practitionerId: string; earliest: number }) =>
@@ -56,8 +111,15 @@ function heldBy(statuses: readonly AppointmentStatus[]): HeldTimes {
       .where('heldUntil', '>', args.start)
       .where('status', 'in', statuses),
   );
-  return ({ db, practitionerId }, span) =>
-    select(db, { ...span, practitionerId, earliest: span.start - LONGEST_HOLD_MS });
+  return async ({ db, practitionerId }, span, moving) => {
+    const held = await select(db, { ...span, practitionerId, earliest: span.start - LONGEST_HOLD_MS });
+    // Matching by time and not by id lets the query be answered from the index alone.
+    const own =
+      moving && statuses.includes(moving.status)
+        ? held.findIndex(({ start, end }) => start === moving.startsAt && end === moving.heldUntil)
+        : -1;
+    return own === -1 ? held : held.toSpliced(own, 1);
+  };
 }
 
 export const clashesWith = heldBy(OPEN_STATUSES);

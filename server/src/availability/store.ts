@@ -1,7 +1,8 @@
-import type { Availability, HoursRule } from '@wellness/core';
-import type { PractitionerRow } from '../database/tables';
+import type { Availability, HoursRule, Interval, WorkingHours } from '@wellness/core';
+import type { Database, PractitionerRow } from '../database/tables';
 import { updatePractitioner } from '../practitioner/store';
 import type { Write } from '../sync/writePractice';
+import { timeOffDuring } from '../timeOff/store';
 
 export function availabilityOf(row: PractitionerRow): Availability {
   return { id: row.id, stamp: row.hoursStamp, rules: JSON.parse(row.weeklyHours) as HoursRule[] };
@@ -10,4 +11,14 @@ export function availabilityOf(row: PractitionerRow): Availability {
 export function replaceWeeklyHours(write: Write, rules: HoursRule[]): Promise<PractitionerRow> {
   const inOrder = rules.toSorted((a, b) => a.weekday - b.weekday || a.startLocal.localeCompare(b.startLocal));
   return updatePractitioner(write, { weeklyHours: JSON.stringify(inOrder), hoursStamp: write.stamp });
+}
+
+/** The weekly hours, with the time off that touches a span. */
+export async function workingHoursOf(
+  db: Database,
+  practitioner: PractitionerRow,
+  span: Interval,
+): Promise<WorkingHours> {
+  const timeOff = await timeOffDuring(db, { practitionerId: practitioner.id, ...span });
+  return { timeZone: practitioner.timeZone, rules: availabilityOf(practitioner).rules, timeOff };
 }

@@ -10,9 +10,24 @@ export async function addClient(
 ): Promise<ClientRow> {
   const client = await clients.insert(
     write,
-    { phone: null, email: null, ...fields, version: 1, createdAt: write.now },
+    {
+      phone: null,
+      email: null,
+      birthDate: null,
+      preferences: null,
+      ...fields,
+      lastVisitAt: null,
+      noteCount: 0,
+      version: 1,
+      createdAt: write.now,
+    },
     id,
   );
-  await recordActivity(write, { kind: 'client_added', clientId: client.id, appointmentId: null });
+  await recordActivity(write, {
+    kind: 'client_added',
+    detail: null,
+    clientId: client.id,
+    appointmentId: null,
+  });
   return client;
 }

@@ -1,14 +1,10 @@
-import { invalid, notFound } from '../http/refusal';
+import { invalid, notFound, Refusal } from '../http/refusal';
+import { recordDeletion, wasDeleted } from '../sync/deletions';
 import type { Write } from '../sync/writePractice';
 import { precompiled, type Query } from './precompiled';
-import type { Database, OwnedRow, OwnedTables } from './tables';
+import type { Database, OwnedRow, OwnedTables, Scope } from './tables';
 
 export type Fields<Row> = Omit<Row, keyof OwnedRow>;
-
-interface Scope {
-  db: Database;
-  practitionerId: string;
-}
 
 /** Access to a practitioner's rows. Every query here is scoped, so another's row does not exist. */
 export class OwnedTable<Name extends keyof OwnedTables, Row extends OwnedRow = OwnedTables[Name]> {
@@ -19,7 +15,7 @@ export class OwnedTable<Name extends keyof OwnedTables, Row extends OwnedRow = O
   private readonly table: 'services';
 
   constructor(
-    name: Name,
+    private readonly name: Name,
     private readonly noun: string,
   ) {
     this.table = name as 'services';
@@ -61,7 +57,12 @@ export class OwnedTable<Name extends keyof OwnedTables, Row extends OwnedRow = O
 
   /** Runs `create`, unless the caller chose an id and an earlier try already stored it. */
   async createOnce(write: Write, id: string | undefined, create: () => Promise<Row>): Promise<Row> {
-    return (id && (await this.find(write, id))) || create();
+    if (!id) return create();
+    const stored = await this.find(write, id);
+    if (stored) return stored;
+    if (await wasDeleted(write.db, this.name, id))
+      throw invalid({ id: `This ${this.noun} has been deleted.` });
+    return create();
   }
 
   async insert(write: Write, fields: Fields<Row>, id: string = crypto.randomUUID()): Promise<Row> {
@@ -90,5 +91,21 @@ export class OwnedTable<Name extends keyof OwnedTables, Row extends OwnedRow = O
       .returningAll()
       .executeTakeFirstOrThrow();
     return updated as OwnedRow as Row;
+  }
+
+  async remove(write: Write, id: string): Promise<void> {
+    await this.get(write, id);
+    await write.db
+      .deleteFrom(this.table)
+      .where('practitionerId', '=', write.practitionerId)
+      .where('id', '=', id)
+      .execute();
+    await recordDeletion(write, this.name, id);
+  }
+
+  /** Refuses a change that did not start from the stored version. */
+  checkVersion(row: Row & { version: number }, version: number | undefined): void {
+    if (version !== undefined && version !== row.version)
+      throw new Refusal('version_conflict', `This ${this.noun} changed elsewhere`);
   }
 }

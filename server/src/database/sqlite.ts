@@ -1,5 +1,6 @@
 import Sqlite from 'better-sqlite3';
 import {
+  sql,
   SqliteAdapter,
   SqliteDialect,
   type Dialect,
@@ -7,6 +8,7 @@ import {
   type SqliteStatement,
 } from 'kysely';
 import { closeSync, openSync } from 'node:fs';
+import type { Database } from './tables';
 
 const MAX_CACHED_STATEMENTS = 500;
 
@@ -31,16 +33,23 @@ export function sqliteDialect(file: string): Dialect {
   // In WAL mode the default does not sync on commit, so a power cut could lose an acknowledged write.
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  // Deleted health notes must not linger in free pages.
+  connection.pragma('secure_delete = ON');
 
   const statements = new Map<string, SqliteStatement>();
-  const prepare = (sql: string): SqliteStatement => {
-    let statement = statements.get(sql);
+  const prepare = (text: string): SqliteStatement => {
+    let statement = statements.get(text);
     if (!statement) {
       if (statements.size >= MAX_CACHED_STATEMENTS) statements.clear();
       // A deferred transaction fails, instead of waiting, when another process has written since it began.
-      statements.set(sql, (statement = connection.prepare(sql === 'begin' ? 'begin immediate' : sql)));
+      statements.set(text, (statement = connection.prepare(text === 'begin' ? 'begin immediate' : text)));
     }
     return statement;
   };
   return new TransactionalDialect({ database: { prepare, close: () => connection.close() } });
+}
+
+/** Overwrites the old copies of pages that the write-ahead log still holds. */
+export async function emptyJournal(db: Database): Promise<void> {
+  await sql`pragma wal_checkpoint(truncate)`.execute(db);
 }

@@ -1,7 +1,7 @@
-import type { Activity, AppointmentStatus, Party, PracticeType } from '@wellness/core';
+import type { Activity, Appointment, AppointmentStatus, Party, PracticeType, Resource } from '@wellness/core';
 import type { Kysely } from 'kysely';
 
-// Instants are integer milliseconds.
+// Instants are integer milliseconds, and flags are 0 or 1.
 
 /** A row that belongs to one practitioner and is synced to their devices. */
 export interface OwnedRow {
@@ -26,6 +26,7 @@ export interface PractitionerRow {
   changeCounter: number;
   /** Part of every cursor. A new epoch makes all devices fetch a snapshot. */
   epoch: string;
+  deletionRequestedAt: number | null;
   createdAt: number;
 }
 
@@ -44,6 +45,42 @@ export interface TokenRow {
   createdAt: number;
 }
 
+export interface PasswordResetRow {
+  tokenHash: string;
+  practitionerId: string;
+  expiresAt: number;
+}
+
+export interface OutboxRow {
+  id: string;
+  practitionerId: string | null;
+  channel: string;
+  /** JSON. */
+  message: string;
+  attempts: number;
+  dueAt: number;
+  expiresAt: number;
+}
+
+/** Tells devices that a record is gone, and keeps its id from being used again. */
+export interface DeletionRow extends OwnedRow {
+  resource: Resource;
+}
+
+export interface TimeOffRow extends OwnedRow {
+  startsAt: number;
+  endsAt: number;
+  reason: string | null;
+}
+
+export interface NoteRow extends OwnedRow {
+  clientId: string;
+  appointmentId: string | null;
+  body: string;
+  version: number;
+  createdAt: number;
+}
+
 export interface RateLimitRow {
   key: string;
   count: number;
@@ -55,6 +92,10 @@ export interface ServiceRow extends OwnedRow {
   durationMin: number;
   priceMinor: number;
   bufferMin: number;
+  category: string | null;
+  instructions: string | null;
+  bookableOnline: number;
+  archived: number;
   updatedAt: number;
 }
 
@@ -62,12 +103,17 @@ export interface ClientRow extends OwnedRow {
   fullName: string;
   phone: string | null;
   email: string | null;
+  birthDate: string | null;
+  preferences: string | null;
+  /** Kept here, with `noteCount`, because devices hold only recent history. */
+  lastVisitAt: number | null;
+  noteCount: number;
   version: number;
   createdAt: number;
 }
 
 export interface AppointmentRow extends OwnedRow {
-  clientId: string;
+  clientId: string | null;
   serviceId: string;
   startsAt: number;
   endsAt: number;
@@ -76,6 +122,8 @@ export interface AppointmentRow extends OwnedRow {
   status: AppointmentStatus;
   priceMinor: number;
   currency: string;
+  source: Appointment['source'];
+  clientNote: string | null;
   practitionerNote: string | null;
   cancelledBy: Party | null;
   cancelReason: string | null;
@@ -85,6 +133,7 @@ export interface AppointmentRow extends OwnedRow {
 
 export interface ActivityRow extends OwnedRow {
   kind: Activity['kind'];
+  detail: Activity['detail'];
   appointmentId: string | null;
   clientId: string | null;
   at: number;
@@ -92,7 +141,9 @@ export interface ActivityRow extends OwnedRow {
 
 export interface OwnedTables {
   services: ServiceRow;
+  timeOff: TimeOffRow;
   clients: ClientRow;
+  progressNotes: NoteRow;
   appointments: AppointmentRow;
   activity: ActivityRow;
 }
@@ -102,6 +153,16 @@ export interface Tables extends OwnedTables {
   sessions: SessionRow;
   tokens: TokenRow;
   rateLimits: RateLimitRow;
+  passwordResets: PasswordResetRow;
+  outbox: OutboxRow;
+  deletions: DeletionRow;
 }
 
 export type Database = Kysely<Tables>;
+
+/** Whose rows a query may see. */
+export interface Scope {
+  /** Inside a write this is its transaction. On SQLite, using the outer connection meanwhile would hang. */
+  db: Database;
+  practitionerId: string;
+}

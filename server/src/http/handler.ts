@@ -1,6 +1,7 @@
 import type { Parsed, RouteName, RouteReply, Routes } from '@wellness/core';
 import type { Caller } from '../accounts/sessions';
 import type { Context } from '../context';
+import type { Scope } from '../database/tables';
 
 export type Call<N extends RouteName> = {
   context: Context;
@@ -10,6 +11,6 @@ export type Call<N extends RouteName> = {
   ip: string;
   /** Runs the listener when the caller hangs up or has been answered. */
   onClose: (listener: () => void) => void;
-} & (Routes[N] extends { public: true } ? unknown : Caller);
+} & (Routes[N] extends { public: true } ? unknown : Caller & Scope);
 
 export type Handlers = { [N in RouteName]: (call: Call<N>) => Promise<RouteReply<N>> };

@@ -19,6 +19,7 @@ export async function mountApi(api: FastifyInstance, context: Context, handlers:
         if (params?.error) throw notFound('record');
         const result = await handle({
           context,
+          db: context.db,
           ...caller,
           params: params?.data,
           query: spec.query && parseOrRefuse(spec.query, request.query),

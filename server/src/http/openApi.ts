@@ -20,6 +20,7 @@ function parameters(schema: z.ZodObject | undefined, location: 'path' | 'query')
 function refusals(spec: RouteSpec): object {
   const codes = new Set<ErrorCode>(spec.errors);
   if (!spec.public) codes.add('unauthorized');
+  if (spec.params) codes.add('not_found');
   if (spec.body || spec.query) codes.add('invalid');
   const content = { 'application/json': { schema: { $ref: '#/components/schemas/Error' } } };
   const byStatus: Record<string, { description: string; content: object }> = {

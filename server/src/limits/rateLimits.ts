@@ -9,6 +9,9 @@ const LIMITS = {
   signInByAddressAndEmail: { max: 10, windowMs: 15 * MINUTE_MS },
   // High enough that one address, held to the limit above, cannot lock the owner out.
   signInByEmail: { max: 100, windowMs: HOUR_MS },
+  resetByAddress: { max: 10, windowMs: HOUR_MS },
+  resetByEmail: { max: 5, windowMs: HOUR_MS },
+  passwordChangeByAccount: { max: 10, windowMs: 15 * MINUTE_MS },
 } as const;
 
 export type LimitName = keyof typeof LIMITS;

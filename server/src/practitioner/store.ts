@@ -1,6 +1,6 @@
 import { isoOf, type Practitioner } from '@wellness/core';
 import { precompiled } from '../database/precompiled';
-import type { Database, PractitionerRow } from '../database/tables';
+import type { Database, PractitionerRow, Scope } from '../database/tables';
 import { notFound } from '../http/refusal';
 import type { Write } from '../sync/writePractice';
 
@@ -27,17 +27,19 @@ const selectById = precompiled((db, args: { practitionerId: string }) =>
   db.selectFrom('practitioners').selectAll().where('id', '=', args.practitionerId),
 );
 
-export async function getPractitioner(scope: {
-  db: Database;
-  practitionerId: string;
-}): Promise<PractitionerRow> {
+export async function getPractitioner(scope: Scope): Promise<PractitionerRow> {
   const [row] = await selectById(scope.db, scope);
   if (!row) throw notFound('account');
   return row;
 }
 
 export function findPractitionerByEmail(db: Database, email: string): Promise<PractitionerRow | undefined> {
-  return db.selectFrom('practitioners').selectAll().where('email', '=', email).executeTakeFirst();
+  return db
+    .selectFrom('practitioners')
+    .selectAll()
+    .where('email', '=', email)
+    .where('deletionRequestedAt', 'is', null)
+    .executeTakeFirst();
 }
 
 /** Gives nothing if the email already has an account. */

@@ -1,12 +1,9 @@
 import type { Context } from '../context';
 import { precompiled } from '../database/precompiled';
-import type { Database, PractitionerRow } from '../database/tables';
+import type { PractitionerRow, Scope } from '../database/tables';
 import { Refusal } from '../http/refusal';
 
-export interface Write {
-  /** The transaction. On SQLite, using the outer connection meanwhile would hang. */
-  db: Database;
-  practitionerId: string;
+export interface Write extends Scope {
   practitioner: PractitionerRow;
   stamp: number;
   now: number;
@@ -17,6 +14,7 @@ const advanceCounter = precompiled((db, args: { practitionerId: string }) =>
     .updateTable('practitioners')
     .set((column) => ({ changeCounter: column('changeCounter', '+', 1) }))
     .where('id', '=', args.practitionerId)
+    .where('deletionRequestedAt', 'is', null)
     .returningAll(),
 );
 

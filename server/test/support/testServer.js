@@ -1,9 +1,11 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { simpleParser } from 'mailparser';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
 import { createServer } from '../../src/createServer';
 import { openDatabase } from '../../src/database/openDatabase';
+import { createMailer } from '../../src/mail/mailer';
 import { readSettings } from '../../src/settings';
 import { apiClient, newPractice } from './apiClient';
 
@@ -22,18 +24,48 @@ export function temporaryFolder() {
 /** The whole server on a real database, with a clock that the test moves. It closes when the test ends. */
 export async function startServer({ env, now = MONDAY_MORNING, ...parts } = {}) {
   const clock = { now: Date.parse(now) };
-  const settings = readSettings({ DATA_DIR: temporaryFolder(), RATE_LIMITS: 'off', ...env });
+  const settings = readSettings({
+    DATA_DIR: temporaryFolder(),
+    RATE_LIMITS: 'off',
+    PUBLIC_URL: 'http://practice.test',
+    ...env,
+  });
   const db = await openDatabase(settings);
-  const server = await createServer({ db, settings, now: () => clock.now, ...parts });
+  const server = await createServer({
+    db,
+    settings,
+    now: () => clock.now,
+    mailer: createMailer(settings),
+    ...parts,
+  });
   onTestFinished(() => server.close().then(() => db.destroy()));
   const anonymous = apiClient(async (request) => {
     const response = await server.inject(request);
     return { status: response.statusCode, text: response.body };
   });
-  return { server, db, settings, clock, anonymous };
+  /** Sends what is due, and gives the mails that were not there at the last call. */
+  const newMail = async () => {
+    await server.jobs.runAll();
+    const folder = join(settings.dataDir, 'mail');
+    const files = readdirSync(folder)
+      .sort()
+      .map((name) => join(folder, name));
+    const mails = await Promise.all(files.map((file) => simpleParser(readFileSync(file))));
+    for (const file of files) rmSync(file);
+    return mails;
+  };
+  return { server, db, settings, clock, anonymous, newMail };
 }
 
 export async function startPractice(options = {}) {
   const started = await startServer(options.server);
   return { ...started, ...(await newPractice(started.anonymous, options)) };
+}
+
+/** The content of every table, by name. */
+export async function everyRow(db) {
+  const rows = {};
+  for (const { name } of await db.introspection.getTables())
+    rows[name] = await db.selectFrom(name).selectAll().execute();
+  return rows;
 }

@@ -1,0 +1,16 @@
+import { LIST_END, pageOf, positionOf } from '../database/paging';
+import type { Handlers } from '../http/handler';
+import { activityOf, activityPage } from './store';
+
+export const activityHandlers = {
+  async listActivity({ db, practitionerId, query }) {
+    const page = pageOf(
+      await activityPage(db, { practitionerId, ...positionOf(query.cursor, LIST_END) }),
+      (row) => row.at,
+      activityOf,
+    );
+    // Items of one millisecond are paged by id, but happened in order of stamp.
+    page.items.sort((a, b) => (a.at === b.at ? b.stamp - a.stamp : 0));
+    return page;
+  },
+} satisfies Partial<Handlers>;

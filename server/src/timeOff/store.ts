@@ -1,0 +1,19 @@
+import { isoOf, type Interval, type TimeOff } from '@wellness/core';
+import { OwnedTable } from '../database/ownedTable';
+import { precompiled } from '../database/precompiled';
+import type { TimeOffRow } from '../database/tables';
+
+export const timeOff = new OwnedTable('timeOff', 'time off');
+
+export function timeOffOf({ id, stamp, startsAt, endsAt, reason }: TimeOffRow): TimeOff {
+  return { id, stamp, startsAt: isoOf(startsAt), endsAt: isoOf(endsAt), reason };
+}
+
+export const timeOffDuring = precompiled((db, args: Interval & { practitionerId: string }) =>
+  db
+    .selectFrom('timeOff')
+    .select(['startsAt as start', 'endsAt as end'])
+    .where('practitionerId', '=', args.practitionerId)
+    .where('endsAt', '>', args.start)
+    .where('startsAt', '<', args.end),
+);

@@ -1,0 +1,46 @@
+import { DAY_MS } from '@wellness/core';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
+import { newPractice, PASSWORD } from './support/apiClient';
+import { everyRow, monday, startPractice } from './support/testServer';
+
+test('the export holds history that a snapshot leaves out', async () => {
+  const { api, book, client } = await startPractice();
+  const old = await book('2020-06-10T09:00:00Z');
+  for (const year of [2020, 2021])
+    await api.createNote({ clientId: client.id, body: `In ${year}`, createdAt: `${year}-06-10T10:00:00Z` });
+  expect(await api.exportAccount()).toMatchObject({
+    appointments: [old],
+    progressNotes: [{ body: 'In 2020' }, { body: 'In 2021' }],
+  });
+});
+
+test('deleting an account closes it at once, and erases every trace within a day', async () => {
+  const { api, anonymous, db, book, client, email, clock, newMail, practitioner, settings } =
+    await startPractice();
+  const neighbour = await newPractice(anonymous);
+  const appointment = await book(monday('10:00'));
+  await api.createNote({ clientId: client.id, body: 'Sciatica since spring' });
+  await api.deleteTimeOff(await api.createTimeOff({ startsAt: monday('12:00'), endsAt: monday('13:00') }));
+
+  expect((await api.deleteAccount({ email: neighbour.email })).fields).toHaveProperty('email');
+  expect(await api.deleteAccount({ email })).toEqual({ status: 202 });
+  expect((await api.sync()).status).toBe(401);
+  expect((await anonymous.login({ email, password: PASSWORD })).status).toBe(401);
+  expect(await db.selectFrom('appointments').select(['id', 'status']).execute()).toEqual([
+    { id: appointment.id, status: 'cancelled' },
+  ]);
+  expect(await newMail()).toEqual([]);
+
+  clock.now += DAY_MS;
+  expect((await newMail()).map((mail) => [mail.to.text, mail.subject])).toEqual([
+    [email, 'Your account has been erased'],
+  ]);
+  const left = JSON.stringify(await everyRow(db));
+  for (const trace of [practitioner.id, email, client.id]) expect(left).not.toContain(trace);
+  expect(left).toContain(neighbour.client.id);
+  for (const name of readdirSync(settings.dataDir).filter((file) => file.includes('sqlite'))) {
+    expect(readFileSync(join(settings.dataDir, name)).includes('Sciatica')).toBe(false);
+  }
+});

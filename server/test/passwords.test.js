@@ -1,0 +1,59 @@
+import { HOUR_MS, MINUTE_MS } from '@wellness/core';
+import { expect, test } from 'vitest';
+import { PASSWORD } from './support/apiClient';
+import { startSmtpServer } from './support/smtpServer';
+import { startPractice } from './support/testServer';
+
+const tokenIn = (mail) => /http:\/\/practice\.test\/reset-password\?token=(\S+)/.exec(mail.text)[1];
+
+test('a reset link comes by SMTP, works once and ends every sign-in', async () => {
+  const smtp = await startSmtpServer();
+  const { api, anonymous, server, email } = await startPractice({ server: { env: smtp.env } });
+  expect(await anonymous.requestPasswordReset({ email: 'nobody@example.com' })).toEqual({ status: 202 });
+  expect(await anonymous.requestPasswordReset({ email: email.toUpperCase() })).toEqual({ status: 202 });
+  await server.jobs.runAll();
+  expect(smtp.received.map((mail) => mail.to.text)).toEqual([email]);
+
+  const reset = (password) => anonymous.resetPassword({ token: tokenIn(smtp.received[0]), password });
+  expect((await reset('short')).fields).toHaveProperty('password');
+  expect((await reset('cedar and sage')).status).toBe(204);
+  expect((await reset('another password')).fields).toHaveProperty('token');
+  expect((await api.sync()).status).toBe(401);
+  expect((await anonymous.login({ email, password: PASSWORD })).status).toBe(401);
+  expect(await anonymous.login({ email, password: 'cedar and sage' })).toHaveProperty('accessToken');
+});
+
+test('without SMTP the mail is a file, and its link lasts an hour', async () => {
+  const { anonymous, email, newMail, clock } = await startPractice();
+  await anonymous.requestPasswordReset({ email });
+  const [mail] = await newMail();
+  clock.now += HOUR_MS;
+  expect(
+    (await anonymous.resetPassword({ token: tokenIn(mail), password: 'cedar and sage' })).fields,
+  ).toHaveProperty('token');
+});
+
+test.each([
+  [451, 1],
+  [550, 0],
+])('after SMTP reply %i, %i mail arrives on the next try', async (replyCode, arriving) => {
+  const smtp = await startSmtpServer();
+  const { anonymous, server, email, clock } = await startPractice({ server: { env: smtp.env } });
+  smtp.refuseWith = replyCode;
+  await anonymous.requestPasswordReset({ email });
+  await server.jobs.runAll();
+  smtp.refuseWith = undefined;
+  clock.now += MINUTE_MS;
+  await server.jobs.runAll();
+  expect(smtp.received).toHaveLength(arriving);
+});
+
+test('changing the password needs the current one, and ends only the other sign-ins', async () => {
+  const { api, email } = await startPractice();
+  const other = api.as(await api.login({ email, password: PASSWORD }));
+  expect(
+    (await api.changePassword({ currentPassword: 'wrong', password: 'cedar and sage' })).fields,
+  ).toHaveProperty('currentPassword');
+  await api.changePassword({ currentPassword: PASSWORD, password: 'cedar and sage' });
+  expect([(await api.sync()).reset, (await other.sync()).status]).toEqual([true, 401]);
+});
