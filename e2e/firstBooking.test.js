@@ -84,6 +84,7 @@ test('cancelling with a reason shows in the activity (acceptance 4)', async ({ s
   await user.tap('Yes, cancel it');
   await user.sees('Cancelled by the client');
   await user.sees('Has a cold');
+  expect(await user.control('button', 'Edit').isDisabled()).toBe(true);
   await user.tap('Back');
   await user.sees('Cancelled: Zoë Álvarez');
   await user.sees('No appointments today');
@@ -124,6 +125,8 @@ test('changed hours and a client added from the list reach the editor', async ({
   await user.sees('7 to 15 digits');
   await user.type('Phone', '07700 900123');
   await user.tap('Save');
+  await user.sees('No past appointments.');
+  await user.tap('Back');
   await user.tab('Settings');
   await user.tap(/Weekly hours/);
   await user.type('Monday from', '22:00');

@@ -1,11 +1,11 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync, readFileSync, readdirSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
-import { ROOT, buildIfStale } from './buildIfStale';
+import { buildIfStale, ROOT } from './buildIfStale';
 
-const INPUTS = ['src', 'assets', 'App.tsx', 'index.ts', 'app.config.ts', 'babel.config.js'].map(
+const INPUTS = ['src', 'assets', 'public', 'App.tsx', 'index.ts', 'app.config.ts', 'babel.config.js'].map(
   (path) => `app/${path}`,
 );
 

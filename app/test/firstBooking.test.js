@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { addDays, startOfWeek } from '@wellness/core';
 import * as SecureStore from 'expo-secure-store';
-import { PASSWORD, newEmail } from '../../server/test/support/apiClient';
+import { newEmail, PASSWORD } from '../../server/test/support/apiClient';
 import {
   choose,
   control,
@@ -46,7 +46,7 @@ test('from sign-up to a booked and cancelled appointment', async () => {
   await choose('09:00');
   await tap('Save');
   await sees('Confirmed');
-  await sees('£65.00');
+  await sees('60 min · £65.00');
 
   await tap('Cancel appointment');
   await type('Reason', 'Has a cold');

@@ -22,7 +22,11 @@ const withBrowser = base.extend({
   async startProduct({ browser }, provide) {
     const errors = [];
     await provide(async (serverOptions) => {
-      const started = await startServer({ webRoot, ...serverOptions });
+      const started = await startServer({
+        webRoot,
+        ...serverOptions,
+        env: { PUBLIC_URL: '', ...serverOptions?.env },
+      });
       const address = await started.server.listen({ host: '127.0.0.1', port: 0 });
       const open = async ({ path = '/', ...device } = {}) => {
         const context = await openDevice(browser, { baseURL: address, now: started.clock.now, ...device });

@@ -1,29 +1,60 @@
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
-import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query';
+import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import { routes, type RouteArguments, type RouteName, type RouteReply, type RouteSpec } from '@wellness/core';
-import type { ApiFailure } from '../types/api';
+import type { ApiFailure, ApiResult } from '../types/api';
 import type { ApiSession } from '../utils/http/apiSession';
-import { recordsReceived } from './sync/records';
+import { syncRequested } from './sync/connection';
+import { recordsChanged } from './sync/records';
 
 interface ApiCall {
   name: RouteName;
   routeArguments: unknown;
 }
 
+interface Page {
+  items?: unknown[];
+  nextCursor?: string;
+}
+
 const sendAndStore: BaseQueryFn<ApiCall, unknown, ApiFailure> = async (
   { name, routeArguments },
   { dispatch, extra },
 ) => {
-  const result = await (extra as { session: ApiSession }).session.send(name, routeArguments);
-  const { stores }: RouteSpec = routes[name];
-  if (stores && !result.error) dispatch(recordsReceived({ [stores]: [result.data] }));
+  const result: ApiResult<unknown> = await (extra as { session: ApiSession }).session.send(
+    name,
+    routeArguments,
+  );
+  const { stores, removes }: RouteSpec = routes[name];
+  if (result.error?.code === 'version_conflict') dispatch(syncRequested());
+  if (result.error) return result;
+  if (stores)
+    dispatch(recordsChanged({ changes: { [stores]: (result.data as Page).items ?? [result.data] } }));
+  if (removes) dispatch(recordsChanged({ deleted: { [removes]: [(routeArguments as { id: string }).id] } }));
   return result;
 };
 
 export const api = createApi({
   baseQuery: sendAndStore,
+  tagTypes: ['History'],
   endpoints: (build) => ({
     call: build.mutation<unknown, ApiCall>({ query: (call) => call }),
+    /** Fetches every page of something older than the cache. The records go to the slices, where sync keeps them current. */
+    history: build.query<null, ApiCall>({
+      providesTags: ['History'],
+      keepUnusedDataFor: Infinity,
+      async queryFn({ name, routeArguments }, _api, _options, send) {
+        let cursor: string | undefined;
+        do {
+          const { data, error } = await send({
+            name,
+            routeArguments: { ...(routeArguments as object), cursor },
+          });
+          if (error) return { error };
+          cursor = (data as Page).nextCursor;
+        } while (cursor);
+        return { data: null };
+      },
+    }),
   }),
 });
 

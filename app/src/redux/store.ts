@@ -8,6 +8,7 @@ import { rootReducer } from './rootReducer';
 import { restoreSession, signOut } from './session/thunks';
 import type { RootState, Services } from './state';
 import { foregroundChanged } from './sync/connection';
+import { forgetHistoryWithRecords } from './sync/history';
 import { keepInSync } from './sync/keepInSync';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
@@ -17,7 +18,8 @@ export function createStore(device: Device, transport = createTransport(device.a
     session: new ApiSession(transport, device.tokenVault, () => void store.dispatch(signOut())),
   };
   const listeners = createListenerMiddleware({ extra: services });
-  keepInSync(listeners.startListening as StartListening);
+  for (const listen of [keepInSync, forgetHistoryWithRecords])
+    listen(listeners.startListening as StartListening);
 
   const store: AppStore = configureStore({
     reducer: rootReducer,

@@ -12,14 +12,26 @@ export type TabParams = {
 export type StackParams = {
   SignIn: undefined;
   CreateAccount: undefined;
+  ForgotPassword: undefined;
+  ResetPassword: { token?: string } | undefined;
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Appointment: { id: string };
-  NewAppointment: { date?: string } | undefined;
+  NewAppointment: { date?: string; time?: string; clientId?: string } | undefined;
+  EditAppointment: { id: string };
+  Client: { id: string };
   NewClient: undefined;
+  EditClient: { id: string };
+  EditNote: { id: string };
   NewService: undefined;
   EditService: { id: string };
   WeeklyHours: undefined;
+  TimeOff: undefined;
+  NewTimeOff: undefined;
+  EditTimeOff: { id: string };
+  Profile: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

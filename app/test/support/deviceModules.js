@@ -1,6 +1,29 @@
 // Only what needs a phone is replaced. The store, the HTTP client and the server are the real ones.
 
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { apiUrl: `${process.env.TEST_SERVER}/api` } } }));
+jest.mock('expo-calendar/legacy', () => ({
+  createEventInCalendarAsync: jest.fn(),
+  requestCalendarPermissionsAsync: async () => ({ granted: true }),
+}));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-file-system', () => {
+  const files = new Map();
+  class File {
+    constructor(folder, name) {
+      this.uri = `${folder}/${name}`;
+    }
+    get exists() {
+      return files.has(this.uri);
+    }
+    write(content) {
+      files.set(this.uri, content);
+    }
+    delete() {
+      files.delete(this.uri);
+    }
+  }
+  return { files, File, Paths: { cache: 'cache' } };
+});
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-localization', () => ({

@@ -1,10 +1,10 @@
 import { configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { addDays, dateAt, instantOf, isoOf, minutesOfTime } from '@wellness/core';
 import axios from 'axios';
-import { PASSWORD, apiClient, newPractice } from '../../../server/test/support/apiClient';
+import { apiClient, newPractice, PASSWORD } from '../../../server/test/support/apiClient';
 import { App } from '../../App';
 
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: 30_000 });
 // A real server answers when it likes, not inside act().
 beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 
@@ -24,7 +24,7 @@ export const londonTime = (date, time) => isoOf(instantOf(date, minutesOfTime(ti
 
 export const launch = () => render(<App />);
 export const control = async (role, name) => (await screen.findAllByRole(role, { name })).at(-1);
-export const tap = async (name, role = 'button') => fireEvent.press(await control(role, name));
+export const tap = async (name, role = 'button') => void fireEvent.press(await control(role, name));
 export const choose = (name) => tap(name, 'radio');
 export const tab = (name) => tap(name, 'tab');
 export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -30,6 +30,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
       />
       <SubmitButton form={form} label="Sign in" />
       <Button label="Create account" variant="soft" onPress={() => navigation.navigate('CreateAccount')} />
+      <Button label="Forgot password" variant="plain" onPress={() => navigation.navigate('ForgotPassword')} />
     </WelcomeScreen>
   );
 }

@@ -1,89 +1,170 @@
-import { appointmentFields, dateAt, isoOf, localDate, visitInterval } from '@wellness/core';
-import { useState, type ReactNode } from 'react';
-import { useApi, useAppSelector } from '../../redux/hooks';
+import {
+  dateAt,
+  instantOf,
+  isoOf,
+  isOpen,
+  localDate,
+  minutesOfTime,
+  visitInterval,
+  type Appointment,
+  type LocalDate,
+  type VisitLength,
+} from '@wellness/core';
+import type { ReactNode } from 'react';
+import * as z from 'zod';
+import { selectAppointmentsInOrder } from '../../redux/appointments/selectors';
+import { useAppSelector } from '../../redux/hooks';
 import { selectCurrency } from '../../redux/practice/selectors';
 import { selectServices } from '../../redux/services/selectors';
 import type { ScreenProps } from '../../types/navigation';
 import { formatShortDay, formatTimeRange } from '../../utils/format/dates';
 import { FormScreen } from '../forms/FormScreen';
-import { useForm } from '../forms/useForm';
-import { useNewId } from '../forms/useNewId';
 import { usePracticeClock } from '../schedule/usePracticeClock';
 import { describeService } from '../services/describeService';
 import { FirstServicePrompt } from '../services/FirstServicePrompt';
 import { Section } from '../ui/Card';
 import { Chips } from '../ui/Chips';
 import { FieldError } from '../ui/Field';
+import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 import { ClientChooser } from './ClientChooser';
 import { SlotChooser } from './SlotChooser';
+import { useAppointmentForm, type AppointmentValues } from './useAppointmentForm';
+import { useDiary } from './useDiary';
+import { WithAppointment } from './WithAppointment';
 
-export function NewAppointmentScreen({ navigation, route }: ScreenProps<'NewAppointment'>): ReactNode {
-  const api = useApi();
-  const { today, timeZone } = usePracticeClock();
-  const services = useAppSelector(selectServices);
+interface Props {
+  appointment?: Appointment;
+  preset?: Partial<AppointmentValues>;
+  date: LocalDate;
+  onSaved: (appointment: Appointment) => void;
+}
+
+type Offer = VisitLength & { id: string; name: string; priceMinor: number; currency: string };
+
+const NO_LENGTH = { durationMin: 0, bufferMin: 0 };
+
+function AppointmentEditor({ appointment, preset, date, onSaved }: Props): ReactNode {
+  const { timeZone } = usePracticeClock();
   const currency = useAppSelector(selectCurrency);
-  const [id] = useNewId();
-  const [date, setDate] = useState(localDate.safeParse(route.params?.date).data ?? today);
-  const serviceFor = (serviceId: string) =>
-    services.find((service) => service.id === serviceId) ?? services[0];
-  const form = useForm({
-    initial: { clientId: '', serviceId: '', startsAt: '', practitionerNote: '' },
-    schema: appointmentFields,
-    toRequest: (values) => ({ ...values, serviceId: serviceFor(values.serviceId)?.id }),
-    submit: (fields) =>
-      api('createAppointment', { id, ...fields }).then(() => navigation.replace('Appointment', { id })),
-  });
+  const booked = useAppSelector(selectAppointmentsInOrder);
+  // The appointment's own service stays on offer, on the terms that it was booked at.
+  const offers = useAppSelector(selectServices).flatMap((service): Offer[] =>
+    service.id === appointment?.serviceId
+      ? [{ ...appointment, id: service.id, name: service.name }]
+      : service.archived
+        ? []
+        : [{ ...service, currency }],
+  );
+  const offerOf = (serviceId?: string) => offers.find(({ id }) => id === serviceId);
+  const suggestService = (clientId: string) =>
+    (offerOf(booked.findLast((visit) => visit.clientId === clientId)?.serviceId) ?? offers[0])?.id;
+
+  const form = useAppointmentForm({ appointment, preset, suggestService, onSaved });
   const { clientId, serviceId, startsAt } = form.values;
-  const service = serviceFor(serviceId);
-  const start = Date.parse(startsAt);
-  const summary = service && startsAt !== '' && (
-    <Text variant="label" centered>
-      {formatShortDay(dateAt(start, timeZone))} ·{' '}
-      {formatTimeRange({ startsAt, endsAt: isoOf(visitInterval(start, service).end) }, timeZone)}
-    </Text>
+  const offer = offerOf(serviceId || suggestService(clientId));
+  const diary = useDiary(offer ?? NO_LENGTH, form.id);
+  const title = appointment ? 'Edit appointment' : 'New appointment';
+  const note = (
+    <TextField label="Note" multiline hint="Only you see this." {...form.text('practitionerNote')} />
   );
 
+  if (appointment && !isOpen(appointment.status)) {
+    const message =
+      appointment.status === 'cancelled'
+        ? 'This appointment has been cancelled.'
+        : 'This appointment is over, so only its note can change.';
+    return (
+      <FormScreen title={title} form={form} submitLabel="Save">
+        <Notice tone="info" icon="info" message={message} />
+        {note}
+      </FormScreen>
+    );
+  }
+
+  const start = Date.parse(startsAt);
+  const keepsTime = startsAt === appointment?.startsAt && serviceId === appointment.serviceId;
+  const summary = offer && startsAt !== '' && (
+    <>
+      <Text variant="label" centered>
+        {formatShortDay(dateAt(start, timeZone))} ·{' '}
+        {formatTimeRange({ startsAt, endsAt: isoOf(visitInterval(start, offer).end) }, timeZone)}
+      </Text>
+      <Notice tone="warning" message={!keepsTime && !form.failure && diary.warningFor(start)} />
+    </>
+  );
   return (
-    <FormScreen title="New appointment" form={form} submitLabel="Save" summary={summary}>
+    <FormScreen title={title} form={form} submitLabel="Save" summary={summary}>
       <ClientChooser
         clientId={clientId}
         error={form.errorOf('clientId')}
         onChange={(chosen) => form.set({ clientId: chosen })}
       />
-      {service ? (
-        <>
-          <Section title="Service">
-            <Chips
-              label="Service"
-              options={services.map((each) => ({
-                value: each.id,
-                label: each.name,
-                detail: describeService(each, currency),
-              }))}
-              value={service.id}
-              onChange={(chosen) => form.set({ serviceId: chosen, startsAt: '' })}
-            />
-          </Section>
-          <Section title="Time">
-            <FieldError error={form.errorOf('startsAt')} />
-            <SlotChooser
-              length={service}
-              date={date}
-              startsAt={startsAt}
-              onDate={(chosen) => {
-                setDate(chosen);
-                form.set({ startsAt: '' });
-              }}
-              onTime={(chosen) => form.set({ startsAt: chosen })}
-            />
-          </Section>
-        </>
-      ) : (
+      {offers.length === 0 ? (
         <FirstServicePrompt />
+      ) : (
+        <Section title="Service">
+          <Chips
+            label="Service"
+            options={offers.map((each) => ({
+              value: each.id,
+              label: each.name,
+              detail: describeService(each, each.currency),
+            }))}
+            value={offer?.id}
+            onChange={(chosen) => form.set({ serviceId: chosen })}
+          />
+          <FieldError error={form.errorOf('serviceId')} />
+        </Section>
       )}
-      <TextField label="Note" multiline hint="Only you see this." {...form.text('practitionerNote')} />
+      {offer && (
+        <Section title="Time">
+          <FieldError error={form.errorOf('startsAt')} />
+          <SlotChooser
+            diary={diary}
+            firstDate={date}
+            startsAt={startsAt}
+            onChange={(chosen) => form.set({ startsAt: chosen })}
+          />
+        </Section>
+      )}
+      {note}
     </FormScreen>
+  );
+}
+
+// A browser's address can hold anything.
+const presetInAddress = z.object({
+  date: localDate.optional(),
+  time: z.iso.time().optional(),
+  clientId: z.guid().optional(),
+});
+
+export function NewAppointmentScreen({ navigation, route }: ScreenProps<'NewAppointment'>): ReactNode {
+  const { today, timeZone } = usePracticeClock();
+  const { date = today, time, clientId = '' } = presetInAddress.safeParse(route.params).data ?? {};
+  const startsAt = time ? isoOf(instantOf(date, minutesOfTime(time), timeZone)) : '';
+  return (
+    <AppointmentEditor
+      date={date}
+      preset={{ clientId, startsAt }}
+      onSaved={({ id }) => navigation.replace('Appointment', { id })}
+    />
+  );
+}
+
+export function EditAppointmentScreen({ navigation, route }: ScreenProps<'EditAppointment'>): ReactNode {
+  const { timeZone } = usePracticeClock();
+  return (
+    <WithAppointment id={route.params.id}>
+      {(appointment) => (
+        <AppointmentEditor
+          appointment={appointment}
+          date={dateAt(Date.parse(appointment.startsAt), timeZone)}
+          onSaved={() => navigation.goBack()}
+        />
+      )}
+    </WithAppointment>
   );
 }

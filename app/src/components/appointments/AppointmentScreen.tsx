@@ -1,50 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
 import { dateAt, isOpen, type Appointment } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
 import { selectTimeZone } from '../../redux/practice/selectors';
 import type { ScreenProps } from '../../types/navigation';
-import { formatDuration, formatMoney } from '../../utils/format/amounts';
+import { addToCalendar } from '../../utils/device/calendar';
 import { formatFullDay, formatTimeRange } from '../../utils/format/dates';
-import { MissingScreen, StackScreen } from '../navigation/screens';
+import { ContactButtons } from '../clients/ContactButtons';
+import { ActionButton } from '../forms/ActionButton';
+import { StackScreen } from '../navigation/screens';
+import { NotesTimeline } from '../notes/NotesTimeline';
+import { describeService } from '../services/describeService';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Detail } from '../ui/Detail';
+import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
+import { MIN_TARGET } from '../ui/theme';
+import { Touchable } from '../ui/Touchable';
 import { CancelButton } from './CancelButton';
+import { StatusActions } from './StatusActions';
 import { StatusPill } from './statusLook';
 import { useAppointmentNames } from './useAppointmentNames';
+import { WithAppointment } from './WithAppointment';
 
 function AppointmentDetail({ appointment }: { appointment: Appointment }): ReactNode {
+  const navigation = useNavigation();
+  const { id, status, cancelledBy } = appointment;
   const timeZone = useAppSelector(selectTimeZone);
+  const client = useAppSelector((state) => state.records.clients[appointment.clientId ?? '']);
+  const instructions = useAppSelector((state) => state.records.services[appointment.serviceId]?.instructions);
   const { clientName, serviceName } = useAppointmentNames(appointment);
-  const { status, cancelledBy } = appointment;
+  const name = <Text variant="display">{clientName}</Text>;
   return (
-    <StackScreen title="Appointment">
-      <Column gap="xs">
-        <Row>
-          <StatusPill status={status} />
-        </Row>
-        <Text variant="display">{clientName}</Text>
-        <Text variant="strong">{formatTimeRange(appointment, timeZone)}</Text>
-        <Text color="muted">{formatFullDay(dateAt(Date.parse(appointment.startsAt), timeZone))}</Text>
+    <StackScreen
+      title="Appointment"
+      actions={
+        <Button
+          label="Edit"
+          variant="plain"
+          disabled={status === 'cancelled' || !client}
+          onPress={() => navigation.navigate('EditAppointment', { id })}
+        />
+      }
+    >
+      <Column>
+        <Column gap="xxs">
+          <Row>
+            <StatusPill status={status} />
+          </Row>
+          {client ? (
+            <Touchable onPress={() => navigation.navigate('Client', { id: client.id })}>
+              <Row gap="xs" style={{ minHeight: MIN_TARGET }}>
+                {name}
+                <Icon name="chevron-right" />
+              </Row>
+            </Touchable>
+          ) : (
+            name
+          )}
+          <Text variant="strong">{formatTimeRange(appointment, timeZone)}</Text>
+          <Text color="muted">{formatFullDay(dateAt(Date.parse(appointment.startsAt), timeZone))}</Text>
+        </Column>
+        <StatusActions appointment={appointment} />
+        {client && <ContactButtons client={client} />}
+        <Card>
+          <Detail label={serviceName} value={describeService(appointment, appointment.currency)} />
+          {cancelledBy && (
+            <Detail
+              label={cancelledBy === 'client' ? 'Cancelled by the client' : 'Cancelled by you'}
+              value={appointment.cancelReason ?? 'No reason given'}
+            />
+          )}
+          <Detail label="Client’s note" value={appointment.clientNote} />
+          <Detail label="Your note" value={appointment.practitionerNote} />
+          <Detail label="Preferences" value={client?.preferences} />
+          <Detail label="Special instructions" value={instructions} />
+        </Card>
       </Column>
-      <Card>
-        <Detail label="Service" value={`${serviceName} · ${formatDuration(appointment.durationMin)}`} />
-        <Detail label="Price" value={formatMoney(appointment.priceMinor, appointment.currency)} />
-        <Detail label="Your note" value={appointment.practitionerNote} />
-        {cancelledBy && (
-          <Detail
-            label={cancelledBy === 'client' ? 'Cancelled by the client' : 'Cancelled by you'}
-            value={appointment.cancelReason ?? 'No reason given'}
+      {client && <NotesTimeline client={client} appointmentId={id} />}
+      <Column gap="sm">
+        {isOpen(status) ? (
+          <ActionButton
+            label="Add to device calendar"
+            icon="calendar"
+            variant="soft"
+            action={() => addToCalendar({ ...appointment, title: `${clientName}: ${serviceName}` }, timeZone)}
           />
+        ) : (
+          client && (
+            <Button
+              label="Book again"
+              icon="repeat"
+              variant="soft"
+              onPress={() => navigation.navigate('NewAppointment', { clientId: client.id })}
+            />
+          )
         )}
-      </Card>
-      {isOpen(status) && <CancelButton appointment={appointment} />}
+        {status === 'confirmed' && <CancelButton appointment={appointment} />}
+      </Column>
     </StackScreen>
   );
 }
 
 export function AppointmentScreen({ route }: ScreenProps<'Appointment'>): ReactNode {
-  const appointment = useAppSelector((state) => state.records.appointments[route.params.id]);
-  return appointment ? <AppointmentDetail appointment={appointment} /> : <MissingScreen noun="appointment" />;
+  return (
+    <WithAppointment id={route.params.id}>
+      {(appointment) => <AppointmentDetail key={appointment.id} appointment={appointment} />}
+    </WithAppointment>
+  );
 }

@@ -17,6 +17,7 @@ const PARTIES: Option<Party>[] = [
 export function CancelButton({ appointment }: { appointment: Appointment }): ReactNode {
   const api = useApi();
   const [open, setOpen] = useState(false);
+  const declining = appointment.status === 'requested';
   const form = useForm({
     initial: { cancelledBy: 'practitioner' as Party, cancelReason: '' },
     schema: statusInput,
@@ -25,22 +26,34 @@ export function CancelButton({ appointment }: { appointment: Appointment }): Rea
   });
   return (
     <>
-      <Button label="Cancel appointment" icon="x" variant="danger" onPress={() => setOpen(true)} />
-      <Sheet title="Cancel this appointment?" open={open} onClose={() => setOpen(false)}>
-        <Field label="Who cancelled?">
-          <Chips
-            label="Who cancelled?"
-            options={PARTIES}
-            value={form.values.cancelledBy}
-            onChange={(cancelledBy) => form.set({ cancelledBy })}
-          />
-        </Field>
+      <Button
+        grow={declining}
+        label={declining ? 'Decline' : 'Cancel appointment'}
+        icon="x"
+        variant="danger"
+        onPress={() => setOpen(true)}
+      />
+      <Sheet
+        title={declining ? 'Decline this request?' : 'Cancel this appointment?'}
+        open={open}
+        onClose={() => setOpen(false)}
+      >
+        {!declining && (
+          <Field label="Who cancelled?">
+            <Chips
+              label="Who cancelled?"
+              options={PARTIES}
+              value={form.values.cancelledBy}
+              onChange={(cancelledBy) => form.set({ cancelledBy })}
+            />
+          </Field>
+        )}
         <TextField
           label="Reason"
-          hint="Cancelling frees the time, and cannot be undone."
+          hint="Only you see the reason. This frees the time, and cannot be undone."
           {...form.text('cancelReason')}
         />
-        <SubmitButton form={form} label="Yes, cancel it" destructive />
+        <SubmitButton form={form} label={declining ? 'Yes, decline it' : 'Yes, cancel it'} destructive />
       </Sheet>
     </>
   );

@@ -1,8 +1,9 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
-import { searchClients, selectClientsByName } from '../../redux/clients/selectors';
+import { type ReactNode } from 'react';
+import { selectClientsByLastVisit } from '../../redux/clients/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { ClientRow } from '../clients/ClientRow';
 import { NewClientButton } from '../clients/NewClientButton';
+import { useClientSearch } from '../clients/useClientSearch';
 import { Button } from '../ui/Button';
 import { RowGroup, Section } from '../ui/Card';
 import { FieldError } from '../ui/Field';
@@ -18,14 +19,12 @@ interface Props {
 }
 
 function ClientSearch({ error, onChange }: Props): ReactNode {
-  const [query, setQuery] = useState('');
-  const clients = useAppSelector(selectClientsByName);
-  const found = searchClients(clients, useDeferredValue(query));
+  const clients = useAppSelector(selectClientsByLastVisit);
+  const { found, box } = useClientSearch(clients);
+  const query = box.value;
   return (
     <Section title="Client" action={<NewClientButton query={query} onCreated={onChange} />}>
-      {clients.length > 0 && (
-        <SearchBox label="Search by name or phone" value={query} onChangeText={setQuery} />
-      )}
+      {clients.length > 0 && <SearchBox {...box} />}
       {found.length > 0 ? (
         <RowGroup>
           {found.slice(0, MAX_SHOWN).map((client) => (

@@ -1,6 +1,16 @@
-import { addDays, dateAt, isoOf, startOfWeek, type LocalDate, type VisitLength } from '@wellness/core';
+import {
+  addDays,
+  dateAt,
+  instantOf,
+  isoOf,
+  minutesAt,
+  minutesOfTime,
+  startOfWeek,
+  timeOfMinutes,
+  type LocalDate,
+} from '@wellness/core';
 import groupBy from 'lodash/groupBy';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { formatCount } from '../../utils/format/amounts';
 import { formatMonth, formatShortDay, formatTime } from '../../utils/format/dates';
 import { DatePager } from '../schedule/DatePager';
@@ -10,63 +20,99 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Chips } from '../ui/Chips';
 import { Column } from '../ui/Layout';
+import { PickerField } from '../ui/PickerField';
 import { Text } from '../ui/Text';
-import { useFreeSlots } from './useFreeSlots';
+import type { Diary } from './useDiary';
 
 const DAYS_SEARCHED = 365;
 
 interface Props {
-  length: VisitLength;
-  date: LocalDate;
+  diary: Diary;
+  firstDate: LocalDate;
   startsAt: string;
-  onDate: (date: LocalDate) => void;
-  onTime: (startsAt: string) => void;
+  onChange: (startsAt: string) => void;
 }
 
-export function SlotChooser({ length, date, startsAt, onDate, onTime }: Props): ReactNode {
+function NoSlots({
+  diary,
+  date,
+  onDate,
+}: {
+  diary: Diary;
+  date: LocalDate;
+  onDate: (date: LocalDate) => void;
+}): ReactNode {
   const { today, timeZone } = usePracticeClock();
-  const findSlots = useFreeSlots(length);
-  const week = groupBy(findSlots(startOfWeek(date), 7), (start) => dateAt(start, timeZone));
+  const [nextFree] = diary.findSlots(date > today ? date : today, DAYS_SEARCHED);
+  const nextDate = nextFree && dateAt(nextFree, timeZone);
+  return (
+    <Card>
+      <Text color="muted" centered>
+        {nextDate
+          ? 'No free times on this day.'
+          : 'No free times in the next year. Check your weekly hours in Settings.'}
+      </Text>
+      {!!nextDate && (
+        <Button
+          label={`Next free day: ${formatShortDay(nextDate)}`}
+          variant="soft"
+          onPress={() => onDate(nextDate)}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function SlotChooser({ diary, firstDate, startsAt, onChange }: Props): ReactNode {
+  const { today, timeZone } = usePracticeClock();
+  const [date, setDate] = useState(firstDate);
+  const [otherTime, setOtherTime] = useState(false);
+  const week = groupBy(diary.findSlots(startOfWeek(date), 7), (start) => dateAt(start, timeZone));
   const slots = week[date];
-  const [nextFree] = slots ? [] : findSlots(date > today ? date : today, DAYS_SEARCHED);
-  const nextFreeDate = nextFree === undefined ? undefined : dateAt(nextFree, timeZone);
+  const time = startsAt && timeOfMinutes(minutesAt(Date.parse(startsAt), timeZone));
+  const chooseTime = (day: LocalDate, chosen: string): void =>
+    onChange(chosen && isoOf(instantOf(day, minutesOfTime(chosen), timeZone)));
+  const chooseDate = (day: LocalDate): void => {
+    setDate(day);
+    if (day !== date) chooseTime(day, otherTime ? time : '');
+  };
   return (
     <Column gap="sm">
       <DatePager
-        title={formatMonth(date)}
         unit="week"
         date={date}
-        onChange={onDate}
-        onStep={(direction) => onDate(addDays(date, 7 * direction))}
-      />
+        onChange={chooseDate}
+        onStep={(direction) => chooseDate(addDays(date, 7 * direction))}
+      >
+        <Text variant="strong" aria-live="polite">
+          {formatMonth(date)}
+        </Text>
+      </DatePager>
       <WeekStrip
         date={date}
         today={today}
         describe={(day) => week[day] && formatCount(week[day].length, 'free time')}
-        onChange={onDate}
+        onChange={chooseDate}
       />
       {slots ? (
         <Chips
           label="Free times"
           options={slots.map((start) => ({ value: isoOf(start), label: formatTime(start, timeZone) }))}
           value={startsAt}
-          onChange={onTime}
+          onChange={onChange}
         />
       ) : (
-        <Card>
-          <Text color="muted" centered>
-            {nextFreeDate
-              ? 'No free times on this day.'
-              : 'No free times in the next year. Check your weekly hours in Settings.'}
-          </Text>
-          {nextFreeDate && (
-            <Button
-              label={`Next free day: ${formatShortDay(nextFreeDate)}`}
-              variant="soft"
-              onPress={() => onDate(nextFreeDate)}
-            />
-          )}
-        </Card>
+        <NoSlots diary={diary} date={date} onDate={chooseDate} />
+      )}
+      {otherTime ? (
+        <PickerField
+          mode="time"
+          label="Start time"
+          value={time}
+          onChange={(chosen) => chooseTime(date, chosen)}
+        />
+      ) : (
+        <Button label="Other time" icon="clock" variant="plain" onPress={() => setOtherTime(true)} />
       )}
     </Column>
   );

@@ -1,8 +1,16 @@
-import { WEEKDAYS, type HoursRule } from '@wellness/core';
+import {
+  DAY_MINUTES,
+  MAX_RANGES_PER_DAY,
+  minutesOfTime,
+  timeOfMinutes,
+  WEEKDAYS,
+  type HoursRule,
+} from '@wellness/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatWeekday } from '../../utils/format/dates';
 import type { Form } from '../forms/useForm';
+import { Button, IconButton } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { FieldError } from '../ui/Field';
 import { Column, Row } from '../ui/Layout';
@@ -10,12 +18,20 @@ import { Picker } from '../ui/Picker';
 import { Text } from '../ui/Text';
 import { space } from '../ui/theme';
 import { Toggle } from '../ui/Toggle';
+import { CopyHoursButton } from './CopyHoursButton';
 
 export const USUAL_HOURS = { startLocal: '09:00', endLocal: '17:00' };
 
 type HoursForm = Form<{ rules: HoursRule[] }>;
 
-function RangeFields({ form, rule, name }: { form: HoursForm; rule: HoursRule; name: string }): ReactNode {
+interface RangeProps {
+  form: HoursForm;
+  rule: HoursRule;
+  name: string;
+  removable: boolean;
+}
+
+function RangeFields({ form, rule, name, removable }: RangeProps): ReactNode {
   const { rules } = form.values;
   const index = rules.indexOf(rule);
   const error = form.errorOf(`rules.${index}.startLocal`) ?? form.errorOf(`rules.${index}.endLocal`);
@@ -44,19 +60,37 @@ function RangeFields({ form, rule, name }: { form: HoursForm; rule: HoursRule; n
             onChange={(end) => change({ endLocal: end.replace('00:00', '24:00') })}
           />
         </Column>
-      </Row>
+        {removable && (
+          <IconButton
+            label={`Remove ${name}`}
+            icon="x"
+            onPress={() => form.set({ rules: rules.filter((other) => other !== rule) })}
+          />
+        )}
+      </Row>{' '}
       <FieldError error={error} />
     </Column>
   );
+}
+
+/** Two hours, after an hour's break, or as much of that as fits before midnight. */
+function rangeAfter({ weekday, endLocal }: HoursRule): HoursRule {
+  const start = Math.min(minutesOfTime(endLocal || '12:00') + 60, DAY_MINUTES - 60);
+  return {
+    weekday,
+    startLocal: timeOfMinutes(start),
+    endLocal: timeOfMinutes(Math.min(start + 120, DAY_MINUTES)),
+  };
 }
 
 function DayFields({ form, weekday }: { form: HoursForm; weekday: number }): ReactNode {
   const { rules } = form.values;
   const name = formatWeekday(weekday);
   const ranges = rules.filter((rule) => rule.weekday === weekday);
+  const lastRange = ranges.at(-1);
   const otherDays = rules.filter((rule) => rule.weekday !== weekday);
   return (
-    <Column gap="sm" style={styles.day}>
+    <Column gap="xs" style={styles.day}>
       <Toggle
         label={name}
         value={ranges.length > 0}
@@ -65,11 +99,30 @@ function DayFields({ form, weekday }: { form: HoursForm; weekday: number }): Rea
       {ranges.map((rule, position) => (
         <RangeFields
           key={position}
+          removable={ranges.length > 1}
           form={form}
           rule={rule}
           name={position === 0 ? name : `${name} range ${position + 1}`}
         />
       ))}
+      {lastRange && (
+        <Row wrap gap="sm">
+          {ranges.length < MAX_RANGES_PER_DAY && (
+            <Button
+              label="Add hours"
+              fullLabel={`Add hours on ${name}`}
+              icon="plus"
+              variant="plain"
+              onPress={() => form.set({ rules: [...rules, rangeAfter(lastRange)] })}
+            />
+          )}
+          <CopyHoursButton
+            weekday={weekday}
+            rules={rules}
+            onChange={(copied) => form.set({ rules: copied })}
+          />
+        </Row>
+      )}
     </Column>
   );
 }
@@ -85,5 +138,5 @@ export function HoursFields({ form }: { form: HoursForm }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  day: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md },
+  day: { paddingHorizontal: space.lg, paddingVertical: space.xs },
 });

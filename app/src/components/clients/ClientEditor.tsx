@@ -1,23 +1,78 @@
-import { clientFields } from '@wellness/core';
+import type { Client } from '@wellness/core';
 import type { ReactNode } from 'react';
-import { useApi } from '../../redux/hooks';
+import { useApi, useAppSelector } from '../../redux/hooks';
 import type { ScreenProps } from '../../types/navigation';
+import { formatCount } from '../../utils/format/amounts';
 import { FormScreen } from '../forms/FormScreen';
-import { useForm } from '../forms/useForm';
-import { useNewId } from '../forms/useNewId';
-import { BLANK_CLIENT, ClientFields } from './ClientFields';
+import { RemoveButton } from '../forms/RemoveButton';
+import { MissingScreen } from '../navigation/screens';
+import { Button } from '../ui/Button';
+import { Column, Row } from '../ui/Layout';
+import { PickerField } from '../ui/PickerField';
+import { TextField } from '../ui/TextField';
+import { ContactFields } from './ContactFields';
+import { useClientForm } from './useClientForm';
+
+interface Props {
+  client?: Client;
+  onSaved: (client: Client) => void;
+  children?: ReactNode;
+}
+
+function ClientEditor({ client, onSaved, children }: Props): ReactNode {
+  const form = useClientForm(client, onSaved);
+  const { birthDate } = form.values;
+  return (
+    <FormScreen title={client ? 'Edit client' : 'New client'} form={form} submitLabel="Save">
+      <Column gap="lg">
+        <ContactFields form={form} isNew={!client} />
+        <Row style={{ alignItems: 'flex-end' }}>
+          <PickerField
+            grow
+            mode="date"
+            label="Date of birth"
+            error={form.errorOf('birthDate')}
+            value={birthDate}
+            onChange={(date) => form.set({ birthDate: date })}
+          />
+          {birthDate !== '' && (
+            <Button
+              label="Clear"
+              fullLabel="Clear date of birth"
+              variant="plain"
+              onPress={() => form.set({ birthDate: '' })}
+            />
+          )}
+        </Row>
+        <TextField
+          label="Preferences"
+          multiline
+          hint="Pressure, allergies, things to avoid. Only you see this."
+          {...form.text('preferences')}
+        />
+      </Column>
+      {children}
+    </FormScreen>
+  );
+}
 
 export function NewClientScreen({ navigation }: ScreenProps<'NewClient'>): ReactNode {
+  return <ClientEditor onSaved={({ id }) => navigation.replace('Client', { id })} />;
+}
+
+export function EditClientScreen({ navigation, route }: ScreenProps<'EditClient'>): ReactNode {
   const api = useApi();
-  const [id] = useNewId();
-  const form = useForm({
-    initial: BLANK_CLIENT,
-    schema: clientFields,
-    submit: (fields) => api('createClient', { id, ...fields }).then(() => navigation.goBack()),
-  });
+  const client = useAppSelector((state) => state.records.clients[route.params.id]);
+  if (!client) return <MissingScreen noun="client" />;
+  const message = `This erases their details and ${formatCount(client.noteCount, 'note')}, and cannot be undone. Their past appointments stay, as “Deleted client”.`;
   return (
-    <FormScreen title="New client" form={form} submitLabel="Save">
-      <ClientFields form={form} />
-    </FormScreen>
+    <ClientEditor client={client} onSaved={() => navigation.goBack()}>
+      <RemoveButton
+        label="Delete client"
+        question={{ title: `Delete ${client.fullName}?`, message }}
+        remove={() => api('deleteClient', { id: client.id })}
+        onRemoved={() => navigation.popToTop()}
+      />
+    </ClientEditor>
   );
 }

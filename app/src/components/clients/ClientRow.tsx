@@ -5,16 +5,17 @@ import { ListRow } from '../ui/ListRow';
 
 interface Props {
   client: Client;
+  detail?: string;
   trailing?: ReactNode;
   onPress?: () => void;
 }
 
-export function ClientRow({ client, ...row }: Props): ReactNode {
+export function ClientRow({ client, detail, ...row }: Props): ReactNode {
   return (
     <ListRow
       leading={<Avatar name={client.fullName} />}
       title={client.fullName}
-      detail={client.phone ?? client.email}
+      detail={detail ?? client.phone ?? client.email}
       {...row}
     />
   );

@@ -1,38 +1,73 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
-import { selectClientsByName } from '../../redux/clients/selectors';
+import { dateAt, type Client } from '@wellness/core';
+import { useState, type ReactNode } from 'react';
+import { selectClientsByLastVisit, selectClientsByName } from '../../redux/clients/selectors';
 import { useAppSelector } from '../../redux/hooks';
+import { formatRelativeDay } from '../../utils/format/dates';
+import { AddButton } from '../navigation/AddButton';
 import { TabScreen } from '../navigation/screens';
-import { Button, IconButton } from '../ui/Button';
-import { Divider } from '../ui/Card';
+import { usePracticeClock } from '../schedule/usePracticeClock';
 import { EmptyState } from '../ui/EmptyState';
+import { LongList } from '../ui/LongList';
+import { SearchBox } from '../ui/SearchBox';
+import { Segments } from '../ui/Segments';
 import { ClientRow } from './ClientRow';
+import { useClientSearch } from './useClientSearch';
+
+const ORDERS = [
+  { value: 'name', label: 'By name' },
+  { value: 'lastVisit', label: 'By last visit' },
+] as const;
 
 export function ClientsScreen(): ReactNode {
   const navigation = useNavigation();
-  const clients = useAppSelector(selectClientsByName);
-  const addClient = (): void => navigation.navigate('NewClient');
+  const { today, timeZone } = usePracticeClock();
+  const [order, setOrder] = useState<'name' | 'lastVisit'>('name');
+  const clients = useAppSelector(order === 'name' ? selectClientsByName : selectClientsByLastVisit);
+  const { found, box } = useClientSearch(clients);
+  const lastVisitOf = ({ lastVisitAt }: Client): string =>
+    lastVisitAt
+      ? `Last visit: ${formatRelativeDay(dateAt(Date.parse(lastVisitAt), timeZone), today)}`
+      : 'No visits yet';
   return (
     <TabScreen
       title="Clients"
       ownScroll
-      actions={<IconButton label="New client" icon="plus" variant="primary" onPress={addClient} />}
+      actions={<AddButton label="New client" onPress={() => navigation.navigate('NewClient')} />}
+      toolbar={
+        clients.length > 0 && (
+          <>
+            <SearchBox {...box} />
+            <Segments label="Order" options={ORDERS} value={order} onChange={setOrder} />
+          </>
+        )
+      }
     >
-      <FlashList
-        data={clients}
-        keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={{ disabled: true }}
-        ItemSeparatorComponent={Divider}
-        renderItem={({ item }) => <ClientRow client={item} />}
-        ListEmptyComponent={
-          <EmptyState
-            icon="users"
-            title="No clients yet"
-            message="Add them here, or as you book their first visit."
-          >
-            <Button label="Add client" icon="plus" onPress={addClient} />
-          </EmptyState>
+      <LongList
+        items={found}
+        keyOf={({ id }) => id}
+        view={`${order} ${box.value}`}
+        renderItem={(client) => (
+          <ClientRow
+            client={client}
+            detail={order === 'name' ? undefined : lastVisitOf(client)}
+            onPress={() => navigation.navigate('Client', { id: client.id })}
+          />
+        )}
+        empty={
+          clients.length > 0 ? (
+            <EmptyState
+              icon="search"
+              title="Nobody matches"
+              message="Try part of the name, or the last digits of the phone."
+            />
+          ) : (
+            <EmptyState
+              icon="users"
+              title="No clients yet"
+              message="Add them with the + button, or as you book their first visit."
+            />
+          )
         }
       />
     </TabScreen>

@@ -10,8 +10,18 @@ import type { IconName } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import type { Tone } from '../ui/theme';
 
-const KINDS: Record<Activity['kind'], { label: string; icon: IconName; tone: Tone }> = {
+const KINDS: Record<
+  Activity['kind'] | NonNullable<Activity['detail']>,
+  { label: string; icon: IconName; tone: Tone }
+> = {
   booked: { label: 'Booked', icon: 'calendar', tone: 'accent' },
+  changed: { label: 'Changed', icon: 'edit-2', tone: 'info' },
+  completed: { label: 'Completed', icon: 'check-circle', tone: 'info' },
+  requested: { label: 'Requested', icon: 'help-circle', tone: 'warning' },
+  moved: { label: 'Moved', icon: 'corner-up-right', tone: 'info' },
+  accepted: { label: 'Accepted', icon: 'check', tone: 'accent' },
+  declined: { label: 'Declined', icon: 'x', tone: 'danger' },
+  no_show: { label: 'No-show', icon: 'user-x', tone: 'danger' },
   cancelled: { label: 'Cancelled', icon: 'x', tone: 'danger' },
   client_added: { label: 'New client', icon: 'user-plus', tone: 'info' },
 };
@@ -19,15 +29,19 @@ const KINDS: Record<Activity['kind'], { label: string; icon: IconName; tone: Ton
 export function ActivityRow({ item }: { item: Activity }): ReactNode {
   const navigation = useNavigation();
   const { today, timeZone } = usePracticeClock();
-  const clientName = useAppSelector((state) => selectClientName(state, item.clientId ?? ''));
-  const { label, ...look } = KINDS[item.kind];
-  const { appointmentId } = item;
+  const clientName = useAppSelector((state) => selectClientName(state, item.clientId));
+  const { label, ...look } = KINDS[item.detail ?? item.kind];
+  const { appointmentId, clientId } = item;
+  const open = (): void =>
+    appointmentId
+      ? navigation.navigate('Appointment', { id: appointmentId })
+      : navigation.navigate('Client', { id: clientId ?? '' });
   return (
     <ListRow
       leading={<IconDisc {...look} />}
       title={`${label}: ${clientName}`}
       detail={formatMoment(Date.parse(item.at), timeZone, today)}
-      onPress={appointmentId ? () => navigation.navigate('Appointment', { id: appointmentId }) : undefined}
+      onPress={(appointmentId ?? clientId) ? open : undefined}
     />
   );
 }

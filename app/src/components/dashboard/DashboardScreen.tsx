@@ -1,54 +1,78 @@
 import { useNavigation } from '@react-navigation/native';
-import { isoOf } from '@wellness/core';
+import { daysFrom, isoOf, startOfWeek } from '@wellness/core';
+import sumBy from 'lodash/sumBy';
 import type { ReactNode } from 'react';
 import { selectRecentActivity } from '../../redux/activity/selectors';
 import {
   selectAppointmentsByDay,
   selectNextAppointment,
+  selectRequests,
   withoutCancelled,
 } from '../../redux/appointments/selectors';
 import { useAppSelector } from '../../redux/hooks';
-import { selectServices } from '../../redux/services/selectors';
-import { formatCount } from '../../utils/format/amounts';
+import { selectActiveServices } from '../../redux/services/selectors';
+import { formatCount, formatHours } from '../../utils/format/amounts';
 import { formatLongDay } from '../../utils/format/dates';
+import { AppointmentRow } from '../appointments/AppointmentRow';
+import { AddButton } from '../navigation/AddButton';
 import { TabScreen } from '../navigation/screens';
 import { usePracticeClock } from '../schedule/usePracticeClock';
 import { FirstServicePrompt } from '../services/FirstServicePrompt';
-import { IconButton } from '../ui/Button';
 import { Card, RowGroup, Section } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
+import { GrowingList } from '../ui/GrowingList';
 import { Text } from '../ui/Text';
 import { ActivityRow } from './ActivityRow';
 import { NextAppointmentCard } from './NextAppointmentCard';
 
+function TodaysAppointments(): ReactNode {
+  const { today } = usePracticeClock();
+  const byDay = useAppSelector(selectAppointmentsByDay);
+  const todays = withoutCancelled(byDay.get(today));
+  const week = daysFrom(startOfWeek(today), 7).flatMap((day) => withoutCancelled(byDay.get(day)));
+  const weekHours = `${formatHours(sumBy(week, 'durationMin'))} booked this week`;
+  if (todays.length === 0)
+    return (
+      <Card>
+        <EmptyState icon="sun" title="No appointments today" message={weekHours} />
+      </Card>
+    );
+  return (
+    <Section title={`${formatCount(todays.length, 'appointment')} today`}>
+      <Text color="muted">{weekHours}</Text>
+      <RowGroup>
+        {todays.map((appointment) => (
+          <AppointmentRow key={appointment.id} appointment={appointment} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
 export function DashboardScreen(): ReactNode {
   const navigation = useNavigation();
   const { now, today } = usePracticeClock();
-  const todays = withoutCancelled(useAppSelector((state) => selectAppointmentsByDay(state).get(today)));
   const next = useAppSelector((state) => selectNextAppointment(state, isoOf(now)));
-  const hasServices = useAppSelector((state) => selectServices(state).length > 0);
+  const requests = useAppSelector(selectRequests);
+  const hasServices = useAppSelector((state) => selectActiveServices(state).length > 0);
   const activity = useAppSelector(selectRecentActivity);
   return (
     <TabScreen
       title="Today"
       subtitle={formatLongDay(today)}
-      actions={
-        <IconButton
-          label="New appointment"
-          icon="plus"
-          variant="primary"
-          onPress={() => navigation.navigate('NewAppointment')}
-        />
-      }
+      actions={<AddButton label="New appointment" onPress={() => navigation.navigate('NewAppointment')} />}
     >
       {next && <NextAppointmentCard appointment={next} />}
-      <Card>
-        {todays.length > 0 ? (
-          <Text variant="title">{formatCount(todays.length, 'appointment')} today</Text>
-        ) : (
-          <EmptyState icon="sun" title="No appointments today" message="Book one with the + button." />
-        )}
-      </Card>
+      {requests.length > 0 && (
+        <Section title={`${formatCount(requests.length, 'request')} waiting`}>
+          <GrowingList
+            items={requests}
+            first={2}
+            renderItem={(request) => <AppointmentRow key={request.id} appointment={request} withDate />}
+          />
+        </Section>
+      )}
+      <TodaysAppointments />
       {!hasServices && <FirstServicePrompt />}
       {activity.length > 0 && (
         <Section title="Recent activity">

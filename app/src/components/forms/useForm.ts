@@ -3,7 +3,7 @@ import { useFormik } from 'formik';
 import type * as z from 'zod';
 import type { ApiFailure } from '../../types/api';
 
-interface Options<Values, Schema extends z.ZodType> {
+export interface FormOptions<Values, Schema extends z.ZodType> {
   initial: Values;
   /** The schema that the server checks the same request with. */
   schema: Schema;
@@ -11,7 +11,11 @@ interface Options<Values, Schema extends z.ZodType> {
   toRequest?: (values: Values) => unknown;
   /** Complaints about typed text that never reaches the schema. */
   check?: (values: Values) => FieldErrors;
-  submit: (request: z.output<Schema>, values: Values) => Promise<unknown>;
+  submit: (
+    request: z.output<Schema>,
+    values: Values,
+    set: (changes: Partial<Values>) => void,
+  ) => Promise<unknown>;
 }
 
 export interface FormStatus {
@@ -32,11 +36,12 @@ export interface Form<Values> extends FormStatus {
     value: string;
     onChangeText: (text: string) => void;
     error?: string;
+    hint?: string;
   };
 }
 
 export function useForm<Values extends object, Schema extends z.ZodType>(
-  options: Options<Values, Schema>,
+  options: FormOptions<Values, Schema>,
 ): Form<Values> {
   const parse = (values: Values) => options.schema.safeParse(options.toRequest?.(values) ?? values);
   const formik = useFormik<Values>({
@@ -45,14 +50,19 @@ export function useForm<Values extends object, Schema extends z.ZodType>(
       const { error } = parse(values);
       return { ...(error && fieldErrorsOf(error)), ...options.check?.(values) };
     },
-    async onSubmit(values, { setErrors, setStatus }) {
+    async onSubmit(values, { setErrors, setStatus, setValues }) {
       setStatus(undefined);
       try {
-        await options.submit(parse(values).data as z.output<Schema>, values);
+        await options.submit(
+          parse(values).data as z.output<Schema>,
+          values,
+          (changes) => void setValues((typed) => ({ ...typed, ...changes }), false),
+        );
       } catch (thrown) {
         const { fields, message } = thrown as ApiFailure;
         if (fields) setErrors(fields as never);
-        else setStatus(message);
+        // A refusal of something that the form has no field for must still be seen.
+        if (!Object.keys(fields ?? {}).some((field) => field in values)) setStatus(message);
       }
     },
   });

@@ -4,14 +4,23 @@ import type { ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
 import { selectStage } from '../../redux/session/selectors';
 import type { StackParams } from '../../types/navigation';
+import { ChangePasswordScreen } from '../account/ChangePasswordScreen';
 import { CreateAccountScreen } from '../account/CreateAccountScreen';
+import { DeleteAccountScreen } from '../account/DeleteAccountScreen';
+import { ForgotPasswordScreen } from '../account/ForgotPasswordScreen';
+import { ResetPasswordScreen } from '../account/ResetPasswordScreen';
 import { SignInScreen } from '../account/SignInScreen';
-import { NewAppointmentScreen } from '../appointments/AppointmentEditor';
+import { EditAppointmentScreen, NewAppointmentScreen } from '../appointments/AppointmentEditor';
 import { AppointmentScreen } from '../appointments/AppointmentScreen';
+import { EditTimeOffScreen, NewTimeOffScreen } from '../availability/TimeOffEditor';
+import { TimeOffScreen } from '../availability/TimeOffScreen';
 import { WeeklyHoursScreen } from '../availability/WeeklyHoursScreen';
-import { NewClientScreen } from '../clients/ClientEditor';
+import { EditClientScreen, NewClientScreen } from '../clients/ClientEditor';
+import { ClientScreen } from '../clients/ClientScreen';
+import { EditNoteScreen } from '../notes/NoteEditor';
 import { OnboardingScreen } from '../onboarding/OnboardingScreen';
 import { EditServiceScreen, NewServiceScreen } from '../services/ServiceEditor';
+import { ProfileScreen } from '../settings/ProfileScreen';
 import { useColors } from '../ui/theme';
 import { linking } from './linking';
 import { StartingScreen } from './StartingScreen';
@@ -24,6 +33,7 @@ const SCREENS = {
     <>
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />
+      <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
     </>
   ),
   onboarding: <Stack.Screen name="Onboarding" component={OnboardingScreen} />,
@@ -32,10 +42,20 @@ const SCREENS = {
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Appointment" component={AppointmentScreen} />
       <Stack.Screen name="NewAppointment" component={NewAppointmentScreen} />
+      <Stack.Screen name="EditAppointment" component={EditAppointmentScreen} />
+      <Stack.Screen name="Client" component={ClientScreen} />
       <Stack.Screen name="NewClient" component={NewClientScreen} />
+      <Stack.Screen name="EditClient" component={EditClientScreen} />
+      <Stack.Screen name="EditNote" component={EditNoteScreen} />
       <Stack.Screen name="NewService" component={NewServiceScreen} />
       <Stack.Screen name="EditService" component={EditServiceScreen} />
       <Stack.Screen name="WeeklyHours" component={WeeklyHoursScreen} />
+      <Stack.Screen name="TimeOff" component={TimeOffScreen} />
+      <Stack.Screen name="NewTimeOff" component={NewTimeOffScreen} />
+      <Stack.Screen name="EditTimeOff" component={EditTimeOffScreen} />
+      <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </>
   ),
 };
@@ -48,7 +68,10 @@ export function Root(): ReactNode {
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } };
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>{SCREENS[stage]}</Stack.Navigator>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {SCREENS[stage]}
+        <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+      </Stack.Navigator>
     </NavigationContainer>
   );
 }

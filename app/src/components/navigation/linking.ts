@@ -9,6 +9,8 @@ export const linking: LinkingOptions<StackParams> = {
     screens: {
       SignIn: 'sign-in',
       CreateAccount: 'create-account',
+      ForgotPassword: 'forgot-password',
+      ResetPassword: 'reset-password',
       Onboarding: 'welcome',
       Tabs: {
         screens: {
@@ -21,10 +23,20 @@ export const linking: LinkingOptions<StackParams> = {
       },
       NewAppointment: 'appointments/new',
       Appointment: 'appointments/:id',
+      EditAppointment: 'appointments/:id/edit',
       NewClient: 'clients/new',
+      Client: 'clients/:id',
+      EditClient: 'clients/:id/edit',
+      EditNote: 'notes/:id',
       NewService: 'services/new',
       EditService: 'services/:id',
       WeeklyHours: 'settings/hours',
+      TimeOff: 'settings/time-off',
+      NewTimeOff: 'settings/time-off/new',
+      EditTimeOff: 'settings/time-off/:id',
+      Profile: 'settings/profile',
+      ChangePassword: 'settings/password',
+      DeleteAccount: 'settings/delete-account',
     },
   },
 };

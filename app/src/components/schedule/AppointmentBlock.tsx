@@ -11,20 +11,20 @@ import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { radius, space, tones, useColors } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
-import { POINTS_PER_MINUTE, placeOnTimeline } from './timelineScale';
+import { placeOnTimeline, POINTS_PER_MINUTE } from './timelineScale';
 
 const MIN_HEIGHT = 22;
 const TWO_LINE_HEIGHT = 44;
 
-export function AppointmentBlock({
-  block,
-  origin,
-  timeZone,
-}: {
+interface Props {
   block: Block;
   origin: number;
   timeZone: string;
-}): ReactNode {
+  /** In a week's column there is room only for a first name. */
+  narrow: boolean;
+}
+
+export function AppointmentBlock({ block, origin, timeZone, narrow }: Props): ReactNode {
   const { appointment, lane, lanes } = block;
   const navigation = useNavigation();
   const colors = useColors();
@@ -32,6 +32,7 @@ export function AppointmentBlock({
   const status = STATUS_LOOK[appointment.status];
   const { ink, wash } = tones[status.tone];
   const { top, height } = placeOnTimeline(block, origin);
+  const struck = appointment.status === 'cancelled' && styles.struck;
   const time = formatTimeRange(appointment, timeZone);
   return (
     <View style={[styles.slot, { top, left: `${(100 * lane) / lanes}%`, width: `${100 / lanes}%` }]}>
@@ -40,6 +41,7 @@ export function AppointmentBlock({
         onPress={() => navigation.navigate('Appointment', { id: appointment.id })}
         style={[
           styles.block,
+          narrow && styles.narrow,
           {
             height: Math.max(height - 1, MIN_HEIGHT),
             backgroundColor: colors[wash],
@@ -47,21 +49,44 @@ export function AppointmentBlock({
           },
         ]}
       >
-        <Row gap="xs">
-          <Icon name={status.icon} color={ink} size={13} />
-          <Text
-            variant="label"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.2}
-            style={appointment.status === 'cancelled' && styles.struck}
-          >
-            {clientName}
-          </Text>
-        </Row>
-        {height >= TWO_LINE_HEIGHT && (
-          <Text variant="small" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
-            {time} · {serviceName}
-          </Text>
+        {narrow ? (
+          <>
+            <Text
+              variant="caption"
+              numberOfLines={1}
+              ellipsizeMode="clip"
+              allowFontScaling={false}
+              style={[styles.firstName, struck]}
+            >
+              {clientName.split(' ')[0]}
+            </Text>
+            <Icon name={status.icon} color={ink} size={12} />
+          </>
+        ) : (
+          <>
+            <Row gap="xs">
+              <Icon name={status.icon} color={ink} size={13} />
+              <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2} style={struck}>
+                {clientName}
+              </Text>
+              {height < TWO_LINE_HEIGHT && (
+                <Text
+                  variant="small"
+                  color={ink}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.2}
+                  style={styles.rest}
+                >
+                  {time} · {serviceName}
+                </Text>
+              )}
+            </Row>
+            {height >= TWO_LINE_HEIGHT && (
+              <Text variant="small" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                {time} · {serviceName}
+              </Text>
+            )}
+          </>
         )}
       </Touchable>
       {isOpen(appointment.status) && appointment.bufferMin > 0 && (
@@ -77,7 +102,7 @@ export function AppointmentBlock({
 }
 
 const styles = StyleSheet.create({
-  slot: { position: 'absolute', paddingHorizontal: space.xxs, pointerEvents: 'box-none' },
+  slot: { position: 'absolute', paddingHorizontal: 1, pointerEvents: 'box-none' },
   block: {
     borderLeftWidth: 3,
     borderRadius: radius.sm,
@@ -91,5 +116,8 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radius.sm,
     borderBottomRightRadius: radius.sm,
   },
+  narrow: { borderLeftWidth: 2, paddingHorizontal: space.xxs },
+  firstName: { flexShrink: 0 },
+  rest: { flex: 1 },
   struck: { textDecorationLine: 'line-through' },
 });

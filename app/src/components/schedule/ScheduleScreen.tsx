@@ -1,53 +1,99 @@
 import { useNavigation } from '@react-navigation/native';
-import { addDays, type LocalDate } from '@wellness/core';
+import { addDays, addMonths, daysFrom, startOfWeek, type LocalDate } from '@wellness/core';
 import { useState, type ReactNode } from 'react';
-import { selectAppointmentsByDay, withoutCancelled } from '../../redux/appointments/selectors';
+import { View } from 'react-native';
+import { selectAppointmentsByDay } from '../../redux/appointments/selectors';
 import { useAppSelector } from '../../redux/hooks';
-import { formatCount } from '../../utils/format/amounts';
-import { formatLongDay } from '../../utils/format/dates';
+import { formatDayAndMonth, formatLongDay, formatShortMonth } from '../../utils/format/dates';
+import { AddButton } from '../navigation/AddButton';
+import { HistoryNotice } from '../navigation/HistoryNotice';
 import { TabScreen } from '../navigation/screens';
-import { IconButton } from '../ui/Button';
+import { Button } from '../ui/Button';
+import { Segments } from '../ui/Segments';
+import { space } from '../ui/theme';
 import { DatePager } from './DatePager';
+import { describeDay } from './describeDay';
+import { monthGridOf, MonthView } from './MonthView';
 import { Timeline } from './Timeline';
+import { GUTTER_WIDTH } from './timelineScale';
+import { useOldAppointments } from './useOldAppointments';
 import { usePracticeClock } from './usePracticeClock';
 import { WeekStrip } from './WeekStrip';
+
+const VIEWS = {
+  day: { label: 'Day', datesOf: (date: LocalDate) => [date], step: addDays, describe: formatLongDay },
+  week: {
+    label: 'Week',
+    datesOf: (date: LocalDate) => daysFrom(startOfWeek(date), 7),
+    step: (date: LocalDate, weeks: number) => addDays(date, 7 * weeks),
+    describe: (date: LocalDate) =>
+      [0, 6].map((days) => formatDayAndMonth(addDays(startOfWeek(date), days))).join(' – '),
+  },
+  month: { label: 'Month', datesOf: monthGridOf, step: addMonths, describe: formatLongDay },
+};
+
+type ViewName = keyof typeof VIEWS;
+
+const VIEW_OPTIONS = Object.entries(VIEWS).map(([value, { label }]) => ({ value: value as ViewName, label }));
 
 export function ScheduleScreen(): ReactNode {
   const navigation = useNavigation();
   const { today } = usePracticeClock();
   const byDay = useAppSelector(selectAppointmentsByDay);
+  const [view, setView] = useState<ViewName>('day');
+  // Until a date is chosen, the schedule follows today past midnight.
   const [chosen, setDate] = useState<LocalDate>();
   const date = chosen ?? today;
-  const describe = (day: LocalDate): string | undefined => {
-    const { length } = withoutCancelled(byDay.get(day));
-    return length > 0 ? formatCount(length, 'appointment') : undefined;
+  const { datesOf, step, describe } = VIEWS[view];
+  const dates = datesOf(date);
+  const history = useOldAppointments(date, dates[0] ?? date);
+  const openDay = (day: LocalDate): void => {
+    setDate(day);
+    setView('day');
   };
   return (
     <TabScreen
-      title="Schedule"
+      title={formatShortMonth(date)}
+      subtitle={describe(date)}
       ownScroll
       actions={
-        <IconButton
-          label="New appointment"
-          icon="plus"
-          variant="primary"
-          onPress={() => navigation.navigate('NewAppointment', { date })}
-        />
+        <>
+          {date !== today && <Button label="Today" variant="plain" onPress={() => setDate(undefined)} />}
+          <AddButton
+            label="New appointment"
+            onPress={() => navigation.navigate('NewAppointment', { date })}
+          />
+        </>
       }
       toolbar={
         <>
           <DatePager
-            title={formatLongDay(date)}
-            unit="day"
+            unit={view}
             date={date}
             onChange={setDate}
-            onStep={(direction) => setDate(addDays(date, direction))}
-          />
-          <WeekStrip date={date} today={today} describe={describe} onChange={setDate} />
+            onStep={(direction) => setDate(step(date, direction))}
+          >
+            <Segments label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
+          </DatePager>
+          {view !== 'month' && (
+            <View style={view === 'week' && { marginLeft: GUTTER_WIDTH - space.lg }}>
+              <WeekStrip
+                date={date}
+                today={today}
+                describe={(day) => describeDay(byDay.get(day))}
+                onChange={openDay}
+              />
+            </View>
+          )}
+          <HistoryNotice status={history} noun="appointments" />
         </>
       }
     >
-      <Timeline date={date} />
+      {view === 'month' ? (
+        <MonthView date={date} today={today} onChange={setDate} />
+      ) : (
+        <Timeline dates={dates} />
+      )}
     </TabScreen>
   );
 }

@@ -1,6 +1,7 @@
 import { addDays, minutesAt, type Interval, type LocalDate } from '@wellness/core';
 import range from 'lodash/range';
 import type { ReactNode } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { selectAppointmentsByDay } from '../../redux/appointments/selectors';
 import { useAppSelector } from '../../redux/hooks';
@@ -10,27 +11,38 @@ import { layOutDay, visibleMinutes } from '../../utils/schedule/dayLayout';
 import { Text } from '../ui/Text';
 import { space, themedStyles } from '../ui/theme';
 import { AppointmentBlock } from './AppointmentBlock';
-import { placeOnTimeline } from './timelineScale';
+import { FreeTime } from './FreeTime';
+import { GUTTER_WIDTH, placeOnTimeline } from './timelineScale';
 import { usePracticeClock } from './usePracticeClock';
 
-export function Timeline({ date }: { date: LocalDate }): ReactNode {
+/** A column for each date, with blocks as tall as their duration and unavailable time greyed. */
+export function Timeline({ dates }: { dates: LocalDate[] }): ReactNode {
   const styles = useStyles();
   const { now, today, timeZone } = usePracticeClock();
   const hours = useAppSelector(selectWorkingHours);
   const byDay = useAppSelector(selectAppointmentsByDay);
-  const day = layOutDay(
-    date,
-    hours,
-    [addDays(date, -1), date].flatMap((each) => byDay.get(each) ?? []),
+  const days = dates.map((date) =>
+    layOutDay(
+      date,
+      hours,
+      [addDays(date, -1), date].flatMap((each) => byDay.get(each) ?? []),
+    ),
   );
-  const visible = visibleMinutes([day]);
+  const visible = visibleMinutes(days);
   const place = (minutes: Interval) => placeOnTimeline(minutes, visible.start);
   const topOf = (minute: number) => ({ top: place({ start: minute, end: minute }).top });
   const hourMarks = range(visible.start, visible.end, 60);
   const nowMinute = minutesAt(now, timeZone);
 
+  const nowInView = nowMinute >= visible.start && nowMinute <= visible.end;
+  const scroller = useRef<ScrollView>(null);
+  const [firstOffset] = useState(
+    nowInView && dates.includes(today) ? Math.max(0, topOf(nowMinute - 120).top) : 0,
+  );
+  useEffect(() => scroller.current?.scrollTo({ y: firstOffset, animated: false }), [firstOffset]);
+
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={styles.timeline}>
+    <ScrollView ref={scroller} tabIndex={0} contentContainerStyle={styles.timeline}>
       <View aria-hidden style={styles.gutter}>
         {hourMarks.map((minute) => (
           <Text
@@ -44,24 +56,41 @@ export function Timeline({ date }: { date: LocalDate }): ReactNode {
           </Text>
         ))}
       </View>
-      <View style={[styles.day, { height: place(visible).height }]}>
-        {day.open.map((open) => (
-          <View key={open.start} style={[styles.open, place(open)]} />
+      <View style={[styles.days, { height: place(visible).height }]}>
+        <View style={styles.layer}>
+          {days.map(({ open }, column) => (
+            <View key={column} style={styles.day}>
+              {open.map((minutes, index) => (
+                <View key={index} style={[styles.open, place(minutes)]} />
+              ))}
+            </View>
+          ))}
+          {hourMarks.map((minute) => (
+            <View key={minute} style={[styles.hourLine, topOf(minute)]} />
+          ))}
+        </View>
+        {/* Keys are positions, so that paging updates the views in place. */}
+        {days.map(({ date, free, blocks }, column) => (
+          <View key={column} style={[styles.day, column > 0 && styles.nextDay]}>
+            {date === today && nowInView && (
+              <View style={[styles.nowLine, topOf(nowMinute)]}>
+                <View style={styles.nowDot} />
+              </View>
+            )}
+            {free.map((minutes, index) => (
+              <FreeTime key={index} date={date} free={minutes} origin={visible.start} />
+            ))}
+            {blocks.map((block, index) => (
+              <AppointmentBlock
+                key={index}
+                block={block}
+                origin={visible.start}
+                timeZone={timeZone}
+                narrow={days.length > 1}
+              />
+            ))}
+          </View>
         ))}
-        {hourMarks.map((minute) => (
-          <View key={minute} style={[styles.hourLine, topOf(minute)]} />
-        ))}
-        {day.blocks.map((block) => (
-          <AppointmentBlock
-            key={block.appointment.id}
-            block={block}
-            origin={visible.start}
-            timeZone={timeZone}
-          />
-        ))}
-        {date === today && nowMinute >= visible.start && nowMinute <= visible.end && (
-          <View style={[styles.nowLine, topOf(nowMinute)]} />
-        )}
       </View>
     </ScrollView>
   );
@@ -71,10 +100,21 @@ const across = { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' 
 
 const useStyles = themedStyles((colors) => ({
   timeline: { flexDirection: 'row', paddingVertical: space.md, paddingRight: space.lg },
-  gutter: { width: 56 },
+  gutter: { width: GUTTER_WIDTH },
   hourMark: { position: 'absolute', right: space.sm, marginTop: -space.sm },
-  day: { flex: 1, backgroundColor: colors.sunken },
+  days: { flex: 1, flexDirection: 'row', backgroundColor: colors.sunken },
+  layer: { ...across, top: 0, bottom: 0, flexDirection: 'row' },
+  day: { flex: 1 },
+  nextDay: { boxShadow: `inset 1px 0 ${colors.line}` },
   open: { ...across, backgroundColor: colors.surface },
   hourLine: { ...across, height: 1, backgroundColor: colors.line },
+  nowDot: {
+    width: 10,
+    height: 10,
+    margin: -4,
+    marginLeft: -8,
+    borderRadius: 5,
+    backgroundColor: colors.danger,
+  },
   nowLine: { ...across, height: 2, backgroundColor: colors.danger },
 }));

@@ -16,11 +16,11 @@ export function WeekStrip({ date, today, describe, onChange }: Props): ReactNode
   const colors = useColors();
   return (
     <Row gap="xxs" role="radiogroup" aria-label="Day">
-      {daysFrom(startOfWeek(date), 7).map((day) => {
+      {daysFrom(startOfWeek(date), 7).map((day, column) => {
         const description = describe(day);
         return (
           <DayButton
-            key={day}
+            key={column}
             date={day}
             today={today}
             withWeekday

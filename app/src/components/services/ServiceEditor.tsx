@@ -12,11 +12,12 @@ import { useApi, useAppSelector } from '../../redux/hooks';
 import { selectCurrency } from '../../redux/practice/selectors';
 import type { ScreenProps } from '../../types/navigation';
 import { FormScreen } from '../forms/FormScreen';
-import { useForm } from '../forms/useForm';
-import { useNewId } from '../forms/useNewId';
+import { useRecordForm } from '../forms/useRecordForm';
 import { MissingScreen } from '../navigation/screens';
 import { Column } from '../ui/Layout';
 import { TextField } from '../ui/TextField';
+import { Toggle } from '../ui/Toggle';
+import { RetireService } from './RetireService';
 
 const minutesIn = (typed: string): number => Number(toAsciiDigits(typed).replace(/min\w*\.?/i, ''));
 
@@ -24,14 +25,17 @@ function ServiceEditor({ service }: { service?: Service }): ReactNode {
   const navigation = useNavigation();
   const api = useApi();
   const currency = useAppSelector(selectCurrency);
-  const [newServiceId] = useNewId();
-  const form = useForm({
-    initial: {
-      name: service?.name ?? '',
-      durationMin: String(service?.durationMin ?? 60),
-      priceMinor: service ? priceText(service.priceMinor, currency) : '',
-      bufferMin: String(service?.bufferMin ?? 0),
-    },
+  const form = useRecordForm({
+    record: service,
+    valuesOf: (stored) => ({
+      name: stored?.name ?? '',
+      category: stored?.category ?? '',
+      durationMin: String(stored?.durationMin ?? 60),
+      priceMinor: stored ? priceText(stored.priceMinor, currency) : '',
+      bufferMin: String(stored?.bufferMin ?? 0),
+      instructions: stored?.instructions ?? '',
+      bookableOnline: stored?.bookableOnline ?? false,
+    }),
     schema: serviceFields,
     toRequest(values) {
       const price = parsePrice(values.priceMinor, currency);
@@ -47,17 +51,19 @@ function ServiceEditor({ service }: { service?: Service }): ReactNode {
       const price = parsePrice(values.priceMinor, currency);
       return 'error' in price ? { priceMinor: price.error } : {};
     },
-    async submit(fields) {
-      await (service
-        ? api('updateService', { id: service.id, ...fields })
-        : api('createService', { id: newServiceId, ...fields }));
-      navigation.goBack();
-    },
+    create: (fields) => api('createService', fields),
+    update: ({ id }, changes) => api('updateService', { id, ...changes }),
+    onSaved: () => navigation.goBack(),
   });
   return (
     <FormScreen title={service ? 'Edit service' : 'New service'} form={form} submitLabel="Save">
       <Column gap="lg">
         <TextField label="Name" required {...form.text('name')} />
+        <TextField
+          label="Category"
+          hint="Groups your services, such as Massage or Classes."
+          {...form.text('category')}
+        />
         <TextField label="Duration (minutes)" required inputMode="numeric" {...form.text('durationMin')} />
         <TextField
           label={`Price (${currency})`}
@@ -72,7 +78,20 @@ function ServiceEditor({ service }: { service?: Service }): ReactNode {
           hint="Kept free after each visit, to reset the room or travel."
           {...form.text('bufferMin')}
         />
+        <TextField
+          label="Special instructions"
+          multiline
+          hint="What a client should bring or know."
+          {...form.text('instructions')}
+        />
+        <Toggle
+          label="Bookable online"
+          hint="Clients can see and book it on your booking page."
+          value={form.values.bookableOnline}
+          onChange={(bookableOnline) => form.set({ bookableOnline })}
+        />
       </Column>
+      {service && <RetireService service={service} />}
     </FormScreen>
   );
 }

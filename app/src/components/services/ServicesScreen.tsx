@@ -1,45 +1,57 @@
 import { useNavigation } from '@react-navigation/native';
+import { foldText, type Service } from '@wellness/core';
+import groupBy from 'lodash/groupBy';
+import partition from 'lodash/partition';
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
 import { selectCurrency } from '../../redux/practice/selectors';
 import { selectServices } from '../../redux/services/selectors';
+import { sortedBy } from '../../utils/sortedBy';
+import { AddButton } from '../navigation/AddButton';
 import { TabScreen } from '../navigation/screens';
-import { IconButton } from '../ui/Button';
-import { RowGroup } from '../ui/Card';
+import { RowGroup, Section } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { describeService } from './describeService';
 import { FirstServicePrompt } from './FirstServicePrompt';
 
+function ServiceGroup({ title, services }: { title?: string | null; services: Service[] }): ReactNode {
+  const navigation = useNavigation();
+  const currency = useAppSelector(selectCurrency);
+  const rows = (
+    <RowGroup>
+      {services.map((service) => (
+        <ListRow
+          key={service.id}
+          title={service.name}
+          detail={
+            describeService(service, currency) +
+            (service.bookableOnline && !service.archived ? ' · Online' : '')
+          }
+          onPress={() => navigation.navigate('EditService', { id: service.id })}
+        />
+      ))}
+    </RowGroup>
+  );
+  return title ? <Section title={title}>{rows}</Section> : rows;
+}
+
 export function ServicesScreen(): ReactNode {
   const navigation = useNavigation();
-  const services = useAppSelector(selectServices);
-  const currency = useAppSelector(selectCurrency);
+  const [archived, active] = partition(useAppSelector(selectServices), (service) => service.archived);
+  const categories = sortedBy(
+    Object.entries(groupBy(active, ({ category }) => foldText(category ?? ''))),
+    ([key]) => key,
+  );
   return (
     <TabScreen
       title="Services"
-      actions={
-        <IconButton
-          label="New service"
-          icon="plus"
-          variant="primary"
-          onPress={() => navigation.navigate('NewService')}
-        />
-      }
+      actions={<AddButton label="New service" onPress={() => navigation.navigate('NewService')} />}
     >
-      {services.length === 0 ? (
-        <FirstServicePrompt />
-      ) : (
-        <RowGroup>
-          {services.map((service) => (
-            <ListRow
-              key={service.id}
-              title={service.name}
-              detail={describeService(service, currency)}
-              onPress={() => navigation.navigate('EditService', { id: service.id })}
-            />
-          ))}
-        </RowGroup>
-      )}
+      {active.length === 0 && <FirstServicePrompt />}
+      {categories.map(([key, services]) => (
+        <ServiceGroup key={key} title={services[0]?.category} services={services} />
+      ))}
+      {archived.length > 0 && <ServiceGroup title="Archived" services={archived} />}
     </TabScreen>
   );
 }

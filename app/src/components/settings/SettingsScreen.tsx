@@ -3,10 +3,12 @@ import type { ReactNode } from 'react';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectPractitioner } from '../../redux/practice/selectors';
 import { signOut } from '../../redux/session/thunks';
+import { describeTimeZone } from '../../utils/format/places';
+import { DownloadDataButton } from '../account/DownloadDataButton';
 import { TabScreen } from '../navigation/screens';
 import { Avatar, IconDisc } from '../ui/Badges';
 import { Button } from '../ui/Button';
-import { RowGroup } from '../ui/Card';
+import { RowGroup, Section } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 
 export function SettingsScreen(): ReactNode {
@@ -14,22 +16,54 @@ export function SettingsScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const practitioner = useAppSelector(selectPractitioner);
   if (!practitioner) return null;
+  const { displayName, email, timeZone, currency } = practitioner;
+  const editProfile = (): void => navigation.navigate('Profile');
   return (
     <TabScreen title="Settings">
       <RowGroup>
         <ListRow
-          leading={<Avatar name={practitioner.displayName} />}
-          title={practitioner.displayName}
-          detail={practitioner.email}
+          leading={<Avatar name={displayName} />}
+          title={displayName}
+          detail={email}
+          onPress={editProfile}
         />
         <ListRow
-          leading={<IconDisc icon="clock" size={40} />}
-          title="Weekly hours"
-          detail="When you can be booked"
-          onPress={() => navigation.navigate('WeeklyHours')}
+          leading={<IconDisc icon="globe" />}
+          title="Time zone and currency"
+          detail={`${describeTimeZone(timeZone)} · ${currency}`}
+          onPress={editProfile}
         />
       </RowGroup>
-      <Button label="Sign out" icon="log-out" variant="soft" onPress={() => dispatch(signOut())} />
+      <Section title="Availability">
+        <RowGroup>
+          <ListRow
+            leading={<IconDisc icon="clock" />}
+            title="Weekly hours"
+            onPress={() => navigation.navigate('WeeklyHours')}
+          />
+          <ListRow
+            leading={<IconDisc icon="umbrella" />}
+            title="Time off"
+            onPress={() => navigation.navigate('TimeOff')}
+          />
+        </RowGroup>
+      </Section>
+      <Section title="Account">
+        <RowGroup>
+          <ListRow
+            leading={<IconDisc icon="lock" />}
+            title="Change password"
+            onPress={() => navigation.navigate('ChangePassword')}
+          />
+          <ListRow
+            leading={<IconDisc icon="trash-2" tone="danger" />}
+            title="Delete my account"
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </RowGroup>
+        <DownloadDataButton />
+        <Button label="Sign out" icon="log-out" variant="soft" onPress={() => dispatch(signOut())} />
+      </Section>
     </TabScreen>
   );
 }

@@ -21,7 +21,7 @@ export function Pill({ label, icon, tone }: { label: string; icon?: IconName; to
 export function IconDisc({
   icon,
   tone = 'accent',
-  size = 36,
+  size = 40,
 }: {
   icon: IconName;
   tone?: Tone;

@@ -14,6 +14,8 @@ const VARIANTS = {
 
 interface Props {
   label: string;
+  /** For a screen reader, where the label alone would be ambiguous. */
+  fullLabel?: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
@@ -25,6 +27,7 @@ interface Props {
 
 export function Button({
   label,
+  fullLabel,
   onPress,
   variant = 'primary',
   icon,
@@ -38,6 +41,7 @@ export function Button({
     <Touchable
       onPress={() => onPress()}
       disabled={disabled || busy}
+      aria-label={fullLabel}
       aria-busy={busy}
       style={[styles.button, fill ? { backgroundColor: colors[fill] } : styles.plain, grow && styles.grow]}
     >

@@ -10,7 +10,7 @@ export interface Option<Value> {
   detail?: string;
 }
 
-interface Props<Value> {
+export interface ChoiceProps<Value> {
   label: string;
   options: readonly Option<Value>[];
   value: Value | undefined;
@@ -23,7 +23,7 @@ export function Chips<Value extends string | number>({
   options,
   value,
   onChange,
-}: Props<Value>): ReactNode {
+}: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
   return (
     <Row wrap gap="sm" role="radiogroup" aria-label={label}>

@@ -9,12 +9,14 @@ import { Touchable } from './Touchable';
 interface Props {
   title: string;
   detail?: string | null;
+  /** For a screen reader, where an icon says more than the text. */
+  fullLabel?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
   onPress?: () => void;
 }
 
-export function ListRow({ title, detail, leading, trailing, onPress }: Props): ReactNode {
+export function ListRow({ title, detail, fullLabel, leading, trailing, onPress }: Props): ReactNode {
   const content = (
     <>
       {leading}
@@ -32,7 +34,7 @@ export function ListRow({ title, detail, leading, trailing, onPress }: Props): R
     </>
   );
   return onPress ? (
-    <Touchable onPress={() => onPress()} style={styles.row}>
+    <Touchable aria-label={fullLabel} onPress={() => onPress()} style={styles.row}>
       {content}
     </Touchable>
   ) : (

@@ -1,13 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { searchKeyOf, searchMatcher } from '@wellness/core';
 import { useState, type ReactNode } from 'react';
 import { Modal } from 'react-native';
-import { Divider } from './Card';
 import type { Option } from './Chips';
 import { EmptyState } from './EmptyState';
 import { Field, useInputStyles, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
+import { LongList } from './LongList';
 import { Screen } from './Screen';
 import { SearchBox } from './SearchBox';
 import { Text } from './Text';
@@ -42,16 +41,14 @@ function OptionList({
       ownScroll
       toolbar={<SearchBox label="Search" value={query} onChangeText={setQuery} />}
     >
-      <FlashList
-        data={options.filter(({ key }) => matches(key))}
-        keyExtractor={(option) => option.value}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ItemSeparatorComponent={Divider}
-        ListEmptyComponent={
+      <LongList
+        items={options.filter(({ key }) => matches(key))}
+        keyOf={(option) => option.value}
+        view={query}
+        empty={
           <EmptyState icon="search" title="No match" message="Try another spelling or a shorter word." />
         }
-        renderItem={({ item }) => (
+        renderItem={(item) => (
           <ListRow
             title={item.label}
             detail={item.detail}

@@ -1,13 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import {
-  SLOT_BLOCKING_STATUSES,
-  dateAt,
-  heldInterval,
-  isOpen,
-  type Appointment,
-  type Interval,
-  type LocalDate,
-} from '@wellness/core';
+import { dateAt, isOpen, SLOT_BLOCKING_STATUSES, type Appointment, type LocalDate } from '@wellness/core';
 import { sortedBy } from '../../utils/sortedBy';
 import { selectTimeZone } from '../practice/selectors';
 import type { RootState } from '../state';
@@ -30,19 +22,32 @@ export const selectAppointmentsByDay = createSelector(
   },
 );
 
-export const selectHeldTimes = createSelector([selectAppointmentsInOrder], (appointments): Interval[] =>
-  appointments
-    .filter(({ status }) => SLOT_BLOCKING_STATUSES.includes(status))
-    .map((appointment) => heldInterval(Date.parse(appointment.startsAt), appointment)),
+export const selectTimeHolders = createSelector([selectAppointmentsInOrder], (appointments) =>
+  appointments.filter(({ status }) => SLOT_BLOCKING_STATUSES.includes(status)),
+);
+
+export const selectOpenAppointments = createSelector([selectAppointmentsInOrder], (appointments) =>
+  appointments.filter(({ status }) => isOpen(status)),
+);
+
+export const selectRequests = createSelector([selectOpenAppointments], (appointments) =>
+  appointments.filter(({ status }) => status === 'requested'),
+);
+
+export const selectAppointmentsOfClient = createSelector(
+  [selectAppointmentsInOrder, (_: RootState, clientId: string) => clientId],
+  (appointments, clientId) => appointments.filter((appointment) => appointment.clientId === clientId),
 );
 
 /** The visit under way, or else the next one. */
 export function selectNextAppointment(state: RootState, nowIso: string): Appointment | undefined {
-  return selectAppointmentsInOrder(state).find(({ endsAt, status }) => endsAt > nowIso && isOpen(status));
+  return selectOpenAppointments(state).find(
+    ({ endsAt, status }) => endsAt > nowIso && status === 'confirmed',
+  );
 }
 
-export function selectClientName(state: RootState, clientId: string): string {
-  return state.records.clients[clientId]?.fullName ?? '';
+export function selectClientName(state: RootState, clientId: string | null): string {
+  return state.records.clients[clientId ?? '']?.fullName ?? 'Deleted client';
 }
 
 export function selectServiceName(state: RootState, serviceId: string): string {

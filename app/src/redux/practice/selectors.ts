@@ -1,5 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { HoursRule, Practitioner, WorkingHours } from '@wellness/core';
+import { intervalOf } from '@wellness/core';
+import { sortedBy } from '../../utils/sortedBy';
 import type { RootState } from '../state';
 
 const NO_RULES: HoursRule[] = [];
@@ -16,7 +18,11 @@ export function selectWeeklyHours({ records, session }: RootState): HoursRule[] 
   return records.availability[session.practitionerId ?? '']?.rules ?? NO_RULES;
 }
 
+export const selectTimeOff = createSelector([(state: RootState) => state.records.timeOff], (timeOff) =>
+  sortedBy(Object.values(timeOff), ({ startsAt }) => startsAt),
+);
+
 export const selectWorkingHours = createSelector(
-  [selectTimeZone, selectWeeklyHours],
-  (timeZone, rules): WorkingHours => ({ timeZone, rules, timeOff: [] }),
+  [selectTimeZone, selectWeeklyHours, selectTimeOff],
+  (timeZone, rules, timeOff): WorkingHours => ({ timeZone, rules, timeOff: timeOff.map(intervalOf) }),
 );

@@ -6,3 +6,7 @@ import type { RootState } from '../state';
 export const selectServices = createSelector([(state: RootState) => state.records.services], (services) =>
   sortedBy(Object.values(services), ({ name }) => foldText(name)),
 );
+
+export const selectActiveServices = createSelector([selectServices], (services) =>
+  services.filter(({ archived }) => !archived),
+);

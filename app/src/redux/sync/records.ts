@@ -4,39 +4,65 @@ import { signedOut } from '../session/slice';
 
 export type Table<R extends Resource> = Readonly<Record<string, RecordOf<R>>>;
 
-/** The entity slices, and the cursor that they are complete up to. */
-export type Records = { readonly [R in Resource]: Table<R> } & { readonly cursor: string | null };
+/** The entity slices. */
+export type Tables = { readonly [R in Resource]: Table<R> };
+
+export interface Records extends Tables {
+  /** The tables are complete up to here. */
+  readonly cursor: string | null;
+  /** The server never reuses these, so a late reply that still holds one is ignored. */
+  readonly deletedIds: ReadonlySet<string>;
+}
+
+export type RecordChanges = Partial<Pick<SyncReply, 'changes' | 'deleted'>>;
 
 export const synced = createAction<SyncReply>('records/synced');
-export const recordsReceived = createAction<SyncReply['changes']>('records/received');
+export const recordsChanged = createAction<RecordChanges>('records/changed');
 
-const EMPTY = { ...Object.fromEntries(RESOURCES.map((resource) => [resource, {}])), cursor: null } as Records;
+const EMPTY = {
+  ...Object.fromEntries(RESOURCES.map((resource) => [resource, {}])),
+  cursor: null,
+  deletedIds: new Set(),
+} as unknown as Records;
 
 type Stamped = { id: string; stamp: number };
 
 /** Replies can arrive in any order, so the higher stamp wins. A table with nothing new keeps its identity. */
-function withRecords(table: Record<string, Stamped>, incoming: Stamped[] = []): Record<string, Stamped> {
+function merge(
+  table: Record<string, Stamped>,
+  incoming: Stamped[],
+  removed: string[],
+): Record<string, Stamped> {
   const newer = incoming.filter(({ id, stamp }) => stamp > (table[id]?.stamp ?? -1));
-  if (newer.length === 0) return table;
+  if (newer.length === 0 && !removed.some((id) => table[id])) return table;
   const merged = { ...table };
   for (const record of newer) merged[record.id] = record;
+  for (const id of removed) delete merged[id];
   return merged;
 }
 
-function withChanges(records: Records, changes: SyncReply['changes']): Records {
-  const tables = RESOURCES.map(
-    (resource) => [resource, withRecords(records[resource], changes[resource])] as const,
-  );
-  const changed = tables.some(([resource, table]) => table !== records[resource]);
-  return changed ? { ...records, ...Object.fromEntries(tables) } : records;
+function withChanges(records: Records, { changes = {}, deleted = {} }: RecordChanges): Records {
+  const gone = Object.values(deleted).flat();
+  let next =
+    gone.length > 0 ? { ...records, deletedIds: new Set([...records.deletedIds, ...gone]) } : records;
+  for (const resource of RESOURCES) {
+    const incoming: Stamped[] = changes[resource] ?? [];
+    const table = merge(
+      records[resource],
+      incoming.filter(({ id }) => !records.deletedIds.has(id)),
+      deleted[resource] ?? [],
+    );
+    if (table !== records[resource]) next = { ...next, [resource]: table };
+  }
+  return next;
 }
 
 // Written without Immer, which would walk and freeze thousands of records on each snapshot.
 export function recordsReducer(records = EMPTY, action: UnknownAction): Records {
   if (signedOut.match(action)) return EMPTY;
-  if (recordsReceived.match(action)) return withChanges(records, action.payload);
+  if (recordsChanged.match(action)) return withChanges(records, action.payload);
   if (!synced.match(action)) return records;
-  const { cursor, reset, changes } = action.payload;
-  const next = withChanges(reset ? EMPTY : records, changes);
+  const { cursor, reset } = action.payload;
+  const next = withChanges(reset ? EMPTY : records, action.payload);
   return next.cursor === cursor ? next : { ...next, cursor };
 }

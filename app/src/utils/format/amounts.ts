@@ -5,9 +5,12 @@ export function formatMoney(minor: number, currency: string): string {
   return formatPrice(minor, currency, deviceLocale.languageTag);
 }
 
-export function formatDuration(minutes: number): string {
-  if (minutes < 120) return `${minutes} min`;
+export function formatHours(minutes: number): string {
   return minutes % 60 === 0 ? `${minutes / 60} h` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+}
+
+export function formatDuration(minutes: number): string {
+  return minutes < 120 ? `${minutes} min` : formatHours(minutes);
 }
 
 export function formatCount(count: number, noun: string): string {

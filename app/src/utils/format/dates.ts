@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS, dateAt, dayNumberOf, minutesAt, type LocalDate } from '@wellness/core';
+import { dateAt, DAY_MS, dayNumberOf, MINUTE_MS, minutesAt, type LocalDate } from '@wellness/core';
 import memoize from 'lodash/memoize';
 import { deviceLocale } from '../device/locale';
 
@@ -62,3 +62,6 @@ export function formatRelativeDay(date: LocalDate, today: LocalDate): string {
 export function formatMoment(instant: number, timeZone: string, today: LocalDate): string {
   return `${formatRelativeDay(dateAt(instant, timeZone), today)}, ${formatTime(instant, timeZone)}`;
 }
+
+export const formatShortMonth = dateFormat({ month: 'short', year: 'numeric' });
+export const formatDayAndMonth = dateFormat({ day: 'numeric', month: 'short' });

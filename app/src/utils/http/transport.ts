@@ -24,10 +24,29 @@ export function createTransport(baseURL: string): Transport {
   return async (name, routeArguments, { accessToken, signal, holdMs = 0 } = {}) => {
     const { method, url, query, body } = requestFor(name, routeArguments);
     const headers = accessToken ? { authorization: `Bearer ${accessToken}` } : {};
-    // Android and iOS report a timeout differently, so any missing response counts as unreachable.
+    // Only silence times out: a large reply on a weak signal may take longer, as long as it keeps coming.
+    const request = new AbortController();
+    const abort = (): void => request.abort();
+    let silence = setTimeout(abort, TIMEOUT_MS + holdMs);
+    const onDownloadProgress = (): void => {
+      clearTimeout(silence);
+      silence = setTimeout(abort, TIMEOUT_MS);
+    };
+    signal?.addEventListener('abort', abort);
+    // Platforms name network faults differently, so any missing response counts as unreachable.
     const response = await http
-      .request({ method, url, params: query, data: body, headers, signal, timeout: TIMEOUT_MS + holdMs })
+      .request({
+        method,
+        url,
+        params: query,
+        data: body,
+        headers,
+        signal: request.signal,
+        onDownloadProgress,
+      })
       .catch(() => null);
+    clearTimeout(silence);
+    signal?.removeEventListener('abort', abort);
     if (!response) return { error: UNREACHABLE };
     // A proxy's error page or a hotel's login page is no answer from the server, whatever its status.
     if (response.status >= 300) return { error: errorReply.safeParse(response.data).data ?? UNREACHABLE };

@@ -2,6 +2,7 @@ import {
   DAY_MINUTES,
   dayNumberOf,
   minutesAt,
+  SLOT_BLOCKING_STATUSES,
   spanOfDays,
   subtractIntervals,
   workingRanges,
@@ -22,6 +23,8 @@ export interface Block extends Interval {
 export interface DayLayout {
   date: LocalDate;
   open: Interval[];
+  /** Open time that no visit or buffer holds. */
+  free: Interval[];
   blocks: Block[];
 }
 
@@ -67,7 +70,10 @@ export function layOutDay(
       };
     });
   assignLanes(blocks);
-  return { date, open, blocks };
+  const held = blocks
+    .filter(({ appointment }) => SLOT_BLOCKING_STATUSES.includes(appointment.status))
+    .map(({ start, end, appointment }) => ({ start, end: end + appointment.bufferMin }));
+  return { date, open, free: open.flatMap((range) => subtractIntervals(range, held)), blocks };
 }
 
 /** The whole hours to draw: the usual working day, stretched to hold everything on these days. */

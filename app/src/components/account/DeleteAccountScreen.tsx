@@ -1,0 +1,47 @@
+import { emailInput } from '@wellness/core';
+import type { ReactNode } from 'react';
+import { useApi, useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { selectPractitioner } from '../../redux/practice/selectors';
+import { signOut } from '../../redux/session/thunks';
+import { SubmitButton } from '../forms/SubmitButton';
+import { useForm } from '../forms/useForm';
+import { StackScreen } from '../navigation/screens';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { EMAIL_INPUT, TextField } from '../ui/TextField';
+import { DownloadDataButton } from './DownloadDataButton';
+
+export function DeleteAccountScreen(): ReactNode {
+  const api = useApi();
+  const dispatch = useAppDispatch();
+  const email = useAppSelector((state) => selectPractitioner(state)?.email);
+  const form = useForm({
+    initial: { email: '' },
+    schema: emailInput,
+    submit: (request) => api('deleteAccount', request).then(() => dispatch(signOut())),
+  });
+  return (
+    <StackScreen
+      title="Delete my account"
+      footer={<SubmitButton form={form} label="Delete my account for good" destructive />}
+    >
+      <Text>
+        You are signed out everywhere and your upcoming appointments are cancelled. Your clients, appointments
+        and notes are erased within a day. This cannot be undone.
+      </Text>
+      <Card>
+        <Text variant="title">Keep a copy first</Text>
+        <Text color="muted">You may be required to keep your clients’ records for some years.</Text>
+        <DownloadDataButton />
+      </Card>
+      <TextField
+        label="Your email"
+        required
+        hint={`Type ${email} to confirm.`}
+        {...EMAIL_INPUT}
+        autoComplete="off"
+        {...form.text('email')}
+      />
+    </StackScreen>
+  );
+}

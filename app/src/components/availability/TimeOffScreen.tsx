@@ -1,0 +1,47 @@
+import { isoOf, type TimeOff } from '@wellness/core';
+import partition from 'lodash/partition';
+import type { ReactNode } from 'react';
+import { useAppSelector } from '../../redux/hooks';
+import { selectTimeOff } from '../../redux/practice/selectors';
+import type { ScreenProps } from '../../types/navigation';
+import { describeTimeOff } from '../../utils/schedule/timeOffDays';
+import { AddButton } from '../navigation/AddButton';
+import { StackScreen } from '../navigation/screens';
+import { usePracticeClock } from '../schedule/usePracticeClock';
+import { Section } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+import { GrowingList } from '../ui/GrowingList';
+import { ListRow } from '../ui/ListRow';
+
+export function TimeOffScreen({ navigation }: ScreenProps<'TimeOff'>): ReactNode {
+  const { now, timeZone } = usePracticeClock();
+  const [planned, past] = partition(useAppSelector(selectTimeOff), ({ endsAt }) => endsAt > isoOf(now));
+  const row = (timeOff: TimeOff): ReactNode => (
+    <ListRow
+      key={timeOff.id}
+      title={describeTimeOff(timeOff, timeZone)}
+      detail={timeOff.reason}
+      onPress={() => navigation.navigate('EditTimeOff', { id: timeOff.id })}
+    />
+  );
+  return (
+    <StackScreen
+      title="Time off"
+      actions={<AddButton label="New time off" onPress={() => navigation.navigate('NewTimeOff')} />}
+    >
+      {planned.length === 0 && (
+        <EmptyState
+          icon="umbrella"
+          title="No time off planned"
+          message="Block a holiday or an afternoon with the + button."
+        />
+      )}
+      <GrowingList items={planned} renderItem={row} />
+      {past.length > 0 && (
+        <Section title="Past">
+          <GrowingList items={[...past].reverse()} renderItem={row} />
+        </Section>
+      )}
+    </StackScreen>
+  );
+}

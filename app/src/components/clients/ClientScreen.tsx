@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useAppSelector } from '../../redux/hooks';
+import type { ScreenProps } from '../../types/navigation';
+import { formatDate } from '../../utils/format/dates';
+import { MissingScreen, StackScreen } from '../navigation/screens';
+import { NotesTimeline } from '../notes/NotesTimeline';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Detail } from '../ui/Detail';
+import { Column } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { ClientAppointments } from './ClientAppointments';
+import { ContactButtons } from './ContactButtons';
+
+export function ClientScreen({ navigation, route }: ScreenProps<'Client'>): ReactNode {
+  const { id } = route.params;
+  const client = useAppSelector((state) => state.records.clients[id]);
+  if (!client) return <MissingScreen noun="client" />;
+  const { fullName, phone, email, birthDate, preferences } = client;
+  return (
+    <StackScreen
+      title="Client"
+      actions={
+        <Button label="Edit" variant="plain" onPress={() => navigation.navigate('EditClient', { id })} />
+      }
+    >
+      <Column>
+        <Text variant="display">{fullName}</Text>
+        <Button
+          label="Book"
+          icon="calendar"
+          onPress={() => navigation.navigate('NewAppointment', { clientId: id })}
+        />
+        <ContactButtons client={client} />
+        {(phone ?? email ?? birthDate ?? preferences) && (
+          <Card>
+            <Detail label="Preferences" value={preferences} />
+            <Detail label="Phone" value={phone} />
+            <Detail label="Email" value={email} />
+            <Detail label="Date of birth" value={birthDate && formatDate(birthDate)} />
+          </Card>
+        )}
+      </Column>
+      <NotesTimeline client={client} />
+      <ClientAppointments clientId={id} />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,28 @@
+import type { Client } from '@wellness/core';
+import type { ReactNode } from 'react';
+import { contact } from '../../utils/device/contact';
+import { ActionButton } from '../forms/ActionButton';
+import { Row } from '../ui/Layout';
+
+export function ContactButtons({ client: { phone, email } }: { client: Client }): ReactNode {
+  if (!phone && !email) return null;
+  return (
+    <Row wrap gap="sm">
+      {phone && (
+        <ActionButton grow label="Call" icon="phone" variant="soft" action={() => contact('call', phone)} />
+      )}
+      {phone && (
+        <ActionButton
+          grow
+          label="Text"
+          icon="message-circle"
+          variant="soft"
+          action={() => contact('text', phone)}
+        />
+      )}
+      {email && (
+        <ActionButton grow label="Email" icon="mail" variant="soft" action={() => contact('email', email)} />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,18 @@
+import type { Client } from '@wellness/core';
+import { useDeferredValue, useState } from 'react';
+import { searchClients } from '../../redux/clients/selectors';
+
+interface ClientSearch {
+  found: readonly Client[];
+  /** The props that bind a `SearchBox`. */
+  box: { label: string; value: string; onChangeText: (text: string) => void };
+}
+
+/** Deferring, unlike a debounce, adds no wait: the list follows as soon as the typed letter has been drawn. */
+export function useClientSearch(clients: readonly Client[]): ClientSearch {
+  const [query, setQuery] = useState('');
+  return {
+    found: searchClients(clients, useDeferredValue(query)),
+    box: { label: 'Search by name or phone', value: query, onChangeText: setQuery },
+  };
+}

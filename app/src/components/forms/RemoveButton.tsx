@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import type { Question } from '../ui/Confirm';
+import { ActionButton } from './ActionButton';
+
+interface Props {
+  label: string;
+  question: Pick<Question, 'title' | 'message'>;
+  remove: () => Promise<unknown>;
+  /** Where to go afterwards, if not one screen back. */
+  onRemoved?: () => void;
+}
+
+export function RemoveButton({ label, question, remove, onRemoved }: Props): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <ActionButton
+      label={label}
+      icon="trash-2"
+      variant="danger"
+      question={{ ...question, yes: 'Delete', destructive: true }}
+      action={() => remove().then(onRemoved ?? (() => navigation.goBack()))}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Client } from '@wellness/core';
+import type { ReactNode } from 'react';
+import { useAppSelector } from '../../redux/hooks';
+import { selectNotesOfClient } from '../../redux/notes/selectors';
+import { useHistory } from '../../redux/sync/history';
+import { HistoryNotice } from '../navigation/HistoryNotice';
+import { IconButton } from '../ui/Button';
+import { Section } from '../ui/Card';
+import { GrowingList } from '../ui/GrowingList';
+import { NoteComposer } from './NoteComposer';
+import { NoteRow } from './NoteRow';
+
+interface Props {
+  client: Client;
+  /** On an appointment, only the latest note is shown, and a new one is linked to it. */
+  appointmentId?: string;
+}
+
+export function NotesTimeline({ client, appointmentId }: Props): ReactNode {
+  const navigation = useNavigation();
+  const notes = useAppSelector((state) => selectNotesOfClient(state, client.id));
+  const history = useHistory(
+    'listNotes',
+    !appointmentId && notes.length < client.noteCount && { clientId: client.id },
+  );
+  return (
+    <Section title={appointmentId ? 'Latest progress note' : 'Progress notes'}>
+      {!appointmentId && <NoteComposer clientId={client.id} />}
+      <GrowingList
+        items={appointmentId ? notes.slice(0, 1) : notes}
+        renderItem={(note) => (
+          <NoteRow
+            key={note.id}
+            note={note}
+            aside={
+              <IconButton
+                label="Edit note"
+                icon="edit-2"
+                onPress={() => navigation.navigate('EditNote', { id: note.id })}
+              />
+            }
+          />
+        )}
+      />
+      {appointmentId && <NoteComposer clientId={client.id} appointmentId={appointmentId} />}
+      <HistoryNotice status={history} noun="notes" />
+    </Section>
+  );
+}

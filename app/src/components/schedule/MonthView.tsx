@@ -1,0 +1,85 @@
+import { addMonths, dayNumberOf, daysFrom, startOfMonth, startOfWeek, type LocalDate } from '@wellness/core';
+import chunk from 'lodash/chunk';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { selectAppointmentsByDay } from '../../redux/appointments/selectors';
+import { useAppSelector } from '../../redux/hooks';
+import { formatLongDay } from '../../utils/format/dates';
+import { AppointmentRow } from '../appointments/AppointmentRow';
+import { STATUS_LOOK } from '../appointments/statusLook';
+import { RowGroup, Section } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { space, tones, useColors } from '../ui/theme';
+import { DayButton, DayMark } from './DayButton';
+import { describeDay } from './describeDay';
+
+const MAX_MARKS = 4;
+
+/** The whole weeks that a date's month touches. */
+export function monthGridOf(date: LocalDate): LocalDate[] {
+  const first = startOfWeek(startOfMonth(date));
+  const days = dayNumberOf(addMonths(startOfMonth(date), 1)) - dayNumberOf(first);
+  return daysFrom(first, Math.ceil(days / 7) * 7);
+}
+
+export function MonthView({
+  date,
+  today,
+  onChange,
+}: {
+  date: LocalDate;
+  today: LocalDate;
+  onChange: (date: LocalDate) => void;
+}): ReactNode {
+  const colors = useColors();
+  const byDay = useAppSelector(selectAppointmentsByDay);
+  const chosenDay = byDay.get(date);
+  return (
+    <ScrollView contentContainerStyle={styles.month}>
+      <View role="radiogroup" aria-label="Day">
+        {chunk(monthGridOf(date), 7).map((week, row) => (
+          <View key={row} style={styles.week}>
+            {week.map((day, column) => (
+              <DayButton
+                key={column}
+                date={day}
+                today={today}
+                withWeekday={row === 0}
+                selected={day === date}
+                dimmed={startOfMonth(day) !== startOfMonth(date)}
+                description={describeDay(byDay.get(day))}
+                onPress={onChange}
+              >
+                {byDay
+                  .get(day)
+                  ?.slice(0, MAX_MARKS)
+                  .map(({ status }, index) => (
+                    <DayMark
+                      key={index}
+                      color={colors[status === 'cancelled' ? 'line' : tones[STATUS_LOOK[status].tone].ink]}
+                    />
+                  ))}
+              </DayButton>
+            ))}
+          </View>
+        ))}
+      </View>
+      <Section title={formatLongDay(date)}>
+        {chosenDay ? (
+          <RowGroup>
+            {chosenDay.map((appointment) => (
+              <AppointmentRow key={appointment.id} appointment={appointment} />
+            ))}
+          </RowGroup>
+        ) : (
+          <Text color="muted">Nothing is booked. Add an appointment with the + button.</Text>
+        )}
+      </Section>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  month: { gap: space.lg, paddingHorizontal: space.lg, paddingBottom: space.xl },
+  week: { flexDirection: 'row', marginBottom: space.sm },
+});

@@ -1,0 +1,60 @@
+import {
+  dateAt,
+  DAY_MINUTES,
+  instantOf,
+  intervalOf,
+  isoOf,
+  localDate,
+  minutesAt,
+  minutesOfTime,
+  timeOfMinutes,
+  type LocalDate,
+  type TimeOff,
+} from '@wellness/core';
+import { formatDate, formatMinutes } from '../format/dates';
+
+/** Time off as people state it: from a first day through a last one. */
+export interface TimeOffDays {
+  firstDay: LocalDate;
+  lastDay: LocalDate;
+  wholeDays: boolean;
+  from: string;
+  until: string;
+}
+
+type Span = Pick<TimeOff, 'startsAt' | 'endsAt'>;
+
+export function daysOfTimeOff(timeOff: Span, timeZone: string): TimeOffDays {
+  const { start, end } = intervalOf(timeOff);
+  const [firstDay, lastDay] = [dateAt(start, timeZone), dateAt(end - 1, timeZone)];
+  const wholeDays =
+    start === instantOf(firstDay, 0, timeZone) && end === instantOf(lastDay, DAY_MINUTES, timeZone);
+  const timeAt = (instant: number): string => timeOfMinutes(minutesAt(instant, timeZone));
+  return {
+    firstDay,
+    lastDay,
+    wholeDays,
+    from: wholeDays ? '09:00' : timeAt(start),
+    until: wholeDays ? '13:00' : timeAt(end),
+  };
+}
+
+/** An end whose date or time is missing comes out blank. */
+export function spanOfTimeOff(
+  { firstDay, lastDay, wholeDays, from, until }: TimeOffDays,
+  timeZone: string,
+): Span {
+  const at = (date: LocalDate, time: string): string =>
+    localDate.safeParse(date).success && time ? isoOf(instantOf(date, minutesOfTime(time), timeZone)) : '';
+  return {
+    startsAt: at(firstDay, wholeDays ? '00:00' : from),
+    endsAt: at(lastDay, wholeDays || until === '00:00' ? '24:00' : until),
+  };
+}
+
+export function describeTimeOff(timeOff: Span, timeZone: string): string {
+  const { firstDay, lastDay, wholeDays, from, until } = daysOfTimeOff(timeOff, timeZone);
+  const [first, last] = [formatDate(firstDay), formatDate(lastDay)];
+  if (wholeDays) return first === last ? first : `${first} – ${last}`;
+  return `${first}, ${formatMinutes(minutesOfTime(from))} – ${first === last ? '' : `${last}, `}${formatMinutes(minutesOfTime(until))}`;
+}

@@ -1,0 +1,209 @@
+import {
+  DAY_MS,
+  dayNumberAt,
+  heldInterval,
+  HOUR_MS,
+  MINUTE_MS,
+  visitInterval,
+  workingRanges,
+  type AppointmentStatus,
+  type HoursRule,
+} from '@wellness/core';
+import { hashPassword } from '../../server/src/accounts/secrets';
+import type {
+  ActivityRow,
+  AppointmentRow,
+  ClientRow,
+  Database,
+  NoteRow,
+  OwnedRow,
+  OwnedTables,
+  ServiceRow,
+} from '../../server/src/database/tables';
+import { insertPractitioner } from '../../server/src/practitioner/store';
+import { Random } from './random';
+import * as words from './words';
+
+export interface SampleSize {
+  clients: number;
+  /** Visits are laid out from `daysAhead` backwards until there are this many. */
+  appointments: number;
+  daysAhead: number;
+}
+
+export const SAMPLE_PASSWORD = 'lavender and oak';
+const TIME_ZONE = 'Europe/London';
+const ROWS_PER_INSERT = 200;
+
+const RULES: HoursRule[] = [
+  ...[1, 2, 3, 4, 5].flatMap((weekday) => [
+    { weekday, startLocal: '08:00', endLocal: '13:00' },
+    { weekday, startLocal: '14:00', endLocal: '19:00' },
+  ]),
+  { weekday: 6, startLocal: '09:00', endLocal: '13:00' },
+];
+
+class Sample {
+  readonly services: ServiceRow[];
+  readonly clients: ClientRow[];
+  readonly appointments: AppointmentRow[] = [];
+  readonly progressNotes: NoteRow[] = [];
+  readonly activity: ActivityRow[] = [];
+
+  constructor(
+    private readonly random: Random,
+    private readonly practitionerId: string,
+    private readonly now: number,
+    size: SampleSize,
+  ) {
+    this.services = words.SERVICES.map((service) => ({
+      ...this.owned(),
+      ...service,
+      bookableOnline: 1,
+      archived: 0,
+      updatedAt: now,
+    }));
+    this.clients = Array.from({ length: size.clients }, (_, index) => this.client(index));
+    for (
+      let day = dayNumberAt(now, TIME_ZONE) + size.daysAhead;
+      this.appointments.length < size.appointments;
+      day--
+    )
+      this.fillDay(day);
+  }
+
+  private owned(): OwnedRow {
+    return { id: this.random.id(), practitionerId: this.practitionerId, stamp: 1 };
+  }
+
+  private client(index: number): ClientRow {
+    const { random } = this;
+    const [first, last] = [words.FIRST_NAMES, words.LAST_NAMES].map((names) => names[index % names.length]);
+    return {
+      ...this.owned(),
+      fullName: `${first} ${last}`,
+      // Ofcom keeps this range for drama.
+      phone: `07700 900${String(index % 1000).padStart(3, '0')}`,
+      email: `client${index + 1}@example.com`,
+      birthDate: random.chance(60)
+        ? `${1950 + random.below(55)}-0${1 + random.below(9)}-${10 + random.below(18)}`
+        : null,
+      preferences: random.pick(words.PREFERENCES),
+      lastVisitAt: null,
+      noteCount: 0,
+      version: 1,
+      createdAt: this.now - 60 * DAY_MS,
+    };
+  }
+
+  private fillDay(day: number): void {
+    const daysAway = day - dayNumberAt(this.now, TIME_ZONE);
+    const busyness = daysAway > 0 ? Math.max(15, 60 - daysAway * 3) : 75;
+    for (const range of workingRanges({ rules: RULES, timeZone: TIME_ZONE }, day, 1)) {
+      for (let start = range.start; start < range.end;) {
+        const service = this.random.pick(this.services);
+        const fits = visitInterval(start, service).end <= range.end && this.random.chance(busyness);
+        if (fits) this.book(start, service);
+        start = fits ? heldInterval(start, service).end : start + 45 * MINUTE_MS;
+      }
+    }
+  }
+
+  private statusOf(end: number): AppointmentStatus {
+    if (this.random.chance(6)) return 'cancelled';
+    if (end < this.now) return this.random.chance(4) ? 'no_show' : 'completed';
+    return end > this.now + DAY_MS && end < this.now + 7 * DAY_MS && this.random.chance(12)
+      ? 'requested'
+      : 'confirmed';
+  }
+
+  private book(startsAt: number, service: ServiceRow): void {
+    const { random } = this;
+    const client = random.pick(this.clients);
+    const endsAt = visitInterval(startsAt, service).end;
+    const status = this.statusOf(endsAt);
+    const [requested, cancelled] = [status === 'requested', status === 'cancelled'];
+    const bookedAt =
+      Math.min(startsAt, this.now) -
+      (1 + random.below(requested ? 12 : 240)) * HOUR_MS -
+      random.below(60) * MINUTE_MS;
+    const appointment: AppointmentRow = {
+      ...this.owned(),
+      clientId: client.id,
+      serviceId: service.id,
+      startsAt,
+      endsAt,
+      heldUntil: heldInterval(startsAt, service).end,
+      status,
+      priceMinor: service.priceMinor,
+      currency: 'GBP',
+      source: requested ? 'platform' : 'practitioner',
+      clientNote: requested ? random.pick(words.CLIENT_NOTES) : null,
+      practitionerNote: null,
+      cancelledBy: cancelled ? 'client' : null,
+      cancelReason: cancelled ? random.pick(words.CANCEL_REASONS) : null,
+      version: 1,
+      updatedAt: bookedAt,
+    };
+    this.appointments.push(appointment);
+    const about = { appointmentId: appointment.id, clientId: client.id };
+    this.activity.push({
+      ...this.owned(),
+      ...about,
+      kind: 'booked',
+      detail: requested ? 'requested' : null,
+      at: bookedAt,
+    });
+    if (status !== 'completed') return;
+
+    client.lastVisitAt = Math.max(client.lastVisitAt ?? -Infinity, startsAt);
+    this.activity.push({ ...this.owned(), ...about, kind: 'completed', detail: null, at: endsAt });
+    if (!random.chance(56)) return;
+    client.noteCount++;
+    const body = `${random.pick(words.FINDINGS)} ${random.pick(words.PLANS)}`;
+    this.progressNotes.push({ ...this.owned(), ...about, body, version: 1, createdAt: endsAt });
+  }
+}
+
+/** Adds a made-up practice straight to the database, and gives its practitioner's id. */
+export async function addSamplePractice(
+  db: Database,
+  email: string,
+  seed: string,
+  now: number,
+  size: SampleSize,
+): Promise<string> {
+  const passwordHash = await hashPassword(SAMPLE_PASSWORD);
+  return db.transaction().execute(async (transaction) => {
+    const practitioner = await insertPractitioner(transaction, { email, passwordHash, createdAt: now });
+    if (!practitioner) throw new Error(`${email} already has an account.`);
+    const profile = {
+      displayName: 'Maya Okafor',
+      practiceType: 'massage',
+      timeZone: TIME_ZONE,
+      currency: 'GBP',
+    } as const;
+    await transaction
+      .updateTable('practitioners')
+      .set({ ...profile, weeklyHours: JSON.stringify(RULES), changeCounter: 1 })
+      .where('id', '=', practitioner.id)
+      .execute();
+
+    const sample = new Sample(new Random(`${seed} ${email}`), practitioner.id, now, size);
+    for (const table of [
+      'services',
+      'clients',
+      'appointments',
+      'progressNotes',
+      'activity',
+    ] satisfies (keyof OwnedTables)[]) {
+      for (let first = 0; first < sample[table].length; first += ROWS_PER_INSERT) {
+        await transaction
+          .insertInto(table)
+          .values(sample[table].slice(first, first + ROWS_PER_INSERT))
+          .execute();
+      }
+    }
+    return practitioner.id;
+  });
+}
