@@ -37,6 +37,7 @@ export default defineConfig([
     },
   },
   { files: ['**/*.js', '**/*.jsx'], languageOptions: { globals: globals.node } },
+  { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
   { files: ['app/test/**'], languageOptions: { globals: globals.jest } },
   {
     files: ['**/*.ts', '**/*.tsx'],

@@ -4,6 +4,7 @@ export default defineConfig({
   test: {
     projects: [
       { test: { name: 'core', include: ['core/test/**/*.test.js'], testTimeout: 30_000 } },
+      { test: { name: 'store', include: ['app/test/store/*.test.js'], testTimeout: 60_000 } },
       { test: { name: 'server', include: ['server/test/**/*.test.js'], testTimeout: 30_000 } },
       {
         test: {

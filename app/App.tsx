@@ -1,20 +1,23 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Provider } from 'react-redux';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
 import { Root } from './src/components/navigation/Root';
 import { ConfirmProvider } from './src/components/ui/Confirm';
 import { ThemeProvider } from './src/components/ui/ThemeProvider';
-import { createStore, startStore } from './src/redux/store';
+import { createStore } from './src/redux/store';
 import type { Device } from './src/types/device';
 import { apiUrl } from './src/utils/device/apiUrl';
 import { watchForeground } from './src/utils/device/foreground';
+import { watchNetwork } from './src/utils/device/network';
+import { newId } from './src/utils/device/newId';
+import { storage } from './src/utils/device/storage';
 import { tokenVault } from './src/utils/device/tokenVault';
 
-const device: Device = { apiUrl, tokenVault, watchForeground };
+const device: Device = { apiUrl, tokenVault, storage, newId, watchForeground, watchNetwork };
 
 export function App(): ReactNode {
   const [store] = useState(() => createStore(device));
-  useEffect(() => startStore(store, device), [store]);
+  useEffect(() => store.connect(), [store]);
   return (
     <Provider store={store}>
       <SafeAreaProvider>

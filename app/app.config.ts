@@ -28,6 +28,7 @@ const config: ExpoConfig = {
         remindersPermission: false,
       },
     ],
+    './plugins/withLargerStorage',
     'expo-localization',
     '@react-native-community/datetimepicker',
   ],

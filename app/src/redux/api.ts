@@ -3,7 +3,7 @@ import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import { routes, type RouteArguments, type RouteName, type RouteReply, type RouteSpec } from '@wellness/core';
 import type { ApiFailure, ApiResult } from '../types/api';
 import type { ApiSession } from '../utils/http/apiSession';
-import { syncRequested } from './sync/connection';
+import { syncFailed, syncRequested } from './sync/connection';
 import { recordsChanged } from './sync/records';
 
 interface ApiCall {
@@ -24,8 +24,12 @@ const sendAndStore: BaseQueryFn<ApiCall, unknown, ApiFailure> = async (
     name,
     routeArguments,
   );
-  const { stores, removes }: RouteSpec = routes[name];
+  const { stores, removes, public: isPublic }: RouteSpec = routes[name];
   if (result.error?.code === 'version_conflict') dispatch(syncRequested());
+  if (result.error?.code === 'unreachable' && !isPublic) {
+    dispatch(syncFailed());
+    dispatch(syncRequested());
+  }
   if (result.error) return result;
   if (stores)
     dispatch(recordsChanged({ changes: { [stores]: (result.data as Page).items ?? [result.data] } }));

@@ -17,3 +17,7 @@ export function useApi(): CallApi {
   const dispatch = useAppDispatch();
   return (name, routeArguments) => dispatch(callApi(name, routeArguments));
 }
+
+export function useOffline(): boolean {
+  return useAppSelector((state) => state.connection.offline);
+}

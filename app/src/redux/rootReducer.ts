@@ -1,5 +1,6 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { api } from './api';
+import { unsentSlice } from './notes/slice';
 import { sessionSlice } from './session/slice';
 import { connectionSlice } from './sync/connection';
 import { recordsReducer } from './sync/records';
@@ -8,5 +9,6 @@ export const rootReducer = combineReducers({
   session: sessionSlice.reducer,
   connection: connectionSlice.reducer,
   records: recordsReducer,
+  unsent: unsentSlice.reducer,
   [api.reducerPath]: api.reducer,
 });

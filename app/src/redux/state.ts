@@ -1,5 +1,7 @@
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import type { ApiSession } from '../utils/http/apiSession';
+import type { RecordCache } from './cache/recordCache';
+import type { NoteShelf } from './notes/noteShelf';
 import type { rootReducer } from './rootReducer';
 
 export type RootState = ReturnType<typeof rootReducer>;
@@ -7,6 +9,9 @@ export type RootState = ReturnType<typeof rootReducer>;
 /** What thunks and listeners are given besides the store. */
 export interface Services {
   session: ApiSession;
+  cache: RecordCache;
+  shelf: NoteShelf;
+  newId: () => string;
 }
 
 export type Thunk<Result = Promise<void>> = ThunkAction<Result, RootState, Services, UnknownAction>;

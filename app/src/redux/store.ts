@@ -1,47 +1,64 @@
 import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
+import { persistStore } from 'redux-persist';
 import type { Device } from '../types/device';
 import { ApiSession } from '../utils/http/apiSession';
 import { createTransport } from '../utils/http/transport';
 import { api } from './api';
+import { clearCacheOnSignOut, persistRecords } from './cache/persistRecords';
+import { RecordCache } from './cache/recordCache';
 import type { AppDispatch, StartListening } from './listeners';
+import { NoteShelf } from './notes/noteShelf';
+import { sendQueuedNotes } from './notes/sendQueuedNotes';
 import { rootReducer } from './rootReducer';
-import { restoreSession, signOut } from './session/thunks';
+import { endSession, restoreSession } from './session/thunks';
 import type { RootState, Services } from './state';
-import { foregroundChanged } from './sync/connection';
+import { foregroundChanged, syncRequested } from './sync/connection';
 import { forgetHistoryWithRecords } from './sync/history';
 import { keepInSync } from './sync/keepInSync';
 
-export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+export type AppStore = Store<RootState> & {
+  dispatch: AppDispatch;
+  /** Starts following the device. Returns the function that stops it. */
+  connect: () => () => void;
+};
+
+const LISTENERS = [keepInSync, forgetHistoryWithRecords, clearCacheOnSignOut, sendQueuedNotes];
 
 export function createStore(device: Device, transport = createTransport(device.apiUrl)): AppStore {
   const services: Services = {
-    session: new ApiSession(transport, device.tokenVault, () => void store.dispatch(signOut())),
+    session: new ApiSession(transport, device.tokenVault, () => void dispatch(endSession())),
+    cache: new RecordCache(device),
+    shelf: new NoteShelf(device.storage),
+    newId: device.newId,
   };
   const listeners = createListenerMiddleware({ extra: services });
-  for (const listen of [keepInSync, forgetHistoryWithRecords])
-    listen(listeners.startListening as StartListening);
+  for (const listen of LISTENERS) listen(listeners.startListening as StartListening);
 
-  const store: AppStore = configureStore({
-    reducer: rootReducer,
+  const store = configureStore({
+    reducer: persistRecords(rootReducer, services.cache),
     middleware: (defaults) =>
       // The development checks walk every record on every action.
       defaults({ thunk: { extraArgument: services }, immutableCheck: false, serializableCheck: false })
         .prepend(listeners.middleware)
         .concat(api.middleware),
   });
-  return store;
-}
+  const dispatch: AppDispatch = store.dispatch;
+  // The sign-in waits for the cache, so that the first request continues from its cursor.
+  const cacheLoaded = new Promise<void>((resolve) => persistStore(store, null, resolve));
+  const followVault = (): void => void cacheLoaded.then(() => dispatch(restoreSession()));
 
-/** Connects the store to the device. Returns the function that disconnects it. */
-export function startStore({ dispatch }: AppStore, device: Device): () => void {
-  const watchers = [
-    device.watchForeground((inFront) => dispatch(foregroundChanged(inFront))),
-    device.tokenVault.watch(() => void dispatch(restoreSession())),
-  ];
-  dispatch(foregroundChanged(true));
-  void dispatch(restoreSession());
-  return () => {
-    for (const stop of watchers) stop();
-    dispatch(foregroundChanged(false));
+  const connect = (): (() => void) => {
+    const watchers = [
+      device.watchForeground((inFront) => dispatch(foregroundChanged(inFront))),
+      device.watchNetwork(() => dispatch(syncRequested())),
+      device.tokenVault.watch(followVault),
+    ];
+    dispatch(foregroundChanged(true));
+    followVault();
+    return () => {
+      for (const stop of watchers) stop();
+      dispatch(foregroundChanged(false));
+    };
   };
+  return { ...store, connect };
 }

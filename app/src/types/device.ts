@@ -1,18 +1,32 @@
 type StopWatching = () => void;
 
+/** Runs `work` while no other tab of the app runs any. */
+export type Exclusively = <Result>(work: () => Promise<Result>) => Promise<Result>;
+
 /** Holds one secret string: the keychain on a phone. */
 export interface TokenVault {
   read(): Promise<string | null>;
   write(value: string): Promise<void>;
-  /** Runs `work` while no other tab of the app runs any. */
-  exclusively<Result>(work: () => Promise<Result>): Promise<Result>;
+  exclusively: Exclusively;
   /** Reports writes by other tabs. */
   watch(listener: () => void): StopWatching;
+}
+
+/** Text under keys, kept across restarts. Any call can fail, and a write of several keys need not be atomic. */
+export interface DeviceStorage {
+  keys(): Promise<readonly string[]>;
+  read(keys: string[]): Promise<(string | null | undefined)[]>;
+  write(entries: [key: string, text: string][]): Promise<void>;
+  remove(keys: string[]): Promise<void>;
+  exclusively: Exclusively;
 }
 
 /** What the store needs from the device that it runs on. */
 export interface Device {
   apiUrl: string;
   tokenVault: TokenVault;
+  storage: DeviceStorage;
+  newId(): string;
+  watchNetwork(listener: () => void): StopWatching;
   watchForeground(listener: (inFront: boolean) => void): StopWatching;
 }

@@ -24,6 +24,12 @@ jest.mock('expo-file-system', () => {
   }
   return { files, File, Paths: { cache: 'cache' } };
 });
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-localization', () => ({
@@ -59,4 +65,7 @@ jest.mock('@gorhom/bottom-sheet', () => {
 });
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
 
-beforeEach(() => require('expo-secure-store').values.clear());
+beforeEach(async () => {
+  require('expo-secure-store').values.clear();
+  await require('@react-native-async-storage/async-storage').clear();
+});

@@ -8,10 +8,10 @@ import { addToCalendar } from '../../utils/device/calendar';
 import { formatFullDay, formatTimeRange } from '../../utils/format/dates';
 import { ContactButtons } from '../clients/ContactButtons';
 import { ActionButton } from '../forms/ActionButton';
+import { OnlineButton } from '../forms/OnlineButton';
 import { StackScreen } from '../navigation/screens';
 import { NotesTimeline } from '../notes/NotesTimeline';
 import { describeService } from '../services/describeService';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Detail } from '../ui/Detail';
 import { Icon } from '../ui/Icon';
@@ -37,7 +37,7 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }): React
     <StackScreen
       title="Appointment"
       actions={
-        <Button
+        <OnlineButton
           label="Edit"
           variant="plain"
           disabled={status === 'cancelled' || !client}
@@ -84,13 +84,14 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }): React
         {isOpen(status) ? (
           <ActionButton
             label="Add to device calendar"
+            worksOffline
             icon="calendar"
             variant="soft"
             action={() => addToCalendar({ ...appointment, title: `${clientName}: ${serviceName}` }, timeZone)}
           />
         ) : (
           client && (
-            <Button
+            <OnlineButton
               label="Book again"
               icon="repeat"
               variant="soft"

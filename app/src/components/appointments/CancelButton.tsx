@@ -1,9 +1,9 @@
 import { statusInput, type Appointment, type Party } from '@wellness/core';
 import { useState, type ReactNode } from 'react';
 import { useApi } from '../../redux/hooks';
+import { OnlineButton } from '../forms/OnlineButton';
 import { SubmitButton } from '../forms/SubmitButton';
 import { useForm } from '../forms/useForm';
-import { Button } from '../ui/Button';
 import { Chips, type Option } from '../ui/Chips';
 import { Field } from '../ui/Field';
 import { Sheet } from '../ui/Sheet';
@@ -26,7 +26,7 @@ export function CancelButton({ appointment }: { appointment: Appointment }): Rea
   });
   return (
     <>
-      <Button
+      <OnlineButton
         grow={declining}
         label={declining ? 'Decline' : 'Cancel appointment'}
         icon="x"

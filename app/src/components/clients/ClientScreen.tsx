@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
 import type { ScreenProps } from '../../types/navigation';
 import { formatDate } from '../../utils/format/dates';
+import { OnlineButton } from '../forms/OnlineButton';
 import { MissingScreen, StackScreen } from '../navigation/screens';
 import { NotesTimeline } from '../notes/NotesTimeline';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Detail } from '../ui/Detail';
 import { Column } from '../ui/Layout';
@@ -21,12 +21,16 @@ export function ClientScreen({ navigation, route }: ScreenProps<'Client'>): Reac
     <StackScreen
       title="Client"
       actions={
-        <Button label="Edit" variant="plain" onPress={() => navigation.navigate('EditClient', { id })} />
+        <OnlineButton
+          label="Edit"
+          variant="plain"
+          onPress={() => navigation.navigate('EditClient', { id })}
+        />
       }
     >
       <Column>
         <Text variant="display">{fullName}</Text>
-        <Button
+        <OnlineButton
           label="Book"
           icon="calendar"
           onPress={() => navigation.navigate('NewAppointment', { clientId: id })}

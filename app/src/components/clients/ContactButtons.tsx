@@ -9,10 +9,18 @@ export function ContactButtons({ client: { phone, email } }: { client: Client })
   return (
     <Row wrap gap="sm">
       {phone && (
-        <ActionButton grow label="Call" icon="phone" variant="soft" action={() => contact('call', phone)} />
+        <ActionButton
+          worksOffline
+          grow
+          label="Call"
+          icon="phone"
+          variant="soft"
+          action={() => contact('call', phone)}
+        />
       )}
       {phone && (
         <ActionButton
+          worksOffline
           grow
           label="Text"
           icon="message-circle"
@@ -21,7 +29,14 @@ export function ContactButtons({ client: { phone, email } }: { client: Client })
         />
       )}
       {email && (
-        <ActionButton grow label="Email" icon="mail" variant="soft" action={() => contact('email', email)} />
+        <ActionButton
+          worksOffline
+          grow
+          label="Email"
+          icon="mail"
+          variant="soft"
+          action={() => contact('email', email)}
+        />
       )}
     </Row>
   );

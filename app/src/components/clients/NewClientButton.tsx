@@ -1,7 +1,7 @@
 import { looksLikePhone } from '@wellness/core';
 import { useState, type ReactNode } from 'react';
+import { OnlineButton } from '../forms/OnlineButton';
 import { SubmitButton } from '../forms/SubmitButton';
-import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { ContactFields } from './ContactFields';
 import { clientValuesOf, useClientForm } from './useClientForm';
@@ -25,7 +25,7 @@ export function NewClientButton({ query, onCreated }: Props): ReactNode {
   };
   return (
     <>
-      <Button label="New client" icon="user-plus" variant="plain" onPress={start} />
+      <OnlineButton label="New client" icon="user-plus" variant="plain" onPress={start} />
       <Sheet title="New client" open={open} onClose={() => setOpen(false)}>
         <ContactFields form={form} isNew />
         <SubmitButton form={form} label="Add client" />

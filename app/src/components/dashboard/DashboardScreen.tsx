@@ -16,6 +16,7 @@ import { formatLongDay } from '../../utils/format/dates';
 import { AppointmentRow } from '../appointments/AppointmentRow';
 import { AddButton } from '../navigation/AddButton';
 import { TabScreen } from '../navigation/screens';
+import { RefusedNotes } from '../notes/RefusedNotes';
 import { usePracticeClock } from '../schedule/usePracticeClock';
 import { FirstServicePrompt } from '../services/FirstServicePrompt';
 import { Card, RowGroup, Section } from '../ui/Card';
@@ -63,6 +64,7 @@ export function DashboardScreen(): ReactNode {
       actions={<AddButton label="New appointment" onPress={() => navigation.navigate('NewAppointment')} />}
     >
       {next && <NextAppointmentCard appointment={next} />}
+      <RefusedNotes />
       {requests.length > 0 && (
         <Section title={`${formatCount(requests.length, 'request')} waiting`}>
           <GrowingList

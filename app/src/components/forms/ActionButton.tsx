@@ -1,5 +1,6 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useOffline } from '../../redux/hooks';
 import { Button } from '../ui/Button';
 import { useConfirm, type Question } from '../ui/Confirm';
 import { Column } from '../ui/Layout';
@@ -9,11 +10,13 @@ export interface ActionProps extends Omit<ComponentProps<typeof Button>, 'onPres
   /** Asked before the action runs. */
   question?: Question;
   action: () => Promise<unknown>;
+  worksOffline?: boolean;
 }
 
 /** A button for something that takes time and can fail. It shows why, beside itself. */
-export function ActionButton({ question, action, grow, ...button }: ActionProps): ReactNode {
+export function ActionButton({ question, action, grow, worksOffline, ...button }: ActionProps): ReactNode {
   const confirm = useConfirm();
+  const offline = useOffline();
   const [state, setState] = useState<{ busy?: boolean; failure?: string }>({});
   const run = async (): Promise<void> => {
     if (question && !(await confirm(question))) return;
@@ -27,7 +30,7 @@ export function ActionButton({ question, action, grow, ...button }: ActionProps)
   };
   return (
     <Column gap="sm" style={grow && styles.grow}>
-      <Button {...button} busy={state.busy} onPress={run} />
+      <Button disabled={offline && !worksOffline} {...button} busy={state.busy} onPress={run} />
       <Notice message={state.failure} />
     </Column>
   );

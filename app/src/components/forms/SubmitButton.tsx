@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Button } from '../ui/Button';
 import { Column } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
+import { OnlineButton } from './OnlineButton';
 import type { FormStatus } from './useForm';
 
 interface Props {
@@ -14,7 +14,7 @@ export function SubmitButton({ form, label, destructive }: Props): ReactNode {
   return (
     <Column gap="sm">
       <Notice message={form.failure} />
-      <Button
+      <OnlineButton
         label={label}
         variant={destructive ? 'danger' : 'primary'}
         onPress={form.submit}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { restoreSession, signOut } from '../../redux/session/thunks';
+import { endSession, restoreSession } from '../../redux/session/thunks';
 import { syncRequested } from '../../redux/sync/connection';
 import { Button } from '../ui/Button';
 import { EmptyState, Loading } from '../ui/EmptyState';
@@ -32,7 +32,7 @@ export function StartingScreen(): ReactNode {
             label="Try again"
             onPress={() => (locked ? dispatch(restoreSession()) : dispatch(syncRequested()))}
           />
-          <Button label="Sign out" variant="plain" onPress={() => dispatch(signOut())} />
+          <Button label="Sign out" variant="plain" onPress={() => dispatch(endSession())} />
         </EmptyState>
       ) : (
         <Loading />

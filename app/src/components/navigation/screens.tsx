@@ -3,14 +3,15 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen, type ScreenLayout } from '../ui/Screen';
+import { OfflineBanner } from './OfflineBanner';
 
 export function TabScreen(props: PropsWithChildren<ScreenLayout>): ReactNode {
-  return <Screen {...props} aboveTabBar />;
+  return <Screen {...props} banner={<OfflineBanner />} aboveTabBar />;
 }
 
 export function StackScreen(props: PropsWithChildren<ScreenLayout>): ReactNode {
   const navigation = useNavigation();
-  return <Screen onBack={navigation.goBack} {...props} />;
+  return <Screen onBack={navigation.goBack} {...props} banner={<OfflineBanner />} />;
 }
 
 export function MissingScreen({ noun }: { noun: string }): ReactNode {

@@ -1,35 +1,38 @@
 import { noteFields } from '@wellness/core';
-import { useState, type ReactNode } from 'react';
-import { useApi } from '../../redux/hooks';
-import { SubmitButton } from '../forms/SubmitButton';
-import { useRecordForm } from '../forms/useRecordForm';
+import type { ReactNode } from 'react';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { typeDraft, writeNote } from '../../redux/notes/thunks';
+import { ActionButton } from '../forms/ActionButton';
 import { Column } from '../ui/Layout';
 import { TextField } from '../ui/TextField';
 
-interface Props {
+/** The text lives in the store and on the device, not in a form, so leaving or restarting loses nothing. */
+export function NoteComposer({
+  clientId,
+  appointmentId,
+}: {
   clientId: string;
   appointmentId?: string;
-}
-
-function NewNote({ onSaved, ...about }: Props & { onSaved: () => void }): ReactNode {
-  const api = useApi();
-  const form = useRecordForm({
-    record: undefined,
-    valuesOf: () => ({ body: '' }),
-    schema: noteFields,
-    create: (fields) => api('createNote', { ...fields, ...about }),
-    update: ({ id, body }, changes) => api('updateNote', { id, body, ...changes }),
-    onSaved,
-  });
+}): ReactNode {
+  const dispatch = useAppDispatch();
+  const draft = useAppSelector((state) => state.unsent.drafts[clientId] ?? '');
+  const { data, error } = draft.trim() === '' ? {} : noteFields.safeParse({ body: draft });
   return (
     <Column gap="sm">
-      <TextField label="New note" multiline {...form.text('body')} />
-      {form.dirty && <SubmitButton form={form} label="Add note" />}
+      <TextField
+        label="New note"
+        multiline
+        value={draft}
+        error={error?.issues[0]?.message}
+        onChangeText={(text) => dispatch(typeDraft(clientId, text))}
+      />
+      {data && (
+        <ActionButton
+          label="Add note"
+          worksOffline
+          action={() => dispatch(writeNote({ clientId, appointmentId, ...data }))}
+        />
+      )}
     </Column>
   );
-}
-
-export function NoteComposer(props: Props): ReactNode {
-  const [written, setWritten] = useState(0);
-  return <NewNote key={written} {...props} onSaved={() => setWritten(written + 1)} />;
 }

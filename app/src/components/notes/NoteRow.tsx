@@ -10,9 +10,10 @@ interface Props {
   note: { body: string; createdAt: string };
   /** Shown beside the date. */
   aside?: ReactNode;
+  dimmed?: boolean;
 }
 
-export function NoteRow({ note, aside, children }: PropsWithChildren<Props>): ReactNode {
+export function NoteRow({ note, aside, dimmed, children }: PropsWithChildren<Props>): ReactNode {
   const { today, timeZone } = usePracticeClock();
   return (
     <Column gap="xxs" style={styles.note}>
@@ -22,7 +23,9 @@ export function NoteRow({ note, aside, children }: PropsWithChildren<Props>): Re
         </Text>
         {aside}
       </Row>
-      <Text selectable>{note.body}</Text>
+      <Text selectable color={dimmed ? 'muted' : 'text'}>
+        {note.body}
+      </Text>
       {children}
     </Column>
   );

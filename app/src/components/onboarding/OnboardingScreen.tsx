@@ -6,6 +6,7 @@ import { devicePlace } from '../../utils/format/places';
 import { HoursFields, USUAL_HOURS } from '../availability/HoursFields';
 import { SubmitButton } from '../forms/SubmitButton';
 import { useForm } from '../forms/useForm';
+import { OfflineBanner } from '../navigation/OfflineBanner';
 import { ProfileFields, type ProfileValues } from '../settings/ProfileFields';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
@@ -38,6 +39,7 @@ export function OnboardingScreen(): ReactNode {
       key={step}
       subtitle="Step 1 of 2"
       title="Your practice"
+      banner={<OfflineBanner />}
       footer={<SubmitButton form={profile} label="Continue" />}
     >
       <ProfileFields form={profile} />
@@ -48,6 +50,7 @@ export function OnboardingScreen(): ReactNode {
       key={step}
       subtitle="Step 2 of 2"
       title="Your hours"
+      banner={<OfflineBanner />}
       onBack={() => setStep('profile')}
       footer={<SubmitButton form={hours} label="Finish" />}
     >

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { timeOfMinutes, type Interval, type LocalDate } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { Pressable, type GestureResponderEvent } from 'react-native';
+import { useOffline } from '../../redux/hooks';
 import { formatMinutes, formatShortDay } from '../../utils/format/dates';
 import { themedStyles } from '../ui/theme';
 import { placeOnTimeline, POINTS_PER_MINUTE } from './timelineScale';
@@ -20,6 +21,7 @@ export function FreeTime({
 }): ReactNode {
   const navigation = useNavigation();
   const styles = useStyles();
+  const offline = useOffline();
   const book = ({ nativeEvent }: GestureResponderEvent): void => {
     // A browser reports offsetY instead, and a keyboard neither.
     const y = nativeEvent.locationY ?? (nativeEvent as { offsetY?: number }).offsetY ?? 0;
@@ -34,6 +36,7 @@ export function FreeTime({
       role="button"
       aria-label={`Free ${formatShortDay(date)}, ${formatMinutes(free.start)} – ${formatMinutes(free.end)}`}
       onPress={book}
+      disabled={offline}
       style={({ pressed }) => [styles.free, placeOnTimeline(free, origin), pressed && styles.pressed]}
     />
   );

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Button } from '../ui/Button';
+import { OnlineButton } from '../forms/OnlineButton';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 
@@ -10,7 +10,7 @@ export function FirstServicePrompt(): ReactNode {
     <Card>
       <Text variant="title">What do you offer?</Text>
       <Text color="muted">Add a service with its length and price, and you can start booking clients.</Text>
-      <Button label="Add service" icon="plus" onPress={() => navigation.navigate('NewService')} />
+      <OnlineButton label="Add service" icon="plus" onPress={() => navigation.navigate('NewService')} />
     </Card>
   );
 }

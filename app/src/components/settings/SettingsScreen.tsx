@@ -1,19 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { useAppSelector } from '../../redux/hooks';
 import { selectPractitioner } from '../../redux/practice/selectors';
-import { signOut } from '../../redux/session/thunks';
 import { describeTimeZone } from '../../utils/format/places';
 import { DownloadDataButton } from '../account/DownloadDataButton';
+import { SignOutButton } from '../account/SignOutButton';
 import { TabScreen } from '../navigation/screens';
 import { Avatar, IconDisc } from '../ui/Badges';
-import { Button } from '../ui/Button';
 import { RowGroup, Section } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 
 export function SettingsScreen(): ReactNode {
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
+
   const practitioner = useAppSelector(selectPractitioner);
   if (!practitioner) return null;
   const { displayName, email, timeZone, currency } = practitioner;
@@ -62,7 +61,7 @@ export function SettingsScreen(): ReactNode {
           />
         </RowGroup>
         <DownloadDataButton />
-        <Button label="Sign out" icon="log-out" variant="soft" onPress={() => dispatch(signOut())} />
+        <SignOutButton />
       </Section>
     </TabScreen>
   );

@@ -11,6 +11,8 @@ export interface ScreenLayout {
   subtitle?: string;
   onBack?: () => void;
   actions?: ReactNode;
+  /** Above the title, across the whole width. */
+  banner?: ReactNode;
   /** Stays in view under the title. */
   toolbar?: ReactNode;
   /** Stays in view above the keyboard. */
@@ -22,7 +24,8 @@ export interface ScreenLayout {
 
 /** Owns the safe area, the keyboard and the readable width, so that no screen has to. */
 export function Screen(props: PropsWithChildren<ScreenLayout>): ReactNode {
-  const { title, subtitle, onBack, actions, toolbar, footer, ownScroll, aboveTabBar, children } = props;
+  const { title, subtitle, onBack, actions, banner, toolbar, footer, ownScroll, aboveTabBar, children } =
+    props;
   const styles = useStyles();
   const { top, left, right, bottom } = useSafeAreaInsets();
   const safeArea = {
@@ -34,6 +37,7 @@ export function Screen(props: PropsWithChildren<ScreenLayout>): ReactNode {
   return (
     <View style={[styles.screen, safeArea]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {banner}
         <Column gap="sm" style={styles.header}>
           <Row gap="xs">
             {onBack && (

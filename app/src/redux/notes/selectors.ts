@@ -12,3 +12,21 @@ export const selectNotesOfClient = createSelector(
       'desc',
     ),
 );
+
+/** Newest first. A note whose copy has come back from the server no longer counts. */
+export const selectQueuedNotes = createSelector(
+  [(state: RootState) => state.unsent.queue, (state: RootState) => state.records.progressNotes],
+  (queue, notes) =>
+    sortedBy(
+      queue.filter(({ id }) => !notes[id]),
+      ({ createdAt }) => createdAt,
+      'desc',
+    ),
+);
+
+export function countUnsentNotes(state: RootState): number {
+  return (
+    selectQueuedNotes(state).length +
+    Object.values(state.unsent.drafts).filter((body) => body.trim() !== '').length
+  );
+}

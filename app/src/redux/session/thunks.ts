@@ -26,12 +26,21 @@ export function signIn(route: 'login' | 'register', credentials: RouteArguments<
   };
 }
 
-export function signOut(): Thunk {
+/** Unsent notes stay on the device, and wait for the same account to sign in again. */
+export function endSession(): Thunk {
   return async (dispatch, _, { session }) => {
     const forgotten = session.end();
     dispatch(signedOut());
     // If the vault keeps the tokens, revoking them still makes them useless.
     await forgotten.catch(noop);
     await session.revokeEnded().catch(noop);
+  };
+}
+
+/** At the user's wish: nothing of the account stays on the device. */
+export function signOut(): Thunk {
+  return async (dispatch, getState, { shelf }) => {
+    const { practitionerId } = getState().session;
+    await Promise.all([dispatch(endSession()), practitionerId && shelf.clear(practitionerId).catch(noop)]);
   };
 }

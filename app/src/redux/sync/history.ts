@@ -2,10 +2,12 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { RouteArguments, RouteName } from '@wellness/core';
 import { useEffect } from 'react';
 import { api } from '../api';
-import { useAppSelector } from '../hooks';
+import { useOffline } from '../hooks';
 import type { StartListening } from '../listeners';
 import { signedOut } from '../session/slice';
 import { synced } from './records';
+
+const RETRY_MS = 1000;
 
 export type HistoryStatus = 'complete' | 'loading' | 'unavailable';
 
@@ -14,17 +16,19 @@ export function useHistory<Name extends RouteName>(
   name: Name,
   routeArguments: RouteArguments<Name> | false,
 ): HistoryStatus {
-  const offline = useAppSelector((state) => state.connection.offline);
-  const { error, currentData, refetch } = api.useHistoryQuery(
+  const offline = useOffline();
+  const { error, isFetching, currentData, refetch } = api.useHistoryQuery(
     routeArguments ? { name, routeArguments } : skipToken,
   );
-  const unreachable = !!error && (error as { code?: string }).code !== 'not_found';
+  const unreachable = !isFetching && !!error && (error as { code?: string }).code !== 'not_found';
   useEffect(() => {
-    if (unreachable && !offline) void refetch();
+    if (!unreachable || offline) return undefined;
+    const retry = setTimeout(refetch, RETRY_MS);
+    return () => clearTimeout(retry);
   }, [unreachable, offline, refetch]);
   if (!routeArguments || currentData === null) return 'complete';
   if (unreachable || offline) return 'unavailable';
-  return error ? 'complete' : 'loading';
+  return error && !isFetching ? 'complete' : 'loading';
 }
 
 /** History lives in the slices, so whatever empties them must have it fetched again. */

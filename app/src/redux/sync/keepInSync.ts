@@ -1,5 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { MAX_SYNC_WAIT_S } from '@wellness/core';
+import noop from 'lodash/noop';
 import type { StartListening } from '../listeners';
 import { signedIn, signedOut } from '../session/slice';
 import { foregroundChanged, syncFailed, syncRequested } from './connection';
@@ -22,6 +23,8 @@ export function keepInSync(startListening: StartListening): void {
         const { data } = await pause(extra.session.send('sync', query, { signal, holdMs: wait * 1000 }));
         if (data) {
           dispatch(synced(data));
+          // Sign-outs made while offline.
+          if (wait === 0) extra.session.revokeEnded().catch(noop);
           [wait, retryMs] = [MAX_SYNC_WAIT_S, FIRST_RETRY_MS];
         } else if (wait > 0) {
           // Proxies and network changes cut held requests. Only a plain request shows that the server is gone.

@@ -1,6 +1,6 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import { RESOURCES, type RecordOf, type Resource, type SyncReply } from '@wellness/core';
-import { signedOut } from '../session/slice';
+import { signedIn, signedOut } from '../session/slice';
 
 export type Table<R extends Resource> = Readonly<Record<string, RecordOf<R>>>;
 
@@ -19,7 +19,7 @@ export type RecordChanges = Partial<Pick<SyncReply, 'changes' | 'deleted'>>;
 export const synced = createAction<SyncReply>('records/synced');
 export const recordsChanged = createAction<RecordChanges>('records/changed');
 
-const EMPTY = {
+export const NO_RECORDS = {
   ...Object.fromEntries(RESOURCES.map((resource) => [resource, {}])),
   cursor: null,
   deletedIds: new Set(),
@@ -58,11 +58,13 @@ function withChanges(records: Records, { changes = {}, deleted = {} }: RecordCha
 }
 
 // Written without Immer, which would walk and freeze thousands of records on each snapshot.
-export function recordsReducer(records = EMPTY, action: UnknownAction): Records {
-  if (signedOut.match(action)) return EMPTY;
+export function recordsReducer(records = NO_RECORDS, action: UnknownAction): Records {
+  if (signedOut.match(action)) return NO_RECORDS;
+  // The cache belongs to one account.
+  if (signedIn.match(action)) return records.practitioner[action.payload] ? records : NO_RECORDS;
   if (recordsChanged.match(action)) return withChanges(records, action.payload);
   if (!synced.match(action)) return records;
   const { cursor, reset } = action.payload;
-  const next = withChanges(reset ? EMPTY : records, action.payload);
+  const next = withChanges(reset ? NO_RECORDS : records, action.payload);
   return next.cursor === cursor ? next : { ...next, cursor };
 }

@@ -1,5 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 import type { TokenVault } from '../../types/device';
+import { tabLock } from './tabLock';
 
 const KEY = 'sign-in';
 const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -7,7 +8,6 @@ const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE
 export const tokenVault: TokenVault = {
   read: () => SecureStore.getItemAsync(KEY, options),
   write: (value) => SecureStore.setItemAsync(KEY, value, options),
-  // A phone runs one copy of the app.
-  exclusively: (work) => work(),
+  exclusively: tabLock(KEY),
   watch: () => () => {},
 };

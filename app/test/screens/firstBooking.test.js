@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { addDays, startOfWeek } from '@wellness/core';
 import * as SecureStore from 'expo-secure-store';
-import { newEmail, PASSWORD } from '../../server/test/support/apiClient';
+import { newEmail, PASSWORD } from '../../../server/test/support/apiClient';
 import {
   choose,
   control,
@@ -14,7 +14,7 @@ import {
   tab,
   tap,
   type,
-} from './support/phone';
+} from '../support/phone';
 
 test('from sign-up to a booked and cancelled appointment', async () => {
   launch();

@@ -3,7 +3,7 @@ import { createEventInCalendarAsync } from 'expo-calendar/legacy';
 import { files } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Linking } from 'react-native';
-import { PASSWORD } from '../../server/test/support/apiClient';
+import { PASSWORD } from '../../../server/test/support/apiClient';
 import {
   choose,
   control,
@@ -16,7 +16,7 @@ import {
   tab,
   tap,
   type,
-} from './support/phone';
+} from '../support/phone';
 
 test('an appointment is found in the week and the month, moved, and added to the calendar', async () => {
   const { book, api } = await startWorking();

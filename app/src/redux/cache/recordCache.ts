@@ -1,0 +1,123 @@
+import { DAY_MS, RESOURCES, type Resource } from '@wellness/core';
+import keyBy from 'lodash/keyBy';
+import type { Device } from '../../types/device';
+import { createTurns } from '../../utils/inTurn';
+import { NO_RECORDS, type Records } from '../sync/records';
+import { rechunk, type Chunk } from './chunks';
+import { recordsToKeep, windowStart } from './prune';
+
+const FORMAT = 1;
+const PREFIX = 'cache.';
+const MANIFEST = `${PREFIX}manifest`;
+
+interface Manifest {
+  format: number;
+  cursor: string | null;
+  keptFrom: number;
+  chunks: Record<Resource, string[]>;
+}
+
+/**
+ * The records on the device, as a manifest that names chunks.
+ *
+ * - New chunks are written first, then the manifest, and only then are old chunks removed. Wherever the app is
+ *   killed or a write fails, the manifest names a whole set of records and the cursor that belongs to them.
+ * - Another tab may have replaced chunks, so each save checks which of its own still exist.
+ */
+export class RecordCache {
+  private chunks: Partial<Record<Resource, Chunk[]>> = {};
+  private saved?: Records;
+  private savedOnDay?: number;
+  private waiting?: Records;
+  private readonly turns = createTurns();
+
+  constructor(private readonly device: Pick<Device, 'storage' | 'newId'>) {}
+
+  private exclusively<Result>(work: () => Promise<Result>): Promise<Result> {
+    return this.turns(() => this.device.storage.exclusively(work));
+  }
+
+  /** Rejects if any part is missing, damaged or in another format. */
+  load(): Promise<Records> {
+    const { storage } = this.device;
+    return this.exclusively(async () => {
+      const [manifestText] = await storage.read([MANIFEST]);
+      if (!manifestText) return NO_RECORDS;
+      const manifest = JSON.parse(manifestText) as Manifest;
+      if (manifest.format !== FORMAT) throw new Error(`The cache has format ${manifest.format}.`);
+
+      const readChunks = async (keys: string[]): Promise<Chunk[]> =>
+        (await storage.read(keys)).map((text, index) => ({
+          key: keys[index] ?? '',
+          records: JSON.parse(text ?? ''),
+          length: text?.length ?? 0,
+        }));
+      const tables = await Promise.all(
+        RESOURCES.map(async (resource) => [resource, await readChunks(manifest.chunks[resource])] as const),
+      );
+      this.chunks = Object.fromEntries(tables);
+      // If the clock ran ahead when this was saved, too much was pruned, and only a snapshot brings it back.
+      const cursor = manifest.keptFrom > windowStart(Date.now()) + DAY_MS ? null : manifest.cursor;
+      const byId = tables.map(([resource, chunks]) => [
+        resource,
+        keyBy(
+          chunks.flatMap(({ records }) => records),
+          'id',
+        ),
+      ]);
+      return { ...NO_RECORDS, ...Object.fromEntries(byId), cursor };
+    });
+  }
+
+  /** Of several saves that wait their turn, only the last is made. */
+  save(records: Records): Promise<void> {
+    // With no cursor there is nothing worth keeping, and a cache that failed to load this time may load next time.
+    if (records.cursor === null) return Promise.resolve();
+    this.waiting = records;
+    return this.exclusively(async () => {
+      const latest = this.waiting;
+      this.waiting = undefined;
+      if (latest) await this.write(latest);
+    });
+  }
+
+  clear(): Promise<void> {
+    this.waiting = undefined;
+    return this.exclusively(async () => {
+      [this.chunks, this.saved] = [{}, undefined];
+      await this.removeAllBut(await this.device.storage.keys(), []);
+    });
+  }
+
+  private async write(records: Records): Promise<void> {
+    const { storage, newId } = this.device;
+    const now = Date.now();
+    // What is old enough to prune depends on the day, so a new day looks at every table again.
+    const day = Math.floor(now / DAY_MS);
+    const saved = day === this.savedOnDay ? this.saved : undefined;
+    const storedKeys = new Set(await storage.keys());
+    const plans = RESOURCES.map((resource) => {
+      const known = this.chunks[resource] ?? [];
+      const present = known.filter(({ key }) => storedKeys.has(key));
+      if (records[resource] === saved?.[resource] && present.length === known.length)
+        return { resource, chunks: known, entries: [] };
+      return { resource, ...rechunk(recordsToKeep(records, resource, now), present, () => PREFIX + newId()) };
+    });
+
+    const entries = plans.flatMap((plan) => plan.entries);
+    if (entries.length > 0) await storage.write(entries);
+    const chunks = Object.fromEntries(
+      plans.map((plan) => [plan.resource, plan.chunks.map(({ key }) => key)]),
+    ) as Manifest['chunks'];
+    const manifest: Manifest = { format: FORMAT, cursor: records.cursor, keptFrom: windowStart(now), chunks };
+    await storage.write([[MANIFEST, JSON.stringify(manifest)]]);
+    this.chunks = Object.fromEntries(plans.map((plan) => [plan.resource, plan.chunks]));
+    [this.saved, this.savedOnDay] = [records, day];
+    await this.removeAllBut([...storedKeys], [MANIFEST, ...Object.values(chunks).flat()]);
+  }
+
+  private async removeAllBut(storedKeys: readonly string[], kept: string[]): Promise<void> {
+    const unused = storedKeys.filter((key) => key.startsWith(PREFIX) && !kept.includes(key));
+    if (unused.length > 0) await this.device.storage.remove(unused);
+  }
+}

@@ -1,0 +1,181 @@
+import { DAY_MS } from '@wellness/core';
+import { afterEach, expect, test, vi } from 'vitest';
+import { addSamplePractice, SAMPLE_PASSWORD } from '../../../scripts/sample/samplePractice';
+import { newPractice, PASSWORD } from '../../../server/test/support/apiClient';
+import { startPractice, startServer } from '../../../server/test/support/testServer';
+import { STORAGE_MB } from '../../plugins/withLargerStorage';
+import { callApi } from '../../src/redux/api';
+import { typeDraft, writeNote } from '../../src/redux/notes/thunks';
+import { signIn, signOut } from '../../src/redux/session/thunks';
+import { pass, settle, SimulatedDevice, useFakeClock } from './simulatedDevice';
+
+const MB = 1024 * 1024;
+
+afterEach(() => vi.useRealTimers());
+
+async function signInOn(device, email, password = PASSWORD) {
+  await pass(100);
+  await settle(device.dispatch(signIn('login', { email, password })));
+  await pass(200);
+  return device;
+}
+
+async function startDevice() {
+  const practice = await startPractice();
+  useFakeClock(practice.clock.now);
+  return {
+    ...practice,
+    device: await signInOn(new SimulatedDevice(practice.server).start(), practice.email),
+  };
+}
+
+async function restartWithoutSignal(device) {
+  Object.assign(device, { signal: false }).restart();
+  await pass(200);
+}
+
+const onDisk = (device) => [...device.disk.values()].join();
+
+test('a large practice round-trips within Android’s limits, and one note rewrites little', async () => {
+  const { server, db, clock } = await startServer();
+  await addSamplePractice(db, 'large@example.com', 'large', clock.now, {
+    clients: 2000,
+    appointments: 5000,
+    daysAhead: 5000,
+  });
+  const clients = await db.selectFrom('clients').select(['id as clientId', 'practitionerId']).execute();
+  const longNotes = clients.map((client) => ({
+    ...client,
+    id: crypto.randomUUID(),
+    stamp: 1,
+    body: '肩'.repeat(4000),
+    version: 1,
+    createdAt: clock.now,
+  }));
+  await db.insertInto('progressNotes').values(longNotes).execute();
+
+  useFakeClock(clock.now);
+  const device = new SimulatedDevice(server);
+  const sizes = new Map();
+  let written = 0;
+  device.checkWrite = (key, text) => {
+    const size = Buffer.byteLength(text);
+    const used = [...device.disk.keys()].reduce((sum, stored) => sum + sizes.get(stored), 0);
+    if (size > 2 * MB || used + size > STORAGE_MB * MB) throw new Error('database or disk is full');
+    sizes.set(key, size);
+    written += size;
+  };
+  await signInOn(device.start(), 'large@example.com', SAMPLE_PASSWORD);
+  const counts = ['clients', 'appointments', 'progressNotes'].map(
+    (resource) => Object.keys(device.state.records[resource]).length,
+  );
+  expect(counts.map((count, index) => count >= [2000, 5000, 2000][index])).toEqual([true, true, true]);
+
+  const whole = written;
+  await settle(device.dispatch(writeNote({ clientId: clients[0].clientId, body: 'One more' })));
+  await pass(200);
+  expect(written - whole).toBeLessThan(whole / 20);
+  const { records } = device.state;
+  await restartWithoutSignal(device);
+  expect(device.state.records).toEqual(records);
+  expect(onDisk(device).includes('One more')).toBe(true);
+});
+
+test('history that was looked at is pruned, but for each client’s latest note', async () => {
+  const { device, api, book, client } = await startDevice();
+  await book('2029-06-11T10:00:00Z');
+  for (const year of [2028, 2029])
+    await api.createNote({ clientId: client.id, body: `In ${year}`, createdAt: `${year}-06-10T10:00:00Z` });
+  await pass(200);
+  expect(Object.keys(device.state.records.progressNotes)).toHaveLength(2);
+  await restartWithoutSignal(device);
+  expect(device.state.records.appointments).toEqual({});
+  expect(Object.values(device.state.records.progressNotes)).toMatchObject([{ body: 'In 2029' }]);
+});
+
+test('what a clock set far ahead pruned comes back', async () => {
+  const { device, book, clock } = await startDevice();
+  vi.setSystemTime(clock.now + 400 * DAY_MS);
+  const { id } = await book('2030-06-11T10:00:00Z');
+  await pass(200);
+  expect(onDisk(device)).not.toContain('2030-06-11T10:00');
+  vi.setSystemTime(clock.now);
+  device.restart();
+  await pass(200);
+  expect(device.state.records.appointments).toHaveProperty(id);
+});
+
+test.each([
+  ['damaged', (text) => text.slice(0, -5)],
+  ['of another format', (text) => text.replace('"format":1', '"format":2')],
+])('a cache that is %s is rebuilt, and the note queue is untouched', async (_, spoil) => {
+  const { device, api, client } = await startDevice();
+  device.signal = false;
+  await settle(device.dispatch(writeNote({ clientId: client.id, body: 'Precious' })));
+  device.kill();
+  for (const [key, text] of device.disk) if (key.startsWith('cache.')) device.disk.set(key, spoil(text));
+  await restartWithoutSignal(device);
+  expect([device.state.records.clients, device.state.unsent.queue.length]).toEqual([{}, 1]);
+  device.signal = true;
+  await pass(15_000, 20);
+  expect(device.state.records.clients).toHaveProperty(client.id);
+  expect((await api.listNotes({ clientId: client.id })).items).toMatchObject([{ body: 'Precious' }]);
+});
+
+test('a note is called queued only once it is stored', async () => {
+  const { device, client } = await startDevice();
+  device.faulty = (kind) => kind === 'disk';
+  device.dispatch(typeDraft(client.id, 'Precious'));
+  await expect(settle(device.dispatch(writeNote({ clientId: client.id, body: 'Precious' })))).rejects.toThrow(
+    /could not be stored/,
+  );
+  expect(device.state.unsent).toEqual({ queue: [], drafts: { [client.id]: 'Precious' } });
+});
+
+test('signing out offline empties the device, drops replies in flight, and tells the server later', async () => {
+  const { device, db, client } = await startDevice();
+  device.dispatch(typeDraft(client.id, 'Half'));
+  device.faulty = (kind) => kind === 'delay';
+  const inFlight = device.dispatch(callApi('getClient', { id: client.id })).then(
+    () => 'kept',
+    () => 'dropped',
+  );
+  await pass(100);
+  device.faulty = (kind) => kind === 'dropRequest';
+  await settle(device.dispatch(signOut()));
+  expect(await settle(inFlight)).toBe('dropped');
+  await pass(3000);
+  expect([device.disk.size, device.state.records.clients]).toEqual([0, {}]);
+
+  const sessions = async () => (await db.selectFrom('sessions').selectAll().execute()).length;
+  expect(await sessions()).toBe(2);
+  Object.assign(device, { faulty: () => false }).restart();
+  await pass(200);
+  expect(await sessions()).toBe(1);
+});
+
+test('after a forced sign-out, unsent notes wait for that same account', async () => {
+  const { device, api, anonymous, client, email } = await startDevice();
+  device.signal = false;
+  await settle(device.dispatch(writeNote({ clientId: client.id, body: 'Precious' })));
+  await api.changePassword({ currentPassword: PASSWORD, password: 'cedar and sage' });
+  device.signal = true;
+  await pass(15_000, 20);
+  expect(device.state.session.status).toBe('signedOut');
+  expect(onDisk(device)).not.toContain('555-0143');
+
+  await signInOn(device, (await newPractice(anonymous)).email);
+  expect(device.state.unsent.queue).toEqual([]);
+  await settle(device.dispatch(signOut()));
+  await signInOn(device, email, 'cedar and sage');
+  await pass(3000);
+  expect((await api.listNotes({ clientId: client.id })).items).toMatchObject([{ body: 'Precious' }]);
+});
+
+test('a sync that brings nothing leaves the state as it is', async () => {
+  const { device } = await startDevice();
+  const [before, requests] = [device.state, device.requests.length];
+  await pass(30_000, 10);
+  expect(device.requests.length).toBe(requests + 1);
+  expect(device.state).toBe(before);
+});

@@ -1,0 +1,137 @@
+import { requestFor } from '@wellness/core';
+import { onTestFinished, vi } from 'vitest';
+import { createStore } from '../../src/redux/store';
+
+const UNREACHABLE = { error: { code: 'unreachable', message: 'No connection' } };
+const never = () => new Promise(() => {});
+const sleep = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+
+/** Lets `ms` pass on the fake clock, with real turns of the event loop between for the server. */
+export async function pass(ms, steps = 4) {
+  for (let step = 0; step < steps; step++) {
+    await vi.advanceTimersByTimeAsync(ms / steps);
+    for (let turn = 0; turn < 12; turn++) await new Promise(setImmediate);
+  }
+}
+
+/** Passes time until a promise settles. */
+export async function settle(promise) {
+  let pending = true;
+  promise.then(
+    () => (pending = false),
+    () => (pending = false),
+  );
+  while (pending) await pass(20, 1);
+  return promise;
+}
+
+export function useFakeClock(now) {
+  vi.useFakeTimers({ now, toFake: ['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'Date'] });
+}
+
+/**
+ * A device that runs the real store. Its disk and keychain outlive `kill`. `faulty(kind)` decides each fault,
+ * and `checkWrite` may refuse an entry as a real disk would.
+ */
+export class SimulatedDevice {
+  disk = new Map();
+  keychain = new Map();
+  signal = true;
+  requests = [];
+  faulty = () => false;
+  checkWrite = () => {};
+
+  constructor(server) {
+    this.server = server;
+    onTestFinished(() => this.kill());
+  }
+
+  get state() {
+    return this.store.getState();
+  }
+
+  dispatch(action) {
+    return this.store.dispatch(action);
+  }
+
+  start() {
+    const life = (this.life = { over: false });
+    // A killed app finishes nothing that it began.
+    const call =
+      (work) =>
+      async (...args) => {
+        if (this.faulty('slowDisk')) await sleep(30);
+        if (life.over) return never();
+        if (this.faulty('disk')) throw new Error('Storage failed');
+        return work(...args);
+      };
+    const exclusively = (work) => work();
+    const unwatched = () => () => {};
+    const storage = {
+      exclusively,
+      keys: call(() => [...this.disk.keys()]),
+      read: call((keys) => keys.map((key) => this.disk.get(key))),
+      remove: call((keys) => keys.forEach((key) => this.disk.delete(key))),
+      write: call((entries) => {
+        for (const [key, text] of entries) {
+          if (this.faulty('disk')) throw new Error('Storage failed halfway');
+          this.checkWrite(key, text);
+          this.disk.set(key, text);
+        }
+      }),
+    };
+    const tokenVault = {
+      exclusively,
+      watch: unwatched,
+      read: call(() => this.keychain.get('key') ?? null),
+      write: call((text) => this.keychain.set('key', text)),
+    };
+    const transport = async (...request) => {
+      const result = life.over ? undefined : await this.send(...request);
+      return life.over ? never() : result;
+    };
+    this.store = createStore(
+      {
+        storage,
+        tokenVault,
+        newId: () => crypto.randomUUID(),
+        watchForeground: unwatched,
+        watchNetwork: unwatched,
+      },
+      transport,
+    );
+    this.disconnect = this.store.connect();
+    return this;
+  }
+
+  kill() {
+    this.life.over = true;
+    this.disconnect();
+  }
+
+  restart() {
+    this.kill();
+    return this.start();
+  }
+
+  async send(name, routeArguments, { accessToken } = {}) {
+    this.requests.push(name);
+    if (!this.signal || this.faulty('dropRequest')) return UNREACHABLE;
+    const { method, url, query = {}, body } = requestFor(name, routeArguments);
+    const inject = () =>
+      this.server.inject({
+        method,
+        url: `/api${url}`,
+        query: JSON.parse(JSON.stringify(query)),
+        body,
+        headers: { authorization: `Bearer ${accessToken}` },
+      });
+    // A copy of the request that the network delivers late.
+    if (this.faulty('repeat')) void sleep(300).then(inject);
+    const response = await inject();
+    if (this.faulty('delay')) await sleep(2500);
+    if (!this.signal || this.faulty('dropReply')) return UNREACHABLE;
+    const json = response.body ? response.json() : undefined;
+    return response.statusCode < 300 ? { data: json } : { error: json };
+  }
+}

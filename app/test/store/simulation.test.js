@@ -1,0 +1,135 @@
+import { HOUR_MS, isoOf, RESOURCES } from '@wellness/core';
+import keyBy from 'lodash/keyBy';
+import { afterEach, expect, test, vi } from 'vitest';
+import { Random } from '../../../scripts/sample/random';
+import { PASSWORD } from '../../../server/test/support/apiClient';
+import { startPractice } from '../../../server/test/support/testServer';
+import { callApi } from '../../src/redux/api';
+import { writeNote } from '../../src/redux/notes/thunks';
+import { restoreSession, signIn } from '../../src/redux/session/thunks';
+import { syncRequested } from '../../src/redux/sync/connection';
+import { pass, settle, SimulatedDevice, useFakeClock } from './simulatedDevice';
+
+const SEEDS = Array.from({ length: Number(process.env.SEEDS ?? 30) }, (_, index) => index + 1);
+const STEPS = 50;
+const FAULT_PERCENT = { dropRequest: 8, dropReply: 12, delay: 12, repeat: 10, disk: 5, slowDisk: 25 };
+
+afterEach(() => vi.useRealTimers());
+
+test.each(SEEDS)(
+  'seed %i: both devices end equal to the server, with no note lost or doubled',
+  async (seed) => {
+    const { server, clock, email, anonymous, service } = await startPractice();
+    useFakeClock(clock.now);
+    const random = new Random(`steps ${seed}`);
+    const devices = [new SimulatedDevice(server).start(), new SimulatedDevice(server).start()];
+    await pass(100);
+    for (const device of devices)
+      await settle(device.dispatch(signIn('login', { email, password: PASSWORD })));
+    await pass(100);
+    const faults = new Random(`faults ${seed}`);
+    for (const device of devices) device.faulty = (kind) => faults.chance(FAULT_PERCENT[kind]);
+
+    const acknowledged = [];
+    const erasable = new Set();
+
+    const any = (device, resource) =>
+      random.pick(Object.values(device.state.records[resource]).sort((a, b) => a.stamp - b.stamp));
+    const call = (device, ...request) => device.dispatch(callApi(...request)).catch(() => {});
+    const aTime = () => isoOf(Date.parse('2030-06-20T08:00Z') + random.below(8) * HOUR_MS);
+    const note = (device, step) => {
+      const written = { clientId: any(device, 'clients')?.id, body: `Note ${step}` };
+      const createdAt = isoOf(Date.now());
+      if (written.clientId)
+        device.dispatch(writeNote(written)).then(
+          () => acknowledged.push({ ...written, createdAt }),
+          () => {},
+        );
+    };
+    const withAny = (resource, act) => (device, step) => {
+      const record = any(device, resource);
+      if (record) act(device, record, step);
+    };
+    const actions = [
+      note,
+      note,
+      note,
+      note,
+      (device, step) => call(device, 'createClient', { id: random.id(), fullName: `Client ${step}` }),
+      withAny('clients', (device, { id }) =>
+        call(device, 'createAppointment', {
+          id: random.id(),
+          clientId: id,
+          serviceId: service.id,
+          startsAt: aTime(),
+        }),
+      ),
+      withAny('clients', (device, { id, version }, step) =>
+        call(device, 'updateClient', { id, version, preferences: `At ${step}` }),
+      ),
+      withAny('clients', (device, { id }) => random.chance(30) && call(device, 'deleteClient', { id })),
+      withAny('appointments', (device, { id, version }) =>
+        call(device, 'updateAppointment', { id, version, startsAt: aTime() }),
+      ),
+      withAny('appointments', (device, { id, version }) =>
+        call(device, 'setAppointmentStatus', { id, version, status: 'cancelled' }),
+      ),
+      withAny(
+        'progressNotes',
+        (device, { id, body }) => erasable.add(body) && call(device, 'deleteNote', { id }),
+      ),
+      (device) => device.restart(),
+      (device) => {
+        device.signal = !device.signal;
+        device.dispatch(syncRequested());
+      },
+      // Every access token expires.
+      () => vi.setSystemTime(Date.now() + 2 * HOUR_MS),
+    ];
+
+    // The server's clock is the devices' clock.
+    Object.defineProperty(clock, 'now', { get: () => Date.now() });
+    const unlock = (device) =>
+      device.state.session.status === 'unreadable' && device.dispatch(restoreSession());
+    for (let step = 0; step < STEPS; step++) {
+      const device = random.pick(devices);
+      unlock(device);
+      random.pick(actions)(device, step);
+      await pass(random.pick([0, 20, 200, 1500]), 2);
+    }
+
+    for (const device of devices) Object.assign(device, { signal: true, faulty: () => false });
+    await pass(100);
+    devices.forEach(unlock);
+    await pass(45_000, 30);
+
+    const api = anonymous.as(await anonymous.login({ email, password: PASSWORD }));
+    const truth = await api.exportAccount();
+    const expectEqualToServer = (device) => {
+      expect(device.state.session.status).toBe('signedIn');
+      for (const resource of RESOURCES)
+        expect(device.state.records[resource]).toEqual(keyBy(truth[resource], 'id'));
+    };
+    devices.forEach(expectEqualToServer);
+
+    const queued = devices.flatMap((device) => device.state.unsent.queue);
+    expect(queued.filter(({ refusal }) => !refusal)).toEqual([]);
+    const kept = [...truth.progressNotes, ...queued];
+    expect(new Set(kept.map(({ body }) => body)).size).toBe(kept.length);
+    const arrived = new Set(truth.progressNotes.map(({ body }) => body));
+    for (const written of acknowledged) {
+      // A note may be gone only if the user deleted it, or its client.
+      const deleted = erasable.has(written.body) || !truth.clients.some(({ id }) => id === written.clientId);
+      if (!deleted || arrived.has(written.body))
+        expect(truth.progressNotes).toContainEqual(expect.objectContaining(written));
+    }
+
+    // One more change lets a save that failed catch up. Then the disk alone must give the same records.
+    await api.updatePractitioner({ displayName: 'Last' });
+    await pass(200);
+    Object.assign(truth, await api.exportAccount());
+    for (const device of devices) Object.assign(device, { signal: false }).restart();
+    await pass(200);
+    devices.forEach(expectEqualToServer);
+  },
+);
