@@ -10,13 +10,14 @@ import { apiUrl } from './src/utils/device/apiUrl';
 import { watchForeground } from './src/utils/device/foreground';
 import { watchNetwork } from './src/utils/device/network';
 import { newId } from './src/utils/device/newId';
+import { createPush } from './src/utils/device/push';
 import { storage } from './src/utils/device/storage';
 import { tokenVault } from './src/utils/device/tokenVault';
 
 const device: Device = { apiUrl, tokenVault, storage, newId, watchForeground, watchNetwork };
 
 export function App(): ReactNode {
-  const [store] = useState(() => createStore(device));
+  const [store] = useState(() => createStore({ ...device, push: createPush() }));
   useEffect(() => store.connect(), [store]);
   return (
     <Provider store={store}>

@@ -1,4 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { App } from './App';
+import { handlePushInBackground } from './src/utils/device/push';
 
+handlePushInBackground();
 registerRootComponent(App);

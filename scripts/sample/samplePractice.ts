@@ -20,6 +20,7 @@ import type {
   OwnedTables,
   ServiceRow,
 } from '../../server/src/database/tables';
+import { newSlug } from '../../server/src/practitioner/slug';
 import { insertPractitioner } from '../../server/src/practitioner/store';
 import { Random } from './random';
 import * as words from './words';
@@ -91,6 +92,7 @@ class Sample {
       preferences: random.pick(words.PREFERENCES),
       lastVisitAt: null,
       noteCount: 0,
+      platformClientId: null,
       version: 1,
       createdAt: this.now - 60 * DAY_MS,
     };
@@ -140,6 +142,7 @@ class Sample {
       source: requested ? 'platform' : 'practitioner',
       clientNote: requested ? random.pick(words.CLIENT_NOTES) : null,
       practitionerNote: null,
+      remindedFor: null,
       cancelledBy: cancelled ? 'client' : null,
       cancelReason: cancelled ? random.pick(words.CANCEL_REASONS) : null,
       version: 1,
@@ -153,11 +156,21 @@ class Sample {
       kind: 'booked',
       detail: requested ? 'requested' : null,
       at: bookedAt,
+      actor: requested ? 'client' : 'practitioner',
+      read: Number(!requested),
     });
     if (status !== 'completed') return;
 
     client.lastVisitAt = Math.max(client.lastVisitAt ?? -Infinity, startsAt);
-    this.activity.push({ ...this.owned(), ...about, kind: 'completed', detail: null, at: endsAt });
+    this.activity.push({
+      ...this.owned(),
+      ...about,
+      kind: 'completed',
+      detail: null,
+      at: endsAt,
+      actor: 'practitioner',
+      read: 1,
+    });
     if (!random.chance(56)) return;
     client.noteCount++;
     const body = `${random.pick(words.FINDINGS)} ${random.pick(words.PLANS)}`;
@@ -185,7 +198,12 @@ export async function addSamplePractice(
     } as const;
     await transaction
       .updateTable('practitioners')
-      .set({ ...profile, weeklyHours: JSON.stringify(RULES), changeCounter: 1 })
+      .set({
+        ...profile,
+        weeklyHours: JSON.stringify(RULES),
+        changeCounter: 1,
+        bookingSlug: newSlug(profile.displayName),
+      })
       .where('id', '=', practitioner.id)
       .execute();
 

@@ -1,3 +1,4 @@
+import type { PushSender } from './alerts/fcm';
 import type { Database } from './database/tables';
 import type { Mailer } from './mail/mailer';
 import type { Settings } from './settings';
@@ -10,6 +11,7 @@ export interface Context {
   settings: Settings;
   changes: ChangeFeed;
   mailer: Mailer;
+  pushSender?: PushSender;
   /** The base of every link. Never taken from a request, whose Host header anyone can set. */
   publicUrl: () => string;
   /** Has the outbox looked at now, without waiting for its next round. */

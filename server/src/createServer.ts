@@ -7,6 +7,7 @@ import { mountApi } from './http/mountApi';
 import { sendError } from './http/sendError';
 import { serveWebApp } from './http/webApp';
 import { BackgroundJobs } from './jobs/backgroundJobs';
+import { mountPages } from './pages/mountPages';
 import { ChangeFeed } from './sync/changeFeed';
 
 export interface ServerParts extends Omit<Context, 'changes' | 'publicUrl' | 'wakeOutbox'> {
@@ -21,6 +22,7 @@ export async function createServer({ webRoot, ...parts }: ServerParts): Promise<
     bodyLimit: MAX_BODY_BYTES,
     logger: { level: 'warn' },
     frameworkErrors: sendError,
+    routerOptions: { ignoreTrailingSlash: true },
   });
   const context: Context = {
     ...parts,
@@ -40,6 +42,7 @@ export async function createServer({ webRoot, ...parts }: ServerParts): Promise<
   await server.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
   await server.register(compress, { threshold: 4096 });
   await server.register((api) => mountApi(api, context, handlers), { prefix: '/api' });
+  await server.register((pages) => mountPages(pages, context), { prefix: '/book' });
   if (webRoot) await serveWebApp(server, webRoot);
   return server;
 }

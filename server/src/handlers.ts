@@ -1,5 +1,6 @@
 import { accountHandlers } from './accounts/handlers';
 import { activityHandlers } from './activity/handlers';
+import { alertHandlers } from './alerts/handlers';
 import { appointmentHandlers } from './appointments/handlers';
 import { availabilityHandlers } from './availability/handlers';
 import { clientHandlers } from './clients/handlers';
@@ -7,6 +8,7 @@ import { departureHandlers } from './departure/handlers';
 import type { Handlers } from './http/handler';
 import { noteHandlers } from './notes/handlers';
 import { passwordHandlers } from './passwords/handlers';
+import { platformHandlers } from './platform/handlers';
 import { practitionerHandlers } from './practitioner/handlers';
 import { serviceHandlers } from './services/handlers';
 import { syncHandlers } from './sync/handlers';
@@ -25,5 +27,7 @@ export const handlers: Handlers = {
   ...activityHandlers,
   ...passwordHandlers,
   ...departureHandlers,
+  ...alertHandlers,
+  ...platformHandlers,
   ...syncHandlers,
 };

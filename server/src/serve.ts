@@ -1,3 +1,4 @@
+import { createPushSender } from './alerts/fcm';
 import { createServer } from './createServer';
 import { openDatabase } from './database/openDatabase';
 import { createMailer } from './mail/mailer';
@@ -5,8 +6,16 @@ import type { Settings } from './settings';
 
 /** Runs the server until the process is told to stop. */
 export async function serve(settings: Settings, webRoot: string): Promise<void> {
+  const pushSender = createPushSender(settings);
   const db = await openDatabase(settings);
-  const server = await createServer({ db, settings, now: Date.now, mailer: createMailer(settings), webRoot });
+  const server = await createServer({
+    db,
+    settings,
+    now: Date.now,
+    mailer: createMailer(settings),
+    pushSender,
+    webRoot,
+  });
   const address = await server.listen({ host: settings.host, port: settings.port });
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, () => void server.close().then(() => db.destroy()));

@@ -3,6 +3,8 @@ import * as z from 'zod';
 
 const onOrOff = z.stringbool('must be on or off');
 
+const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http or https address' });
+
 const environment = z
   .object({
     HOST: z.string().default('127.0.0.1'),
@@ -12,11 +14,10 @@ const environment = z
       .default(4000),
     DATA_DIR: z.string().default('data'),
     RATE_LIMITS: onOrOff.default(true),
-    PUBLIC_URL: z
-      .url({ protocol: /^https?$/, error: 'must be an http or https address' })
-      .regex(/^\w+:\/\/[^/?#@]+\/?$/, 'must have no path')
-      .optional(),
+    PUBLIC_URL: webAddress.regex(/^\w+:\/\/[^/?#@]+\/?$/, 'must have no path').optional(),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }).optional(),
+    FCM_CREDENTIALS: z.string().optional(),
+    FCM_URL: webAddress.default('https://fcm.googleapis.com'),
     MAIL_FROM: z.string().includes('@', 'must hold an email address').optional(),
   })
   .refine((env) => !env.SMTP_URL || env.PUBLIC_URL, {
@@ -36,6 +37,8 @@ export interface Settings {
   publicUrl?: string;
   smtpUrl?: string;
   mailFrom: string;
+  fcmCredentials?: string;
+  fcmUrl: string;
 }
 
 /** Throws an error that names each bad value. A blank value counts as unset. */
@@ -55,6 +58,8 @@ export function readSettings(variables: Record<string, string | undefined>): Set
     rateLimits: env.RATE_LIMITS,
     publicUrl: env.PUBLIC_URL?.replace(/\/$/, ''),
     smtpUrl: env.SMTP_URL,
+    fcmCredentials: env.FCM_CREDENTIALS,
+    fcmUrl: env.FCM_URL.replace(/\/$/, ''),
     mailFrom: env.MAIL_FROM ?? 'Wellness <wellness@localhost>',
   };
 }

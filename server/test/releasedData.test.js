@@ -19,6 +19,7 @@ test.each(['0.1.0'])('a database written by %s opens whole', async (release) => 
   for (const [resource, records] of Object.entries(then.changes)) {
     expect(byId(now.changes[resource])).toMatchObject(byId(records));
   }
+  expect(now.changes.practitioner[0].bookingSlug).toMatch(/^maya-okafor-/);
   expect((await api.sync({ cursor: then.cursor })).reset).toBe(false);
 
   const book = (time) =>

@@ -1,4 +1,5 @@
 import { combineReducers } from '@reduxjs/toolkit';
+import { alertsSlice } from './alerts/slice';
 import { api } from './api';
 import { unsentSlice } from './notes/slice';
 import { sessionSlice } from './session/slice';
@@ -10,5 +11,6 @@ export const rootReducer = combineReducers({
   connection: connectionSlice.reducer,
   records: recordsReducer,
   unsent: unsentSlice.reducer,
+  alerts: alertsSlice.reducer,
   [api.reducerPath]: api.reducer,
 });

@@ -1,4 +1,5 @@
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+import type { Push } from '../types/device';
 import type { ApiSession } from '../utils/http/apiSession';
 import type { RecordCache } from './cache/recordCache';
 import type { NoteShelf } from './notes/noteShelf';
@@ -12,6 +13,7 @@ export interface Services {
   cache: RecordCache;
   shelf: NoteShelf;
   newId: () => string;
+  push?: Push;
 }
 
 export type Thunk<Result = Promise<void>> = ThunkAction<Result, RootState, Services, UnknownAction>;

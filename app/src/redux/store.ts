@@ -3,6 +3,7 @@ import { persistStore } from 'redux-persist';
 import type { Device } from '../types/device';
 import { ApiSession } from '../utils/http/apiSession';
 import { createTransport } from '../utils/http/transport';
+import { bannerNewAlerts, keepPushWorking, pushListeners } from './alerts/listeners';
 import { api } from './api';
 import { clearCacheOnSignOut, persistRecords } from './cache/persistRecords';
 import { RecordCache } from './cache/recordCache';
@@ -22,7 +23,14 @@ export type AppStore = Store<RootState> & {
   connect: () => () => void;
 };
 
-const LISTENERS = [keepInSync, forgetHistoryWithRecords, clearCacheOnSignOut, sendQueuedNotes];
+const LISTENERS = [
+  keepInSync,
+  forgetHistoryWithRecords,
+  clearCacheOnSignOut,
+  sendQueuedNotes,
+  keepPushWorking,
+  bannerNewAlerts,
+];
 
 export function createStore(device: Device, transport = createTransport(device.apiUrl)): AppStore {
   const services: Services = {
@@ -30,6 +38,7 @@ export function createStore(device: Device, transport = createTransport(device.a
     cache: new RecordCache(device),
     shelf: new NoteShelf(device.storage),
     newId: device.newId,
+    push: device.push,
   };
   const listeners = createListenerMiddleware({ extra: services });
   for (const listen of LISTENERS) listen(listeners.startListening as StartListening);
@@ -52,11 +61,12 @@ export function createStore(device: Device, transport = createTransport(device.a
       device.watchForeground((inFront) => dispatch(foregroundChanged(inFront))),
       device.watchNetwork(() => dispatch(syncRequested())),
       device.tokenVault.watch(followVault),
+      device.push?.watch(pushListeners(dispatch)),
     ];
     dispatch(foregroundChanged(true));
     followVault();
     return () => {
-      for (const stop of watchers) stop();
+      for (const stop of watchers) stop?.();
       dispatch(foregroundChanged(false));
     };
   };

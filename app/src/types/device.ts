@@ -21,12 +21,32 @@ export interface DeviceStorage {
   exclusively: Exclusively;
 }
 
+export type PushPermission = 'granted' | 'unasked' | 'refused';
+
+export interface PushListeners {
+  onToken(): void;
+  /** A push arrived while the app was in front, where the system shows nothing. */
+  onMessage(data: unknown): void;
+  /** A push was tapped, also if that is what started the app. */
+  onOpened(data: unknown): void;
+}
+
+export interface Push {
+  platform: 'ios' | 'android';
+  permission(): Promise<PushPermission>;
+  ask(): Promise<void>;
+  token(): Promise<string>;
+  watch(listeners: PushListeners): StopWatching;
+}
+
 /** What the store needs from the device that it runs on. */
 export interface Device {
   apiUrl: string;
   tokenVault: TokenVault;
   storage: DeviceStorage;
   newId(): string;
+  /** Absent in a browser, and in a build without Firebase. */
+  push?: Push;
   watchNetwork(listener: () => void): StopWatching;
   watchForeground(listener: (inFront: boolean) => void): StopWatching;
 }

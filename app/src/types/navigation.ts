@@ -29,6 +29,8 @@ export type StackParams = {
   TimeOff: undefined;
   NewTimeOff: undefined;
   EditTimeOff: { id: string };
+  Notifications: undefined;
+  OnlineBooking: undefined;
   Profile: undefined;
   ChangePassword: undefined;
   DeleteAccount: undefined;

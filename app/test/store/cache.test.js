@@ -7,7 +7,7 @@ import { STORAGE_MB } from '../../plugins/withLargerStorage';
 import { callApi } from '../../src/redux/api';
 import { typeDraft, writeNote } from '../../src/redux/notes/thunks';
 import { signIn, signOut } from '../../src/redux/session/thunks';
-import { pass, settle, SimulatedDevice, useFakeClock } from './simulatedDevice';
+import { pass, settle, SimulatedDevice, startFakeClock } from './simulatedDevice';
 
 const MB = 1024 * 1024;
 
@@ -22,7 +22,7 @@ async function signInOn(device, email, password = PASSWORD) {
 
 async function startDevice() {
   const practice = await startPractice();
-  useFakeClock(practice.clock.now);
+  startFakeClock(practice.clock.now);
   return {
     ...practice,
     device: await signInOn(new SimulatedDevice(practice.server).start(), practice.email),
@@ -54,7 +54,7 @@ test('a large practice round-trips within Android’s limits, and one note rewri
   }));
   await db.insertInto('progressNotes').values(longNotes).execute();
 
-  useFakeClock(clock.now);
+  startFakeClock(clock.now);
   const device = new SimulatedDevice(server);
   const sizes = new Map();
   let written = 0;

@@ -25,7 +25,7 @@ export async function settle(promise) {
   return promise;
 }
 
-export function useFakeClock(now) {
+export function startFakeClock(now) {
   vi.useFakeTimers({ now, toFake: ['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'Date'] });
 }
 

@@ -8,7 +8,7 @@ import { callApi } from '../../src/redux/api';
 import { writeNote } from '../../src/redux/notes/thunks';
 import { restoreSession, signIn } from '../../src/redux/session/thunks';
 import { syncRequested } from '../../src/redux/sync/connection';
-import { pass, settle, SimulatedDevice, useFakeClock } from './simulatedDevice';
+import { pass, settle, SimulatedDevice, startFakeClock } from './simulatedDevice';
 
 const SEEDS = Array.from({ length: Number(process.env.SEEDS ?? 30) }, (_, index) => index + 1);
 const STEPS = 50;
@@ -20,7 +20,7 @@ test.each(SEEDS)(
   'seed %i: both devices end equal to the server, with no note lost or doubled',
   async (seed) => {
     const { server, clock, email, anonymous, service } = await startPractice();
-    useFakeClock(clock.now);
+    startFakeClock(clock.now);
     const random = new Random(`steps ${seed}`);
     const devices = [new SimulatedDevice(server).start(), new SimulatedDevice(server).start()];
     await pass(100);
@@ -83,8 +83,8 @@ test.each(SEEDS)(
         device.signal = !device.signal;
         device.dispatch(syncRequested());
       },
-      // Every access token expires.
-      () => vi.setSystemTime(Date.now() + 2 * HOUR_MS),
+      // Every access token expires. Copies of requests land first: a refresh replayed hours later rightly ends its sign-in.
+      () => pass(400).then(() => vi.setSystemTime(Date.now() + 2 * HOUR_MS)),
     ];
 
     // The server's clock is the devices' clock.
@@ -94,7 +94,9 @@ test.each(SEEDS)(
     for (let step = 0; step < STEPS; step++) {
       const device = random.pick(devices);
       unlock(device);
-      random.pick(actions)(device, step);
+      const action = random.pick(actions);
+      const started = action(device, step);
+      if (action === actions.at(-1)) await started;
       await pass(random.pick([0, 20, 200, 1500]), 2);
     }
 

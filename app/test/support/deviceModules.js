@@ -1,6 +1,8 @@
 // Only what needs a phone is replaced. The store, the HTTP client and the server are the real ones.
 
-jest.mock('expo-constants', () => ({ expoConfig: { extra: { apiUrl: `${process.env.TEST_SERVER}/api` } } }));
+jest.mock('expo-constants', () => ({
+  expoConfig: { extra: { apiUrl: `${process.env.TEST_SERVER}/api`, push: {} } },
+}));
 jest.mock('expo-calendar/legacy', () => ({
   createEventInCalendarAsync: jest.fn(),
   requestCalendarPermissionsAsync: async () => ({ granted: true }),
@@ -30,6 +32,10 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+// As the real module does in a build without Firebase. Tests of push replace this.
+jest.mock('@react-native-firebase/messaging', () => {
+  throw new Error('No Firebase App has been created');
+});
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-localization', () => ({

@@ -36,16 +36,16 @@ export async function pick(name, wallClock) {
   fireEvent(await screen.findByTestId('system-picker'), 'confirm', new Date(wallClock));
 }
 
-export async function signIn(email) {
+export async function submitSignIn(email) {
   await type('Email', email);
   await type('Password', PASSWORD);
   await tap('Sign in');
-  await control('tab', 'Dashboard');
 }
 
 export async function startWorking(options) {
   const practice = await newPractice(anonymous, options);
   launch();
-  await signIn(practice.email);
+  await submitSignIn(practice.email);
+  await control('tab', 'Dashboard');
   return practice;
 }

@@ -3,17 +3,22 @@ const { mkdtempSync } = require('node:fs');
 const { tmpdir } = require('node:os');
 const { join } = require('node:path');
 
+const { startFcmStandIn } = require('../../../server/test/support/fcmStandIn');
+
 module.exports = async () => {
   const dataDir = mkdtempSync(join(tmpdir(), 'wellness-'));
+  const fcm = await startFcmStandIn(dataDir);
+  process.env.TEST_FCM = fcm.env.FCM_URL;
   const server = spawn(
     process.execPath,
     ['--import', 'tsx', require.resolve('../../../server/src/main.ts')],
     {
-      env: { PORT: '0', DATA_DIR: dataDir, RATE_LIMITS: 'off' },
+      cwd: join(__dirname, '../../..'),
+      env: { PORT: '0', DATA_DIR: dataDir, RATE_LIMITS: 'off', ...fcm.env },
       stdio: ['ignore', 'pipe', 'inherit'],
     },
   );
-  globalThis.testServer = { server, dataDir };
+  globalThis.testServer = { server, dataDir, fcm };
   process.env.TEST_SERVER = await new Promise((resolve, reject) => {
     server.once('exit', () => reject(new Error('The server stopped.')));
     server.stdout.on('data', (output) => {

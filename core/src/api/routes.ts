@@ -1,8 +1,10 @@
 import * as z from 'zod';
 import { syncQuery, syncReply } from '../schemas/sync';
 import { accountRoutes } from './accountRoutes';
+import { alertRoutes } from './alertRoutes';
 import { appointmentRoutes } from './appointmentRoutes';
 import { clientRoutes } from './clientRoutes';
+import { platformRoutes } from './platformRoutes';
 import { practiceRoutes } from './practiceRoutes';
 import type { RouteTable } from './routeSpec';
 
@@ -28,6 +30,8 @@ export const routes = {
   ...practiceRoutes,
   ...clientRoutes,
   ...appointmentRoutes,
+  ...alertRoutes,
+  ...platformRoutes,
 } as const satisfies RouteTable;
 
 export type Routes = typeof routes;

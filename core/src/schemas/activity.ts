@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { stamped } from './fields';
+import { party } from './appointment';
+import { recordId, stamped } from './fields';
 
 export const activityRecord = stamped.extend({
   kind: z.enum(['booked', 'changed', 'cancelled', 'completed', 'client_added']),
@@ -10,5 +11,11 @@ export const activityRecord = stamped.extend({
   appointmentId: z.guid().nullable(),
   clientId: z.guid().nullable(),
   at: z.iso.datetime(),
+  actor: party.describe('What a client did is an alert, and starts unread.'),
+  read: z.boolean(),
 });
 export type Activity = z.infer<typeof activityRecord>;
+
+export const readInput = z.object({
+  ids: z.array(recordId()).max(500, 'Send at most 500 ids.').optional().describe('Left out, all are marked.'),
+});

@@ -25,6 +25,10 @@ export const clientRecord = stamped.extend({
   preferences: z.string().nullable(),
   lastVisitAt: z.iso.datetime().nullable().describe('The start of the latest completed appointment.'),
   noteCount: z.int(),
+  platformClientId: z
+    .guid()
+    .nullable()
+    .describe('Set if the client was created by their own online booking.'),
   version: z.int(),
   createdAt: z.iso.datetime(),
 });

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { isCurrency } from '../money/currencies';
 import { findTimeZone } from '../time/zones';
-import { line, requiredLine, stamped } from './fields';
+import { flag, line, requiredLine, stamped } from './fields';
 
 export const PRACTICE_TYPES = [
   'massage',
@@ -26,7 +26,7 @@ export const profileInput = z.object({
     .refine(isCurrency, 'Choose a currency from the list, such as EUR.'),
 });
 
-export const practitionerPatch = profileInput.partial();
+export const practitionerPatch = profileInput.extend({ autoConfirm: flag }).partial();
 
 export const practitionerRecord = stamped.extend({
   email: z.string(),
@@ -34,6 +34,8 @@ export const practitionerRecord = stamped.extend({
   practiceType,
   timeZone: z.string(),
   currency: z.string(),
+  autoConfirm: z.boolean().describe('Online bookings start confirmed, not requested.'),
+  bookingSlug: z.string().nullable().describe('The booking page is /book/<slug>. Null until onboarded.'),
   isNew: z.boolean().describe('True until onboarding has saved a display name.'),
   createdAt: z.iso.datetime(),
 });

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { activityRecord } from './activity';
+import { notificationPrefsRecord } from './alerts';
 import { appointmentRecord } from './appointment';
 import { availabilityRecord } from './availability';
 import { clientRecord } from './client';
@@ -16,6 +17,7 @@ export const MAX_SYNC_WAIT_S = 25;
 export const recordLists = z.object({
   practitioner: z.array(practitionerRecord),
   availability: z.array(availabilityRecord),
+  notificationPrefs: z.array(notificationPrefsRecord),
   timeOff: z.array(timeOffRecord),
   services: z.array(serviceRecord),
   clients: z.array(clientRecord),

@@ -1,6 +1,7 @@
 import { LIST_END, pageOf, positionOf } from '../database/paging';
 import type { Handlers } from '../http/handler';
-import { activityOf, activityPage } from './store';
+import { writePractice } from '../sync/writePractice';
+import { activityOf, activityPage, markRead } from './store';
 
 export const activityHandlers = {
   async listActivity({ db, practitionerId, query }) {
@@ -13,4 +14,6 @@ export const activityHandlers = {
     page.items.sort((a, b) => (a.at === b.at ? b.stamp - a.stamp : 0));
     return page;
   },
+
+  markActivityRead: (call) => writePractice(call, (write) => markRead(write, call.body.ids)),
 } satisfies Partial<Handlers>;

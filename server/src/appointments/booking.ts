@@ -11,6 +11,7 @@ import { clients } from '../clients/store';
 import type { Fields } from '../database/ownedTable';
 import type { AppointmentRow, ServiceRow } from '../database/tables';
 import { invalid, Refusal } from '../http/refusal';
+import { revokeOnlineBooking } from '../platform/store';
 import { services } from '../services/store';
 import type { Write } from '../sync/writePractice';
 import { announce } from './announce';
@@ -70,10 +71,17 @@ export function revise(
   });
 }
 
+/** What a client's own booking starts as, and becomes again when they move it. */
+const statusAfterClient = ({ practitioner }: Write): AppointmentRow['status'] =>
+  practitioner.autoConfirm ? 'confirmed' : 'requested';
+
+/** Books for the practitioner and for clients alike. `onStored` runs before anyone is told. */
 export async function book(
   write: Write,
-  request: Parsed<'createAppointment', 'body'>,
+  request: Parsed<'createAppointment', 'body'> & { clientNote?: string | null },
+  onStored?: (appointment: AppointmentRow) => Promise<void>,
 ): Promise<AppointmentRow> {
+  const byClient = write.actor === 'client';
   const client = await clients.referencedBy('clientId', write, request.clientId);
   const service = await activeService(write, request.serviceId);
   const time = await claimTime(write, {
@@ -87,9 +95,10 @@ export async function book(
       ...time,
       ...termsOf(write, service),
       clientId: client.id,
-      status: 'confirmed',
-      source: 'practitioner',
-      clientNote: null,
+      status: byClient ? statusAfterClient(write) : 'confirmed',
+      source: byClient ? 'platform' : 'practitioner',
+      clientNote: request.clientNote ?? null,
+      remindedFor: null,
       practitionerNote: request.practitionerNote ?? null,
       cancelledBy: null,
       cancelReason: null,
@@ -98,7 +107,8 @@ export async function book(
     },
     request.id,
   );
-  await announce(write, 'booked', appointment);
+  await onStored?.(appointment);
+  await announce(write, appointment.status === 'requested' ? 'requested' : 'booked', appointment);
   return appointment;
 }
 
@@ -133,8 +143,10 @@ export async function edit(
     ...(service && termsOf(write, service)),
     // What the previous client wrote is theirs, and would outlive their deletion here.
     ...(newClient && { clientId, clientNote: null }),
+    ...(write.actor === 'client' && { status: statusAfterClient(write) }),
     practitionerNote,
   });
+  if (newClient) await revokeOnlineBooking(write, appointment.id);
   await announce(write, moved ? 'moved' : 'changed', edited);
   return edited;
 }

@@ -18,6 +18,7 @@ export async function addClient(
       ...fields,
       lastVisitAt: null,
       noteCount: 0,
+      platformClientId: write.actor === 'client' ? crypto.randomUUID() : null,
       version: 1,
       createdAt: write.now,
     },

@@ -18,6 +18,10 @@ export async function deleteClient(write: Write, clientId: string): Promise<void
     .execute();
   for (const { id } of notes) await recordDeletion(write, 'progressNotes', id);
   await db
+    .deleteFrom('onlineBookings')
+    .where('appointmentId', 'in', db.selectFrom('appointments').select('id').where('clientId', '=', clientId))
+    .execute();
+  await db
     .updateTable('appointments')
     .set({
       clientId: null,

@@ -1,13 +1,14 @@
-import { isoOf, type Client } from '@wellness/core';
+import { foldText, isoOf, type Client } from '@wellness/core';
 import { OwnedTable } from '../database/ownedTable';
 import { pageAfter, type Position } from '../database/paging';
 import { precompiled } from '../database/precompiled';
-import type { ClientRow } from '../database/tables';
+import type { ClientRow, Scope } from '../database/tables';
 
 export const clients = new OwnedTable('clients', 'client');
 
 export function clientOf(row: ClientRow): Client {
-  const { id, stamp, fullName, phone, email, birthDate, preferences, noteCount, version } = row;
+  const { id, stamp, fullName, phone, email, birthDate, preferences, noteCount, platformClientId, version } =
+    row;
   const lastVisitAt = row.lastVisitAt === null ? null : isoOf(row.lastVisitAt);
   return {
     id,
@@ -19,6 +20,7 @@ export function clientOf(row: ClientRow): Client {
     preferences,
     lastVisitAt,
     noteCount,
+    platformClientId,
     version,
     createdAt: isoOf(row.createdAt),
   };
@@ -32,3 +34,19 @@ export const clientsPage = precompiled((db, args: Position & { practitionerId: s
     args,
   ),
 );
+
+/** Families share an email, so the name must match too. */
+export async function findClient(
+  { db, practitionerId }: Scope,
+  fullName: string,
+  email: string,
+): Promise<ClientRow | undefined> {
+  const sharingEmail = await db
+    .selectFrom('clients')
+    .selectAll()
+    .where('practitionerId', '=', practitionerId)
+    .where('email', '=', email)
+    .orderBy('createdAt')
+    .execute();
+  return sharingEmail.find((client) => foldText(client.fullName) === foldText(fullName));
+}

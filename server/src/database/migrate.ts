@@ -1,12 +1,14 @@
 import { Migrator, type Migration } from 'kysely';
 import * as bookings from './migrations/0001-bookings';
 import * as records from './migrations/0002-records';
+import * as platform from './migrations/0003-platform';
 import type { Database } from './tables';
 
 // A released migration is never edited: stored data must open whole in every later release.
 const migrations: Record<string, Migration> = {
   '0001-bookings': bookings,
   '0002-records': records,
+  '0003-platform': platform,
 };
 
 export async function migrate(db: Database): Promise<void> {

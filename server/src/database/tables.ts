@@ -1,4 +1,12 @@
-import type { Activity, Appointment, AppointmentStatus, Party, PracticeType, Resource } from '@wellness/core';
+import type {
+  Activity,
+  Appointment,
+  AppointmentStatus,
+  NotificationPrefs,
+  Party,
+  PracticeType,
+  Resource,
+} from '@wellness/core';
 import type { Kysely } from 'kysely';
 
 // Instants are integer milliseconds, and flags are 0 or 1.
@@ -27,6 +35,13 @@ export interface PractitionerRow {
   /** Part of every cursor. A new epoch makes all devices fetch a snapshot. */
   epoch: string;
   deletionRequestedAt: number | null;
+  bookingSlug: string | null;
+  autoConfirm: number;
+  newBooking: number;
+  change: number;
+  cancellation: number;
+  reminderMinutes: NotificationPrefs['reminderMinutes'];
+  prefsStamp: number;
   createdAt: number;
 }
 
@@ -108,6 +123,7 @@ export interface ClientRow extends OwnedRow {
   /** Kept here, with `noteCount`, because devices hold only recent history. */
   lastVisitAt: number | null;
   noteCount: number;
+  platformClientId: string | null;
   version: number;
   createdAt: number;
 }
@@ -127,6 +143,8 @@ export interface AppointmentRow extends OwnedRow {
   practitionerNote: string | null;
   cancelledBy: Party | null;
   cancelReason: string | null;
+  /** The start for which no further reminder is due. A move makes it differ from `startsAt`. */
+  remindedFor: number | null;
   version: number;
   updatedAt: number;
 }
@@ -134,9 +152,29 @@ export interface AppointmentRow extends OwnedRow {
 export interface ActivityRow extends OwnedRow {
   kind: Activity['kind'];
   detail: Activity['detail'];
+  actor: Party;
+  read: number;
   appointmentId: string | null;
   clientId: string | null;
   at: number;
+}
+
+/** What a client typed with a booking. Their pages and mails use only this, never the client's record. */
+export interface OnlineBookingRow {
+  appointmentId: string;
+  practitionerId: string;
+  fullName: string;
+  email: string;
+  visitorHash: string;
+  requestHash: string | null;
+}
+
+export interface DeviceTokenRow {
+  token: string;
+  practitionerId: string;
+  sessionId: string;
+  platform: string;
+  updatedAt: number;
 }
 
 export interface OwnedTables {
@@ -156,6 +194,9 @@ export interface Tables extends OwnedTables {
   passwordResets: PasswordResetRow;
   outbox: OutboxRow;
   deletions: DeletionRow;
+  onlineBookings: OnlineBookingRow;
+  manageTokens: { tokenHash: string; appointmentId: string };
+  deviceTokens: DeviceTokenRow;
 }
 
 export type Database = Kysely<Tables>;

@@ -8,9 +8,9 @@ export type Call<N extends RouteName> = {
   params: Parsed<N, 'params'>;
   query: Parsed<N, 'query'>;
   body: Parsed<N, 'body'>;
-  ip: string;
+
   /** Runs the listener when the caller hangs up or has been answered. */
   onClose: (listener: () => void) => void;
-} & (Routes[N] extends { public: true } ? unknown : Caller & Scope);
+} & (Routes[N] extends { public: true } ? { ip: string } : Caller & Scope);
 
 export type Handlers = { [N in RouteName]: (call: Call<N>) => Promise<RouteReply<N>> };

@@ -2,6 +2,7 @@ import { routes, type RouteName, type RouteSpec } from '@wellness/core';
 import type { FastifyInstance } from 'fastify';
 import { authenticate } from '../accounts/sessions';
 import type { Context } from '../context';
+import { visitorOf } from '../limits/visitorOf';
 import type { Handlers } from './handler';
 import { openApiDocument } from './openApi';
 import { notFound, parseOrRefuse } from './refusal';
@@ -24,7 +25,7 @@ export async function mountApi(api: FastifyInstance, context: Context, handlers:
           params: params?.data,
           query: spec.query && parseOrRefuse(spec.query, request.query),
           body: spec.body && parseOrRefuse(spec.body, request.body),
-          ip: request.ip,
+          ip: spec.public && visitorOf(request.ip),
           onClose: (listener: () => void) => reply.raw.once('close', listener),
         });
         return reply.code(spec.status).header('cache-control', 'no-store').send(result);

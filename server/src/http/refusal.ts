@@ -1,4 +1,4 @@
-import { fieldErrorsOf, type ErrorCode, type FieldErrors } from '@wellness/core';
+import { fieldErrorsOf, MINUTE_MS, type ErrorCode, type FieldErrors } from '@wellness/core';
 import type * as z from 'zod';
 
 /** An answer of "no" that the caller can act on, as opposed to a fault of the server. */
@@ -14,6 +14,14 @@ export class Refusal extends Error {
 
 export function invalid(fields: FieldErrors): Refusal {
   return new Refusal('invalid', Object.values(fields)[0] ?? 'Check the marked fields.', { fields });
+}
+
+export function rateLimited(waitMs: number, cause = 'Too many attempts.'): Refusal {
+  const minutes = Math.ceil(waitMs / MINUTE_MS);
+  const wait = minutes > 90 ? `${Math.ceil(minutes / 60)} hours` : `${minutes} min`;
+  return new Refusal('rate_limited', `${cause} Try again in ${wait}.`, {
+    retryAfterS: Math.ceil(waitMs / 1000),
+  });
 }
 
 export function notFound(what: string): Refusal {

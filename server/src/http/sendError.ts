@@ -2,7 +2,7 @@ import { ERROR_STATUS, type ErrorReply } from '@wellness/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { Refusal } from './refusal';
 
-function refusalFor(error: FastifyError | Refusal, request: FastifyRequest): Refusal {
+export function refusalFor(error: FastifyError | Refusal, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
   if (error.statusCode === 413) return new Refusal('too_large', 'This request is too large.');
   if (error.statusCode && error.statusCode < 500)

@@ -1,20 +1,24 @@
 import { MINUTE_MS } from '@wellness/core';
 import type { FastifyBaseLogger } from 'fastify';
 import { removeExpiredTokens } from '../accounts/sessions';
+import { queueDueReminders } from '../alerts/reminders';
 import type { Context } from '../context';
 import { eraseDepartedAccounts } from '../departure/erase';
+import { removeExpiredLimits } from '../limits/rateLimits';
 import { removeOldMailFiles } from '../mail/mailer';
 import { deliverDue } from '../outbox/deliverDue';
 import { CHANNELS } from '../outbox/messages';
 import { RepeatingJob } from './repeatingJob';
 
 const OUTBOX_ROUND_MS = 5000;
+const REMINDER_ROUND_MS = 20_000;
 const UPKEEP_ROUND_MS = 10 * MINUTE_MS;
 
 const UPKEEP: ((context: Context) => Promise<void>)[] = [
   eraseDepartedAccounts,
   removeExpiredTokens,
   removeOldMailFiles,
+  removeExpiredLimits,
 ];
 
 /** All that the server does unasked. */
@@ -31,6 +35,7 @@ export class BackgroundJobs {
     );
     this.all = [
       ...UPKEEP.map((task) => new RepeatingJob(UPKEEP_ROUND_MS, () => task(context), report)),
+      new RepeatingJob(REMINDER_ROUND_MS, () => queueDueReminders(context), report),
       ...this.outbox,
     ];
   }

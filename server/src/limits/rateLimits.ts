@@ -1,7 +1,10 @@
-import { HOUR_MS, MINUTE_MS } from '@wellness/core';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@wellness/core';
+import { sql } from 'kysely';
 import { hashToken } from '../accounts/secrets';
 import type { Context } from '../context';
-import { Refusal } from '../http/refusal';
+import type { Database } from '../database/tables';
+import { rateLimited } from '../http/refusal';
+import type { Settings } from '../settings';
 
 const LIMITS = {
   registerByAddress: { max: 10, windowMs: HOUR_MS },
@@ -12,40 +15,54 @@ const LIMITS = {
   resetByAddress: { max: 10, windowMs: HOUR_MS },
   resetByEmail: { max: 5, windowMs: HOUR_MS },
   passwordChangeByAccount: { max: 10, windowMs: 15 * MINUTE_MS },
+  bookingByAddress: { max: 20, windowMs: HOUR_MS },
+  bookingsByPractice: { max: 50, windowMs: DAY_MS },
+  movesByBooking: { max: 5, windowMs: DAY_MS },
+  mailByPracticeAndActor: { max: 150, windowMs: DAY_MS },
+  mailByRecipient: { max: 20, windowMs: DAY_MS },
 } as const;
 
 export type LimitName = keyof typeof LIMITS;
 
+/** A context, or a write. Counting inside a write counts only what is committed. */
+type Counter = { db: Database; settings: Settings; now: number | (() => number) };
+
 // Hashed, so that the table lists no emails or addresses.
 const keyOf = (name: LimitName, subject: string): string => hashToken(`${name} ${subject}`);
 
-/** Counts one attempt, and refuses it if it is one too many. The count is stored, so a restart keeps it. */
-export async function countAttempt(
-  { db, now, settings }: Context,
+/** Counts one attempt, and gives the milliseconds to wait if it is one too many. Counts are stored, so all processes share them. */
+export async function waitAfterAttempt(
+  { db, now, settings }: Counter,
   name: LimitName,
   subject: string,
-): Promise<void> {
-  if (!settings.rateLimits) return;
+): Promise<number> {
+  if (!settings.rateLimits) return 0;
   const { max, windowMs } = LIMITS[name];
-  const time = now();
-  const { count, resetsAt } = await db.transaction().execute(async (transaction) => {
-    await transaction.deleteFrom('rateLimits').where('resetsAt', '<=', time).execute();
-    return transaction
-      .insertInto('rateLimits')
-      .values({ key: keyOf(name, subject), count: 1, resetsAt: time + windowMs })
-      .onConflict((conflict) =>
-        conflict.column('key').doUpdateSet((column) => ({ count: column('rateLimits.count', '+', 1) })),
-      )
-      .returningAll()
-      .executeTakeFirstOrThrow();
-  });
-  if (count <= max) return;
-  const retryAfterS = Math.ceil((resetsAt - time) / 1000);
-  throw new Refusal('rate_limited', `Too many attempts. Try again in ${Math.ceil(retryAfterS / 60)} min.`, {
-    retryAfterS,
-  });
+  const time = typeof now === 'number' ? now : now();
+  const unlessExpired = (column: string, step: number) =>
+    sql<number>`case when "rateLimits"."resetsAt" <= ${time} then ${sql.ref(`excluded.${column}`)} else ${sql.ref(`rateLimits.${column}`)} + ${sql.lit(step)} end`;
+  const { count, resetsAt } = await db
+    .insertInto('rateLimits')
+    .values({ key: keyOf(name, subject), count: 1, resetsAt: time + windowMs })
+    .onConflict((conflict) =>
+      conflict
+        .column('key')
+        .doUpdateSet({ count: unlessExpired('count', 1), resetsAt: unlessExpired('resetsAt', 0) }),
+    )
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return count > max ? resetsAt - time : 0;
+}
+
+export async function countAttempt(counter: Counter, name: LimitName, subject: string): Promise<void> {
+  const waitMs = await waitAfterAttempt(counter, name, subject);
+  if (waitMs > 0) throw rateLimited(waitMs);
 }
 
 export async function forgetAttempts({ db }: Context, name: LimitName, subject: string): Promise<void> {
   await db.deleteFrom('rateLimits').where('key', '=', keyOf(name, subject)).execute();
+}
+
+export async function removeExpiredLimits({ db, now }: Context): Promise<void> {
+  await db.deleteFrom('rateLimits').where('resetsAt', '<=', now()).execute();
 }

@@ -6,7 +6,7 @@ import type { Context } from '../context';
 import { DeliveryFailure } from '../outbox/deliveryFailure';
 import type { Settings } from '../settings';
 
-export interface Mail extends Pick<SendMailOptions, 'subject' | 'text' | 'icalEvent'> {
+export interface Mail extends Pick<SendMailOptions, 'subject' | 'text' | 'attachments'> {
   to: string;
 }
 

@@ -1,9 +1,11 @@
 import { HOUR_MS } from '@wellness/core';
 import type { FastifyBaseLogger } from 'fastify';
+import { sendPush } from '../alerts/pushes';
 import type { Context } from '../context';
 import type { OutboxRow } from '../database/tables';
 import { mailErasureNotice } from '../departure/erase';
 import { mailResetLink } from '../passwords/resetLinks';
+import { mailBooking } from '../platform/bookingMail';
 import { DeliveryFailure } from './deliveryFailure';
 import type { Channel, Message, MessageOf } from './messages';
 import { claimDue, postpone, removeMessage } from './store';
@@ -13,6 +15,8 @@ type Courier<Sent> = (context: Context, message: Sent) => Promise<void>;
 const COURIERS: { [Kind in Message['kind']]: Courier<MessageOf<Kind>> } = {
   passwordReset: mailResetLink,
   accountErased: mailErasureNotice,
+  bookingMail: mailBooking,
+  push: sendPush,
 };
 
 const FIRST_RETRY_MS = 10_000;

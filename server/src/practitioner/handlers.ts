@@ -1,6 +1,8 @@
+import { storedFlag } from '../database/flags';
 import type { Handlers } from '../http/handler';
 import { keepFaceValues } from '../services/store';
 import { writePractice } from '../sync/writePractice';
+import { newSlug } from './slug';
 import { getPractitioner, practitionerOf, updatePractitioner } from './store';
 
 export const practitionerHandlers = {
@@ -8,7 +10,17 @@ export const practitionerHandlers = {
 
   updatePractitioner: (call) =>
     writePractice(call, async (write) => {
-      if (call.body.currency) await keepFaceValues(write, call.body.currency);
-      return practitionerOf(await updatePractitioner(write, { ...call.body, stamp: write.stamp }));
+      const { currency, displayName, autoConfirm } = call.body;
+      if (currency) await keepFaceValues(write, currency);
+      // A link that has been shared must outlive a change of name.
+      const bookingSlug = write.practitioner.bookingSlug ?? (displayName && newSlug(displayName));
+      return practitionerOf(
+        await updatePractitioner(write, {
+          ...call.body,
+          autoConfirm: storedFlag(autoConfirm),
+          bookingSlug,
+          stamp: write.stamp,
+        }),
+      );
     }),
 } satisfies Partial<Handlers>;

@@ -18,6 +18,8 @@ export function practitionerOf(row: PractitionerRow): Practitioner {
     practiceType,
     timeZone,
     currency,
+    autoConfirm: !!row.autoConfirm,
+    bookingSlug: row.bookingSlug,
     isNew: isNew(row),
     createdAt: isoOf(row.createdAt),
   };
@@ -58,6 +60,12 @@ export function insertPractitioner(
       currency: 'USD',
       weeklyHours: '[]',
       hoursStamp: 0,
+      autoConfirm: 0,
+      newBooking: 1,
+      change: 1,
+      cancellation: 1,
+      reminderMinutes: 0,
+      prefsStamp: 0,
       stamp: 0,
       changeCounter: 0,
       epoch: crypto.randomUUID(),
@@ -77,4 +85,18 @@ export function updatePractitioner(
     .where('id', '=', write.practitionerId)
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+const selectBySlug = precompiled((db, args: { slug: string }) =>
+  db
+    .selectFrom('practitioners')
+    .selectAll()
+    .where('bookingSlug', '=', args.slug)
+    .where('deletionRequestedAt', 'is', null),
+);
+
+export async function getPractitionerBySlug(db: Database, slug: string): Promise<PractitionerRow> {
+  const [row] = await selectBySlug(db, { slug });
+  if (!row) throw notFound('booking page');
+  return row;
 }

@@ -1,5 +1,6 @@
 import { DAY_MS, SYNC_WINDOW_DAYS, type RouteReply, type SyncReply } from '@wellness/core';
 import { activity, activityOf, activitySince } from '../activity/store';
+import { prefsOf } from '../alerts/store';
 import { appointmentOf, appointments, appointmentsFrom } from '../appointments/store';
 import { availabilityOf } from '../availability/store';
 import { clientOf, clients } from '../clients/store';
@@ -28,6 +29,7 @@ async function readRecords(
   return {
     practitioner: practitioner.stamp > since ? [practitionerOf(practitioner)] : [],
     availability: practitioner.hoursStamp > since ? [availabilityOf(practitioner)] : [],
+    notificationPrefs: practitioner.prefsStamp > since ? [prefsOf(practitioner)] : [],
     timeOff: (await timeOff.changedSince(scope, since)).map(timeOffOf),
     services: (await services.changedSince(scope, since)).map(serviceOf),
     clients: (await clients.changedSince(scope, since)).map(clientOf),

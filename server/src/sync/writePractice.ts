@@ -1,12 +1,17 @@
+import type { Party } from '@wellness/core';
 import type { Context } from '../context';
 import { precompiled } from '../database/precompiled';
 import type { PractitionerRow, Scope } from '../database/tables';
 import { Refusal } from '../http/refusal';
+import type { Settings } from '../settings';
 
 export interface Write extends Scope {
   practitioner: PractitionerRow;
   stamp: number;
   now: number;
+  /** Who is making the change. */
+  actor: Party;
+  settings: Settings;
 }
 
 const advanceCounter = precompiled((db, args: { practitionerId: string }) =>
@@ -23,14 +28,27 @@ const advanceCounter = precompiled((db, args: { practitionerId: string }) =>
  * that no other write can come between a check and its write, and gives the stamp that sync goes by.
  */
 export async function writePractice<Result>(
-  { context, practitionerId }: { context: Context; practitionerId: string },
+  {
+    context,
+    practitionerId,
+    actor = 'practitioner',
+  }: { context: Context; practitionerId: string; actor?: Party },
   work: (write: Write) => Promise<Result>,
 ): Promise<Result> {
   const result = await context.db.transaction().execute(async (db) => {
     const [practitioner] = await advanceCounter(db, { practitionerId });
     if (!practitioner) throw new Refusal('unauthorized', 'This account no longer exists.');
-    return work({ db, practitionerId, practitioner, stamp: practitioner.changeCounter, now: context.now() });
+    return work({
+      db,
+      practitionerId,
+      practitioner,
+      stamp: practitioner.changeCounter,
+      now: context.now(),
+      actor,
+      settings: context.settings,
+    });
   });
   context.changes.announce(practitionerId);
+  context.wakeOutbox();
   return result;
 }

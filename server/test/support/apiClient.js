@@ -68,5 +68,17 @@ export async function newPractice(
   const client = await api.createClient({ fullName: 'Zoë Álvarez', phone: '+1 (202) 555-0143' });
   const book = (startsAt, fields) =>
     api.createAppointment({ clientId: client.id, serviceId: service.id, startsAt, ...fields });
-  return { api, email, practitioner, service, client, book };
+  const slug = practitioner.bookingSlug;
+  const bookOnline = (startsAt, fields) =>
+    anonymous.createBooking({
+      slug,
+      serviceId: service.id,
+      startsAt,
+      fullName: 'Mara Lind',
+      email: 'lind@example.com',
+      ...fields,
+    });
+  return { api, email, practitioner, service, client, book, slug, bookOnline };
 }
+
+export const ONLINE = { service: { bookableOnline: true } };

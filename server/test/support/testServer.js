@@ -3,6 +3,7 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
+import { createPushSender } from '../../src/alerts/fcm';
 import { createServer } from '../../src/createServer';
 import { openDatabase } from '../../src/database/openDatabase';
 import { createMailer } from '../../src/mail/mailer';
@@ -36,6 +37,7 @@ export async function startServer({ env, now = MONDAY_MORNING, ...parts } = {}) 
     settings,
     now: () => clock.now,
     mailer: createMailer(settings),
+    pushSender: createPushSender(settings),
     ...parts,
   });
   onTestFinished(() => server.close().then(() => db.destroy()));

@@ -6,12 +6,14 @@ import { selectTimeZone } from '../../redux/practice/selectors';
 import type { ScreenProps } from '../../types/navigation';
 import { addToCalendar } from '../../utils/device/calendar';
 import { formatFullDay, formatTimeRange } from '../../utils/format/dates';
+import { useReadAlertsOf } from '../alerts/hooks';
 import { ContactButtons } from '../clients/ContactButtons';
 import { ActionButton } from '../forms/ActionButton';
 import { OnlineButton } from '../forms/OnlineButton';
 import { StackScreen } from '../navigation/screens';
 import { NotesTimeline } from '../notes/NotesTimeline';
 import { describeService } from '../services/describeService';
+import { Pill } from '../ui/Badges';
 import { Card } from '../ui/Card';
 import { Detail } from '../ui/Detail';
 import { Icon } from '../ui/Icon';
@@ -32,6 +34,7 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }): React
   const client = useAppSelector((state) => state.records.clients[appointment.clientId ?? '']);
   const instructions = useAppSelector((state) => state.records.services[appointment.serviceId]?.instructions);
   const { clientName, serviceName } = useAppointmentNames(appointment);
+  useReadAlertsOf(id);
   const name = <Text variant="display">{clientName}</Text>;
   return (
     <StackScreen
@@ -47,8 +50,9 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }): React
     >
       <Column>
         <Column gap="xxs">
-          <Row>
-            <StatusPill status={status} />
+          <Row wrap gap="sm">
+            <StatusPill status={status} />{' '}
+            {appointment.source === 'platform' && <Pill label="Booked online" icon="globe" tone="neutral" />}
           </Row>
           {client ? (
             <Touchable onPress={() => navigation.navigate('Client', { id: client.id })}>

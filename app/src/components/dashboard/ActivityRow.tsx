@@ -5,7 +5,7 @@ import { selectClientName } from '../../redux/appointments/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { formatMoment } from '../../utils/format/dates';
 import { usePracticeClock } from '../schedule/usePracticeClock';
-import { IconDisc } from '../ui/Badges';
+import { IconDisc, Pill } from '../ui/Badges';
 import type { IconName } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import type { Tone } from '../ui/theme';
@@ -41,6 +41,7 @@ export function ActivityRow({ item }: { item: Activity }): ReactNode {
       leading={<IconDisc {...look} />}
       title={`${label}: ${clientName}`}
       detail={formatMoment(Date.parse(item.at), timeZone, today)}
+      trailing={item.read ? undefined : <Pill label="New" tone="accent" />}
       onPress={(appointmentId ?? clientId) ? open : undefined}
     />
   );

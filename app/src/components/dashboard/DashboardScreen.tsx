@@ -13,6 +13,7 @@ import { useAppSelector } from '../../redux/hooks';
 import { selectActiveServices } from '../../redux/services/selectors';
 import { formatCount, formatHours } from '../../utils/format/amounts';
 import { formatLongDay } from '../../utils/format/dates';
+import { PermissionNotice } from '../alerts/PermissionNotice';
 import { AppointmentRow } from '../appointments/AppointmentRow';
 import { AddButton } from '../navigation/AddButton';
 import { TabScreen } from '../navigation/screens';
@@ -63,6 +64,7 @@ export function DashboardScreen(): ReactNode {
       subtitle={formatLongDay(today)}
       actions={<AddButton label="New appointment" onPress={() => navigation.navigate('NewAppointment')} />}
     >
+      <PermissionNotice />
       {next && <NextAppointmentCard appointment={next} />}
       <RefusedNotes />
       {requests.length > 0 && (

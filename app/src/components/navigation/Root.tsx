@@ -10,6 +10,8 @@ import { DeleteAccountScreen } from '../account/DeleteAccountScreen';
 import { ForgotPasswordScreen } from '../account/ForgotPasswordScreen';
 import { ResetPasswordScreen } from '../account/ResetPasswordScreen';
 import { SignInScreen } from '../account/SignInScreen';
+import { AlertBanner } from '../alerts/AlertBanner';
+import { NotificationsScreen } from '../alerts/NotificationsScreen';
 import { EditAppointmentScreen, NewAppointmentScreen } from '../appointments/AppointmentEditor';
 import { AppointmentScreen } from '../appointments/AppointmentScreen';
 import { EditTimeOffScreen, NewTimeOffScreen } from '../availability/TimeOffEditor';
@@ -20,6 +22,7 @@ import { ClientScreen } from '../clients/ClientScreen';
 import { EditNoteScreen } from '../notes/NoteEditor';
 import { OnboardingScreen } from '../onboarding/OnboardingScreen';
 import { EditServiceScreen, NewServiceScreen } from '../services/ServiceEditor';
+import { OnlineBookingScreen } from '../settings/OnlineBookingScreen';
 import { ProfileScreen } from '../settings/ProfileScreen';
 import { useColors } from '../ui/theme';
 import { linking } from './linking';
@@ -53,6 +56,8 @@ const SCREENS = {
       <Stack.Screen name="TimeOff" component={TimeOffScreen} />
       <Stack.Screen name="NewTimeOff" component={NewTimeOffScreen} />
       <Stack.Screen name="EditTimeOff" component={EditTimeOffScreen} />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen name="OnlineBooking" component={OnlineBookingScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
@@ -72,6 +77,7 @@ export function Root(): ReactNode {
         {SCREENS[stage]}
         <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
       </Stack.Navigator>
+      {stage === 'working' && <AlertBanner />}
     </NavigationContainer>
   );
 }

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import type { TabParams } from '../../types/navigation';
+import { useOpenTappedAlert } from '../alerts/hooks';
 import { ClientsScreen } from '../clients/ClientsScreen';
 import { DashboardScreen } from '../dashboard/DashboardScreen';
 import { ScheduleScreen } from '../schedule/ScheduleScreen';
@@ -11,6 +12,7 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function Tabs(): ReactNode {
+  useOpenTappedAlert();
   return (
     <Tab.Navigator
       backBehavior="history"

@@ -34,6 +34,8 @@ export const linking: LinkingOptions<StackParams> = {
       TimeOff: 'settings/time-off',
       NewTimeOff: 'settings/time-off/new',
       EditTimeOff: 'settings/time-off/:id',
+      Notifications: 'settings/notifications',
+      OnlineBooking: 'settings/online-booking',
       Profile: 'settings/profile',
       ChangePassword: 'settings/password',
       DeleteAccount: 'settings/delete-account',

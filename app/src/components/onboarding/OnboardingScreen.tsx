@@ -1,5 +1,6 @@
 import { availabilityInput, profileInput, type HoursRule } from '@wellness/core';
 import { useState, type ReactNode } from 'react';
+import { checkPushPermission } from '../../redux/alerts/thunks';
 import { useApi, useAppDispatch } from '../../redux/hooks';
 import { signOut } from '../../redux/session/thunks';
 import { devicePlace } from '../../utils/format/places';
@@ -31,6 +32,7 @@ export function OnboardingScreen(): ReactNode {
       await api('replaceAvailability', availability);
       // Last, because a saved profile is what ends onboarding.
       await api('updatePractitioner', profile.values);
+      await dispatch(checkPushPermission({ ask: true }));
     },
   });
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { selectUnreadAlerts } from '../../redux/alerts/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { selectPractitioner } from '../../redux/practice/selectors';
 import { describeTimeZone } from '../../utils/format/places';
@@ -14,6 +15,7 @@ export function SettingsScreen(): ReactNode {
   const navigation = useNavigation();
 
   const practitioner = useAppSelector(selectPractitioner);
+  const unread = useAppSelector((state) => selectUnreadAlerts(state).length);
   if (!practitioner) return null;
   const { displayName, email, timeZone, currency } = practitioner;
   const editProfile = (): void => navigation.navigate('Profile');
@@ -31,6 +33,20 @@ export function SettingsScreen(): ReactNode {
           title="Time zone and currency"
           detail={`${describeTimeZone(timeZone)} · ${currency}`}
           onPress={editProfile}
+        />
+      </RowGroup>
+      <RowGroup>
+        <ListRow
+          leading={<IconDisc icon="link" />}
+          title="Online booking"
+          detail="Your link for clients"
+          onPress={() => navigation.navigate('OnlineBooking')}
+        />
+        <ListRow
+          leading={<IconDisc icon="bell" />}
+          title="Notifications"
+          detail={unread > 0 ? `${unread} unread` : 'Alerts and reminders'}
+          onPress={() => navigation.navigate('Notifications')}
         />
       </RowGroup>
       <Section title="Availability">

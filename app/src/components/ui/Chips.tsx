@@ -15,6 +15,7 @@ export interface ChoiceProps<Value> {
   options: readonly Option<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => void;
+  disabled?: boolean;
 }
 
 /** One choice among a few. */
@@ -23,6 +24,7 @@ export function Chips<Value extends string | number>({
   options,
   value,
   onChange,
+  disabled,
 }: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
   return (
@@ -33,6 +35,7 @@ export function Chips<Value extends string | number>({
           <Touchable
             key={option.value}
             role="radio"
+            disabled={disabled}
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
             style={[styles.chip, chosen && styles.chosen]}

@@ -48,15 +48,16 @@ export function sendQueuedNotes(startListening: StartListening): void {
   let wanted = false;
   startListening({
     matcher: isAnyOf(signedIn, synced, noteShelved, foregroundChanged),
-    async effect(_, { dispatch, getState, delay }) {
+    async effect(_, { dispatch, getState, condition }) {
       wanted = true;
       if (running) return;
       running = true;
       while (wanted && getState().session.status === 'signedIn') {
         wanted = false;
         await dispatch(sendAll()).catch(async () => {
-          await delay(PAUSE_AFTER_FAILURE_MS);
-          wanted ||= getState().connection.inFront;
+          if (!getState().connection.inFront) return;
+          await condition(foregroundChanged.match, PAUSE_AFTER_FAILURE_MS);
+          wanted = true;
         });
       }
       running = false;

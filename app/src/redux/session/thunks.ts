@@ -1,5 +1,6 @@
 import type { RouteArguments } from '@wellness/core';
 import noop from 'lodash/noop';
+import { checkPushPermission } from '../alerts/thunks';
 import { callApi } from '../api';
 import type { Thunk } from '../state';
 import { signedIn, signedOut, vaultUnreadable } from './slice';
@@ -22,6 +23,8 @@ export function signIn(route: 'login' | 'register', credentials: RouteArguments<
     const tokens = await dispatch(callApi(route, credentials));
     await session.begin(tokens);
     dispatch(signedIn(tokens.practitionerId));
+    // A new account is asked at the end of onboarding.
+    if (!tokens.isNew) void dispatch(checkPushPermission({ ask: true }));
     session.revokeEnded().catch(noop);
   };
 }

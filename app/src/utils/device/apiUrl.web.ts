@@ -1,2 +1,2 @@
 // The server that sent the page also answers its calls.
-export const apiUrl = '/api';
+export const apiUrl = `${location.origin}/api`;

@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import { createTurns } from '../../utils/inTurn';
+
+interface InstantSetting<Values> {
+  values: Values;
+  change: (changes: Partial<Values>) => void;
+  failure: string | undefined;
+}
+
+/** Settings that save as they are touched. The control moves at once, and moves back if saving fails. */
+export function useInstantSetting<Values extends object>(
+  stored: Values,
+  save: (changes: Partial<Values>) => Promise<unknown>,
+): InstantSetting<Values> {
+  const [pending, setPending] = useState<Partial<Values>[]>([]);
+  const [failure, setFailure] = useState<string>();
+  const [inTurn] = useState(createTurns);
+  const change = (changes: Partial<Values>): void => {
+    setPending((all) => [...all, changes]);
+    setFailure(undefined);
+    void inTurn(() => save(changes))
+      .catch((error: Error) => setFailure(error.message))
+      .then(() => setPending((all) => all.slice(1)));
+  };
+  return { values: Object.assign({}, stored, ...pending), change, failure };
+}

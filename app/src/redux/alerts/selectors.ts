@@ -1,0 +1,17 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { NotificationPrefs } from '@wellness/core';
+import { selectActivityNewestFirst } from '../activity/selectors';
+import type { RootState } from '../state';
+
+export function selectNotificationPrefs({ records, session }: RootState): NotificationPrefs | undefined {
+  return records.notificationPrefs[session.practitionerId ?? ''];
+}
+
+/** What clients did to their bookings, newest first. */
+export const selectAlerts = createSelector([selectActivityNewestFirst], (activity) =>
+  activity.filter(({ actor, appointmentId }) => actor === 'client' && appointmentId),
+);
+
+export const selectUnreadAlerts = createSelector([selectAlerts], (alerts) =>
+  alerts.filter(({ read }) => !read),
+);

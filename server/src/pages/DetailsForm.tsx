@@ -1,0 +1,83 @@
+import type { FieldErrors } from '@wellness/core';
+import type { ComponentChildren, VNode } from 'preact';
+
+type Typed = Partial<Record<string, string>>;
+
+interface FieldProps {
+  name: string;
+  label: string;
+  errors: FieldErrors;
+  control: (attributes: { id: string; name: string }) => VNode;
+}
+
+export function Field({ name, label, errors, control }: FieldProps): VNode {
+  const error = errors[name];
+  return (
+    <div className="field">
+      <label htmlFor={name}>{label}</label>
+      {control({
+        id: name,
+        name,
+        ...(error && { 'aria-invalid': true, 'aria-describedby': `${name}-error` }),
+      })}
+      {error && (
+        <p id={`${name}-error`} className="error">
+          {error}
+        </p>
+      )}
+    </div>
+  );
+}
+
+interface Props {
+  action: string;
+  typed: Typed;
+  errors: FieldErrors;
+  submitLabel: string;
+  /** The control that holds `startsAt`. */
+  children: ComponentChildren;
+}
+
+export function DetailsForm({ action, typed, errors, submitLabel, children }: Props): VNode {
+  return (
+    <form method="post" action={action}>
+      {children}
+      <input type="hidden" name="requestId" value={typed.requestId ?? crypto.randomUUID()} />
+      <Field
+        name="fullName"
+        label="Your name (required)"
+        errors={errors}
+        control={(field) => <input {...field} required autoComplete="name" value={typed.fullName} />}
+      />
+      <Field
+        name="email"
+        label="Email (required)"
+        errors={errors}
+        control={(field) => (
+          <input
+            {...field}
+            required
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            value={typed.email}
+          />
+        )}
+      />
+      <Field
+        name="phone"
+        label="Phone"
+        errors={errors}
+        control={(field) => <input {...field} type="tel" autoComplete="tel" value={typed.phone} />}
+      />
+      <Field
+        name="clientNote"
+        label="Note"
+        errors={errors}
+        control={(field) => <textarea {...field} rows={3} value={typed.clientNote} />}
+      />
+      <button className="button">{submitLabel}</button>
+      <p className="hint">Your details go to the practice, to arrange your visit. You need no account.</p>
+    </form>
+  );
+}
