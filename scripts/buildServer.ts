@@ -1,6 +1,6 @@
 import { build } from 'esbuild';
 import { join } from 'node:path';
-import { ROOT, buildIfStale } from './buildIfStale';
+import { buildIfStale, ROOT } from './buildIfStale';
 
 export function buildServer(): Promise<void> {
   return buildIfStale('server.js', ['server/src', 'scripts/buildServer.ts'], async (outfile) => {
@@ -12,10 +12,10 @@ export function buildServer(): Promise<void> {
       format: 'esm',
       target: 'node20',
       // Native modules cannot be bundled.
-      external: ['better-sqlite3', '@node-rs/argon2'],
+      external: ['better-sqlite3', '@node-rs/argon2', 'pg-native'],
       // Bundled CommonJS packages still call require().
       banner: {
-        js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+        js: "#!/usr/bin/env node\nimport { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
       },
     });
   });

@@ -24,7 +24,7 @@ function precompress(folder: string): void {
 
 export function buildWeb(): Promise<void> {
   return buildIfStale('web', [...INPUTS, 'scripts/buildWeb.ts'], async (folder) => {
-    console.log('Building the web app. The first build takes about a minute.');
+    console.error('Building the web app. The first build takes about a minute.');
     const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
     execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', folder], {
       cwd: join(ROOT, 'app'),

@@ -18,5 +18,5 @@ const db = await openDatabase(settings);
 await addSamplePractice(db, EMAIL, 'demo', Date.now(), { clients: 36, appointments: 170, daysAhead: 14 });
 await db.destroy();
 
-await serve(settings, join(DIST, 'web'));
+console.log(`Ready at ${await serve(settings, join(DIST, 'web'))}`);
 console.log(`Sign in as ${EMAIL} with the password "${SAMPLE_PASSWORD}". Stopping the demo erases it.`);

@@ -1,11 +1,8 @@
-import { join } from 'node:path';
 import { test as base, expect } from 'vitest';
 import { newPractice } from '../../server/test/support/apiClient';
 import { startServer } from '../../server/test/support/testServer';
 import { chromiumPath, launchChromium } from './chromium';
 import { openDevice, userOf } from './user';
-
-const webRoot = join(import.meta.dirname, '../../dist/web');
 
 const withBrowser = base.extend({
   browser: [
@@ -23,13 +20,16 @@ const withBrowser = base.extend({
     const errors = [];
     await provide(async (serverOptions) => {
       const started = await startServer({
-        webRoot,
         ...serverOptions,
         env: { PUBLIC_URL: '', ...serverOptions?.env },
       });
       const address = await started.server.listen({ host: '127.0.0.1', port: 0 });
       const open = async ({ path = '/', ...device } = {}) => {
         const context = await openDevice(browser, { baseURL: address, now: started.clock.now, ...device });
+        context.on(
+          'console',
+          (message) => /Content.Security.Policy/i.test(message.text()) && errors.push(message.text()),
+        );
         context.on('weberror', (error) => errors.push(error.error().stack));
         const page = await context.newPage();
         await page.goto(path);

@@ -1,10 +1,79 @@
 import { join } from 'node:path';
+import { parseArgs } from 'node:util';
+import { version } from '../../package.json';
+import { backUp } from './backups/backUp';
+import { afterPostgresRestore, restore } from './backups/restore';
+import { moveToPostgres } from './database/moveToPostgres';
 import { serve } from './serve';
-import { readSettings } from './settings';
+import { readSettings, type Settings } from './settings';
+
+const HELP = `Usage: wellness-server [command]
+
+  serve               Serve the API, the web app and the booking pages (the default)
+  backup [file]       Write a verified copy of the SQLite database
+  restore <file>      Replace the SQLite database with a backup, with the server stopped
+  move-to-postgres    Copy the SQLite database into the empty database at DATABASE_URL
+  after-restore       Make a restored PostgreSQL database safe to serve
+  --help, --version
+
+Settings come from the environment. See docs/hosting.md.
+
+  HOST, PORT          127.0.0.1, 4000
+  DATA_DIR            ./data
+  DATABASE_URL        Use PostgreSQL
+  PUBLIC_URL          The base of mailed links
+  SMTP_URL, MAIL_FROM Without them, mail is written to DATA_DIR/mail
+  FCM_CREDENTIALS     A Firebase service-account file, for push
+  TRUST_PROXY         on or off
+  REGISTRATION        open or closed
+  RATE_LIMITS         on or off
+  LOG_LEVEL           debug, info, warn, error or silent`;
+
+interface Command {
+  /** How many file names it may be given. */
+  files: number[];
+  run: (settings: Settings, file: string) => Promise<string>;
+}
+
+const COMMANDS = new Map<string, Command>([
+  [
+    'serve',
+    {
+      files: [0],
+      run: async (settings) => `Ready at ${await serve(settings, join(import.meta.dirname, 'web'))}`,
+    },
+  ],
+  [
+    'backup',
+    {
+      files: [0, 1],
+      run: async (settings, file) => `Wrote and verified ${await backUp(settings, Date.now(), file)}`,
+    },
+  ],
+  ['restore', { files: [1], run: (settings, file) => restore(settings, Date.now(), file) }],
+  ['move-to-postgres', { files: [0], run: moveToPostgres }],
+  ['after-restore', { files: [0], run: (settings) => afterPostgresRestore(settings, Date.now()) }],
+]);
+
+async function main(): Promise<string> {
+  const options = {
+    help: { type: 'boolean', short: 'h' },
+    version: { type: 'boolean', short: 'v' },
+  } as const;
+  const { values, positionals } = parseArgs({ options, allowPositionals: true });
+  if (values.help) return HELP;
+  if (values.version) return version;
+  const [name = 'serve', ...files] = positionals;
+  const command = COMMANDS.get(name);
+  if (!command?.files.includes(files.length))
+    throw new Error(`"${positionals.join(' ')}" is not a complete command. See --help.`);
+  return command.run(readSettings(process.env), files[0] ?? '');
+}
 
 try {
-  await serve(readSettings(process.env), join(import.meta.dirname, 'web'));
+  console.log(await main());
 } catch (error) {
-  console.error(`The server could not start.\n${(error as Error).message}`);
+  const { message, code } = error as NodeJS.ErrnoException;
+  console.error(message || code);
   process.exit(1);
 }

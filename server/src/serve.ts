@@ -4,8 +4,8 @@ import { openDatabase } from './database/openDatabase';
 import { createMailer } from './mail/mailer';
 import type { Settings } from './settings';
 
-/** Runs the server until the process is told to stop. */
-export async function serve(settings: Settings, webRoot: string): Promise<void> {
+/** Gives the address, and runs the server until the process is told to stop. */
+export async function serve(settings: Settings, webRoot: string): Promise<string> {
   const pushSender = createPushSender(settings);
   const db = await openDatabase(settings);
   const server = await createServer({
@@ -18,7 +18,10 @@ export async function serve(settings: Settings, webRoot: string): Promise<void> 
   });
   const address = await server.listen({ host: settings.host, port: settings.port });
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => void server.close().then(() => db.destroy()));
+    process.once(signal, () => {
+      server.log.info({ signal }, 'Stopping');
+      void server.close().then(() => db.destroy());
+    });
   }
-  console.log(`Ready at ${address}`);
+  return address;
 }

@@ -1,24 +1,36 @@
 import { resolve } from 'node:path';
 import * as z from 'zod';
 
+const PORT_NUMBER = 'must be a port number';
 const onOrOff = z.stringbool('must be on or off');
-
+const oneOf = <const Words extends readonly string[]>(words: Words) =>
+  z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(words, `must be ${words.join(' or ')}`));
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http or https address' });
 
 const environment = z
   .object({
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce
-      .number('must be a port number')
-      .pipe(z.int('must be a port number').min(0).max(65535))
+      .number(PORT_NUMBER)
+      .pipe(z.int(PORT_NUMBER).min(0, PORT_NUMBER).max(65535, PORT_NUMBER))
       .default(4000),
     DATA_DIR: z.string().default('data'),
-    RATE_LIMITS: onOrOff.default(true),
+    DATABASE_URL: z
+      .string()
+      .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// address')
+      .optional(),
     PUBLIC_URL: webAddress.regex(/^\w+:\/\/[^/?#@]+\/?$/, 'must have no path').optional(),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }).optional(),
+    MAIL_FROM: z.string().includes('@', 'must hold an email address').optional(),
     FCM_CREDENTIALS: z.string().optional(),
     FCM_URL: webAddress.default('https://fcm.googleapis.com'),
-    MAIL_FROM: z.string().includes('@', 'must hold an email address').optional(),
+    TRUST_PROXY: onOrOff.optional(),
+    REGISTRATION: oneOf(['open', 'closed']).default('open'),
+    RATE_LIMITS: onOrOff.default(true),
+    LOG_LEVEL: oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
   .refine((env) => !env.SMTP_URL || env.PUBLIC_URL, {
     path: ['PUBLIC_URL'],
@@ -27,39 +39,35 @@ const environment = z
   .refine((env) => !env.SMTP_URL || env.MAIL_FROM, {
     path: ['MAIL_FROM'],
     error: 'must be set with SMTP_URL',
-  });
+  })
+  .refine((env) => !/^https/i.test(env.PUBLIC_URL ?? '') || env.TRUST_PROXY !== undefined, {
+    path: ['TRUST_PROXY'],
+    error:
+      'must be set, on or off, with an https PUBLIC_URL. Behind a proxy it must be on, or all visitors share one rate limit',
+  })
+  .transform((env) => ({
+    host: env.HOST,
+    port: env.PORT,
+    dataDir: resolve(env.DATA_DIR),
+    databaseUrl: env.DATABASE_URL,
+    publicUrl: env.PUBLIC_URL?.replace(/\/$/, ''),
+    smtpUrl: env.SMTP_URL,
+    mailFrom: env.MAIL_FROM ?? 'Wellness <wellness@localhost>',
+    fcmCredentials: env.FCM_CREDENTIALS,
+    fcmUrl: env.FCM_URL.replace(/\/$/, ''),
+    trustProxy: env.TRUST_PROXY ?? false,
+    registrationOpen: env.REGISTRATION === 'open',
+    rateLimits: env.RATE_LIMITS,
+    logLevel: env.LOG_LEVEL,
+  }));
 
-export interface Settings {
-  host: string;
-  port: number;
-  dataDir: string;
-  rateLimits: boolean;
-  publicUrl?: string;
-  smtpUrl?: string;
-  mailFrom: string;
-  fcmCredentials?: string;
-  fcmUrl: string;
-}
+export type Settings = z.output<typeof environment>;
 
 /** Throws an error that names each bad value. A blank value counts as unset. */
 export function readSettings(variables: Record<string, string | undefined>): Settings {
   const given = Object.entries(variables).map(([name, value]) => [name, value?.trim() || undefined]);
-  const parsed = environment.safeParse(Object.fromEntries(given));
-  if (!parsed.success) {
-    throw new Error(
-      parsed.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`).join('\n'),
-    );
-  }
-  const env = parsed.data;
-  return {
-    host: env.HOST,
-    port: env.PORT,
-    dataDir: resolve(env.DATA_DIR),
-    rateLimits: env.RATE_LIMITS,
-    publicUrl: env.PUBLIC_URL?.replace(/\/$/, ''),
-    smtpUrl: env.SMTP_URL,
-    fcmCredentials: env.FCM_CREDENTIALS,
-    fcmUrl: env.FCM_URL.replace(/\/$/, ''),
-    mailFrom: env.MAIL_FROM ?? 'Wellness <wellness@localhost>',
-  };
+  const { data, error } = environment.safeParse(Object.fromEntries(given));
+  if (error)
+    throw new Error(error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`).join('\n'));
+  return data;
 }

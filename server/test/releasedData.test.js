@@ -2,7 +2,7 @@ import { copyFileSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { PASSWORD } from './support/apiClient';
-import { monday, startServer, temporaryFolder } from './support/testServer';
+import { monday, SQLITE, startServer, temporaryFolder } from './support/testServer';
 
 const fixture = (name) => join(import.meta.dirname, 'fixtures', name);
 
@@ -10,7 +10,7 @@ const fixture = (name) => join(import.meta.dirname, 'fixtures', name);
 test.each(['0.1.0'])('a database written by %s opens whole', async (release) => {
   const DATA_DIR = temporaryFolder();
   copyFileSync(fixture(`${release}.sqlite`), join(DATA_DIR, 'practice.sqlite'));
-  const { anonymous } = await startServer({ env: { DATA_DIR } });
+  const { anonymous } = await startServer({ env: { DATA_DIR, ...SQLITE } });
   const api = anonymous.as(await anonymous.login({ email: 'maya@example.com', password: PASSWORD }));
 
   const then = JSON.parse(readFileSync(fixture(`${release}.snapshot.json`), 'utf8'));

@@ -1,5 +1,5 @@
 import type { Handlers } from '../http/handler';
-import { Refusal, invalid } from '../http/refusal';
+import { invalid, Refusal } from '../http/refusal';
 import { countAttempt, forgetAttempts } from '../limits/rateLimits';
 import { findPractitionerByEmail, insertPractitioner } from '../practitioner/store';
 import { hashPassword, passwordMatches } from './secrets';
@@ -7,6 +7,8 @@ import { endSession, rotateTokens, startSession } from './sessions';
 
 export const accountHandlers = {
   async register({ context, body: { email, password }, ip }) {
+    if (!context.settings.registrationOpen)
+      throw invalid({ email: 'This server is not taking new accounts.' });
     await countAttempt(context, 'registerByAddress', ip);
     const passwordHash = await hashPassword(password);
     const practitioner = await insertPractitioner(context.db, {

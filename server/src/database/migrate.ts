@@ -4,7 +4,7 @@ import * as records from './migrations/0002-records';
 import * as platform from './migrations/0003-platform';
 import type { Database } from './tables';
 
-// A released migration is never edited: stored data must open whole in every later release.
+// What a released migration does never changes: stored data must open whole in every later release.
 const migrations: Record<string, Migration> = {
   '0001-bookings': bookings,
   '0002-records': records,
@@ -16,5 +16,8 @@ export async function migrate(db: Database): Promise<void> {
     db,
     provider: { getMigrations: async () => migrations },
   }).migrateToLatest();
+  if (/previously executed migration .* is missing/.test(String(error))) {
+    throw new Error('This database was written by a newer release. Upgrade the server to open it.');
+  }
   if (error) throw error;
 }

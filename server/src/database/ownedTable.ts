@@ -17,6 +17,7 @@ export class OwnedTable<Name extends keyof OwnedTables, Row extends OwnedRow = O
   constructor(
     private readonly name: Name,
     private readonly noun: string,
+    private readonly maxRows?: number,
   ) {
     this.table = name as 'services';
     const owned = (db: Database, practitionerId: string) =>
@@ -66,6 +67,9 @@ export class OwnedTable<Name extends keyof OwnedTables, Row extends OwnedRow = O
   }
 
   async insert(write: Write, fields: Fields<Row>, id: string = crypto.randomUUID()): Promise<Row> {
+    if (this.maxRows && (await this.all(write)).length >= this.maxRows) {
+      throw new Refusal('too_large', `This list is full, at ${this.maxRows} entries. Delete or reuse one.`);
+    }
     const row = { ...fields, id, practitionerId: write.practitionerId, stamp: write.stamp } as Row;
     this.insertOne ??= precompiled((db, args: Row) =>
       db

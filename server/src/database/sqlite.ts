@@ -8,6 +8,7 @@ import {
   type SqliteStatement,
 } from 'kysely';
 import { closeSync, openSync } from 'node:fs';
+import { isPostgres } from './postgres';
 import type { Database } from './tables';
 
 const MAX_CACHED_STATEMENTS = 500;
@@ -38,6 +39,8 @@ export function sqliteDialect(file: string): Dialect {
 
   const statements = new Map<string, SqliteStatement>();
   const prepare = (text: string): SqliteStatement => {
+    // On a full disk SQLite has already rolled back, and a second rollback would hide the real error.
+    if (text === 'rollback' && !connection.inTransaction) return prepare('select 1');
     let statement = statements.get(text);
     if (!statement) {
       if (statements.size >= MAX_CACHED_STATEMENTS) statements.clear();
@@ -51,5 +54,19 @@ export function sqliteDialect(file: string): Dialect {
 
 /** Overwrites the old copies of pages that the write-ahead log still holds. */
 export async function emptyJournal(db: Database): Promise<void> {
-  await sql`pragma wal_checkpoint(truncate)`.execute(db);
+  if (!isPostgres(db)) await sql`pragma wal_checkpoint(truncate)`.execute(db);
+}
+
+/** Folds the write-ahead log into the file, which SQLite refuses while any other connection is open. */
+export function requireUnused(file: string): void {
+  const connection = new Sqlite(file, { fileMustExist: true, timeout: 0 });
+  try {
+    connection.pragma('journal_mode = DELETE');
+  } catch (error) {
+    // Any other error means a damaged file, which is what a restore is for.
+    if ((error as { code?: string }).code === 'SQLITE_BUSY')
+      throw new Error('The database is in use. Stop the server first.');
+  } finally {
+    connection.close();
+  }
 }

@@ -1,4 +1,5 @@
 import { HOUR_MS } from '@wellness/core';
+import { markDepartedAccounts } from '../backups/erasedAccounts';
 import type { Context } from '../context';
 import { emptyJournal } from '../database/sqlite';
 import type { MessageOf } from '../outbox/messages';
@@ -10,6 +11,7 @@ const ERASE_AFTER_MS = 23 * HOUR_MS;
 /** Every table that holds anything of a practitioner's cascades from their row. */
 export async function eraseDepartedAccounts(context: Context): Promise<void> {
   const now = context.now();
+  await markDepartedAccounts(context);
   const erased = await context.db.transaction().execute(async (db) => {
     const rows = await db
       .deleteFrom('practitioners')

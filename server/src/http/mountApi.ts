@@ -28,6 +28,7 @@ export async function mountApi(api: FastifyInstance, context: Context, handlers:
           ip: spec.public && visitorOf(request.ip),
           onClose: (listener: () => void) => reply.raw.once('close', listener),
         });
+        if (context.changes.closed) reply.header('connection', 'close');
         return reply.code(spec.status).header('cache-control', 'no-store').send(result);
       },
     });

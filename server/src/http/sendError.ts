@@ -1,13 +1,18 @@
 import { ERROR_STATUS, type ErrorReply } from '@wellness/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { describeOutage } from '../database/outage';
+import { MAX_BODY_KB } from '../limits/sizes';
 import { Refusal } from './refusal';
 
 export function refusalFor(error: FastifyError | Refusal, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
-  if (error.statusCode === 413) return new Refusal('too_large', 'This request is too large.');
+  if (error.statusCode === 413)
+    return new Refusal('too_large', `A request may be at most ${MAX_BODY_KB} KB.`);
   if (error.statusCode && error.statusCode < 500)
     return new Refusal('malformed', 'This request cannot be read.');
-  request.log.error(error);
+  request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
+  const outage = describeOutage(error);
+  if (outage) return new Refusal('unavailable', outage, { retryAfterS: 5 });
   return new Refusal('internal', 'Something went wrong on the server. Try again.');
 }
 

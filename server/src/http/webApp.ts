@@ -7,6 +7,7 @@ export async function serveWebApp(server: FastifyInstance, webRoot: string): Pro
     root: webRoot,
     preCompressed: true,
     cacheControl: false,
+
     // Only files with a content hash in their name may be kept without asking again.
     setHeaders: (response, path) =>
       response.setHeader(

@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@wellness/core';
 import type { FastifyBaseLogger } from 'fastify';
 import { removeExpiredTokens } from '../accounts/sessions';
 import { queueDueReminders } from '../alerts/reminders';
+import { backUpDaily, removeOldBackups } from '../backups/backUp';
 import type { Context } from '../context';
 import { eraseDepartedAccounts } from '../departure/erase';
 import { removeExpiredLimits } from '../limits/rateLimits';
@@ -19,6 +20,8 @@ const UPKEEP: ((context: Context) => Promise<void>)[] = [
   removeExpiredTokens,
   removeOldMailFiles,
   removeExpiredLimits,
+  backUpDaily,
+  removeOldBackups,
 ];
 
 /** All that the server does unasked. */

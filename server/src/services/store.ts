@@ -1,9 +1,10 @@
 import { isoOf, sameFaceValue, type Service } from '@wellness/core';
 import { OwnedTable } from '../database/ownedTable';
 import type { ServiceRow } from '../database/tables';
+import { MAX_SERVICES } from '../limits/sizes';
 import type { Write } from '../sync/writePractice';
 
-export const services = new OwnedTable('services', 'service');
+export const services = new OwnedTable('services', 'service', MAX_SERVICES);
 
 export function serviceOf(row: ServiceRow): Service {
   const { id, stamp, name, durationMin, priceMinor, bufferMin, category, instructions } = row;

@@ -2,8 +2,9 @@ import { isoOf, type Interval, type TimeOff } from '@wellness/core';
 import { OwnedTable } from '../database/ownedTable';
 import { precompiled } from '../database/precompiled';
 import type { TimeOffRow } from '../database/tables';
+import { MAX_TIME_OFF } from '../limits/sizes';
 
-export const timeOff = new OwnedTable('timeOff', 'time off');
+export const timeOff = new OwnedTable('timeOff', 'time off', MAX_TIME_OFF);
 
 export function timeOffOf({ id, stamp, startsAt, endsAt, reason }: TimeOffRow): TimeOff {
   return { id, stamp, startsAt: isoOf(startsAt), endsAt: isoOf(endsAt), reason };

@@ -3,7 +3,7 @@ import { SMTPServer } from 'smtp-server';
 import { onTestFinished } from 'vitest';
 
 /** A real SMTP server on a local port. Set `refuseWith` to a reply code to have it refuse recipients. */
-export async function startSmtpServer() {
+export async function startSmtpServer(port = 0) {
   const smtp = { received: [], refuseWith: undefined };
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -13,7 +13,7 @@ export async function startSmtpServer() {
     onData: (stream, _session, done) =>
       simpleParser(stream).then((mail) => done(void smtp.received.push(mail))),
   });
-  await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
+  await new Promise((resolve) => server.listen(port, '127.0.0.1', resolve));
   onTestFinished(() => new Promise((resolve) => server.close(resolve)));
   smtp.env = {
     SMTP_URL: `smtp://127.0.0.1:${server.server.address().port}`,

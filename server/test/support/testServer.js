@@ -2,19 +2,25 @@ import { simpleParser } from 'mailparser';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { onTestFinished } from 'vitest';
+import { inject, onTestFinished } from 'vitest';
 import { createPushSender } from '../../src/alerts/fcm';
 import { createServer } from '../../src/createServer';
 import { openDatabase } from '../../src/database/openDatabase';
 import { createMailer } from '../../src/mail/mailer';
 import { readSettings } from '../../src/settings';
 import { apiClient, newPractice } from './apiClient';
+import { newDatabaseOn } from './postgresCluster';
 
 /** 07:00 in London on a Monday. */
 export const MONDAY_MORNING = '2030-06-10T06:00:00.000Z';
 
 /** The instant of a London time on that Monday. */
 export const monday = (time) => new Date(`2030-06-10T${time}+01:00`).toISOString();
+
+const WEB_ROOT = join(import.meta.dirname, '../../../dist/web');
+
+/** For tests of the SQLite file itself. The others run on whichever engine the project provides. */
+export const SQLITE = { DATABASE_URL: '' };
 
 export function temporaryFolder() {
   const folder = mkdtempSync(join(tmpdir(), 'wellness-'));
@@ -25,7 +31,10 @@ export function temporaryFolder() {
 /** The whole server on a real database, with a clock that the test moves. It closes when the test ends. */
 export async function startServer({ env, now = MONDAY_MORNING, ...parts } = {}) {
   const clock = { now: Date.parse(now) };
+  const DATABASE_URL = inject('postgres') && (await newDatabaseOn(inject('postgres')));
   const settings = readSettings({
+    DATABASE_URL,
+    LOG_LEVEL: 'error',
     DATA_DIR: temporaryFolder(),
     RATE_LIMITS: 'off',
     PUBLIC_URL: 'http://practice.test',
@@ -36,11 +45,13 @@ export async function startServer({ env, now = MONDAY_MORNING, ...parts } = {}) 
     db,
     settings,
     now: () => clock.now,
+    webRoot: WEB_ROOT,
     mailer: createMailer(settings),
     pushSender: createPushSender(settings),
     ...parts,
   });
-  onTestFinished(() => server.close().then(() => db.destroy()));
+  const stop = () => server.close().then(() => db.destroy());
+  onTestFinished(stop);
   const anonymous = apiClient(async (request) => {
     const response = await server.inject(request);
     return { status: response.statusCode, text: response.body };
@@ -56,7 +67,7 @@ export async function startServer({ env, now = MONDAY_MORNING, ...parts } = {}) 
     for (const file of files) rmSync(file);
     return mails;
   };
-  return { server, db, settings, clock, anonymous, newMail };
+  return { server, db, settings, clock, anonymous, newMail, stop };
 }
 
 export async function startPractice(options = {}) {
@@ -68,6 +79,8 @@ export async function startPractice(options = {}) {
 export async function everyRow(db) {
   const rows = {};
   for (const { name } of await db.introspection.getTables())
-    rows[name] = await db.selectFrom(name).selectAll().execute();
+    rows[name] = (await db.selectFrom(name).selectAll().execute()).sort((a, b) =>
+      JSON.stringify(a).localeCompare(JSON.stringify(b)),
+    );
   return rows;
 }

@@ -20,7 +20,9 @@ export function keepInSync(startListening: StartListening): void {
       let retryMs = FIRST_RETRY_MS;
       while (getState().session.status === 'signedIn' && getState().connection.inFront) {
         const query = { cursor: getState().records.cursor ?? undefined, wait };
-        const { data } = await pause(extra.session.send('sync', query, { signal, holdMs: wait * 1000 }));
+        const { data, error } = await pause(
+          extra.session.send('sync', query, { signal, holdMs: wait * 1000 }),
+        );
         if (data) {
           dispatch(synced(data));
           // Sign-outs made while offline.
@@ -29,7 +31,7 @@ export function keepInSync(startListening: StartListening): void {
         } else if (wait > 0) {
           // Proxies and network changes cut held requests. Only a plain request shows that the server is gone.
           wait = 0;
-          await delay(FIRST_RETRY_MS);
+          await delay(error.code === 'rate_limited' ? LAST_RETRY_MS : FIRST_RETRY_MS);
         } else {
           dispatch(syncFailed());
           await delay(retryMs);

@@ -1,4 +1,5 @@
 import type { Kysely } from 'kysely';
+import { isPostgres } from '../postgres';
 import { runStatements } from './runStatements';
 
 const OWNED = `
@@ -14,6 +15,18 @@ const refuseOverlap = (name: string, event: string): string => `
     where "practitionerId" = new."practitionerId" and id <> new.id and status in ('requested', 'confirmed')
       and "startsAt" > new."startsAt" - 36000000 and "startsAt" < new."heldUntil" and "heldUntil" > new."startsAt";
   end`;
+
+const OVERLAP_TRIGGERS = [
+  refuseOverlap('no_overlap_on_insert', 'insert'),
+  refuseOverlap('no_overlap_on_update', 'update'),
+];
+
+const OVERLAP_CONSTRAINT = [
+  `create extension if not exists btree_gist`,
+  `alter table appointments add constraint no_overlap
+    exclude using gist ("practitionerId" with =, int8range("startsAt", "heldUntil") with &&)
+    where (status in ('requested', 'confirmed'))`,
+];
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   await runStatements(db, [
@@ -75,8 +88,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     `create index appointments_by_time on appointments ("practitionerId", "startsAt", "heldUntil", status)`,
     `create index appointments_by_client on appointments ("clientId", "startsAt")`,
     `create index appointments_by_service on appointments ("serviceId")`,
-    refuseOverlap('no_overlap_on_insert', 'insert'),
-    refuseOverlap('no_overlap_on_update', 'update'),
+    ...(isPostgres(db) ? OVERLAP_CONSTRAINT : OVERLAP_TRIGGERS),
     `create table activity (${OWNED},
       kind text not null,
       "appointmentId" text,

@@ -1,0 +1,40 @@
+import { once } from 'node:events';
+import { open, rename, rm } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { Worker } from 'node:worker_threads';
+
+// The driver blocks its thread, and copying a large file must not stall requests.
+const COPY_AND_CHECK = `
+  const { driver, source, target } = require('node:worker_threads').workerData;
+  const Sqlite = require(driver);
+  try {
+    new Sqlite(source, { readonly: true, fileMustExist: true }).prepare('vacuum into ?').run(target);
+    const copy = new Sqlite(target, { readonly: true });
+    const verdict = copy.pragma('integrity_check', { simple: true });
+    if (verdict !== 'ok') throw new Error(verdict);
+    copy.prepare('select id from practitioners').get();
+  } catch (error) {
+    throw new Error(source + ' could not be copied: ' + error.message);
+  }`;
+
+/** `target` appears only once it is whole, checked and on the disk. */
+export async function verifiedCopy(source: string, target: string): Promise<void> {
+  const unfinished = `${target}.part`;
+  const file = await open(unfinished, 'w', 0o600);
+  try {
+    const driver = createRequire(import.meta.url).resolve('better-sqlite3');
+    await once(
+      new Worker(COPY_AND_CHECK, {
+        eval: true,
+        execArgv: [],
+        workerData: { driver, source, target: unfinished },
+      }),
+      'exit',
+    );
+    await file.sync();
+    await rename(unfinished, target);
+  } finally {
+    await file.close();
+    await rm(unfinished, { force: true });
+  }
+}

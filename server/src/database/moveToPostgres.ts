@@ -1,0 +1,69 @@
+import { sql } from 'kysely';
+import { existsSync } from 'node:fs';
+import type { Settings } from '../settings';
+import { openDatabase, sqliteFileOf } from './openDatabase';
+import { requireUnused } from './sqlite';
+import type { Database, Tables } from './tables';
+
+const ROWS_PER_INSERT = 500;
+
+// A record, so that the compiler notices a missing table. Each comes after those that it refers to.
+const IN_ORDER: Record<keyof Tables, true> = {
+  practitioners: true,
+  sessions: true,
+  tokens: true,
+  deviceTokens: true,
+  passwordResets: true,
+  rateLimits: true,
+  outbox: true,
+  deletions: true,
+  timeOff: true,
+  services: true,
+  clients: true,
+  progressNotes: true,
+  appointments: true,
+  activity: true,
+  onlineBookings: true,
+  manageTokens: true,
+};
+
+async function copyTable(source: Database, target: Database, table: keyof Tables): Promise<number> {
+  for (let copied = 0, after = 0; ;) {
+    const { rows } = await sql<{
+      rowid: number;
+    }>`select rowid, * from ${sql.table(table)} where rowid > ${after} order by rowid limit ${ROWS_PER_INSERT}`.execute(
+      source,
+    );
+    if (rows.length === 0) return copied;
+    await target
+      .insertInto(table)
+      .values(rows.map((row) => ({ ...row, rowid: undefined })) as never)
+      .execute();
+    copied += rows.length;
+    after = rows.at(-1)?.rowid ?? Infinity;
+  }
+}
+
+/** All or nothing. Sign-ins, cursors and links move too, so devices notice nothing. */
+export async function moveToPostgres(settings: Settings): Promise<string> {
+  const file = sqliteFileOf(settings);
+  if (!settings.databaseUrl) throw new Error('DATABASE_URL: must name the PostgreSQL database to move into');
+  if (!existsSync(file)) throw new Error(`DATA_DIR: there is no ${file} to move`);
+  requireUnused(file);
+  const source = await openDatabase({ ...settings, databaseUrl: undefined });
+  const target = await openDatabase(settings);
+  try {
+    const rows = await target.transaction().execute(async (db) => {
+      if (await db.selectFrom('practitioners').select('id').limit(1).executeTakeFirst())
+        throw new Error('The PostgreSQL database already holds accounts.');
+      let total = 0;
+      for (const table of Object.keys(IN_ORDER) as (keyof Tables)[])
+        total += await copyTable(source, db, table);
+      return total;
+    });
+    await sql`analyze`.execute(target);
+    return `Copied ${rows} rows. Once the server runs well on PostgreSQL, delete ${file}: erasing an account no longer reaches it.`;
+  } finally {
+    await Promise.all([source.destroy(), target.destroy()]);
+  }
+}

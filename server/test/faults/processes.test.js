@@ -1,0 +1,193 @@
+import { DAY_MS, HOUR_MS, isoOf } from '@wellness/core';
+import { execFileSync } from 'node:child_process';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { Random } from '../../../scripts/sample/random';
+import { everyDay, newPractice, ONLINE, PASSWORD } from '../support/apiClient';
+import { freePort, newDatabaseOn, startPostgres } from '../support/postgresCluster';
+import { furnishPractice } from '../support/routeExamples';
+import { BUILT_SERVER, spawnServer } from '../support/serverProcess';
+import { startSmtpServer } from '../support/smtpServer';
+import { everyRow, startServer, temporaryFolder } from '../support/testServer';
+
+const ALWAYS_OPEN = { ...ONLINE, rules: everyDay('00:00', '24:00'), profile: { timeZone: 'UTC' } };
+const hourAhead = (index) => isoOf((Math.floor(Date.now() / DAY_MS) + 2) * DAY_MS + index * HOUR_MS);
+const command = (env, ...args) =>
+  execFileSync(process.execPath, [BUILT_SERVER, ...args], { env, encoding: 'utf8', stdio: 'pipe' });
+
+let cluster;
+beforeAll(async () => void (cluster = await startPostgres()), 60_000);
+afterAll(() => cluster.remove());
+
+async function storeOn(engine) {
+  return {
+    DATA_DIR: temporaryFolder(),
+    ...(engine === 'PostgreSQL' && { DATABASE_URL: await newDatabaseOn(cluster.url) }),
+  };
+}
+
+async function startProcesses(count, env) {
+  const servers = await Promise.all(Array.from({ length: count }, () => spawnServer(env)));
+  onTestFinished(() => Promise.all(servers.map((server) => server.stop('SIGKILL'))));
+  return servers;
+}
+
+describe.each([
+  ['SQLite', 1],
+  ['PostgreSQL', 2],
+])('%s, %i process(es)', (engine, processes) => {
+  test('200 simultaneous creates and moves aimed at one slot leave exactly one there', async () => {
+    const servers = await startProcesses(processes, await storeOn(engine));
+    const { api, book, bookOnline, client, service, slug } = await newPractice(
+      servers[0].anonymous,
+      ALWAYS_OPEN,
+    );
+    const startsAt = hourAhead(0);
+    const attempts = [];
+    for (let index = 1; index <= 50; index++) {
+      const [{ id }, { manageToken }] = [
+        await book(hourAhead(index * 2)),
+        await bookOnline(hourAhead(index * 2 + 1)),
+      ];
+      const via = servers[index % processes].anonymous.as(api.tokens);
+      attempts.push(
+        () => via.createAppointment({ clientId: client.id, serviceId: service.id, startsAt }),
+        () => via.updateAppointment({ id, version: 1, startsAt }),
+        () =>
+          via.createBooking({
+            slug,
+            serviceId: service.id,
+            startsAt,
+            fullName: `Visitor ${index}`,
+            email: 'v@example.com',
+          }),
+        () => via.moveBooking({ manageToken, startsAt }),
+      );
+    }
+    const replies = await Promise.all(attempts.map((attempt) => attempt()));
+    expect(replies.filter(({ code }) => code === 'overlap')).toHaveLength(199);
+    expect((await api.listAppointments({ from: startsAt, to: hourAhead(1) })).items).toHaveLength(1);
+  });
+
+  test('100 rounds of kill -9 lose no acknowledged write, and leave no appointment without its activity', async () => {
+    const env = await storeOn(engine);
+    const random = new Random('kill');
+    let [server] = await startProcesses(1, env);
+    const { api, client, service } = await newPractice(server.anonymous, ALWAYS_OPEN);
+    const acknowledged = [];
+    let hour = 0;
+    for (let round = 0; round < 100; round++) {
+      const via = server.anonymous.as(api.tokens);
+      const before = acknowledged.length;
+      const writeUntilKilled = async () => {
+        for (;;) {
+          acknowledged.push(
+            (
+              await via.createAppointment({
+                clientId: client.id,
+                serviceId: service.id,
+                startsAt: hourAhead(hour++),
+              })
+            ).id,
+          );
+          acknowledged.push((await via.createNote({ clientId: client.id, body: 'A note' })).id);
+        }
+      };
+      const writers = Promise.allSettled([1, 2, 3, 4].map(writeUntilKilled));
+      await expect.poll(() => acknowledged.length, { interval: 5, timeout: 20_000 }).toBeGreaterThan(before);
+      await sleep(random.below(60));
+      await server.stop('SIGKILL');
+      await writers;
+      [server] = await startProcesses(1, env);
+    }
+    const { appointments, progressNotes, activity, clients } = await server.anonymous
+      .as(api.tokens)
+      .exportAccount();
+    const stored = new Set([...appointments, ...progressNotes].map(({ id }) => id));
+    expect(acknowledged.filter((id) => !stored.has(id))).toEqual([]);
+    expect(activity.flatMap(({ appointmentId }) => appointmentId ?? []).sort()).toEqual(
+      appointments.map(({ id }) => id).sort(),
+    );
+    expect(clients[0].noteCount).toBe(progressNotes.length);
+    console.log(`${engine}: ${acknowledged.length} acknowledged writes, all stored`);
+  });
+
+  test('SIGTERM answers held polls and exits cleanly', async () => {
+    const [server] = await startProcesses(1, await storeOn(engine));
+    const { api } = await newPractice(server.anonymous);
+    const { cursor } = await api.sync();
+    const held = api.sync({ cursor, wait: 25 });
+    await sleep(500);
+    expect([await server.stop(), (await held).cursor]).toEqual([0, cursor]);
+  });
+});
+
+describe('two processes on PostgreSQL', () => {
+  /** A poll that was not woken would answer only after 25 seconds. */
+  async function expectWakeAcross(watching, writing) {
+    const held = watching.sync({ cursor: (await watching.sync()).cursor, wait: 25 });
+    await sleep(300);
+    const client = await writing.createClient({ fullName: 'Theo Lind' });
+    expect(await Promise.race([held, sleep(15_000, 'not woken', { ref: false })])).toMatchObject({
+      changes: { clients: [client] },
+    });
+  }
+
+  test('polls wake across processes, also after the database has crashed and come back', async () => {
+    const [first, second] = await startProcesses(2, await storeOn('PostgreSQL'));
+    const { api } = await newPractice(first.anonymous);
+    const other = second.anonymous.as(api.tokens);
+    await expectWakeAcross(api, other);
+    cluster.crash();
+    const duringOutage = await api.createClient({ fullName: 'Nobody' });
+    cluster.start();
+    expect(duringOutage).toMatchObject({ status: 503, message: expect.stringContaining('database') });
+    await sleep(2500);
+    await expectWakeAcross(other, api);
+  });
+
+  test('sign-in limits are shared', async () => {
+    const servers = await startProcesses(2, { ...(await storeOn('PostgreSQL')), RATE_LIMITS: 'on' });
+    const guesses = Array.from({ length: 16 }, (_, index) =>
+      servers[index % 2].anonymous.login({ email: 'a@example.com', password: PASSWORD }),
+    );
+    expect((await Promise.all(guesses)).filter(({ status }) => status === 401)).toHaveLength(10);
+  });
+
+  test('mail outlasts a dead SMTP server, and each is then sent once', async () => {
+    const port = await freePort();
+    const mail = {
+      SMTP_URL: `smtp://127.0.0.1:${port}`,
+      MAIL_FROM: 'a@example.com',
+      PUBLIC_URL: 'http://practice.test',
+    };
+    const [server] = await startProcesses(2, { ...(await storeOn('PostgreSQL')), ...mail });
+    const { bookOnline } = await newPractice(server.anonymous, ALWAYS_OPEN);
+    for (let index = 0; index < 60; index++)
+      expect((await bookOnline(hourAhead(index), { email: `v${index}@example.com` })).status).toBe(
+        'requested',
+      );
+    const smtp = await startSmtpServer(port);
+    await expect.poll(() => smtp.received.length, { timeout: 90_000 }).toBeGreaterThanOrEqual(60);
+    await sleep(6000);
+    expect([smtp.received.length, new Set(smtp.received.map(({ to }) => to.text)).size]).toEqual([60, 60]);
+  });
+});
+
+test('a SQLite practice moves into PostgreSQL whole, and only into an empty database', async () => {
+  const env = await storeOn('PostgreSQL');
+  const before = await startServer({ env: { DATA_DIR: env.DATA_DIR } });
+  const { api } = await furnishPractice(before.anonymous, 'Zoë 💪');
+  const [{ cursor }, rows] = [await api.sync(), await everyRow(before.db)];
+  expect(() => command(env, 'move-to-postgres')).toThrow(/Stop the server/);
+  await before.stop();
+  expect(command(env, 'move-to-postgres')).toMatch(/^Copied \d+ rows/);
+  expect(() => command(env, 'move-to-postgres')).toThrow(/already holds accounts/);
+
+  const after = await startServer({ env });
+  expect(await everyRow(after.db)).toEqual(rows);
+  const moved = after.anonymous.as(api.tokens);
+  expect((await moved.sync({ cursor })).reset).toBe(false);
+  command(env, 'after-restore');
+  expect((await moved.sync({ cursor })).status).toBe(401);
+});

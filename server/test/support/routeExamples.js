@@ -1,0 +1,130 @@
+import { newEmail, newPractice, ONLINE, PASSWORD } from './apiClient';
+import { monday } from './testServer';
+
+/** A practice with one of everything, whose text all holds `mark`, and a valid request for every route. */
+export async function furnishPractice(anonymous, mark) {
+  const { api, email, practitioner, service, slug, bookOnline } = await newPractice(anonymous, ONLINE);
+  const client = await api.createClient({ fullName: `${mark} client` });
+  const idleClient = await api.createClient({ fullName: `${mark} idle` });
+  const idleService = await api.createService({ name: `${mark} service`, durationMin: 30, priceMinor: 0 });
+  const booking = {
+    clientId: client.id,
+    serviceId: service.id,
+    practitionerNote: mark,
+    overrideAvailability: false,
+  };
+  const appointment = await api.createAppointment({ ...booking, startsAt: monday('09:00') });
+  const note = await api.createNote({ clientId: client.id, body: mark });
+  const away = { startsAt: '2030-07-01T00:00:00Z', endsAt: '2030-07-02T00:00:00Z', reason: mark };
+  const timeOff = await api.createTimeOff(away);
+  const { manageToken } = await bookOnline(monday('11:00'), { fullName: `${mark} visitor` });
+  await api.saveDeviceToken({ token: `${mark}-phone`, platform: 'ios' });
+  const alert = (await api.listActivity()).items.find(({ read }) => !read);
+
+  const day = { date: '2030-06-10', days: 2 };
+  const serviceFields = {
+    name: 'Yoga',
+    durationMin: 60,
+    priceMinor: 100,
+    bufferMin: 5,
+    category: 'Class',
+    instructions: 'Bring a mat',
+    bookableOnline: true,
+    archived: false,
+  };
+  const clientFields = {
+    fullName: 'Ada',
+    phone: '07700 900123',
+    email: 'ada@example.com',
+    birthDate: '1990-03-01',
+    preferences: 'Quiet',
+  };
+  const { refreshToken } = api.tokens;
+  const examples = {
+    health: {},
+    sync: { cursor: 'none', wait: 0 },
+    register: { email: newEmail(), password: PASSWORD },
+    login: { email, password: PASSWORD },
+    refresh: { refreshToken },
+    logout: { refreshToken },
+    requestPasswordReset: { email },
+    resetPassword: { token: 'unknown', password: PASSWORD },
+    changePassword: { currentPassword: PASSWORD, password: PASSWORD },
+    exportAccount: {},
+    deleteAccount: { email },
+    getPractitioner: {},
+    updatePractitioner: {
+      displayName: 'Maya',
+      practiceType: 'yoga',
+      timeZone: 'Europe/London',
+      currency: 'GBP',
+      autoConfirm: true,
+    },
+    getAvailability: {},
+    replaceAvailability: { rules: [{ weekday: 1, startLocal: '09:00', endLocal: '17:00' }] },
+    listTimeOff: {},
+    createTimeOff: { ...away, reason: 'Away' },
+    updateTimeOff: { id: timeOff.id, ...away, reason: 'Away' },
+    deleteTimeOff: { id: timeOff.id },
+    listServices: {},
+    createService: serviceFields,
+    updateService: { id: service.id, ...serviceFields },
+    deleteService: { id: idleService.id },
+    listClients: { cursor: '' },
+    createClient: clientFields,
+    getClient: { id: client.id },
+    updateClient: { id: client.id, version: 1, ...clientFields },
+    deleteClient: { id: idleClient.id },
+    listNotes: { clientId: client.id, cursor: '' },
+    getNote: { id: note.id },
+    createNote: {
+      clientId: client.id,
+      appointmentId: appointment.id,
+      body: 'Better',
+      createdAt: monday('06:00'),
+    },
+    updateNote: { id: note.id, version: 1, body: 'Better' },
+    deleteNote: { id: note.id },
+    listSlots: { serviceId: service.id, excludeAppointmentId: appointment.id, ...day },
+    listAppointments: { clientId: client.id, from: monday('00:00'), to: monday('23:00'), cursor: '' },
+    getAppointment: { id: appointment.id },
+    createAppointment: { ...booking, startsAt: monday('14:00') },
+    updateAppointment: { id: appointment.id, version: 1, ...booking, startsAt: monday('09:30') },
+    setAppointmentStatus: {
+      id: appointment.id,
+      version: 1,
+      status: 'cancelled',
+      cancelReason: 'Ill',
+      cancelledBy: 'client',
+    },
+    listActivity: { cursor: '' },
+    markActivityRead: { ids: [alert.id] },
+    saveDeviceToken: { token: 'new-phone', platform: 'android' },
+    deleteDeviceToken: { token: `${mark}-phone` },
+    getNotificationPrefs: {},
+    updateNotificationPrefs: { newBooking: false, change: false, cancellation: false, reminderMinutes: 15 },
+    getPublicPractice: { slug },
+    listPublicSlots: { slug, serviceId: service.id, ...day },
+    createBooking: {
+      slug,
+      serviceId: service.id,
+      startsAt: monday('15:00'),
+      fullName: 'Bo',
+      email: 'bo@example.com',
+      phone: '07700 900124',
+      clientNote: 'Hi',
+    },
+    getBooking: { manageToken },
+    listMoveSlots: { manageToken, ...day },
+    moveBooking: { manageToken, startsAt: monday('16:00') },
+    cancelBooking: { manageToken },
+  };
+  const takenIds = {
+    createTimeOff: timeOff.id,
+    createService: service.id,
+    createClient: client.id,
+    createNote: note.id,
+    createAppointment: appointment.id,
+  };
+  return { api, email, practitioner, slug, service, manageToken, examples, takenIds };
+}
