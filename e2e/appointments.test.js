@@ -109,7 +109,9 @@ test('another time warns, and can be booked anyway', async ({ startWorking }) =>
   await user.sees('Confirmed');
   await user.page.goto('/schedule');
   await user.choose('Week');
-  await expect.poll(() => user.page.getByRole('button', { name: /23:00 – 00:00, Zoë/ }).count()).toBe(1);
+  await expect
+    .poll(() => user.page.getByRole('button', { name: /Zoë Álvarez, 23:00 – 00:00/ }).count())
+    .toBe(1);
 });
 
 test('a create whose reply was lost is neither doubled nor stale', async ({ startWorking }) => {

@@ -46,7 +46,7 @@ test('from sign-up to a booked appointment (acceptance 1 and 2)', async ({ start
   for (const detail of ['Confirmed', '09:00 – 10:00', '£65.50', 'Left shoulder']) await user.sees(detail);
 
   await user.tap('Back');
-  await user.control('button', /09:00 – 10:00, Zoë Álvarez/).waitFor();
+  await user.control('button', /Zoë Álvarez, 09:00 – 10:00/).waitFor();
   await user.tap('New appointment');
   expect(await user.freeTimes()).toEqual(['10:15', '10:30', '10:45', '11:00']);
 });

@@ -5,9 +5,16 @@ import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { buildIfStale, ROOT } from './buildIfStale';
 
-const INPUTS = ['src', 'assets', 'public', 'App.tsx', 'index.ts', 'app.config.ts', 'babel.config.js'].map(
-  (path) => `app/${path}`,
-);
+const INPUTS = [
+  'src',
+  'assets',
+  'public',
+  'App.tsx',
+  'index.ts',
+  'app.config.ts',
+  'babel.config.js',
+  'metro.config.js',
+].map((path) => `app/${path}`);
 
 function precompress(folder: string): void {
   for (const name of readdirSync(folder, { recursive: true, encoding: 'utf8' })) {

@@ -1,9 +1,10 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParams = {
   Dashboard: undefined;
-  Schedule: undefined;
+  Schedule: { view?: string; date?: string } | undefined;
   Clients: undefined;
   Services: undefined;
   Settings: undefined;
@@ -37,6 +38,11 @@ export type StackParams = {
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+export type TabProps<Name extends keyof TabParams> = CompositeScreenProps<
+  BottomTabScreenProps<TabParams, Name>,
+  ScreenProps<'Tabs'>
+>;
 
 declare global {
   namespace ReactNavigation {

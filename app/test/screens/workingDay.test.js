@@ -25,7 +25,7 @@ test('an appointment is found in the week and the month, moved, and added to the
   await tab('Schedule');
   await pick('Go to date', `${date}T00:10`);
   await choose('Week');
-  await control('button', /10:00 – 11:00, Zoë Álvarez/);
+  await control('button', /Zoë Álvarez, 10:00 – 11:00/);
   await choose('Month');
   await tap(/Zoë Álvarez/);
   await tap('Edit');

@@ -1,12 +1,12 @@
 // The app's colours. System fonts keep a page to one small request.
 export const STYLES = `
-:root{color-scheme:light dark;--ground:#f8f4ec;--surface:#fffdf9;--line:#e1dacb;--outline:#857f72;--text:#1e2b29;--muted:#586360;--accent:#0f5c57;--on-accent:#fff;--soft:#d8ebe5;--danger:#a32e22;--danger-soft:#f9e0da}
-@media(prefers-color-scheme:dark){:root{--ground:#121918;--surface:#1c2624;--line:#2e3b38;--outline:#788683;--text:#f0ece2;--muted:#a7b2ae;--accent:#7fd1c3;--on-accent:#082b28;--soft:#1b403c;--danger:#f5a397;--danger-soft:#4a2420}}
+:root{color-scheme:light dark;--ground:#f8f4ec;--surface:#fffdf9;--line:#e1dacb;--outline:#857f72;--text:#1e2b29;--muted:#586360;--accent:#0f5c57;--on-accent:#fff;--soft:#d8ebe5;--danger:#a32e22;--danger-soft:#f9e0da;--band:#0f5c57;--on-band:#fff}
+@media(prefers-color-scheme:dark){:root{--ground:#121918;--surface:#1c2624;--line:#2e3b38;--outline:#788683;--text:#f0ece2;--muted:#a7b2ae;--accent:#7fd1c3;--on-accent:#082b28;--soft:#1b403c;--danger:#f5a397;--danger-soft:#4a2420;--band:#1b403c;--on-band:#f0ece2}}
 *{box-sizing:border-box;margin:0}
-body{background:var(--ground);color:var(--text);font:1rem/1.45 system-ui,Roboto,sans-serif;overflow-wrap:anywhere}
-header{background:var(--accent);color:var(--on-accent)}
+body{background:var(--ground);color:var(--text);font:1rem/1.45 -apple-system,'Segoe UI',Roboto,sans-serif;overflow-wrap:anywhere}
+header{background:var(--band);color:var(--on-band)}
 header>div,main{max-width:36rem;margin:auto;padding:24px 16px}
-main,form,.stack,.card{display:grid;grid-template-columns:minmax(0,1fr);gap:16px}
+main,form,.card{display:grid;grid-template-columns:minmax(0,1fr);gap:16px}
 .card{gap:8px;padding:16px;background:var(--surface);border:1px solid var(--line);border-radius:18px;color:inherit;text-decoration:none}
 h1,h2{font-family:Georgia,'Noto Serif',serif;font-weight:400;line-height:1.2}
 h1{font-size:1.75rem}h2{font-size:1.3rem}h3{font-size:1.1rem}
@@ -15,7 +15,7 @@ header a{color:inherit}
 a.card:hover,.choice:hover,a.day:hover{border-color:var(--accent)}
 a:active,button:active{opacity:.6}
 :focus-visible{outline:3px solid var(--accent);outline-offset:2px}
-header :focus-visible{outline-color:var(--on-accent)}
+header :focus-visible{outline-color:var(--on-band)}
 .muted,.hint{color:var(--muted)}.hint,.error{font-size:.9rem}.error{color:var(--danger)}
 .text{white-space:pre-line}
 .price{color:var(--accent);font-weight:600}

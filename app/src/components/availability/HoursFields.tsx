@@ -39,8 +39,8 @@ function RangeFields({ form, rule, name, removable }: RangeProps): ReactNode {
     form.set({ rules: rules.map((other) => (other === rule ? { ...rule, ...changes } : other)) });
   return (
     <Column gap="xs">
-      <Row gap="sm">
-        <Column grow>
+      <Row wrap gap="xs">
+        <Column style={styles.time}>
           <Picker
             mode="time"
             label={`${name} from`}
@@ -49,8 +49,8 @@ function RangeFields({ form, rule, name, removable }: RangeProps): ReactNode {
             onChange={(startLocal) => change({ startLocal })}
           />
         </Column>
-        <Text color="muted">to</Text>
-        <Column grow>
+        <Text color="muted">–</Text>
+        <Column style={styles.time}>
           {/* No picker has 24:00, and 00:00 as an end can only mean that. */}
           <Picker
             mode="time"
@@ -138,5 +138,6 @@ export function HoursFields({ form }: { form: HoursForm }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  time: { flexGrow: 1 },
   day: { paddingHorizontal: space.lg, paddingVertical: space.xs },
 });

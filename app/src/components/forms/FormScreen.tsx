@@ -1,5 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
+import { useEffect } from 'react';
+import { askBeforeLeaving } from '../../utils/device/leaving';
 import { StackScreen } from '../navigation/screens';
 import { useConfirm } from '../ui/Confirm';
 import { SubmitButton } from './SubmitButton';
@@ -23,6 +25,7 @@ export function FormScreen({
 }: PropsWithChildren<Props>): ReactNode {
   const navigation = useNavigation();
   const confirm = useConfirm();
+  useEffect(() => (form.dirty ? askBeforeLeaving() : undefined), [form.dirty]);
   usePreventRemove(form.dirty && !form.submitting, async ({ data }) => {
     const question = {
       title: 'Discard your changes?',

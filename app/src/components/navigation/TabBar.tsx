@@ -21,7 +21,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map(({ key, name }, index) => {
+        {state.routes.map(({ key, name, params }, index) => {
           const selected = index === state.index;
           const color = selected ? 'accent' : 'muted';
           return (
@@ -29,7 +29,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               key={key}
               role="tab"
               aria-selected={selected}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => navigation.navigate(name, params)}
               style={styles.tab}
             >
               <View style={[styles.icon, selected && styles.selected]}>

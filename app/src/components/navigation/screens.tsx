@@ -1,12 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
+import { Platform, View, type ViewStyle } from 'react-native';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen, type ScreenLayout } from '../ui/Screen';
 import { OfflineBanner } from './OfflineBanner';
 
+const HIDDEN = { contentVisibility: 'hidden' } as ViewStyle;
+
 export function TabScreen(props: PropsWithChildren<ScreenLayout>): ReactNode {
-  return <Screen {...props} banner={<OfflineBanner />} aboveTabBar />;
+  // A browser only covers the other tabs, which would leave their controls within the keyboard's reach.
+  const covered = !useIsFocused() && Platform.OS === 'web';
+  return (
+    <View style={[{ flex: 1 }, covered && HIDDEN]}>
+      <Screen {...props} banner={<OfflineBanner />} aboveTabBar />
+    </View>
+  );
 }
 
 export function StackScreen(props: PropsWithChildren<ScreenLayout>): ReactNode {

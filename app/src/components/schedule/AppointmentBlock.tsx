@@ -37,7 +37,7 @@ export function AppointmentBlock({ block, origin, timeZone, narrow }: Props): Re
   return (
     <View style={[styles.slot, { top, left: `${(100 * lane) / lanes}%`, width: `${100 / lanes}%` }]}>
       <Touchable
-        aria-label={`${time}, ${clientName}, ${serviceName}, ${status.label}`}
+        aria-label={`${clientName}, ${time} · ${serviceName}, ${status.label}`}
         onPress={() => navigation.navigate('Appointment', { id: appointment.id })}
         style={[
           styles.block,

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import { addDays, addMonths, daysFrom, startOfWeek, type LocalDate } from '@wellness/core';
-import { useState, type ReactNode } from 'react';
+import { addDays, addMonths, daysFrom, localDate, startOfWeek, type LocalDate } from '@wellness/core';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 import { selectAppointmentsByDay } from '../../redux/appointments/selectors';
 import { useAppSelector } from '../../redux/hooks';
+import type { TabProps } from '../../types/navigation';
 import { formatDayAndMonth, formatLongDay, formatShortMonth } from '../../utils/format/dates';
 import { AddButton } from '../navigation/AddButton';
 import { HistoryNotice } from '../navigation/HistoryNotice';
@@ -36,21 +36,18 @@ type ViewName = keyof typeof VIEWS;
 
 const VIEW_OPTIONS = Object.entries(VIEWS).map(([value, { label }]) => ({ value: value as ViewName, label }));
 
-export function ScheduleScreen(): ReactNode {
-  const navigation = useNavigation();
+export function ScheduleScreen({ navigation, route }: TabProps<'Schedule'>): ReactNode {
   const { today } = usePracticeClock();
   const byDay = useAppSelector(selectAppointmentsByDay);
-  const [view, setView] = useState<ViewName>('day');
-  // Until a date is chosen, the schedule follows today past midnight.
-  const [chosen, setDate] = useState<LocalDate>();
-  const date = chosen ?? today;
+  // Kept in the address, so that a reload stays here. Until a date is chosen, the schedule follows today.
+  const view = VIEW_OPTIONS.find(({ value }) => value === route.params?.view)?.value ?? 'day';
+  const date = localDate.safeParse(route.params?.date).data ?? today;
+  const setView = (chosen: ViewName): void => navigation.setParams({ view: chosen });
+  const setDate = (chosen: LocalDate | undefined): void => navigation.setParams({ date: chosen });
   const { datesOf, step, describe } = VIEWS[view];
   const dates = datesOf(date);
   const history = useOldAppointments(date, dates[0] ?? date);
-  const openDay = (day: LocalDate): void => {
-    setDate(day);
-    setView('day');
-  };
+  const openDay = (day: LocalDate): void => navigation.setParams({ view: 'day', date: day });
   return (
     <TabScreen
       title={formatShortMonth(date)}

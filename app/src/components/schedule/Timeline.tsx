@@ -69,6 +69,11 @@ export function Timeline({ dates }: { dates: LocalDate[] }): ReactNode {
             <View key={minute} style={[styles.hourLine, topOf(minute)]} />
           ))}
         </View>
+        {days.every(({ open, blocks }) => open.length + blocks.length === 0) && (
+          <Text color="muted" centered style={styles.closed}>
+            No working hours. You can still book with the + button.
+          </Text>
+        )}
         {/* Keys are positions, so that paging updates the views in place. */}
         {days.map(({ date, free, blocks }, column) => (
           <View key={column} style={[styles.day, column > 0 && styles.nextDay]}>
@@ -116,5 +121,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: 5,
     backgroundColor: colors.danger,
   },
+  closed: { ...across, padding: space.lg },
   nowLine: { ...across, height: 2, backgroundColor: colors.danger },
 }));

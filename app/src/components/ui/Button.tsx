@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     minHeight: 48,
     maxWidth: '100%',
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.md,
   },

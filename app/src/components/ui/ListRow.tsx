@@ -21,7 +21,7 @@ export function ListRow({ title, detail, fullLabel, leading, trailing, onPress }
     <>
       {leading}
       <Column grow gap="xxs">
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={3}>
           {title}
         </Text>
         {!!detail && (

@@ -37,9 +37,12 @@ export function Picker({ mode, label, value, onChange, compact, invalid }: Picke
   }
   const style: CSSProperties = {
     boxSizing: 'border-box',
-    width: '100%',
+    // Its own width decides when a row wraps, and then it fills its column.
+    width: mode === 'time' ? '5.8em' : '9em',
+    minWidth: '100%',
+    maxWidth: '100%',
     minHeight: 48,
-    padding: `0 ${space.sm}px 0 ${space.md}px`,
+    padding: `0 ${space.xs}px 0 ${space.sm}px`,
     border: `1px solid ${invalid ? colors.danger : colors.outline}`,
     borderRadius: radius.md,
     font: `${typeScale.body.fontSize}px ${typeScale.body.fontFamily}`,

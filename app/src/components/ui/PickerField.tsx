@@ -6,7 +6,7 @@ import { Picker } from './Picker';
 
 export function PickerField({ grow, ...props }: FieldProps & PickerProps & { grow?: boolean }): ReactNode {
   return (
-    <Column style={grow && { flexGrow: 1, flexBasis: 130, alignSelf: 'flex-start' }}>
+    <Column style={grow && { flexGrow: 1, alignSelf: 'flex-start' }}>
       <Field {...props}>
         <Picker {...props} invalid={!!props.error} />
       </Field>

@@ -1,1 +1,0 @@
-export { BottomSheetTextInput as Input } from '@gorhom/bottom-sheet';

@@ -1,2 +1,0 @@
-// BottomSheetTextInput throws on blur in a browser.
-export { TextInput as Input } from 'react-native';

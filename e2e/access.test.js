@@ -1,0 +1,119 @@
+import axe from 'axe-core';
+import { expect } from 'vitest';
+import { test } from './support/browserTest';
+import { furnishEveryScreen, showScreen, SIGNED_OUT_SCREENS } from './support/everyScreen';
+
+async function faultsOf(page) {
+  await page.evaluate(axe.source);
+  return page.evaluate(async () => {
+    const { violations } = await window.axe.run();
+    const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+    const tooWide = [...document.querySelectorAll('[role], a, button, input, h1, h2')].filter(
+      (element) => element.getBoundingClientRect().right > innerWidth + 1,
+    );
+    return [
+      ...serious.map(({ id, nodes }) => `${id} ${nodes[0].html.slice(0, 160)}`),
+      ...tooWide.map((element) => `too wide: ${element.textContent}`),
+    ];
+  });
+}
+
+test.for([
+  ['light', 320],
+  ['dark', 1280],
+])(
+  'axe finds nothing serious, and nothing leaves the window (%s, %i px)',
+  { timeout: 400_000 },
+  async ([colorScheme, width], { startWorking }) => {
+    const device = { colorScheme, viewport: { width, height: 700 } };
+    const practice = await startWorking({ device });
+    const faults = [];
+    for (const [user, screens] of [
+      [practice.user, await furnishEveryScreen(practice)],
+      [await practice.open(device), SIGNED_OUT_SCREENS],
+    ]) {
+      for (const screen of screens) {
+        await showScreen(user, screen);
+        faults.push(...(await faultsOf(user.page)).map((fault) => `${screen[0]}: ${fault}`));
+      }
+    }
+    expect(faults).toEqual([]);
+  },
+);
+
+/** Tabs to a control by its name, and checks on the way that focus never lands on a hidden screen. */
+async function tabTo({ page }, name) {
+  for (let presses = 0; presses < 120; presses++) {
+    await page.keyboard.press('Tab');
+    const { label, hidden } = await page.evaluate(() => {
+      const element = document.activeElement;
+      return {
+        label: element === document.body ? '' : (element.ariaLabel ?? element.innerText),
+        hidden: !!element.closest('[aria-hidden="true"]'),
+      };
+    });
+    expect(hidden, `focus on hidden "${label}"`).toBe(false);
+    if (name.test(label)) return;
+  }
+  throw new Error(`The keyboard never reached ${name}`);
+}
+
+test('an appointment is booked and cancelled by keyboard alone', async ({ startWorking }) => {
+  const { user, api } = await startWorking();
+  const steps = [
+    [/Schedule$/, 'Enter'],
+    [/^New appointment/, 'Space'],
+    [/Zoë/, 'Enter'],
+    [/^10:00$/, 'Space'],
+    [/^Save$/, 'Enter'],
+  ];
+  for (const [name, key] of steps) {
+    await tabTo(user, name);
+    await user.page.keyboard.press(key);
+  }
+  await user.sees('Confirmed');
+  await tabTo(user, /Cancel appointment/);
+  await user.page.keyboard.press('Enter');
+  await user.sees('Who cancelled?');
+  await user.page.keyboard.press('Escape');
+  await user.seesNo('Who cancelled?');
+  await user.page.keyboard.press('Enter');
+  await tabTo(user, /^Yes, cancel it/);
+  await user.page.keyboard.press('Enter');
+  await user.sees('Cancelled by you');
+  expect((await api.listAppointments()).items).toMatchObject([{ status: 'cancelled' }]);
+});
+
+test('the browser’s Back, Forward and reload keep their place, and typed text is not lost unasked', async ({
+  startWorking,
+}) => {
+  const { user } = await startWorking();
+  const { page } = user;
+  await user.tab('Schedule');
+  await user.choose('Week');
+  await user.tap('Next week');
+  await user.sees('17 Jun – 23 Jun');
+  await page.reload();
+  await user.sees('17 Jun – 23 Jun');
+
+  await user.tab('Clients');
+  await user.tap(/Zoë Álvarez/);
+  await user.sees('Progress notes');
+  await page.goBack();
+  await user.sees('By last visit');
+  await page.goForward();
+  await user.tap('Edit');
+  await user.type('Preferences', 'Firm pressure');
+  await page.goBack();
+  await user.tap('Keep editing');
+  expect(await user.field('Preferences').inputValue()).toBe('Firm pressure');
+
+  const asked = new Promise((resolve) =>
+    page.once('dialog', (dialog) => dialog.dismiss().then(() => resolve(dialog.type()))),
+  );
+  await page.evaluate(() => location.reload());
+  expect(await asked).toBe('beforeunload');
+  await user.tap('Save');
+  await user.sees('Progress notes');
+  expect(new URL(page.url()).pathname).toMatch(/^\/clients\/[\w-]+$/);
+});

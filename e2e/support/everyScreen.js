@@ -1,0 +1,78 @@
+import { monday } from '../../server/test/support/testServer';
+
+export const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley de la Cruz';
+
+/** Fills a practice with long names, and lists each screen and page as [name, path, ...buttons to press]. */
+export async function furnishEveryScreen({ api, book, bookOnline, client, service, slug }) {
+  await api.updateClient({
+    id: client.id,
+    fullName: LONG_NAME,
+    email: 'maximiliana.featherstonehaugh@example.com',
+    preferences: 'Firm pressure. No music.',
+  });
+  await api.updateService({
+    id: service.id,
+    name: 'Deep tissue massage with hot stones and aromatherapy',
+    category: 'Massage',
+    bookableOnline: true,
+    instructions: 'Come ten minutes early.',
+  });
+  const note = await api.createNote({
+    clientId: client.id,
+    body: 'Right shoulder turns further than last time.',
+  });
+  const away = await api.createTimeOff({
+    startsAt: '2030-06-12T12:00:00Z',
+    endsAt: '2030-06-13T12:00:00Z',
+    reason: 'Course',
+  });
+  const started = await book(monday('06:00'), { overrideAvailability: true });
+  const coming = await book(monday('09:00'));
+  const request = await bookOnline(monday('11:00'), { clientNote: 'Stiff neck' });
+  const [page, manage] = [`/book/${slug}/${service.id}`, `/book/manage/${request.manageToken}`];
+  return [
+    ['dashboard', '/'],
+    ['day', '/schedule'],
+    ['week', '/schedule', ['Week', 'radio']],
+    ['month', '/schedule', ['Month', 'radio']],
+    ['started visit', `/appointments/${started.id}`],
+    ['dialog', `/appointments/${started.id}`, ['Mark completed']],
+    ['request', `/appointments/${request.id}`],
+    ['cancel sheet', `/appointments/${coming.id}`, ['Cancel appointment']],
+    ['new appointment', '/appointments/new', ['Save']],
+    ['edit appointment', `/appointments/${coming.id}/edit`, ['Other time']],
+    ['clients', '/clients'],
+    ['client', `/clients/${client.id}`],
+    ['edit client', `/clients/${client.id}/edit`],
+    ['edit note', `/notes/${note.id}`],
+    ['services', '/services'],
+    ['edit service', `/services/${service.id}`],
+    ['settings', '/settings'],
+    ...['profile', 'time-off', 'notifications', 'online-booking', 'password', 'delete-account'].map(
+      (name) => [name, `/settings/${name}`],
+    ),
+    ['hours', '/settings/hours', ['Add hours on Monday']],
+    ['time zones', '/settings/profile', [/^Time zone:/]],
+    ['edit time off', `/settings/time-off/${away.id}`],
+    ['not found', '/clients/nobody'],
+    ['reset password', '/reset-password?token=x'],
+    ['page: services', `/book/${slug}`],
+    ['page: times', page],
+    ['page: details', `${page}/details?startsAt=${monday('14:00')}`],
+    ['page: booking', manage],
+    ['page: move', `${manage}/move`],
+    ['page: cancel', `${manage}/cancel`],
+  ];
+}
+
+export const SIGNED_OUT_SCREENS = [
+  ['sign in', '/', ['Sign in']],
+  ['create account', '/', ['Create account']],
+  ['forgot password', '/', ['Forgot password']],
+];
+
+export async function showScreen(user, [, path, ...presses]) {
+  await user.page.goto(path);
+  await user.page.getByRole('heading').first().waitFor();
+  for (const press of presses) await user.tap(...press);
+}
