@@ -93,6 +93,7 @@ test('the browser’s Back, Forward and reload keep their place, and typed text 
   await user.choose('Week');
   await user.tap('Next week');
   await user.sees('17 Jun – 23 Jun');
+  await page.waitForURL(/date=2030-06-17/);
   await page.reload();
   await user.sees('17 Jun – 23 Jun');
 

@@ -110,7 +110,7 @@ test('another time warns, and can be booked anyway', async ({ startWorking }) =>
   await user.page.goto('/schedule');
   await user.choose('Week');
   await expect
-    .poll(() => user.page.getByRole('button', { name: /Zoë Álvarez, 23:00 – 00:00/ }).count())
+    .poll(() => user.page.getByRole('button', { name: /Zoë Álvarez,? 23:00 – 00:00/ }).count())
     .toBe(1);
 });
 
@@ -140,7 +140,7 @@ test('requests wait on the Dashboard, to be accepted or declined', async ({ star
   await db.updateTable('practitioners').set({ changeCounter: 99 }).execute();
   await user.page.reload();
   await user.sees('2 requests waiting');
-  await user.tap(/Today, 10:00.*Requested/);
+  await user.tap(/Requested.*Today, 10:00/);
   await user.sees('Stiff neck');
   await user.tap('Accept');
   await user.sees('Confirmed');
@@ -150,7 +150,7 @@ test('requests wait on the Dashboard, to be accepted or declined', async ({ star
   expect(readFileSync(await (await download).path(), 'utf8')).toContain('DTSTART:20300610T090000Z');
 
   await user.tap('Back');
-  await user.tap(/Today, 14:00.*Requested/);
+  await user.tap(/Requested.*Today, 14:00/);
   await user.tap('Decline');
   await user.tap('Yes, decline it');
   await user.sees('Cancelled by you');

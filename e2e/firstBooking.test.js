@@ -46,7 +46,7 @@ test('from sign-up to a booked appointment (acceptance 1 and 2)', async ({ start
   for (const detail of ['Confirmed', '09:00 – 10:00', '£65.50', 'Left shoulder']) await user.sees(detail);
 
   await user.tap('Back');
-  await user.control('button', /Zoë Álvarez, 09:00 – 10:00/).waitFor();
+  await user.control('button', /Zoë Álvarez,? 09:00 – 10:00/).waitFor();
   await user.tap('New appointment');
   expect(await user.freeTimes()).toEqual(['10:15', '10:30', '10:45', '11:00']);
 });
@@ -113,6 +113,9 @@ test('a sign-in outlives its access token, and signing out reaches every tab', a
   await otherTab.getByText('Welcome back').waitFor();
   await user.signIn(email, 'wrong password');
   await user.sees('Wrong email or password');
+  await user.page.context().setOffline(true);
+  await user.signIn(email);
+  await user.sees('No connection');
 });
 
 test('changed hours and a client added from the list reach the editor', async ({ startWorking }) => {

@@ -30,7 +30,7 @@ test('the schedule and search work in airplane mode and after a reload (acceptan
   const expectSavedSchedule = async () => {
     await user.tab('Schedule');
     await user.sees(BANNER);
-    await user.control('button', /Zoë Álvarez, 10:00 – 11:00/).waitFor();
+    await user.control('button', /Zoë Álvarez,? 10:00 – 11:00/).waitFor();
     expect(await user.control('button', 'New appointment').isDisabled()).toBe(true);
   };
   await user.page.context().setOffline(true);

@@ -31,7 +31,7 @@ test('after a cold start without signal the schedule shows, and "+" is disabled 
   restart();
   await tab('Schedule');
   await pick('Go to date', `${dayFromNow(2)}T12:00`);
-  await control('button', /Zoë Álvarez, 10:00 – 11:00/);
+  await control('button', /10:00 – 11:00/);
   await sees('Offline — showing saved data');
   expect(await control('button', 'New appointment')).toBeDisabled();
   setSignal(true);

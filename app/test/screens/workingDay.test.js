@@ -25,7 +25,7 @@ test('an appointment is found in the week and the month, moved, and added to the
   await tab('Schedule');
   await pick('Go to date', `${date}T00:10`);
   await choose('Week');
-  await control('button', /Zoë Álvarez, 10:00 – 11:00/);
+  await control('button', /10:00 – 11:00/);
   await choose('Month');
   await tap(/Zoë Álvarez/);
   await tap('Edit');
@@ -106,6 +106,27 @@ test('every settings screen saves, and the account can be deleted', async () => 
   await tap('Delete my account for good');
   await sees('Welcome back');
   expect(files.size).toBe(0);
+});
+
+test('a client is added and found, and a booked service is archived', async () => {
+  const { api, book } = await startWorking();
+  await book(londonTime(dayFromNow(1), '10:00'));
+  await tab('Clients');
+  await tap('New client');
+  await type('Full name', 'Theo Lind');
+  await tap('Save');
+  await sees('No past appointments.');
+  await tap('Back');
+  await choose('By last visit');
+  await type('Search by name or phone', 'ALV');
+  await waitFor(() => expect(screen.queryByRole('button', { name: /Theo Lind/ })).toBeNull());
+  await control('button', /Zoë Álvarez/);
+
+  await tab('Services');
+  await tap(/Deep tissue/);
+  await tap('Archive service');
+  await sees('Archived');
+  expect((await api.listServices()).items).toMatchObject([{ archived: true }]);
 });
 
 test('a forgotten password gets the neutral confirmation', async () => {

@@ -69,7 +69,15 @@ jest.mock('@gorhom/bottom-sheet', () => {
     BottomSheetTextInput: TextInput,
   };
 });
-jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: sized(700),
+    measureFirstChildLayout: sized(700),
+    measureItemLayout: sized(64),
+  };
+});
 
 beforeEach(async () => {
   require('expo-secure-store').values.clear();

@@ -34,7 +34,9 @@ function splitAmount(text: string, digits: number): { whole: string; fraction: s
 export function parsePrice(typed: string, currency: string): ParsedPrice {
   const digits = minorDigits(currency);
   const text = toAsciiDigits(typed)
-    .replace(new RegExp(`${currency}|\\p{Sc}`, 'giu'), '')
+    .toUpperCase()
+    .replace(currency, '')
+    .replace(/\p{Sc}/gu, '')
     .replace(/’/g, "'")
     .replace(/\s+/g, ' ')
     .trim();

@@ -1,5 +1,6 @@
 import { DAY_MS, MINUTE_MS, minutesOfTime, weekdayOfDayNumber } from '../time/calendar';
 import { dayNumberAt, instantOfWallClock } from '../time/wallClock';
+import { offsetAt } from '../time/zones';
 import { intersects, mergeIntervals, type Interval } from './intervals';
 
 export interface HoursRule {
@@ -38,6 +39,13 @@ export function workingRanges(
     const wallRanges = week[weekdayOfDayNumber(day) - 1];
     if (!wallRanges?.length) continue;
     const midnight = day * DAY_MS;
+    const offset = offsetAt(midnight - DAY_MS, timeZone);
+    // With no clock change near, the ranges only shift, and stay apart and in order.
+    if (offset === offsetAt(midnight + 2 * DAY_MS, timeZone)) {
+      for (const { start, end } of wallRanges)
+        ranges.push({ start: midnight + start - offset, end: midnight + end - offset });
+      continue;
+    }
     // An edge that a clock change pushes forward can run into the next range or the next day.
     const dayEnd = instantOfWallClock(midnight + DAY_MS, timeZone);
     const placed = wallRanges.map(({ start, end }) => ({

@@ -40,14 +40,12 @@ export const appointmentHandlers = {
     const { from, to, clientId, cursor } = call.query;
     const first = from ? { time: Date.parse(from), id: '' } : LIST_START;
     const page = {
-      practitionerId: call.practitionerId,
+      ownerId: clientId ?? call.practitionerId,
       to: to ? Date.parse(to) : LIST_END.time,
       ...positionOf(cursor, first),
     };
     if (clientId) await clients.referencedBy('clientId', call, clientId);
-    const rows = await (clientId
-      ? clientAppointmentsPage(call.db, { ...page, clientId })
-      : appointmentsPage(call.db, page));
+    const rows = await (clientId ? clientAppointmentsPage : appointmentsPage)(call.db, page);
     return pageOf(rows, (row) => row.startsAt, appointmentOf);
   },
 

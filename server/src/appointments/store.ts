@@ -52,34 +52,23 @@ export const appointmentsFrom = precompiled((db, args: { practitionerId: string;
     .where('startsAt', '>=', args.from),
 );
 
-type Page = Position & { practitionerId: string; to: number };
+const pageBy = (owner: 'practitionerId' | 'clientId') =>
+  precompiled((db, args: Position & { ownerId: string; to: number }) =>
+    pageAfter(
+      db
+        .selectFrom('appointments')
+        .selectAll()
+        .where(owner, '=', args.ownerId)
+        .where('startsAt', '<', args.to),
+      'startsAt',
+      'asc',
+      args,
+    ),
+  );
 
-export const appointmentsPage = precompiled((db, args: Page) =>
-  pageAfter(
-    db
-      .selectFrom('appointments')
-      .selectAll()
-      .where('practitionerId', '=', args.practitionerId)
-      .where('startsAt', '<', args.to),
-    'startsAt',
-    'asc',
-    args,
-  ),
-);
-
+export const appointmentsPage = pageBy('practitionerId');
 /** The client must be known to be the caller's. */
-export const clientAppointmentsPage = precompiled((db, args: Page & { clientId: string }) =>
-  pageAfter(
-    db
-      .selectFrom('appointments')
-      .selectAll()
-      .where('clientId', '=', args.clientId)
-      .where('startsAt', '<', args.to),
-    'startsAt',
-    'asc',
-    args,
-  ),
-);
+export const clientAppointmentsPage = pageBy('clientId');
 
 /** Those still open that have not ended. */
 export async function upcomingAppointments({ db, practitionerId, now }: Write): Promise<AppointmentRow[]> {

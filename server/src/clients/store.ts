@@ -46,7 +46,9 @@ export async function findClient(
     .selectAll()
     .where('practitionerId', '=', practitionerId)
     .where('email', '=', email)
-    .orderBy('createdAt')
     .execute();
-  return sharingEmail.find((client) => foldText(client.fullName) === foldText(fullName));
+  // Sorted here: an ORDER BY would lead SQLite to walk every client by age.
+  return sharingEmail
+    .sort((a, b) => a.createdAt - b.createdAt)
+    .find((client) => foldText(client.fullName) === foldText(fullName));
 }

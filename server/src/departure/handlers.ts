@@ -4,12 +4,16 @@ import { upcomingAppointments } from '../appointments/store';
 import { markDepartedAccounts } from '../backups/erasedAccounts';
 import type { Handlers } from '../http/handler';
 import { invalid } from '../http/refusal';
+import { countAttempt } from '../limits/rateLimits';
 import { updatePractitioner } from '../practitioner/store';
 import { readEverything } from '../sync/readChanges';
 import { writePractice } from '../sync/writePractice';
 
 export const departureHandlers = {
-  exportAccount: ({ context, practitionerId }) => readEverything(context, practitionerId),
+  async exportAccount({ context, practitionerId }) {
+    await countAttempt(context, 'exportByAccount', practitionerId);
+    return readEverything(context, practitionerId);
+  },
 
   async deleteAccount(call) {
     await writePractice(call, async (write) => {

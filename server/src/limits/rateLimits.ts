@@ -15,6 +15,7 @@ const LIMITS = {
   resetByAddress: { max: 10, windowMs: HOUR_MS },
   resetByEmail: { max: 5, windowMs: HOUR_MS },
   passwordChangeByAccount: { max: 10, windowMs: 15 * MINUTE_MS },
+  exportByAccount: { max: 10, windowMs: HOUR_MS },
   bookingByAddress: { max: 20, windowMs: HOUR_MS },
   bookingsByPractice: { max: 50, windowMs: DAY_MS },
   movesByBooking: { max: 5, windowMs: DAY_MS },

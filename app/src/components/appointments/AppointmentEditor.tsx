@@ -104,7 +104,7 @@ function AppointmentEditor({ appointment, preset, date, onSaved }: Props): React
       {offers.length === 0 ? (
         <FirstServicePrompt />
       ) : (
-        <Section title="Service">
+        <Section title="Service" required>
           <Chips
             label="Service"
             options={offers.map((each) => ({
@@ -119,7 +119,7 @@ function AppointmentEditor({ appointment, preset, date, onSaved }: Props): React
         </Section>
       )}
       {offer && (
-        <Section title="Time">
+        <Section title="Time" required>
           <FieldError error={form.errorOf('startsAt')} />
           <SlotChooser
             diary={diary}

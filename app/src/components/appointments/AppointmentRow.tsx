@@ -25,13 +25,13 @@ export function AppointmentRow({ appointment, withDate, withoutClient }: Props):
   const missed = appointment.status === 'cancelled' || appointment.status === 'no_show';
   const parts = withoutClient ? [time, serviceName] : [clientName, time, serviceName];
   const [title = '', ...details] = missed ? [...parts, label] : parts;
-  const detail = details.join(' · ');
+
   return (
     <ListRow
-      leading={<IconDisc icon={icon} tone={tone} />}
+      leading={<IconDisc icon={icon} tone={tone} label={missed ? undefined : label} />}
       title={title}
-      fullLabel={`${title}, ${detail}${missed ? '' : `, ${label}`}`}
-      detail={detail}
+
+      detail={details.join(' · ')}
       onPress={() => navigation.navigate('Appointment', { id: appointment.id })}
     />
   );

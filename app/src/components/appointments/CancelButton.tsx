@@ -4,8 +4,9 @@ import { useApi } from '../../redux/hooks';
 import { OnlineButton } from '../forms/OnlineButton';
 import { SubmitButton } from '../forms/SubmitButton';
 import { useForm } from '../forms/useForm';
-import { Chips, type Option } from '../ui/Chips';
+import { Chips } from '../ui/Chips';
 import { Field } from '../ui/Field';
+import type { Option } from '../ui/RadioGroup';
 import { Sheet } from '../ui/Sheet';
 import { TextField } from '../ui/TextField';
 

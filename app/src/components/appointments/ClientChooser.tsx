@@ -23,7 +23,7 @@ function ClientSearch({ error, onChange }: Props): ReactNode {
   const { found, box } = useClientSearch(clients);
   const query = box.value;
   return (
-    <Section title="Client" action={<NewClientButton query={query} onCreated={onChange} />}>
+    <Section title="Client" required action={<NewClientButton query={query} onCreated={onChange} />}>
       {clients.length > 0 && <SearchBox {...box} />}
       {found.length > 0 ? (
         <RowGroup>
@@ -50,7 +50,7 @@ export function ClientChooser(props: Props): ReactNode {
   const client = useAppSelector((state) => state.records.clients[props.clientId]);
   if (!client) return <ClientSearch {...props} />;
   return (
-    <Section title="Client">
+    <Section title="Client" required>
       <RowGroup>
         <ClientRow
           client={client}

@@ -4,40 +4,31 @@ import { contact } from '../../utils/device/contact';
 import { ActionButton } from '../forms/ActionButton';
 import { Row } from '../ui/Layout';
 
-export function ContactButtons({ client: { phone, email } }: { client: Client }): ReactNode {
-  if (!phone && !email) return null;
+const WAYS = [
+  { way: 'call', field: 'phone', label: 'Call', icon: 'phone' },
+  { way: 'text', field: 'phone', label: 'Text', icon: 'message-circle' },
+  { way: 'email', field: 'email', label: 'Email', icon: 'mail' },
+] as const;
+
+export function ContactButtons({ client }: { client: Client }): ReactNode {
+  if (!client.phone && !client.email) return null;
   return (
     <Row wrap gap="sm">
-      {phone && (
-        <ActionButton
-          worksOffline
-          grow
-          label="Call"
-          icon="phone"
-          variant="soft"
-          action={() => contact('call', phone)}
-        />
-      )}
-      {phone && (
-        <ActionButton
-          worksOffline
-          grow
-          label="Text"
-          icon="message-circle"
-          variant="soft"
-          action={() => contact('text', phone)}
-        />
-      )}
-      {email && (
-        <ActionButton
-          worksOffline
-          grow
-          label="Email"
-          icon="mail"
-          variant="soft"
-          action={() => contact('email', email)}
-        />
-      )}
+      {WAYS.map(({ way, field, ...look }) => {
+        const address = client[field];
+        return (
+          address && (
+            <ActionButton
+              key={way}
+              {...look}
+              worksOffline
+              grow
+              variant="soft"
+              action={() => contact(way, address)}
+            />
+          )
+        );
+      })}
     </Row>
   );
 }

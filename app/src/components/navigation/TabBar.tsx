@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import type { TabParams } from '../../types/navigation';
 import { Icon, type IconName } from '../ui/Icon';
@@ -15,9 +16,19 @@ const ICONS: Record<keyof TabParams, IconName> = {
   Settings: 'sliders',
 };
 
+// Drawn just after the first screen, so that even the first switch to them is quick.
+const HEAVY_TABS = ['Schedule', 'Clients'];
+const PRELOAD_GAP_MS = 400;
+
 // The stock bar clips its labels in a browser and stretches across a wide window.
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
+  useEffect(() => {
+    const timers = HEAVY_TABS.map((name, index) =>
+      setTimeout(() => navigation.preload(name), PRELOAD_GAP_MS * (index + 1)),
+    );
+    return () => timers.forEach(clearTimeout);
+  }, [navigation]);
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>

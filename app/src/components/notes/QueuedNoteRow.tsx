@@ -17,17 +17,15 @@ const DISCARD = {
 
 export function QueuedNoteRow({ note }: { note: QueuedNote }): ReactNode {
   const dispatch = useAppDispatch();
+  // The appointment may be what was refused, so another try goes without it.
+  const retry = () => dispatch(shelveNote({ ...note, appointmentId: undefined, refusal: undefined }));
   if (!note.refusal)
     return <NoteRow note={note} dimmed aside={<Pill label="Pending" icon="upload-cloud" tone="warning" />} />;
   return (
     <NoteRow note={note} aside={<Pill label="Not saved" icon="alert-circle" tone="danger" />}>
       <Notice message={`The note on ${note.clientName} was refused. ${note.refusal}`} />
       <Row wrap gap="sm">
-        <ActionButton
-          label="Try again"
-          variant="plain"
-          action={() => dispatch(shelveNote({ ...note, refusal: undefined }))}
-        />
+        <ActionButton label="Try again" variant="plain" action={retry} />
         <ActionButton
           label="Discard note"
           variant="plain"

@@ -1,13 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { isOpen } from '@wellness/core';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatTimeRange } from '../../utils/format/dates';
 import type { Block } from '../../utils/schedule/dayLayout';
 import { STATUS_LOOK } from '../appointments/statusLook';
 import { useAppointmentNames } from '../appointments/useAppointmentNames';
 import { Icon } from '../ui/Icon';
-import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { radius, space, tones, useColors } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
@@ -15,6 +13,7 @@ import { placeOnTimeline, POINTS_PER_MINUTE } from './timelineScale';
 
 const MIN_HEIGHT = 22;
 const TWO_LINE_HEIGHT = 44;
+const HALF_CLEAR = '80';
 
 interface Props {
   block: Block;
@@ -22,102 +21,90 @@ interface Props {
   timeZone: string;
   /** In a week's column there is room only for a first name. */
   narrow: boolean;
+  onPress: (appointmentId: string) => void;
 }
 
-export function AppointmentBlock({ block, origin, timeZone, narrow }: Props): ReactNode {
+/** A week draws about fifty of these, so it is one view, and its buffer is its shadow. */
+export function AppointmentBlock({ block, origin, timeZone, narrow, onPress }: Props): ReactNode {
   const { appointment, lane, lanes } = block;
-  const navigation = useNavigation();
   const colors = useColors();
   const { clientName, serviceName } = useAppointmentNames(appointment);
   const status = STATUS_LOOK[appointment.status];
   const { ink, wash } = tones[status.tone];
   const { top, height } = placeOnTimeline(block, origin);
+  const detail = `${formatTimeRange(appointment, timeZone)} · ${serviceName}`;
+  const buffer = isOpen(appointment.status) ? appointment.bufferMin * POINTS_PER_MINUTE : 0;
   const struck = appointment.status === 'cancelled' && styles.struck;
-  const time = formatTimeRange(appointment, timeZone);
+  const placed = {
+    top,
+    height: Math.max(height - 1, MIN_HEIGHT),
+    left: `${(100 * lane) / lanes}%`,
+    right: `${100 - (100 * (lane + 1)) / lanes}%`,
+    backgroundColor: colors[wash],
+    borderColor: colors[ink],
+    boxShadow: buffer > 0 ? `0 ${buffer + 3}px 0 -3px ${colors[wash]}${HALF_CLEAR}` : undefined,
+  } as const;
   return (
-    <View style={[styles.slot, { top, left: `${(100 * lane) / lanes}%`, width: `${100 / lanes}%` }]}>
-      <Touchable
-        aria-label={`${clientName}, ${time} · ${serviceName}, ${status.label}`}
-        onPress={() => navigation.navigate('Appointment', { id: appointment.id })}
-        style={[
-          styles.block,
-          narrow && styles.narrow,
-          {
-            height: Math.max(height - 1, MIN_HEIGHT),
-            backgroundColor: colors[wash],
-            borderColor: colors[ink],
-          },
-        ]}
-      >
-        {narrow ? (
-          <>
-            <Text
-              variant="caption"
-              numberOfLines={1}
-              ellipsizeMode="clip"
-              allowFontScaling={false}
-              style={[styles.firstName, struck]}
-            >
-              {clientName.split(' ')[0]}
-            </Text>
-            <Icon name={status.icon} color={ink} size={12} />
-          </>
-        ) : (
-          <>
-            <Row gap="xs">
-              <Icon name={status.icon} color={ink} size={13} />
-              <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2} style={struck}>
-                {clientName}
-              </Text>
-              {height < TWO_LINE_HEIGHT && (
-                <Text
-                  variant="small"
-                  color={ink}
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={1.2}
-                  style={styles.rest}
-                >
-                  {time} · {serviceName}
-                </Text>
-              )}
-            </Row>
-            {height >= TWO_LINE_HEIGHT && (
-              <Text variant="small" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
-                {time} · {serviceName}
-              </Text>
-            )}
-          </>
-        )}
-      </Touchable>
-      {isOpen(appointment.status) && appointment.bufferMin > 0 && (
-        <View
-          style={[
-            styles.buffer,
-            { height: appointment.bufferMin * POINTS_PER_MINUTE, backgroundColor: colors[wash] },
-          ]}
-        />
+    <Touchable
+      aria-label={narrow ? `${clientName}, ${detail}, ${status.label}` : undefined}
+      onPress={() => onPress(appointment.id)}
+      style={[styles.block, narrow ? styles.narrow : styles.wide, placed]}
+    >
+      {narrow ? (
+        <>
+          <Text
+            variant="caption"
+            numberOfLines={1}
+            ellipsizeMode="clip"
+            allowFontScaling={false}
+            style={[styles.firstName, struck]}
+          >
+            {clientName.split(' ')[0]}
+          </Text>
+          <Icon name={status.icon} color={ink} size={12} />
+        </>
+      ) : (
+        <>
+          <Icon name={status.icon} color={ink} size={13} label={status.label} />
+          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2} style={[styles.name, struck]}>
+            {clientName}
+          </Text>
+          <Text
+            variant="small"
+            color={ink}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+            style={height < TWO_LINE_HEIGHT ? styles.beside : styles.beneath}
+          >
+            {detail}
+          </Text>
+        </>
       )}
-    </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  slot: { position: 'absolute', paddingHorizontal: 1, pointerEvents: 'box-none' },
   block: {
-    borderLeftWidth: 3,
+    position: 'absolute',
+    marginHorizontal: 1,
+    padding: space.xxs,
     borderRadius: radius.sm,
-    paddingHorizontal: space.sm,
-    paddingVertical: space.xxs,
     overflow: 'hidden',
   },
-  buffer: {
-    opacity: 0.45,
-    marginHorizontal: space.xs,
-    borderBottomLeftRadius: radius.sm,
-    borderBottomRightRadius: radius.sm,
+  narrow: { borderLeftWidth: 2 },
+  wide: {
+    borderLeftWidth: 3,
+    paddingHorizontal: space.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'flex-start',
+    columnGap: space.xs,
   },
-  narrow: { borderLeftWidth: 2, paddingHorizontal: space.xxs },
   firstName: { flexShrink: 0 },
-  rest: { flex: 1 },
+  name: { maxWidth: '80%' },
+  beside: { flex: 1 },
+  beneath: { width: '100%' },
   struck: { textDecorationLine: 'line-through' },
 });

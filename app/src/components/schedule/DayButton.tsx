@@ -58,8 +58,9 @@ export function DayButton({
   );
 }
 
-export function DayMark({ color }: { color: string }): ReactNode {
-  return <View style={[useStyles().mark, { backgroundColor: color }]} />;
+/** A dot, which lengthens with the count. */
+export function DayMark({ color, count = 1 }: { color: string; count?: number }): ReactNode {
+  return <View style={[useStyles().mark, { backgroundColor: color, width: 3 + 3 * count }]} />;
 }
 
 const useStyles = themedStyles((colors) => ({
@@ -73,6 +74,6 @@ const useStyles = themedStyles((colors) => ({
   },
   today: { backgroundColor: colors.accentSoft },
   selected: { backgroundColor: colors.accent },
-  marks: { flexDirection: 'row', gap: space.xxs, height: 6 },
-  mark: { width: 6, height: 6, borderRadius: radius.round },
+  marks: { flexDirection: 'row', gap: space.xxs, height: 6, maxWidth: '80%' },
+  mark: { flexShrink: 1, minWidth: 6, height: 6, borderRadius: radius.round },
 }));

@@ -1,8 +1,17 @@
-import { addMonths, dayNumberOf, daysFrom, startOfMonth, startOfWeek, type LocalDate } from '@wellness/core';
+import {
+  addMonths,
+  dayNumberOf,
+  daysFrom,
+  startOfMonth,
+  startOfWeek,
+  type AppointmentStatus,
+  type LocalDate,
+} from '@wellness/core';
 import chunk from 'lodash/chunk';
+import countBy from 'lodash/countBy';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { selectAppointmentsByDay } from '../../redux/appointments/selectors';
+import { selectAppointmentsByDay, withoutCancelled } from '../../redux/appointments/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { formatLongDay } from '../../utils/format/dates';
 import { AppointmentRow } from '../appointments/AppointmentRow';
@@ -12,8 +21,6 @@ import { Text } from '../ui/Text';
 import { space, tones, useColors } from '../ui/theme';
 import { DayButton, DayMark } from './DayButton';
 import { describeDay } from './describeDay';
-
-const MAX_MARKS = 4;
 
 /** The whole weeks that a date's month touches. */
 export function monthGridOf(date: LocalDate): LocalDate[] {
@@ -37,6 +44,7 @@ export function MonthView({
   return (
     <ScrollView contentContainerStyle={styles.month}>
       <View role="radiogroup" aria-label="Day">
+        {/* Keys are positions, so that paging updates the views in place. */}
         {chunk(monthGridOf(date), 7).map((week, row) => (
           <View key={row} style={styles.week}>
             {week.map((day, column) => (
@@ -50,15 +58,15 @@ export function MonthView({
                 description={describeDay(byDay.get(day))}
                 onPress={onChange}
               >
-                {byDay
-                  .get(day)
-                  ?.slice(0, MAX_MARKS)
-                  .map(({ status }, index) => (
+                {Object.entries(countBy(withoutCancelled(byDay.get(day)), 'status')).map(
+                  ([status, count], index) => (
                     <DayMark
                       key={index}
-                      color={colors[status === 'cancelled' ? 'line' : tones[STATUS_LOOK[status].tone].ink]}
+                      count={count}
+                      color={colors[tones[STATUS_LOOK[status as AppointmentStatus].tone].ink]}
                     />
-                  ))}
+                  ),
+                )}
               </DayButton>
             ))}
           </View>
@@ -67,8 +75,8 @@ export function MonthView({
       <Section title={formatLongDay(date)}>
         {chosenDay ? (
           <RowGroup>
-            {chosenDay.map((appointment) => (
-              <AppointmentRow key={appointment.id} appointment={appointment} />
+            {chosenDay.map((appointment, index) => (
+              <AppointmentRow key={index} appointment={appointment} />
             ))}
           </RowGroup>
         ) : (

@@ -1,5 +1,5 @@
 import { addDays, addMonths, daysFrom, localDate, startOfWeek, type LocalDate } from '@wellness/core';
-import { type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { selectAppointmentsByDay } from '../../redux/appointments/selectors';
 import { useAppSelector } from '../../redux/hooks';
@@ -32,6 +32,8 @@ const VIEWS = {
   month: { label: 'Month', datesOf: monthGridOf, step: addMonths, describe: formatLongDay },
 };
 
+const ADDRESS_DELAY_MS = 300;
+
 type ViewName = keyof typeof VIEWS;
 
 const VIEW_OPTIONS = Object.entries(VIEWS).map(([value, { label }]) => ({ value: value as ViewName, label }));
@@ -39,15 +41,24 @@ const VIEW_OPTIONS = Object.entries(VIEWS).map(([value, { label }]) => ({ value:
 export function ScheduleScreen({ navigation, route }: TabProps<'Schedule'>): ReactNode {
   const { today } = usePracticeClock();
   const byDay = useAppSelector(selectAppointmentsByDay);
-  // Kept in the address, so that a reload stays here. Until a date is chosen, the schedule follows today.
-  const view = VIEW_OPTIONS.find(({ value }) => value === route.params?.view)?.value ?? 'day';
-  const date = localDate.safeParse(route.params?.date).data ?? today;
-  const setView = (chosen: ViewName): void => navigation.setParams({ view: chosen });
-  const setDate = (chosen: LocalDate | undefined): void => navigation.setParams({ date: chosen });
+  const [view, setView] = useState(
+    VIEW_OPTIONS.find(({ value }) => value === route.params?.view)?.value ?? 'day',
+  );
+  // Until a date is chosen, the schedule follows today past midnight.
+  const [chosen, setDate] = useState(localDate.safeParse(route.params?.date).data);
+  const date = chosen ?? today;
+  // The address lets a reload stay here. It follows a moment later, since changing it redraws the navigators.
+  useEffect(() => {
+    const timer = setTimeout(() => navigation.setParams({ view, date: chosen }), ADDRESS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [navigation, view, chosen]);
   const { datesOf, step, describe } = VIEWS[view];
   const dates = datesOf(date);
   const history = useOldAppointments(date, dates[0] ?? date);
-  const openDay = (day: LocalDate): void => navigation.setParams({ view: 'day', date: day });
+  const openDay = (day: LocalDate): void => {
+    setDate(day);
+    setView('day');
+  };
   return (
     <TabScreen
       title={formatShortMonth(date)}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { addDays, minutesAt, type Interval, type LocalDate } from '@wellness/core';
 import range from 'lodash/range';
 import type { ReactNode } from 'react';
@@ -19,6 +20,8 @@ import { usePracticeClock } from './usePracticeClock';
 export function Timeline({ dates }: { dates: LocalDate[] }): ReactNode {
   const styles = useStyles();
   const { now, today, timeZone } = usePracticeClock();
+  const navigation = useNavigation();
+  const openAppointment = (id: string): void => navigation.navigate('Appointment', { id });
   const hours = useAppSelector(selectWorkingHours);
   const byDay = useAppSelector(selectAppointmentsByDay);
   const days = dates.map((date) =>
@@ -39,7 +42,9 @@ export function Timeline({ dates }: { dates: LocalDate[] }): ReactNode {
   const [firstOffset] = useState(
     nowInView && dates.includes(today) ? Math.max(0, topOf(nowMinute - 120).top) : 0,
   );
-  useEffect(() => scroller.current?.scrollTo({ y: firstOffset, animated: false }), [firstOffset]);
+  useEffect(() => {
+    if (firstOffset > 0) scroller.current?.scrollTo({ y: firstOffset, animated: false });
+  }, [firstOffset]);
 
   return (
     <ScrollView ref={scroller} tabIndex={0} contentContainerStyle={styles.timeline}>
@@ -92,6 +97,7 @@ export function Timeline({ dates }: { dates: LocalDate[] }): ReactNode {
                 origin={visible.start}
                 timeZone={timeZone}
                 narrow={days.length > 1}
+                onPress={openAppointment}
               />
             ))}
           </View>

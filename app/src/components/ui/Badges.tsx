@@ -22,16 +22,18 @@ export function IconDisc({
   icon,
   tone = 'accent',
   size = 40,
+  label,
 }: {
   icon: IconName;
   tone?: Tone;
   size?: number;
+  label?: string;
 }): ReactNode {
   const { ink, wash } = tones[tone];
   const colors = useColors();
   return (
     <View style={[styles.disc, { width: size, height: size, backgroundColor: colors[wash] }]}>
-      <Icon name={icon} color={ink} size={size * 0.46} />
+      <Icon name={icon} color={ink} size={size * 0.46} label={label} />
     </View>
   );
 }

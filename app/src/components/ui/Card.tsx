@@ -1,5 +1,6 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { RequiredMark } from './Field';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { radius, space, themedStyles } from './theme';
@@ -27,15 +28,17 @@ export function RowGroup({ children }: PropsWithChildren): ReactNode {
 
 export function Section({
   title,
+  required,
   action,
   children,
-}: PropsWithChildren<{ title: string; action?: ReactNode }>): ReactNode {
+}: PropsWithChildren<{ title: string; required?: boolean; action?: ReactNode }>): ReactNode {
   const styles = useStyles();
   return (
     <Column gap="sm">
       <Row style={styles.heading}>
         <Text variant="title" role="heading" aria-level={2}>
           {title}
+          {required && <RequiredMark />}
         </Text>
         {action}
       </Row>

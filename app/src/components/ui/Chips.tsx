@@ -1,62 +1,30 @@
 import type { ReactNode } from 'react';
-import { Row } from './Layout';
+import { RadioGroup, type ChoiceProps } from './RadioGroup';
 import { Text } from './Text';
 import { MIN_TARGET, radius, space, themedStyles } from './theme';
-import { Touchable } from './Touchable';
 
-export interface Option<Value> {
-  value: Value;
-  label: string;
-  detail?: string;
-}
-
-export interface ChoiceProps<Value> {
-  label: string;
-  options: readonly Option<Value>[];
-  value: Value | undefined;
-  onChange: (value: Value) => void;
-  disabled?: boolean;
-}
-
-/** One choice among a few. */
-export function Chips<Value extends string | number>({
-  label,
-  options,
-  value,
-  onChange,
-  disabled,
-}: ChoiceProps<Value>): ReactNode {
-  const styles = useStyles();
+export function Chips<Value extends string | number>(props: ChoiceProps<Value>): ReactNode {
   return (
-    <Row wrap gap="sm" role="radiogroup" aria-label={label}>
-      {options.map((option) => {
-        const chosen = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            disabled={disabled}
-            aria-checked={chosen}
-            onPress={() => onChange(option.value)}
-            style={[styles.chip, chosen && styles.chosen]}
-          >
-            <Text variant="label" color={chosen ? 'onAccent' : 'text'} centered={!option.detail}>
-              {option.label}
+    <RadioGroup {...props} styles={useStyles()}>
+      {({ label, detail }, chosen) => (
+        <>
+          <Text variant="label" color={chosen ? 'onAccent' : 'text'} centered={!detail}>
+            {label}
+          </Text>
+          {!!detail && (
+            <Text variant="small" color={chosen ? 'onAccent' : 'muted'}>
+              {detail}
             </Text>
-            {!!option.detail && (
-              <Text variant="small" color={chosen ? 'onAccent' : 'muted'}>
-                {option.detail}
-              </Text>
-            )}
-          </Touchable>
-        );
-      })}
-    </Row>
+          )}
+        </>
+      )}
+    </RadioGroup>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  chip: {
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  option: {
     minHeight: MIN_TARGET,
     minWidth: 83,
     maxWidth: '100%',

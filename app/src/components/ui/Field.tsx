@@ -18,18 +18,21 @@ export function FieldError({ error }: { error?: string }): ReactNode {
   ) : null;
 }
 
+export function RequiredMark(): ReactNode {
+  return (
+    <Text variant="label" color="danger" aria-hidden>
+      {' *'}
+    </Text>
+  );
+}
+
 /** A control with its label above, and its error or hint below. */
 export function Field({ label, required, hint, error, children }: PropsWithChildren<FieldProps>): ReactNode {
   return (
     <Column gap="xs">
       <Text variant="label">
         {label}
-        {required && (
-          <Text variant="label" color="danger" aria-hidden>
-            {' '}
-            *
-          </Text>
-        )}
+        {required && <RequiredMark />}
       </Text>
       {children}
       <FieldError error={error} />

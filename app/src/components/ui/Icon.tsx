@@ -1,18 +1,30 @@
 import Feather from '@expo/vector-icons/Feather';
 import type { ReactNode } from 'react';
-import { useColors, type ColorName } from './theme';
+import { StyleSheet, Text } from 'react-native';
+import { useInks, type ColorName } from './theme';
 
 export type IconName = keyof typeof Feather.glyphMap;
 
+/** Draws the glyph itself. The library's component costs three more per icon, to load a font that is already there. */
 export function Icon({
   name,
   color = 'muted',
   size = 20,
+  label,
 }: {
   name: IconName;
   color?: ColorName;
   size?: number;
+  label?: string;
 }): ReactNode {
-  // Hidden, or the glyph would become part of its control's accessible name.
-  return <Feather name={name} size={size} color={useColors()[color]} aria-hidden />;
+  const inks = useInks();
+  // Unless it has a label it is hidden, or the glyph would become part of its control's accessible name.
+  const access = label ? ({ role: 'img', 'aria-label': label } as const) : { 'aria-hidden': true };
+  return (
+    <Text {...access} allowFontScaling={false} style={[styles.glyph, inks[color], { fontSize: size }]}>
+      {String.fromCodePoint(Number(Feather.glyphMap[name]))}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({ glyph: { fontFamily: Object.keys(Feather.font)[0], userSelect: 'none' } });

@@ -9,14 +9,13 @@ import { Touchable } from './Touchable';
 interface Props {
   title: string;
   detail?: string | null;
-  /** For a screen reader, where an icon says more than the text. */
-  fullLabel?: string;
+
   leading?: ReactNode;
   trailing?: ReactNode;
   onPress?: () => void;
 }
 
-export function ListRow({ title, detail, fullLabel, leading, trailing, onPress }: Props): ReactNode {
+export function ListRow({ title, detail, leading, trailing, onPress }: Props): ReactNode {
   const content = (
     <>
       {leading}
@@ -34,7 +33,7 @@ export function ListRow({ title, detail, fullLabel, leading, trailing, onPress }
     </>
   );
   return onPress ? (
-    <Touchable aria-label={fullLabel} onPress={() => onPress()} style={styles.row}>
+    <Touchable onPress={() => onPress()} style={styles.row}>
       {content}
     </Touchable>
   ) : (

@@ -14,7 +14,10 @@ interface Props<Item> {
 /** A list that fills its screen and draws only the rows in view. */
 export function LongList<Item>({ items, keyOf, renderItem, empty, view }: Props<Item>): ReactNode {
   const list = useRef<FlashListRef<Item>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
+  useEffect(() => {
+    if (list.current?.getAbsoluteLastScrollOffset())
+      list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [view]);
   return (
     <FlashList
       ref={list}
@@ -22,6 +25,7 @@ export function LongList<Item>({ items, keyOf, renderItem, empty, view }: Props<
       keyExtractor={keyOf}
       renderItem={({ item }) => renderItem(item)}
       ItemSeparatorComponent={Divider}
+      drawDistance={100}
       ListEmptyComponent={empty}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,12 +1,12 @@
 import { searchKeyOf, searchMatcher } from '@wellness/core';
 import { useState, type ReactNode } from 'react';
 import { Modal } from 'react-native';
-import type { Option } from './Chips';
 import { EmptyState } from './EmptyState';
 import { Field, useInputStyles, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { LongList } from './LongList';
+import type { Option } from './RadioGroup';
 import { Screen } from './Screen';
 import { SearchBox } from './SearchBox';
 import { Text } from './Text';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { themedStyles, typeScale, type ColorName } from './theme';
+import { typeScale, useInks, type ColorName } from './theme';
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
@@ -27,11 +27,3 @@ const styles = StyleSheet.create({
   shrinks: { flexShrink: 1, minWidth: 0 },
   centered: { textAlign: 'center' },
 });
-
-const useInks = themedStyles(
-  (colors) =>
-    Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])) as Record<
-      ColorName,
-      { color: string }
-    >,
-);

@@ -88,3 +88,12 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     return useColors() === dark ? darkStyles : lightStyles;
   };
 }
+
+/** A text style for each colour. */
+export const useInks = themedStyles(
+  (colors) =>
+    Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])) as Record<
+      ColorName,
+      { color: string }
+    >,
+);

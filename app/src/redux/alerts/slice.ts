@@ -1,6 +1,7 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { PushData } from '@wellness/core';
 import type { PushPermission } from '../../types/device';
+import { signedOut } from '../session/slice';
 
 interface AlertsState {
   /** Unknown where there is no push. */
@@ -24,6 +25,7 @@ export const alertsSlice = createSlice({
     },
     appointmentOpened: (state) => void (state.appointmentToOpen = undefined),
   },
+  extraReducers: (builder) => builder.addCase(signedOut, (state) => void (state.banner = undefined)),
 });
 
 export const { permissionChecked, alertArrived, bannerClosed, alertTapped, appointmentOpened } =

@@ -3,6 +3,7 @@ import {
   dayNumberOf,
   minutesAt,
   SLOT_BLOCKING_STATUSES,
+  SLOT_STEP_MIN,
   spanOfDays,
   subtractIntervals,
   workingRanges,
@@ -23,7 +24,7 @@ export interface Block extends Interval {
 export interface DayLayout {
   date: LocalDate;
   open: Interval[];
-  /** Open time that no visit or buffer holds. */
+  /** Open time that no visit or buffer holds, where it is tall enough to tap. */
   free: Interval[];
   blocks: Block[];
 }
@@ -73,7 +74,14 @@ export function layOutDay(
   const held = blocks
     .filter(({ appointment }) => SLOT_BLOCKING_STATUSES.includes(appointment.status))
     .map(({ start, end, appointment }) => ({ start, end: end + appointment.bufferMin }));
-  return { date, open, free: open.flatMap((range) => subtractIntervals(range, held)), blocks };
+  return {
+    date,
+    open,
+    free: open
+      .flatMap((range) => subtractIntervals(range, held))
+      .filter(({ start, end }) => end - start > SLOT_STEP_MIN),
+    blocks,
+  };
 }
 
 /** The whole hours to draw: the usual working day, stretched to hold everything on these days. */
