@@ -56,6 +56,17 @@ test.each([
   expect(response.json().code).toBe(code);
 });
 
+test('a call that needs no body may still name a JSON one', async () => {
+  const { server, api, client } = await startPractice();
+  const headers = { authorization: `Bearer ${api.tokens.accessToken}`, 'content-type': 'application/json' };
+  for (const [method, url] of [
+    ['POST', '/api/activity/read'],
+    ['DELETE', `/api/clients/${client.id}`],
+  ]) {
+    expect((await server.inject({ method, url, headers })).statusCode).toBe(204);
+  }
+});
+
 test('a bad setting is named', () => {
   expect(() => readSettings({ PORT: 'eighty' })).toThrow(/^PORT: /);
 });

@@ -9,6 +9,12 @@ import { notFound, parseOrRefuse } from './refusal';
 
 /** Serves each route of the table: checks the token, validates the input, calls the handler. */
 export async function mountApi(api: FastifyInstance, context: Context, handlers: Handlers): Promise<void> {
+  // Many HTTP clients name a JSON body on every call, also on one that has none.
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+
   for (const [name, spec] of Object.entries<RouteSpec>(routes)) {
     const handle = handlers[name as RouteName] as (call: unknown) => Promise<unknown>;
     api.route({
@@ -24,7 +30,7 @@ export async function mountApi(api: FastifyInstance, context: Context, handlers:
           ...caller,
           params: params?.data,
           query: spec.query && parseOrRefuse(spec.query, request.query),
-          body: spec.body && parseOrRefuse(spec.body, request.body),
+          body: spec.body && parseOrRefuse(spec.body, request.body === undefined ? {} : request.body),
           ip: spec.public && visitorOf(request.ip),
           onClose: (listener: () => void) => reply.raw.once('close', listener),
         });
