@@ -7,7 +7,7 @@ import { monday, SQLITE, startServer, temporaryFolder } from './support/testServ
 const fixture = (name) => join(import.meta.dirname, 'fixtures', name);
 
 // Each fixture is a database written by that release, with the snapshot that the release gave for it.
-test.each(['0.1.0'])('a database written by %s opens whole', async (release) => {
+test.each(['0.1.0', '0.2.0'])('a database written by %s opens whole', async (release) => {
   const DATA_DIR = temporaryFolder();
   copyFileSync(fixture(`${release}.sqlite`), join(DATA_DIR, 'practice.sqlite'));
   const { anonymous } = await startServer({ env: { DATA_DIR, ...SQLITE } });
