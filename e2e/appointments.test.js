@@ -8,8 +8,9 @@ const TOMORROW = '2030-06-11T09:00:00.000Z';
 
 test('a visit can be completed only once it has started (acceptance 5)', async ({ startWorking }) => {
   const { user, book, clock, api } = await startWorking();
+  const other = await api.createService({ name: 'Back', durationMin: 30, priceMinor: 0 });
   const { id } = await book(monday('07:30'), { overrideAvailability: true });
-  await user.page.goto(`/appointments/${(await book(TOMORROW)).id}`);
+  await user.page.goto(`/appointments/${(await book(TOMORROW, { serviceId: other.id })).id}`);
   await user.sees('Confirmed');
   await user.seesNo('Mark completed');
 
@@ -20,7 +21,8 @@ test('a visit can be completed only once it has started (acceptance 5)', async (
   await user.page.clock.fastForward('30:00');
   await user.tap('Mark completed');
   await user.tap('Yes, completed');
-  await user.sees('Book again');
+  await user.tap('Book again');
+  expect(await user.control('radio', /Deep tissue/).isChecked()).toBe(true);
   expect((await api.getAppointment({ id })).status).toBe('completed');
 });
 
@@ -140,7 +142,7 @@ test('requests wait on the Dashboard, to be accepted or declined', async ({ star
   await db.updateTable('practitioners').set({ changeCounter: 99 }).execute();
   await user.page.reload();
   await user.sees('2 requests waiting');
-  await user.tap(/Requested.*Today, 10:00/);
+  await user.tap(/Requested.*Today, 10:00 ·/);
   await user.sees('Stiff neck');
   await user.tap('Accept');
   await user.sees('Confirmed');
@@ -150,7 +152,7 @@ test('requests wait on the Dashboard, to be accepted or declined', async ({ star
   expect(readFileSync(await (await download).path(), 'utf8')).toContain('DTSTART:20300610T090000Z');
 
   await user.tap('Back');
-  await user.tap(/Requested.*Today, 14:00/);
+  await user.tap(/Requested.*Today, 14:00 ·/);
   await user.tap('Decline');
   await user.tap('Yes, decline it');
   await user.sees('Cancelled by you');

@@ -87,6 +87,7 @@ test('cancelling with a reason shows in the activity (acceptance 4)', async ({ s
   expect(await user.control('button', 'Edit').isDisabled()).toBe(true);
   await user.tap('Back');
   await user.sees('Cancelled: Zoë Álvarez');
+  await user.sees('Today, 10:00 visit');
   await user.sees('No appointments today');
 });
 

@@ -18,7 +18,7 @@ export type StackParams = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Appointment: { id: string };
-  NewAppointment: { date?: string; time?: string; clientId?: string } | undefined;
+  NewAppointment: { date?: string; time?: string; clientId?: string; serviceId?: string } | undefined;
   EditAppointment: { id: string };
   Client: { id: string };
   NewClient: undefined;

@@ -37,6 +37,7 @@ import { WithAppointment } from './WithAppointment';
 interface Props {
   appointment?: Appointment;
   preset?: Partial<AppointmentValues>;
+  likelyServiceId?: string;
   date: LocalDate;
   onSaved: (appointment: Appointment) => void;
 }
@@ -45,7 +46,7 @@ type Offer = VisitLength & { id: string; name: string; priceMinor: number; curre
 
 const NO_LENGTH = { durationMin: 0, bufferMin: 0 };
 
-function AppointmentEditor({ appointment, preset, date, onSaved }: Props): ReactNode {
+function AppointmentEditor({ appointment, preset, likelyServiceId, date, onSaved }: Props): ReactNode {
   const { timeZone } = usePracticeClock();
   const currency = useAppSelector(selectCurrency);
   const booked = useAppSelector(selectAppointmentsInOrder);
@@ -59,7 +60,11 @@ function AppointmentEditor({ appointment, preset, date, onSaved }: Props): React
   );
   const offerOf = (serviceId?: string) => offers.find(({ id }) => id === serviceId);
   const suggestService = (clientId: string) =>
-    (offerOf(booked.findLast((visit) => visit.clientId === clientId)?.serviceId) ?? offers[0])?.id;
+    (
+      offerOf(likelyServiceId) ??
+      offerOf(booked.findLast((visit) => visit.clientId === clientId)?.serviceId) ??
+      offers[0]
+    )?.id;
 
   const form = useAppointmentForm({ appointment, preset, suggestService, onSaved });
   const { clientId, serviceId, startsAt } = form.values;
@@ -139,16 +144,18 @@ const presetInAddress = z.object({
   date: localDate.optional(),
   time: z.iso.time().optional(),
   clientId: z.guid().optional(),
+  serviceId: z.guid().optional(),
 });
 
 export function NewAppointmentScreen({ navigation, route }: ScreenProps<'NewAppointment'>): ReactNode {
   const { today, timeZone } = usePracticeClock();
-  const { date = today, time, clientId = '' } = presetInAddress.safeParse(route.params).data ?? {};
+  const { date = today, time, clientId = '', serviceId } = presetInAddress.safeParse(route.params).data ?? {};
   const startsAt = time ? isoOf(instantOf(date, minutesOfTime(time), timeZone)) : '';
   return (
     <AppointmentEditor
       date={date}
       preset={{ clientId, startsAt }}
+      likelyServiceId={serviceId}
       onSaved={({ id }) => navigation.replace('Appointment', { id })}
     />
   );

@@ -99,7 +99,12 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }): React
               label="Book again"
               icon="repeat"
               variant="soft"
-              onPress={() => navigation.navigate('NewAppointment', { clientId: client.id })}
+              onPress={() =>
+                navigation.navigate('NewAppointment', {
+                  clientId: client.id,
+                  serviceId: appointment.serviceId,
+                })
+              }
             />
           )
         )}

@@ -7,7 +7,7 @@ import type { Tone } from '../ui/theme';
 /** Status is never colour alone. */
 export const STATUS_LOOK: Record<AppointmentStatus, { label: string; icon: IconName; tone: Tone }> = {
   requested: { label: 'Requested', icon: 'help-circle', tone: 'warning' },
-  confirmed: { label: 'Confirmed', icon: 'check', tone: 'accent' },
+  confirmed: { label: 'Confirmed', icon: 'calendar', tone: 'accent' },
   completed: { label: 'Completed', icon: 'check-circle', tone: 'info' },
   cancelled: { label: 'Cancelled', icon: 'x', tone: 'neutral' },
   no_show: { label: 'No-show', icon: 'user-x', tone: 'danger' },

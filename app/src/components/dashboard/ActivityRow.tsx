@@ -3,7 +3,7 @@ import type { Activity } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { selectClientName } from '../../redux/appointments/selectors';
 import { useAppSelector } from '../../redux/hooks';
-import { formatMoment } from '../../utils/format/dates';
+import { formatAgo, formatMoment } from '../../utils/format/dates';
 import { usePracticeClock } from '../schedule/usePracticeClock';
 import { IconDisc, Pill } from '../ui/Badges';
 import type { IconName } from '../ui/Icon';
@@ -28,10 +28,12 @@ const KINDS: Record<
 
 export function ActivityRow({ item }: { item: Activity }): ReactNode {
   const navigation = useNavigation();
-  const { today, timeZone } = usePracticeClock();
+  const { now, today, timeZone } = usePracticeClock();
   const clientName = useAppSelector((state) => selectClientName(state, item.clientId));
   const { label, ...look } = KINDS[item.detail ?? item.kind];
   const { appointmentId, clientId } = item;
+  const startsAt = useAppSelector((state) => state.records.appointments[appointmentId ?? '']?.startsAt);
+  const ago = formatAgo(Date.parse(item.at), now);
   const open = (): void =>
     appointmentId
       ? navigation.navigate('Appointment', { id: appointmentId })
@@ -40,7 +42,7 @@ export function ActivityRow({ item }: { item: Activity }): ReactNode {
     <ListRow
       leading={<IconDisc {...look} />}
       title={`${label}: ${clientName}`}
-      detail={formatMoment(Date.parse(item.at), timeZone, today)}
+      detail={startsAt ? `${formatMoment(Date.parse(startsAt), timeZone, today)} visit · ${ago}` : ago}
       trailing={item.read ? undefined : <Pill label="New" tone="accent" />}
       onPress={(appointmentId ?? clientId) ? open : undefined}
     />

@@ -120,13 +120,12 @@ const useStyles = themedStyles((colors) => ({
   open: { ...across, backgroundColor: colors.surface },
   hourLine: { ...across, height: 1, backgroundColor: colors.line },
   nowDot: {
-    width: 10,
-    height: 10,
-    margin: -4,
-    marginLeft: -8,
-    borderRadius: 5,
+    width: 7,
+    height: 7,
+    margin: -3,
+    borderRadius: 4,
     backgroundColor: colors.danger,
   },
   closed: { ...across, padding: space.lg },
-  nowLine: { ...across, height: 2, backgroundColor: colors.danger },
+  nowLine: { ...across, height: 1, zIndex: 1, backgroundColor: colors.danger },
 }));

@@ -1,6 +1,15 @@
-import { dateAt, DAY_MS, dayNumberOf, MINUTE_MS, minutesAt, type LocalDate } from '@wellness/core';
+import {
+  dateAt,
+  DAY_MINUTES,
+  DAY_MS,
+  dayNumberOf,
+  MINUTE_MS,
+  minutesAt,
+  type LocalDate,
+} from '@wellness/core';
 import memoize from 'lodash/memoize';
 import { deviceLocale } from '../device/locale';
+import { formatCount } from './amounts';
 
 // Intl only words a wall-clock reading, given to it as UTC. The zone's offset always comes from core.
 const intlFormat = (options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat =>
@@ -65,3 +74,11 @@ export function formatMoment(instant: number, timeZone: string, today: LocalDate
 
 export const formatShortMonth = dateFormat({ month: 'short', year: 'numeric' });
 export const formatDayAndMonth = dateFormat({ day: 'numeric', month: 'short' });
+
+export function formatAgo(instant: number, now: number): string {
+  const minutes = Math.floor((now - instant) / MINUTE_MS);
+  if (minutes < 60) return minutes < 1 ? 'just now' : `${minutes} min ago`;
+  return minutes < DAY_MINUTES
+    ? `${Math.floor(minutes / 60)} h ago`
+    : `${formatCount(Math.floor(minutes / DAY_MINUTES), 'day')} ago`;
+}
