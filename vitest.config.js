@@ -1,30 +1,24 @@
 import { defineConfig } from 'vitest/config';
 
+const project = (name, include, options) => ({
+  extends: true,
+  test: { name, include: [include], ...options },
+});
+
 export default defineConfig({
   test: {
+    // Generous, since a slow machine must not fail a test. Speed is the benchmarks' job.
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    expect: { poll: { timeout: 20_000 } },
     projects: [
-      { test: { name: 'core', include: ['core/test/**/*.test.js'], testTimeout: 30_000 } },
-      { test: { name: 'store', include: ['app/test/store/*.test.js'], testTimeout: 60_000 } },
-      { test: { name: 'server', include: ['server/test/*.test.js'], testTimeout: 30_000 } },
-      {
-        test: {
-          name: 'postgres',
-          include: ['server/test/*.test.js'],
-          globalSetup: 'server/test/support/providePostgres.js',
-          testTimeout: 60_000,
-        },
-      },
-      { test: { name: 'faults', include: ['server/test/faults/*.test.js'], testTimeout: 600_000 } },
-      { test: { name: 'package', include: ['server/test/package/*.test.js'], testTimeout: 1_200_000 } },
-      {
-        test: {
-          name: 'browser',
-          include: ['e2e/**/*.test.js'],
-          globalSetup: 'e2e/support/requireChromium.js',
-          testTimeout: 90_000,
-          hookTimeout: 60_000,
-        },
-      },
+      project('core', 'core/test/*.test.js'),
+      project('store', 'app/test/store/*.test.js'),
+      project('server', 'server/test/*.test.js'),
+      project('postgres', 'server/test/*.test.js', { globalSetup: 'server/test/support/providePostgres.js' }),
+      project('faults', 'server/test/faults/*.test.js', { testTimeout: 600_000 }),
+      project('package', 'server/test/package/*.test.js', { testTimeout: 1_200_000 }),
+      project('browser', 'e2e/*.test.js', { globalSetup: 'e2e/support/requireChromium.js' }),
     ],
   },
 });

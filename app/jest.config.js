@@ -32,5 +32,5 @@ module.exports = {
   projects: [project('ios'), project('android')],
   globalSetup: '<rootDir>/test/support/startServer.js',
   globalTeardown: '<rootDir>/test/support/stopServer.js',
-  testTimeout: 90_000,
+  testTimeout: 180_000,
 };

@@ -24,7 +24,7 @@ test('a reset looks the same for every email, and its link sets a new password (
   }
   expect(confirmations[0]).toBe(confirmations[1]);
 
-  await expect.poll(() => smtp.received.length, { timeout: 10_000 }).toBe(1);
+  await expect.poll(() => smtp.received.length).toBe(1);
   await user.page.goto(address + /practice\.test(\S+)/.exec(smtp.received[0].text)[1]);
   await user.type('New password', 'cedar and sage');
   await user.tap('Set password');

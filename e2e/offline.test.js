@@ -12,7 +12,7 @@ const storedText = (page) =>
     return (await answer(db.transaction('keyval').objectStore('keyval').getAll())).join();
   });
 
-const stored = ({ page }, text) => expect.poll(() => storedText(page), { timeout: 15_000 }).toContain(text);
+const stored = ({ page }, text) => expect.poll(() => storedText(page)).toContain(text);
 
 /** The page still loads, but the API does not answer. Returns the function that ends the outage. */
 async function cutApi({ page }) {

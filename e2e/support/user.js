@@ -35,7 +35,7 @@ export function userOf(page) {
 /** A phone-sized browser whose zone, unless given, is far from the practice's. */
 export async function openDevice(browser, { now, ...options }) {
   const context = await browser.newContext({ ...PHONE, timezoneId: 'America/Los_Angeles', ...options });
-  context.setDefaultTimeout(15_000);
+  context.setDefaultTimeout(30_000);
   if (now) await context.clock.setSystemTime(now);
   return context;
 }

@@ -4,7 +4,7 @@ import axios from 'axios';
 import { apiClient, newPractice, PASSWORD } from '../../../server/test/support/apiClient';
 import { App } from '../../App';
 
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 45_000 });
 // A real server answers when it likes, not inside act().
 beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 
