@@ -38,6 +38,7 @@ export class SimulatedDevice {
   keychain = new Map();
   signal = true;
   requests = [];
+  copiesOnTheWay = 0;
   faulty = () => false;
   checkWrite = () => {};
 
@@ -127,7 +128,12 @@ export class SimulatedDevice {
         headers: { authorization: `Bearer ${accessToken}` },
       });
     // A copy of the request that the network delivers late.
-    if (this.faulty('repeat')) void sleep(300).then(inject);
+    if (this.faulty('repeat')) {
+      this.copiesOnTheWay++;
+      void sleep(300)
+        .then(() => this.copiesOnTheWay--)
+        .then(inject);
+    }
     const response = await inject();
     if (this.faulty('delay')) await sleep(2500);
     if (!this.signal || this.faulty('dropReply')) return UNREACHABLE;

@@ -84,7 +84,10 @@ test.each(SEEDS)(
         device.dispatch(syncRequested());
       },
       // Every access token expires. Copies of requests land first: a refresh replayed hours later rightly ends its sign-in.
-      () => pass(400).then(() => vi.setSystemTime(Date.now() + 2 * HOUR_MS)),
+      async () => {
+        while (devices.some((device) => device.copiesOnTheWay > 0)) await pass(100, 1);
+        vi.setSystemTime(Date.now() + 2 * HOUR_MS);
+      },
     ];
 
     // The server's clock is the devices' clock.
