@@ -54,6 +54,24 @@ test('a client is found, noted, corrected and deleted', async ({ startWorking })
   await user.sees('Nobody matches');
 });
 
+test('a correction outlives the deletion of its note on another device', async ({ startWorking }) => {
+  const { user, api, client } = await startWorking();
+  const note = await api.createNote({ clientId: client.id, body: 'First try' });
+  await user.tap(/New client: Zoë/);
+  await user.tap('Edit note');
+  await user.type('Note', 'Second try');
+  const heard = user.page.waitForResponse(
+    async (response) => response.url().includes('/sync') && (await response.json()).deleted?.progressNotes,
+  );
+  await api.deleteNote(note);
+  await heard;
+  await user.tap('Save');
+  await user.sees('Progress notes');
+  expect((await api.listNotes({ clientId: client.id })).items).toMatchObject([
+    { body: 'Second try', createdAt: note.createdAt },
+  ]);
+});
+
 test('a birthday stays put across the date line, and a likely duplicate is pointed out', async ({
   startWorking,
 }) => {
