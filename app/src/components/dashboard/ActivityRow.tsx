@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { selectClientName } from '../../redux/appointments/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { formatAgo, formatMoment } from '../../utils/format/dates';
+import { STATUS_LOOK } from '../appointments/statusLook';
 import { usePracticeClock } from '../schedule/usePracticeClock';
 import { IconDisc, Pill } from '../ui/Badges';
 import type { IconName } from '../ui/Icon';
@@ -16,12 +17,12 @@ const KINDS: Record<
 > = {
   booked: { label: 'Booked', icon: 'calendar', tone: 'accent' },
   changed: { label: 'Changed', icon: 'edit-2', tone: 'info' },
-  completed: { label: 'Completed', icon: 'check-circle', tone: 'info' },
-  requested: { label: 'Requested', icon: 'help-circle', tone: 'warning' },
+  completed: STATUS_LOOK.completed,
+  requested: STATUS_LOOK.requested,
   moved: { label: 'Moved', icon: 'corner-up-right', tone: 'info' },
   accepted: { label: 'Accepted', icon: 'check', tone: 'accent' },
   declined: { label: 'Declined', icon: 'x', tone: 'danger' },
-  no_show: { label: 'No-show', icon: 'user-x', tone: 'danger' },
+  no_show: STATUS_LOOK.no_show,
   cancelled: { label: 'Cancelled', icon: 'x', tone: 'danger' },
   client_added: { label: 'New client', icon: 'user-plus', tone: 'info' },
 };
