@@ -1,17 +1,48 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 
 const forbid = (target, ...from) => ({ target, from });
+
+/** Each entry of `root` may import only from those before it. One that is not listed fails the run. */
+function inOrder(root, names) {
+  const unlisted = readdirSync(join(import.meta.dirname, root), { withFileTypes: true }).find(
+    (entry) => entry.isDirectory() && !names.includes(entry.name),
+  );
+  if (unlisted) throw new Error(`Give ${root}/${unlisted.name} its floor in eslint.config.js.`);
+  const paths = names.map((name) => `${root}/${name}`);
+  return paths.slice(0, -1).map((path, index) => forbid(path, ...paths.slice(index + 1)));
+}
+
+const COMPONENT_FLOORS = [
+  'ui',
+  'frame',
+  'forms',
+  'calendar',
+  'services',
+  'notes',
+  'clients',
+  'appointments',
+  'clientRecord',
+  'availability',
+  'schedule',
+  'alerts',
+  'account',
+  'dashboard',
+  'settings',
+  'onboarding',
+  'navigation',
+];
 
 // components → redux → utils → types → core, and server → core.
 const importDirection = [
   forbid('core/src', 'app', 'server'),
   forbid('server/src', 'app'),
   forbid('app/src', 'server'),
-  forbid('app/src/types', 'app/src/utils', 'app/src/redux', 'app/src/components'),
-  forbid('app/src/utils', 'app/src/redux', 'app/src/components'),
-  forbid('app/src/redux', 'app/src/components'),
+  ...inOrder('app/src', ['types', 'utils', 'redux', 'components']),
+  ...inOrder('app/src/components', COMPONENT_FLOORS),
   forbid('app/src/components/ui', 'app/src/redux'),
 ];
 

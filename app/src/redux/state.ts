@@ -2,7 +2,7 @@ import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import type { Push } from '../types/device';
 import type { ApiSession } from '../utils/http/apiSession';
 import type { RecordCache } from './cache/recordCache';
-import type { NoteShelf } from './notes/noteShelf';
+import type { UnsentNoteStorage } from './notes/unsentNoteStorage';
 import type { rootReducer } from './rootReducer';
 
 export type RootState = ReturnType<typeof rootReducer>;
@@ -11,7 +11,7 @@ export type RootState = ReturnType<typeof rootReducer>;
 export interface Services {
   session: ApiSession;
   cache: RecordCache;
-  shelf: NoteShelf;
+  noteStorage: UnsentNoteStorage;
   newId: () => string;
   push?: Push;
 }

@@ -8,8 +8,8 @@ import { api } from './api';
 import { clearCacheOnSignOut, persistRecords } from './cache/persistRecords';
 import { RecordCache } from './cache/recordCache';
 import type { AppDispatch, StartListening } from './listeners';
-import { NoteShelf } from './notes/noteShelf';
 import { sendQueuedNotes } from './notes/sendQueuedNotes';
+import { UnsentNoteStorage } from './notes/unsentNoteStorage';
 import { rootReducer } from './rootReducer';
 import { endSession, restoreSession } from './session/thunks';
 import type { RootState, Services } from './state';
@@ -36,7 +36,7 @@ export function createStore(device: Device, transport = createTransport(device.a
   const services: Services = {
     session: new ApiSession(transport, device.tokenVault, () => void dispatch(endSession())),
     cache: new RecordCache(device),
-    shelf: new NoteShelf(device.storage),
+    noteStorage: new UnsentNoteStorage(device.storage),
     newId: device.newId,
     push: device.push,
   };

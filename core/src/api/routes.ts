@@ -4,7 +4,7 @@ import { accountRoutes } from './accountRoutes';
 import { alertRoutes } from './alertRoutes';
 import { appointmentRoutes } from './appointmentRoutes';
 import { clientRoutes } from './clientRoutes';
-import { platformRoutes } from './platformRoutes';
+import { portalRoutes } from './portalRoutes';
 import { practiceRoutes } from './practiceRoutes';
 import type { RouteTable } from './routeSpec';
 
@@ -31,7 +31,7 @@ export const routes = {
   ...clientRoutes,
   ...appointmentRoutes,
   ...alertRoutes,
-  ...platformRoutes,
+  ...portalRoutes,
 } as const satisfies RouteTable;
 
 export type Routes = typeof routes;

@@ -4,7 +4,7 @@ import { useApi } from '../../redux/hooks';
 import type { ScreenProps } from '../../types/navigation';
 import { FormScreen } from '../forms/FormScreen';
 import { useForm } from '../forms/useForm';
-import { StackScreen } from '../navigation/screens';
+import { StackScreen } from '../frame/screens';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { TextField } from '../ui/TextField';

@@ -5,7 +5,7 @@ import { selectPractitioner } from '../../redux/practice/selectors';
 import { signOut } from '../../redux/session/thunks';
 import { SubmitButton } from '../forms/SubmitButton';
 import { useForm } from '../forms/useForm';
-import { StackScreen } from '../navigation/screens';
+import { StackScreen } from '../frame/screens';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { EMAIL_INPUT, TextField } from '../ui/TextField';

@@ -6,7 +6,7 @@ import { alertTapped, bannerClosed } from '../../redux/alerts/slice';
 import { selectClientName } from '../../redux/appointments/selectors';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { formatMoment } from '../../utils/format/dates';
-import { usePracticeClock } from '../schedule/usePracticeClock';
+import { usePracticeClock } from '../calendar/usePracticeClock';
 import { IconDisc } from '../ui/Badges';
 import { IconButton } from '../ui/Button';
 import { Column, Row } from '../ui/Layout';

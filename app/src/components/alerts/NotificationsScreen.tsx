@@ -2,10 +2,9 @@ import { REMINDER_CHOICES, type NotificationPrefs } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { selectAlerts, selectNotificationPrefs, selectUnreadAlerts } from '../../redux/alerts/selectors';
 import { useApi, useAppSelector, useOffline } from '../../redux/hooks';
-import { ActivityRow } from '../dashboard/ActivityRow';
 import { ActionButton } from '../forms/ActionButton';
 import { useInstantSetting } from '../forms/useInstantSetting';
-import { StackScreen } from '../navigation/screens';
+import { StackScreen } from '../frame/screens';
 import { Card, Section } from '../ui/Card';
 import { Chips } from '../ui/Chips';
 import { Field } from '../ui/Field';
@@ -13,6 +12,7 @@ import { GrowingList } from '../ui/GrowingList';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { Toggle } from '../ui/Toggle';
+import { ActivityRow } from './ActivityRow';
 import { PermissionNotice } from './PermissionNotice';
 
 const TOGGLES = [

@@ -18,8 +18,8 @@ import { selectCurrency } from '../../redux/practice/selectors';
 import { selectServices } from '../../redux/services/selectors';
 import type { ScreenProps } from '../../types/navigation';
 import { formatShortDay, formatTimeRange } from '../../utils/format/dates';
+import { usePracticeClock } from '../calendar/usePracticeClock';
 import { FormScreen } from '../forms/FormScreen';
-import { usePracticeClock } from '../schedule/usePracticeClock';
 import { describeService } from '../services/describeService';
 import { FirstServicePrompt } from '../services/FirstServicePrompt';
 import { Section } from '../ui/Card';
@@ -31,7 +31,7 @@ import { TextField } from '../ui/TextField';
 import { ClientChooser } from './ClientChooser';
 import { SlotChooser } from './SlotChooser';
 import { useAppointmentForm, type AppointmentValues } from './useAppointmentForm';
-import { useDiary } from './useDiary';
+import { useFreeTimes } from './useFreeTimes';
 import { WithAppointment } from './WithAppointment';
 
 interface Props {
@@ -69,7 +69,7 @@ function AppointmentEditor({ appointment, preset, likelyServiceId, date, onSaved
   const form = useAppointmentForm({ appointment, preset, suggestService, onSaved });
   const { clientId, serviceId, startsAt } = form.values;
   const offer = offerOf(serviceId || suggestService(clientId));
-  const diary = useDiary(offer ?? NO_LENGTH, form.id);
+  const freeTimes = useFreeTimes(offer ?? NO_LENGTH, form.id);
   const title = appointment ? 'Edit appointment' : 'New appointment';
   const note = (
     <TextField label="Note" multiline hint="Only you see this." {...form.text('practitionerNote')} />
@@ -96,7 +96,7 @@ function AppointmentEditor({ appointment, preset, likelyServiceId, date, onSaved
         {formatShortDay(dateAt(start, timeZone))} ·{' '}
         {formatTimeRange({ startsAt, endsAt: isoOf(visitInterval(start, offer).end) }, timeZone)}
       </Text>
-      <Notice tone="warning" message={!keepsTime && !form.failure && diary.warningFor(start)} />
+      <Notice tone="warning" message={!keepsTime && !form.failure && freeTimes.warningFor(start)} />
     </>
   );
   return (
@@ -127,7 +127,7 @@ function AppointmentEditor({ appointment, preset, likelyServiceId, date, onSaved
         <Section title="Time" required>
           <FieldError error={form.errorOf('startsAt')} />
           <SlotChooser
-            diary={diary}
+            freeTimes={freeTimes}
             firstDate={date}
             startsAt={startsAt}
             onChange={(chosen) => form.set({ startsAt: chosen })}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Appointment } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { formatMoment, formatTimeRange } from '../../utils/format/dates';
-import { usePracticeClock } from '../schedule/usePracticeClock';
+import { usePracticeClock } from '../calendar/usePracticeClock';
 import { IconDisc } from '../ui/Badges';
 import { ListRow } from '../ui/ListRow';
 import { STATUS_LOOK } from './statusLook';

@@ -6,11 +6,10 @@ import { selectTimeZone } from '../../redux/practice/selectors';
 import type { ScreenProps } from '../../types/navigation';
 import { addToCalendar } from '../../utils/device/calendar';
 import { formatFullDay, formatTimeRange } from '../../utils/format/dates';
-import { useReadAlertsOf } from '../alerts/hooks';
 import { ContactButtons } from '../clients/ContactButtons';
 import { ActionButton } from '../forms/ActionButton';
 import { OnlineButton } from '../forms/OnlineButton';
-import { StackScreen } from '../navigation/screens';
+import { StackScreen } from '../frame/screens';
 import { NotesTimeline } from '../notes/NotesTimeline';
 import { describeService } from '../services/describeService';
 import { Pill } from '../ui/Badges';
@@ -25,6 +24,7 @@ import { CancelButton } from './CancelButton';
 import { StatusActions } from './StatusActions';
 import { StatusPill } from './statusLook';
 import { useAppointmentNames } from './useAppointmentNames';
+import { useReadAlertsOf } from './useReadAlertsOf';
 import { WithAppointment } from './WithAppointment';
 
 function AppointmentDetail({ appointment }: { appointment: Appointment }): ReactNode {
@@ -51,7 +51,7 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }): React
       <Column>
         <Column gap="xxs">
           <Row wrap gap="sm">
-            <StatusPill status={status} />{' '}
+            <StatusPill status={status} />
             {appointment.source === 'platform' && <Pill label="Booked online" icon="globe" tone="neutral" />}
           </Row>
           {client ? (

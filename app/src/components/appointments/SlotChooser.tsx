@@ -13,37 +13,37 @@ import groupBy from 'lodash/groupBy';
 import { useState, type ReactNode } from 'react';
 import { formatCount } from '../../utils/format/amounts';
 import { formatMonth, formatShortDay, formatTime } from '../../utils/format/dates';
-import { DatePager } from '../schedule/DatePager';
-import { usePracticeClock } from '../schedule/usePracticeClock';
-import { WeekStrip } from '../schedule/WeekStrip';
+import { DatePager } from '../calendar/DatePager';
+import { usePracticeClock } from '../calendar/usePracticeClock';
+import { WeekStrip } from '../calendar/WeekStrip';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Chips } from '../ui/Chips';
 import { Column } from '../ui/Layout';
 import { PickerField } from '../ui/PickerField';
 import { Text } from '../ui/Text';
-import type { Diary } from './useDiary';
+import type { FreeTimes } from './useFreeTimes';
 
 const DAYS_SEARCHED = 365;
 
 interface Props {
-  diary: Diary;
+  freeTimes: FreeTimes;
   firstDate: LocalDate;
   startsAt: string;
   onChange: (startsAt: string) => void;
 }
 
 function NoSlots({
-  diary,
+  freeTimes,
   date,
   onDate,
 }: {
-  diary: Diary;
+  freeTimes: FreeTimes;
   date: LocalDate;
   onDate: (date: LocalDate) => void;
 }): ReactNode {
   const { today, timeZone } = usePracticeClock();
-  const [nextFree] = diary.findSlots(date > today ? date : today, DAYS_SEARCHED);
+  const [nextFree] = freeTimes.findSlots(date > today ? date : today, DAYS_SEARCHED);
   const nextDate = nextFree && dateAt(nextFree, timeZone);
   return (
     <Card>
@@ -63,11 +63,11 @@ function NoSlots({
   );
 }
 
-export function SlotChooser({ diary, firstDate, startsAt, onChange }: Props): ReactNode {
+export function SlotChooser({ freeTimes, firstDate, startsAt, onChange }: Props): ReactNode {
   const { today, timeZone } = usePracticeClock();
   const [date, setDate] = useState(firstDate);
   const [otherTime, setOtherTime] = useState(false);
-  const week = groupBy(diary.findSlots(startOfWeek(date), 7), (start) => dateAt(start, timeZone));
+  const week = groupBy(freeTimes.findSlots(startOfWeek(date), 7), (start) => dateAt(start, timeZone));
   const slots = week[date];
   const time = startsAt && timeOfMinutes(minutesAt(Date.parse(startsAt), timeZone));
   const chooseTime = (day: LocalDate, chosen: string): void =>
@@ -102,7 +102,7 @@ export function SlotChooser({ diary, firstDate, startsAt, onChange }: Props): Re
           onChange={onChange}
         />
       ) : (
-        <NoSlots diary={diary} date={date} onDate={chooseDate} />
+        <NoSlots freeTimes={freeTimes} date={date} onDate={chooseDate} />
       )}
       {otherTime ? (
         <PickerField

@@ -2,7 +2,7 @@ import type { Appointment } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
 import { useHistory } from '../../redux/sync/history';
-import { MissingScreen, StackScreen } from '../navigation/screens';
+import { MissingScreen, StackScreen } from '../frame/screens';
 import { EmptyState, Loading } from '../ui/EmptyState';
 
 /** Fetches an appointment that the cache lacks: an old one, or one too new to have been synced. */

@@ -67,7 +67,7 @@ function RangeFields({ form, rule, name, removable }: RangeProps): ReactNode {
             onPress={() => form.set({ rules: rules.filter((other) => other !== rule) })}
           />
         )}
-      </Row>{' '}
+      </Row>
       <FieldError error={error} />
     </Column>
   );

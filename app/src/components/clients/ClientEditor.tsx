@@ -5,7 +5,7 @@ import type { ScreenProps } from '../../types/navigation';
 import { formatCount } from '../../utils/format/amounts';
 import { FormScreen } from '../forms/FormScreen';
 import { RemoveButton } from '../forms/RemoveButton';
-import { MissingScreen } from '../navigation/screens';
+import { MissingScreen } from '../frame/screens';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Layout';
 import { PickerField } from '../ui/PickerField';

@@ -13,18 +13,18 @@ import { useAppSelector } from '../../redux/hooks';
 import { selectActiveServices } from '../../redux/services/selectors';
 import { formatCount, formatHours } from '../../utils/format/amounts';
 import { formatLongDay } from '../../utils/format/dates';
+import { ActivityRow } from '../alerts/ActivityRow';
 import { PermissionNotice } from '../alerts/PermissionNotice';
 import { AppointmentRow } from '../appointments/AppointmentRow';
-import { AddButton } from '../navigation/AddButton';
-import { TabScreen } from '../navigation/screens';
+import { usePracticeClock } from '../calendar/usePracticeClock';
+import { AddButton } from '../frame/AddButton';
+import { TabScreen } from '../frame/screens';
 import { RefusedNotes } from '../notes/RefusedNotes';
-import { usePracticeClock } from '../schedule/usePracticeClock';
 import { FirstServicePrompt } from '../services/FirstServicePrompt';
 import { Card, RowGroup, Section } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { GrowingList } from '../ui/GrowingList';
 import { Text } from '../ui/Text';
-import { ActivityRow } from './ActivityRow';
 import { NextAppointmentCard } from './NextAppointmentCard';
 
 function TodaysAppointments(): ReactNode {

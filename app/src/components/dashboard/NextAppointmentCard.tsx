@@ -3,7 +3,7 @@ import { dateAt, type Appointment } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { formatRelativeDay, formatTimeRange } from '../../utils/format/dates';
 import { useAppointmentNames } from '../appointments/useAppointmentNames';
-import { usePracticeClock } from '../schedule/usePracticeClock';
+import { usePracticeClock } from '../calendar/usePracticeClock';
 import { Icon } from '../ui/Icon';
 import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useEffect } from 'react';
 import { askBeforeLeaving } from '../../utils/device/leaving';
-import { StackScreen } from '../navigation/screens';
+import { StackScreen } from '../frame/screens';
 import { useConfirm } from '../ui/Confirm';
 import { SubmitButton } from './SubmitButton';
 import type { FormStatus } from './useForm';

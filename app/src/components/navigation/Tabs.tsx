@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import type { TabParams } from '../../types/navigation';
-import { useOpenTappedAlert } from '../alerts/hooks';
+import { useOpenTappedAlert } from '../alerts/useOpenTappedAlert';
 import { ClientsScreen } from '../clients/ClientsScreen';
 import { DashboardScreen } from '../dashboard/DashboardScreen';
 import { ScheduleScreen } from '../schedule/ScheduleScreen';

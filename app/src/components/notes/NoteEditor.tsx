@@ -8,7 +8,7 @@ import { newId } from '../../utils/device/newId';
 import { FormScreen } from '../forms/FormScreen';
 import { RemoveButton } from '../forms/RemoveButton';
 import { useRecordForm } from '../forms/useRecordForm';
-import { MissingScreen } from '../navigation/screens';
+import { MissingScreen } from '../frame/screens';
 import { TextField } from '../ui/TextField';
 
 function NoteEditor({ note, onSaved }: { note: ProgressNote; onSaved: () => void }): ReactNode {

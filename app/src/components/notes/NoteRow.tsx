@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatMoment } from '../../utils/format/dates';
-import { usePracticeClock } from '../schedule/usePracticeClock';
+import { usePracticeClock } from '../calendar/usePracticeClock';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { MIN_TARGET, space } from '../ui/theme';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useAppSelector, useOffline } from '../../redux/hooks';
 import { selectNotesOfClient, selectQueuedNotes } from '../../redux/notes/selectors';
 import { useHistory } from '../../redux/sync/history';
-import { HistoryNotice } from '../navigation/HistoryNotice';
+import { HistoryNotice } from '../frame/HistoryNotice';
 import { IconButton } from '../ui/Button';
 import { Section } from '../ui/Card';
 import { GrowingList } from '../ui/GrowingList';

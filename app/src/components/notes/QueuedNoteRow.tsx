@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useAppDispatch } from '../../redux/hooks';
-import { shelveNote, unshelveNote } from '../../redux/notes/thunks';
+import { queueNote, dequeueNote } from '../../redux/notes/thunks';
 import type { QueuedNote } from '../../types/notes';
 import { ActionButton } from '../forms/ActionButton';
 import { Pill } from '../ui/Badges';
@@ -18,7 +18,7 @@ const DISCARD = {
 export function QueuedNoteRow({ note }: { note: QueuedNote }): ReactNode {
   const dispatch = useAppDispatch();
   // The appointment may be what was refused, so another try goes without it.
-  const retry = () => dispatch(shelveNote({ ...note, appointmentId: undefined, refusal: undefined }));
+  const retry = () => dispatch(queueNote({ ...note, appointmentId: undefined, refusal: undefined }));
   if (!note.refusal)
     return <NoteRow note={note} dimmed aside={<Pill label="Pending" icon="upload-cloud" tone="warning" />} />;
   return (
@@ -31,7 +31,7 @@ export function QueuedNoteRow({ note }: { note: QueuedNote }): ReactNode {
           variant="plain"
           worksOffline
           question={DISCARD}
-          action={() => dispatch(unshelveNote(note.id))}
+          action={() => dispatch(dequeueNote(note.id))}
         />
       </Row>
     </NoteRow>

@@ -16,10 +16,10 @@ import { useAppSelector } from '../../redux/hooks';
 import { formatLongDay } from '../../utils/format/dates';
 import { AppointmentRow } from '../appointments/AppointmentRow';
 import { STATUS_LOOK } from '../appointments/statusLook';
+import { DayButton, DayMark } from '../calendar/DayButton';
 import { RowGroup, Section } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { space, tones, useColors } from '../ui/theme';
-import { DayButton, DayMark } from './DayButton';
 import { describeDay } from './describeDay';
 
 /** The whole weeks that a date's month touches. */

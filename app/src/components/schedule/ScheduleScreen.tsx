@@ -5,20 +5,20 @@ import { selectAppointmentsByDay } from '../../redux/appointments/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import type { TabProps } from '../../types/navigation';
 import { formatDayAndMonth, formatLongDay, formatShortMonth } from '../../utils/format/dates';
-import { AddButton } from '../navigation/AddButton';
-import { HistoryNotice } from '../navigation/HistoryNotice';
-import { TabScreen } from '../navigation/screens';
+import { DatePager } from '../calendar/DatePager';
+import { usePracticeClock } from '../calendar/usePracticeClock';
+import { WeekStrip } from '../calendar/WeekStrip';
+import { AddButton } from '../frame/AddButton';
+import { HistoryNotice } from '../frame/HistoryNotice';
+import { TabScreen } from '../frame/screens';
 import { Button } from '../ui/Button';
 import { Segments } from '../ui/Segments';
 import { space } from '../ui/theme';
-import { DatePager } from './DatePager';
 import { describeDay } from './describeDay';
 import { monthGridOf, MonthView } from './MonthView';
 import { Timeline } from './Timeline';
 import { GUTTER_WIDTH } from './timelineScale';
 import { useOldAppointments } from './useOldAppointments';
-import { usePracticeClock } from './usePracticeClock';
-import { WeekStrip } from './WeekStrip';
 
 const VIEWS = {
   day: { label: 'Day', datesOf: (date: LocalDate) => [date], step: addDays, describe: formatLongDay },

@@ -9,12 +9,12 @@ import { useAppSelector } from '../../redux/hooks';
 import { selectWorkingHours } from '../../redux/practice/selectors';
 import { formatHourMark } from '../../utils/format/dates';
 import { layOutDay, visibleMinutes } from '../../utils/schedule/dayLayout';
+import { usePracticeClock } from '../calendar/usePracticeClock';
 import { Text } from '../ui/Text';
 import { space, themedStyles } from '../ui/theme';
 import { AppointmentBlock } from './AppointmentBlock';
 import { FreeTime } from './FreeTime';
 import { GUTTER_WIDTH, placeOnTimeline } from './timelineScale';
-import { usePracticeClock } from './usePracticeClock';
 
 /** A column for each date, with blocks as tall as their duration and unavailable time greyed. */
 export function Timeline({ dates }: { dates: LocalDate[] }): ReactNode {

@@ -13,7 +13,7 @@ import { selectCurrency } from '../../redux/practice/selectors';
 import type { ScreenProps } from '../../types/navigation';
 import { FormScreen } from '../forms/FormScreen';
 import { useRecordForm } from '../forms/useRecordForm';
-import { MissingScreen } from '../navigation/screens';
+import { MissingScreen } from '../frame/screens';
 import { Column } from '../ui/Layout';
 import { TextField } from '../ui/TextField';
 import { Toggle } from '../ui/Toggle';

@@ -7,7 +7,7 @@ import { apiUrl } from '../../utils/device/apiUrl';
 import { shareLink, SHARING } from '../../utils/device/shareLink';
 import { ActionButton } from '../forms/ActionButton';
 import { useInstantSetting } from '../forms/useInstantSetting';
-import { StackScreen } from '../navigation/screens';
+import { StackScreen } from '../frame/screens';
 import { Card, Section } from '../ui/Card';
 import { Detail } from '../ui/Detail';
 import { Row } from '../ui/Layout';

@@ -5,7 +5,7 @@ import {
   describeCurrency,
   describeTimeZone,
   timeZoneChoices,
-} from '../../utils/format/places';
+} from '../../utils/format/regions';
 import type { Form } from '../forms/useForm';
 import { Chips } from '../ui/Chips';
 import { Field } from '../ui/Field';

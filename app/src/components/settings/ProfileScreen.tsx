@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useApi, useAppSelector } from '../../redux/hooks';
 import { selectPractitioner } from '../../redux/practice/selectors';
 import type { ScreenProps } from '../../types/navigation';
-import { describeTimeZone } from '../../utils/format/places';
+import { describeTimeZone } from '../../utils/format/regions';
 import { FormScreen } from '../forms/FormScreen';
 import { useForm } from '../forms/useForm';
 import { differences } from '../forms/useRecordForm';

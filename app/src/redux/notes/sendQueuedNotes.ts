@@ -9,13 +9,13 @@ import { signedIn } from '../session/slice';
 import type { Thunk } from '../state';
 import { foregroundChanged } from '../sync/connection';
 import { synced } from '../sync/records';
-import { noteShelved } from './slice';
-import { readShelf, shelveNote, unshelveNote } from './thunks';
+import { noteQueued } from './slice';
+import { loadUnsentNotes, queueNote, dequeueNote } from './thunks';
 
 const PAUSE_AFTER_FAILURE_MS = 2000;
 const FINAL_REFUSALS: ApiFailure['code'][] = ['invalid', 'malformed', 'too_large'];
 
-/** The note's id makes sending it twice harmless, so it leaves the shelf only once the server has it. */
+/** The note's id makes sending it twice harmless, so it leaves the device only once the server has it. */
 function sendNote(note: QueuedNote): Thunk {
   return async (dispatch, getState, { cache }) => {
     const { id, clientId, appointmentId, body, createdAt } = note;
@@ -24,17 +24,17 @@ function sendNote(note: QueuedNote): Thunk {
     ).then(noop, (error: ApiFailure) => error);
     if (failure && !FINAL_REFUSALS.includes(failure.code)) throw failure;
     // A refused id means that an earlier try arrived, and that the note has been deleted since.
-    if (failure && !failure.fields?.id) return dispatch(shelveNote({ ...note, refusal: failure.message }));
+    if (failure && !failure.fields?.id) return dispatch(queueNote({ ...note, refusal: failure.message }));
     // Cached first, or a restart without signal would show it nowhere.
     await cache.save(getState().records).catch(noop);
-    await dispatch(unshelveNote(id));
+    await dispatch(dequeueNote(id));
   };
 }
 
 function sendAll(): Thunk {
   return async (dispatch, getState) => {
-    // The shelf may hold notes from another tab, or some that an earlier read missed.
-    await dispatch(readShelf());
+    // Storage may hold notes from another tab, or some that an earlier read missed.
+    await dispatch(loadUnsentNotes());
     const { session, unsent } = getState();
     for (const note of sortedBy(unsent.queue, ({ createdAt }) => createdAt)) {
       if (getState().connection.offline || getState().session !== session) return;
@@ -47,7 +47,7 @@ export function sendQueuedNotes(startListening: StartListening): void {
   let running = false;
   let wanted = false;
   startListening({
-    matcher: isAnyOf(signedIn, synced, noteShelved, foregroundChanged),
+    matcher: isAnyOf(signedIn, synced, noteQueued, foregroundChanged),
     async effect(_, { dispatch, getState, condition }) {
       wanted = true;
       if (running) return;

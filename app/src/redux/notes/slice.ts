@@ -4,7 +4,7 @@ import type { NoteDraft, QueuedNote, UnsentNotes } from '../../types/notes';
 import { signedOut } from '../session/slice';
 
 interface UnsentState {
-  /** A copy of what is on the shelf. */
+  /** A copy of what the device has stored. */
   queue: QueuedNote[];
   /** By client. */
   drafts: Record<string, string>;
@@ -16,22 +16,22 @@ export const unsentSlice = createSlice({
   name: 'unsent',
   initialState,
   reducers: {
-    shelfRead(state, { payload }: PayloadAction<UnsentNotes>) {
+    unsentNotesLoaded(state, { payload }: PayloadAction<UnsentNotes>) {
       if (!isEqual(state.queue, payload.queue)) state.queue = payload.queue;
-      // What has been typed here since is newer than the shelf.
+      // What has been typed here since is newer than what is stored.
       for (const { clientId, body } of payload.drafts) state.drafts[clientId] ??= body;
     },
     draftTyped(state, { payload }: PayloadAction<NoteDraft>) {
       state.drafts[payload.clientId] = payload.body;
     },
-    noteShelved(state, { payload }: PayloadAction<QueuedNote>) {
+    noteQueued(state, { payload }: PayloadAction<QueuedNote>) {
       state.queue = [...state.queue.filter(({ id }) => id !== payload.id), payload];
     },
-    noteUnshelved(state, { payload }: PayloadAction<string>) {
+    noteDequeued(state, { payload }: PayloadAction<string>) {
       state.queue = state.queue.filter(({ id }) => id !== payload);
     },
   },
   extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
 });
 
-export const { shelfRead, draftTyped, noteShelved, noteUnshelved } = unsentSlice.actions;
+export const { unsentNotesLoaded, draftTyped, noteQueued, noteDequeued } = unsentSlice.actions;

@@ -3,17 +3,17 @@ import { isoOf } from '@wellness/core';
 import noop from 'lodash/noop';
 import type { NoteDraft, QueuedNote } from '../../types/notes';
 import type { RootState, Thunk } from '../state';
-import type { NoteShelf } from './noteShelf';
-import { draftTyped, noteShelved, noteUnshelved, shelfRead } from './slice';
+import { draftTyped, noteQueued, noteDequeued, unsentNotesLoaded } from './slice';
+import type { UnsentNoteStorage } from './unsentNoteStorage';
 
-/** The state follows the shelf only after the storage call has succeeded, and only for the same account. */
-function withShelf(
-  work: (shelf: NoteShelf, owner: string, state: () => RootState) => Promise<UnknownAction>,
+/** The state changes only after the storage call has succeeded, and only for the same account. */
+function withNoteStorage(
+  work: (noteStorage: UnsentNoteStorage, owner: string, state: () => RootState) => Promise<UnknownAction>,
 ): Thunk {
-  return async (dispatch, getState, { shelf }) => {
+  return async (dispatch, getState, { noteStorage }) => {
     const owner = getState().session.practitionerId;
     if (!owner) throw new Error('Sign in to continue.');
-    const action = await work(shelf, owner, getState);
+    const action = await work(noteStorage, owner, getState);
     if (getState().session.practitionerId === owner) dispatch(action);
   };
 }
@@ -30,30 +30,34 @@ function isLeftOver(draft: NoteDraft, queue: QueuedNote[], { records }: RootStat
   );
 }
 
-export function readShelf(): Thunk {
-  return withShelf(async (shelf, owner, state) => {
-    const { queue, drafts } = await shelf.read(owner);
+export function loadUnsentNotes(): Thunk {
+  return withNoteStorage(async (noteStorage, owner, state) => {
+    const { queue, drafts } = await noteStorage.read(owner);
     const leftOver = drafts.filter((draft) => isLeftOver(draft, queue, state()));
-    for (const draft of leftOver) shelf.putDraft(owner, { ...draft, body: '' }).catch(noop);
-    return shelfRead({ queue, drafts: drafts.filter((draft) => !leftOver.includes(draft)) });
+    for (const draft of leftOver) noteStorage.putDraft(owner, { ...draft, body: '' }).catch(noop);
+    return unsentNotesLoaded({ queue, drafts: drafts.filter((draft) => !leftOver.includes(draft)) });
   });
 }
 
-export function shelveNote(note: QueuedNote): Thunk {
-  return withShelf((shelf, owner) => shelf.putNote(owner, note).then(() => noteShelved(note)));
+export function queueNote(note: QueuedNote): Thunk {
+  return withNoteStorage((noteStorage, owner) =>
+    noteStorage.putNote(owner, note).then(() => noteQueued(note)),
+  );
 }
 
-export function unshelveNote(id: string): Thunk {
-  return withShelf((shelf, owner) => shelf.removeNote(owner, id).then(() => noteUnshelved(id)));
+export function dequeueNote(id: string): Thunk {
+  return withNoteStorage((noteStorage, owner) =>
+    noteStorage.removeNote(owner, id).then(() => noteDequeued(id)),
+  );
 }
 
 export function typeDraft(clientId: string, body: string): Thunk<void> {
-  return (dispatch, getState, { shelf }) => {
+  return (dispatch, getState, { noteStorage }) => {
     const draft = { clientId, body, typedAt: isoOf(Date.now()) };
     const owner = getState().session.practitionerId;
     dispatch(draftTyped(draft));
     // The text is still on the screen, and the next keystroke tries again.
-    if (owner) shelf.putDraft(owner, draft).catch(noop);
+    if (owner) noteStorage.putDraft(owner, draft).catch(noop);
   };
 }
 
@@ -62,7 +66,7 @@ export function writeNote(note: Pick<QueuedNote, 'clientId' | 'appointmentId' | 
   return async (dispatch, getState, { newId }) => {
     const { records, unsent } = getState();
     const clientName = records.clients[note.clientId]?.fullName ?? '';
-    await dispatch(shelveNote({ ...note, id: newId(), clientName, createdAt: isoOf(Date.now()) })).catch(
+    await dispatch(queueNote({ ...note, id: newId(), clientName, createdAt: isoOf(Date.now()) })).catch(
       () => {
         throw new Error('The note could not be stored on this device. Free some space and try again.');
       },

@@ -42,8 +42,11 @@ export function endSession(): Thunk {
 
 /** At the user's wish: nothing of the account stays on the device. */
 export function signOut(): Thunk {
-  return async (dispatch, getState, { shelf }) => {
+  return async (dispatch, getState, { noteStorage }) => {
     const { practitionerId } = getState().session;
-    await Promise.all([dispatch(endSession()), practitionerId && shelf.clear(practitionerId).catch(noop)]);
+    await Promise.all([
+      dispatch(endSession()),
+      practitionerId && noteStorage.clear(practitionerId).catch(noop),
+    ]);
   };
 }

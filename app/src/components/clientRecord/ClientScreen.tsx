@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
 import type { ScreenProps } from '../../types/navigation';
 import { formatDate } from '../../utils/format/dates';
+import { ContactButtons } from '../clients/ContactButtons';
 import { OnlineButton } from '../forms/OnlineButton';
-import { MissingScreen, StackScreen } from '../navigation/screens';
+import { MissingScreen, StackScreen } from '../frame/screens';
 import { NotesTimeline } from '../notes/NotesTimeline';
 import { Card } from '../ui/Card';
 import { Detail } from '../ui/Detail';
 import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { ClientAppointments } from './ClientAppointments';
-import { ContactButtons } from './ContactButtons';
 
 export function ClientScreen({ navigation, route }: ScreenProps<'Client'>): ReactNode {
   const { id } = route.params;

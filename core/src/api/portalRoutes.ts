@@ -9,13 +9,13 @@ import {
   publicPractice,
   publicSlotsQuery,
   slugParams,
-} from '../schemas/platform';
+} from '../schemas/portal';
 import type { RouteTable } from './routeSpec';
 
 const bySlug = { public: true, params: slugParams } as const;
 const byLink = { public: true, params: manageParams } as const;
 
-export const platformRoutes = {
+export const portalRoutes = {
   getPublicPractice: {
     ...bySlug,
     method: 'GET',

@@ -17,7 +17,7 @@ import { useAppSelector } from '../../redux/hooks';
 import { selectWorkingHours } from '../../redux/practice/selectors';
 import { useNow } from '../ui/useNow';
 
-export interface Diary {
+export interface FreeTimes {
   findSlots: (date: LocalDate, days: number) => number[];
   /** What speaks against a start time, if anything. */
   warningFor: (start: number) => string | undefined;
@@ -30,7 +30,7 @@ const heldBy = (appointment: Appointment): Interval =>
  * Runs the server's own rules on the synced records, so that offers need no request and follow other devices.
  * The server still has the last word.
  */
-export function useDiary(length: VisitLength, ownId: string): Diary {
+export function useFreeTimes(length: VisitLength, ownId: string): FreeTimes {
   const hours = useAppSelector(selectWorkingHours);
   const holders = useAppSelector(selectTimeHolders);
   const now = useNow();

@@ -19,7 +19,7 @@ interface Entry {
  * Unsent notes on the device, apart from the cache. Each has a key of its own, and nothing is ever written back
  * from a list, so neither a failed read nor a second tab can overwrite one.
  */
-export class NoteShelf {
+export class UnsentNoteStorage {
   private readonly inTurn = createTurns();
 
   constructor(private readonly storage: DeviceStorage) {}

@@ -5,7 +5,7 @@ import { selectAppointmentsOfClient } from '../../redux/appointments/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { useHistory } from '../../redux/sync/history';
 import { AppointmentRow } from '../appointments/AppointmentRow';
-import { HistoryNotice } from '../navigation/HistoryNotice';
+import { HistoryNotice } from '../frame/HistoryNotice';
 import { Section } from '../ui/Card';
 import { GrowingList } from '../ui/GrowingList';
 import { Text } from '../ui/Text';

@@ -5,7 +5,7 @@ import { selectClientName } from '../../redux/appointments/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { formatAgo, formatMoment } from '../../utils/format/dates';
 import { STATUS_LOOK } from '../appointments/statusLook';
-import { usePracticeClock } from '../schedule/usePracticeClock';
+import { usePracticeClock } from '../calendar/usePracticeClock';
 import { IconDisc, Pill } from '../ui/Badges';
 import type { IconName } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
