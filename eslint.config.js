@@ -16,6 +16,21 @@ function inOrder(root, names) {
   return paths.slice(0, -1).map((path, index) => forbid(path, ...paths.slice(index + 1)));
 }
 
+const SERVER_FLOORS = [
+  'base',
+  'accounts',
+  'practice',
+  'clients',
+  'schedule',
+  'records',
+  'messages',
+  'portal',
+  'sync',
+  'transfer',
+  'operations',
+];
+const BASE_FLOORS = ['database', 'transports', 'limits', 'runtime', 'outbox', 'synced', 'http'];
+
 const COMPONENT_FLOORS = [
   'ui',
   'frame',
@@ -41,6 +56,14 @@ const importDirection = [
   forbid('core/src', 'app', 'server'),
   forbid('server/src', 'app'),
   forbid('app/src', 'server'),
+  ...inOrder('server/src', SERVER_FLOORS),
+  ...inOrder('server/src/base', BASE_FLOORS),
+  // The files above the floors only wire them together, and those at the root of base are below its folders.
+  forbid('server/src/*/**/*', 'server/src/*.ts'),
+  forbid('server/src/base/*.ts', 'server/src/base/*/**/*'),
+  // Pages and API handlers call the same functions, never each other.
+  forbid('server/src/portal/pages/**/*', 'server/src/**/*[hH]andlers.ts'),
+  forbid('server/src/portal/*.ts', 'server/src/portal/pages/**/*'),
   ...inOrder('app/src', ['types', 'utils', 'redux', 'components']),
   ...inOrder('app/src/components', COMPONENT_FLOORS),
   forbid('app/src/components/ui', 'app/src/redux'),
@@ -77,6 +100,19 @@ export default defineConfig([
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: importDirection }],
+    },
+  },
+  {
+    files: ['server/src/base/database/migrations/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { group: ['../*', '@wellness/*'], message: 'Live code changes, and a migration must not.' },
+          ],
+        },
+      ],
     },
   },
   {

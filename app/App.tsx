@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { FaultBoundary } from './src/components/frame/FaultBoundary';
 import { Root } from './src/components/navigation/Root';
 import { ConfirmProvider } from './src/components/ui/Confirm';
 import { ThemeProvider } from './src/components/ui/ThemeProvider';
@@ -24,7 +25,9 @@ export function App(): ReactNode {
       <SafeAreaProvider>
         <ThemeProvider>
           <ConfirmProvider>
-            <Root />
+            <FaultBoundary>
+              <Root />
+            </FaultBoundary>
           </ConfirmProvider>
         </ThemeProvider>
       </SafeAreaProvider>

@@ -6,6 +6,7 @@ const COMPILED = [
   'expo',
   '@expo',
   '@react-navigation',
+  'react-error-boundary',
   'react-redux',
   'immer',
   '@reduxjs',

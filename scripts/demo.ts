@@ -1,9 +1,9 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { openDatabase } from '../server/src/database/openDatabase';
+import { openDatabase } from '../server/src/base/database/openDatabase';
+import { readSettings } from '../server/src/base/settings';
 import { serve } from '../server/src/serve';
-import { readSettings } from '../server/src/settings';
 import { DIST } from './buildIfStale';
 import { addSamplePractice, SAMPLE_PASSWORD } from './sample/samplePractice';
 

@@ -9,19 +9,15 @@ import {
   type AppointmentStatus,
   type HoursRule,
 } from '@wellness/core';
-import { hashPassword } from '../../server/src/accounts/secrets';
-import type {
-  ActivityRow,
-  AppointmentRow,
-  ClientRow,
-  Database,
-  NoteRow,
-  OwnedRow,
-  OwnedTables,
-  ServiceRow,
-} from '../../server/src/database/tables';
-import { newSlug } from '../../server/src/practitioner/slug';
-import { insertPractitioner } from '../../server/src/practitioner/store';
+import { insertPractitioner } from '../../server/src/accounts/practitioners';
+import type { Database } from '../../server/src/base/database/tables';
+import { hashPassword } from '../../server/src/base/secrets';
+import type { ClientRow } from '../../server/src/clients/clients';
+import type { ActivityRow } from '../../server/src/messages/activity';
+import type { ServiceRow } from '../../server/src/practice/services';
+import { newSlug } from '../../server/src/practice/slug';
+import type { NoteRow } from '../../server/src/records/notes';
+import type { AppointmentRow } from '../../server/src/schedule/appointments';
 import { Random } from './random';
 import * as words from './words';
 
@@ -73,7 +69,7 @@ class Sample {
       this.fillDay(day);
   }
 
-  private owned(): OwnedRow {
+  private owned(): { id: string; practitionerId: string; stamp: number } {
     return { id: this.random.id(), practitionerId: this.practitionerId, stamp: 1 };
   }
 
@@ -157,7 +153,7 @@ class Sample {
       detail: requested ? 'requested' : null,
       at: bookedAt,
       actor: requested ? 'client' : 'practitioner',
-      read: Number(!requested),
+      read: requested ? 0 : 1,
     });
     if (status !== 'completed') return;
 
@@ -188,33 +184,22 @@ export async function addSamplePractice(
 ): Promise<string> {
   const passwordHash = await hashPassword(SAMPLE_PASSWORD);
   return db.transaction().execute(async (transaction) => {
-    const practitioner = await insertPractitioner(transaction, { email, passwordHash, createdAt: now });
-    if (!practitioner) throw new Error(`${email} already has an account.`);
-    const profile = {
+    const practitioner = await insertPractitioner(transaction, {
+      email,
+      passwordHash,
+      createdAt: now,
       displayName: 'Maya Okafor',
       practiceType: 'massage',
       timeZone: TIME_ZONE,
       currency: 'GBP',
-    } as const;
-    await transaction
-      .updateTable('practitioners')
-      .set({
-        ...profile,
-        weeklyHours: JSON.stringify(RULES),
-        changeCounter: 1,
-        bookingSlug: newSlug(profile.displayName),
-      })
-      .where('id', '=', practitioner.id)
-      .execute();
+      weeklyHours: JSON.stringify(RULES),
+      changeCounter: 1,
+      bookingSlug: newSlug('Maya Okafor'),
+    });
+    if (!practitioner) throw new Error(`${email} already has an account.`);
 
     const sample = new Sample(new Random(`${seed} ${email}`), practitioner.id, now, size);
-    for (const table of [
-      'services',
-      'clients',
-      'appointments',
-      'progressNotes',
-      'activity',
-    ] satisfies (keyof OwnedTables)[]) {
+    for (const table of ['services', 'clients', 'appointments', 'progressNotes', 'activity'] as const) {
       for (let first = 0; first < sample[table].length; first += ROWS_PER_INSERT) {
         await transaction
           .insertInto(table)

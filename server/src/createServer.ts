@@ -1,19 +1,23 @@
 import compress from '@fastify/compress';
+import { routes } from '@wellness/core';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
-import type { Context } from './context';
+import { authenticate } from './accounts/sessions';
+import { BackgroundJobs } from './backgroundJobs';
+import { addGuards } from './base/http/guards';
+import { loggerOptions, logRequests, type LogStream } from './base/http/logging';
+import { mountApi } from './base/http/mountApi';
+import { sendError } from './base/http/sendError';
+import { serveWebApp } from './base/http/webApp';
+import { MAX_BODY_KB } from './base/limits/sizes';
+import { ChangeFeed } from './base/runtime/changeFeed';
+import type { Context } from './base/runtime/context';
+import { HeavyWork } from './base/runtime/heavyWork';
+import { relayChanges } from './base/runtime/postgresRelay';
 import { handlers } from './handlers';
-import { addGuards } from './http/guards';
-import { loggerOptions, logRequests, type LogStream } from './http/logging';
-import { mountApi } from './http/mountApi';
-import { sendError } from './http/sendError';
-import { serveWebApp } from './http/webApp';
-import { BackgroundJobs } from './jobs/backgroundJobs';
-import { MAX_BODY_KB } from './limits/sizes';
-import { mountPages } from './pages/mountPages';
-import { ChangeFeed } from './sync/changeFeed';
-import { relayChanges } from './sync/postgresRelay';
+import { followUp } from './messages/followUp';
+import { mountPages } from './portal/pages/mountPages';
 
-export interface ServerParts extends Omit<Context, 'changes' | 'publicUrl' | 'wakeOutbox'> {
+export interface ServerParts extends Pick<Context, 'db' | 'now' | 'settings' | 'mailer' | 'pushSender'> {
   /** The folder with the app's web build. */
   webRoot: string;
   logStream?: LogStream;
@@ -37,11 +41,13 @@ export async function createServer({ webRoot, logStream, ...parts }: ServerParts
   const context: Context = {
     ...parts,
     changes: new ChangeFeed(),
+    heavyWork: new HeavyWork(),
+    followUp,
     publicUrl: () => settings.publicUrl ?? server.listeningOrigin,
     wakeOutbox: () => jobs.wakeOutbox(),
   };
   const jobs = new BackgroundJobs(context, server.log);
-  server.decorate('jobs', jobs);
+  server.decorate('jobs', jobs).decorate('context', context);
   server.addHook('onListen', async () => jobs.start());
   server.addHook('onClose', () => jobs.stop());
   server.addHook('preClose', async () => {
@@ -56,7 +62,9 @@ export async function createServer({ webRoot, logStream, ...parts }: ServerParts
   server.setErrorHandler(sendError);
   await addGuards(server, settings);
   await server.register(compress, { threshold: 4096, globalDecompression: false });
-  await server.register((api) => mountApi(api, context, handlers), { prefix: '/api' });
+  await server.register((api) => mountApi(api, context, { routes, handlers, authenticate }), {
+    prefix: '/api',
+  });
   await server.register((pages) => mountPages(pages, context), { prefix: '/book' });
   await serveWebApp(server, webRoot);
   return server;

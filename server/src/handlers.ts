@@ -1,33 +1,35 @@
-import { accountHandlers } from './accounts/handlers';
-import { activityHandlers } from './activity/handlers';
-import { alertHandlers } from './alerts/handlers';
-import { appointmentHandlers } from './appointments/handlers';
-import { availabilityHandlers } from './availability/handlers';
+import { passwordHandlers } from './accounts/passwordHandlers';
+import { signInHandlers } from './accounts/signInHandlers';
+import type { Handlers } from './base/http/handler';
 import { clientHandlers } from './clients/handlers';
-import { departureHandlers } from './departure/handlers';
-import type { Handlers } from './http/handler';
-import { noteHandlers } from './notes/handlers';
-import { passwordHandlers } from './passwords/handlers';
-import { platformHandlers } from './platform/handlers';
-import { practitionerHandlers } from './practitioner/handlers';
-import { serviceHandlers } from './services/handlers';
+import { activityHandlers } from './messages/activityHandlers';
+import { alertHandlers } from './messages/alertHandlers';
+import { operationHandlers } from './operations/handlers';
+import { portalHandlers } from './portal/handlers';
+import { profileHandlers } from './practice/profileHandlers';
+import { serviceHandlers } from './practice/serviceHandlers';
+import { timeOffHandlers } from './practice/timeOffHandlers';
+import { weeklyHoursHandlers } from './practice/weeklyHoursHandlers';
+import { noteHandlers } from './records/noteHandlers';
+import { scheduleHandlers } from './schedule/handlers';
 import { syncHandlers } from './sync/handlers';
-import { timeOffHandlers } from './timeOff/handlers';
+import { transferHandlers } from './transfer/handlers';
 
 export const handlers: Handlers = {
   health: async () => ({ status: 'ok' }),
-  ...accountHandlers,
-  ...practitionerHandlers,
-  ...availabilityHandlers,
+  ...signInHandlers,
+  ...passwordHandlers,
+  ...profileHandlers,
+  ...weeklyHoursHandlers,
+  ...timeOffHandlers,
   ...serviceHandlers,
   ...clientHandlers,
-  ...appointmentHandlers,
-  ...timeOffHandlers,
+  ...scheduleHandlers,
   ...noteHandlers,
   ...activityHandlers,
-  ...passwordHandlers,
-  ...departureHandlers,
   ...alertHandlers,
-  ...platformHandlers,
+  ...portalHandlers,
   ...syncHandlers,
+  ...transferHandlers,
+  ...operationHandlers,
 };

@@ -1,11 +1,11 @@
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { version } from '../../package.json';
-import { backUp } from './backups/backUp';
-import { afterPostgresRestore, restore } from './backups/restore';
-import { moveToPostgres } from './database/moveToPostgres';
+import { readSettings, type Settings } from './base/settings';
+import { backUp } from './operations/backups/backUp';
+import { afterPostgresRestore, restore } from './operations/backups/restore';
+import { moveToPostgres } from './operations/moveToPostgres';
 import { serve } from './serve';
-import { readSettings, type Settings } from './settings';
 
 const HELP = `Usage: wellness-server [command]
 

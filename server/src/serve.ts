@@ -1,8 +1,8 @@
-import { createPushSender } from './alerts/fcm';
+import { openDatabase } from './base/database/openDatabase';
+import type { Settings } from './base/settings';
+import { createPushSender } from './base/transports/fcm';
+import { createMailer } from './base/transports/mailer';
 import { createServer } from './createServer';
-import { openDatabase } from './database/openDatabase';
-import { createMailer } from './mail/mailer';
-import type { Settings } from './settings';
 
 /** Gives the address, and runs the server until the process is told to stop. */
 export async function serve(settings: Settings, webRoot: string): Promise<string> {

@@ -2,8 +2,8 @@ import { DAY_MS } from '@wellness/core';
 import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { backUp } from '../src/backups/backUp';
-import { restore } from '../src/backups/restore';
+import { backUp } from '../src/operations/backups/backUp';
+import { restore } from '../src/operations/backups/restore';
 import { newPractice, ONLINE, PASSWORD } from './support/apiClient';
 import { monday, SQLITE, startPractice, startServer } from './support/testServer';
 

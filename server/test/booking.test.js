@@ -59,6 +59,33 @@ test('the database itself refuses an overlap', async () => {
   ).rejects.toThrow(/overlap/);
 });
 
+test('the database itself refuses a move or a revival that overlaps', async () => {
+  const { api, db, book } = await startPractice();
+  const cancelled = await api.setAppointmentStatus({
+    id: (await book(monday('10:00'))).id,
+    version: 1,
+    status: 'cancelled',
+  });
+  const [first, second] = [await book(monday('10:00')), await book(monday('11:00'))];
+  const update = ({ id }, values) =>
+    db.updateTable('appointments').set(values).where('id', '=', id).execute();
+  await expect(update(second, { startsAt: Date.parse(first.startsAt) + 60_000 })).rejects.toThrow(/overlap/);
+  await expect(update(cancelled, { status: 'confirmed' })).rejects.toThrow(/overlap/);
+});
+
+test.each([
+  ['completed', '08:00'],
+  ['no_show', '07:00'],
+])('after a visit under way is marked %s, the first slot is at %s', async (status, first) => {
+  const practice = await startPractice({ rules: everyDay('07:00', '12:00') });
+  await practice.api.setAppointmentStatus({
+    id: (await practice.book(monday('07:00'))).id,
+    version: 1,
+    status,
+  });
+  expect((await startsOn(practice))[0]).toBe(monday(first));
+});
+
 test('a repeated create returns the stored appointment', async () => {
   const { api, book } = await startPractice();
   const id = crypto.randomUUID();

@@ -1,6 +1,6 @@
 import { routes } from '@wellness/core';
 import { expect, test } from 'vitest';
-import { readSettings } from '../src/settings';
+import { readSettings } from '../src/base/settings';
 import { startPractice, startServer } from './support/testServer';
 
 test('text is tidied before it is checked', async () => {

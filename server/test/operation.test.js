@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { readSettings } from '../src/settings';
+import { readSettings } from '../src/base/settings';
 import { ONLINE, PASSWORD } from './support/apiClient';
 import { monday, SQLITE, startPractice, startServer } from './support/testServer';
 

@@ -1,6 +1,13 @@
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
-import { routes, type RouteArguments, type RouteName, type RouteReply, type RouteSpec } from '@wellness/core';
+import {
+  routes,
+  type RecordChanges,
+  type RouteArguments,
+  type RouteName,
+  type RouteReply,
+  type RouteSpec,
+} from '@wellness/core';
 import type { ApiFailure, ApiResult } from '../types/api';
 import type { ApiSession } from '../utils/http/apiSession';
 import { syncFailed, syncRequested } from './sync/connection';
@@ -31,10 +38,12 @@ const sendAndStore: BaseQueryFn<ApiCall, unknown, ApiFailure> = async (
     dispatch(syncRequested());
   }
   if (result.error) return result;
-  if (stores)
-    dispatch(recordsChanged({ changes: { [stores]: (result.data as Page).items ?? [result.data] } }));
   if (removes) dispatch(recordsChanged({ deleted: { [removes]: [(routeArguments as { id: string }).id] } }));
-  return result;
+  if (!stores) return result;
+  const { changes = {}, deleted, ...data } = result.data as Page & Partial<RecordChanges>;
+  const records = [...(changes[stores] ?? []), ...(data.items ?? [data])];
+  dispatch(recordsChanged({ changes: { ...changes, [stores]: records }, deleted }));
+  return { data };
 };
 
 export const api = createApi({

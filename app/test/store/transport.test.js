@@ -33,3 +33,29 @@ test.each([200, 401, 502])(
     expect((await send('refresh', { refreshToken: 'x' })).error.code).toBe('unreachable');
   },
 );
+
+test.each(['health', 'exportAccount'])(
+  'a refusal of %s with an unknown code keeps its message',
+  async (name) => {
+    const refusal = { code: 'payment_needed', message: 'Renew your plan.' };
+    const { send } = await serverThat((_, response) =>
+      response.writeHead(402, { 'content-type': 'application/json' }).end(JSON.stringify(refusal)),
+    );
+    expect((await send(name, {})).error).toEqual(refusal);
+  },
+);
+
+test.each([
+  [
+    'a proxy’s page',
+    (response) => response.writeHead(200, { 'content-type': 'text/html' }).end('<h1>Hotel</h1>'),
+  ],
+  [
+    'cut short',
+    (response) =>
+      response.writeHead(200, { 'content-type': 'application/json' }).write('{"cl', () => response.destroy()),
+  ],
+])('a download that is %s is no download', async (_, respond) => {
+  const { send } = await serverThat((_request, response) => respond(response));
+  expect((await send('exportAccount', {})).error.code).toBe('unreachable');
+});

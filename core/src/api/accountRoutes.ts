@@ -74,7 +74,8 @@ export const accountRoutes = {
   exportAccount: {
     method: 'GET',
     path: '/account/export',
-    summary: 'Fetch every record of the practice',
+    summary: 'Download every record of the practice',
+    givesFile: { name: 'my-practice.json', type: 'application/json' },
     status: 200,
     reply: recordLists,
   },

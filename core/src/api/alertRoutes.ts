@@ -1,10 +1,6 @@
 import { readInput } from '../schemas/activity';
-import {
-  deviceTokenInput,
-  deviceTokenKey,
-  notificationPrefsInput,
-  notificationPrefsRecord,
-} from '../schemas/alerts';
+import { deviceTokenInput, deviceTokenKey, notificationPrefsInput } from '../schemas/alerts';
+import { givesRecord, givesWritten } from './recordReplies';
 import type { RouteTable } from './routeSpec';
 
 export const alertRoutes = {
@@ -34,7 +30,7 @@ export const alertRoutes = {
     path: '/notification-prefs',
     summary: 'Fetch the alert settings',
     status: 200,
-    reply: notificationPrefsRecord,
+    ...givesRecord('notificationPrefs'),
   },
   updateNotificationPrefs: {
     method: 'PUT',
@@ -42,7 +38,6 @@ export const alertRoutes = {
     summary: 'Change the alert settings',
     body: notificationPrefsInput,
     status: 200,
-    reply: notificationPrefsRecord,
-    stores: 'notificationPrefs',
+    ...givesWritten('notificationPrefs'),
   },
 } as const satisfies RouteTable;

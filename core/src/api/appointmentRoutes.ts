@@ -1,14 +1,13 @@
-import { activityRecord } from '../schemas/activity';
 import {
   appointmentInput,
   appointmentPatch,
-  appointmentRecord,
   appointmentsQuery,
   slotsQuery,
   slotsReply,
   statusInput,
 } from '../schemas/appointment';
-import { idParams, listOf, pageQuery } from '../schemas/fields';
+import { idParams, pageQuery } from '../schemas/fields';
+import { givesList, givesRecord, givesWritten } from './recordReplies';
 import type { RouteTable } from './routeSpec';
 
 export const appointmentRoutes = {
@@ -26,8 +25,7 @@ export const appointmentRoutes = {
     summary: 'List appointments in order of start',
     query: appointmentsQuery,
     status: 200,
-    reply: listOf(appointmentRecord),
-    stores: 'appointments',
+    ...givesList('appointments'),
   },
   getAppointment: {
     method: 'GET',
@@ -35,8 +33,7 @@ export const appointmentRoutes = {
     summary: 'Fetch an appointment',
     params: idParams,
     status: 200,
-    reply: appointmentRecord,
-    stores: 'appointments',
+    ...givesRecord('appointments'),
   },
   createAppointment: {
     method: 'POST',
@@ -44,9 +41,8 @@ export const appointmentRoutes = {
     summary: 'Book an appointment',
     body: appointmentInput,
     status: 201,
-    reply: appointmentRecord,
+    ...givesWritten('appointments'),
     errors: ['overlap', 'outside_availability'],
-    stores: 'appointments',
   },
   updateAppointment: {
     method: 'PATCH',
@@ -55,9 +51,8 @@ export const appointmentRoutes = {
     params: idParams,
     body: appointmentPatch,
     status: 200,
-    reply: appointmentRecord,
+    ...givesWritten('appointments'),
     errors: ['version_conflict', 'invalid_transition', 'overlap', 'outside_availability'],
-    stores: 'appointments',
   },
   setAppointmentStatus: {
     method: 'POST',
@@ -66,9 +61,8 @@ export const appointmentRoutes = {
     params: idParams,
     body: statusInput,
     status: 200,
-    reply: appointmentRecord,
+    ...givesWritten('appointments'),
     errors: ['version_conflict', 'invalid_transition'],
-    stores: 'appointments',
   },
   listActivity: {
     method: 'GET',
@@ -76,6 +70,6 @@ export const appointmentRoutes = {
     summary: 'List activity, newest first',
     query: pageQuery,
     status: 200,
-    reply: listOf(activityRecord),
+    ...givesList('activity'),
   },
 } as const satisfies RouteTable;

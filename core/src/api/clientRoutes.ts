@@ -1,6 +1,7 @@
-import { clientInput, clientPatch, clientRecord } from '../schemas/client';
-import { idParams, listOf, pageQuery } from '../schemas/fields';
-import { noteInput, notePatch, noteRecord, notesQuery } from '../schemas/progressNote';
+import { clientInput, clientPatch } from '../schemas/client';
+import { idParams, pageQuery } from '../schemas/fields';
+import { noteInput, notePatch, notesQuery } from '../schemas/progressNote';
+import { givesList, givesRecord, givesWritten } from './recordReplies';
 import type { RouteTable } from './routeSpec';
 
 export const clientRoutes = {
@@ -10,8 +11,7 @@ export const clientRoutes = {
     summary: 'Add a client',
     body: clientInput,
     status: 201,
-    reply: clientRecord,
-    stores: 'clients',
+    ...givesWritten('clients'),
   },
   listClients: {
     method: 'GET',
@@ -19,7 +19,7 @@ export const clientRoutes = {
     summary: 'List clients',
     query: pageQuery,
     status: 200,
-    reply: listOf(clientRecord),
+    ...givesList('clients'),
   },
   getClient: {
     method: 'GET',
@@ -27,8 +27,7 @@ export const clientRoutes = {
     summary: 'Fetch a client',
     params: idParams,
     status: 200,
-    reply: clientRecord,
-    stores: 'clients',
+    ...givesRecord('clients'),
   },
   updateClient: {
     method: 'PATCH',
@@ -37,9 +36,8 @@ export const clientRoutes = {
     params: idParams,
     body: clientPatch,
     status: 200,
-    reply: clientRecord,
+    ...givesWritten('clients'),
     errors: ['version_conflict'],
-    stores: 'clients',
   },
   deleteClient: {
     method: 'DELETE',
@@ -56,8 +54,7 @@ export const clientRoutes = {
     summary: 'List a client’s notes, newest first',
     query: notesQuery,
     status: 200,
-    reply: listOf(noteRecord),
-    stores: 'progressNotes',
+    ...givesList('progressNotes'),
   },
   getNote: {
     method: 'GET',
@@ -65,8 +62,7 @@ export const clientRoutes = {
     summary: 'Fetch a note',
     params: idParams,
     status: 200,
-    reply: noteRecord,
-    stores: 'progressNotes',
+    ...givesRecord('progressNotes'),
   },
   createNote: {
     method: 'POST',
@@ -74,8 +70,7 @@ export const clientRoutes = {
     summary: 'Add a note',
     body: noteInput,
     status: 201,
-    reply: noteRecord,
-    stores: 'progressNotes',
+    ...givesWritten('progressNotes'),
   },
   updateNote: {
     method: 'PATCH',
@@ -84,9 +79,8 @@ export const clientRoutes = {
     params: idParams,
     body: notePatch,
     status: 200,
-    reply: noteRecord,
+    ...givesWritten('progressNotes'),
     errors: ['version_conflict'],
-    stores: 'progressNotes',
   },
   deleteNote: {
     method: 'DELETE',

@@ -1,8 +1,9 @@
-import { availabilityInput, availabilityRecord } from '../schemas/availability';
-import { idParams, listOf } from '../schemas/fields';
-import { practitionerPatch, practitionerRecord } from '../schemas/practitioner';
-import { serviceInput, servicePatch, serviceRecord } from '../schemas/service';
-import { timeOffInput, timeOffPatch, timeOffRecord } from '../schemas/timeOff';
+import { availabilityInput } from '../schemas/availability';
+import { idParams, pageQuery } from '../schemas/fields';
+import { practitionerPatch } from '../schemas/practitioner';
+import { serviceInput, servicePatch } from '../schemas/service';
+import { timeOffInput, timeOffPatch } from '../schemas/timeOff';
+import { givesList, givesRecord, givesWritten } from './recordReplies';
 import type { RouteTable } from './routeSpec';
 
 export const practiceRoutes = {
@@ -11,7 +12,7 @@ export const practiceRoutes = {
     path: '/practitioner',
     summary: 'Fetch the profile',
     status: 200,
-    reply: practitionerRecord,
+    ...givesRecord('practitioner'),
   },
   updatePractitioner: {
     method: 'PATCH',
@@ -19,15 +20,14 @@ export const practiceRoutes = {
     summary: 'Change the profile',
     body: practitionerPatch,
     status: 200,
-    reply: practitionerRecord,
-    stores: 'practitioner',
+    ...givesWritten('practitioner'),
   },
   getAvailability: {
     method: 'GET',
     path: '/availability',
     summary: 'Fetch the weekly hours',
     status: 200,
-    reply: availabilityRecord,
+    ...givesRecord('availability'),
   },
   replaceAvailability: {
     method: 'PUT',
@@ -35,15 +35,15 @@ export const practiceRoutes = {
     summary: 'Replace the weekly hours',
     body: availabilityInput,
     status: 200,
-    reply: availabilityRecord,
-    stores: 'availability',
+    ...givesWritten('availability'),
   },
   listTimeOff: {
     method: 'GET',
     path: '/time-off',
-    summary: 'List time off',
+    summary: 'List time off in order of start',
+    query: pageQuery,
     status: 200,
-    reply: listOf(timeOffRecord),
+    ...givesList('timeOff'),
   },
   createTimeOff: {
     method: 'POST',
@@ -51,8 +51,7 @@ export const practiceRoutes = {
     summary: 'Add time off. No appointment is cancelled',
     body: timeOffInput,
     status: 201,
-    reply: timeOffRecord,
-    stores: 'timeOff',
+    ...givesWritten('timeOff'),
   },
   updateTimeOff: {
     method: 'PATCH',
@@ -61,8 +60,7 @@ export const practiceRoutes = {
     params: idParams,
     body: timeOffPatch,
     status: 200,
-    reply: timeOffRecord,
-    stores: 'timeOff',
+    ...givesWritten('timeOff'),
   },
   deleteTimeOff: {
     method: 'DELETE',
@@ -77,7 +75,7 @@ export const practiceRoutes = {
     path: '/services',
     summary: 'List services, archived ones too',
     status: 200,
-    reply: listOf(serviceRecord),
+    ...givesList('services'),
   },
   createService: {
     method: 'POST',
@@ -85,8 +83,7 @@ export const practiceRoutes = {
     summary: 'Add a service',
     body: serviceInput,
     status: 201,
-    reply: serviceRecord,
-    stores: 'services',
+    ...givesWritten('services'),
   },
   updateService: {
     method: 'PATCH',
@@ -95,9 +92,7 @@ export const practiceRoutes = {
     params: idParams,
     body: servicePatch,
     status: 200,
-    reply: serviceRecord,
-
-    stores: 'services',
+    ...givesWritten('services'),
   },
   deleteService: {
     method: 'DELETE',

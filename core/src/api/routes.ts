@@ -45,6 +45,14 @@ export type Parsed<N extends RouteName, P extends Part> =
   Routes[N] extends Record<P, infer S> ? z.output<S> : undefined;
 
 /** A caller's path, query and body fields in one object. */
-export type RouteArguments<N extends RouteName> = Sent<N, 'params'> & Sent<N, 'query'> & Sent<N, 'body'>;
+export type RouteArguments<N extends RouteName> = Sent<N, 'params'> &
+  Sent<N, 'query'> &
+  Sent<N, 'body'> &
+  (Routes[N] extends { takesFile: object } ? { file: Uint8Array } : unknown);
 
-export type RouteReply<N extends RouteName> = Routes[N] extends { reply: infer S } ? z.output<S> : void;
+/** A file reaches its caller as text. */
+export type RouteReply<N extends RouteName> = Routes[N] extends { givesFile: object }
+  ? string
+  : Routes[N] extends { reply: infer S }
+    ? z.output<S>
+    : void;

@@ -27,7 +27,10 @@ export function isCurrency(code: string): boolean {
 }
 
 export function minorDigits(currency: string): number {
-  const digits = digitsByCode.get(currency);
-  if (digits === undefined) throw new RangeError(`Unknown currency: ${currency}`);
-  return digits;
+  // A newer server may allow a currency that this app's table lacks.
+  return (
+    digitsByCode.get(currency) ??
+    new Intl.NumberFormat('en', { style: 'currency', currency }).resolvedOptions().maximumFractionDigits ??
+    2
+  );
 }

@@ -1,34 +1,25 @@
 import * as z from 'zod';
-import { activityRecord } from './activity';
-import { notificationPrefsRecord } from './alerts';
-import { appointmentRecord } from './appointment';
-import { availabilityRecord } from './availability';
-import { clientRecord } from './client';
+import { RECORDS, RESOURCES, type Resource, type SchemaOf } from '../records';
 import { wholeNumber } from './fields';
-import { practitionerRecord } from './practitioner';
-import { noteRecord } from './progressNote';
-import { serviceRecord } from './service';
-import { timeOffRecord } from './timeOff';
 
-/** A snapshot reaches this far back. */
-export const SYNC_WINDOW_DAYS = 90;
 export const MAX_SYNC_WAIT_S = 25;
 
-export const recordLists = z.object({
-  practitioner: z.array(practitionerRecord),
-  availability: z.array(availabilityRecord),
-  notificationPrefs: z.array(notificationPrefsRecord),
-  timeOff: z.array(timeOffRecord),
-  services: z.array(serviceRecord),
-  clients: z.array(clientRecord),
-  progressNotes: z.array(noteRecord),
-  appointments: z.array(appointmentRecord),
-  activity: z.array(activityRecord),
-});
+export const recordLists = z.object(
+  Object.fromEntries(RESOURCES.map((resource) => [resource, z.array(RECORDS[resource].schema)])) as {
+    [R in Resource]: z.ZodArray<SchemaOf<R>>;
+  },
+);
 
-export const RESOURCES = recordLists.keyof().options;
-export type Resource = (typeof RESOURCES)[number];
-export type RecordOf<R extends Resource> = z.infer<typeof recordLists>[R][number];
+/** Records and deleted ids, by resource. */
+export const recordChanges = z.object({
+  changes: recordLists.partial(),
+  deleted: z.object(
+    Object.fromEntries(RESOURCES.map((resource) => [resource, z.array(z.guid()).optional()])) as {
+      [R in Resource]: z.ZodOptional<z.ZodArray<z.ZodGUID>>;
+    },
+  ),
+});
+export type RecordChanges = z.infer<typeof recordChanges>;
 
 export const syncQuery = z.object({
   cursor: z.string().max(200).optional(),
@@ -40,9 +31,8 @@ export const syncQuery = z.object({
 
 export const syncReply = z.object({
   cursor: z.string(),
-  hasMore: z.boolean(),
-  reset: z.boolean(),
-  changes: recordLists.partial(),
-  deleted: z.partialRecord(recordLists.keyof(), z.array(z.guid())),
+  hasMore: z.boolean().describe('This is one page of several. Call again with its cursor.'),
+  reset: z.boolean().describe('This is the first page of a snapshot.'),
+  ...recordChanges.shape,
 });
 export type SyncReply = z.infer<typeof syncReply>;

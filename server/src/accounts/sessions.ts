@@ -1,19 +1,16 @@
 import { DAY_MS, HOUR_MS, type SignInReply } from '@wellness/core';
-import type { Context } from '../context';
-import { precompiled } from '../database/precompiled';
-import type { Database, PractitionerRow } from '../database/tables';
-import { Refusal } from '../http/refusal';
-import { getPractitioner, isNew } from '../practitioner/store';
-import { writePractice, type Write } from '../sync/writePractice';
-import { hashToken, newToken } from './secrets';
+import type { PractitionerRow } from '../base/database/practitioners';
+import { precompiled } from '../base/database/precompiled';
+import type { Database } from '../base/database/tables';
+import type { Caller } from '../base/http/handler';
+import { Refusal } from '../base/refusal';
+import type { Context } from '../base/runtime/context';
+import { writePractice, type Write } from '../base/runtime/writePractice';
+import { hashToken, newToken } from '../base/secrets';
+import { getPractitioner, isNew } from './practitioners';
 
 const ACCESS_LIFETIME_MS = HOUR_MS;
-const REFRESH_LIFETIME_MS = 90 * DAY_MS;
-
-export interface Caller {
-  practitionerId: string;
-  sessionId: string;
-}
+export const REFRESH_LIFETIME_MS = 90 * DAY_MS;
 
 const signedOut = (): Refusal => new Refusal('unauthorized', 'Sign in to continue.');
 
@@ -106,18 +103,4 @@ export async function endAllSessions({ db, practitionerId }: Write, { except = '
     .where('id', '<>', except)
     .execute();
   await db.deleteFrom('passwordResets').where('practitionerId', '=', practitionerId).execute();
-}
-
-export async function removeExpiredTokens({ db, now }: Context): Promise<void> {
-  await db
-    .deleteFrom('tokens')
-    .where('createdAt', '<=', now() - REFRESH_LIFETIME_MS)
-    .execute();
-  await db
-    .deleteFrom('sessions')
-    .where(({ not, exists, selectFrom }) =>
-      not(exists(selectFrom('tokens').select('sessionId').whereRef('sessionId', '=', 'sessions.id'))),
-    )
-    .execute();
-  await db.deleteFrom('passwordResets').where('expiresAt', '<=', now()).execute();
 }

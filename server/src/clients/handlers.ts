@@ -1,31 +1,30 @@
-import { LIST_START, pageOf, positionOf } from '../database/paging';
-import type { Handlers } from '../http/handler';
-import { writePractice } from '../sync/writePractice';
-import { addClient } from './addClient';
-import { deleteClient } from './deleteClient';
-import { clientOf, clients, clientsPage } from './store';
+import { LIST_START, positionOf, rowsAfter } from '../base/database/paging';
+import type { Handlers } from '../base/http/handler';
+import { LIST_ROWS, listPage } from '../base/http/listPage';
+import { writePractice } from '../base/runtime/writePractice';
+import { addClient, clients } from './clients';
 
 export const clientHandlers = {
   createClient: (call) =>
-    writePractice(call, async (write) =>
-      clientOf(await clients.createOnce(write, call.body.id, () => addClient(write, call.body))),
+    writePractice(call, (write) =>
+      clients.createOnce(write, call.body.id, () => addClient(write, call.body)),
     ),
 
-  listClients: async ({ db, practitionerId, query }) =>
-    pageOf(
-      await clientsPage(db, { practitionerId, ...positionOf(query.cursor, LIST_START) }),
-      (row) => row.createdAt,
-      clientOf,
+  listClients: (call) =>
+    listPage(call, clients, 'createdAt', () =>
+      rowsAfter(
+        clients.select(call),
+        'createdAt',
+        positionOf(call.query.cursor, LIST_START),
+        LIST_ROWS,
+      ).execute(),
     ),
 
-  getClient: async (call) => clientOf(await clients.get(call, call.params.id)),
+  getClient: async (call) => clients.recordOf(await clients.get(call, call.params.id)),
 
   updateClient: (call) =>
     writePractice(call, async (write) => {
-      const client = await clients.get(write, call.params.id);
-      clients.checkVersion(client, call.body.version);
-      return clientOf(await clients.update(write, client, { ...call.body, version: client.version + 1 }));
+      const client = await clients.get(write, call.params.id, call.body.version);
+      return clients.recordOf(await clients.revise(write, client, call.body));
     }),
-
-  deleteClient: (call) => writePractice(call, (write) => deleteClient(write, call.params.id)),
 } satisfies Partial<Handlers>;

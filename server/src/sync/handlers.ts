@@ -1,13 +1,14 @@
+import { getPractitioner } from '../accounts/practitioners';
 import { requireLiveSession } from '../accounts/sessions';
-import type { Call, Handlers } from '../http/handler';
-import { getPractitioner } from '../practitioner/store';
-import { cursorOf } from './cursor';
-import { readChanges } from './readChanges';
+import type { Call, Handlers } from '../base/http/handler';
+import { cursorAt } from './cursor';
+import { nothingSince, readChanges } from './readChanges';
 
+/** Says whether there may be something to read. */
 async function waitForChange(
   { context, practitionerId, sessionId, query, onClose }: Call<'sync'>,
   seconds: number,
-): Promise<void> {
+): Promise<boolean> {
   let wake = (): void => {};
   const woken = new Promise<void>((resolve) => (wake = resolve));
   // Listening starts before the counter is read, or a write between the two would go unnoticed.
@@ -16,9 +17,12 @@ async function waitForChange(
   onClose(wake);
   try {
     const practitioner = await getPractitioner({ db: context.db, practitionerId });
-    if (cursorOf(practitioner) !== query.cursor || context.changes.closed) return;
-    await woken;
+    if (cursorAt(practitioner, practitioner.changeCounter) !== query.cursor) return true;
+    if (!context.changes.closed) await woken;
+    // A server that is stopping answers all its polls at once, and reads for none.
+    if (context.changes.closed) return false;
     await requireLiveSession(context, sessionId);
+    return true;
   } finally {
     clearTimeout(timer);
     unsubscribe();
@@ -27,7 +31,8 @@ async function waitForChange(
 
 export const syncHandlers = {
   async sync(call) {
-    if (call.query.wait) await waitForChange(call, call.query.wait);
-    return readChanges(call.context, call.practitionerId, call.query.cursor);
+    const { cursor, wait } = call.query;
+    if (cursor && wait && !(await waitForChange(call, wait))) return nothingSince(cursor);
+    return call.heavy(() => readChanges(call.context, call.practitionerId, cursor));
   },
 } satisfies Partial<Handlers>;

@@ -1,4 +1,5 @@
 import { errorReply, requestFor, routes } from '@wellness/core';
+import isEqual from 'lodash/isEqual';
 
 export const PASSWORD = 'lavender and oak';
 
@@ -23,11 +24,18 @@ export function apiClient(send, tokens = {}) {
     if (status !== routes[name].status) return { status, ...errorReply.parse(JSON.parse(text)) };
     if (!routes[name].reply) return { status };
     const reply = JSON.parse(text);
-    routes[name].reply.strict().parse(reply);
+    // Parsing drops the fields that the schema lacks, at every depth.
+    if (!isEqual(routes[name].reply.parse(reply), reply))
+      throw new Error(`${name} gave undeclared fields: ${text}`);
     return reply;
   };
+  /** Every page from a cursor on, or of a snapshot. */
+  const syncPages = async (cursor) => {
+    const page = await call('sync', { cursor });
+    return page.hasMore ? [page, ...(await syncPages(page.cursor))] : [page];
+  };
   const methods = Object.keys(routes).map((name) => [name, (routeArguments) => call(name, routeArguments)]);
-  return { ...Object.fromEntries(methods), tokens, as: (other) => apiClient(send, other) };
+  return { ...Object.fromEntries(methods), syncPages, tokens, as: (other) => apiClient(send, other) };
 }
 
 export function apiAt(address, fetcher = fetch) {

@@ -1,11 +1,32 @@
 import { newEmail, newPractice, ONLINE, PASSWORD } from './apiClient';
 import { monday } from './testServer';
 
+/** A client who can be deleted, with `mark` in each of their texts and a row in each table that can hold one. */
+export async function addFormerClient({ api, bookOnline }, mark) {
+  const typed = {
+    fullName: `${mark} name`,
+    email: `${mark}@example.com`,
+    phone: '07700 900777',
+    clientNote: `${mark} asks`,
+  };
+  const { id, manageToken } = await bookOnline(monday('12:00'), typed);
+  const { clientId, version } = await api.updateAppointment({
+    id,
+    version: 1,
+    practitionerNote: `${mark} remark`,
+  });
+  await api.setAppointmentStatus({ id, version, status: 'cancelled', cancelReason: `${mark} reason` });
+  await api.updateClient({ id: clientId, preferences: `${mark} likes`, birthDate: '1961-07-23' });
+  await api.createNote({ clientId, appointmentId: id, body: `${mark} finding` });
+  const traces = new RegExp([mark, clientId, '900777', '1961-07-23'].join('|'), 'i');
+  return { clientId, appointmentId: id, manageToken, traces };
+}
+
 /** A practice with one of everything, whose text all holds `mark`, and a valid request for every route. */
 export async function furnishPractice(anonymous, mark) {
   const { api, email, practitioner, service, slug, bookOnline } = await newPractice(anonymous, ONLINE);
   const client = await api.createClient({ fullName: `${mark} client` });
-  const idleClient = await api.createClient({ fullName: `${mark} idle` });
+  const former = await addFormerClient({ api, bookOnline }, 'Former');
   const idleService = await api.createService({ name: `${mark} service`, durationMin: 30, priceMinor: 0 });
   const booking = {
     clientId: client.id,
@@ -57,12 +78,12 @@ export async function furnishPractice(anonymous, mark) {
       displayName: 'Maya',
       practiceType: 'yoga',
       timeZone: 'Europe/London',
-      currency: 'GBP',
+      currency: 'JPY',
       autoConfirm: true,
     },
     getAvailability: {},
     replaceAvailability: { rules: [{ weekday: 1, startLocal: '09:00', endLocal: '17:00' }] },
-    listTimeOff: {},
+    listTimeOff: { cursor: '' },
     createTimeOff: { ...away, reason: 'Away' },
     updateTimeOff: { id: timeOff.id, ...away, reason: 'Away' },
     deleteTimeOff: { id: timeOff.id },
@@ -74,7 +95,7 @@ export async function furnishPractice(anonymous, mark) {
     createClient: clientFields,
     getClient: { id: client.id },
     updateClient: { id: client.id, version: 1, ...clientFields },
-    deleteClient: { id: idleClient.id },
+    deleteClient: { id: former.clientId },
     listNotes: { clientId: client.id, cursor: '' },
     getNote: { id: note.id },
     createNote: {
@@ -126,5 +147,5 @@ export async function furnishPractice(anonymous, mark) {
     createNote: note.id,
     createAppointment: appointment.id,
   };
-  return { api, email, practitioner, slug, service, manageToken, examples, takenIds };
+  return { api, email, practitioner, slug, service, manageToken, former, examples, takenIds };
 }

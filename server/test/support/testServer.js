@@ -3,11 +3,11 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { inject, onTestFinished } from 'vitest';
-import { createPushSender } from '../../src/alerts/fcm';
+import { openDatabase } from '../../src/base/database/openDatabase';
+import { readSettings } from '../../src/base/settings';
+import { createPushSender } from '../../src/base/transports/fcm';
+import { createMailer } from '../../src/base/transports/mailer';
 import { createServer } from '../../src/createServer';
-import { openDatabase } from '../../src/database/openDatabase';
-import { createMailer } from '../../src/mail/mailer';
-import { readSettings } from '../../src/settings';
 import { apiClient, newPractice } from './apiClient';
 import { newDatabaseOn } from './postgresCluster';
 

@@ -4,34 +4,33 @@ import type { ReactNode } from 'react';
 import { selectClientName } from '../../redux/appointments/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { formatAgo, formatMoment } from '../../utils/format/dates';
-import { STATUS_LOOK } from '../appointments/statusLook';
+import { withFallback } from '../../utils/withFallback';
+import { plainLook, STATUS_LOOK, type Look } from '../appointments/statusLook';
 import { usePracticeClock } from '../calendar/usePracticeClock';
 import { IconDisc, Pill } from '../ui/Badges';
-import type { IconName } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
-import type { Tone } from '../ui/theme';
 
-const KINDS: Record<
-  Activity['kind'] | NonNullable<Activity['detail']>,
-  { label: string; icon: IconName; tone: Tone }
-> = {
-  booked: { label: 'Booked', icon: 'calendar', tone: 'accent' },
-  changed: { label: 'Changed', icon: 'edit-2', tone: 'info' },
-  completed: STATUS_LOOK.completed,
-  requested: STATUS_LOOK.requested,
-  moved: { label: 'Moved', icon: 'corner-up-right', tone: 'info' },
-  accepted: { label: 'Accepted', icon: 'check', tone: 'accent' },
-  declined: { label: 'Declined', icon: 'x', tone: 'danger' },
-  no_show: STATUS_LOOK.no_show,
-  cancelled: { label: 'Cancelled', icon: 'x', tone: 'danger' },
-  client_added: { label: 'New client', icon: 'user-plus', tone: 'info' },
-};
+const LOOKS = withFallback<Activity['kind'] | NonNullable<Activity['detail']>, Look>(
+  {
+    booked: { label: 'Booked', icon: 'calendar', tone: 'accent' },
+    changed: { label: 'Changed', icon: 'edit-2', tone: 'info' },
+    completed: STATUS_LOOK.completed,
+    requested: STATUS_LOOK.requested,
+    moved: { label: 'Moved', icon: 'corner-up-right', tone: 'info' },
+    accepted: { label: 'Accepted', icon: 'check', tone: 'accent' },
+    declined: { label: 'Declined', icon: 'x', tone: 'danger' },
+    no_show: STATUS_LOOK.no_show,
+    cancelled: { label: 'Cancelled', icon: 'x', tone: 'danger' },
+    client_added: { label: 'New client', icon: 'user-plus', tone: 'info' },
+  },
+  plainLook,
+);
 
 export function ActivityRow({ item }: { item: Activity }): ReactNode {
   const navigation = useNavigation();
   const { now, today, timeZone } = usePracticeClock();
   const clientName = useAppSelector((state) => selectClientName(state, item.clientId));
-  const { label, ...look } = KINDS[item.detail ?? item.kind];
+  const { label, ...look } = LOOKS[item.detail && item.detail in LOOKS ? item.detail : item.kind];
   const { appointmentId, clientId } = item;
   const startsAt = useAppSelector((state) => state.records.appointments[appointmentId ?? '']?.startsAt);
   const ago = formatAgo(Date.parse(item.at), now);

@@ -19,6 +19,7 @@ import { TimeOffScreen } from '../availability/TimeOffScreen';
 import { WeeklyHoursScreen } from '../availability/WeeklyHoursScreen';
 import { ClientScreen } from '../clientRecord/ClientScreen';
 import { EditClientScreen, NewClientScreen } from '../clients/ClientEditor';
+import { withinFaultBoundary } from '../frame/FaultBoundary';
 import { EditNoteScreen } from '../notes/NoteEditor';
 import { OnboardingScreen } from '../onboarding/OnboardingScreen';
 import { EditServiceScreen, NewServiceScreen } from '../services/ServiceEditor';
@@ -73,7 +74,7 @@ export function Root(): ReactNode {
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } };
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={withinFaultBoundary} screenOptions={{ headerShown: false }}>
         {SCREENS[stage]}
         <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
       </Stack.Navigator>

@@ -1,11 +1,10 @@
 import {
   addDays,
   addMonths,
-  DAY_MS,
   instantOf,
   isoOf,
   startOfMonth,
-  SYNC_WINDOW_DAYS,
+  syncWindowStart,
   type LocalDate,
 } from '@wellness/core';
 import { useHistory, type HistoryStatus } from '../../redux/sync/history';
@@ -20,5 +19,5 @@ export function useOldAppointments(date: LocalDate, firstInView: LocalDate): His
     from: isoOf(Math.max(0, startOf(addDays(month, -7)))),
     to: isoOf(startOf(addDays(addMonths(month, 1), 7))),
   };
-  return useHistory('listAppointments', startOf(firstInView) < now - SYNC_WINDOW_DAYS * DAY_MS && span);
+  return useHistory('listAppointments', startOf(firstInView) < syncWindowStart(now) && span);
 }

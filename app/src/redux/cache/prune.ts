@@ -1,32 +1,24 @@
-import {
-  DAY_MS,
-  isoOf,
-  SYNC_WINDOW_DAYS,
-  type ProgressNote,
-  type RecordOf,
-  type Resource,
-} from '@wellness/core';
+import { isoOf, RECORDS, syncWindowStart, type Resource } from '@wellness/core';
 import type { Tables } from '../sync/records';
 
-export const windowStart = (now: number): number => now - SYNC_WINDOW_DAYS * DAY_MS;
+type Dated = Record<string, string>;
 
-function recentAndLatest(notes: ProgressNote[], from: string): ProgressNote[] {
-  const latest = new Map<string, ProgressNote>();
-  for (const note of notes) {
-    const rival = latest.get(note.clientId);
-    if (!rival || note.createdAt + note.id > rival.createdAt + rival.id) latest.set(note.clientId, note);
+function latestOfEachClient(records: Dated[], datedBy: string): Set<Dated> {
+  const order = (record: Dated): string => `${record[datedBy]}${record.id}`;
+  const latest = new Map<string | undefined, Dated>();
+  for (const record of records) {
+    const rival = latest.get(record.clientId);
+    if (!rival || order(record) > order(rival)) latest.set(record.clientId, record);
   }
-  return notes.filter((note) => note.createdAt >= from || latest.get(note.clientId) === note);
+  return new Set(latest.values());
 }
 
-const PRUNERS: { [R in Resource]?: (records: RecordOf<R>[], from: string) => RecordOf<R>[] } = {
-  appointments: (appointments, from) => appointments.filter(({ startsAt }) => startsAt >= from),
-  activity: (items, from) => items.filter(({ at }) => at >= from),
-  progressNotes: recentAndLatest,
-};
-
 /** The records of a table that a snapshot would hold. */
-export function recordsToKeep<R extends Resource>(tables: Tables, resource: R, now: number): RecordOf<R>[] {
-  const records = Object.values(tables[resource]) as RecordOf<R>[];
-  return PRUNERS[resource]?.(records, isoOf(windowStart(now))) ?? records;
+export function recordsToKeep(tables: Tables, resource: Resource, now: number): object[] {
+  const records = Object.values<object>(tables[resource]) as Dated[];
+  const { kept } = RECORDS[resource];
+  if (kept === 'all') return records;
+  const from = isoOf(syncWindowStart(now));
+  const latest = latestOfEachClient(kept.andLatestOfEachClient ? records : [], kept.datedBy);
+  return records.filter((record) => String(record[kept.datedBy]) >= from || latest.has(record));
 }

@@ -1,10 +1,10 @@
-import { DAY_MS, RESOURCES, type Resource } from '@wellness/core';
+import { DATA_MODEL, DAY_MS, RESOURCES, syncWindowStart, type Resource } from '@wellness/core';
 import keyBy from 'lodash/keyBy';
 import type { Device } from '../../types/device';
 import { createTurns } from '../../utils/inTurn';
 import { NO_RECORDS, type Records } from '../sync/records';
 import { rechunk, type Chunk } from './chunks';
-import { recordsToKeep, windowStart } from './prune';
+import { recordsToKeep } from './prune';
 
 const FORMAT = 1;
 const PREFIX = 'cache.';
@@ -12,9 +12,11 @@ const MANIFEST = `${PREFIX}manifest`;
 
 interface Manifest {
   format: number;
+  /** The data model of the app that wrote it. */
+  model?: string;
   cursor: string | null;
   keptFrom: number;
-  chunks: Record<Resource, string[]>;
+  chunks: Partial<Record<Resource, string[]>>;
 }
 
 /**
@@ -37,14 +39,13 @@ export class RecordCache {
     return this.turns(() => this.device.storage.exclusively(work));
   }
 
-  /** Rejects if any part is missing, damaged or in another format. */
+  /** Rejects if any part is missing or damaged. Records that no delta could complete come without a cursor. */
   load(): Promise<Records> {
     const { storage } = this.device;
     return this.exclusively(async () => {
       const [manifestText] = await storage.read([MANIFEST]);
       if (!manifestText) return NO_RECORDS;
       const manifest = JSON.parse(manifestText) as Manifest;
-      if (manifest.format !== FORMAT) throw new Error(`The cache has format ${manifest.format}.`);
 
       const readChunks = async (keys: string[]): Promise<Chunk[]> =>
         (await storage.read(keys)).map((text, index) => ({
@@ -53,11 +54,17 @@ export class RecordCache {
           length: text?.length ?? 0,
         }));
       const tables = await Promise.all(
-        RESOURCES.map(async (resource) => [resource, await readChunks(manifest.chunks[resource])] as const),
+        RESOURCES.map(
+          async (resource) => [resource, await readChunks(manifest.chunks[resource] ?? [])] as const,
+        ),
       );
       this.chunks = Object.fromEntries(tables);
-      // If the clock ran ahead when this was saved, too much was pruned, and only a snapshot brings it back.
-      const cursor = manifest.keptFrom > windowStart(Date.now()) + DAY_MS ? null : manifest.cursor;
+      // Another release dropped the resources that it did not know, and a clock that ran ahead pruned too much.
+      const isComplete =
+        manifest.format === FORMAT &&
+        manifest.model === DATA_MODEL &&
+        manifest.keptFrom <= syncWindowStart(Date.now()) + DAY_MS;
+      const cursor = isComplete ? manifest.cursor : null;
       const byId = tables.map(([resource, chunks]) => [
         resource,
         keyBy(
@@ -71,7 +78,7 @@ export class RecordCache {
 
   /** Of several saves that wait their turn, only the last is made. */
   save(records: Records): Promise<void> {
-    // With no cursor there is nothing worth keeping, and a cache that failed to load this time may load next time.
+    // Without a cursor a snapshot is on its way. Until then what is stored stays, also if it failed to load.
     if (records.cursor === null) return Promise.resolve();
     this.waiting = records;
     return this.exclusively(async () => {
@@ -108,8 +115,14 @@ export class RecordCache {
     if (entries.length > 0) await storage.write(entries);
     const chunks = Object.fromEntries(
       plans.map((plan) => [plan.resource, plan.chunks.map(({ key }) => key)]),
-    ) as Manifest['chunks'];
-    const manifest: Manifest = { format: FORMAT, cursor: records.cursor, keptFrom: windowStart(now), chunks };
+    );
+    const manifest: Manifest = {
+      format: FORMAT,
+      model: DATA_MODEL,
+      cursor: records.cursor,
+      keptFrom: syncWindowStart(now),
+      chunks,
+    };
     await storage.write([[MANIFEST, JSON.stringify(manifest)]]);
     this.chunks = Object.fromEntries(plans.map((plan) => [plan.resource, plan.chunks]));
     [this.saved, this.savedOnDay] = [records, day];

@@ -1,30 +1,38 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { MAX_SYNC_WAIT_S } from '@wellness/core';
+import { MAX_SYNC_WAIT_S, type SyncReply } from '@wellness/core';
 import noop from 'lodash/noop';
 import type { StartListening } from '../listeners';
 import { signedIn, signedOut } from '../session/slice';
 import { foregroundChanged, syncFailed, syncRequested } from './connection';
-import { synced } from './records';
+import { joinPages } from './joinPages';
+import { snapshotRequested, synced } from './records';
 
 const FIRST_RETRY_MS = 500;
 const LAST_RETRY_MS = 10_000;
 
 /** Holds one long poll while the app is in front and signed in. Each trigger replaces the running loop. */
 export function keepInSync(startListening: StartListening): void {
+  // Pages wait here for the last one, so that screens and the cache only ever hold one moment's records.
+  let pages: SyncReply | undefined;
+  const startsAfresh = isAnyOf(signedIn, signedOut, snapshotRequested);
   startListening({
-    matcher: isAnyOf(signedIn, signedOut, foregroundChanged, syncRequested),
-    async effect(_, { cancelActiveListeners, getState, dispatch, extra, pause, delay, signal }) {
+    matcher: isAnyOf(startsAfresh, foregroundChanged, syncRequested),
+    async effect(action, { cancelActiveListeners, getState, dispatch, extra, pause, delay, signal }) {
       cancelActiveListeners();
+      if (startsAfresh(action)) pages = undefined;
       // The first call does not wait, so that the app learns at once whether the server can be reached.
       let wait = 0;
       let retryMs = FIRST_RETRY_MS;
       while (getState().session.status === 'signedIn' && getState().connection.inFront) {
-        const query = { cursor: getState().records.cursor ?? undefined, wait };
+        const query = { cursor: pages?.cursor ?? getState().records.cursor ?? undefined, wait };
         const { data, error } = await pause(
           extra.session.send('sync', query, { signal, holdMs: wait * 1000 }),
         );
-        if (data) {
-          dispatch(synced(data));
+        if (data?.hasMore) [pages, wait] = [joinPages(pages, data), 0];
+        else if (data) {
+          const whole = joinPages(pages, data);
+          pages = undefined;
+          dispatch(synced(whole));
           // Sign-outs made while offline.
           if (wait === 0) extra.session.revokeEnded().catch(noop);
           [wait, retryMs] = [MAX_SYNC_WAIT_S, FIRST_RETRY_MS];

@@ -1,5 +1,5 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
-import { RESOURCES, type RecordOf, type Resource, type SyncReply } from '@wellness/core';
+import { RESOURCES, type RecordChanges, type RecordOf, type Resource, type SyncReply } from '@wellness/core';
 import { signedIn, signedOut } from '../session/slice';
 
 export type Table<R extends Resource> = Readonly<Record<string, RecordOf<R>>>;
@@ -14,10 +14,11 @@ export interface Records extends Tables {
   readonly deletedIds: ReadonlySet<string>;
 }
 
-export type RecordChanges = Partial<Pick<SyncReply, 'changes' | 'deleted'>>;
-
+/** A whole snapshot or delta, with its pages joined. */
 export const synced = createAction<SyncReply>('records/synced');
-export const recordsChanged = createAction<RecordChanges>('records/changed');
+export const recordsChanged = createAction<Partial<RecordChanges>>('records/changed');
+/** The records stay on show until the snapshot has arrived. */
+export const snapshotRequested = createAction('records/snapshotRequested');
 
 export const NO_RECORDS = {
   ...Object.fromEntries(RESOURCES.map((resource) => [resource, {}])),
@@ -41,7 +42,7 @@ function merge(
   return merged;
 }
 
-function withChanges(records: Records, { changes = {}, deleted = {} }: RecordChanges): Records {
+function withChanges(records: Records, { changes = {}, deleted = {} }: Partial<RecordChanges>): Records {
   const gone = Object.values(deleted).flat();
   let next =
     gone.length > 0 ? { ...records, deletedIds: new Set([...records.deletedIds, ...gone]) } : records;
@@ -63,6 +64,7 @@ export function recordsReducer(records = NO_RECORDS, action: UnknownAction): Rec
   // The cache belongs to one account.
   if (signedIn.match(action)) return records.practitioner[action.payload] ? records : NO_RECORDS;
   if (recordsChanged.match(action)) return withChanges(records, action.payload);
+  if (snapshotRequested.match(action)) return { ...records, cursor: null };
   if (!synced.match(action)) return records;
   const { cursor, reset } = action.payload;
   const next = withChanges(reset ? NO_RECORDS : records, action.payload);

@@ -1,10 +1,27 @@
-import { errorReply, requestFor, type RouteArguments, type RouteName, type RouteReply } from '@wellness/core';
+import {
+  errorReply,
+  requestFor,
+  routes,
+  type RouteArguments,
+  type RouteName,
+  type RouteReply,
+  type RouteSpec,
+} from '@wellness/core';
 import axios from 'axios';
+import attempt from 'lodash/attempt';
+import * as z from 'zod';
 import type { ApiFailure, ApiResult } from '../../types/api';
 
 const TIMEOUT_MS = 10_000;
 
 export const UNREACHABLE: ApiFailure = { code: 'unreachable', message: 'No connection' };
+
+const anyRefusal = errorReply.extend({ code: z.string() });
+
+function failureOf(body: unknown): ApiFailure {
+  const { data } = anyRefusal.safeParse(typeof body === 'string' ? attempt(JSON.parse, body) : body);
+  return (data as ApiFailure | undefined) ?? UNREACHABLE;
+}
 
 export interface SendOptions {
   accessToken?: string;
@@ -22,13 +39,17 @@ export type Transport = <Name extends RouteName>(
 export function createTransport(baseURL: string): Transport {
   const http = axios.create({ baseURL, validateStatus: null });
   return async (name, routeArguments, { accessToken, signal, holdMs = 0 } = {}) => {
-    const { method, url, query, body } = requestFor(name, routeArguments);
-    const headers = accessToken ? { authorization: `Bearer ${accessToken}` } : {};
+    const { givesFile }: RouteSpec = routes[name];
+    const { method, url, query, body, file } = requestFor(name, routeArguments);
+    const headers = {
+      ...(accessToken && { authorization: `Bearer ${accessToken}` }),
+      ...(file && { 'content-type': 'application/octet-stream' }),
+    };
     // Only silence times out: a large reply on a weak signal may take longer, as long as it keeps coming.
     const request = new AbortController();
     const abort = (): void => request.abort();
     let silence = setTimeout(abort, TIMEOUT_MS + holdMs);
-    const onDownloadProgress = (): void => {
+    const onProgress = (): void => {
       clearTimeout(silence);
       silence = setTimeout(abort, TIMEOUT_MS);
     };
@@ -39,18 +60,22 @@ export function createTransport(baseURL: string): Transport {
         method,
         url,
         params: query,
-        data: body,
+        data: file ?? body,
+        responseType: givesFile ? 'text' : undefined,
         headers,
         signal: request.signal,
-        onDownloadProgress,
+        onDownloadProgress: onProgress,
+        onUploadProgress: file && onProgress,
       })
       .catch(() => null);
     clearTimeout(silence);
     signal?.removeEventListener('abort', abort);
     if (!response) return { error: UNREACHABLE };
     // A proxy's error page or a hotel's login page is no answer from the server, whatever its status.
-    if (response.status >= 300) return { error: errorReply.safeParse(response.data).data ?? UNREACHABLE };
-    const isOurs = typeof response.data === 'object' || response.status > 201;
+    if (response.status >= 300) return { error: failureOf(response.data) };
+    const isOurs = givesFile
+      ? String(response.headers['content-type']).startsWith(givesFile.type)
+      : typeof response.data === 'object' || response.status > 201;
     return isOurs ? { data: response.data } : { error: UNREACHABLE };
   };
 }

@@ -1,0 +1,64 @@
+import * as z from 'zod';
+import { activityRecord } from './schemas/activity';
+import { notificationPrefsRecord } from './schemas/alerts';
+import { appointmentRecord } from './schemas/appointment';
+import { availabilityRecord } from './schemas/availability';
+import { clientRecord } from './schemas/client';
+import { practitionerRecord } from './schemas/practitioner';
+import { noteRecord } from './schemas/progressNote';
+import { serviceRecord } from './schemas/service';
+import { timeOffRecord } from './schemas/timeOff';
+import { DAY_MS } from './time/calendar';
+
+interface RecordDeclaration<Schema extends z.ZodObject> {
+  schema: Schema;
+  /** What a snapshot holds and a device keeps: everything, or what `datedBy` puts inside the sync window. */
+  kept: 'all' | { datedBy: keyof z.output<Schema> & string; andLatestOfEachClient?: true };
+}
+
+const declared = <Schema extends z.ZodObject>(record: RecordDeclaration<Schema>) => record;
+
+/** Every synced record. The sync reply, the snapshot, the export and the device's cache all follow from this. */
+export const RECORDS = {
+  practitioner: declared({ schema: practitionerRecord, kept: 'all' }),
+  availability: declared({ schema: availabilityRecord, kept: 'all' }),
+  notificationPrefs: declared({ schema: notificationPrefsRecord, kept: 'all' }),
+  timeOff: declared({ schema: timeOffRecord, kept: 'all' }),
+  services: declared({ schema: serviceRecord, kept: 'all' }),
+  clients: declared({ schema: clientRecord, kept: 'all' }),
+  progressNotes: declared({
+    schema: noteRecord,
+    kept: { datedBy: 'createdAt', andLatestOfEachClient: true },
+  }),
+  appointments: declared({ schema: appointmentRecord, kept: { datedBy: 'startsAt' } }),
+  activity: declared({ schema: activityRecord, kept: { datedBy: 'at' } }),
+};
+
+export type Resource = keyof typeof RECORDS;
+export type SchemaOf<R extends Resource> = (typeof RECORDS)[R]['schema'];
+export type RecordOf<R extends Resource> = z.output<SchemaOf<R>>;
+
+export const RESOURCES = Object.keys(RECORDS) as Resource[];
+
+const SYNC_WINDOW_DAYS = 90;
+
+/** Dated records from this instant on are in a snapshot, and are kept on a device. */
+export function syncWindowStart(now: number): number {
+  return now - SYNC_WINDOW_DAYS * DAY_MS;
+}
+
+function outlineOf(schema: z.core.$ZodType): unknown {
+  if (schema instanceof z.ZodObject)
+    return Object.entries(schema.shape).map(([name, field]) => [name, outlineOf(field)]);
+  const wraps =
+    schema instanceof z.ZodArray || schema instanceof z.ZodNullable || schema instanceof z.ZodOptional;
+  return wraps ? outlineOf(schema.unwrap()) : 0;
+}
+
+/**
+ * Differs between two releases whose records or fields differ. Records that were synced under another model may
+ * lack something that no delta would bring, so server and app each then start again from a snapshot.
+ */
+export const DATA_MODEL = JSON.stringify(
+  RESOURCES.map((resource) => [resource, RECORDS[resource].kept, outlineOf(RECORDS[resource].schema)]),
+);

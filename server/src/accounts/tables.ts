@@ -1,0 +1,35 @@
+import { integer, text, type RowOf } from '../base/database/columns';
+import { declareTable } from '../base/database/tables';
+
+const sessionColumns = {
+  id: text(),
+  practitionerId: text(),
+  /** The newest generation of refresh token that has been used. */
+  generation: integer(),
+};
+
+const tokenColumns = {
+  accessHash: text(),
+  refreshHash: text(),
+  sessionId: text(),
+  generation: integer(),
+  createdAt: integer(),
+};
+
+const resetColumns = { tokenHash: text(), practitionerId: text(), expiresAt: integer() };
+
+declare module '../base/database/tables' {
+  interface Tables {
+    sessions: RowOf<typeof sessionColumns>;
+    tokens: RowOf<typeof tokenColumns>;
+    passwordResets: RowOf<typeof resetColumns>;
+  }
+}
+
+const whenClientIsErased = 'holds nothing of a client';
+
+export const ACCOUNT_TABLES = [
+  declareTable({ name: 'sessions', columns: sessionColumns, whenClientIsErased }),
+  declareTable({ name: 'tokens', columns: tokenColumns, whenClientIsErased }),
+  declareTable({ name: 'passwordResets', columns: resetColumns, whenClientIsErased }),
+];

@@ -1,0 +1,71 @@
+import { MINUTE_MS } from '@wellness/core';
+import type { FastifyBaseLogger } from 'fastify';
+import { passwordResetMail } from './accounts/resetLinks';
+import { deliverDue } from './base/outbox/deliverDue';
+import { CHANNELS, type MessageKind } from './base/outbox/messageKind';
+import type { Context } from './base/runtime/context';
+import { RepeatingJob } from './base/runtime/repeatingJob';
+import { removeOldMailFiles } from './base/transports/mailer';
+import { bookingMail } from './messages/bookingMail';
+import { pushMessage } from './messages/pushes';
+import { queueDueReminders } from './messages/reminders';
+import { backUpDaily, removeOldBackups } from './operations/backups/backUp';
+import { accountErasedMail, eraseClosedAccounts } from './operations/eraseAccounts';
+import { pruneUnreadRows } from './operations/prune';
+
+const OUTBOX_ROUND_MS = 5000;
+const REMINDER_ROUND_MS = 20_000;
+const UPKEEP_ROUND_MS = 10 * MINUTE_MS;
+
+const MESSAGE_KINDS: MessageKind[] = [passwordResetMail, accountErasedMail, bookingMail, pushMessage];
+
+const UPKEEP: ((context: Context, stopping: AbortSignal) => Promise<void>)[] = [
+  eraseClosedAccounts,
+  pruneUnreadRows,
+  removeOldMailFiles,
+  backUpDaily,
+  removeOldBackups,
+];
+
+/** All that the server does unasked. */
+export class BackgroundJobs {
+  private readonly outbox: RepeatingJob[];
+  private readonly all: RepeatingJob[];
+
+  constructor(context: Context, log: FastifyBaseLogger) {
+    const report = (error: unknown): void => log.error({ err: error }, 'A background job failed');
+    // Each channel has its own loop, so that an outage of one does not hold up another.
+    this.outbox = CHANNELS.map(
+      (channel) =>
+        new RepeatingJob(
+          OUTBOX_ROUND_MS,
+          (stopping) => deliverDue(context, MESSAGE_KINDS, channel, log, stopping),
+          report,
+        ),
+    );
+    this.all = [
+      ...UPKEEP.map(
+        (task) => new RepeatingJob(UPKEEP_ROUND_MS, (stopping) => task(context, stopping), report),
+      ),
+      new RepeatingJob(REMINDER_ROUND_MS, () => queueDueReminders(context), report),
+      ...this.outbox,
+    ];
+  }
+
+  start(): void {
+    for (const job of this.all) job.start();
+  }
+
+  wakeOutbox(): void {
+    for (const job of this.outbox) job.wake();
+  }
+
+  /** One round of every job, in order. */
+  async runAll(): Promise<void> {
+    for (const job of this.all) await job.run();
+  }
+
+  async stop(): Promise<void> {
+    await Promise.all(this.all.map((job) => job.stop()));
+  }
+}

@@ -1,0 +1,50 @@
+import type { NotificationPrefs, PracticeType } from '@wellness/core';
+import { flagColumn, initially, integer, nullable, text, type RowChanges, type RowOf } from './columns';
+import type { Table } from './tables';
+
+const columns = {
+  id: text(),
+  email: text(),
+  passwordHash: text(),
+  createdAt: integer(),
+  deletionRequestedAt: nullable(integer()),
+  /** Advanced by every write. A record's stamp is its value when the record was last written. */
+  changeCounter: initially(0, integer()),
+  /** Part of every cursor. A new epoch makes all devices fetch a snapshot. */
+  epoch: text(),
+
+  // Three synced records live in this row, each with its own stamp: the profile, the hours and the alert settings.
+  stamp: initially(0, integer()),
+  displayName: initially('', text()),
+  practiceType: initially('other', text<PracticeType>()),
+  timeZone: initially('UTC', text()),
+  currency: initially('USD', text()),
+  bookingSlug: nullable(text()),
+  autoConfirm: flagColumn(false),
+
+  hoursStamp: initially(0, integer()),
+  /** JSON. The week is only ever read and replaced whole. */
+  weeklyHours: initially('[]', text()),
+
+  prefsStamp: initially(0, integer()),
+  newBooking: flagColumn(true),
+  change: flagColumn(true),
+  cancellation: flagColumn(true),
+  reminderMinutes: initially(0, integer<NotificationPrefs['reminderMinutes']>()),
+};
+
+/** The row that every write locks and reads, and that all of a practice's other rows hang from. */
+export type PractitionerRow = RowOf<typeof columns>;
+export type PractitionerChanges = RowChanges<typeof columns>;
+
+declare module './tables' {
+  interface Tables {
+    practitioners: PractitionerRow;
+  }
+}
+
+export const practitioners = {
+  name: 'practitioners',
+  columns,
+  whenClientIsErased: 'holds nothing of a client',
+} satisfies Table;

@@ -1,0 +1,51 @@
+import { HOUR_MS } from '@wellness/core';
+import type { FastifyBaseLogger } from 'fastify';
+import type { Context } from '../runtime/context';
+import { DeliveryFailure } from '../transports/deliveryFailure';
+import type { Channel, MessageKind } from './messageKind';
+import { claimDue, postpone, removeMessage, type OutboxRow } from './store';
+
+const FIRST_RETRY_MS = 10_000;
+
+// The jitter keeps the messages held up by one outage from all returning together.
+const backOff = (attempts: number): number =>
+  Math.round(Math.min(FIRST_RETRY_MS * 2 ** (attempts - 1), HOUR_MS) * (1 + Math.random() / 2));
+
+async function deliver(
+  context: Context,
+  kinds: MessageKind[],
+  row: OutboxRow,
+  log: FastifyBaseLogger,
+): Promise<void> {
+  const message = JSON.parse(row.message) as { kind: string };
+  try {
+    if (row.expiresAt <= context.now())
+      throw new DeliveryFailure('It is too late to send it.', { permanent: true });
+    const kind = kinds.find(({ name }) => name === message.kind);
+    if (!kind) throw new DeliveryFailure('Only a newer release can send it.');
+    await kind.send(context, message as never);
+  } catch (error) {
+    const { permanent, retryAfterMs = 0 } = error instanceof DeliveryFailure ? error.advice : {};
+    log.warn(
+      { err: error, kind: message.kind, attempts: row.attempts },
+      permanent ? 'A message was dropped' : 'A message will be tried again',
+    );
+    if (!permanent)
+      return postpone(context.db, row.id, context.now() + Math.max(retryAfterMs, backOff(row.attempts)));
+  }
+  await removeMessage(context.db, row.id);
+}
+
+export async function deliverDue(
+  context: Context,
+  kinds: MessageKind[],
+  channel: Channel,
+  log: FastifyBaseLogger,
+  stopping: AbortSignal,
+): Promise<void> {
+  while (!stopping.aborted) {
+    const claimed = await claimDue(context.db, channel, context.now());
+    if (claimed.length === 0) return;
+    await Promise.all(claimed.map((row) => deliver(context, kinds, row, log)));
+  }
+}

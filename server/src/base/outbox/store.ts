@@ -1,0 +1,82 @@
+import { MINUTE_MS } from '@wellness/core';
+import { integer, nullable, text, type RowOf } from '../database/columns';
+import { declareTable, type Database } from '../database/tables';
+import type { Channel, MessageKind } from './messageKind';
+
+const columns = {
+  id: text(),
+  practitionerId: nullable(text()),
+  channel: text<Channel>(),
+  /** JSON: the kind's name and its details. */
+  message: text(),
+  attempts: integer(),
+  dueAt: integer(),
+  expiresAt: integer(),
+};
+export type OutboxRow = RowOf<typeof columns>;
+
+declare module '../database/tables' {
+  interface Tables {
+    outbox: OutboxRow;
+  }
+}
+
+export const outbox = declareTable({
+  name: 'outbox',
+  columns,
+  whenClientIsErased: 'holds nothing of a client',
+});
+
+const BATCH = 10;
+// Longer than any delivery may take. If the process dies meanwhile, the message then falls due again.
+const CLAIM_MS = 2 * MINUTE_MS;
+
+/** Call this in the transaction that causes the message, so that both happen or neither does. */
+export async function enqueue<Details extends object>(
+  from: { db: Database; now: number; practitionerId?: string; wakeOutbox: () => void },
+  { name, channel, lifetimeMs }: MessageKind<Details>,
+  details: Details,
+): Promise<void> {
+  await from.db
+    .insertInto('outbox')
+    .values({
+      id: crypto.randomUUID(),
+      practitionerId: from.practitionerId ?? null,
+      channel,
+      message: JSON.stringify({ kind: name, ...details }),
+      attempts: 0,
+      dueAt: from.now,
+      expiresAt: from.now + lifetimeMs,
+    })
+    .execute();
+  from.wakeOutbox();
+}
+
+/** Takes due messages for this process. The update checks again that they are due, so only one claim wins. */
+export async function claimDue(db: Database, channel: Channel, now: number): Promise<OutboxRow[]> {
+  const due = await db
+    .selectFrom('outbox')
+    .select('id')
+    .where('channel', '=', channel)
+    .where('dueAt', '<=', now)
+    .orderBy('dueAt')
+    .limit(BATCH)
+    .execute();
+  const ids = due.map(({ id }) => id);
+  if (ids.length === 0) return [];
+  return db
+    .updateTable('outbox')
+    .set((column) => ({ dueAt: now + CLAIM_MS, attempts: column('attempts', '+', 1) }))
+    .where('id', 'in', ids)
+    .where('dueAt', '<=', now)
+    .returningAll()
+    .execute();
+}
+
+export async function postpone(db: Database, id: string, dueAt: number): Promise<void> {
+  await db.updateTable('outbox').set({ dueAt }).where('id', '=', id).execute();
+}
+
+export async function removeMessage(db: Database, id: string): Promise<void> {
+  await db.deleteFrom('outbox').where('id', '=', id).execute();
+}

@@ -1,0 +1,24 @@
+import type { Database } from '../database/tables';
+import type { Settings } from '../settings';
+import type { PushSender } from '../transports/fcm';
+import type { Mailer } from '../transports/mailer';
+import type { ChangeFeed } from './changeFeed';
+import type { HeavyWork } from './heavyWork';
+import type { Write } from './writePractice';
+
+/** Everything that handlers use from outside themselves. */
+export interface Context {
+  db: Database;
+  now: () => number;
+  settings: Settings;
+  changes: ChangeFeed;
+  heavyWork: HeavyWork;
+  mailer: Mailer;
+  pushSender?: PushSender;
+  /** The base of every link. Never taken from a request, whose Host header anyone can set. */
+  publicUrl: () => string;
+  /** Has the outbox looked at now, without waiting for its next round. */
+  wakeOutbox: () => void;
+  /** Turns a write's events into Activity and messages, inside its transaction. */
+  followUp: (write: Write) => Promise<void>;
+}

@@ -1,0 +1,88 @@
+import type { Party, Resource } from '@wellness/core';
+import type { PractitionerRow } from '../database/practitioners';
+import { precompiled } from '../database/precompiled';
+import type { Scope } from '../database/tables';
+import { Refusal } from '../refusal';
+import type { Settings } from '../settings';
+import type { Context } from './context';
+
+/** What can happen in a practice, by name. A feature adds its own, and the messages floor acts on them. */
+// eslint-disable-next-line @typescript-eslint/no-empty-object-type -- filled by module augmentation
+export interface PracticeEvents {}
+
+export type PracticeEvent = {
+  [Type in keyof PracticeEvents]: { type: Type } & PracticeEvents[Type];
+}[keyof PracticeEvents];
+
+/** The records that a call has written, by resource and id. Null stands for one that was deleted. */
+export type Written = Map<Resource, Map<string, object | null>>;
+
+export interface Write extends Scope {
+  practitioner: PractitionerRow;
+  stamp: number;
+  now: number;
+  /** Who is making the change. */
+  actor: Party;
+  settings: Settings;
+  events: PracticeEvent[];
+  /** Set if the reply is to tell of the records written. */
+  written?: Written;
+  /** Takes effect once the write is committed. */
+  wakeOutbox: () => void;
+}
+
+export interface Writer {
+  context: Context;
+  practitionerId: string;
+  actor?: Party;
+  written?: Written;
+  /** For winding up an account whose deletion has been requested. */
+  evenIfClosed?: boolean;
+}
+
+const advanceCounter = precompiled((db, args: { practitionerId: string }) =>
+  db
+    .updateTable('practitioners')
+    .set((column) => ({ changeCounter: column('changeCounter', '+', 1) }))
+    .where('id', '=', args.practitionerId)
+    .returningAll(),
+);
+
+export function noteWritten({ written }: Write, resource: Resource, id: string, record: object | null): void {
+  written?.set(resource, (written.get(resource) ?? new Map()).set(id, record));
+}
+
+/**
+ * Every change to a practice runs through here. Advancing the counter first locks the practitioner's row, so
+ * that no other write can come between a check and its write, and gives the stamp that sync goes by.
+ */
+export async function writePractice<Result>(
+  { context, practitionerId, actor = 'practitioner', written, evenIfClosed }: Writer,
+  work: (write: Write) => Promise<Result>,
+): Promise<Result> {
+  let queuedMessage = false;
+  const result = await context.db.transaction().execute(async (db) => {
+    const [practitioner] = await advanceCounter(db, { practitionerId });
+    if (!practitioner || (practitioner.deletionRequestedAt !== null && !evenIfClosed))
+      throw new Refusal('unauthorized', 'This account no longer exists.');
+    const write: Write = {
+      db,
+      practitionerId,
+      practitioner,
+      stamp: practitioner.changeCounter,
+      now: context.now(),
+      actor,
+      settings: context.settings,
+      events: [],
+      written,
+      wakeOutbox: () => (queuedMessage = true),
+    };
+    const outcome = await work(write);
+    // Activity reaches devices by sync alone, or nearly every reply would carry some.
+    await context.followUp({ ...write, written: undefined });
+    return outcome;
+  });
+  context.changes.announce(practitionerId);
+  if (queuedMessage) context.wakeOutbox();
+  return result;
+}

@@ -1,0 +1,199 @@
+import type { RecordOf, Resource } from '@wellness/core';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import {
+  integer,
+  storedValues,
+  text,
+  wholeRow,
+  type Columns,
+  type NewRow,
+  type RowChanges,
+  type RowOf,
+} from '../database/columns';
+import { LIST_START, rowsAfter, type Position } from '../database/paging';
+import { precompiled } from '../database/precompiled';
+import { untyped, type ClientErasure, type Scope, type Table } from '../database/tables';
+import { invalid, notFound, Refusal } from '../refusal';
+import { noteWritten, type Write } from '../runtime/writePractice';
+import { recordDeletions, wasDeleted } from './deletions';
+import { adjustCount } from './recordCounts';
+import { batchOf, READ_BATCH, type Batch, type ReadBatch, type SyncedRecord } from './syncedRecord';
+
+const OWNED = { id: text(), practitionerId: text(), stamp: integer() };
+
+/** A row that belongs to one practitioner and is synced to their devices. */
+export type SyncedRow<Of extends Columns> = RowOf<typeof OWNED> & RowOf<Of>;
+
+interface Declaration<R extends Resource, Of extends Columns> {
+  /** Both the resource and its table. */
+  name: R;
+  /** What messages call one. */
+  noun: string;
+  columns: Of;
+  recordOf: (row: SyncedRow<Of>) => RecordOf<R>;
+  /** A time that never changes, indexed with the practitioner and the id. Without one, the id alone needs that index. */
+  createdAt?: keyof Of & string;
+  /** How many a practice can have. One more is refused, unless the oldest may make room for it. */
+  limit: { rows: number; dropsOldest?: true };
+  whenClientIsErased: ClientErasure<'id' | (keyof Of & string)>;
+}
+
+/** The one declaration of a synced record on the server. Every query here is scoped, so another's row does not exist. */
+export class SyncedTable<R extends Resource, Of extends Columns> implements Table, SyncedRecord<R> {
+  readonly name: R;
+  readonly columns: Columns;
+  readonly whenClientIsErased: ClientErasure;
+  readonly limit: Declaration<R, Of>['limit'];
+  readonly recordOf: (row: SyncedRow<Of>) => RecordOf<R>;
+
+  constructor(private readonly declared: Declaration<R, Of>) {
+    this.name = declared.name;
+    this.recordOf = declared.recordOf;
+    this.limit = declared.limit;
+    this.whenClientIsErased = declared.whenClientIsErased;
+    this.columns = { ...OWNED, ...declared.columns };
+  }
+
+  /** A query for the practitioner's rows, to narrow further. */
+  select({
+    db,
+    practitionerId,
+  }: Scope): SelectQueryBuilder<Record<string, Record<string, unknown>>, string, SyncedRow<Of>> {
+    return untyped(db)
+      .selectFrom<string>(this.name)
+      .selectAll()
+      .where('practitionerId', '=', practitionerId)
+      .$castTo() as never;
+  }
+
+  private readonly selectOne = precompiled((db, args: { practitionerId: string; id: string }) =>
+    this.select({ db, practitionerId: args.practitionerId }).where('id', '=', args.id),
+  );
+
+  private readonly selectChanged = precompiled((db, args: Position & { practitionerId: string }) =>
+    rowsAfter(this.select({ db, practitionerId: args.practitionerId }), 'stamp', args, READ_BATCH),
+  );
+
+  private readonly insertOne = precompiled((db, args: Record<string, unknown>) =>
+    untyped(db)
+      .insertInto<string>(this.name)
+      .values(Object.fromEntries(Object.keys(this.columns).map((column) => [column, args[column]])))
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .returning('id'),
+  );
+
+  async find({ db, practitionerId }: Scope, id: string): Promise<SyncedRow<Of> | undefined> {
+    return (await this.selectOne(db, { practitionerId, id }))[0] as SyncedRow<Of> | undefined;
+  }
+
+  /** The row that a path names. With a version, refuses a change that did not start from the stored one. */
+  async get(scope: Scope, id: string, version?: number): Promise<SyncedRow<Of>> {
+    const row = await this.find(scope, id);
+    if (!row) throw notFound(this.declared.noun);
+    if (version !== undefined && version !== row.version)
+      throw new Refusal('version_conflict', `This ${this.declared.noun} changed elsewhere`);
+    return row;
+  }
+
+  /** The row that a field of a request names. */
+  async referencedBy(field: string, scope: Scope, id: string): Promise<SyncedRow<Of>> {
+    const row = await this.find(scope, id);
+    if (!row) throw invalid({ [field]: `This ${this.declared.noun} does not exist.` });
+    return row;
+  }
+
+  private recordsOf(selected: object[], column?: string): Batch<RecordOf<R>> {
+    const rows = selected as SyncedRow<Of>[];
+    const { next } = batchOf(rows, (last) => ({ time: column ? Number(last[column]) : 0, id: last.id }));
+    return { items: rows.map(this.recordOf), next };
+  }
+
+  readonly readChanged: ReadBatch<RecordOf<R>> = async ({ db, practitionerId }, after) =>
+    this.recordsOf(await this.selectChanged(db, { practitionerId, ...after }), 'stamp');
+
+  readonly readAll: ReadBatch<RecordOf<R>> = async (scope, after) => {
+    const { createdAt } = this.declared;
+    if (createdAt) return this.readBy(createdAt)(scope, after);
+    return this.recordsOf(
+      await this.select(scope).where('id', '>', after.id).orderBy('id').limit(sql.lit(READ_BATCH)).execute(),
+    );
+  };
+
+  readBy(column: string): ReadBatch<RecordOf<R>> {
+    return async (scope, after) =>
+      this.recordsOf(await rowsAfter(this.select(scope), column, after, READ_BATCH).execute(), column);
+  }
+
+  /** Runs `create`, unless the caller chose an id and an earlier try already stored it. */
+  async createOnce(
+    write: Write,
+    id: string | undefined,
+    create: () => Promise<SyncedRow<Of>>,
+  ): Promise<RecordOf<R>> {
+    const stored = id && (await this.find(write, id));
+    if (id && !stored && (await wasDeleted(write.db, this.name, id)))
+      throw invalid({ id: `This ${this.declared.noun} has been deleted.` });
+    return this.recordOf(stored || (await create()));
+  }
+
+  async insert(write: Write, fields: NewRow<Of>, id: string = crypto.randomUUID()): Promise<SyncedRow<Of>> {
+    const { practitionerId, stamp } = write;
+    const row = Object.assign(wholeRow(this.declared.columns, fields), { id, practitionerId, stamp });
+    if ((await this.insertOne(write.db, row)).length === 0) throw invalid({ id: 'This id cannot be used.' });
+    if ((await adjustCount(write, this.name, 1)) > this.limit.rows) await this.makeRoom(write);
+    return this.noted(write, row);
+  }
+
+  private async makeRoom(write: Write): Promise<void> {
+    const { limit, createdAt = 'stamp' } = this.declared;
+    if (!limit.dropsOldest)
+      throw new Refusal('too_large', `This list is full, at ${limit.rows.toLocaleString('en')} entries.`);
+    const oldest = await rowsAfter(this.select(write), createdAt, LIST_START, 1).executeTakeFirstOrThrow();
+    await this.removeAll(write, [oldest.id]);
+  }
+
+  /** For what the server derives. The version stays, so nobody's edit is refused because of it. */
+  async update(write: Write, { id }: { id: string }, changes: RowChanges<Of>): Promise<SyncedRow<Of>> {
+    const [row] = await this.updateAll(write, [id], storedValues(this.declared.columns, changes));
+    if (!row) throw notFound(this.declared.noun);
+    return row;
+  }
+
+  /** For what somebody changed: stores it as the row's next version. */
+  revise(write: Write, row: SyncedRow<Of>, changes: RowChanges<Of>): Promise<SyncedRow<Of>> {
+    return this.update(write, row, { ...changes, version: Number(row.version) + 1, updatedAt: write.now });
+  }
+
+  async updateAll(write: Write, ids: string[], values: object): Promise<SyncedRow<Of>[]> {
+    const rows = await untyped(write.db)
+      .updateTable<string>(this.name)
+      .set({ ...values, stamp: write.stamp })
+      .where('practitionerId', '=', write.practitionerId)
+      .where('id', 'in', ids)
+      .returningAll()
+      .execute();
+    return rows.map((row) => this.noted(write, row as SyncedRow<Of>));
+  }
+
+  async remove(write: Write, id: string): Promise<void> {
+    await this.get(write, id);
+    await this.removeAll(write, [id]);
+  }
+
+  /** The rows must exist. */
+  async removeAll(write: Write, ids: string[]): Promise<void> {
+    await untyped(write.db)
+      .deleteFrom<string>(this.name)
+      .where('practitionerId', '=', write.practitionerId)
+      .where('id', 'in', ids)
+      .execute();
+    await adjustCount(write, this.name, -ids.length);
+    await recordDeletions(write, this.name, ids);
+    for (const id of ids) noteWritten(write, this.name, id, null);
+  }
+
+  private noted(write: Write, row: SyncedRow<Of>): SyncedRow<Of> {
+    if (write.written) noteWritten(write, this.name, row.id, this.recordOf(row));
+    return row;
+  }
+}

@@ -1,0 +1,79 @@
+import { foldText, isoOf, type Parsed } from '@wellness/core';
+import { initially, integer, nullable, text } from '../base/database/columns';
+import type { Scope } from '../base/database/tables';
+import type { Write } from '../base/runtime/writePractice';
+import { SyncedTable, type SyncedRow } from '../base/synced/syncedTable';
+
+const columns = {
+  fullName: text(),
+  phone: nullable(text()),
+  email: nullable(text()),
+  birthDate: nullable(text()),
+  preferences: nullable(text()),
+  /** Kept here, with `noteCount`, because devices hold only recent history. */
+  lastVisitAt: nullable(integer()),
+  noteCount: initially(0, integer()),
+  platformClientId: nullable(text()),
+  version: initially(1, integer()),
+  createdAt: integer(),
+};
+export type ClientRow = SyncedRow<typeof columns>;
+
+declare module '../base/database/tables' {
+  interface Tables {
+    clients: ClientRow;
+  }
+}
+
+declare module '../base/runtime/writePractice' {
+  interface PracticeEvents {
+    clientAdded: { clientId: string };
+  }
+}
+
+export const clients = new SyncedTable({
+  name: 'clients',
+  noun: 'client',
+  columns,
+  createdAt: 'createdAt',
+  limit: { rows: 100_000 },
+  whenClientIsErased: { foundBy: 'id', erase: 'row' },
+  recordOf: (row) => ({
+    id: row.id,
+    stamp: row.stamp,
+    fullName: row.fullName,
+    phone: row.phone,
+    email: row.email,
+    birthDate: row.birthDate,
+    preferences: row.preferences,
+    lastVisitAt: row.lastVisitAt === null ? null : isoOf(row.lastVisitAt),
+    noteCount: row.noteCount,
+    platformClientId: row.platformClientId,
+    version: row.version,
+    createdAt: isoOf(row.createdAt),
+  }),
+});
+
+export async function addClient(write: Write, fields: Parsed<'createClient', 'body'>): Promise<ClientRow> {
+  const platformClientId = write.actor === 'client' ? crypto.randomUUID() : null;
+  const client = await clients.insert(
+    write,
+    { ...fields, platformClientId, createdAt: write.now },
+    fields.id,
+  );
+  write.events.push({ type: 'clientAdded', clientId: client.id });
+  return client;
+}
+
+/** Families share an email, so the name must match too. */
+export async function findClient(
+  scope: Scope,
+  fullName: string,
+  email: string,
+): Promise<ClientRow | undefined> {
+  const sharingEmail = await clients.select(scope).where('email', '=', email).execute();
+  // Sorted here: an ORDER BY would lead SQLite to walk every client by age.
+  return sharingEmail
+    .sort((a, b) => a.createdAt - b.createdAt)
+    .find((client) => foldText(client.fullName) === foldText(fullName));
+}

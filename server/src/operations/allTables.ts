@@ -1,0 +1,23 @@
+import { ACCOUNT_TABLES } from '../accounts/tables';
+import { practitioners } from '../base/database/practitioners';
+import type { Table } from '../base/database/tables';
+import { rateLimits } from '../base/limits/rateLimits';
+import { outbox } from '../base/outbox/store';
+import { deletions } from '../base/synced/deletions';
+import { recordCounts } from '../base/synced/recordCounts';
+import { deviceTokens } from '../messages/deviceTokens';
+import { ONLINE_BOOKING_TABLES } from '../messages/onlineBookings';
+import { SYNCED_TABLES } from '../sync/syncedRecords';
+
+/** Every table, each after those that it refers to. */
+export const ALL_TABLES: Table[] = [
+  practitioners,
+  ...ACCOUNT_TABLES,
+  deviceTokens,
+  rateLimits,
+  outbox,
+  deletions,
+  recordCounts,
+  ...SYNCED_TABLES,
+  ...ONLINE_BOOKING_TABLES,
+];

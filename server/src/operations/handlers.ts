@@ -1,0 +1,26 @@
+import { updatePractitioner } from '../accounts/practitioners';
+import { endAllSessions } from '../accounts/sessions';
+import type { Handlers } from '../base/http/handler';
+import { invalid } from '../base/refusal';
+import { writePractice } from '../base/runtime/writePractice';
+import { markClosedAccounts } from './backups/erasedAccounts';
+import { cancelUpcomingOfClosed } from './eraseAccounts';
+import { eraseClient } from './eraseClient';
+
+export const operationHandlers = {
+  deleteClient: ({ context, practitionerId, params }) => eraseClient(context, practitionerId, params.id),
+
+  async deleteAccount(call) {
+    await writePractice(call, async (write) => {
+      if (call.body.email !== write.practitioner.email)
+        throw invalid({ email: 'This is not the email of this account.' });
+      await updatePractitioner(write, { deletionRequestedAt: write.now });
+      await endAllSessions(write);
+    });
+    // The account is closed. If either of these fails, the erasure job does it before any row goes.
+    await Promise.allSettled([
+      markClosedAccounts(call.context),
+      cancelUpcomingOfClosed(call.context, call.practitionerId),
+    ]);
+  },
+} satisfies Partial<Handlers>;

@@ -1,0 +1,28 @@
+import { DAY_MS } from '@wellness/core';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import { REFRESH_LIFETIME_MS } from '../accounts/sessions';
+import { deleteSome } from '../base/database/batches';
+import type { Tables } from '../base/database/tables';
+import type { Context } from '../base/runtime/context';
+
+// By then a link can do nothing, and what was typed with the booking has no other reader.
+const LINKS_KEPT_MS = 90 * DAY_MS;
+
+/** Rows that nothing reads any more, by table. */
+function unreadRows(now: number): [keyof Tables, Expression<SqlBool>][] {
+  return [
+    ['rateLimits', sql`"resetsAt" <= ${now}`],
+    ['passwordResets', sql`"expiresAt" <= ${now}`],
+    ['tokens', sql`"createdAt" <= ${now - REFRESH_LIFETIME_MS}`],
+    ['sessions', sql`not exists (select 1 from tokens where "sessionId" = sessions.id)`],
+    [
+      'onlineBookings',
+      sql`(select "endsAt" from appointments where id = "appointmentId") <= ${now - LINKS_KEPT_MS}`,
+    ],
+  ];
+}
+
+export async function pruneUnreadRows({ db, now, heavyWork }: Context, stopping: AbortSignal): Promise<void> {
+  for (const [table, condition] of unreadRows(now()))
+    await heavyWork.repeat('pruning', () => deleteSome(db, table, condition), stopping);
+}

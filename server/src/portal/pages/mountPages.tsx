@@ -1,0 +1,31 @@
+import formBody from '@fastify/formbody';
+import type { FastifyError, FastifyInstance } from 'fastify';
+import { refusalFor } from '../../base/http/sendError';
+import { notFound } from '../../base/refusal';
+import type { Context } from '../../base/runtime/context';
+import { addBookingPages } from './bookingPages';
+import { addManagePages } from './managePages';
+import { Page } from './Page';
+import { sendPage } from './pageRequests';
+
+/** The pages on which clients book. They need no script and no account. */
+export async function mountPages(pages: FastifyInstance, context: Context): Promise<void> {
+  await pages.register(formBody);
+  pages.setErrorHandler((error: FastifyError, request, reply) => {
+    const refusal = refusalFor(error, request);
+    const page = (
+      <Page
+        title={refusal.code === 'not_found' ? 'Nothing here' : 'That did not work'}
+        alert={refusal.message}
+      >
+        <p className="muted">Check the link, go back and try again, or contact the practice.</p>
+      </Page>
+    );
+    return sendPage(reply, page, refusal);
+  });
+  addBookingPages(pages, context);
+  addManagePages(pages, context);
+  pages.get('/*', async () => {
+    throw notFound('page');
+  });
+}

@@ -1,0 +1,21 @@
+import type { Handlers } from '../base/http/handler';
+import { writePractice } from '../base/runtime/writePractice';
+import { services } from './services';
+
+export const serviceHandlers = {
+  listServices: async (call) => ({
+    items: (await services.select(call).orderBy('stamp').execute()).map(services.recordOf),
+  }),
+
+  createService: (call) =>
+    writePractice(call, (write) =>
+      services.createOnce(write, call.body.id, () =>
+        services.insert(write, { ...call.body, updatedAt: write.now }, call.body.id),
+      ),
+    ),
+
+  updateService: (call) =>
+    writePractice(call, async (write) =>
+      services.recordOf(await services.revise(write, await services.get(write, call.params.id), call.body)),
+    ),
+} satisfies Partial<Handlers>;

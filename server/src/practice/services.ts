@@ -1,0 +1,54 @@
+import { isoOf, sameFaceValue } from '@wellness/core';
+import { flagColumn, initially, integer, nullable, text } from '../base/database/columns';
+import type { Write } from '../base/runtime/writePractice';
+import { SyncedTable, type SyncedRow } from '../base/synced/syncedTable';
+
+const columns = {
+  name: text(),
+  durationMin: integer(),
+  priceMinor: integer(),
+  bufferMin: initially(0, integer()),
+  category: nullable(text()),
+  instructions: nullable(text()),
+  bookableOnline: flagColumn(false),
+  archived: flagColumn(false),
+  updatedAt: integer(),
+};
+export type ServiceRow = SyncedRow<typeof columns>;
+
+declare module '../base/database/tables' {
+  interface Tables {
+    services: ServiceRow;
+  }
+}
+
+export const services = new SyncedTable({
+  name: 'services',
+  noun: 'service',
+  columns,
+  limit: { rows: 200 },
+  whenClientIsErased: 'holds nothing of a client',
+  recordOf: (row) => ({
+    id: row.id,
+    stamp: row.stamp,
+    name: row.name,
+    durationMin: row.durationMin,
+    priceMinor: row.priceMinor,
+    bufferMin: row.bufferMin,
+    category: row.category,
+    instructions: row.instructions,
+    bookableOnline: !!row.bookableOnline,
+    archived: !!row.archived,
+    updatedAt: isoOf(row.updatedAt),
+  }),
+});
+
+export const isOnline = (service: ServiceRow): boolean => !!service.bookableOnline && !service.archived;
+
+/** Before a change of currency: a service of 65.00 euros becomes one of 65 yen, not 6,500. */
+export async function keepFaceValues(write: Write, currency: string): Promise<void> {
+  for (const service of await services.select(write).execute()) {
+    const priceMinor = sameFaceValue(service.priceMinor, write.practitioner.currency, currency);
+    if (priceMinor !== service.priceMinor) await services.revise(write, service, { priceMinor });
+  }
+}

@@ -1,0 +1,49 @@
+import { isoOf } from '@wellness/core';
+import { initially, integer, nullable, text } from '../base/database/columns';
+import { rowsAfter, type Position } from '../base/database/paging';
+import type { Database } from '../base/database/tables';
+import { SyncedTable, type SyncedRow } from '../base/synced/syncedTable';
+
+const columns = {
+  clientId: text(),
+  appointmentId: nullable(text()),
+  body: text(),
+  version: initially(1, integer()),
+  createdAt: integer(),
+};
+export type NoteRow = SyncedRow<typeof columns>;
+
+declare module '../base/database/tables' {
+  interface Tables {
+    progressNotes: NoteRow;
+  }
+}
+
+export const notes = new SyncedTable({
+  name: 'progressNotes',
+  noun: 'note',
+  columns,
+  createdAt: 'createdAt',
+  limit: { rows: 1_000_000 },
+  whenClientIsErased: { foundBy: 'clientId', erase: 'row' },
+  recordOf: ({ id, stamp, clientId, appointmentId, body, version, createdAt }) => ({
+    id,
+    stamp,
+    clientId,
+    appointmentId,
+    body,
+    version,
+    createdAt: isoOf(createdAt),
+  }),
+});
+
+/** Newest first. The client must be known to be the caller's. */
+export function notesBefore(
+  db: Database,
+  clientId: string,
+  before: Position,
+  limit: number,
+): Promise<NoteRow[]> {
+  const ofClient = db.selectFrom('progressNotes').selectAll().where('clientId', '=', clientId);
+  return rowsAfter(ofClient, 'createdAt', before, limit, 'desc').execute();
+}

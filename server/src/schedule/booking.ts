@@ -1,0 +1,136 @@
+import {
+  heldInterval,
+  isOpen,
+  isWithinHours,
+  visitInterval,
+  type Parsed,
+  type VisitLength,
+} from '@wellness/core';
+import { invalid, Refusal } from '../base/refusal';
+import type { Write } from '../base/runtime/writePractice';
+import { clients } from '../clients/clients';
+import { services, type ServiceRow } from '../practice/services';
+import { workingHoursOf } from '../practice/weeklyHours';
+import { appointments, lengthOf, type AppointmentRow } from './appointments';
+import { clashesWith } from './heldTimes';
+
+interface Claim {
+  start: number;
+  length: VisitLength;
+  overrideAvailability?: boolean;
+  moving?: AppointmentRow;
+}
+
+async function claimTime(
+  write: Write,
+  { start, length, overrideAvailability, moving }: Claim,
+): Promise<Pick<AppointmentRow, 'startsAt' | 'endsAt' | 'heldUntil'>> {
+  const visit = visitInterval(start, length);
+  const held = heldInterval(start, length);
+  if ((await clashesWith(write, held, moving)).length > 0) {
+    throw new Refusal('overlap', 'This time overlaps another appointment. Choose another time.');
+  }
+  if (
+    !overrideAvailability &&
+    !isWithinHours(visit, await workingHoursOf(write.db, write.practitioner, visit))
+  ) {
+    throw new Refusal(
+      'outside_availability',
+      'This time is outside your working hours, or in your time off.',
+    );
+  }
+  return { startsAt: start, endsAt: visit.end, heldUntil: held.end };
+}
+
+async function activeService(write: Write, serviceId: string): Promise<ServiceRow> {
+  const service = await services.referencedBy('serviceId', write, serviceId);
+  if (service.archived) throw invalid({ serviceId: 'This service is archived.' });
+  return service;
+}
+
+function termsOf(
+  write: Write,
+  service: ServiceRow,
+): Pick<AppointmentRow, 'serviceId' | 'priceMinor' | 'currency'> {
+  return { serviceId: service.id, priceMinor: service.priceMinor, currency: write.practitioner.currency };
+}
+
+/** What a client's own booking starts as, and becomes again when they move it. */
+const statusAfterClient = ({ practitioner }: Write): AppointmentRow['status'] =>
+  practitioner.autoConfirm ? 'confirmed' : 'requested';
+
+/** Books for the practitioner and for clients alike. */
+export async function book(
+  write: Write,
+  request: Parsed<'createAppointment', 'body'> & { clientNote?: string | null },
+): Promise<AppointmentRow> {
+  const byClient = write.actor === 'client';
+  const client = await clients.referencedBy('clientId', write, request.clientId);
+  const service = await activeService(write, request.serviceId);
+  const time = await claimTime(write, {
+    start: Date.parse(request.startsAt),
+    length: service,
+    overrideAvailability: request.overrideAvailability,
+  });
+  const appointment = await appointments.insert(
+    write,
+    {
+      ...time,
+      ...termsOf(write, service),
+      clientId: client.id,
+      status: byClient ? statusAfterClient(write) : 'confirmed',
+      source: byClient ? 'platform' : 'practitioner',
+      clientNote: request.clientNote,
+      practitionerNote: request.practitionerNote,
+      updatedAt: write.now,
+    },
+    request.id,
+  );
+  const change = appointment.status === 'requested' ? 'requested' : 'booked';
+  write.events.push({ type: 'appointment', change, appointment });
+  return appointment;
+}
+
+/** An edit keeps the price and length copied at booking, unless it changes the service. */
+export async function edit(
+  write: Write,
+  appointment: AppointmentRow,
+  request: Omit<Parsed<'updateAppointment', 'body'>, 'version'>,
+): Promise<AppointmentRow> {
+  const { clientId, serviceId, practitionerNote, overrideAvailability } = request;
+  const start = request.startsAt ? Date.parse(request.startsAt) : appointment.startsAt;
+  const moved = start !== appointment.startsAt;
+  const newClient = clientId !== undefined && clientId !== appointment.clientId;
+  const newService = serviceId !== undefined && serviceId !== appointment.serviceId;
+
+  if (appointment.status === 'cancelled')
+    throw new Refusal('invalid_transition', 'A cancelled appointment cannot be edited.');
+  if (!moved && !newClient && !newService)
+    return appointments.revise(write, appointment, { practitionerNote });
+  if (!isOpen(appointment.status))
+    throw new Refusal('invalid_transition', 'This appointment is over. Only its note can change.');
+
+  if (newClient) await clients.referencedBy('clientId', write, clientId);
+  const service = newService ? await activeService(write, serviceId) : undefined;
+  const claim = {
+    start,
+    length: service ?? lengthOf(appointment),
+    overrideAvailability,
+    moving: appointment,
+  };
+  const edited = await appointments.revise(write, appointment, {
+    ...((moved || service) && (await claimTime(write, claim))),
+    ...(service && termsOf(write, service)),
+    // The previous client's note goes, since deleting that client would no longer find it here.
+    ...(newClient && { clientId, clientNote: null }),
+    ...(write.actor === 'client' && { status: statusAfterClient(write) }),
+    practitionerNote,
+  });
+  write.events.push({
+    type: 'appointment',
+    change: moved ? 'moved' : 'changed',
+    appointment: edited,
+    before: appointment,
+  });
+  return edited;
+}

@@ -1,0 +1,79 @@
+import type { Appointment } from '@wellness/core';
+import { getPractitioner } from '../accounts/practitioners';
+import { LIST_END, LIST_START, positionOf } from '../base/database/paging';
+import type { Call, Handlers } from '../base/http/handler';
+import { listPage } from '../base/http/listPage';
+import { Refusal } from '../base/refusal';
+import { writePractice, type Write } from '../base/runtime/writePractice';
+import { clients } from '../clients/clients';
+import { services } from '../practice/services';
+import { appointmentLists, appointments, lengthOf, type AppointmentRow } from './appointments';
+import { book, edit } from './booking';
+import { changeStatus } from './changeStatus';
+import { findSlots, slotListOf } from './findSlots';
+
+function changeCurrentVersion(
+  call: Call<'updateAppointment'> | Call<'setAppointmentStatus'>,
+  change: (write: Write, appointment: AppointmentRow) => Promise<AppointmentRow>,
+): Promise<Appointment> {
+  return writePractice(call, async (write) => {
+    const appointment = await appointments.get(write, call.params.id, call.body.version);
+    return appointments.recordOf(await change(write, appointment));
+  });
+}
+
+export const scheduleHandlers = {
+  async listSlots(call) {
+    const { serviceId, excludeAppointmentId, date, days = 1 } = call.query;
+    const service = await services.referencedBy('serviceId', call, serviceId);
+    const moving = excludeAppointmentId
+      ? await appointments.referencedBy('excludeAppointmentId', call, excludeAppointmentId)
+      : undefined;
+    const keepsService = moving?.serviceId === serviceId;
+    if (service.archived && !keepsService) return { items: [] };
+    const length = keepsService ? lengthOf(moving) : service;
+    const search = { service: length, date, days, moving, notBefore: call.context.now() };
+    return slotListOf(await findSlots(call.db, await getPractitioner(call), search), length);
+  },
+
+  async listAppointments(call) {
+    const { from, to, clientId, cursor } = call.query;
+    const first = from ? { time: Date.parse(from), id: '' } : LIST_START;
+    const page = {
+      ownerId: clientId ?? call.practitionerId,
+      to: to ? Date.parse(to) : LIST_END.time,
+      ...positionOf(cursor, first),
+    };
+    if (clientId) await clients.referencedBy('clientId', call, clientId);
+    return listPage(call, appointments, 'startsAt', () =>
+      appointmentLists[clientId ? 'clientId' : 'practitionerId'](call.db, page),
+    );
+  },
+
+  getAppointment: async (call) => appointments.recordOf(await appointments.get(call, call.params.id)),
+
+  createAppointment: (call) =>
+    writePractice(call, (write) =>
+      appointments.createOnce(write, call.body.id, () => book(write, call.body)),
+    ),
+
+  updateAppointment: (call) =>
+    changeCurrentVersion(call, (write, appointment) => edit(write, appointment, call.body)),
+
+  setAppointmentStatus: (call) =>
+    changeCurrentVersion(call, (write, appointment) => changeStatus(write, appointment, call.body)),
+
+  // Here and not with the services, since it depends on the appointments.
+  deleteService: (call) =>
+    writePractice(call, async (write) => {
+      const { id } = await services.get(write, call.params.id);
+      const booked = await write.db
+        .selectFrom('appointments')
+        .select('id')
+        .where('serviceId', '=', id)
+        .limit(1)
+        .executeTakeFirst();
+      if (booked) throw new Refusal('has_appointments', 'This service has appointments. Archive it instead.');
+      await services.remove(write, id);
+    }),
+} satisfies Partial<Handlers>;

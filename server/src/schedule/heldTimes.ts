@@ -1,0 +1,38 @@
+import {
+  LONGEST_HOLD_MS,
+  OPEN_STATUSES,
+  SLOT_BLOCKING_STATUSES,
+  type AppointmentStatus,
+  type Interval,
+} from '@wellness/core';
+import { precompiled } from '../base/database/precompiled';
+import type { Scope } from '../base/database/tables';
+import type { AppointmentRow } from './appointments';
+
+/** The held intervals that touch a span. An appointment that is being moved never blocks itself. */
+type HeldTimes = (scope: Scope, span: Interval, moving?: AppointmentRow) => Promise<Interval[]>;
+
+function heldBy(statuses: readonly AppointmentStatus[]): HeldTimes {
+  const select = precompiled((db, args: Interval & { practitionerId: string; earliest: number }) =>
+    db
+      .selectFrom('appointments')
+      .select(['startsAt as start', 'heldUntil as end'])
+      .where('practitionerId', '=', args.practitionerId)
+      .where('startsAt', '>', args.earliest)
+      .where('startsAt', '<', args.end)
+      .where('heldUntil', '>', args.start)
+      .where('status', 'in', statuses),
+  );
+  return async ({ db, practitionerId }, span, moving) => {
+    const held = await select(db, { ...span, practitionerId, earliest: span.start - LONGEST_HOLD_MS });
+    // Matching by time and not by id lets the query be answered from the index alone.
+    const own =
+      moving && statuses.includes(moving.status)
+        ? held.findIndex(({ start, end }) => start === moving.startsAt && end === moving.heldUntil)
+        : -1;
+    return own === -1 ? held : held.toSpliced(own, 1);
+  };
+}
+
+export const clashesWith = heldBy(OPEN_STATUSES);
+export const takenTimes = heldBy(SLOT_BLOCKING_STATUSES);

@@ -1,0 +1,32 @@
+import type { Resource } from '@wellness/core';
+import type { Columns } from '../base/database/columns';
+import { singleRecord, type SyncedRecord } from '../base/synced/syncedRecord';
+import { SyncedTable } from '../base/synced/syncedTable';
+import { clients } from '../clients/clients';
+import { activity } from '../messages/activity';
+import { prefsOf } from '../messages/notificationPrefs';
+import { profileOf } from '../practice/profile';
+import { services } from '../practice/services';
+import { timeOff } from '../practice/timeOff';
+import { availabilityOf } from '../practice/weeklyHours';
+import { notes } from '../records/notes';
+import { appointments } from '../schedule/appointments';
+
+/** How each of core's records is stored. A table comes after those that it refers to. */
+export const SYNCED: { [R in Resource]: SyncedRecord<R> } = {
+  practitioner: singleRecord(profileOf),
+  availability: singleRecord(availabilityOf),
+  notificationPrefs: singleRecord(prefsOf),
+  timeOff,
+  services,
+  clients,
+  progressNotes: notes,
+  appointments,
+  activity,
+};
+
+export type AnySyncedTable = SyncedTable<Resource, Columns>;
+
+export const SYNCED_TABLES = Object.values<unknown>(SYNCED).filter(
+  (record): record is AnySyncedTable => record instanceof SyncedTable,
+);
