@@ -58,6 +58,7 @@ class Sample {
       ...service,
       bookableOnline: 1,
       archived: 0,
+      version: 1,
       updatedAt: now,
     }));
     this.clients = Array.from({ length: size.clients }, (_, index) => this.client(index));
@@ -129,6 +130,7 @@ class Sample {
       ...this.owned(),
       clientId: client.id,
       serviceId: service.id,
+      serviceName: service.name,
       startsAt,
       endsAt,
       heldUntil: heldInterval(startsAt, service).end,
@@ -146,9 +148,11 @@ class Sample {
     };
     this.appointments.push(appointment);
     const about = { appointmentId: appointment.id, clientId: client.id };
+    const times = { startsAt, previousStartsAt: null };
     this.activity.push({
       ...this.owned(),
       ...about,
+      ...times,
       kind: 'booked',
       detail: requested ? 'requested' : null,
       at: bookedAt,
@@ -161,6 +165,7 @@ class Sample {
     this.activity.push({
       ...this.owned(),
       ...about,
+      ...times,
       kind: 'completed',
       detail: null,
       at: endsAt,
@@ -186,6 +191,7 @@ export async function addSamplePractice(
   return db.transaction().execute(async (transaction) => {
     const practitioner = await insertPractitioner(transaction, {
       email,
+      emailConfirmed: true,
       passwordHash,
       createdAt: now,
       displayName: 'Maya Okafor',

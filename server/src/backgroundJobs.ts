@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@wellness/core';
 import type { FastifyBaseLogger } from 'fastify';
+import { emailCodeMail } from './accounts/emailCodes';
 import { passwordResetMail } from './accounts/resetLinks';
 import { deliverDue } from './base/outbox/deliverDue';
 import { CHANNELS, type MessageKind } from './base/outbox/messageKind';
@@ -17,7 +18,13 @@ const OUTBOX_ROUND_MS = 5000;
 const REMINDER_ROUND_MS = 20_000;
 const UPKEEP_ROUND_MS = 10 * MINUTE_MS;
 
-const MESSAGE_KINDS: MessageKind[] = [passwordResetMail, accountErasedMail, bookingMail, pushMessage];
+const MESSAGE_KINDS: MessageKind[] = [
+  passwordResetMail,
+  emailCodeMail,
+  accountErasedMail,
+  bookingMail,
+  pushMessage,
+];
 
 const UPKEEP: ((context: Context, stopping: AbortSignal) => Promise<void>)[] = [
   eraseClosedAccounts,

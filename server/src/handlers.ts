@@ -6,6 +6,7 @@ import { activityHandlers } from './messages/activityHandlers';
 import { alertHandlers } from './messages/alertHandlers';
 import { operationHandlers } from './operations/handlers';
 import { portalHandlers } from './portal/handlers';
+import { emailHandlers } from './practice/emailHandlers';
 import { profileHandlers } from './practice/profileHandlers';
 import { serviceHandlers } from './practice/serviceHandlers';
 import { timeOffHandlers } from './practice/timeOffHandlers';
@@ -20,6 +21,7 @@ export const handlers: Handlers = {
   ...signInHandlers,
   ...passwordHandlers,
   ...profileHandlers,
+  ...emailHandlers,
   ...weeklyHoursHandlers,
   ...timeOffHandlers,
   ...serviceHandlers,

@@ -1,16 +1,28 @@
+import * as z from 'zod';
 import {
+  emailCodeInput,
   emailInput,
   loginInput,
   passwordChangeInput,
   refreshInput,
   registerInput,
   resetInput,
+  resetLinkInput,
   signInReply,
 } from '../schemas/account';
 import { recordLists } from '../schemas/sync';
+import { givesWritten } from './recordReplies';
 import type { RouteTable } from './routeSpec';
 
 export const accountRoutes = {
+  describeServer: {
+    method: 'GET',
+    path: '/server',
+    summary: 'Say what this server can do',
+    public: true,
+    status: 200,
+    reply: z.object({ sendsMail: z.boolean() }),
+  },
   register: {
     method: 'POST',
     path: '/auth/register',
@@ -56,6 +68,14 @@ export const accountRoutes = {
     body: emailInput,
     status: 202,
   },
+  checkResetLink: {
+    method: 'POST',
+    path: '/auth/password-reset/check',
+    summary: 'Check that a reset link still works, without using it',
+    public: true,
+    body: resetLinkInput,
+    status: 204,
+  },
   resetPassword: {
     method: 'POST',
     path: '/auth/password-reset/confirm',
@@ -70,6 +90,28 @@ export const accountRoutes = {
     summary: 'Change the password, ending every other sign-in',
     body: passwordChangeInput,
     status: 204,
+  },
+  changeEmail: {
+    method: 'POST',
+    path: '/account/email',
+    summary: 'Change the account’s email, and mail a code to it',
+    body: loginInput,
+    status: 200,
+    ...givesWritten('practitioner'),
+  },
+  requestEmailCode: {
+    method: 'POST',
+    path: '/account/email/code',
+    summary: 'Mail another code to an unconfirmed email',
+    status: 202,
+  },
+  confirmEmail: {
+    method: 'POST',
+    path: '/account/email/confirm',
+    summary: 'Confirm the account’s email with a mailed code',
+    body: emailCodeInput,
+    status: 200,
+    ...givesWritten('practitioner'),
   },
   exportAccount: {
     method: 'GET',

@@ -1,4 +1,4 @@
-import { availabilityInput } from '../schemas/availability';
+import { availabilityChange } from '../schemas/availability';
 import { idParams, pageQuery } from '../schemas/fields';
 import { practitionerPatch } from '../schemas/practitioner';
 import { serviceInput, servicePatch } from '../schemas/service';
@@ -19,6 +19,7 @@ export const practiceRoutes = {
     path: '/practitioner',
     summary: 'Change the profile',
     body: practitionerPatch,
+    errors: ['version_conflict'],
     status: 200,
     ...givesWritten('practitioner'),
   },
@@ -33,7 +34,8 @@ export const practiceRoutes = {
     method: 'PUT',
     path: '/availability',
     summary: 'Replace the weekly hours',
-    body: availabilityInput,
+    body: availabilityChange,
+    errors: ['version_conflict'],
     status: 200,
     ...givesWritten('availability'),
   },
@@ -59,6 +61,7 @@ export const practiceRoutes = {
     summary: 'Change time off',
     params: idParams,
     body: timeOffPatch,
+    errors: ['version_conflict'],
     status: 200,
     ...givesWritten('timeOff'),
   },
@@ -91,6 +94,7 @@ export const practiceRoutes = {
     summary: 'Change a service',
     params: idParams,
     body: servicePatch,
+    errors: ['version_conflict'],
     status: 200,
     ...givesWritten('services'),
   },

@@ -1,7 +1,9 @@
 import * as z from 'zod';
+import { digitsOf } from '../text/digits';
 import { email } from './fields';
 
 const MAX_PASSWORD = 128;
+const SIX_DIGITS = 'Enter the six digits from the email.';
 
 // Keyboards compose accents differently, so a password is normalised. It is never trimmed.
 const anyPassword = z
@@ -17,7 +19,11 @@ export const loginInput = z.object({ email, password: currentPassword });
 export const refreshInput = z.object({ refreshToken: z.string().max(200) });
 
 export const emailInput = z.object({ email });
-export const resetInput = z.object({ token: z.string().max(200), password: newPassword });
+export const resetLinkInput = z.object({ token: z.string().max(200) });
+export const resetInput = resetLinkInput.extend({ password: newPassword });
+export const emailCodeInput = z.object({
+  code: z.string(SIX_DIGITS).max(40, SIX_DIGITS).overwrite(digitsOf).length(6, SIX_DIGITS),
+});
 export const passwordChangeInput = z.object({ currentPassword, password: newPassword });
 
 export const signInReply = z.object({

@@ -11,6 +11,8 @@ export const activityRecord = stamped.extend({
   appointmentId: z.guid().nullable(),
   clientId: z.guid().nullable(),
   at: z.iso.datetime(),
+  startsAt: z.iso.datetime().nullable().describe('The appointment’s start as it was then.'),
+  previousStartsAt: z.iso.datetime().nullable().describe('Where a move was from.'),
   actor: party.describe('What a client did is an alert, and starts unread.'),
   read: z.boolean(),
 });

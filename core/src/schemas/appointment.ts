@@ -25,7 +25,7 @@ export const appointmentFields = z.object({
   practitionerNote: clearable(paragraphs(2000)),
   overrideAvailability: flag
     .optional()
-    .describe('Allows a time outside the hours or in time off, never a clash.'),
+    .describe('Allows a time outside the hours, in time off or over a completed visit, never a clash.'),
 });
 
 export const appointmentInput = appointmentFields.extend({ id: recordId().optional() });
@@ -52,6 +52,7 @@ export const appointmentRecord = stamped.extend({
   endsAt: z.iso.datetime(),
   status: z.enum(APPOINTMENT_STATUSES),
   // Copied when booked, so that later changes to the service or the currency leave the appointment alone.
+  serviceName: z.string(),
   durationMin: z.int(),
   bufferMin: z.int(),
   priceMinor: z.int(),

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { HoursRule } from '../scheduling/hours';
-import { stamped } from './fields';
+import { stamped, version } from './fields';
 
 export const MAX_RANGES_PER_DAY = 3;
 
@@ -25,6 +25,9 @@ function faultOf(range: HoursRule, earlierRules: HoursRule[]): string | null {
   return overlaps ? 'These hours overlap another range of the same day.' : null;
 }
 
+const inWeekOrder = (a: HoursRule, b: HoursRule): number =>
+  a.weekday - b.weekday || a.startLocal.localeCompare(b.startLocal);
+
 export const availabilityInput = z.object({
   rules: z
     .array(rule)
@@ -37,9 +40,12 @@ export const availabilityInput = z.object({
         const message = faultOf(range, rules.slice(0, index));
         if (message) context.addIssue({ code: 'custom', path: [index, 'endLocal'], message });
       });
-    }),
+    })
+    .overwrite((rules) => [...rules].sort(inWeekOrder)),
 });
 
+export const availabilityChange = availabilityInput.extend({ version: version.optional() });
+
 /** One per practitioner, under the practitioner's id. */
-export const availabilityRecord = stamped.extend({ rules: z.array(rule) });
+export const availabilityRecord = stamped.extend({ rules: z.array(rule), version: z.int() });
 export type Availability = z.infer<typeof availabilityRecord>;

@@ -24,6 +24,10 @@ export const errorReply = z.object({
   code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
+  reason: z
+    .string()
+    .optional()
+    .describe('Why a sign-in ended: password_changed, account_deleted or token_reused.'),
 });
 export type ErrorReply = z.infer<typeof errorReply>;
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { isCurrency } from '../money/currencies';
 import { findTimeZone } from '../time/zones';
-import { flag, line, requiredLine, stamped } from './fields';
+import { flag, line, requiredLine, stamped, version } from './fields';
 
 export const PRACTICE_TYPES = [
   'massage',
@@ -26,10 +26,13 @@ export const profileInput = z.object({
     .refine(isCurrency, 'Choose a currency from the list, such as EUR.'),
 });
 
-export const practitionerPatch = profileInput.extend({ autoConfirm: flag }).partial();
+export const practitionerPatch = profileInput.extend({ autoConfirm: flag, version }).partial();
 
 export const practitionerRecord = stamped.extend({
   email: z.string(),
+  emailConfirmed: z
+    .boolean()
+    .describe('Until it is, a server that sends mail sends no reset link, and none to clients.'),
   displayName: z.string(),
   practiceType,
   timeZone: z.string(),
@@ -37,6 +40,7 @@ export const practitionerRecord = stamped.extend({
   autoConfirm: z.boolean().describe('Online bookings start confirmed, not requested.'),
   bookingSlug: z.string().nullable().describe('The booking page is /book/<slug>. Null until onboarded.'),
   isNew: z.boolean().describe('True until onboarding has saved a display name.'),
+  version: z.int(),
   createdAt: z.iso.datetime(),
 });
 export type Practitioner = z.infer<typeof practitionerRecord>;

@@ -1,7 +1,17 @@
 import * as z from 'zod';
 import { MAX_PRICE_MINOR } from '../money/prices';
 import { MAX_BUFFER_MIN, MAX_DURATION_MIN } from '../scheduling/overlap';
-import { clearable, flag, line, paragraphs, recordId, requiredLine, stamped, wholeNumber } from './fields';
+import {
+  clearable,
+  flag,
+  line,
+  paragraphs,
+  recordId,
+  requiredLine,
+  stamped,
+  version,
+  wholeNumber,
+} from './fields';
 
 export const serviceFields = z.object({
   name: requiredLine(80, 'Enter a name for the service.'),
@@ -15,7 +25,7 @@ export const serviceFields = z.object({
 });
 
 export const serviceInput = serviceFields.extend({ id: recordId().optional() });
-export const servicePatch = serviceFields.partial();
+export const servicePatch = serviceFields.partial().extend({ version: version.optional() });
 
 export const serviceRecord = stamped.extend({
   name: z.string(),
@@ -26,6 +36,7 @@ export const serviceRecord = stamped.extend({
   instructions: z.string().nullable(),
   bookableOnline: z.boolean(),
   archived: z.boolean(),
+  version: z.int(),
   updatedAt: z.iso.datetime(),
 });
 export type Service = z.infer<typeof serviceRecord>;

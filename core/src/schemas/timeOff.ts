@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { clearable, line, recordId, stamped, wholeMinuteInstant } from './fields';
+import { clearable, line, recordId, stamped, version, wholeMinuteInstant } from './fields';
 
 const timeOffFields = z.object({
   startsAt: wholeMinuteInstant('Choose when it starts.'),
@@ -14,11 +14,12 @@ export const timeOffInput = timeOffFields
     error: 'Time off must end after it starts.',
   });
 
-export const timeOffPatch = timeOffFields.partial();
+export const timeOffPatch = timeOffFields.partial().extend({ version: version.optional() });
 
 export const timeOffRecord = stamped.extend({
   startsAt: z.iso.datetime(),
   endsAt: z.iso.datetime(),
   reason: z.string().nullable(),
+  version: z.int(),
 });
 export type TimeOff = z.infer<typeof timeOffRecord>;

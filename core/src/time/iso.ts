@@ -8,3 +8,7 @@ export function isoOf(instant: number): string {
   const time = wholeMinutes[(instant - day * DAY_MS) / MINUTE_MS];
   return time ? dateOfDayNumber(day) + time : new Date(instant).toISOString();
 }
+
+export function isoOrNull(instant: number | null): string | null {
+  return instant === null ? null : isoOf(instant);
+}

@@ -8,6 +8,7 @@ import { precompiled } from '../base/database/precompiled';
 import type { Database, Scope } from '../base/database/tables';
 import { notFound } from '../base/refusal';
 import type { Write } from '../base/runtime/writePractice';
+import type { Settings } from '../base/settings';
 
 export function isNew(row: Pick<PractitionerRow, 'displayName'>): boolean {
   return row.displayName === '';
@@ -23,13 +24,18 @@ export async function getPractitioner(scope: Scope): Promise<PractitionerRow> {
   return row;
 }
 
-export function findPractitionerByEmail(db: Database, email: string): Promise<PractitionerRow | undefined> {
+/** Nearly always one at most. Two accounts from before emails were normalised can differ only in how an accent is stored. */
+export function practitionersWithEmail(db: Database, email: string): Promise<PractitionerRow[]> {
   return db
     .selectFrom('practitioners')
     .selectAll()
-    .where('email', '=', email)
-    .where('deletionRequestedAt', 'is', null)
-    .executeTakeFirst();
+    .where('email', 'in', [email, email.normalize('NFD')])
+    .execute();
+}
+
+/** Whether mail may go to the account's address, and in its name. Mail that is only written to files needs no proof. */
+export function mayUseEmail({ smtpUrl }: Settings, { emailConfirmed }: PractitionerRow): boolean {
+  return !!emailConfirmed || !smtpUrl;
 }
 
 /** Gives nothing if the email already has an account. */

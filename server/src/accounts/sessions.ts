@@ -1,18 +1,59 @@
 import { DAY_MS, HOUR_MS, type SignInReply } from '@wellness/core';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { PractitionerRow } from '../base/database/practitioners';
 import { precompiled } from '../base/database/precompiled';
-import type { Database } from '../base/database/tables';
+import type { Database, Tables } from '../base/database/tables';
 import type { Caller } from '../base/http/handler';
 import { Refusal } from '../base/refusal';
 import type { Context } from '../base/runtime/context';
 import { writePractice, type Write } from '../base/runtime/writePractice';
 import { hashToken, newToken } from '../base/secrets';
 import { getPractitioner, isNew } from './practitioners';
+import type { SignOutReason } from './tables';
 
 const ACCESS_LIFETIME_MS = HOUR_MS;
 export const REFRESH_LIFETIME_MS = 90 * DAY_MS;
 
 const signedOut = (): Refusal => new Refusal('unauthorized', 'Sign in to continue.');
+
+const WHY_SIGNED_OUT: Record<SignOutReason, string> = {
+  password_changed: 'You were signed out because your password was changed.',
+  account_deleted: 'This account has been deleted.',
+  token_reused: 'You were signed out to be safe: this sign-in was used from two places.',
+};
+
+async function refusalOfRefresh({ db }: Context, refreshToken: string): Promise<Refusal> {
+  const ended = await db
+    .selectFrom('endedSignIns')
+    .select('reason')
+    .where('refreshHash', '=', hashToken(refreshToken))
+    .executeTakeFirst();
+  return new Refusal(
+    'unauthorized',
+    ended ? WHY_SIGNED_OUT[ended.reason] : 'Your sign-in has expired.',
+    ended,
+  );
+}
+
+/** Ends the sign-ins that `sessionIds` selects, and leaves the reason for their devices to find. */
+async function endSessions(
+  db: Database,
+  sessionIds: SelectQueryBuilder<Tables, 'sessions', { id: string }>,
+  reason: SignOutReason,
+): Promise<void> {
+  await db
+    .insertInto('endedSignIns')
+    .columns(['refreshHash', 'reason', 'createdAt'])
+    .expression(
+      db
+        .selectFrom('tokens')
+        .select(['refreshHash', sql.lit(reason).as('reason'), 'createdAt'])
+        .where('sessionId', 'in', sessionIds),
+    )
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  await db.deleteFrom('sessions').where('id', 'in', sessionIds).execute();
+}
 
 function tokenFinder(column: 'accessHash' | 'refreshHash', lifetime: number) {
   const select = precompiled((db, args: { hash: string; issuedAfter: number }) =>
@@ -70,7 +111,7 @@ export function startSession(context: Context, { id, passwordHash }: Practitione
  */
 export async function rotateTokens(context: Context, refreshToken: string): Promise<SignInReply> {
   const token = await findRefreshToken(context, refreshToken);
-  if (!token) throw signedOut();
+  if (!token) throw await refusalOfRefresh(context, refreshToken);
   const { practitionerId, sessionId, generation } = token;
   const reply = await context.db.transaction().execute(async (db) => {
     const current = await db
@@ -84,8 +125,13 @@ export async function rotateTokens(context: Context, refreshToken: string): Prom
     return current && issueTokens(db, await getPractitioner({ db, practitionerId }), grant);
   });
   if (reply) return reply;
-  await endSession(context, refreshToken);
-  throw signedOut();
+  await endSessions(
+    context.db,
+    context.db.selectFrom('sessions').select('id').where('id', '=', sessionId),
+    'token_reused',
+  );
+  context.changes.announce(practitionerId);
+  throw await refusalOfRefresh(context, refreshToken);
 }
 
 export async function endSession(context: Context, refreshToken: string): Promise<void> {
@@ -96,11 +142,16 @@ export async function endSession(context: Context, refreshToken: string): Promis
 }
 
 /** Ends every way into an account: its sign-ins and its unused reset links. */
-export async function endAllSessions({ db, practitionerId }: Write, { except = '' } = {}): Promise<void> {
-  await db
-    .deleteFrom('sessions')
+export async function endAllSessions(
+  { db, practitionerId }: Write,
+  reason: SignOutReason,
+  except = '',
+): Promise<void> {
+  const others = db
+    .selectFrom('sessions')
+    .select('id')
     .where('practitionerId', '=', practitionerId)
-    .where('id', '<>', except)
-    .execute();
+    .where('id', '<>', except);
+  await endSessions(db, others, reason);
   await db.deleteFrom('passwordResets').where('practitionerId', '=', practitionerId).execute();
 }

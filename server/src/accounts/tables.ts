@@ -18,11 +18,20 @@ const tokenColumns = {
 
 const resetColumns = { tokenHash: text(), practitionerId: text(), expiresAt: integer() };
 
+const codeColumns = { codeHash: text(), practitionerId: text(), expiresAt: integer() };
+
+export type SignOutReason = 'password_changed' | 'account_deleted' | 'token_reused';
+
+/** Lets a device learn why it was signed out. It names no account, so it can outlive an erased one. */
+const endedColumns = { refreshHash: text(), reason: text<SignOutReason>(), createdAt: integer() };
+
 declare module '../base/database/tables' {
   interface Tables {
     sessions: RowOf<typeof sessionColumns>;
     tokens: RowOf<typeof tokenColumns>;
     passwordResets: RowOf<typeof resetColumns>;
+    emailCodes: RowOf<typeof codeColumns>;
+    endedSignIns: RowOf<typeof endedColumns>;
   }
 }
 
@@ -32,4 +41,6 @@ export const ACCOUNT_TABLES = [
   declareTable({ name: 'sessions', columns: sessionColumns, whenClientIsErased }),
   declareTable({ name: 'tokens', columns: tokenColumns, whenClientIsErased }),
   declareTable({ name: 'passwordResets', columns: resetColumns, whenClientIsErased }),
+  declareTable({ name: 'emailCodes', columns: codeColumns, whenClientIsErased }),
+  declareTable({ name: 'endedSignIns', columns: endedColumns, whenClientIsErased }),
 ];

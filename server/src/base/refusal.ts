@@ -6,7 +6,7 @@ export class Refusal extends Error {
   constructor(
     readonly code: ErrorCode,
     message: string,
-    readonly details: { fields?: FieldErrors; retryAfterS?: number } = {},
+    readonly details: { fields?: FieldErrors; retryAfterS?: number; reason?: string } = {},
   ) {
     super(message);
   }
@@ -26,6 +26,12 @@ export function rateLimited(waitMs: number, cause = 'Too many attempts.'): Refus
 
 export function notFound(what: string): Refusal {
   return new Refusal('not_found', `This ${what} does not exist.`);
+}
+
+/** Refuses a change that names a version other than the stored one. */
+export function requireVersion(sent: number | undefined, stored: unknown, subject: string): void {
+  if (sent !== undefined && sent !== stored)
+    throw new Refusal('version_conflict', `${subject} changed elsewhere`);
 }
 
 export function parseOrRefuse<S extends z.ZodType>(schema: S, input: unknown): z.output<S> {

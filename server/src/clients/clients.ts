@@ -1,4 +1,4 @@
-import { foldText, isoOf, type Parsed } from '@wellness/core';
+import { foldText, isoOf, isoOrNull, type Parsed } from '@wellness/core';
 import { initially, integer, nullable, text } from '../base/database/columns';
 import type { Scope } from '../base/database/tables';
 import type { Write } from '../base/runtime/writePractice';
@@ -46,7 +46,7 @@ export const clients = new SyncedTable({
     email: row.email,
     birthDate: row.birthDate,
     preferences: row.preferences,
-    lastVisitAt: row.lastVisitAt === null ? null : isoOf(row.lastVisitAt),
+    lastVisitAt: isoOrNull(row.lastVisitAt),
     noteCount: row.noteCount,
     platformClientId: row.platformClientId,
     version: row.version,

@@ -1,4 +1,4 @@
-import { isoOf, type Activity, type Party } from '@wellness/core';
+import { isoOf, isoOrNull, type Activity, type Party } from '@wellness/core';
 import { sql } from 'kysely';
 import { flagColumn, integer, nullable, text, type NewRow } from '../base/database/columns';
 import type { Write } from '../base/runtime/writePractice';
@@ -12,6 +12,8 @@ const columns = {
   appointmentId: nullable(text()),
   clientId: nullable(text()),
   at: integer(),
+  startsAt: nullable(integer()),
+  previousStartsAt: nullable(integer()),
 };
 export type ActivityRow = SyncedRow<typeof columns>;
 
@@ -36,6 +38,8 @@ export const activity = new SyncedTable({
     appointmentId: row.appointmentId,
     clientId: row.clientId,
     at: isoOf(row.at),
+    startsAt: isoOrNull(row.startsAt),
+    previousStartsAt: isoOrNull(row.previousStartsAt),
     actor: row.actor,
     read: !!row.read,
   }),

@@ -43,7 +43,7 @@ export function publicBookingOf(
     displayName: practitioner.displayName,
     timeZone: practitioner.timeZone,
     bookingSlug: practitioner.deletionRequestedAt === null ? practitioner.bookingSlug : null,
-    serviceName: service.name,
+    serviceName: appointment.serviceName,
     instructions: service.instructions,
     fullName: booking.fullName,
     email: booking.email,

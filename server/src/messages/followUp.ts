@@ -1,5 +1,6 @@
 import type { Activity } from '@wellness/core';
 import type { Write } from '../base/runtime/writePractice';
+import { detachNotes } from '../records/notes';
 import type { AppointmentChange, AppointmentEvent } from '../schedule/appointments';
 import { recordActivity } from './activity';
 import { queueBookingMail } from './bookingMail';
@@ -24,13 +25,13 @@ async function followAppointment(
   { change, appointment, before }: AppointmentEvent,
 ): Promise<void> {
   const { kind, detail } = ACTIVITY_OF[change];
-  await recordActivity(write, {
-    kind,
-    detail,
-    appointmentId: appointment.id,
-    clientId: appointment.clientId,
-  });
-  if (before && before.clientId !== appointment.clientId) await revokeOnlineBooking(write, appointment.id);
+  const { id: appointmentId, clientId, startsAt } = appointment;
+  const previousStartsAt = change === 'moved' ? before?.startsAt : null;
+  await recordActivity(write, { kind, detail, appointmentId, clientId, startsAt, previousStartsAt });
+  if (before && before.clientId !== clientId) {
+    await revokeOnlineBooking(write, appointmentId);
+    await detachNotes(write, before);
+  }
   if (kind === 'completed' || change === 'no_show') return;
   if (kind !== 'cancelled')
     await skipPassedReminders(write, write.practitioner.reminderMinutes, appointment.id);

@@ -41,7 +41,7 @@ export async function queueDueReminders(context: Context): Promise<void> {
   const due = await context.db
     .selectFrom('practitioners')
     .crossJoin('appointments')
-    .select(['appointments.id', 'practitionerId'])
+    .select(['appointments.id', 'practitionerId', 'startsAt'])
     .whereRef('practitionerId', '=', 'practitioners.id')
     .where('reminderMinutes', '>', 0)
     .where('startsAt', '>', now)
@@ -49,13 +49,14 @@ export async function queueDueReminders(context: Context): Promise<void> {
     .where('status', '=', 'confirmed')
     .where(notYetReminded)
     .execute();
-  for (const { id, practitionerId } of due) {
+  for (const { id, practitionerId, startsAt } of due) {
     await writePractice({ context, practitionerId, evenIfClosed: true }, async (write) => {
-      // Only one process wins this update.
+      // Only one process wins this update, and none if the appointment has been moved since it was found.
       const claimed = await write.db
         .updateTable('appointments')
         .set(markReminded)
         .where('id', '=', id)
+        .where('startsAt', '=', startsAt)
         .where(notYetReminded)
         .returning('id')
         .executeTakeFirst();

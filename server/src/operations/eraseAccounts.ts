@@ -23,7 +23,7 @@ export const accountErasedMail: MessageKind<{ email: string }> = {
     mailer({
       to: email,
       subject: 'Your account has been erased',
-      text: 'As you asked, your account has been erased, with its clients, appointments and notes. The last backups that hold them are gone within 14 days.',
+      text: 'As you asked, the account that you deleted has been erased, with its clients, appointments and notes. The last backups that hold them are gone within 14 days.',
     }),
 };
 
@@ -60,9 +60,10 @@ async function eraseAccount(context: Context, practitionerId: string, stopping: 
     const erased = await db
       .deleteFrom('practitioners')
       .where('id', '=', practitionerId)
-      .returning('email')
+      .returning('erasureNoticeTo')
       .executeTakeFirst();
-    if (erased) await enqueue({ ...context, db, now: context.now() }, accountErasedMail, erased);
+    const email = erased?.erasureNoticeTo;
+    if (email) await enqueue({ ...context, db, now: context.now() }, accountErasedMail, { email });
   });
   await emptyJournal(context.db);
 }

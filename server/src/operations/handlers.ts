@@ -1,4 +1,4 @@
-import { updatePractitioner } from '../accounts/practitioners';
+import { mayUseEmail, updatePractitioner } from '../accounts/practitioners';
 import { endAllSessions } from '../accounts/sessions';
 import type { Handlers } from '../base/http/handler';
 import { invalid } from '../base/refusal';
@@ -12,10 +12,15 @@ export const operationHandlers = {
 
   async deleteAccount(call) {
     await writePractice(call, async (write) => {
-      if (call.body.email !== write.practitioner.email)
+      const { practitioner } = write;
+      if (call.body.email !== practitioner.email.normalize())
         throw invalid({ email: 'This is not the email of this account.' });
-      await updatePractitioner(write, { deletionRequestedAt: write.now });
-      await endAllSessions(write);
+      await updatePractitioner(write, {
+        deletionRequestedAt: write.now,
+        email: practitioner.id,
+        erasureNoticeTo: mayUseEmail(write.settings, practitioner) ? practitioner.email : null,
+      });
+      await endAllSessions(write, 'account_deleted');
     });
     // The account is closed. If either of these fails, the erasure job does it before any row goes.
     await Promise.allSettled([

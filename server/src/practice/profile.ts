@@ -11,6 +11,7 @@ export function profileOf(row: PractitionerRow): Practitioner {
     id,
     stamp,
     email,
+    emailConfirmed: !!row.emailConfirmed,
     displayName,
     practiceType,
     timeZone,
@@ -18,6 +19,7 @@ export function profileOf(row: PractitionerRow): Practitioner {
     autoConfirm: !!row.autoConfirm,
     bookingSlug: row.bookingSlug,
     isNew: isNew(row),
+    version: row.version,
     createdAt: isoOf(row.createdAt),
   };
 }

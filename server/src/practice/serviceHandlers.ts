@@ -15,7 +15,8 @@ export const serviceHandlers = {
     ),
 
   updateService: (call) =>
-    writePractice(call, async (write) =>
-      services.recordOf(await services.revise(write, await services.get(write, call.params.id), call.body)),
-    ),
+    writePractice(call, async (write) => {
+      const service = await services.get(write, call.params.id, call.body.version);
+      return services.recordOf(await services.revise(write, service, call.body));
+    }),
 } satisfies Partial<Handlers>;

@@ -12,6 +12,7 @@ const columns = {
   instructions: nullable(text()),
   bookableOnline: flagColumn(false),
   archived: flagColumn(false),
+  version: initially(1, integer()),
   updatedAt: integer(),
 };
 export type ServiceRow = SyncedRow<typeof columns>;
@@ -39,6 +40,7 @@ export const services = new SyncedTable({
     instructions: row.instructions,
     bookableOnline: !!row.bookableOnline,
     archived: !!row.archived,
+    version: row.version,
     updatedAt: isoOf(row.updatedAt),
   }),
 });

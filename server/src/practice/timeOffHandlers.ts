@@ -30,7 +30,7 @@ export const timeOffHandlers = {
 
   updateTimeOff: (call) =>
     writePractice(call, async (write) => {
-      const stored = await timeOff.get(write, call.params.id);
+      const stored = await timeOff.get(write, call.params.id, call.body.version);
       const changed = parseOrRefuse(timeOffInput, { ...timeOff.recordOf(stored), ...call.body });
       return timeOff.recordOf(await timeOff.revise(write, stored, columnsOf(changed)));
     }),

@@ -1,17 +1,31 @@
-import type { Availability, HoursRule, Interval, WorkingHours } from '@wellness/core';
+import type { Availability, HoursRule, Interval, Parsed, WorkingHours } from '@wellness/core';
 import { updatePractitioner } from '../accounts/practitioners';
 import type { PractitionerRow } from '../base/database/practitioners';
 import type { Database } from '../base/database/tables';
+import { requireVersion } from '../base/refusal';
 import type { Write } from '../base/runtime/writePractice';
 import { timeOffDuring } from './timeOff';
 
 export function availabilityOf(row: PractitionerRow): Availability {
-  return { id: row.id, stamp: row.hoursStamp, rules: JSON.parse(row.weeklyHours) as HoursRule[] };
+  return {
+    id: row.id,
+    stamp: row.hoursStamp,
+    rules: JSON.parse(row.weeklyHours) as HoursRule[],
+    version: row.hoursVersion,
+  };
 }
 
-export function replaceWeeklyHours(write: Write, rules: HoursRule[]): Promise<PractitionerRow> {
-  const inOrder = rules.toSorted((a, b) => a.weekday - b.weekday || a.startLocal.localeCompare(b.startLocal));
-  return updatePractitioner(write, { weeklyHours: JSON.stringify(inOrder), hoursStamp: write.stamp });
+export function replaceWeeklyHours(
+  write: Write,
+  { rules, version }: Parsed<'replaceAvailability', 'body'>,
+): Promise<PractitionerRow> {
+  const { hoursVersion } = write.practitioner;
+  requireVersion(version, hoursVersion, 'Your weekly hours');
+  return updatePractitioner(write, {
+    weeklyHours: JSON.stringify(rules),
+    hoursStamp: write.stamp,
+    hoursVersion: hoursVersion + 1,
+  });
 }
 
 /** The weekly hours, with the time off that touches a span. */

@@ -7,5 +7,5 @@ export const weeklyHoursHandlers = {
   getAvailability: async (call) => availabilityOf(await getPractitioner(call)),
 
   replaceAvailability: (call) =>
-    writePractice(call, async (write) => availabilityOf(await replaceWeeklyHours(write, call.body.rules))),
+    writePractice(call, async (write) => availabilityOf(await replaceWeeklyHours(write, call.body))),
 } satisfies Partial<Handlers>;

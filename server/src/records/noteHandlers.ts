@@ -2,6 +2,7 @@ import type { Parsed } from '@wellness/core';
 import { LIST_END, positionOf } from '../base/database/paging';
 import type { Handlers } from '../base/http/handler';
 import { LIST_ROWS, listPage } from '../base/http/listPage';
+import { invalid } from '../base/refusal';
 import { writePractice, type Write } from '../base/runtime/writePractice';
 import { clients } from '../clients/clients';
 import { appointments } from '../schedule/appointments';
@@ -12,7 +13,11 @@ async function addNote(
   { id, clientId, appointmentId, body, createdAt }: Parsed<'createNote', 'body'>,
 ): Promise<NoteRow> {
   const client = await clients.referencedBy('clientId', write, clientId);
-  if (appointmentId) await appointments.referencedBy('appointmentId', write, appointmentId);
+  if (
+    appointmentId &&
+    (await appointments.referencedBy('appointmentId', write, appointmentId)).clientId !== clientId
+  )
+    throw invalid({ appointmentId: 'This appointment is another client’s.' });
   await clients.update(write, client, { noteCount: client.noteCount + 1 });
   // A device whose clock runs ahead must not pin its note to the top, nor have it refused.
   const writtenAt = Math.min(createdAt ? Date.parse(createdAt) : Infinity, write.now);

@@ -2,7 +2,9 @@ import { isoOf } from '@wellness/core';
 import { initially, integer, nullable, text } from '../base/database/columns';
 import { rowsAfter, type Position } from '../base/database/paging';
 import type { Database } from '../base/database/tables';
+import type { Write } from '../base/runtime/writePractice';
 import { SyncedTable, type SyncedRow } from '../base/synced/syncedTable';
+import type { AppointmentRow } from '../schedule/appointments';
 
 const columns = {
   clientId: text(),
@@ -46,4 +48,15 @@ export function notesBefore(
 ): Promise<NoteRow[]> {
   const ofClient = db.selectFrom('progressNotes').selectAll().where('clientId', '=', clientId);
   return rowsAfter(ofClient, 'createdAt', before, limit, 'desc').execute();
+}
+
+/** For an appointment that was given to another client. The notes stay with the client whom they are about. */
+export async function detachNotes(write: Write, { id, clientId }: AppointmentRow): Promise<void> {
+  const attached = await write.db
+    .selectFrom('progressNotes')
+    .select('id')
+    .where('clientId', '=', clientId)
+    .where('appointmentId', '=', id)
+    .execute();
+  for (const note of attached) await notes.update(write, note, { appointmentId: null });
 }

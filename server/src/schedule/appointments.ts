@@ -18,6 +18,7 @@ import { SyncedTable, type SyncedRow } from '../base/synced/syncedTable';
 const columns = {
   clientId: nullable(text()),
   serviceId: text(),
+  serviceName: text(),
   startsAt: integer(),
   endsAt: integer(),
   /** The end of the buffer. */
@@ -88,6 +89,7 @@ export const appointments = new SyncedTable({
     startsAt: isoOf(row.startsAt),
     endsAt: isoOf(row.endsAt),
     status: row.status,
+    serviceName: row.serviceName,
     ...lengthOf(row),
     priceMinor: row.priceMinor,
     currency: row.currency,

@@ -12,7 +12,7 @@ import { clients } from '../clients/clients';
 import { services, type ServiceRow } from '../practice/services';
 import { workingHoursOf } from '../practice/weeklyHours';
 import { appointments, lengthOf, type AppointmentRow } from './appointments';
-import { clashesWith } from './heldTimes';
+import { clashesWith, takenTimes } from './heldTimes';
 
 interface Claim {
   start: number;
@@ -27,9 +27,12 @@ async function claimTime(
 ): Promise<Pick<AppointmentRow, 'startsAt' | 'endsAt' | 'heldUntil'>> {
   const visit = visitInterval(start, length);
   const held = heldInterval(start, length);
-  if ((await clashesWith(write, held, moving)).length > 0) {
+  const isTaken = (await takenTimes(write, held, moving)).length > 0;
+  if (isTaken && (await clashesWith(write, held, moving)).length > 0) {
     throw new Refusal('overlap', 'This time overlaps another appointment. Choose another time.');
   }
+  if (isTaken && !overrideAvailability)
+    throw new Refusal('outside_availability', 'This time overlaps a completed visit.');
   if (
     !overrideAvailability &&
     !isWithinHours(visit, await workingHoursOf(write.db, write.practitioner, visit))
@@ -51,8 +54,13 @@ async function activeService(write: Write, serviceId: string): Promise<ServiceRo
 function termsOf(
   write: Write,
   service: ServiceRow,
-): Pick<AppointmentRow, 'serviceId' | 'priceMinor' | 'currency'> {
-  return { serviceId: service.id, priceMinor: service.priceMinor, currency: write.practitioner.currency };
+): Pick<AppointmentRow, 'serviceId' | 'serviceName' | 'priceMinor' | 'currency'> {
+  return {
+    serviceId: service.id,
+    serviceName: service.name,
+    priceMinor: service.priceMinor,
+    currency: write.practitioner.currency,
+  };
 }
 
 /** What a client's own booking starts as, and becomes again when they move it. */

@@ -3,6 +3,7 @@ import * as bookings from './migrations/0001-bookings';
 import * as records from './migrations/0002-records';
 import * as platform from './migrations/0003-platform';
 import * as paging from './migrations/0004-paging';
+import * as history from './migrations/0006-history';
 import type { Database } from './tables';
 
 // What a released migration does never changes: stored data must open whole in every later release.
@@ -11,6 +12,7 @@ const migrations: Record<string, Migration> = {
   '0002-records': records,
   '0003-platform': platform,
   '0004-paging': paging,
+  '0006-history': history,
 };
 
 export async function migrate(db: Database): Promise<void> {

@@ -4,10 +4,13 @@ import type { Table } from './tables';
 
 const columns = {
   id: text(),
+  /** Once the account is closed this holds its id, so that the email is free for a new one. */
   email: text(),
+  emailConfirmed: flagColumn(false),
   passwordHash: text(),
   createdAt: integer(),
   deletionRequestedAt: nullable(integer()),
+  erasureNoticeTo: nullable(text()),
   /** Advanced by every write. A record's stamp is its value when the record was last written. */
   changeCounter: initially(0, integer()),
   /** Part of every cursor. A new epoch makes all devices fetch a snapshot. */
@@ -15,6 +18,7 @@ const columns = {
 
   // Three synced records live in this row, each with its own stamp: the profile, the hours and the alert settings.
   stamp: initially(0, integer()),
+  version: initially(1, integer()),
   displayName: initially('', text()),
   practiceType: initially('other', text<PracticeType>()),
   timeZone: initially('UTC', text()),
@@ -23,6 +27,7 @@ const columns = {
   autoConfirm: flagColumn(false),
 
   hoursStamp: initially(0, integer()),
+  hoursVersion: initially(1, integer()),
   /** JSON. The week is only ever read and replaced whole. */
   weeklyHours: initially('[]', text()),
 

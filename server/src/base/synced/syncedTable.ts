@@ -13,7 +13,7 @@ import {
 import { LIST_START, rowsAfter, type Position } from '../database/paging';
 import { precompiled } from '../database/precompiled';
 import { untyped, type ClientErasure, type Scope, type Table } from '../database/tables';
-import { invalid, notFound, Refusal } from '../refusal';
+import { invalid, notFound, Refusal, requireVersion } from '../refusal';
 import { noteWritten, type Write } from '../runtime/writePractice';
 import { recordDeletions, wasDeleted } from './deletions';
 import { adjustCount } from './recordCounts';
@@ -90,8 +90,7 @@ export class SyncedTable<R extends Resource, Of extends Columns> implements Tabl
   async get(scope: Scope, id: string, version?: number): Promise<SyncedRow<Of>> {
     const row = await this.find(scope, id);
     if (!row) throw notFound(this.declared.noun);
-    if (version !== undefined && version !== row.version)
-      throw new Refusal('version_conflict', `This ${this.declared.noun} changed elsewhere`);
+    requireVersion(version, row.version, `This ${this.declared.noun}`);
     return row;
   }
 

@@ -1,0 +1,67 @@
+import { DAY_MS } from '@wellness/core';
+import { randomInt } from 'node:crypto';
+import { countAttempt, waitAfterAttempt } from '../base/limits/rateLimits';
+import type { MessageKind } from '../base/outbox/messageKind';
+import { enqueue } from '../base/outbox/store';
+import type { Write } from '../base/runtime/writePractice';
+import { hashToken } from '../base/secrets';
+import { DeliveryFailure } from '../base/transports/deliveryFailure';
+import { getPractitioner } from './practitioners';
+
+const CODE_LIFETIME_MS = DAY_MS;
+
+interface CodeFor {
+  practitionerId: string;
+  email: string;
+}
+
+// The address is part of the hash, so a code confirms only the one that it was sent to.
+const hashOf = ({ practitionerId, email }: CodeFor, code: string): string =>
+  hashToken(`${practitionerId} ${email} ${code}`);
+
+export const emailCodeMail: MessageKind<CodeFor> = {
+  name: 'emailCode',
+  channel: 'mail',
+  lifetimeMs: 3 * DAY_MS,
+  async send(context, codeFor) {
+    const { db, now, mailer } = context;
+    const { id: practitionerId, email, emailConfirmed } = await getPractitioner({ db, ...codeFor });
+    if (emailConfirmed || email !== codeFor.email) return;
+    // Past an address's daily cap the code waits, so that nobody can flood a stranger by opening accounts.
+    const retryAfterMs = await waitAfterAttempt(context, 'codesByEmail', email);
+    if (retryAfterMs > 0)
+      throw new DeliveryFailure('This address has had its codes for today.', { retryAfterMs });
+    const code = String(randomInt(1_000_000)).padStart(6, '0');
+    await db
+      .insertInto('emailCodes')
+      .values({ codeHash: hashOf(codeFor, code), practitionerId, expiresAt: now() + CODE_LIFETIME_MS })
+      .execute();
+    await mailer({
+      to: email,
+      subject: 'Confirm your email',
+      text: [
+        `Your code is ${code}. Type it into the app, under Settings, within a day.`,
+        'If you have no account with us, somebody mistyped their email. Ignore this, and give the code to nobody.',
+      ].join('\n\n'),
+    });
+  },
+};
+
+export async function queueEmailCode(write: Write, email: string): Promise<void> {
+  if (!write.settings.smtpUrl) return;
+  await countAttempt(write, 'codesByAccount', write.practitionerId);
+  await enqueue(write, emailCodeMail, { practitionerId: write.practitionerId, email });
+}
+
+export async function isMailedCode(
+  { db, practitionerId, practitioner, now }: Write,
+  code: string,
+): Promise<boolean> {
+  const codeHash = hashOf({ practitionerId, email: practitioner.email }, code);
+  return !!(await db
+    .selectFrom('emailCodes')
+    .select('expiresAt')
+    .where('codeHash', '=', codeHash)
+    .where('expiresAt', '>', now)
+    .executeTakeFirst());
+}
