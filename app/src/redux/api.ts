@@ -31,15 +31,19 @@ const sendAndStore: BaseQueryFn<ApiCall, unknown, ApiFailure> = async (
     name,
     routeArguments,
   );
-  const { stores, removes, public: isPublic }: RouteSpec = routes[name];
-  if (result.error?.code === 'version_conflict') dispatch(syncRequested());
-  if (result.error?.code === 'unreachable' && !isPublic) {
+  const { method, stores, removes, public: isPublic }: RouteSpec = routes[name];
+  const { error } = result;
+  if (error?.code === 'version_conflict') dispatch(syncRequested());
+  if (error?.code === 'unreachable' && !isPublic) {
     dispatch(syncFailed());
     dispatch(syncRequested());
+    if (method !== 'GET')
+      return { error: { ...error, message: `${error.message}, so this may or may not have gone through.` } };
   }
-  if (result.error) return result;
+  // What is already gone needs no deleting: an earlier try got through, or another device did it.
+  if (error && !(removes && error.code === 'not_found')) return result;
   if (removes) dispatch(recordsChanged({ deleted: { [removes]: [(routeArguments as { id: string }).id] } }));
-  if (!stores) return result;
+  if (!stores) return { data: result.data };
   const { changes = {}, deleted, ...data } = result.data as Page & Partial<RecordChanges>;
   const records = [...(changes[stores] ?? []), ...(data.items ?? [data])];
   dispatch(recordsChanged({ changes: { ...changes, [stores]: records }, deleted }));

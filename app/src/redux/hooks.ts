@@ -1,11 +1,13 @@
 import type { RouteArguments, RouteName, RouteReply } from '@wellness/core';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { callApi } from './api';
 import type { AppDispatch } from './listeners';
 import type { RootState } from './state';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();
+
+export const useAppStore = useStore as () => { getState: () => RootState };
 
 export type CallApi = <Name extends RouteName>(
   name: Name,

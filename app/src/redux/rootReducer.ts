@@ -1,7 +1,8 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { alertsSlice } from './alerts/slice';
 import { api } from './api';
-import { unsentSlice } from './notes/slice';
+import { correctionsSlice, unsentSlice } from './notes/slice';
+import { serverSlice } from './server/slice';
 import { sessionSlice } from './session/slice';
 import { connectionSlice } from './sync/connection';
 import { recordsReducer } from './sync/records';
@@ -11,6 +12,8 @@ export const rootReducer = combineReducers({
   connection: connectionSlice.reducer,
   records: recordsReducer,
   unsent: unsentSlice.reducer,
+  corrections: correctionsSlice.reducer,
+  server: serverSlice.reducer,
   alerts: alertsSlice.reducer,
   [api.reducerPath]: api.reducer,
 });

@@ -11,7 +11,8 @@ import type { AppDispatch, StartListening } from './listeners';
 import { sendQueuedNotes } from './notes/sendQueuedNotes';
 import { UnsentNoteStorage } from './notes/unsentNoteStorage';
 import { rootReducer } from './rootReducer';
-import { endSession, restoreSession } from './session/thunks';
+import { keepServerKnown } from './server/askServer';
+import { followSignOut, restoreSession } from './session/thunks';
 import type { RootState, Services } from './state';
 import { foregroundChanged, syncRequested } from './sync/connection';
 import { forgetHistoryWithRecords } from './sync/history';
@@ -25,6 +26,7 @@ export type AppStore = Store<RootState> & {
 
 const LISTENERS = [
   keepInSync,
+  keepServerKnown,
   forgetHistoryWithRecords,
   clearCacheOnSignOut,
   sendQueuedNotes,
@@ -34,7 +36,7 @@ const LISTENERS = [
 
 export function createStore(device: Device, transport = createTransport(device.apiUrl)): AppStore {
   const services: Services = {
-    session: new ApiSession(transport, device.tokenVault, () => void dispatch(endSession())),
+    session: new ApiSession(transport, device.tokenVault, (why) => void dispatch(followSignOut(why))),
     cache: new RecordCache(device),
     noteStorage: new UnsentNoteStorage(device.storage),
     newId: device.newId,

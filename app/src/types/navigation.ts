@@ -33,6 +33,8 @@ export type StackParams = {
   Notifications: undefined;
   OnlineBooking: undefined;
   Profile: undefined;
+  Email: undefined;
+  ChangeEmail: undefined;
   ChangePassword: undefined;
   DeleteAccount: undefined;
 };

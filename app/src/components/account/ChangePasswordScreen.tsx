@@ -7,7 +7,7 @@ import { useForm } from '../forms/useForm';
 import { StackScreen } from '../frame/screens';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { TextField } from '../ui/TextField';
+import { CURRENT_PASSWORD_INPUT, TextField } from '../ui/TextField';
 import { NewPasswordField } from './NewPasswordField';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactNode {
@@ -29,9 +29,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
       <TextField
         label="Current password"
         required
-        secureTextEntry
-        autoCapitalize="none"
-        autoComplete="current-password"
+        {...CURRENT_PASSWORD_INPUT}
         {...form.text('currentPassword')}
       />
       <NewPasswordField label="New password" {...form.text('password')} />

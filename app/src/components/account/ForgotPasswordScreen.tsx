@@ -1,6 +1,8 @@
 import { emailInput } from '@wellness/core';
-import { useState, type ReactNode } from 'react';
-import { useApi } from '../../redux/hooks';
+import noop from 'lodash/noop';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useApi, useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { askServer } from '../../redux/server/askServer';
 import type { ScreenProps } from '../../types/navigation';
 import { SubmitButton } from '../forms/SubmitButton';
 import { useForm } from '../forms/useForm';
@@ -8,14 +10,28 @@ import { Button } from '../ui/Button';
 import { EMAIL_INPUT, TextField } from '../ui/TextField';
 import { WelcomeScreen } from './WelcomeScreen';
 
+const MAILED = {
+  title: 'Check your email',
+  message: 'If that email has an account and is confirmed, a link is on its way. It works for an hour.',
+};
+const NOT_MAILED = {
+  title: 'Ask your host',
+  message:
+    'No email was sent. If that email has an account, whoever runs this server finds a link in its mail folder. It works for an hour.',
+};
+
 export function ForgotPasswordScreen({ navigation }: ScreenProps<'ForgotPassword'>): ReactNode {
   const api = useApi();
+  const dispatch = useAppDispatch();
+  const sendsMail = useAppSelector((state) => state.server.sendsMail);
   const [sent, setSent] = useState(false);
   const form = useForm({
     initial: { email: '' },
     schema: emailInput,
-    submit: (request) => api('requestPasswordReset', request).then(() => setSent(true)),
+    submit: (request) =>
+      Promise.all([api('requestPasswordReset', request), dispatch(askServer())]).then(() => setSent(true)),
   });
+  useEffect(() => void dispatch(askServer()).catch(noop), [dispatch]);
   const back = (
     <Button
       label="Back to sign in"
@@ -24,14 +40,16 @@ export function ForgotPasswordScreen({ navigation }: ScreenProps<'ForgotPassword
     />
   );
   return sent ? (
-    <WelcomeScreen
-      title="Check your email"
-      message="If that email has an account, a link is on its way. It works for an hour."
-    >
-      {back}
-    </WelcomeScreen>
+    <WelcomeScreen {...(sendsMail ? MAILED : NOT_MAILED)}>{back}</WelcomeScreen>
   ) : (
-    <WelcomeScreen title="Forgot your password?" message="We will email you a link to choose a new one.">
+    <WelcomeScreen
+      title="Forgot your password?"
+      message={
+        sendsMail === false
+          ? 'This server sends no email. Whoever runs it can pass you the link.'
+          : 'Ask for a link to choose a new one.'
+      }
+    >
       <TextField
         label="Email"
         required

@@ -1,16 +1,18 @@
 import { loginInput } from '@wellness/core';
 import type { ReactNode } from 'react';
-import { useAppDispatch } from '../../redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { signIn } from '../../redux/session/thunks';
 import type { ScreenProps } from '../../types/navigation';
 import { SubmitButton } from '../forms/SubmitButton';
 import { useForm } from '../forms/useForm';
 import { Button } from '../ui/Button';
-import { EMAIL_INPUT, TextField } from '../ui/TextField';
+import { Notice } from '../ui/Notice';
+import { CURRENT_PASSWORD_INPUT, EMAIL_INPUT, TextField } from '../ui/TextField';
 import { WelcomeScreen } from './WelcomeScreen';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const dispatch = useAppDispatch();
+  const notice = useAppSelector((state) => state.session.notice);
   const form = useForm({
     initial: { email: '', password: '' },
     schema: loginInput,
@@ -18,13 +20,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   });
   return (
     <WelcomeScreen title="Welcome back" message="Your schedule, clients and notes, in one calm place.">
+      <Notice tone="info" icon="info" message={notice} />
       <TextField label="Email" required {...EMAIL_INPUT} autoComplete="email" {...form.text('email')} />
       <TextField
         label="Password"
         required
-        secureTextEntry
-        autoCapitalize="none"
-        autoComplete="current-password"
+        {...CURRENT_PASSWORD_INPUT}
         onSubmitEditing={form.submit}
         {...form.text('password')}
       />

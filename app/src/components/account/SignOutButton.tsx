@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { useAppDispatch, useAppSelector, useOffline } from '../../redux/hooks';
 import { countUnsentNotes } from '../../redux/notes/selectors';
 import { signOut } from '../../redux/session/thunks';
 import { formatCount } from '../../utils/format/amounts';
@@ -8,10 +8,16 @@ import { ActionButton } from '../forms/ActionButton';
 export function SignOutButton(): ReactNode {
   const dispatch = useAppDispatch();
   const unsent = useAppSelector(countUnsentNotes);
+  const offline = useOffline();
+  const warnings = [
+    unsent > 0 && 'Signing out erases unsent and half-written notes from this device.',
+    offline &&
+      'You are offline. Your schedule leaves this device, and you cannot sign in again until you have a connection.',
+  ].filter(Boolean);
   const question = {
-    title: `${formatCount(unsent, 'note')} not sent yet`,
-    message: 'Signing out erases unsent and half-written notes from this device.',
-    yes: 'Sign out and erase',
+    title: unsent > 0 ? `${formatCount(unsent, 'note')} not sent yet` : 'Sign out while offline?',
+    message: warnings.join(' '),
+    yes: unsent > 0 ? 'Sign out and erase' : 'Sign out anyway',
     no: 'Stay signed in',
     destructive: true,
   };
@@ -21,7 +27,7 @@ export function SignOutButton(): ReactNode {
       icon="log-out"
       variant="soft"
       worksOffline
-      question={unsent > 0 ? question : undefined}
+      question={warnings.length > 0 ? question : undefined}
       action={() => dispatch(signOut())}
     />
   );

@@ -32,8 +32,10 @@ export function ActivityRow({ item }: { item: Activity }): ReactNode {
   const clientName = useAppSelector((state) => selectClientName(state, item.clientId));
   const { label, ...look } = LOOKS[item.detail && item.detail in LOOKS ? item.detail : item.kind];
   const { appointmentId, clientId } = item;
-  const startsAt = useAppSelector((state) => state.records.appointments[appointmentId ?? '']?.startsAt);
-  const ago = formatAgo(Date.parse(item.at), now);
+  const times = [item.previousStartsAt, item.startsAt].flatMap((time) =>
+    time ? formatMoment(Date.parse(time), timeZone, today) : [],
+  );
+  const visit = times.length === 1 ? `${times[0]} visit` : times.join(' → ');
   const open = (): void =>
     appointmentId
       ? navigation.navigate('Appointment', { id: appointmentId })
@@ -42,7 +44,7 @@ export function ActivityRow({ item }: { item: Activity }): ReactNode {
     <ListRow
       leading={<IconDisc {...look} />}
       title={`${label}: ${clientName}`}
-      detail={startsAt ? `${formatMoment(Date.parse(startsAt), timeZone, today)} visit · ${ago}` : ago}
+      detail={[visit, formatAgo(Date.parse(item.at), now)].filter(Boolean).join(' · ')}
       trailing={item.read ? undefined : <Pill label="New" tone="accent" />}
       onPress={(appointmentId ?? clientId) ? open : undefined}
     />

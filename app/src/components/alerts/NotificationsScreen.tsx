@@ -51,7 +51,7 @@ function AlertSettings({ prefs }: { prefs: NotificationPrefs }): ReactNode {
             onChange={(reminderMinutes) => change({ reminderMinutes })}
           />
         </Field>
-        <Notice message={failure} />
+        <Notice urgent message={failure} />
       </Card>
       {!hasPush && (
         <Text variant="small" color="muted">

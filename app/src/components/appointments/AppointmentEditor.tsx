@@ -20,6 +20,7 @@ import type { ScreenProps } from '../../types/navigation';
 import { formatShortDay, formatTimeRange } from '../../utils/format/dates';
 import { usePracticeClock } from '../calendar/usePracticeClock';
 import { FormScreen } from '../forms/FormScreen';
+import { useLeaveGuard } from '../frame/LeaveGuard';
 import { describeService } from '../services/describeService';
 import { FirstServicePrompt } from '../services/FirstServicePrompt';
 import { Section } from '../ui/Card';
@@ -28,6 +29,7 @@ import { FieldError } from '../ui/Field';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
+import { CancelledEditor } from './CancelledEditor';
 import { ClientChooser } from './ClientChooser';
 import { SlotChooser } from './SlotChooser';
 import { useAppointmentForm, type AppointmentValues } from './useAppointmentForm';
@@ -39,7 +41,7 @@ interface Props {
   preset?: Partial<AppointmentValues>;
   likelyServiceId?: string;
   date: LocalDate;
-  onSaved: (appointment: Appointment) => void;
+  onSaved?: (appointment: Appointment) => void;
 }
 
 type Offer = VisitLength & { id: string; name: string; priceMinor: number; currency: string };
@@ -53,7 +55,7 @@ function AppointmentEditor({ appointment, preset, likelyServiceId, date, onSaved
   // The appointment's own service stays on offer, on the terms that it was booked at.
   const offers = useAppSelector(selectServices).flatMap((service): Offer[] =>
     service.id === appointment?.serviceId
-      ? [{ ...appointment, id: service.id, name: service.name }]
+      ? [{ ...appointment, id: service.id, name: appointment.serviceName }]
       : service.archived
         ? []
         : [{ ...service, currency }],
@@ -75,14 +77,11 @@ function AppointmentEditor({ appointment, preset, likelyServiceId, date, onSaved
     <TextField label="Note" multiline hint="Only you see this." {...form.text('practitionerNote')} />
   );
 
+  if (appointment?.status === 'cancelled') return <CancelledEditor appointment={appointment} form={form} />;
   if (appointment && !isOpen(appointment.status)) {
-    const message =
-      appointment.status === 'cancelled'
-        ? 'This appointment has been cancelled.'
-        : 'This appointment is over, so only its note can change.';
     return (
       <FormScreen title={title} form={form} submitLabel="Save">
-        <Notice tone="info" icon="info" message={message} />
+        <Notice tone="info" icon="info" message="This appointment is over, so only its note can change." />
         {note}
       </FormScreen>
     );
@@ -148,6 +147,7 @@ const presetInAddress = z.object({
 });
 
 export function NewAppointmentScreen({ navigation, route }: ScreenProps<'NewAppointment'>): ReactNode {
+  const { leave } = useLeaveGuard();
   const { today, timeZone } = usePracticeClock();
   const { date = today, time, clientId = '', serviceId } = presetInAddress.safeParse(route.params).data ?? {};
   const startsAt = time ? isoOf(instantOf(date, minutesOfTime(time), timeZone)) : '';
@@ -156,12 +156,12 @@ export function NewAppointmentScreen({ navigation, route }: ScreenProps<'NewAppo
       date={date}
       preset={{ clientId, startsAt }}
       likelyServiceId={serviceId}
-      onSaved={({ id }) => navigation.replace('Appointment', { id })}
+      onSaved={({ id }) => leave(() => navigation.replace('Appointment', { id }))}
     />
   );
 }
 
-export function EditAppointmentScreen({ navigation, route }: ScreenProps<'EditAppointment'>): ReactNode {
+export function EditAppointmentScreen({ route }: ScreenProps<'EditAppointment'>): ReactNode {
   const { timeZone } = usePracticeClock();
   return (
     <WithAppointment id={route.params.id}>
@@ -169,7 +169,6 @@ export function EditAppointmentScreen({ navigation, route }: ScreenProps<'EditAp
         <AppointmentEditor
           appointment={appointment}
           date={dateAt(Date.parse(appointment.startsAt), timeZone)}
-          onSaved={() => navigation.goBack()}
         />
       )}
     </WithAppointment>

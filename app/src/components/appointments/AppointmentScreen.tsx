@@ -10,7 +10,8 @@ import { ContactButtons } from '../clients/ContactButtons';
 import { ActionButton } from '../forms/ActionButton';
 import { OnlineButton } from '../forms/OnlineButton';
 import { StackScreen } from '../frame/screens';
-import { NotesTimeline } from '../notes/NotesTimeline';
+import { UnfinishedNotes } from '../notes/UnfinishedNotes';
+import { VisitNotes } from '../notes/VisitNotes';
 import { describeService } from '../services/describeService';
 import { Pill } from '../ui/Badges';
 import { Card } from '../ui/Card';
@@ -83,7 +84,7 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }): React
           <Detail label="Special instructions" value={instructions} />
         </Card>
       </Column>
-      {client && <NotesTimeline client={client} appointmentId={id} />}
+      {client ? <VisitNotes client={client} appointment={appointment} /> : <UnfinishedNotes />}
       <Column gap="sm">
         {isOpen(status) ? (
           <ActionButton

@@ -1,6 +1,8 @@
 import { statusInput, type Appointment, type Party } from '@wellness/core';
 import { useState, type ReactNode } from 'react';
-import { useApi } from '../../redux/hooks';
+import { useApi, useAppDispatch } from '../../redux/hooks';
+import { latestRecord } from '../../redux/sync/catchUp';
+import type { ApiFailure } from '../../types/api';
 import { OnlineButton } from '../forms/OnlineButton';
 import { SubmitButton } from '../forms/SubmitButton';
 import { useForm } from '../forms/useForm';
@@ -8,7 +10,9 @@ import { Chips } from '../ui/Chips';
 import { Field } from '../ui/Field';
 import type { Option } from '../ui/RadioGroup';
 import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
+import { useDescribeAppointment } from './useDescribeAppointment';
 
 const PARTIES: Option<Party>[] = [
   { value: 'client', label: 'The client' },
@@ -18,12 +22,25 @@ const PARTIES: Option<Party>[] = [
 export function CancelButton({ appointment }: { appointment: Appointment }): ReactNode {
   const api = useApi();
   const [open, setOpen] = useState(false);
-  const declining = appointment.status === 'requested';
+  const describe = useDescribeAppointment();
+  // The sheet acts on the appointment that the user was looking at, not on what another device makes of it.
+  const [shown, setShown] = useState(appointment);
+  const dispatch = useAppDispatch();
+  const declining = shown.status === 'requested';
+  const afterRefusal = async (failure: ApiFailure): Promise<void> => {
+    const latest =
+      failure.code === 'version_conflict' && (await dispatch(latestRecord('appointments', shown.id)));
+    if (!latest) throw failure;
+    if (latest.status === 'cancelled') return;
+    setShown(latest);
+    throw new Error(`${failure.message}. Check it above before you go on.`);
+  };
   const form = useForm({
     initial: { cancelledBy: 'practitioner' as Party, cancelReason: '' },
     schema: statusInput,
-    toRequest: (values) => ({ ...values, status: 'cancelled', version: appointment.version }),
-    submit: (change) => api('setAppointmentStatus', { id: appointment.id, ...change }),
+    toRequest: (values) => ({ ...values, status: 'cancelled', version: shown.version }),
+    submit: (change) => api('setAppointmentStatus', { id: shown.id, ...change }).catch(afterRefusal),
+    onFailure: () => setOpen(true),
   });
   return (
     <>
@@ -32,13 +49,17 @@ export function CancelButton({ appointment }: { appointment: Appointment }): Rea
         label={declining ? 'Decline' : 'Cancel appointment'}
         icon="x"
         variant="danger"
-        onPress={() => setOpen(true)}
+        onPress={() => {
+          setShown(appointment);
+          setOpen(true);
+        }}
       />
       <Sheet
         title={declining ? 'Decline this request?' : 'Cancel this appointment?'}
         open={open}
         onClose={() => setOpen(false)}
       >
+        <Text color="muted">{describe(shown)}</Text>
         {!declining && (
           <Field label="Who cancelled?">
             <Chips

@@ -1,9 +1,9 @@
-import { appointmentFields, type Appointment } from '@wellness/core';
+import { appointmentFields, isOpen, type Appointment } from '@wellness/core';
 import { useApi } from '../../redux/hooks';
 import type { ApiFailure } from '../../types/api';
-import type { Form } from '../forms/useForm';
-import { useRecordForm } from '../forms/useRecordForm';
+import { useRecordForm, type RecordForm } from '../forms/useRecordForm';
 import { useConfirm } from '../ui/Confirm';
+import { useDescribeAppointment } from './useDescribeAppointment';
 
 export type AppointmentValues = Record<'clientId' | 'serviceId' | 'startsAt' | 'practitionerNote', string>;
 
@@ -12,18 +12,23 @@ interface Options {
   preset?: Partial<AppointmentValues>;
   /** The service that counts as chosen until the user chooses one. */
   suggestService: (clientId: string) => string | undefined;
-  onSaved: (appointment: Appointment) => void;
+  onSaved?: (appointment: Appointment) => void;
 }
 
 const BLANK = { clientId: '', serviceId: '', startsAt: '', practitionerNote: '' };
+
+function valuesOf({ clientId, serviceId, startsAt, practitionerNote }: Appointment): AppointmentValues {
+  return { clientId: clientId ?? '', serviceId, startsAt, practitionerNote: practitionerNote ?? '' };
+}
 
 export function useAppointmentForm({
   appointment,
   preset,
   suggestService,
   onSaved,
-}: Options): Form<AppointmentValues> & { id: string } {
+}: Options): RecordForm<AppointmentValues> {
   const api = useApi();
+  const describe = useDescribeAppointment();
   const confirm = useConfirm();
   const askingToOverride = (
     save: (overrideAvailability: boolean) => Promise<Appointment>,
@@ -31,24 +36,23 @@ export function useAppointmentForm({
     save(false).catch(async (failure: ApiFailure) => {
       const overridden =
         failure.code === 'outside_availability' &&
-        (await confirm({ title: 'Book outside your hours?', message: failure.message, yes: 'Book anyway' }));
+        (await confirm({ title: 'Book this time anyway?', message: failure.message, yes: 'Book anyway' }));
       if (!overridden) throw failure;
       return save(true);
     });
 
   return useRecordForm({
+    resource: 'appointments',
+    subject: 'This appointment',
     record: appointment,
-    valuesOf: (stored): AppointmentValues =>
-      stored
-        ? {
-            clientId: stored.clientId ?? '',
-            serviceId: stored.serviceId,
-            startsAt: stored.startsAt,
-            practitionerNote: stored.practitionerNote ?? '',
-          }
-        : { ...BLANK, ...preset },
+    valuesOf: (stored) => (stored ? valuesOf(stored) : { ...BLANK, ...preset }),
     schema: appointmentFields,
-    toRequest: (values) => ({ ...values, serviceId: values.serviceId || suggestService(values.clientId) }),
+    toRequest: (values) =>
+      // Once it is over, a time that was chosen before that must not keep the note from being saved.
+      appointment && !isOpen(appointment.status)
+        ? { ...valuesOf(appointment), practitionerNote: values.practitionerNote }
+        : { ...values, serviceId: values.serviceId || suggestService(values.clientId) },
+    describe,
     create: (fields) =>
       askingToOverride((overrideAvailability) =>
         api('createAppointment', { ...fields, overrideAvailability }),
@@ -57,7 +61,6 @@ export function useAppointmentForm({
       askingToOverride((overrideAvailability) =>
         api('updateAppointment', { ...changes, id, version, overrideAvailability }),
       ),
-    reload: (id) => api('getAppointment', { id }),
     onSaved,
   });
 }

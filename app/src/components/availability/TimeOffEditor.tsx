@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { intersects, intervalOf, timeOffInput, type TimeOff } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { selectOpenAppointments } from '../../redux/appointments/selectors';
 import { useApi, useAppSelector } from '../../redux/hooks';
 import type { ScreenProps } from '../../types/navigation';
 import { formatCount } from '../../utils/format/amounts';
-import { daysOfTimeOff, spanOfTimeOff } from '../../utils/schedule/timeOffDays';
+import { daysOfTimeOff, describeTimeOff, spanOfTimeOff } from '../../utils/schedule/timeOffDays';
 import { AppointmentRow } from '../appointments/AppointmentRow';
 import { usePracticeClock } from '../calendar/usePracticeClock';
 import { FormScreen } from '../forms/FormScreen';
@@ -21,11 +20,13 @@ import { TextField } from '../ui/TextField';
 import { Toggle } from '../ui/Toggle';
 
 function TimeOffEditor({ timeOff }: { timeOff?: TimeOff }): ReactNode {
-  const navigation = useNavigation();
   const api = useApi();
   const { today, timeZone } = usePracticeClock();
   const form = useRecordForm({
+    resource: 'timeOff',
+    subject: 'This time off',
     record: timeOff,
+    describe: (latest) => describeTimeOff(latest, timeZone),
     valuesOf: (stored) => ({
       ...(stored
         ? daysOfTimeOff(stored, timeZone)
@@ -35,8 +36,7 @@ function TimeOffEditor({ timeOff }: { timeOff?: TimeOff }): ReactNode {
     schema: timeOffInput,
     toRequest: (values) => ({ ...spanOfTimeOff(values, timeZone), reason: values.reason }),
     create: (fields) => api('createTimeOff', fields),
-    update: ({ id }, changes) => api('updateTimeOff', { ...changes, id }),
-    onSaved: () => navigation.goBack(),
+    update: ({ id, version }, changes) => api('updateTimeOff', { ...changes, id, version }),
   });
   const { values, set, errorOf } = form;
   const span = intervalOf(spanOfTimeOff(values, timeZone));

@@ -6,6 +6,7 @@ import { ContactButtons } from '../clients/ContactButtons';
 import { OnlineButton } from '../forms/OnlineButton';
 import { MissingScreen, StackScreen } from '../frame/screens';
 import { NotesTimeline } from '../notes/NotesTimeline';
+import { UnfinishedNotes } from '../notes/UnfinishedNotes';
 import { Card } from '../ui/Card';
 import { Detail } from '../ui/Detail';
 import { Column } from '../ui/Layout';
@@ -15,7 +16,12 @@ import { ClientAppointments } from './ClientAppointments';
 export function ClientScreen({ navigation, route }: ScreenProps<'Client'>): ReactNode {
   const { id } = route.params;
   const client = useAppSelector((state) => state.records.clients[id]);
-  if (!client) return <MissingScreen noun="client" />;
+  if (!client)
+    return (
+      <MissingScreen noun="client">
+        <UnfinishedNotes />
+      </MissingScreen>
+    );
   const { fullName, phone, email, birthDate, preferences } = client;
   return (
     <StackScreen

@@ -1,10 +1,13 @@
 import type { Client } from '@wellness/core';
 import type { ReactNode } from 'react';
-import { useApi, useAppSelector } from '../../redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { countUnsentNotes } from '../../redux/notes/selectors';
+import { deleteClient } from '../../redux/notes/thunks';
 import type { ScreenProps } from '../../types/navigation';
 import { formatCount } from '../../utils/format/amounts';
 import { FormScreen } from '../forms/FormScreen';
 import { RemoveButton } from '../forms/RemoveButton';
+import { useLeaveGuard } from '../frame/LeaveGuard';
 import { MissingScreen } from '../frame/screens';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Layout';
@@ -15,12 +18,12 @@ import { useClientForm } from './useClientForm';
 
 interface Props {
   client?: Client;
-  onSaved: (client: Client) => void;
+  onSaved?: (client: Client) => void;
   children?: ReactNode;
 }
 
 function ClientEditor({ client, onSaved, children }: Props): ReactNode {
-  const form = useClientForm(client, onSaved);
+  const form = useClientForm(client, { onSaved });
   const { birthDate } = form.values;
   return (
     <FormScreen title={client ? 'Edit client' : 'New client'} form={form} submitLabel="Save">
@@ -57,20 +60,26 @@ function ClientEditor({ client, onSaved, children }: Props): ReactNode {
 }
 
 export function NewClientScreen({ navigation }: ScreenProps<'NewClient'>): ReactNode {
-  return <ClientEditor onSaved={({ id }) => navigation.replace('Client', { id })} />;
+  const { leave } = useLeaveGuard();
+  return <ClientEditor onSaved={({ id }) => leave(() => navigation.replace('Client', { id }))} />;
 }
 
 export function EditClientScreen({ navigation, route }: ScreenProps<'EditClient'>): ReactNode {
-  const api = useApi();
+  const dispatch = useAppDispatch();
+  const unsent = useAppSelector((state) => countUnsentNotes(state, route.params.id));
   const client = useAppSelector((state) => state.records.clients[route.params.id]);
   if (!client) return <MissingScreen noun="client" />;
-  const message = `This erases their details and ${formatCount(client.noteCount, 'note')}, and cannot be undone. Their past appointments stay, as “Deleted client”.`;
+  const message = [
+    `This erases their details and ${formatCount(client.noteCount + unsent, 'note')}, and cannot be undone.`,
+    'Their past appointments stay, as “Deleted client”, without your notes on them, their own notes or reasons for cancelling.',
+    'Their links to bookings stop working.',
+  ].join(' ');
   return (
-    <ClientEditor client={client} onSaved={() => navigation.goBack()}>
+    <ClientEditor client={client}>
       <RemoveButton
         label="Delete client"
         question={{ title: `Delete ${client.fullName}?`, message }}
-        remove={() => api('deleteClient', { id: client.id })}
+        remove={() => dispatch(deleteClient(client.id))}
         onRemoved={() => navigation.popToTop()}
       />
     </ClientEditor>

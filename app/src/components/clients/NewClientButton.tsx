@@ -14,7 +14,10 @@ interface Props {
 
 export function NewClientButton({ query, onCreated }: Props): ReactNode {
   const [open, setOpen] = useState(false);
-  const form = useClientForm(undefined, ({ id }) => onCreated(id));
+  const form = useClientForm(undefined, {
+    onSaved: ({ id }) => onCreated(id),
+    onFailure: () => setOpen(true),
+  });
   const start = (): void => {
     if (!form.dirty)
       form.reset({

@@ -1,10 +1,10 @@
 import { clientFields, type Client } from '@wellness/core';
 import { useApi } from '../../redux/hooks';
-import type { Form } from '../forms/useForm';
-import { useRecordForm } from '../forms/useRecordForm';
+import { formatDate } from '../../utils/format/dates';
+import { useRecordForm, type RecordForm } from '../forms/useRecordForm';
 
 type ClientValues = Record<'fullName' | 'phone' | 'email' | 'birthDate' | 'preferences', string>;
-export type ClientForm = Form<ClientValues> & { id: string };
+export type ClientForm = RecordForm<ClientValues>;
 
 export function clientValuesOf(client: Client | undefined): ClientValues {
   const { fullName = '', phone, email, birthDate, preferences } = client ?? {};
@@ -17,15 +17,23 @@ export function clientValuesOf(client: Client | undefined): ClientValues {
   };
 }
 
-export function useClientForm(client: Client | undefined, onSaved: (client: Client) => void): ClientForm {
+export function useClientForm(
+  client: Client | undefined,
+  outcomes: { onSaved?: (client: Client) => void; onFailure?: () => void },
+): ClientForm {
   const api = useApi();
   return useRecordForm({
+    ...outcomes,
+    resource: 'clients',
+    subject: 'This client',
     record: client,
     valuesOf: clientValuesOf,
     schema: clientFields,
     create: (fields) => api('createClient', fields),
     update: ({ id, version }, changes) => api('updateClient', { id, version, ...changes }),
-    reload: (id) => api('getClient', { id }),
-    onSaved,
+    describe: ({ birthDate }, before) =>
+      birthDate === before?.birthDate
+        ? undefined
+        : `their date of birth is ${birthDate ? formatDate(birthDate) : 'empty'}`,
   });
 }

@@ -13,13 +13,14 @@ import { useAppSelector } from '../../redux/hooks';
 import { selectActiveServices } from '../../redux/services/selectors';
 import { formatCount, formatHours } from '../../utils/format/amounts';
 import { formatLongDay } from '../../utils/format/dates';
+import { UnconfirmedEmailNotice } from '../account/EmailScreen';
 import { ActivityRow } from '../alerts/ActivityRow';
 import { PermissionNotice } from '../alerts/PermissionNotice';
 import { AppointmentRow } from '../appointments/AppointmentRow';
 import { usePracticeClock } from '../calendar/usePracticeClock';
 import { AddButton } from '../frame/AddButton';
 import { TabScreen } from '../frame/screens';
-import { RefusedNotes } from '../notes/RefusedNotes';
+import { UnfinishedNotes } from '../notes/UnfinishedNotes';
 import { FirstServicePrompt } from '../services/FirstServicePrompt';
 import { Card, RowGroup, Section } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
@@ -66,7 +67,8 @@ export function DashboardScreen(): ReactNode {
     >
       <PermissionNotice />
       {next && <NextAppointmentCard appointment={next} />}
-      <RefusedNotes />
+      <UnfinishedNotes />
+      <UnconfirmedEmailNotice />
       {requests.length > 0 && (
         <Section title={`${formatCount(requests.length, 'request')} waiting`}>
           <GrowingList

@@ -1,6 +1,7 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useOffline } from '../../redux/hooks';
+import { useLeaveGuard } from '../frame/LeaveGuard';
 import { Button } from '../ui/Button';
 import { useConfirm, type Question } from '../ui/Confirm';
 import { Column } from '../ui/Layout';
@@ -11,10 +12,20 @@ export interface ActionProps extends Omit<ComponentProps<typeof Button>, 'onPres
   question?: Question;
   action: () => Promise<unknown>;
   worksOffline?: boolean;
+  /** It changes nothing, so leaving the screen need not wait for it. */
+  onlyReads?: boolean;
 }
 
 /** A button for something that takes time and can fail. It shows why, beside itself. */
-export function ActionButton({ question, action, grow, worksOffline, ...button }: ActionProps): ReactNode {
+export function ActionButton({
+  question,
+  action,
+  grow,
+  worksOffline,
+  onlyReads,
+  ...button
+}: ActionProps): ReactNode {
+  const { whileSaving } = useLeaveGuard();
   const confirm = useConfirm();
   const offline = useOffline();
   const [state, setState] = useState<{ busy?: boolean; failure?: string }>({});
@@ -22,7 +33,7 @@ export function ActionButton({ question, action, grow, worksOffline, ...button }
     if (question && !(await confirm(question))) return;
     setState({ busy: true });
     setState(
-      await action().then(
+      await (onlyReads || worksOffline ? action() : whileSaving(action())).then(
         () => ({}),
         (error: Error) => ({ failure: error.message }),
       ),
@@ -31,7 +42,7 @@ export function ActionButton({ question, action, grow, worksOffline, ...button }
   return (
     <Column gap="sm" style={grow && styles.grow}>
       <Button disabled={offline && !worksOffline} {...button} busy={state.busy} onPress={run} />
-      <Notice message={state.failure} />
+      <Notice urgent message={state.failure} />
     </Column>
   );
 }

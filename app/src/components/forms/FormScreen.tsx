@@ -1,9 +1,6 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { useEffect } from 'react';
-import { askBeforeLeaving } from '../../utils/device/leaving';
+import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from 'react';
+import { useLeaveGuard } from '../frame/LeaveGuard';
 import { StackScreen } from '../frame/screens';
-import { useConfirm } from '../ui/Confirm';
 import { SubmitButton } from './SubmitButton';
 import type { FormStatus } from './useForm';
 
@@ -13,7 +10,16 @@ interface Props {
   submitLabel: string;
   /** Shown above the button. */
   summary?: ReactNode;
+  worksOffline?: boolean;
+  onDiscard?: () => void;
 }
+
+const UNSAVED = { title: 'Discard your changes?', message: 'They have not been saved.', yes: 'Discard' };
+const UNANSWERED = {
+  title: 'Leave without saving again?',
+  message: 'An earlier save got no answer, and may have gone through. Anything changed since then is lost.',
+  yes: 'Leave',
+};
 
 /** A screen with one form. Leaving it with unsaved changes asks first. */
 export function FormScreen({
@@ -21,27 +27,25 @@ export function FormScreen({
   form,
   submitLabel,
   summary,
+  worksOffline,
+  onDiscard,
   children,
 }: PropsWithChildren<Props>): ReactNode {
-  const navigation = useNavigation();
-  const confirm = useConfirm();
-  useEffect(() => (form.dirty ? askBeforeLeaving() : undefined), [form.dirty]);
-  usePreventRemove(form.dirty && !form.submitting, async ({ data }) => {
-    const question = {
-      title: 'Discard your changes?',
-      message: 'They have not been saved.',
-      yes: 'Discard',
-      no: 'Keep editing',
-    };
-    if (await confirm({ ...question, destructive: true })) navigation.dispatch(data.action);
-  });
+  const { setQuestion } = useLeaveGuard();
+  const question = form.dirty && (form.unanswered ? UNANSWERED : UNSAVED);
+  const onYes = useEffectEvent(() => onDiscard?.());
+  useEffect(() => {
+    if (!question) return undefined;
+    setQuestion({ ...question, no: 'Keep editing', destructive: true, onYes: () => onYes() });
+    return () => setQuestion(undefined);
+  }, [question, setQuestion]);
   return (
     <StackScreen
       title={title}
       footer={
         <>
           {summary}
-          <SubmitButton form={form} label={submitLabel} />
+          <SubmitButton form={form} label={submitLabel} worksOffline={worksOffline} />
         </>
       }
     >

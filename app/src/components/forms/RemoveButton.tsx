@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useLeaveGuard } from '../frame/LeaveGuard';
 import type { Question } from '../ui/Confirm';
 import { ActionButton } from './ActionButton';
 
@@ -12,14 +12,14 @@ interface Props {
 }
 
 export function RemoveButton({ label, question, remove, onRemoved }: Props): ReactNode {
-  const navigation = useNavigation();
+  const { leave } = useLeaveGuard();
   return (
     <ActionButton
       label={label}
       icon="trash-2"
       variant="danger"
       question={{ ...question, yes: 'Delete', destructive: true }}
-      action={() => remove().then(onRemoved ?? (() => navigation.goBack()))}
+      action={() => remove().then(() => leave(onRemoved))}
     />
   );
 }

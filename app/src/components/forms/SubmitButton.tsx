@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Button } from '../ui/Button';
 import { Column } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { OnlineButton } from './OnlineButton';
@@ -8,13 +9,15 @@ interface Props {
   form: FormStatus;
   label: string;
   destructive?: boolean;
+  worksOffline?: boolean;
 }
 
-export function SubmitButton({ form, label, destructive }: Props): ReactNode {
+export function SubmitButton({ form, label, destructive, worksOffline }: Props): ReactNode {
+  const Submit = worksOffline ? Button : OnlineButton;
   return (
     <Column gap="sm">
-      <Notice message={form.failure} />
-      <OnlineButton
+      <Notice urgent message={form.failure} />
+      <Submit
         label={label}
         variant={destructive ? 'danger' : 'primary'}
         onPress={form.submit}

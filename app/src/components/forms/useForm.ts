@@ -1,7 +1,10 @@
 import { fieldErrorsOf, type FieldErrors } from '@wellness/core';
 import { useFormik } from 'formik';
+import { useRef, useState } from 'react';
 import type * as z from 'zod';
 import type { ApiFailure } from '../../types/api';
+import { mayHaveHappened } from '../../utils/http/failures';
+import { useLeaveGuard } from '../frame/LeaveGuard';
 
 export interface FormOptions<Values, Schema extends z.ZodType> {
   initial: Values;
@@ -11,17 +14,21 @@ export interface FormOptions<Values, Schema extends z.ZodType> {
   toRequest?: (values: Values) => unknown;
   /** Complaints about typed text that never reaches the schema. */
   check?: (values: Values) => FieldErrors;
+  /** `revise` changes the values as they are by then, since the user can type on while a save is under way. */
   submit: (
     request: z.output<Schema>,
-    values: Values,
-    set: (changes: Partial<Values>) => void,
+    revise: (change: (typed: Values) => Values) => void,
   ) => Promise<unknown>;
+  /** For a form in a sheet, which must be open again to show why. */
+  onFailure?: () => void;
 }
 
 export interface FormStatus {
   submit: () => void;
   submitting: boolean;
   dirty: boolean;
+  /** A save got no answer, so the server may have it. */
+  unanswered: boolean;
   /** Why the last save failed. */
   failure: string | undefined;
 }
@@ -30,6 +37,8 @@ export interface Form<Values> extends FormStatus {
   values: Values;
   set: (changes: Partial<Values>) => void;
   reset: (values?: Values) => void;
+  /** Saves with some of the request's fields changed for this try only. */
+  submitWith: (fields: object) => void;
   errorOf: (field: string) => string | undefined;
   /** The props that bind a `TextField`. */
   text: (field: keyof Values & string) => {
@@ -40,30 +49,39 @@ export interface Form<Values> extends FormStatus {
   };
 }
 
-export function useForm<Values extends object, Schema extends z.ZodType>(
+export function parseValues<Values, Schema extends z.ZodType>(
+  { schema, toRequest }: Pick<FormOptions<Values, Schema>, 'schema' | 'toRequest'>,
+  values: Values,
+): z.ZodSafeParseResult<z.output<Schema>> {
+  return schema.safeParse(toRequest?.(values) ?? values);
+}
+
+export function useForm<Values extends object, Schema extends z.ZodType<object>>(
   options: FormOptions<Values, Schema>,
 ): Form<Values> {
-  const parse = (values: Values) => options.schema.safeParse(options.toRequest?.(values) ?? values);
+  const { whileSaving } = useLeaveGuard();
+  const [unanswered, setUnanswered] = useState(false);
+  const extraFields = useRef({});
   const formik = useFormik<Values>({
     initialValues: options.initial,
     validate(values) {
-      const { error } = parse(values);
+      const { error } = parseValues(options, values);
       return { ...(error && fieldErrorsOf(error)), ...options.check?.(values) };
     },
     async onSubmit(values, { setErrors, setStatus, setValues }) {
       setStatus(undefined);
-      try {
-        await options.submit(
-          parse(values).data as z.output<Schema>,
-          values,
-          (changes) => void setValues((typed) => ({ ...typed, ...changes }), false),
-        );
-      } catch (thrown) {
-        const { fields, message } = thrown as ApiFailure;
-        if (fields) setErrors(fields as never);
-        // A refusal of something that the form has no field for must still be seen.
-        if (!Object.keys(fields ?? {}).some((field) => field in values)) setStatus(message);
-      }
+      const request = { ...parseValues(options, values).data, ...extraFields.current } as z.output<Schema>;
+      await whileSaving(options.submit(request, (change) => void setValues(change, false))).then(
+        () => setUnanswered(false),
+        (failure: ApiFailure) => {
+          const { fields, message } = failure;
+          if (mayHaveHappened(failure)) setUnanswered(true);
+          if (fields) setErrors(fields as never);
+          // A refusal of something that the form has no field for must still be seen.
+          if (!Object.keys(fields ?? {}).some((field) => field in values)) setStatus(message);
+          options.onFailure?.();
+        },
+      );
     },
   });
 
@@ -72,6 +90,11 @@ export function useForm<Values extends object, Schema extends z.ZodType>(
   const set = (changes: Partial<Values>): void => {
     formik.setStatus(undefined);
     void formik.setValues((values) => ({ ...values, ...changes }), formik.submitCount > 0);
+  };
+  const submitWith = (fields: object): void => {
+    if (formik.isSubmitting) return;
+    extraFields.current = fields;
+    void formik.submitForm();
   };
   return {
     values: formik.values,
@@ -83,9 +106,11 @@ export function useForm<Values extends object, Schema extends z.ZodType>(
       onChangeText: (text) => set({ [field]: text } as Partial<Values>),
       error: errors[field],
     }),
-    submit: () => void (formik.isSubmitting || formik.submitForm()),
+    submit: () => submitWith({}),
+    submitWith,
     submitting: formik.isSubmitting,
-    dirty: formik.dirty,
+    dirty: formik.dirty || unanswered,
+    unanswered,
     failure: formik.status ?? (Object.keys(errors).length > 0 ? 'Check the marked fields.' : undefined),
   };
 }

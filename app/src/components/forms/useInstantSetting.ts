@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { createTurns } from '../../utils/inTurn';
+import { useLeaveGuard } from '../frame/LeaveGuard';
 
 interface InstantSetting<Values> {
   values: Values;
@@ -15,10 +16,11 @@ export function useInstantSetting<Values extends object>(
   const [pending, setPending] = useState<Partial<Values>[]>([]);
   const [failure, setFailure] = useState<string>();
   const [inTurn] = useState(createTurns);
+  const { whileSaving } = useLeaveGuard();
   const change = (changes: Partial<Values>): void => {
     setPending((all) => [...all, changes]);
     setFailure(undefined);
-    void inTurn(() => save(changes))
+    void whileSaving(inTurn(() => save(changes)))
       .catch((error: Error) => setFailure(error.message))
       .then(() => setPending((all) => all.slice(1)));
   };

@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { use, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { use, type PropsWithChildren, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { countUnsentNotes } from '../../redux/notes/selectors';
@@ -53,8 +53,4 @@ export function FaultBoundary({ children }: PropsWithChildren): ReactNode {
       {children}
     </ErrorBoundary>
   );
-}
-
-export function withinFaultBoundary({ children }: PropsWithChildren): ReactElement {
-  return <FaultBoundary>{children}</FaultBoundary>;
 }

@@ -23,7 +23,7 @@ export function StackScreen(props: PropsWithChildren<ScreenLayout>): ReactNode {
   return <Screen onBack={navigation.goBack} {...props} banner={<OfflineBanner />} />;
 }
 
-export function MissingScreen({ noun }: { noun: string }): ReactNode {
+export function MissingScreen({ noun, children }: PropsWithChildren<{ noun: string }>): ReactNode {
   const navigation = useNavigation();
   return (
     <StackScreen title="Not found">
@@ -34,6 +34,7 @@ export function MissingScreen({ noun }: { noun: string }): ReactNode {
       >
         <Button label="Go back" variant="soft" onPress={navigation.goBack} />
       </EmptyState>
+      {children}
     </StackScreen>
   );
 }

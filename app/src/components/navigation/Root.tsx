@@ -1,12 +1,14 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
 import { selectStage } from '../../redux/session/selectors';
 import type { StackParams } from '../../types/navigation';
+import { ChangeEmailScreen } from '../account/ChangeEmailScreen';
 import { ChangePasswordScreen } from '../account/ChangePasswordScreen';
 import { CreateAccountScreen } from '../account/CreateAccountScreen';
 import { DeleteAccountScreen } from '../account/DeleteAccountScreen';
+import { EmailScreen } from '../account/EmailScreen';
 import { ForgotPasswordScreen } from '../account/ForgotPasswordScreen';
 import { ResetPasswordScreen } from '../account/ResetPasswordScreen';
 import { SignInScreen } from '../account/SignInScreen';
@@ -19,7 +21,8 @@ import { TimeOffScreen } from '../availability/TimeOffScreen';
 import { WeeklyHoursScreen } from '../availability/WeeklyHoursScreen';
 import { ClientScreen } from '../clientRecord/ClientScreen';
 import { EditClientScreen, NewClientScreen } from '../clients/ClientEditor';
-import { withinFaultBoundary } from '../frame/FaultBoundary';
+import { FaultBoundary } from '../frame/FaultBoundary';
+import { LeaveGuardProvider } from '../frame/LeaveGuard';
 import { EditNoteScreen } from '../notes/NoteEditor';
 import { OnboardingScreen } from '../onboarding/OnboardingScreen';
 import { EditServiceScreen, NewServiceScreen } from '../services/ServiceEditor';
@@ -60,11 +63,21 @@ const SCREENS = {
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="OnlineBooking" component={OnlineBookingScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="Email" component={EmailScreen} />
+      <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </>
   ),
 };
+
+function guardedScreen({ children }: PropsWithChildren): ReactElement {
+  return (
+    <LeaveGuardProvider>
+      <FaultBoundary>{children}</FaultBoundary>
+    </LeaveGuardProvider>
+  );
+}
 
 export function Root(): ReactNode {
   const stage = useAppSelector(selectStage);
@@ -74,7 +87,7 @@ export function Root(): ReactNode {
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } };
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenLayout={withinFaultBoundary} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={guardedScreen} screenOptions={{ headerShown: false }}>
         {SCREENS[stage]}
         <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
       </Stack.Navigator>

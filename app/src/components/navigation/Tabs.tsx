@@ -4,7 +4,7 @@ import type { TabParams } from '../../types/navigation';
 import { useOpenTappedAlert } from '../alerts/useOpenTappedAlert';
 import { ClientsScreen } from '../clients/ClientsScreen';
 import { DashboardScreen } from '../dashboard/DashboardScreen';
-import { withinFaultBoundary } from '../frame/FaultBoundary';
+import { FaultBoundary } from '../frame/FaultBoundary';
 import { ScheduleScreen } from '../schedule/ScheduleScreen';
 import { ServicesScreen } from '../services/ServicesScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
@@ -17,7 +17,7 @@ export function Tabs(): ReactNode {
   return (
     <Tab.Navigator
       backBehavior="history"
-      screenLayout={withinFaultBoundary}
+      screenLayout={({ children }) => <FaultBoundary>{children}</FaultBoundary>}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >

@@ -37,6 +37,8 @@ export const linking: LinkingOptions<StackParams> = {
       Notifications: 'settings/notifications',
       OnlineBooking: 'settings/online-booking',
       Profile: 'settings/profile',
+      Email: 'settings/email',
+      ChangeEmail: 'settings/email/change',
       ChangePassword: 'settings/password',
       DeleteAccount: 'settings/delete-account',
     },

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useAppDispatch } from '../../redux/hooks';
-import { queueNote, dequeueNote } from '../../redux/notes/thunks';
+import { queueNote, settleNote } from '../../redux/notes/thunks';
 import type { QueuedNote } from '../../types/notes';
 import { ActionButton } from '../forms/ActionButton';
 import { Pill } from '../ui/Badges';
 import { Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
+import { EditNoteButton } from './EditNoteButton';
 import { NoteRow } from './NoteRow';
 
 const DISCARD = {
@@ -17,10 +18,16 @@ const DISCARD = {
 
 export function QueuedNoteRow({ note }: { note: QueuedNote }): ReactNode {
   const dispatch = useAppDispatch();
-  // The appointment may be what was refused, so another try goes without it.
-  const retry = () => dispatch(queueNote({ ...note, appointmentId: undefined, refusal: undefined }));
-  if (!note.refusal)
-    return <NoteRow note={note} dimmed aside={<Pill label="Pending" icon="upload-cloud" tone="warning" />} />;
+  const retry = () => dispatch(queueNote({ ...note, refusal: undefined }));
+  if (!note.refusal) {
+    const aside = (
+      <Row gap="xs">
+        <Pill label="Pending" icon="upload-cloud" tone="warning" />
+        <EditNoteButton note={note} />
+      </Row>
+    );
+    return <NoteRow note={note} dimmed aside={aside} />;
+  }
   return (
     <NoteRow note={note} aside={<Pill label="Not saved" icon="alert-circle" tone="danger" />}>
       <Notice message={`The note on ${note.clientName} was refused. ${note.refusal}`} />
@@ -31,7 +38,7 @@ export function QueuedNoteRow({ note }: { note: QueuedNote }): ReactNode {
           variant="plain"
           worksOffline
           question={DISCARD}
-          action={() => dispatch(dequeueNote(note.id))}
+          action={() => dispatch(settleNote(note))}
         />
       </Row>
     </NoteRow>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import {
   parsePrice,
   priceText,
@@ -22,10 +21,11 @@ import { RetireService } from './RetireService';
 const minutesIn = (typed: string): number => Number(toAsciiDigits(typed).replace(/min\w*\.?/i, ''));
 
 function ServiceEditor({ service }: { service?: Service }): ReactNode {
-  const navigation = useNavigation();
   const api = useApi();
   const currency = useAppSelector(selectCurrency);
   const form = useRecordForm({
+    resource: 'services',
+    subject: 'This service',
     record: service,
     valuesOf: (stored) => ({
       name: stored?.name ?? '',
@@ -52,8 +52,7 @@ function ServiceEditor({ service }: { service?: Service }): ReactNode {
       return 'error' in price ? { priceMinor: price.error } : {};
     },
     create: (fields) => api('createService', fields),
-    update: ({ id }, changes) => api('updateService', { id, ...changes }),
-    onSaved: () => navigation.goBack(),
+    update: ({ id, version }, changes) => api('updateService', { id, version, ...changes }),
   });
   return (
     <FormScreen title={service ? 'Edit service' : 'New service'} form={form} submitLabel="Save">
@@ -91,7 +90,7 @@ function ServiceEditor({ service }: { service?: Service }): ReactNode {
           onChange={(bookableOnline) => form.set({ bookableOnline })}
         />
       </Column>
-      {service && <RetireService service={service} />}
+      {service && <RetireService service={service} saveAs={(archived) => form.submitWith({ archived })} />}
     </FormScreen>
   );
 }

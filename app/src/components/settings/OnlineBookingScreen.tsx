@@ -28,7 +28,7 @@ function InstantToggle({ value, save, ...toggle }: SwitchProps): ReactNode {
   return (
     <>
       <Toggle {...toggle} disabled={offline} value={values.value} onChange={(on) => change({ value: on })} />
-      <Notice message={failure} />
+      <Notice urgent message={failure} />
     </>
   );
 }

@@ -1,36 +1,27 @@
 import { profileInput } from '@wellness/core';
-import { useState, type ReactNode } from 'react';
-import { useApi, useAppSelector } from '../../redux/hooks';
-import { selectPractitioner } from '../../redux/practice/selectors';
-import type { ScreenProps } from '../../types/navigation';
+import pick from 'lodash/pick';
+import type { ReactNode } from 'react';
+import { useAppSelector } from '../../redux/hooks';
+import { selectCurrency, selectTimeZone } from '../../redux/practice/selectors';
 import { describeTimeZone } from '../../utils/format/regions';
 import { FormScreen } from '../forms/FormScreen';
-import { useForm } from '../forms/useForm';
-import { differences } from '../forms/useRecordForm';
 import { Notice } from '../ui/Notice';
 import { ProfileFields, type ProfileValues } from './ProfileFields';
+import { useProfileForm } from './useProfileForm';
 
-export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode {
-  const api = useApi();
-  const {
-    displayName = '',
-    practiceType,
-    timeZone = '',
-    currency = '',
-  } = useAppSelector(selectPractitioner) ?? {};
-  const [initial] = useState<ProfileValues>({ displayName, practiceType, timeZone, currency });
-  const form = useForm({
-    initial,
+export function ProfileScreen(): ReactNode {
+  const [timeZone, currency] = [useAppSelector(selectTimeZone), useAppSelector(selectCurrency)];
+  const form = useProfileForm({
     schema: profileInput,
-    submit: (profile) =>
-      api('updatePractitioner', differences(profile, initial)).then(() => navigation.goBack()),
+    valuesOf: (profile): ProfileValues =>
+      pick(profile, 'displayName', 'practiceType', 'timeZone', 'currency'),
   });
   const { values } = form;
   const consequences = [
-    values.timeZone !== initial.timeZone &&
-      `Booked appointments keep their moment, and will show in ${describeTimeZone(values.timeZone)} time. Your weekly hours keep their clock times.`,
-    values.currency !== initial.currency &&
-      `Prices are not converted: ${initial.currency} 65 becomes ${values.currency} 65. Booked appointments keep their price and currency.`,
+    values.timeZone !== timeZone &&
+      `Booked appointments keep their moment, and will show in ${describeTimeZone(values.timeZone)} time. Your weekly hours keep their clock times, and whole days off their dates.`,
+    values.currency !== currency &&
+      `Prices are not converted: ${currency} 65 becomes ${values.currency} 65. Booked appointments keep their price and currency.`,
   ];
   return (
     <FormScreen

@@ -25,7 +25,7 @@ export function SettingsScreen(): ReactNode {
         <ListRow
           leading={<Avatar name={displayName} />}
           title={displayName}
-          detail={email}
+          detail="Your profile"
           onPress={editProfile}
         />
         <ListRow
@@ -65,6 +65,12 @@ export function SettingsScreen(): ReactNode {
       </Section>
       <Section title="Account">
         <RowGroup>
+          <ListRow
+            leading={<IconDisc icon="mail" />}
+            title="Email"
+            detail={email}
+            onPress={() => navigation.navigate('Email')}
+          />
           <ListRow
             leading={<IconDisc icon="lock" />}
             title="Change password"

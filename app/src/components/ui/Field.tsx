@@ -1,5 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
 import { Column } from './Layout';
+import { useRevealed } from './RevealingScroll';
 import { Text } from './Text';
 import { radius, space, themedStyles, typeScale } from './theme';
 
@@ -11,10 +13,13 @@ export interface FieldProps {
 }
 
 export function FieldError({ error }: { error?: string }): ReactNode {
+  const ref = useRevealed(error);
   return error ? (
-    <Text variant="small" color="danger" role="alert">
-      {error}
-    </Text>
+    <View ref={ref} collapsable={false}>
+      <Text variant="small" color="danger" role="alert">
+        {error}
+      </Text>
+    </View>
   ) : null;
 }
 

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from './theme';
 
 interface Props extends ViewProps {
+  ref?: Ref<View>;
   gap?: keyof typeof space;
   /** Takes the room that its siblings leave. */
   grow?: boolean;

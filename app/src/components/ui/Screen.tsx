@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
+import { RevealingScroll } from './RevealingScroll';
 import { Text } from './Text';
 import { readableColumn, space, themedStyles } from './theme';
 
@@ -69,9 +70,9 @@ export function Screen(props: PropsWithChildren<ScreenLayout>): ReactNode {
         {ownScroll ? (
           <View style={[styles.fill, readableColumn]}>{children}</View>
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <RevealingScroll keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </RevealingScroll>
         )}
         {!!footer && (
           <View style={styles.footerEdge}>

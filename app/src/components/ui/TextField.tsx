@@ -37,4 +37,10 @@ export function TextField({
 
 export const EMAIL_INPUT = { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false } as const;
 
+export const CURRENT_PASSWORD_INPUT = {
+  secureTextEntry: true,
+  autoCapitalize: 'none',
+  autoComplete: 'current-password',
+} as const;
+
 const styles = StyleSheet.create({ multiline: { minHeight: 96, textAlignVertical: 'top' } });

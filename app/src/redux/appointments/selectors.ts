@@ -50,10 +50,6 @@ export function selectClientName(state: RootState, clientId: string | null): str
   return state.records.clients[clientId ?? '']?.fullName ?? 'Deleted client';
 }
 
-export function selectServiceName(state: RootState, serviceId: string): string {
-  return state.records.services[serviceId]?.name ?? '';
-}
-
 export function withoutCancelled(appointments: readonly Appointment[] = []): Appointment[] {
   return appointments.filter(({ status }) => status !== 'cancelled');
 }

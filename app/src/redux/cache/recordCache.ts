@@ -4,9 +4,9 @@ import type { Device } from '../../types/device';
 import { createTurns } from '../../utils/inTurn';
 import { NO_RECORDS, type Records } from '../sync/records';
 import { rechunk, type Chunk } from './chunks';
+import { CACHE_FORMAT, migrateCache } from './migrateCache';
 import { recordsToKeep } from './prune';
 
-const FORMAT = 1;
 const PREFIX = 'cache.';
 const MANIFEST = `${PREFIX}manifest`;
 
@@ -61,7 +61,7 @@ export class RecordCache {
       this.chunks = Object.fromEntries(tables);
       // Another release dropped the resources that it did not know, and a clock that ran ahead pruned too much.
       const isComplete =
-        manifest.format === FORMAT &&
+        manifest.format === CACHE_FORMAT &&
         manifest.model === DATA_MODEL &&
         manifest.keptFrom <= syncWindowStart(Date.now()) + DAY_MS;
       const cursor = isComplete ? manifest.cursor : null;
@@ -72,7 +72,7 @@ export class RecordCache {
           'id',
         ),
       ]);
-      return { ...NO_RECORDS, ...Object.fromEntries(byId), cursor };
+      return { ...NO_RECORDS, ...migrateCache(Object.fromEntries(byId), manifest.format), cursor };
     });
   }
 
@@ -117,7 +117,7 @@ export class RecordCache {
       plans.map((plan) => [plan.resource, plan.chunks.map(({ key }) => key)]),
     );
     const manifest: Manifest = {
-      format: FORMAT,
+      format: CACHE_FORMAT,
       model: DATA_MODEL,
       cursor: records.cursor,
       keptFrom: syncWindowStart(now),

@@ -10,31 +10,47 @@ import type { Thunk } from '../state';
 import { foregroundChanged } from '../sync/connection';
 import { synced } from '../sync/records';
 import { noteQueued } from './slice';
-import { loadUnsentNotes, queueNote, dequeueNote } from './thunks';
+import { keepTextsOfDeletedClients, loadUnsentNotes, settleNote } from './thunks';
 
 const PAUSE_AFTER_FAILURE_MS = 2000;
 const FINAL_REFUSALS: ApiFailure['code'][] = ['invalid', 'malformed', 'too_large'];
 
-/** The note's id makes sending it twice harmless, so it leaves the device only once the server has it. */
-function sendNote(note: QueuedNote): Thunk {
-  return async (dispatch, getState, { cache }) => {
-    const { id, clientId, appointmentId, body, createdAt } = note;
-    const failure = await dispatch(
+/** Resolves once the server has the note's text. Its id makes doing this twice harmless. */
+function deliver(note: QueuedNote): Thunk {
+  return async (dispatch) => {
+    const { id, clientId, appointmentId, body, createdAt, corrected } = note;
+    const stored = await dispatch(
       callApi('createNote', { id, clientId, appointmentId, body, createdAt }),
-    ).then(noop, (error: ApiFailure) => error);
-    if (failure && !FINAL_REFUSALS.includes(failure.code)) throw failure;
-    // A refused id means that an earlier try arrived, and that the note has been deleted since.
-    if (failure && !failure.fields?.id) return dispatch(queueNote({ ...note, refusal: failure.message }));
-    // Cached first, or a restart without signal would show it nowhere.
-    await cache.save(getState().records).catch(noop);
-    await dispatch(dequeueNote(id));
+    ).catch(
+      // A refused id means that an earlier try arrived, and that the note has been deleted since.
+      (failure: ApiFailure) => (failure.fields?.id ? undefined : Promise.reject(failure)),
+    );
+    if (!corrected || stored?.body === body) return;
+    if (stored && corrected.earlierBodies.includes(stored.body))
+      await dispatch(callApi('updateNote', { id, version: stored.version, body }));
+    else await dispatch(deliver({ ...note, id: corrected.spareId, corrected: undefined }));
   };
 }
 
-function sendAll(): Thunk {
+function sendNote(note: QueuedNote): Thunk {
+  return async (dispatch, getState, { cache }) => {
+    const failure = await dispatch(deliver(note)).then(noop, (error: ApiFailure) => error);
+    // The visit has gone to another client meanwhile. The note is still about its own.
+    if (failure?.fields?.appointmentId && note.appointmentId)
+      return dispatch(sendNote({ ...note, appointmentId: undefined }));
+    if (failure && !FINAL_REFUSALS.includes(failure.code)) throw failure;
+    // Cached first, or a restart without signal would show it nowhere.
+    if (!failure) await cache.save(getState().records).catch(noop);
+    await dispatch(settleNote(note, failure?.message));
+  };
+}
+
+function sendAll(justSynced: boolean): Thunk {
   return async (dispatch, getState) => {
     // Storage may hold notes from another tab, or some that an earlier read missed.
     await dispatch(loadUnsentNotes());
+    // Otherwise a client may be missing only because another tab has just added them.
+    if (justSynced) await dispatch(keepTextsOfDeletedClients());
     const { session, unsent } = getState();
     for (const note of sortedBy(unsent.queue, ({ createdAt }) => createdAt)) {
       if (getState().connection.offline || getState().session !== session) return;
@@ -46,15 +62,17 @@ function sendAll(): Thunk {
 export function sendQueuedNotes(startListening: StartListening): void {
   let running = false;
   let wanted = false;
+  let justSynced = false;
   startListening({
     matcher: isAnyOf(signedIn, synced, noteQueued, foregroundChanged),
-    async effect(_, { dispatch, getState, condition }) {
+    async effect(action, { dispatch, getState, condition }) {
       wanted = true;
+      if (!noteQueued.match(action)) justSynced = synced.match(action);
       if (running) return;
       running = true;
       while (wanted && getState().session.status === 'signedIn') {
         wanted = false;
-        await dispatch(sendAll()).catch(async () => {
+        await dispatch(sendAll(justSynced)).catch(async () => {
           if (!getState().connection.inFront) return;
           await condition(foregroundChanged.match, PAUSE_AFTER_FAILURE_MS);
           wanted = true;

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
-import type { NoteDraft, QueuedNote, UnsentNotes } from '../../types/notes';
+import type { Correction, NoteDraft, QueuedNote, UnsentNotes } from '../../types/notes';
 import { signedOut } from '../session/slice';
 
 interface UnsentState {
@@ -27,11 +27,47 @@ export const unsentSlice = createSlice({
     noteQueued(state, { payload }: PayloadAction<QueuedNote>) {
       state.queue = [...state.queue.filter(({ id }) => id !== payload.id), payload];
     },
-    noteDequeued(state, { payload }: PayloadAction<string>) {
-      state.queue = state.queue.filter(({ id }) => id !== payload);
+    noteSettled(
+      state,
+      { payload: { note, refusal } }: PayloadAction<{ note: QueuedNote; refusal?: string }>,
+    ) {
+      state.queue = state.queue.flatMap((each) =>
+        each.id !== note.id || each.body !== note.body ? each : refusal ? { ...each, refusal } : [],
+      );
+    },
+    clientForgotten(state, { payload }: PayloadAction<string>) {
+      state.queue = state.queue.filter(({ clientId }) => clientId !== payload);
+      delete state.drafts[payload];
     },
   },
   extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
 });
 
-export const { unsentNotesLoaded, draftTyped, noteQueued, noteDequeued } = unsentSlice.actions;
+export const { unsentNotesLoaded, draftTyped, noteQueued, noteSettled, clientForgotten } =
+  unsentSlice.actions;
+
+/** By note. Null marks one that has ended here, so that a slow read of the storage cannot bring it back. */
+type Corrections = Record<string, Correction | null>;
+
+export const correctionsSlice = createSlice({
+  name: 'corrections',
+  initialState: {} as Corrections,
+  reducers: {
+    correctionTyped(state, { payload }: PayloadAction<{ noteId: string; correction?: Correction }>) {
+      state[payload.noteId] = payload.correction ?? null;
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(signedOut, () => ({}))
+      .addCase(unsentNotesLoaded, (state, { payload }) => {
+        for (const correction of payload.corrections)
+          if (!(correction.note.id in state)) state[correction.note.id] = correction;
+      })
+      .addCase(clientForgotten, (state, { payload }) => {
+        for (const [id, correction] of Object.entries(state))
+          if (correction?.note.clientId === payload) state[id] = null;
+      }),
+});
+
+export const { correctionTyped } = correctionsSlice.actions;

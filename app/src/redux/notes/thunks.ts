@@ -1,14 +1,23 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { isoOf } from '@wellness/core';
+import { isoOf, noteFields } from '@wellness/core';
 import noop from 'lodash/noop';
-import type { NoteDraft, QueuedNote } from '../../types/notes';
+import type { Correction, NoteDraft, QueuedNote } from '../../types/notes';
+import { callApi } from '../api';
 import type { RootState, Thunk } from '../state';
-import { draftTyped, noteQueued, noteDequeued, unsentNotesLoaded } from './slice';
+import { countUnsentNotes, selectUnsentTexts } from './selectors';
+import {
+  clientForgotten,
+  correctionTyped,
+  draftTyped,
+  noteQueued,
+  noteSettled,
+  unsentNotesLoaded,
+} from './slice';
 import type { UnsentNoteStorage } from './unsentNoteStorage';
 
 /** The state changes only after the storage call has succeeded, and only for the same account. */
 function withNoteStorage(
-  work: (noteStorage: UnsentNoteStorage, owner: string, state: () => RootState) => Promise<UnknownAction>,
+  work: (storage: UnsentNoteStorage, owner: string, state: () => RootState) => Promise<UnknownAction>,
 ): Thunk {
   return async (dispatch, getState, { noteStorage }) => {
     const owner = getState().session.practitionerId;
@@ -18,46 +27,71 @@ function withNoteStorage(
   };
 }
 
-/** A draft is left over if the app died just after queueing it, or if its client has been deleted. */
+/** A typed text as a note would hold it. */
+const cleanBody = (typed = ''): string => noteFields.safeParse({ body: typed }).data?.body ?? typed;
+
+/** A draft is left over if the app died just after queueing it. */
 function isLeftOver(draft: NoteDraft, queue: QueuedNote[], { records }: RootState): boolean {
-  const written = [...queue, ...Object.values(records.progressNotes)];
-  return (
-    records.deletedIds.has(draft.clientId) ||
-    written.some(
-      ({ clientId, body, createdAt }) =>
-        clientId === draft.clientId && body === draft.body.trim() && createdAt >= draft.typedAt,
-    )
+  const typed = cleanBody(draft.body);
+  return [...queue, ...Object.values(records.progressNotes)].some(
+    ({ clientId, body, createdAt }) =>
+      clientId === draft.clientId && body === typed && createdAt >= draft.typedAt,
   );
 }
 
 export function loadUnsentNotes(): Thunk {
-  return withNoteStorage(async (noteStorage, owner, state) => {
-    const { queue, drafts } = await noteStorage.read(owner);
+  return withNoteStorage(async (storage, owner, state) => {
+    const { queue, drafts, corrections } = await storage.read(owner);
     const leftOver = drafts.filter((draft) => isLeftOver(draft, queue, state()));
-    for (const draft of leftOver) noteStorage.putDraft(owner, { ...draft, body: '' }).catch(noop);
-    return unsentNotesLoaded({ queue, drafts: drafts.filter((draft) => !leftOver.includes(draft)) });
+    for (const draft of leftOver) storage.putDraft(owner, { ...draft, body: '' }).catch(noop);
+    return unsentNotesLoaded({
+      queue,
+      corrections,
+      drafts: drafts.filter((draft) => !leftOver.includes(draft)),
+    });
   });
 }
 
 export function queueNote(note: QueuedNote): Thunk {
-  return withNoteStorage((noteStorage, owner) =>
-    noteStorage.putNote(owner, note).then(() => noteQueued(note)),
-  );
+  return (dispatch) =>
+    dispatch(
+      withNoteStorage((storage, owner) => storage.putNote(owner, note).then(() => noteQueued(note))),
+    ).catch(() => {
+      throw new Error('The note could not be stored on this device. Free some space and try again.');
+    });
 }
 
-export function dequeueNote(id: string): Thunk {
-  return withNoteStorage((noteStorage, owner) =>
-    noteStorage.removeNote(owner, id).then(() => noteDequeued(id)),
+/** Takes a note out of the queue, or with a reason keeps it there as refused. */
+export function settleNote(note: QueuedNote, refusal?: string): Thunk {
+  return withNoteStorage((storage, owner) =>
+    storage.settleNote(owner, note, refusal).then(() => noteSettled({ note, refusal })),
   );
 }
 
 export function typeDraft(clientId: string, body: string): Thunk<void> {
   return (dispatch, getState, { noteStorage }) => {
-    const draft = { clientId, body, typedAt: isoOf(Date.now()) };
-    const owner = getState().session.practitionerId;
+    const { session, records } = getState();
+    const draft = {
+      clientId,
+      clientName: records.clients[clientId]?.fullName,
+      body,
+      typedAt: isoOf(Date.now()),
+    };
     dispatch(draftTyped(draft));
     // The text is still on the screen, and the next keystroke tries again.
-    if (owner) noteStorage.putDraft(owner, draft).catch(noop);
+    if (session.practitionerId) noteStorage.putDraft(session.practitionerId, draft).catch(noop);
+  };
+}
+
+/** Without a body, or with the note's own, the correction ends. */
+export function typeCorrection(note: Correction['note'], body = note.body): Thunk<void> {
+  return (dispatch, getState, { noteStorage }) => {
+    const { session, records, corrections } = getState();
+    const clientName = records.clients[note.clientId]?.fullName ?? corrections[note.id]?.clientName ?? '';
+    const correction = body === note.body ? undefined : { note, clientName, body };
+    dispatch(correctionTyped({ noteId: note.id, correction }));
+    if (session.practitionerId)
+      noteStorage.putCorrection(session.practitionerId, note.id, correction).catch(noop);
   };
 }
 
@@ -66,12 +100,68 @@ export function writeNote(note: Pick<QueuedNote, 'clientId' | 'appointmentId' | 
   return async (dispatch, getState, { newId }) => {
     const { records, unsent } = getState();
     const clientName = records.clients[note.clientId]?.fullName ?? '';
-    await dispatch(queueNote({ ...note, id: newId(), clientName, createdAt: isoOf(Date.now()) })).catch(
-      () => {
-        throw new Error('The note could not be stored on this device. Free some space and try again.');
-      },
+    const draft = unsent.drafts[note.clientId];
+    await dispatch(queueNote({ ...note, id: newId(), clientName, createdAt: isoOf(Date.now()) }));
+    // The text may have come from elsewhere than the draft, and the user may have typed on meanwhile.
+    if (cleanBody(draft) === note.body && getState().unsent.drafts[note.clientId] === draft)
+      dispatch(typeDraft(note.clientId, ''));
+  };
+}
+
+/** Works whether or not the note has been sent since it was opened. */
+export function correctQueuedNote(note: QueuedNote, body: string): Thunk {
+  return (dispatch, _, { newId }) => {
+    const earlierBodies = [...(note.corrected?.earlierBodies ?? []), note.body];
+    return dispatch(
+      queueNote({ ...note, body, refusal: undefined, corrected: { earlierBodies, spareId: newId() } }),
     );
-    const draftIsUnchanged = getState().unsent.drafts[note.clientId] === unsent.drafts[note.clientId];
-    if (draftIsUnchanged) dispatch(typeDraft(note.clientId, ''));
+  };
+}
+
+/** What is being typed about a client whom another device has deleted becomes a refused note, which stays in view. */
+export function keepTextsOfDeletedClients(): Thunk {
+  return async (dispatch, getState, { noteStorage, newId }) => {
+    const { session, records } = getState();
+    if (
+      !session.practitionerId ||
+      selectUnsentTexts(getState()).every(({ clientId }) => records.clients[clientId])
+    )
+      return;
+    const { drafts, corrections } = await noteStorage.read(session.practitionerId);
+    const keep = async (
+      { clientId, clientName = 'a client', body }: Omit<NoteDraft, 'typedAt'>,
+      end: Thunk<void>,
+    ): Promise<void> => {
+      // Checked again, since a deletion on this very device takes the texts with it.
+      if (records.clients[clientId] || countUnsentNotes(getState(), clientId) === 0) return;
+      const refusal = 'The client was deleted while you were writing it.';
+      await dispatch(
+        queueNote({
+          id: newId(),
+          clientId,
+          clientName,
+          body: cleanBody(body),
+          createdAt: isoOf(Date.now()),
+          refusal,
+        }),
+      );
+      dispatch(end);
+    };
+    for (const draft of drafts.filter(({ body }) => body.trim()))
+      await keep(draft, typeDraft(draft.clientId, ''));
+    for (const { note, ...typed } of corrections)
+      await keep({ ...typed, clientId: note.clientId }, typeCorrection(note));
+  };
+}
+
+/** Deletes a client, and with them what this device has not yet sent about them. */
+export function deleteClient(id: string): Thunk {
+  return async (dispatch, getState, { noteStorage }) => {
+    const owner = getState().session.practitionerId ?? '';
+    await dispatch(callApi('deleteClient', { id }));
+    dispatch(clientForgotten(id));
+    await noteStorage.clear(owner, id);
+    // A read that was under way may have put them back.
+    dispatch(clientForgotten(id));
   };
 }

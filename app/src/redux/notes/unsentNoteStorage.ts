@@ -1,19 +1,14 @@
 import attempt from 'lodash/attempt';
 import type { DeviceStorage } from '../../types/device';
-import type { NoteDraft, QueuedNote, UnsentNotes } from '../../types/notes';
+import type { Correction, NoteDraft, QueuedNote, UnsentNotes } from '../../types/notes';
 import { createTurns } from '../../utils/inTurn';
 
 const FORMAT = 1;
 
-const ownerPrefix = (owner: string): string => `unsent.${owner}.`;
-const noteKey = (owner: string, id: string): string => `${ownerPrefix(owner)}note.${id}`;
-const draftKey = (owner: string, clientId: string): string => `${ownerPrefix(owner)}draft.${clientId}`;
+type Entry = { note?: QueuedNote; draft?: NoteDraft; correction?: Correction };
 
-interface Entry {
-  format: number;
-  note?: QueuedNote;
-  draft?: NoteDraft;
-}
+const ownerPrefix = (owner: string): string => `unsent.${owner}.`;
+const keyOf = (owner: string, kind: keyof Entry, id: string): string => `${ownerPrefix(owner)}${kind}.${id}`;
 
 /**
  * Unsent notes on the device, apart from the cache. Each has a key of its own, and nothing is ever written back
@@ -28,42 +23,65 @@ export class UnsentNoteStorage {
     return (await this.storage.keys()).filter((key) => key.startsWith(ownerPrefix(owner)));
   }
 
-  private put(key: string, entry: Omit<Entry, 'format'>): Promise<void> {
-    return this.inTurn(() => this.storage.write([[key, JSON.stringify({ format: FORMAT, ...entry })]]));
+  /** An entry that cannot be understood reads as empty, and is left where it is. */
+  private async entriesAt(keys: string[]): Promise<Entry[]> {
+    return (await this.storage.read(keys))
+      .map((text) => attempt(() => JSON.parse(text ?? '')) as Entry & { format?: number })
+      .map((entry) => (entry.format === FORMAT ? entry : {}));
   }
 
-  /** An entry that cannot be understood is left where it is. */
+  private store(key: string, entry: Entry | undefined): Promise<void> {
+    return entry
+      ? this.storage.write([[key, JSON.stringify({ format: FORMAT, ...entry })]])
+      : this.storage.remove([key]);
+  }
+
   read(owner: string): Promise<UnsentNotes> {
     return this.inTurn(async () => {
-      const texts = await this.storage.read(await this.keysOf(owner));
-      const entries = texts
-        .map((text) => attempt(() => JSON.parse(text ?? '')) as Entry)
-        .filter(({ format }) => format === FORMAT);
+      const entries = await this.entriesAt(await this.keysOf(owner));
       return {
         queue: entries.flatMap(({ note }) => note ?? []),
         drafts: entries.flatMap(({ draft }) => draft ?? []),
+        corrections: entries.flatMap(({ correction }) => correction ?? []),
       };
     });
   }
 
   putNote(owner: string, note: QueuedNote): Promise<void> {
-    return this.put(noteKey(owner, note.id), { note });
+    return this.inTurn(() => this.store(keyOf(owner, 'note', note.id), { note }));
   }
 
-  removeNote(owner: string, id: string): Promise<void> {
-    return this.inTurn(() => this.storage.remove([noteKey(owner, id)]));
+  /** Removes a note, or marks it as refused, unless it has been corrected or removed since it was read. */
+  settleNote(owner: string, { id, body }: QueuedNote, refusal?: string): Promise<void> {
+    const key = keyOf(owner, 'note', id);
+    return this.inTurn(async () => {
+      const note = (await this.entriesAt([key]))[0]?.note;
+      if (note?.body === body) await this.store(key, refusal ? { note: { ...note, refusal } } : undefined);
+    });
   }
 
   /** An empty draft is removed. */
   putDraft(owner: string, draft: NoteDraft): Promise<void> {
-    const key = draftKey(owner, draft.clientId);
-    return draft.body ? this.put(key, { draft }) : this.inTurn(() => this.storage.remove([key]));
+    return this.inTurn(() =>
+      this.store(keyOf(owner, 'draft', draft.clientId), draft.body ? { draft } : undefined),
+    );
   }
 
-  clear(owner: string): Promise<void> {
+  putCorrection(owner: string, noteId: string, correction: Correction | undefined): Promise<void> {
+    return this.inTurn(() => this.store(keyOf(owner, 'correction', noteId), correction && { correction }));
+  }
+
+  /** Removes everything, or what is about one client. */
+  clear(owner: string, clientId?: string): Promise<void> {
     return this.inTurn(async () => {
       const keys = await this.keysOf(owner);
-      if (keys.length > 0) await this.storage.remove(keys);
+      const about =
+        clientId &&
+        (await this.entriesAt(keys)).map(
+          ({ note, draft, correction }) => (note ?? draft ?? correction?.note)?.clientId,
+        );
+      const unwanted = keys.filter((_, index) => !about || about[index] === clientId);
+      if (unwanted.length > 0) await this.storage.remove(unwanted);
     });
   }
 }

@@ -3,6 +3,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 interface SessionState {
   status: 'starting' | 'unreadable' | 'signedOut' | 'signedIn';
   practitionerId: string | null;
+  /** Why nobody is signed in, if that needs saying. */
+  notice?: string;
 }
 
 export const sessionSlice = createSlice({
@@ -13,7 +15,11 @@ export const sessionSlice = createSlice({
       status: 'signedIn',
       practitionerId: payload,
     }),
-    signedOut: (): SessionState => ({ status: 'signedOut', practitionerId: null }),
+    signedOut: ({ notice }, { payload }: PayloadAction<string | undefined>): SessionState => ({
+      status: 'signedOut',
+      practitionerId: null,
+      notice: payload ?? notice,
+    }),
     vaultUnreadable(state) {
       if (state.status === 'starting') state.status = 'unreadable';
     },

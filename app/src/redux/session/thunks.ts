@@ -1,7 +1,9 @@
 import type { RouteArguments } from '@wellness/core';
 import noop from 'lodash/noop';
+import type { ApiFailure } from '../../types/api';
 import { checkPushPermission } from '../alerts/thunks';
 import { callApi } from '../api';
+import { countUnsentNotes } from '../notes/selectors';
 import type { Thunk } from '../state';
 import { signedIn, signedOut, vaultUnreadable } from './slice';
 
@@ -30,10 +32,10 @@ export function signIn(route: 'login' | 'register', credentials: RouteArguments<
 }
 
 /** Unsent notes stay on the device, and wait for the same account to sign in again. */
-export function endSession(): Thunk {
+export function endSession(notice?: string): Thunk {
   return async (dispatch, _, { session }) => {
     const forgotten = session.end();
-    dispatch(signedOut());
+    dispatch(signedOut(notice));
     // If the vault keeps the tokens, revoking them still makes them useless.
     await forgotten.catch(noop);
     await session.revokeEnded().catch(noop);
@@ -41,12 +43,25 @@ export function endSession(): Thunk {
 }
 
 /** At the user's wish: nothing of the account stays on the device. */
-export function signOut(): Thunk {
+export function signOut(notice?: string): Thunk {
   return async (dispatch, getState, { noteStorage }) => {
     const { practitionerId } = getState().session;
     await Promise.all([
-      dispatch(endSession()),
+      dispatch(endSession(notice)),
       practitionerId && noteStorage.clear(practitionerId).catch(noop),
     ]);
+  };
+}
+
+export const ACCOUNT_DELETED =
+  'Your account is deleted. Its data is erased within a day, and its email is free for a new account.';
+
+/** After the server has ended the sign-in. */
+export function followSignOut({ reason, message }: ApiFailure): Thunk {
+  return (dispatch, getState) => {
+    if (reason === 'account_deleted') return dispatch(signOut(ACCOUNT_DELETED));
+    const waiting =
+      countUnsentNotes(getState()) > 0 ? ' Your unsent notes are kept until you sign in again.' : '';
+    return dispatch(endSession(message + waiting));
   };
 }

@@ -20,7 +20,7 @@ export class ApiSession {
   constructor(
     private readonly transport: Transport,
     private readonly vault: TokenVault,
-    private readonly onExpired: () => void,
+    private readonly onExpired: (why: ApiFailure) => void,
   ) {}
 
   /** Takes up the saved sign-in and gives its practitioner. Throws if the vault cannot be read. */
@@ -87,7 +87,7 @@ export class ApiSession {
     if (tokens?.practitionerId !== signIn.tokens.practitionerId) return SIGNED_OUT;
     const { data, error } = await this.transport('refresh', { refreshToken: tokens.refreshToken });
     if (signIn !== this.current) return SIGNED_OUT;
-    if (error?.code === 'unauthorized') this.onExpired();
+    if (error?.code === 'unauthorized') this.onExpired(error);
     if (error) return error;
     const renewed = { ...tokens, accessToken: data.accessToken, refreshToken: data.refreshToken };
     await writeSignIn(this.vault, renewed, this.toRevoke);

@@ -1,0 +1,33 @@
+import { isOpen, syncWindowStart, type Appointment, type Client } from '@wellness/core';
+import partition from 'lodash/partition';
+import type { ReactNode } from 'react';
+import { HistoryNotice } from '../frame/HistoryNotice';
+import { Section } from '../ui/Card';
+import { useNow } from '../ui/useNow';
+import { NoteComposer } from './NoteComposer';
+import { NoteList, useNotesOf } from './NoteList';
+import { useOlderNotes } from './useOlderNotes';
+
+/** A visit's own notes. One that is still to come also shows the client's latest other note, to prepare with. */
+export function VisitNotes({ client, appointment }: { client: Client; appointment: Appointment }): ReactNode {
+  const now = useNow();
+  const [own, [latest]] = partition(
+    useNotesOf(client.id),
+    ({ appointmentId }) => appointmentId === appointment.id,
+  );
+  const history = useOlderNotes(client, Date.parse(appointment.startsAt) < syncWindowStart(now));
+  return (
+    <>
+      {latest && isOpen(appointment.status) && (
+        <Section title="Latest progress note">
+          <NoteList notes={[latest]} />
+        </Section>
+      )}
+      <Section title="Notes from this visit">
+        <NoteList notes={own} />
+        <NoteComposer clientId={client.id} appointmentId={appointment.id} />
+        <HistoryNotice status={history} noun="notes" />
+      </Section>
+    </>
+  );
+}
