@@ -5,12 +5,6 @@ const APP_ID = process.env.APP_ID ?? 'com.example.wellness';
 const GOOGLE_SERVICES_JSON = process.env.GOOGLE_SERVICES_JSON;
 const GOOGLE_SERVICES_PLIST = process.env.GOOGLE_SERVICES_PLIST;
 
-// Firebase's plugins fail without its files, so a build without them has no push.
-const firebasePlugins =
-  GOOGLE_SERVICES_JSON || GOOGLE_SERVICES_PLIST
-    ? ['@react-native-firebase/app', '@react-native-firebase/messaging']
-    : [];
-
 const config: ExpoConfig = {
   name: 'Wellness',
   slug: 'wellness',
@@ -46,12 +40,31 @@ const config: ExpoConfig = {
         remindersPermission: false,
       },
     ],
-    // Firebase's pods are linked even when it is not configured, and need this.
-    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+    [
+      'expo-build-properties',
+      {
+        ios: {
+          // Firebase's pods are linked even when it is not configured, and need this.
+          useFrameworks: 'dynamic',
+          // Without it, an app built with Xcode 27 crashes at launch.
+          enableSceneSupport: true,
+        },
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 128,
+        backgroundColor: '#F8F4EC',
+        dark: { image: './assets/splash-dark.png', backgroundColor: '#121918' },
+      },
+    ],
     './plugins/withLargerStorage',
     'expo-localization',
     '@react-native-community/datetimepicker',
-    ...firebasePlugins,
+    './plugins/withFirebase',
+    ['./plugins/withAndroidNotifications', { icon: './assets/notification-icon.png', color: '#0F5C57' }],
   ],
   experiments: { reactCompiler: true },
   extra: {
