@@ -1,7 +1,8 @@
 import { createContext, use, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { Modal, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Button } from './Button';
 import { Column } from './Layout';
+import { Modal } from './Modal';
 import { Text } from './Text';
 import { radius, space, themedStyles } from './theme';
 
@@ -36,7 +37,7 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
     <ConfirmContext value={confirm}>
       {children}
       {asked && (
-        <Modal transparent statusBarTranslucent aria-label={asked.title} onRequestClose={() => answer(false)}>
+        <Modal transparent aria-label={asked.title} onRequestClose={() => answer(false)}>
           <ScrollView contentContainerStyle={styles.scrim}>
             <Column style={styles.dialog}>
               <Text variant="title" role="heading">

@@ -7,6 +7,7 @@ import { formatDate, formatMinutes } from '../../utils/format/dates';
 import { IconButton } from './Button';
 import { useInputStyles } from './Field';
 import { Icon } from './Icon';
+import { ROTATING } from './Modal';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -57,6 +58,7 @@ export function Picker({ mode, label, value, onChange, compact, invalid }: Picke
           mode={mode}
           date={shown}
           is24Hour={deviceLocale.uses24hourClock ?? undefined}
+          modalPropsIOS={ROTATING}
           onCancel={() => setShown(undefined)}
           onConfirm={(picked) => {
             setShown(undefined);

@@ -1,11 +1,11 @@
 import { searchKeyOf, searchMatcher } from '@wellness/core';
 import { useState, type ReactNode } from 'react';
-import { Modal } from 'react-native';
 import { EmptyState } from './EmptyState';
 import { Field, useInputStyles, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { LongList } from './LongList';
+import { Modal } from './Modal';
 import type { Option } from './RadioGroup';
 import { Screen } from './Screen';
 import { SearchBox } from './SearchBox';
@@ -81,7 +81,7 @@ export function SearchSelect(props: Props): ReactNode {
         <Icon name="chevron-down" />
       </Touchable>
       {open && (
-        <Modal statusBarTranslucent aria-label={props.label} onRequestClose={close}>
+        <Modal aria-label={props.label} onRequestClose={close}>
           <OptionList {...props} onClose={close} />
         </Modal>
       )}

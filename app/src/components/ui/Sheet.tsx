@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { ConfirmProvider } from './Confirm';
 import { Row } from './Layout';
+import { Modal } from './Modal';
 import { SheetPanel } from './SheetPanel';
 import { Text } from './Text';
 import { radius, readableColumn, space, themedStyles } from './theme';
@@ -23,13 +24,7 @@ export function Sheet({ title, open, onClose, children }: PropsWithChildren<Prop
   const { bottom } = useSafeAreaInsets();
   if (!open) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Modal transparent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <SheetPanel
         style={styles.sheet}
         onClose={onClose}
