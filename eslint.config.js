@@ -3,6 +3,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { phoneRules } from './eslint.phone.js';
 
 const forbid = (target, ...from) => ({ target, from });
 
@@ -132,4 +133,5 @@ export default defineConfig([
       ],
     },
   },
+  phoneRules,
 ]);

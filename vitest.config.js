@@ -18,6 +18,8 @@ export default defineConfig({
       project('postgres', 'server/test/*.test.js', { globalSetup: 'server/test/support/providePostgres.js' }),
       project('faults', 'server/test/faults/*.test.js', { testTimeout: 600_000 }),
       project('package', 'server/test/package/*.test.js', { testTimeout: 1_200_000 }),
+      project('lint', 'app/test/lint/*.test.js'),
+      project('prebuild', 'app/test/prebuild/*.test.js', { hookTimeout: 600_000 }),
       project('browser', 'e2e/*.test.js', { globalSetup: 'e2e/support/requireChromium.js' }),
     ],
   },
