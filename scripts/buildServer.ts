@@ -1,10 +1,15 @@
 import { build } from 'esbuild';
 import { join } from 'node:path';
-import { buildIfStale, ROOT } from './buildIfStale';
+import { buildIfStale, DIST, ROOT } from './buildIfStale';
+import { NOTICES_INPUTS, writeNotices } from './buildNotices';
+
+const INPUTS = ['server/src', 'scripts/buildServer.ts', ...NOTICES_INPUTS];
 
 export function buildServer(): Promise<void> {
-  return buildIfStale('server.js', ['server/src', 'scripts/buildServer.ts'], async (outfile) => {
-    await build({
+  return buildIfStale('server.js', INPUTS, async (outfile) => {
+    const { metafile } = await build({
+      absWorkingDir: ROOT,
+      metafile: true,
       entryPoints: [join(ROOT, 'server/src/main.ts')],
       outfile,
       bundle: true,
@@ -18,5 +23,6 @@ export function buildServer(): Promise<void> {
         js: "#!/usr/bin/env node\nimport { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
       },
     });
+    writeNotices(DIST, Object.keys(metafile.inputs));
   });
 }

@@ -1,9 +1,10 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { buildIfStale, ROOT } from './buildIfStale';
+import { NOTICES_INPUTS, writeNotices } from './buildNotices';
 
 const INPUTS = [
   'src',
@@ -15,6 +16,22 @@ const INPUTS = [
   'babel.config.js',
   'metro.config.js',
 ].map((path) => `app/${path}`);
+
+/** Removes the source maps, which are made only to learn what is bundled, and gives the files that they list. */
+function takeSourceMaps(folder: string): string[] {
+  return readdirSync(folder, { recursive: true, encoding: 'utf8' })
+    .filter((name) => name.endsWith('.js'))
+    .flatMap((name) => {
+      const [script, map] = [join(folder, name), join(folder, `${name}.map`)];
+      const { sources } = JSON.parse(readFileSync(map, 'utf8')) as { sources: string[] };
+      rmSync(map);
+      writeFileSync(
+        script,
+        readFileSync(script, 'utf8').replace(/\n\/\/# (sourceMappingURL|debugId)=.*/g, ''),
+      );
+      return sources;
+    });
+}
 
 function precompress(folder: string): void {
   for (const name of readdirSync(folder, { recursive: true, encoding: 'utf8' })) {
@@ -30,16 +47,18 @@ function precompress(folder: string): void {
 }
 
 export function buildWeb(): Promise<void> {
-  return buildIfStale('web', [...INPUTS, 'scripts/buildWeb.ts'], async (folder) => {
+  return buildIfStale('web', [...INPUTS, ...NOTICES_INPUTS, 'scripts/buildWeb.ts'], async (folder) => {
     console.error('Building the web app. The first build takes about a minute.');
     const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
-    execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', folder], {
+    const options = ['--platform', 'web', '--output-dir', folder, '--source-maps'];
+    execFileSync(process.execPath, [expo, 'export', ...options], {
       cwd: join(ROOT, 'app'),
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
       stdio: ['ignore', 'ignore', 'inherit'],
     });
     // Expo also exits with 0 when it is interrupted.
     if (!existsSync(join(folder, 'index.html'))) throw new Error('The web build did not finish.');
+    writeNotices(folder, takeSourceMaps(folder));
     precompress(folder);
   });
 }
