@@ -1,6 +1,7 @@
 import { routes } from '@wellness/core';
 import { expect, test } from 'vitest';
 import { readSettings } from '../src/base/settings';
+import { PASSWORD } from './support/apiClient';
 import { startPractice, startServer } from './support/testServer';
 
 test('text is tidied before it is checked', async () => {
@@ -18,10 +19,48 @@ test('text is tidied before it is checked', async () => {
   });
 });
 
+test.each([
+  ['phone', '202-555-0143 x12', '202-555-0143 x12'],
+  ['phone', '+880 1712 345678 90 ext. 4567', '+880 1712 345678 90 ext. 4567'],
+  ['phone', '০১৭১২-৩৪৫৬৭৮', '01712-345678'],
+  ['phone', '๐๘๑ ๒๓๔ ๕๖๗๘', '081 234 5678'],
+  ['phone', '\u2066+44\xa07700 900123\u2069\u200b', '+44 7700 900123'],
+  ['phone', '\u200b', null],
+  ['email', '\ufeff\u202aMara\u200b@example.com\u200d\u202c', 'mara@example.com'],
+  ['email', 'ｍａｒａ＠example.com', 'mara@example.com'],
+  ['fullName', '\u200eJose\u0301 \u200b Ru\xadiz\u200d', 'José Ruiz'],
+  ['preferences', 'Firm\vNo oils\r\nWarm\u2028room', 'Firm\nNo oils\nWarm\nroom'],
+])('the %s %j is stored as %j', async (field, typed, stored) => {
+  const { api } = await startPractice();
+  expect(await api.createClient({ fullName: 'A', [field]: typed })).toMatchObject({ [field]: stored });
+});
+
+test('a note pasted from Word is saved with its lines', async () => {
+  const { api, client } = await startPractice();
+  const note = await api.createNote({ clientId: client.id, body: 'Left\vRight\fFollow\x1eup' });
+  expect(note.body).toBe('Left\nRight\nFollow\u2011up');
+});
+
+test('an email is one account, however its accents are composed', async () => {
+  const { anonymous } = await startServer();
+  const [composed, decomposed] = ['NFC', 'NFD'].map((form) => ({
+    email: 'josé@example.com'.normalize(form),
+    password: PASSWORD,
+  }));
+  const { practitionerId } = await anonymous.register(composed);
+  expect((await anonymous.register({ ...decomposed, password: 'another password' })).fields).toHaveProperty(
+    'email',
+  );
+  expect(await anonymous.login(decomposed)).toMatchObject({ practitionerId });
+});
+
 const range = (startLocal, endLocal) => ({ weekday: 1, startLocal, endLocal });
 
 test.each([
   ['createClient', { fullName: '  ' }, 'fullName'],
+  ['createClient', { fullName: '\u200b' }, 'fullName'],
+  ['createClient', { fullName: '\u200d \u3164\ufe0f' }, 'fullName'],
+  ['createClient', { fullName: 'A', phone: '12345 x6789' }, 'phone'],
   ['createClient', { fullName: 'A\0B' }, 'fullName'],
   ['createClient', { fullName: 'A', phone: 'call me' }, 'phone'],
   ['createClient', { fullName: 'A', phone: '123456' }, 'phone'],

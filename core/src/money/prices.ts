@@ -1,4 +1,4 @@
-import { toAsciiDigits } from '../text/digits';
+import { plainText } from '../text/tidy';
 import { minorDigits } from './currencies';
 
 export const MAX_PRICE_MINOR = 100_000_000_000;
@@ -33,11 +33,11 @@ function splitAmount(text: string, digits: number): { whole: string; fraction: s
 /** Reads a price as people type it, with a decimal comma or point, grouping and a currency sign. */
 export function parsePrice(typed: string, currency: string): ParsedPrice {
   const digits = minorDigits(currency);
-  const text = toAsciiDigits(typed)
+  const text = plainText(typed)
     .toUpperCase()
     .replace(currency, '')
     .replace(/\p{Sc}/gu, '')
-    .replace(/’/g, "'")
+    .replace(/[’٬]/g, "'")
     .replace(/\s+/g, ' ')
     .trim();
   if (text === '') return { error: 'Enter a price, or 0 if it is free.' };

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import type { LocalDate } from '../time/calendar';
 import { clearable, email, paragraphs, phone, recordId, requiredLine, stamped, version } from './fields';
 
 export const clientFields = z.object({
@@ -12,6 +13,11 @@ export const clientFields = z.object({
   ),
   preferences: clearable(paragraphs(4000)),
 });
+
+/** Why a birth date cannot be right, or null if it can. The schema cannot tell, since it has no clock. */
+export function birthDateFault(birthDate: LocalDate | null | undefined, today: LocalDate): string | null {
+  return birthDate && birthDate > today ? 'This date is in the future. Check the year of birth.' : null;
+}
 
 export const clientInput = clientFields.extend({ id: recordId().optional() });
 

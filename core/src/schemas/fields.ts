@@ -1,21 +1,21 @@
 import * as z from 'zod';
-import { digitsOf } from '../text/digits';
-import { looksLikePhone } from '../text/search';
+import { MIN_PHONE_DIGITS, phonePartsOf } from '../text/phones';
+import { canonicalEmail, plainText, tidyText } from '../text/tidy';
 import { MINUTE_MS } from '../time/calendar';
 
 // Control characters and halves of emoji: databases and mail store these differently, or not at all.
-const UNSTORABLE = /[\0-\x08\x0b\x0c\x0e-\x1f\x7f\p{Cs}]/u;
+const UNSTORABLE = /[\0-\x08\x0e-\x1f\x7f\p{Cs}]/u;
 
-/** Trimmed text that may span lines. */
+/** Tidied text that may span lines. Every text field starts from this one. */
 export function paragraphs(maxLength: number, missing = 'Enter some text.'): z.ZodString {
   return z
     .string(missing)
-    .trim()
+    .overwrite(tidyText)
     .max(maxLength, `Use at most ${maxLength} characters.`)
     .refine((text) => !UNSTORABLE.test(text), 'This holds a hidden control character. Type it again.');
 }
 
-/** Trimmed text on one line, with single spaces. */
+/** Tidied text on one line, with single spaces. */
 export function line(maxLength: number, missing = 'Enter some text.'): z.ZodString {
   return paragraphs(maxLength, missing).overwrite((text) => text.replace(/\s+/g, ' '));
 }
@@ -31,7 +31,7 @@ export function clearable(
   const blankAsNull = z
     .string('Enter some text.')
     .nullable()
-    .transform((text) => text?.trim() || null);
+    .transform((text) => tidyText(text ?? '') || null);
   return blankAsNull.pipe(field.nullable()).optional();
 }
 
@@ -45,17 +45,19 @@ export function recordId(missing = 'This is not a valid id.'): z.ZodGUID {
 }
 
 export const email = line(254, 'Enter an email address.')
+  .overwrite(canonicalEmail)
   .min(1, 'Enter an email address.')
-  .toLowerCase()
   .regex(
     /^[\p{L}\p{M}\d.!#$%&'*+/=?^_`{|}~-]+@(?:[\p{L}\p{M}\d-]+\.)+[\p{L}\p{M}\d-]{2,}$/u,
     'Enter an email address like name@example.com.',
   );
 
-export const phone = line(40).refine((text) => {
-  const { length } = digitsOf(text);
-  return looksLikePhone(text) && length >= 7 && length <= 15;
-}, 'Enter a phone number with 7 to 15 digits.');
+export const phone = line(40)
+  .overwrite(plainText)
+  .refine((text) => {
+    const length = phonePartsOf(text)?.number.replace('+', '').length ?? 0;
+    return length >= MIN_PHONE_DIGITS && length <= 15;
+  }, 'Enter a phone number with 7 to 15 digits.');
 
 function isInSupportedYears(text: string): boolean {
   return text >= '1970' && text < '2200';

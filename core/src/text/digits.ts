@@ -1,12 +1,17 @@
-/** Keypads for Arabic, Persian, Hindi and Japanese type digits and decimal marks of their own. */
+const DIGIT = /\p{Nd}/u;
+
+/** Unicode keeps every script's digits in order, in runs of ten that start at zero. */
+function valueOfDigit(digit: string): string {
+  const code = digit.codePointAt(0) ?? 0;
+  let value = 0;
+  while (DIGIT.test(String.fromCodePoint(code - value - 1))) value++;
+  return String(value % 10);
+}
+
+/** Keypads for Arabic, Bengali, Thai, Japanese and others type digits and signs of their own. */
 export function toAsciiDigits(text: string): string {
   return text
     .normalize('NFKC')
-    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - 0x966))
+    .replace(/[^\0-\x7f]/gu, (sign) => (DIGIT.test(sign) ? valueOfDigit(sign) : sign))
     .replace(/٫/g, '.');
-}
-
-export function digitsOf(text: string): string {
-  return toAsciiDigits(text).replace(/\D/g, '');
 }

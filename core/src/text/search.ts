@@ -1,6 +1,7 @@
-import { digitsOf, toAsciiDigits } from './digits';
+import { phoneMatcher, phonePartsOf } from './phones';
+import { canonicalEmail, plainText } from './tidy';
 
-// Letters that Unicode does not split into a base and an accent.
+// Letters that Unicode does not split into a base and an accent, and two that Arabic and Persian keyboards swap.
 const PLAIN_LETTERS: Record<string, string> = {
   ß: 'ss',
   æ: 'ae',
@@ -12,40 +13,59 @@ const PLAIN_LETTERS: Record<string, string> = {
   þ: 'th',
   ı: 'i',
   ς: 'σ',
+  ي: 'ی',
+  ك: 'ک',
 };
 
-/** Text without case, accents, apostrophes or extra spaces. */
+// Sorting folds every client's name, and most have nothing to take out.
+const SIMPLE = /^[a-z]+(?: [a-z]+)*$/i;
+const LATIN = /^[ -~\xc0-\u024f]*$/;
+
+/** Text without case, accents, apostrophes, invisible marks or extra spaces. */
 export function foldText(text: string): string {
-  return text
+  if (SIMPLE.test(text)) return text.toLowerCase();
+  return (LATIN.test(text) ? text : plainText(text.replace(/´/g, '')))
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f'’.]/g, '')
-    .replace(/[ßæœøłđðþıς]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
-    .replace(/[\s_-]+/g, ' ')
+    .replace(/[\u0300-\u036f'‘’ʼʻ′`.]/g, '')
+    .replace(/[ßæœøłđðþıςيك]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
+    .replace(/[\s,،、_\u2010-\u2015-]+/g, ' ')
     .trim();
 }
 
-/** Whether text is made only of what people write in a phone number. */
-export function looksLikePhone(text: string): boolean {
-  // Numbers copied from a contacts app come wrapped in invisible direction marks.
-  return /^[\d\s+()./\u2010-\u2015\u200e\u200f\u202a-\u202e-]+$/.test(toAsciiDigits(text));
+/** A test for folded text that holds every typed word, in any order. */
+export function wordsMatcher(query: string): (folded: string) => boolean {
+  const patterns = foldText(query)
+    .split(' ')
+    .map((word) => {
+      const letters = [...word].map((letter) => letter.replace(/[$()*+?[\\\]^{|}]/, '\\$&'));
+      // A word may run across spaces, as "maryjane" does, but only from the start of a name.
+      return new RegExp(`${letters.join('')}|(?:^| )${letters.join(' ?')}`);
+    });
+  return (folded) => patterns.every((pattern) => pattern.test(folded));
 }
 
 export interface SearchKey {
   name: string;
+  /** The `number` from `phonePartsOf`, or blank. */
   phone: string;
 }
 
 export function searchKeyOf(name: string, phone?: string | null): SearchKey {
-  return { name: foldText(name), phone: phone ? digitsOf(phone) : '' };
+  return { name: foldText(name), phone: (phone && phonePartsOf(phone)?.number) ?? '' };
 }
 
-/** A test for keys whose name holds every typed word, or whose phone holds the typed digits. */
-export function searchMatcher(query: string): (key: SearchKey) => boolean {
-  const words = foldText(query).split(' ');
-  const digits = looksLikePhone(query) ? digitsOf(query) : '';
-  // A leading 0 is dialled at home but left out of the international form, +44 7700 for 07700.
-  const phone = digits.length > 4 ? digits.replace(/^0+/, '') : digits;
-  return (key) =>
-    words.every((word) => key.name.includes(word)) || (phone !== '' && key.phone.includes(phone));
+/** A test for people whose name, phone or stored email holds what was typed by someone in `country`. */
+export function searchMatcher(
+  query: string,
+  country: string | null,
+): (key: SearchKey, email?: string | null) => boolean {
+  const hasWords = wordsMatcher(query);
+  const number = phonePartsOf(query)?.number;
+  const hasNumber = number === undefined ? () => false : phoneMatcher(number, country);
+  const address = canonicalEmail(query);
+  // A letter or two would be found in every "gmail.com".
+  const matchEmail = /[@.]/.test(address) ? 'includes' : 'startsWith';
+  return ({ name, phone }, email) =>
+    hasWords(name) || (phone !== '' && hasNumber(phone)) || !!email?.[matchEmail](address);
 }

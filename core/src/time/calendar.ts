@@ -28,9 +28,14 @@ export function weekdayOfDayNumber(dayNumber: number): number {
   return ((((dayNumber + 3) % 7) + 7) % 7) + 1;
 }
 
-/** The Monday on or before a date. */
-export function startOfWeek(date: LocalDate): LocalDate {
-  return addDays(date, 1 - weekdayOfDayNumber(dayNumberOf(date)));
+/** The first day of a date's week. */
+export function startOfWeek(date: LocalDate, firstWeekday = 1): LocalDate {
+  return addDays(date, -((weekdayOfDayNumber(dayNumberOf(date)) - firstWeekday + 7) % 7));
+}
+
+/** The seven weekdays in the order of a week that starts on `firstWeekday`. */
+export function weekdaysFrom(firstWeekday: number): number[] {
+  return Array.from({ length: 7 }, (_, index) => ((firstWeekday - 1 + index) % 7) + 1);
 }
 
 /** Minutes since midnight of an HH:MM time; 24:00 gives 1440. */

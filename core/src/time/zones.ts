@@ -1,4 +1,5 @@
 import moment from 'moment-timezone';
+import { DAY_MS, MINUTE_MS, timeOfMinutes } from './calendar';
 
 // Offsets come from moment-timezone on both sides: Intl's data differs between engines and goes stale.
 const unpacked = new Map<string, moment.MomentZone>();
@@ -16,6 +17,29 @@ function zoneNamed(timeZone: string): moment.MomentZone {
 /** Milliseconds to add to an instant to get the zone's wall clock. */
 export function offsetAt(instant: number, timeZone: string): number {
   return -Math.round(zoneNamed(timeZone).utcOffset(instant) * 60_000);
+}
+
+/** Such as UTC−03:30. */
+export function offsetNameAt(instant: number, timeZone: string): string {
+  const minutes = offsetAt(instant, timeZone) / MINUTE_MS;
+  return `UTC${minutes < 0 ? '−' : '+'}${timeOfMinutes(Math.abs(minutes))}`;
+}
+
+/**
+ * When clocks go back, a reading occurs twice. This names which of the two an instant is, as EDT or EST, or by
+ * its offset where the zone has no such names. It is null at any other time.
+ */
+export function repeatedTimeMark(instant: number, timeZone: string): string | null {
+  const before = offsetAt(instant - DAY_MS, timeZone);
+  const after = offsetAt(instant + DAY_MS, timeZone);
+  if (before <= after) return null;
+  const own = offsetAt(instant, timeZone);
+  const other = own === before ? after : before;
+  const twin = instant + own - other;
+  if (offsetAt(twin, timeZone) !== other) return null;
+  const zone = zoneNamed(timeZone);
+  const name = zone.abbr(instant);
+  return /^[A-Z]/.test(name) && name !== zone.abbr(twin) ? name : offsetNameAt(instant, timeZone);
 }
 
 /** The IANA spelling of a name typed in any letter case, or null for an unknown zone. */
