@@ -1,5 +1,9 @@
-import type { Client } from '@wellness/core';
+import { dateAt, isoOf, type Client } from '@wellness/core';
 import type { ReactNode } from 'react';
+import { selectUnmarkedVisitAt } from '../../redux/clients/selectors';
+import { useAppSelector } from '../../redux/hooks';
+import { formatRelativeDay } from '../../utils/format/dates';
+import { usePracticeClock } from '../calendar/usePracticeClock';
 import { Avatar } from '../ui/Badges';
 import { ListRow } from '../ui/ListRow';
 
@@ -19,4 +23,17 @@ export function ClientRow({ client, detail, ...row }: Props): ReactNode {
       {...row}
     />
   );
+}
+
+export function LastVisitRow({ client, onPress }: Pick<Props, 'client' | 'onPress'>): ReactNode {
+  const { now, today, timeZone } = usePracticeClock();
+  const unmarkedAt = useAppSelector((state) => selectUnmarkedVisitAt(state, client, isoOf(now)));
+  const dayOf = (at: string): string => formatRelativeDay(dateAt(Date.parse(at), timeZone), today);
+  const visits = [
+    client.lastVisitAt && `Last visit: ${dayOf(client.lastVisitAt)}`,
+    unmarkedAt && `Visit not marked: ${dayOf(unmarkedAt)}`,
+  ];
+  // An unmarked visit may be older than what the device holds, so it cannot say that there was none.
+  const detail = visits.filter(Boolean).join(' · ') || 'No completed visits';
+  return <ClientRow client={client} detail={detail} onPress={onPress} />;
 }

@@ -1,17 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { dateAt, type Client } from '@wellness/core';
 import { useState, type ReactNode } from 'react';
 import { selectClientsByLastVisit, selectClientsByName } from '../../redux/clients/selectors';
 import { useAppSelector } from '../../redux/hooks';
-import { formatRelativeDay } from '../../utils/format/dates';
-import { usePracticeClock } from '../calendar/usePracticeClock';
 import { AddButton } from '../frame/AddButton';
 import { TabScreen } from '../frame/screens';
 import { EmptyState } from '../ui/EmptyState';
 import { LongList } from '../ui/LongList';
 import { SearchBox } from '../ui/SearchBox';
 import { Segments } from '../ui/Segments';
-import { ClientRow } from './ClientRow';
+import { ClientRow, LastVisitRow } from './ClientRow';
 import { useClientSearch } from './useClientSearch';
 
 const ORDERS = [
@@ -21,14 +18,10 @@ const ORDERS = [
 
 export function ClientsScreen(): ReactNode {
   const navigation = useNavigation();
-  const { today, timeZone } = usePracticeClock();
   const [order, setOrder] = useState<'name' | 'lastVisit'>('name');
   const clients = useAppSelector(order === 'name' ? selectClientsByName : selectClientsByLastVisit);
   const { found, box } = useClientSearch(clients);
-  const lastVisitOf = ({ lastVisitAt }: Client): string =>
-    lastVisitAt
-      ? `Last visit: ${formatRelativeDay(dateAt(Date.parse(lastVisitAt), timeZone), today)}`
-      : 'No visits yet';
+  const Row = order === 'name' ? ClientRow : LastVisitRow;
   return (
     <TabScreen
       title="Clients"
@@ -48,18 +41,14 @@ export function ClientsScreen(): ReactNode {
         keyOf={({ id }) => id}
         view={`${order} ${box.value}`}
         renderItem={(client) => (
-          <ClientRow
-            client={client}
-            detail={order === 'name' ? undefined : lastVisitOf(client)}
-            onPress={() => navigation.navigate('Client', { id: client.id })}
-          />
+          <Row client={client} onPress={() => navigation.navigate('Client', { id: client.id })} />
         )}
         empty={
           clients.length > 0 ? (
             <EmptyState
               icon="search"
               title="Nobody matches"
-              message="Try part of the name, or the last digits of the phone."
+              message="Try part of the name, the last digits of the phone, or the start of the email."
             />
           ) : (
             <EmptyState

@@ -1,6 +1,8 @@
 import type { Client } from '@wellness/core';
 import { useDeferredValue, useState } from 'react';
 import { searchClients } from '../../redux/clients/selectors';
+import { useAppSelector } from '../../redux/hooks';
+import { selectCountry } from '../../redux/practice/selectors';
 
 interface ClientSearch {
   found: readonly Client[];
@@ -11,8 +13,9 @@ interface ClientSearch {
 /** Deferring, unlike a debounce, adds no wait: the list follows as soon as the typed letter has been drawn. */
 export function useClientSearch(clients: readonly Client[]): ClientSearch {
   const [query, setQuery] = useState('');
+  const country = useAppSelector(selectCountry);
   return {
-    found: searchClients(clients, useDeferredValue(query)),
+    found: searchClients(clients, useDeferredValue(query), country),
     box: { label: 'Search by name or phone', value: query, onChangeText: setQuery },
   };
 }

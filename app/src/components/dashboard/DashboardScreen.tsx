@@ -10,6 +10,7 @@ import {
   withoutCancelled,
 } from '../../redux/appointments/selectors';
 import { useAppSelector } from '../../redux/hooks';
+import { selectWeekStart } from '../../redux/practice/selectors';
 import { selectActiveServices } from '../../redux/services/selectors';
 import { formatCount, formatHours } from '../../utils/format/amounts';
 import { formatLongDay } from '../../utils/format/dates';
@@ -32,7 +33,8 @@ function TodaysAppointments(): ReactNode {
   const { today } = usePracticeClock();
   const byDay = useAppSelector(selectAppointmentsByDay);
   const todays = withoutCancelled(byDay.get(today));
-  const week = daysFrom(startOfWeek(today), 7).flatMap((day) => withoutCancelled(byDay.get(day)));
+  const weekStart = useAppSelector(selectWeekStart);
+  const week = daysFrom(startOfWeek(today, weekStart), 7).flatMap((day) => withoutCancelled(byDay.get(day)));
   const weekHours = `${formatHours(sumBy(week, 'durationMin'))} booked this week`;
   if (todays.length === 0)
     return (

@@ -4,6 +4,7 @@ import {
   currencyChoices,
   describeCurrency,
   describeTimeZone,
+  loadTimeZoneSearch,
   timeZoneChoices,
 } from '../../utils/format/regions';
 import type { Form } from '../forms/useForm';
@@ -58,6 +59,7 @@ export function ProfileFields({ form }: { form: Form<ProfileValues> }): ReactNod
         value={values.timeZone}
         describe={describeTimeZone}
         listOptions={timeZoneChoices}
+        loadSearch={loadTimeZoneSearch}
         onChange={(timeZone) => set({ timeZone })}
       />
       <SearchSelect

@@ -1,5 +1,6 @@
-import { searchKeyOf, searchMatcher } from '@wellness/core';
-import { useState, type ReactNode } from 'react';
+import { foldText, wordsMatcher } from '@wellness/core';
+import noop from 'lodash/noop';
+import { useEffect, useState, type ReactNode } from 'react';
 import { EmptyState } from './EmptyState';
 import { Field, useInputStyles, type FieldProps } from './Field';
 import { Icon } from './Icon';
@@ -12,28 +13,38 @@ import { SearchBox } from './SearchBox';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+type Search = (query: string) => Option<string>[];
+
 interface Props extends FieldProps {
   value: string;
   describe: (value: string) => string;
   listOptions: () => Option<string>[];
+  /** A search that knows more than the options' own words. It takes over once it has loaded. */
+  loadSearch?: () => Promise<Search>;
   onChange: (value: string) => void;
+}
+
+function searchByWords(options: Option<string>[]): Search {
+  return (query) => {
+    const matches = wordsMatcher(query);
+    return options.filter(({ label, detail = '' }) => matches(foldText(`${label} ${detail}`)));
+  };
 }
 
 function OptionList({
   label,
   value,
   listOptions,
+  loadSearch,
   onChange,
   onClose,
 }: Props & { onClose: () => void }): ReactNode {
   const [query, setQuery] = useState('');
-  const [options] = useState(() =>
-    listOptions().map((option) => ({
-      ...option,
-      key: searchKeyOf(`${option.label} ${option.detail} ${option.value}`),
-    })),
-  );
-  const matches = searchMatcher(query);
+  const [search, setSearch] = useState(() => searchByWords(listOptions()));
+  useEffect(() => {
+    // A browser without a connection cannot load it, and keeps the search by words.
+    loadSearch?.().then((loaded) => setSearch(() => loaded), noop);
+  }, [loadSearch]);
   return (
     <Screen
       title={label}
@@ -42,7 +53,7 @@ function OptionList({
       toolbar={<SearchBox label="Search" value={query} onChangeText={setQuery} />}
     >
       <LongList
-        items={options.filter(({ key }) => matches(key))}
+        items={search(query)}
         keyOf={(option) => option.value}
         view={query}
         empty={

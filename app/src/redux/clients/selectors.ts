@@ -1,6 +1,8 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
-import { searchKeyOf, searchMatcher, type Client } from '@wellness/core';
+import { canonicalEmail, samePhoneAs, searchKeyOf, searchMatcher, type Client } from '@wellness/core';
 import { sortedBy } from '../../utils/sortedBy';
+import { selectOpenAppointments } from '../appointments/selectors';
+import { selectCountry } from '../practice/selectors';
 import type { RootState } from '../state';
 
 const keyOf = weakMapMemoize((client: Client) => searchKeyOf(client.fullName, client.phone));
@@ -9,18 +11,26 @@ export const selectClientsByName = createSelector([(state: RootState) => state.r
   sortedBy(Object.values(clients), (client) => keyOf(client).name),
 );
 
-export const searchClients = lruMemoize((clients: readonly Client[], query: string): readonly Client[] => {
-  if (query.trim() === '') return clients;
-  const matches = searchMatcher(query);
-  return clients.filter((client) => matches(keyOf(client)));
-});
+export const searchClients = lruMemoize(
+  (clients: readonly Client[], query: string, country: string | null): readonly Client[] => {
+    if (query.trim() === '') return clients;
+    const matches = searchMatcher(query, country);
+    return clients.filter((client) => matches(keyOf(client), client.email));
+  },
+);
 
 /** Latest visit first. Those without one follow, by name. */
 export const selectClientsByLastVisit = createSelector([selectClientsByName], (clients) =>
   sortedBy(clients, ({ lastVisitAt }) => lastVisitAt ?? '', 'desc'),
 );
 
-const PHONE_TAIL = 9;
+/** When the latest visit began that is still only confirmed, if that is after the last completed one. */
+export function selectUnmarkedVisitAt(state: RootState, client: Client, nowIso: string): string | undefined {
+  const startsAt = selectOpenAppointments(state).findLast(
+    (visit) => visit.clientId === client.id && visit.status === 'confirmed' && visit.startsAt <= nowIso,
+  )?.startsAt;
+  return startsAt && startsAt > (client.lastVisitAt ?? '') ? startsAt : undefined;
+}
 
 /** Another client with the same name, phone or email. Families share the last two, so this is only a hint. */
 export function selectLikelyDuplicate(
@@ -28,12 +38,11 @@ export function selectLikelyDuplicate(
   typed: { id?: string; fullName: string; phone: string; email: string },
 ): Client | undefined {
   const { name, phone } = searchKeyOf(typed.fullName, typed.phone);
-  const email = typed.email.trim().toLowerCase();
-  // The last digits match with or without a country code.
-  const tail = phone.length >= 7 ? phone.slice(-PHONE_TAIL) : null;
+  const email = canonicalEmail(typed.email);
+  const isSamePhone = samePhoneAs(phone, selectCountry(state));
   return selectClientsByName(state).find(
     (client) =>
       client.id !== typed.id &&
-      (keyOf(client).name === name || client.email === email || (tail && keyOf(client).phone.endsWith(tail))),
+      (keyOf(client).name === name || client.email === email || isSamePhone(keyOf(client).phone)),
   );
 }

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { HoursRule, Practitioner, WorkingHours } from '@wellness/core';
-import { intervalOf } from '@wellness/core';
+import type { HoursRule, LocalDate, Practitioner, TimeOff, WorkingHours } from '@wellness/core';
+import { countryOfTimeZone, intervalOf, isoOf, spanOfDays, weekStartOf } from '@wellness/core';
+import memoize from 'lodash/memoize';
 import { sortedBy } from '../../utils/sortedBy';
 import type { RootState } from '../state';
 
@@ -14,12 +15,28 @@ export function selectPractitioner({ records, session }: RootState): Practitione
 export const selectTimeZone = (state: RootState): string => selectPractitioner(state)?.timeZone ?? 'UTC';
 export const selectCurrency = (state: RootState): string => selectPractitioner(state)?.currency ?? 'USD';
 
+export const selectCountry = createSelector([selectTimeZone], countryOfTimeZone);
+
+/** The weekday on which the practice's weeks start. 1 is Monday and 7 is Sunday. */
+export const selectWeekStart = createSelector([selectTimeZone], weekStartOf);
+
 export function selectWeeklyHours({ records, session }: RootState): HoursRule[] {
   return records.availability[session.practitionerId ?? '']?.rules ?? NO_RULES;
 }
 
 export const selectTimeOff = createSelector([(state: RootState) => state.records.timeOff], (timeOff) =>
   sortedBy(Object.values(timeOff), ({ startsAt }) => startsAt),
+);
+
+/** Gives the time off that touches a date. */
+export const selectTimeOffOn = createSelector(
+  [selectTimeOff, selectTimeZone],
+  (timeOff, timeZone): ((date: LocalDate) => TimeOff[]) =>
+    memoize((date: LocalDate) => {
+      const day = spanOfDays(date, 1, timeZone);
+      const [from, to] = [isoOf(day.start), isoOf(day.end)];
+      return timeOff.filter(({ startsAt, endsAt }) => startsAt < to && endsAt > from);
+    }),
 );
 
 export const selectWorkingHours = createSelector(

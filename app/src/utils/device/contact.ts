@@ -1,15 +1,13 @@
-import { toAsciiDigits } from '@wellness/core';
+import { dialledPartsOf } from '@wellness/core';
 import { Linking } from 'react-native';
 
-// The 0 in "+44 (0)20" is not dialled.
-const dialled = (phone: string): string =>
-  toAsciiDigits(phone)
-    .replace(/(\+\d+\s*)\(0\)/, '$1')
-    .replace(/[^\d+]/g, '');
-
 const LINKS = {
-  call: (phone: string) => `tel:${dialled(phone)}`,
-  text: (phone: string) => `sms:${dialled(phone)}`,
+  call(phone: string) {
+    const { number, extension } = dialledPartsOf(phone);
+    // At a comma the phone waits for the call to connect, and then keys in the rest.
+    return `tel:${number}${extension ? `,${extension}` : ''}`;
+  },
+  text: (phone: string) => `sms:${dialledPartsOf(phone).number}`,
   // An address may hold ? and &, which would otherwise start headers.
   email: (email: string) => `mailto:${email.split('@').map(encodeURIComponent).join('@')}`,
 };

@@ -5,6 +5,7 @@ import {
   dayNumberOf,
   MINUTE_MS,
   minutesAt,
+  repeatedTimeMark,
   type LocalDate,
 } from '@wellness/core';
 import memoize from 'lodash/memoize';
@@ -12,8 +13,9 @@ import { deviceLocale } from '../device/locale';
 import { formatCount } from './amounts';
 
 // Intl only words a wall-clock reading, given to it as UTC. The zone's offset always comes from core.
+// The grids are Gregorian, so a language's own calendar, such as Persian's, would name the wrong months.
 const intlFormat = (options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat =>
-  new Intl.DateTimeFormat(deviceLocale.languageTag, { ...options, timeZone: 'UTC' });
+  new Intl.DateTimeFormat(deviceLocale.languageTag, { ...options, calendar: 'gregory', timeZone: 'UTC' });
 
 function dateFormat(options: Intl.DateTimeFormatOptions): (date: LocalDate) => string {
   const format = memoize(() => intlFormat(options));
@@ -32,6 +34,11 @@ export const formatDate = dateFormat({ day: 'numeric', month: 'short', year: 'nu
 export const formatMonth = dateFormat({ month: 'long', year: 'numeric' });
 export const formatShortWeekday = dateFormat({ weekday: 'short' });
 
+// A date format would add a sign in some languages, as in 10日.
+const numberFormat = memoize(() => new Intl.NumberFormat(deviceLocale.languageTag));
+const formatNumber = memoize((value: number) => numberFormat().format(value));
+export const formatDayOfMonth = (date: LocalDate): string => formatNumber(Number(date.slice(8)));
+
 const longWeekday = dateFormat({ weekday: 'long' });
 // 1 January 2024 was a Monday.
 export const formatWeekday = (weekday: number): string => longWeekday(`2024-01-0${weekday}`);
@@ -49,7 +56,9 @@ export const formatHourMark = clockFormat(
 );
 
 export function formatTime(instant: number, timeZone: string): string {
-  return formatMinutes(minutesAt(instant, timeZone));
+  const time = formatMinutes(minutesAt(instant, timeZone));
+  const mark = repeatedTimeMark(instant, timeZone);
+  return mark ? `${time} ${mark}` : time;
 }
 
 export function formatTimeRange(

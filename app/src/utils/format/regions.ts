@@ -1,12 +1,4 @@
-import {
-  CURRENCIES,
-  MINUTE_MS,
-  findTimeZone,
-  inhabitedTimeZones,
-  isCurrency,
-  offsetAt,
-  timeOfMinutes,
-} from '@wellness/core';
+import { CURRENCIES, findTimeZone, inhabitedTimeZones, isCurrency, offsetNameAt } from '@wellness/core';
 import countryToCurrency from 'country-to-currency';
 import { deviceLocale } from '../device/locale';
 
@@ -19,14 +11,17 @@ interface Choice {
 export const describeTimeZone = (timeZone: string): string => timeZone.replace(/_/g, ' ');
 
 export function timeZoneChoices(): Choice[] {
-  return inhabitedTimeZones().map((timeZone) => {
-    const minutes = offsetAt(Date.now(), timeZone) / MINUTE_MS;
-    return {
-      value: timeZone,
-      label: describeTimeZone(timeZone),
-      detail: `UTC${minutes < 0 ? '−' : '+'}${timeOfMinutes(Math.abs(minutes))}`,
-    };
-  });
+  return inhabitedTimeZones().map((timeZone) => ({
+    value: timeZone,
+    label: describeTimeZone(timeZone),
+    detail: offsetNameAt(Date.now(), timeZone),
+  }));
+}
+
+/** The names of cities and countries are large, so they load only when the list of zones opens. */
+export async function loadTimeZoneSearch(): Promise<(query: string) => Choice[]> {
+  const { zoneSearchOver } = await import('./zoneSearch');
+  return zoneSearchOver(timeZoneChoices());
 }
 
 export function describeCurrency(currency: string): string {
