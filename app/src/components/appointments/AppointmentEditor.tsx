@@ -10,7 +10,7 @@ import {
   type LocalDate,
   type VisitLength,
 } from '@wellness/core';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import * as z from 'zod';
 import { selectAppointmentsInOrder } from '../../redux/appointments/selectors';
 import { useAppSelector } from '../../redux/hooks';
@@ -31,7 +31,7 @@ import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 import { CancelledEditor } from './CancelledEditor';
 import { ClientChooser } from './ClientChooser';
-import { SlotChooser } from './SlotChooser';
+import { SlotChooser, startAround, TappedTime } from './SlotChooser';
 import { useAppointmentForm, type AppointmentValues } from './useAppointmentForm';
 import { useFreeTimes } from './useFreeTimes';
 import { WithAppointment } from './WithAppointment';
@@ -150,14 +150,20 @@ export function NewAppointmentScreen({ navigation, route }: ScreenProps<'NewAppo
   const { leave } = useLeaveGuard();
   const { today, timeZone } = usePracticeClock();
   const { date = today, time, clientId = '', serviceId } = presetInAddress.safeParse(route.params).data ?? {};
-  const startsAt = time ? isoOf(instantOf(date, minutesOfTime(time), timeZone)) : '';
+  const tapped = time ? instantOf(date, minutesOfTime(time), timeZone) : undefined;
+  const services = useAppSelector(selectServices).filter(({ archived }) => !archived);
+  const freeTimes = useFreeTimes(services[0] ?? NO_LENGTH, '');
+  // Fitted to the service that the editor opens with, so that an untouched form has no changes to discard.
+  const [startsAt] = useState(() => startAround(tapped, freeTimes));
   return (
-    <AppointmentEditor
-      date={date}
-      preset={{ clientId, startsAt }}
-      likelyServiceId={serviceId}
-      onSaved={({ id }) => leave(() => navigation.replace('Appointment', { id }))}
-    />
+    <TappedTime value={tapped}>
+      <AppointmentEditor
+        date={date}
+        preset={{ clientId, startsAt }}
+        likelyServiceId={serviceId}
+        onSaved={({ id }) => leave(() => navigation.replace('Appointment', { id }))}
+      />
+    </TappedTime>
   );
 }
 

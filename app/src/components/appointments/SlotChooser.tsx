@@ -10,16 +10,20 @@ import {
   type LocalDate,
 } from '@wellness/core';
 import groupBy from 'lodash/groupBy';
-import { useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useAppSelector } from '../../redux/hooks';
+import { selectWeekStart } from '../../redux/practice/selectors';
 import { formatCount } from '../../utils/format/amounts';
 import { formatMonth, formatShortDay, formatTime } from '../../utils/format/dates';
 import { DatePager } from '../calendar/DatePager';
+import { TimeOffNotices } from '../calendar/TimeOffNotices';
 import { usePracticeClock } from '../calendar/usePracticeClock';
 import { WeekStrip } from '../calendar/WeekStrip';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Chips } from '../ui/Chips';
 import { Column } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
 import { PickerField } from '../ui/PickerField';
 import { Text } from '../ui/Text';
 import type { FreeTimes } from './useFreeTimes';
@@ -31,6 +35,26 @@ interface Props {
   firstDate: LocalDate;
   startsAt: string;
   onChange: (startsAt: string) => void;
+}
+
+/** The free time that was tapped in the schedule to open this editor, if any was. */
+export const TappedTime = createContext<number | undefined>(undefined);
+
+/** The start for a tap, which is blank if the service does not fit there. */
+export function startAround(tapped: number | undefined, freeTimes: FreeTimes): string {
+  const start = tapped && freeTimes.fitAround(tapped);
+  return start ? isoOf(start) : '';
+}
+
+/** Fits the start to the tapped time again whenever the service's length changes, but never for another reason. */
+function useFitToTap(tapped: number | undefined, { freeTimes, startsAt, onChange }: Props): void {
+  const fit = useEffectEvent(() => {
+    const fitted = startAround(tapped, freeTimes);
+    if (tapped && fitted !== startsAt) onChange(fitted);
+  });
+  const { durationMin, bufferMin } = freeTimes.length;
+  // Not a layout effect: until its own has run, Formik would write over the new service with the old one.
+  useEffect(() => fit(), [durationMin, bufferMin]);
 }
 
 function NoSlots({
@@ -63,18 +87,36 @@ function NoSlots({
   );
 }
 
-export function SlotChooser({ freeTimes, firstDate, startsAt, onChange }: Props): ReactNode {
+export function SlotChooser(props: Props): ReactNode {
+  const { freeTimes, firstDate, startsAt, onChange } = props;
   const { today, timeZone } = usePracticeClock();
-  const [date, setDate] = useState(firstDate);
+  const weekStart = useAppSelector(selectWeekStart);
   const [otherTime, setOtherTime] = useState(false);
-  const week = groupBy(freeTimes.findSlots(startOfWeek(date), 7), (start) => dateAt(start, timeZone));
+  const [tapped, setTapped] = useState(use(TappedTime));
+  useFitToTap(tapped, props);
+
+  // Other days can be looked at without losing the start. When the start changes, its day comes into view.
+  const start = Date.parse(startsAt);
+  const startDate = startsAt && dateAt(start, timeZone);
+  const [view, setView] = useState({ startsAt, date: startDate || firstDate });
+  if (view.startsAt !== startsAt) setView({ startsAt, date: startDate || view.date });
+  const { date } = view;
+
+  const week = groupBy(freeTimes.findSlots(startOfWeek(date, weekStart), 7), (slot) =>
+    dateAt(slot, timeZone),
+  );
   const slots = week[date];
-  const time = startsAt && timeOfMinutes(minutesAt(Date.parse(startsAt), timeZone));
+  const time = startDate === date ? timeOfMinutes(minutesAt(start, timeZone)) : '';
+  const choose = (chosen: string): void => {
+    setTapped(undefined);
+    onChange(chosen);
+  };
   const chooseTime = (day: LocalDate, chosen: string): void =>
-    onChange(chosen && isoOf(instantOf(day, minutesOfTime(chosen), timeZone)));
+    choose(chosen && isoOf(instantOf(day, minutesOfTime(chosen), timeZone)));
   const chooseDate = (day: LocalDate): void => {
-    setDate(day);
-    if (day !== date) chooseTime(day, otherTime ? time : '');
+    setView({ startsAt, date: day });
+    // A time in the open picker belongs to whichever day is in view.
+    if (otherTime && time && day !== date) chooseTime(day, time);
   };
   return (
     <Column gap="sm">
@@ -94,12 +136,25 @@ export function SlotChooser({ freeTimes, firstDate, startsAt, onChange }: Props)
         describe={(day) => week[day] && formatCount(week[day].length, 'free time')}
         onChange={chooseDate}
       />
+      <TimeOffNotices date={date} />
+      <Notice
+        tone="info"
+        icon="info"
+        message={
+          startsAt
+            ? startDate !== date &&
+              `Still set for ${formatShortDay(startDate)}, ${formatTime(start, timeZone)}. Choose a time to change that.`
+            : tapped !== undefined &&
+              dateAt(tapped, timeZone) === date &&
+              `This service does not fit at ${formatTime(tapped, timeZone)}. Choose another time or service.`
+        }
+      />
       {slots ? (
         <Chips
           label="Free times"
-          options={slots.map((start) => ({ value: isoOf(start), label: formatTime(start, timeZone) }))}
+          options={slots.map((slot) => ({ value: isoOf(slot), label: formatTime(slot, timeZone) }))}
           value={startsAt}
-          onChange={onChange}
+          onChange={choose}
         />
       ) : (
         <NoSlots freeTimes={freeTimes} date={date} onDate={chooseDate} />

@@ -1,4 +1,5 @@
 import {
+  dateAt,
   freeSlots,
   heldInterval,
   intersects,
@@ -18,7 +19,10 @@ import { selectWorkingHours } from '../../redux/practice/selectors';
 import { useNow } from '../ui/useNow';
 
 export interface FreeTimes {
+  length: VisitLength;
   findSlots: (date: LocalDate, days: number) => number[];
+  /** The latest start at which the visit is free and covers a tapped time, if there is one. */
+  fitAround: (tapped: number) => number | undefined;
   /** What speaks against a start time, if anything. */
   warningFor: (start: number) => string | undefined;
 }
@@ -39,15 +43,29 @@ export function useFreeTimes(length: VisitLength, ownId: string): FreeTimes {
     return holders.filter(({ id, startsAt }) => startsAt > earliest && id !== ownId);
   };
   const held = othersFrom(now).map(heldBy);
+  const clashesAt = (start: number): Appointment[] =>
+    othersFrom(start).filter((other) => intersects(heldBy(other), heldInterval(start, length)));
+  const isInHours = (start: number): boolean => isWithinHours(visitInterval(start, length), hours);
   return {
+    length,
     // The current minute has already begun.
     findSlots: (date, days) => freeSlots({ ...hours, date, days, service: length, held, notBefore: now + 1 }),
+    fitAround(tapped) {
+      const date = dateAt(tapped, hours.timeZone);
+      const steps = freeSlots({ ...hours, date, days: 1, service: length, held: [], notBefore: 0 });
+      // A gap that is just long enough may start between two steps.
+      const gapStarts = [...othersFrom(tapped - LONGEST_HOLD_MS).map(heldBy), ...hours.timeOff].map(
+        ({ end }) => end,
+      );
+      return [tapped, ...[...steps, ...gapStarts].sort((a, b) => b - a)]
+        .filter((start) => start <= tapped && tapped < heldInterval(start, length).end)
+        .find((start) => isInHours(start) && clashesAt(start).length === 0);
+    },
     warningFor(start) {
-      const wanted = heldInterval(start, length);
-      if (othersFrom(start).some((other) => isOpen(other.status) && intersects(heldBy(other), wanted)))
-        return 'This time is taken.';
-      if (!isWithinHours(visitInterval(start, length), hours))
-        return 'Outside your working hours, or in time off.';
+      const clashes = clashesAt(start);
+      if (clashes.some(({ status }) => isOpen(status))) return 'This time is taken.';
+      if (clashes.length > 0) return 'This time overlaps a completed visit.';
+      if (!isInHours(start)) return 'Outside your working hours, or in time off.';
       return start < now ? 'This time is in the past.' : undefined;
     },
   };

@@ -1,6 +1,8 @@
-import { WEEKDAYS, type HoursRule } from '@wellness/core';
+import { weekdaysFrom, type HoursRule } from '@wellness/core';
 import xor from 'lodash/xor';
 import { useState, type ReactNode } from 'react';
+import { useAppSelector } from '../../redux/hooks';
+import { selectWeekStart } from '../../redux/practice/selectors';
 import { formatWeekday } from '../../utils/format/dates';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Layout';
@@ -16,7 +18,7 @@ interface Props {
 export function CopyHoursButton({ weekday, rules, onChange }: Props): ReactNode {
   const [targets, setTargets] = useState<number[]>();
   const name = formatWeekday(weekday);
-  const otherDays = WEEKDAYS.filter((day) => day !== weekday);
+  const otherDays = weekdaysFrom(useAppSelector(selectWeekStart)).filter((day) => day !== weekday);
   const copyTo = (days: number[]): void => {
     const ranges = rules.filter((rule) => rule.weekday === weekday);
     const kept = rules.filter((rule) => !days.includes(rule.weekday));

@@ -3,11 +3,13 @@ import {
   MAX_RANGES_PER_DAY,
   minutesOfTime,
   timeOfMinutes,
-  WEEKDAYS,
+  weekdaysFrom,
   type HoursRule,
 } from '@wellness/core';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAppSelector } from '../../redux/hooks';
+import { selectWeekStart } from '../../redux/practice/selectors';
 import { formatWeekday } from '../../utils/format/dates';
 import type { Form } from '../forms/useForm';
 import { Button, IconButton } from '../ui/Button';
@@ -89,13 +91,14 @@ function DayFields({ form, weekday }: { form: HoursForm; weekday: number }): Rea
   const ranges = rules.filter((rule) => rule.weekday === weekday);
   const lastRange = ranges.at(-1);
   const otherDays = rules.filter((rule) => rule.weekday !== weekday);
+  const [whenLastOn, setWhenLastOn] = useState<HoursRule[]>([{ weekday, ...USUAL_HOURS }]);
+  const switchDay = (works: boolean): void => {
+    if (!works) setWhenLastOn(ranges);
+    form.set({ rules: works ? [...otherDays, ...whenLastOn] : otherDays });
+  };
   return (
     <Column gap="xs" style={styles.day}>
-      <Toggle
-        label={name}
-        value={ranges.length > 0}
-        onChange={(works) => form.set({ rules: works ? [...rules, { weekday, ...USUAL_HOURS }] : otherDays })}
-      />
+      <Toggle label={name} value={ranges.length > 0} onChange={switchDay} />
       {ranges.map((rule, position) => (
         <RangeFields
           key={position}
@@ -128,9 +131,10 @@ function DayFields({ form, weekday }: { form: HoursForm; weekday: number }): Rea
 }
 
 export function HoursFields({ form }: { form: HoursForm }): ReactNode {
+  const weekStart = useAppSelector(selectWeekStart);
   return (
     <RowGroup>
-      {WEEKDAYS.map((weekday) => (
+      {weekdaysFrom(weekStart).map((weekday) => (
         <DayFields key={weekday} form={form} weekday={weekday} />
       ))}
     </RowGroup>

@@ -1,7 +1,7 @@
 import type { LocalDate } from '@wellness/core';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatLongDay, formatShortWeekday } from '../../utils/format/dates';
+import { formatDayOfMonth, formatLongDay, formatShortWeekday } from '../../utils/format/dates';
 import { Text } from '../ui/Text';
 import { MIN_TARGET, radius, space, themedStyles } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
@@ -14,6 +14,8 @@ interface Props {
   dimmed?: boolean;
   /** What the marks beneath the number say, for a screen reader. */
   description?: string;
+  /** The name of the day's time off. It gets a hollow mark. */
+  timeOff?: string;
   onPress: (date: LocalDate) => void;
 }
 
@@ -25,11 +27,12 @@ export function DayButton({
   withWeekday,
   dimmed,
   description,
+  timeOff,
   onPress,
   children,
 }: PropsWithChildren<Props>): ReactNode {
   const styles = useStyles();
-  const label = [formatLongDay(date), description].filter(Boolean).join(', ');
+  const label = [formatLongDay(date), description, timeOff].filter(Boolean).join(', ');
   const ink = date === today ? 'accent' : dimmed ? 'muted' : 'text';
   return (
     <Touchable
@@ -50,10 +53,13 @@ export function DayButton({
           color={selected ? 'onAccent' : ink}
           allowFontScaling={false}
         >
-          {Number(date.slice(8))}
+          {formatDayOfMonth(date)}
         </Text>
       </View>
-      <View style={styles.marks}>{children}</View>
+      <View style={styles.marks}>
+        {children}
+        {!!timeOff && <View style={[styles.mark, styles.hollow]} />}
+      </View>
     </Touchable>
   );
 }
@@ -76,4 +82,5 @@ const useStyles = themedStyles((colors) => ({
   selected: { backgroundColor: colors.accent },
   marks: { flexDirection: 'row', gap: space.xxs, height: 6, maxWidth: '80%' },
   mark: { flexShrink: 1, minWidth: 6, height: 6, borderRadius: radius.round },
+  hollow: { width: 14, borderWidth: 1, borderColor: colors.muted },
 }));

@@ -1,5 +1,8 @@
 import { daysFrom, startOfWeek, type LocalDate } from '@wellness/core';
 import type { ReactNode } from 'react';
+import { useAppSelector } from '../../redux/hooks';
+import { selectTimeOffOn, selectWeekStart } from '../../redux/practice/selectors';
+import { nameTimeOff } from '../../utils/schedule/timeOffDays';
 import { Row } from '../ui/Layout';
 import { useColors } from '../ui/theme';
 import { DayButton, DayMark } from './DayButton';
@@ -14,9 +17,11 @@ interface Props {
 
 export function WeekStrip({ date, today, describe, onChange }: Props): ReactNode {
   const colors = useColors();
+  const weekStart = useAppSelector(selectWeekStart);
+  const timeOffOn = useAppSelector(selectTimeOffOn);
   return (
     <Row gap="xxs" role="radiogroup" aria-label="Day">
-      {daysFrom(startOfWeek(date), 7).map((day, column) => {
+      {daysFrom(startOfWeek(date, weekStart), 7).map((day, column) => {
         const description = describe(day);
         return (
           <DayButton
@@ -27,6 +32,7 @@ export function WeekStrip({ date, today, describe, onChange }: Props): ReactNode
             selected={day === date}
             dimmed={!description}
             description={description}
+            timeOff={nameTimeOff(timeOffOn(day))}
             onPress={onChange}
           >
             {!!description && <DayMark color={colors.accent} />}

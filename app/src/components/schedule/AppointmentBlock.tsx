@@ -11,7 +11,6 @@ import { radius, space, tones, useColors } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import { placeOnTimeline, POINTS_PER_MINUTE } from './timelineScale';
 
-const MIN_HEIGHT = 22;
 const TWO_LINE_HEIGHT = 44;
 const HALF_CLEAR = '80';
 
@@ -33,11 +32,12 @@ export function AppointmentBlock({ block, origin, timeZone, narrow, onPress }: P
   const { ink, wash } = tones[status.tone];
   const { top, height } = placeOnTimeline(block, origin);
   const detail = `${formatTimeRange(appointment, timeZone)} · ${serviceName}`;
-  const buffer = isOpen(appointment.status) ? appointment.bufferMin * POINTS_PER_MINUTE : 0;
-  const struck = appointment.status === 'cancelled' && styles.struck;
+  // A short visit's block already covers the start of its buffer.
+  const covered = Math.max(0, block.end - block.start - appointment.durationMin);
+  const buffer = isOpen(appointment.status) ? (appointment.bufferMin - covered) * POINTS_PER_MINUTE : 0;
   const placed = {
     top,
-    height: Math.max(height - 1, MIN_HEIGHT),
+    height: height - 1,
     left: `${(100 * lane) / lanes}%`,
     right: `${100 - (100 * (lane + 1)) / lanes}%`,
     backgroundColor: colors[wash],
@@ -57,7 +57,7 @@ export function AppointmentBlock({ block, origin, timeZone, narrow, onPress }: P
             numberOfLines={1}
             ellipsizeMode="clip"
             allowFontScaling={false}
-            style={[styles.firstName, struck]}
+            style={styles.firstName}
           >
             {clientName.split(' ')[0]}
           </Text>
@@ -66,7 +66,7 @@ export function AppointmentBlock({ block, origin, timeZone, narrow, onPress }: P
       ) : (
         <>
           <Icon name={status.icon} color={ink} size={13} label={status.label} />
-          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2} style={[styles.name, struck]}>
+          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.name}>
             {clientName}
           </Text>
           <Text
@@ -106,5 +106,4 @@ const styles = StyleSheet.create({
   name: { maxWidth: '80%' },
   beside: { flex: 1 },
   beneath: { width: '100%' },
-  struck: { textDecorationLine: 'line-through' },
 });

@@ -13,18 +13,21 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { selectAppointmentsByDay, withoutCancelled } from '../../redux/appointments/selectors';
 import { useAppSelector } from '../../redux/hooks';
+import { selectTimeOffOn, selectWeekStart } from '../../redux/practice/selectors';
 import { formatLongDay } from '../../utils/format/dates';
+import { nameTimeOff } from '../../utils/schedule/timeOffDays';
 import { AppointmentRow } from '../appointments/AppointmentRow';
 import { STATUS_LOOK } from '../appointments/statusLook';
 import { DayButton, DayMark } from '../calendar/DayButton';
+import { TimeOffNotices } from '../calendar/TimeOffNotices';
 import { RowGroup, Section } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { space, tones, useColors } from '../ui/theme';
 import { describeDay } from './describeDay';
 
 /** The whole weeks that a date's month touches. */
-export function monthGridOf(date: LocalDate): LocalDate[] {
-  const first = startOfWeek(startOfMonth(date));
+export function monthGridOf(date: LocalDate, weekStart: number): LocalDate[] {
+  const first = startOfWeek(startOfMonth(date), weekStart);
   const days = dayNumberOf(addMonths(startOfMonth(date), 1)) - dayNumberOf(first);
   return daysFrom(first, Math.ceil(days / 7) * 7);
 }
@@ -40,12 +43,14 @@ export function MonthView({
 }): ReactNode {
   const colors = useColors();
   const byDay = useAppSelector(selectAppointmentsByDay);
+  const weekStart = useAppSelector(selectWeekStart);
+  const timeOffOn = useAppSelector(selectTimeOffOn);
   const chosenDay = byDay.get(date);
   return (
     <ScrollView contentContainerStyle={styles.month}>
       <View role="radiogroup" aria-label="Day">
         {/* Keys are positions, so that paging updates the views in place. */}
-        {chunk(monthGridOf(date), 7).map((week, row) => (
+        {chunk(monthGridOf(date, weekStart), 7).map((week, row) => (
           <View key={row} style={styles.week}>
             {week.map((day, column) => (
               <DayButton
@@ -56,6 +61,7 @@ export function MonthView({
                 selected={day === date}
                 dimmed={startOfMonth(day) !== startOfMonth(date)}
                 description={describeDay(byDay.get(day))}
+                timeOff={nameTimeOff(timeOffOn(day))}
                 onPress={onChange}
               >
                 {Object.entries(countBy(withoutCancelled(byDay.get(day)), 'status')).map(
@@ -73,6 +79,7 @@ export function MonthView({
         ))}
       </View>
       <Section title={formatLongDay(date)}>
+        <TimeOffNotices date={date} />
         {chosenDay ? (
           <RowGroup>
             {chosenDay.map((appointment, index) => (

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { selectAppointmentsByDay } from '../../redux/appointments/selectors';
 import { useAppSelector } from '../../redux/hooks';
+import { selectWeekStart } from '../../redux/practice/selectors';
 import type { TabProps } from '../../types/navigation';
 import { formatDayAndMonth, formatLongDay, formatShortMonth } from '../../utils/format/dates';
 import { DatePager } from '../calendar/DatePager';
@@ -20,14 +21,16 @@ import { Timeline } from './Timeline';
 import { GUTTER_WIDTH } from './timelineScale';
 import { useOldAppointments } from './useOldAppointments';
 
+const weekOf = (date: LocalDate, weekStart: number): LocalDate[] => daysFrom(startOfWeek(date, weekStart), 7);
+
 const VIEWS = {
   day: { label: 'Day', datesOf: (date: LocalDate) => [date], step: addDays, describe: formatLongDay },
   week: {
     label: 'Week',
-    datesOf: (date: LocalDate) => daysFrom(startOfWeek(date), 7),
+    datesOf: weekOf,
     step: (date: LocalDate, weeks: number) => addDays(date, 7 * weeks),
-    describe: (date: LocalDate) =>
-      [0, 6].map((days) => formatDayAndMonth(addDays(startOfWeek(date), days))).join(' – '),
+    describe: (date: LocalDate, weekStart: number) =>
+      [0, 6].map((days) => formatDayAndMonth(addDays(startOfWeek(date, weekStart), days))).join(' – '),
   },
   month: { label: 'Month', datesOf: monthGridOf, step: addMonths, describe: formatLongDay },
 };
@@ -41,6 +44,7 @@ const VIEW_OPTIONS = Object.entries(VIEWS).map(([value, { label }]) => ({ value:
 export function ScheduleScreen({ navigation, route }: TabProps<'Schedule'>): ReactNode {
   const { today } = usePracticeClock();
   const byDay = useAppSelector(selectAppointmentsByDay);
+  const weekStart = useAppSelector(selectWeekStart);
   const [view, setView] = useState(
     VIEW_OPTIONS.find(({ value }) => value === route.params?.view)?.value ?? 'day',
   );
@@ -53,7 +57,7 @@ export function ScheduleScreen({ navigation, route }: TabProps<'Schedule'>): Rea
     return () => clearTimeout(timer);
   }, [navigation, view, chosen]);
   const { datesOf, step, describe } = VIEWS[view];
-  const dates = datesOf(date);
+  const dates = datesOf(date, weekStart);
   const history = useOldAppointments(date, dates[0] ?? date);
   const openDay = (day: LocalDate): void => {
     setDate(day);
@@ -62,7 +66,7 @@ export function ScheduleScreen({ navigation, route }: TabProps<'Schedule'>): Rea
   return (
     <TabScreen
       title={formatShortMonth(date)}
-      subtitle={describe(date)}
+      subtitle={describe(date, weekStart)}
       ownScroll
       actions={
         <>

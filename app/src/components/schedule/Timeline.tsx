@@ -6,14 +6,17 @@ import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { selectAppointmentsByDay } from '../../redux/appointments/selectors';
 import { useAppSelector } from '../../redux/hooks';
-import { selectWorkingHours } from '../../redux/practice/selectors';
+import { selectTimeOffOn, selectWorkingHours } from '../../redux/practice/selectors';
 import { formatHourMark } from '../../utils/format/dates';
 import { layOutDay, visibleMinutes } from '../../utils/schedule/dayLayout';
+import { nameTimeOff } from '../../utils/schedule/timeOffDays';
 import { usePracticeClock } from '../calendar/usePracticeClock';
 import { Text } from '../ui/Text';
 import { space, themedStyles } from '../ui/theme';
 import { AppointmentBlock } from './AppointmentBlock';
+import { CancelledVisits } from './CancelledVisits';
 import { FreeTime } from './FreeTime';
+import { TimeOffBand } from './TimeOffBand';
 import { GUTTER_WIDTH, placeOnTimeline } from './timelineScale';
 
 /** A column for each date, with blocks as tall as their duration and unavailable time greyed. */
@@ -24,11 +27,13 @@ export function Timeline({ dates }: { dates: LocalDate[] }): ReactNode {
   const openAppointment = (id: string): void => navigation.navigate('Appointment', { id });
   const hours = useAppSelector(selectWorkingHours);
   const byDay = useAppSelector(selectAppointmentsByDay);
+  const timeOffOn = useAppSelector(selectTimeOffOn);
   const days = dates.map((date) =>
     layOutDay(
       date,
       hours,
       [addDays(date, -1), date].flatMap((each) => byDay.get(each) ?? []),
+      timeOffOn(date),
     ),
   );
   const visible = visibleMinutes(days);
@@ -36,6 +41,11 @@ export function Timeline({ dates }: { dates: LocalDate[] }): ReactNode {
   const topOf = (minute: number) => ({ top: place({ start: minute, end: minute }).top });
   const hourMarks = range(visible.start, visible.end, 60);
   const nowMinute = minutesAt(now, timeZone);
+
+  const isEmpty = days.every(({ blocks }) => blocks.length === 0);
+  const whyClosed =
+    days.every(({ open }) => open.length === 0) &&
+    (nameTimeOff(dates.flatMap((date) => timeOffOn(date))) ?? (isEmpty && 'No working hours'));
 
   const nowInView = nowMinute >= visible.start && nowMinute <= visible.end;
   const scroller = useRef<ScrollView>(null);
@@ -47,63 +57,71 @@ export function Timeline({ dates }: { dates: LocalDate[] }): ReactNode {
   }, [firstOffset]);
 
   return (
-    <ScrollView ref={scroller} tabIndex={0} contentContainerStyle={styles.timeline}>
-      <View aria-hidden style={styles.gutter}>
-        {hourMarks.map((minute) => (
-          <Text
-            key={minute}
-            variant="caption"
-            color="muted"
-            allowFontScaling={false}
-            style={[styles.hourMark, topOf(minute)]}
-          >
-            {formatHourMark(minute)}
-          </Text>
-        ))}
-      </View>
-      <View style={[styles.days, { height: place(visible).height }]}>
-        <View style={styles.layer}>
-          {days.map(({ open }, column) => (
-            <View key={column} style={styles.day}>
-              {open.map((minutes, index) => (
-                <View key={index} style={[styles.open, place(minutes)]} />
-              ))}
-            </View>
-          ))}
-          {hourMarks.map((minute) => (
-            <View key={minute} style={[styles.hourLine, topOf(minute)]} />
-          ))}
-        </View>
-        {days.every(({ open, blocks }) => open.length + blocks.length === 0) && (
-          <Text color="muted" centered style={styles.closed}>
-            No working hours. You can still book with the + button.
-          </Text>
-        )}
-        {/* Keys are positions, so that paging updates the views in place. */}
-        {days.map(({ date, free, blocks }, column) => (
-          <View key={column} style={[styles.day, column > 0 && styles.nextDay]}>
-            {date === today && nowInView && (
-              <View style={[styles.nowLine, topOf(nowMinute)]}>
-                <View style={styles.nowDot} />
-              </View>
-            )}
-            {free.map((minutes, index) => (
-              <FreeTime key={index} date={date} free={minutes} origin={visible.start} />
-            ))}
-            {blocks.map((block, index) => (
-              <AppointmentBlock
-                key={index}
-                block={block}
-                origin={visible.start}
-                timeZone={timeZone}
-                narrow={days.length > 1}
-                onPress={openAppointment}
-              />
+    <>
+      {whyClosed && (
+        <Text color="muted" centered style={styles.closed}>
+          {whyClosed}. You can still book with the + button.
+        </Text>
+      )}
+      <ScrollView ref={scroller} tabIndex={0}>
+        <View style={styles.timeline}>
+          <View aria-hidden style={styles.gutter}>
+            {hourMarks.map((minute) => (
+              <Text
+                key={minute}
+                variant="caption"
+                color="muted"
+                allowFontScaling={false}
+                style={[styles.hourMark, topOf(minute)]}
+              >
+                {formatHourMark(minute)}
+              </Text>
             ))}
           </View>
-        ))}
-      </View>
-    </ScrollView>
+          <View style={[styles.days, { height: place(visible).height }]}>
+            <View style={styles.layer}>
+              {days.map(({ open }, column) => (
+                <View key={column} style={styles.day}>
+                  {open.map((minutes, index) => (
+                    <View key={index} style={[styles.open, place(minutes)]} />
+                  ))}
+                </View>
+              ))}
+              {hourMarks.map((minute) => (
+                <View key={minute} style={[styles.hourLine, topOf(minute)]} />
+              ))}
+            </View>
+            {/* Keys are positions, so that paging updates the views in place. */}
+            {days.map(({ date, away, free, blocks }, column) => (
+              <View key={column} style={[styles.day, column > 0 && styles.nextDay]}>
+                {away.map((band, index) => (
+                  <TimeOffBand key={index} band={band} visible={visible} narrow={days.length > 1} />
+                ))}
+                {date === today && nowInView && (
+                  <View style={[styles.nowLine, topOf(nowMinute)]}>
+                    <View style={styles.nowDot} />
+                  </View>
+                )}
+                {free.map((minutes, index) => (
+                  <FreeTime key={index} date={date} free={minutes} origin={visible.start} />
+                ))}
+                {blocks.map((block, index) => (
+                  <AppointmentBlock
+                    key={index}
+                    block={block}
+                    origin={visible.start}
+                    timeZone={timeZone}
+                    narrow={days.length > 1}
+                    onPress={openAppointment}
+                  />
+                ))}
+              </View>
+            ))}
+          </View>
+        </View>
+        <CancelledVisits dates={dates} />
+      </ScrollView>
+    </>
   );
 }
 
@@ -126,6 +144,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: 4,
     backgroundColor: colors.danger,
   },
-  closed: { ...across, padding: space.lg },
+  closed: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   nowLine: { ...across, height: 1, zIndex: 1, backgroundColor: colors.danger },
 }));

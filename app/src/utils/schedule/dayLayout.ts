@@ -1,8 +1,9 @@
 import {
   DAY_MINUTES,
   dayNumberOf,
+  heldInterval,
+  intervalOf,
   minutesAt,
-  SLOT_BLOCKING_STATUSES,
   SLOT_STEP_MIN,
   spanOfDays,
   subtractIntervals,
@@ -10,13 +11,17 @@ import {
   type Appointment,
   type Interval,
   type LocalDate,
+  type TimeOff,
   type WorkingHours,
 } from '@wellness/core';
 
-/** Intervals here are minutes on the wall clock since the day's midnight. */
+/** A shorter visit is drawn this long, so that its name can be read and tapped. */
+const SHORTEST_BLOCK_MIN = 20;
+
+/** Intervals here are minutes on the wall clock since the day's midnight. A block's is what it covers as drawn. */
 export interface Block extends Interval {
   appointment: Appointment;
-  /** Blocks that share time, such as a cancelled visit and its replacement, sit side by side. */
+  /** Blocks that would cover each other, such as two short visits in a row, sit side by side. */
   lane: number;
   lanes: number;
 }
@@ -26,6 +31,7 @@ export interface DayLayout {
   open: Interval[];
   /** Open time that no visit or buffer holds, where it is tall enough to tap. */
   free: Interval[];
+  away: (Interval & { timeOff: TimeOff })[];
   blocks: Block[];
 }
 
@@ -42,44 +48,42 @@ function assignLanes(blocks: Block[]): void {
   }
 }
 
-/** `appointments` are in order of start, and may include the previous day's. */
+/** `appointments` may include the previous day's. Cancelled ones take no room, since their time is free again. */
 export function layOutDay(
   date: LocalDate,
   hours: WorkingHours,
   appointments: readonly Appointment[],
+  timeOff: readonly TimeOff[],
 ): DayLayout {
   const day = spanOfDays(date, 1, hours.timeZone);
   const minuteOf = (instant: number): number =>
     instant <= day.start ? 0 : instant >= day.end ? DAY_MINUTES : minutesAt(instant, hours.timeZone);
+  const inMinutes = ({ start, end }: Interval): Interval => ({ start: minuteOf(start), end: minuteOf(end) });
 
-  const open = workingRanges(hours, dayNumberOf(date), 1)
-    .flatMap((range) => subtractIntervals(range, hours.timeOff))
-    .map(({ start, end }) => ({ start: minuteOf(start), end: minuteOf(end) }));
+  const open = workingRanges(hours, dayNumberOf(date), 1).flatMap((range) =>
+    subtractIntervals(range, hours.timeOff),
+  );
+  const visits = appointments.filter(({ status }) => status !== 'cancelled');
+  const held = visits.map((visit) => heldInterval(Date.parse(visit.startsAt), visit));
 
-  const blocks = appointments
+  const blocks = visits
     .filter(({ endsAt }) => Date.parse(endsAt) > day.start)
     .map((appointment) => {
-      const start = minuteOf(Date.parse(appointment.startsAt));
-      const wallEnd = minuteOf(Date.parse(appointment.endsAt));
-      // When clocks go back, a visit can end at the reading that it started at.
-      return {
-        appointment,
-        start,
-        end: wallEnd > start ? wallEnd : start + appointment.durationMin,
-        lane: 0,
-        lanes: 1,
-      };
-    });
+      const { start, end } = inMinutes(intervalOf(appointment));
+      // When clocks go back, a visit can end at the reading that it started at, or start before an earlier one.
+      const length = end > start ? end - start : appointment.durationMin;
+      return { appointment, start, end: start + Math.max(length, SHORTEST_BLOCK_MIN), lane: 0, lanes: 1 };
+    })
+    .sort((a, b) => a.start - b.start);
   assignLanes(blocks);
-  const held = blocks
-    .filter(({ appointment }) => SLOT_BLOCKING_STATUSES.includes(appointment.status))
-    .map(({ start, end, appointment }) => ({ start, end: end + appointment.bufferMin }));
   return {
     date,
-    open,
+    open: open.map(inMinutes),
     free: open
       .flatMap((range) => subtractIntervals(range, held))
+      .map(inMinutes)
       .filter(({ start, end }) => end - start > SLOT_STEP_MIN),
+    away: timeOff.map((each) => ({ ...inMinutes(intervalOf(each)), timeOff: each })),
     blocks,
   };
 }

@@ -11,7 +11,7 @@ import {
   type LocalDate,
   type TimeOff,
 } from '@wellness/core';
-import { formatDate, formatMinutes } from '../format/dates';
+import { formatDate, formatTime } from '../format/dates';
 
 /** Time off as people state it: from a first day through a last one. */
 export interface TimeOffDays {
@@ -53,8 +53,16 @@ export function spanOfTimeOff(
 }
 
 export function describeTimeOff(timeOff: Span, timeZone: string): string {
-  const { firstDay, lastDay, wholeDays, from, until } = daysOfTimeOff(timeOff, timeZone);
+  const { firstDay, lastDay, wholeDays } = daysOfTimeOff(timeOff, timeZone);
   const [first, last] = [formatDate(firstDay), formatDate(lastDay)];
   if (wholeDays) return first === last ? first : `${first} – ${last}`;
-  return `${first}, ${formatMinutes(minutesOfTime(from))} – ${first === last ? '' : `${last}, `}${formatMinutes(minutesOfTime(until))}`;
+  const { start, end } = intervalOf(timeOff);
+  return `${first}, ${formatTime(start, timeZone)} – ${first === last ? '' : `${last}, `}${formatTime(end, timeZone)}`;
+}
+
+/** Such as "Time off: Holiday". Undefined if there is none. */
+export function nameTimeOff(timeOff: readonly TimeOff[]): string | undefined {
+  if (timeOff.length === 0) return undefined;
+  const reasons = [...new Set(timeOff.flatMap(({ reason }) => reason ?? []))];
+  return reasons.length > 0 ? `Time off: ${reasons.join(', ')}` : 'Time off';
 }

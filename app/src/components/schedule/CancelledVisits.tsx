@@ -1,0 +1,33 @@
+import type { LocalDate } from '@wellness/core';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { selectAppointmentsByDay } from '../../redux/appointments/selectors';
+import { useAppSelector } from '../../redux/hooks';
+import { AppointmentRow } from '../appointments/AppointmentRow';
+import { Section } from '../ui/Card';
+import { GrowingList } from '../ui/GrowingList';
+import { space } from '../ui/theme';
+
+/** Listed beneath the timeline, where they cover neither their freed time nor the visit that took it. */
+export function CancelledVisits({ dates }: { dates: LocalDate[] }): ReactNode {
+  const byDay = useAppSelector(selectAppointmentsByDay);
+  const cancelled = dates
+    .flatMap((date) => byDay.get(date) ?? [])
+    .filter(({ status }) => status === 'cancelled');
+  if (cancelled.length === 0) return null;
+  return (
+    <View style={styles.list}>
+      <Section title="Cancelled">
+        <GrowingList
+          items={cancelled}
+          first={2}
+          renderItem={(visit) => (
+            <AppointmentRow key={visit.id} appointment={visit} withDate={dates.length > 1} />
+          )}
+        />
+      </Section>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ list: { paddingHorizontal: space.lg, paddingBottom: space.xl } });
