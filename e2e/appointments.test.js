@@ -3,6 +3,7 @@ import { expect } from 'vitest';
 import { everyDay, newPractice } from '../server/test/support/apiClient';
 import { monday } from '../server/test/support/testServer';
 import { test } from './support/browserTest';
+import { loseReply } from './support/network';
 
 const TOMORROW = '2030-06-11T09:00:00.000Z';
 
@@ -118,9 +119,7 @@ test('another time warns, and can be booked anyway', async ({ startWorking }) =>
 
 test('a create whose reply was lost is neither doubled nor stale', async ({ startWorking }) => {
   const { user, api } = await startWorking();
-  await user.page.route('**/api/appointments', (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
+  await loseReply(user, '/appointments');
   await user.tap('New appointment');
   await user.tap(/Zoë Álvarez/);
   await user.choose('10:00');

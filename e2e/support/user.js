@@ -23,6 +23,14 @@ export function userOf(page) {
     sees: (words) => text(words).waitFor(),
     seesNo: (words) => text(words).waitFor({ state: 'detached' }),
     freeTimes: () => control('radiogroup', 'Free times').getByRole('radio').allInnerTexts(),
+    /** Closes the page without warning, as when the app is killed, and opens a new one. */
+    async reopen() {
+      const next = await page.context().newPage();
+      await next.goto('/');
+      await page.close();
+      await next.reload();
+      return userOf(next);
+    },
     async signIn(email, password = PASSWORD) {
       await user.type('Email', email);
       await user.type('Password', password);

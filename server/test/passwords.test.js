@@ -1,14 +1,13 @@
 import { HOUR_MS, MINUTE_MS } from '@wellness/core';
 import { expect, test } from 'vitest';
 import { PASSWORD } from './support/apiClient';
-import { startSmtpServer } from './support/smtpServer';
+import { startMailedPractice } from './support/mailedPractice';
 import { startPractice } from './support/testServer';
 
 const tokenIn = (mail) => /http:\/\/practice\.test\/reset-password\?token=(\S+)/.exec(mail.text)[1];
 
 test('a reset link comes by SMTP, works once and ends every sign-in', async () => {
-  const smtp = await startSmtpServer();
-  const { api, anonymous, server, email } = await startPractice({ server: { env: smtp.env } });
+  const { api, anonymous, server, email, smtp } = await startMailedPractice();
   expect(await anonymous.requestPasswordReset({ email: 'nobody@example.com' })).toEqual({ status: 202 });
   expect(await anonymous.requestPasswordReset({ email: email.toUpperCase() })).toEqual({ status: 202 });
   await server.jobs.runAll();
@@ -37,8 +36,7 @@ test.each([
   [451, 1],
   [550, 0],
 ])('after SMTP reply %i, %i mail arrives on the next try', async (replyCode, arriving) => {
-  const smtp = await startSmtpServer();
-  const { anonymous, server, email, clock } = await startPractice({ server: { env: smtp.env } });
+  const { anonymous, server, email, clock, smtp } = await startMailedPractice();
   smtp.refuseWith = replyCode;
   await anonymous.requestPasswordReset({ email });
   await server.jobs.runAll();
@@ -56,4 +54,26 @@ test('changing the password needs the current one, and ends only the other sign-
   ).toHaveProperty('currentPassword');
   await api.changePassword({ currentPassword: PASSWORD, password: 'cedar and sage' });
   expect([(await api.sync()).reset, (await other.sync()).status]).toEqual([true, 401]);
+});
+
+test('wrong guesses before a reset do not lock the new password out, and a link can be checked unused', async () => {
+  const { anonymous, email, newMail } = await startPractice({ server: { env: { RATE_LIMITS: 'on' } } });
+  for (let guess = 0; guess < 10; guess++) await anonymous.login({ email, password: `guess ${guess}` });
+  expect((await anonymous.login({ email, password: PASSWORD })).code).toBe('rate_limited');
+  await anonymous.requestPasswordReset({ email });
+  const token = tokenIn((await newMail())[0]);
+  expect((await anonymous.checkResetLink({ token })).status).toBe(204);
+  await anonymous.resetPassword({ token, password: 'cedar and sage' });
+  expect(await anonymous.login({ email, password: 'cedar and sage' })).toHaveProperty('accessToken');
+  expect((await anonymous.checkResetLink({ token })).fields).toHaveProperty('token');
+});
+
+test('repeating a change of password succeeds, and other devices are told why they are signed out', async () => {
+  const { anonymous, api, email } = await startPractice();
+  const other = await anonymous.login({ email, password: PASSWORD });
+  const change = (currentPassword, password) => api.changePassword({ currentPassword, password });
+  for (let attempt = 0; attempt < 2; attempt++)
+    expect((await change(PASSWORD, 'cedar and sage')).status).toBe(204);
+  expect((await change(PASSWORD, 'a third password')).fields).toHaveProperty('currentPassword');
+  expect(await anonymous.refresh(other)).toMatchObject({ status: 401, reason: 'password_changed' });
 });

@@ -1,6 +1,8 @@
+import Sqlite from 'better-sqlite3';
 import { copyFileSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
+import { hashPassword } from '../src/base/secrets';
 import { PASSWORD } from './support/apiClient';
 import { monday, SQLITE, startServer, temporaryFolder } from './support/testServer';
 
@@ -19,6 +21,11 @@ test.each(['0.1.0', '0.2.0'])('a database written by %s opens whole', async (rel
   for (const [resource, records] of Object.entries(then.changes)) {
     expect(byId(now.changes[resource])).toMatchObject(byId(records));
   }
+  expect(now.changes.practitioner[0].emailConfirmed).toBe(true);
+  const nameOf = Object.fromEntries(now.changes.services.map(({ id, name }) => [id, name]));
+  for (const { serviceId, serviceName } of now.changes.appointments)
+    expect(serviceName).toBe(nameOf[serviceId]);
+  expect(now.changes.activity.filter(({ startsAt }) => startsAt).length).toBeGreaterThan(0);
   expect(now.changes.practitioner[0].bookingSlug).toMatch(/^maya-okafor-/);
   // Its records have gained fields, which only a snapshot brings.
   expect(await api.sync({ cursor: then.cursor })).toEqual(now);
@@ -31,4 +38,34 @@ test.each(['0.1.0', '0.2.0'])('a database written by %s opens whole', async (rel
     });
   expect((await book('11:00')).code).toBe('overlap');
   expect((await book('11:15')).status).toBe('confirmed');
+});
+
+test('two accounts of 0.2.0 whose emails differ only in how an accent is stored can both sign in', async () => {
+  const file = join(temporaryFolder(), 'practice.sqlite');
+  copyFileSync(fixture('0.2.0.sqlite'), file);
+  const old = new Sqlite(file);
+  const accounts = [
+    ['josé@example.com'.normalize('NFC'), 'the first password'],
+    ['josé@example.com'.normalize('NFD'), 'the second password'],
+    ['zoë@example.com'.normalize('NFD'), 'the third password'],
+  ];
+  for (const [email, password] of accounts) {
+    const row = {
+      ...old.prepare('select * from practitioners').get(),
+      id: crypto.randomUUID(),
+      email,
+      bookingSlug: null,
+    };
+    const values = Object.values({ ...row, passwordHash: await hashPassword(password) });
+    old.prepare(`insert into practitioners values (${values.map(() => '?')})`).run(values);
+  }
+  old.close();
+  const { anonymous } = await startServer({ env: { DATA_DIR: join(file, '..'), ...SQLITE } });
+  const signIns = await Promise.all(
+    accounts.map(([email, password]) => anonymous.login({ email, password })),
+  );
+  expect(new Set(signIns.map(({ practitionerId }) => practitionerId).filter(Boolean)).size).toBe(3);
+  expect((await anonymous.register({ email: 'zoë@example.com', password: PASSWORD })).fields).toHaveProperty(
+    'email',
+  );
 });

@@ -4,33 +4,17 @@ import { addSamplePractice, SAMPLE_PASSWORD } from '../../../scripts/sample/samp
 import { newPractice, ONLINE, PASSWORD } from '../../../server/test/support/apiClient';
 import { addFormerClient } from '../../../server/test/support/routeExamples';
 import { copyAfter } from '../../../server/test/support/syncedCopy';
-import { startPractice, startServer } from '../../../server/test/support/testServer';
+import { startServer } from '../../../server/test/support/testServer';
 import { STORAGE_MB } from '../../plugins/withLargerStorage';
 import { callApi } from '../../src/redux/api';
 import { typeDraft, writeNote } from '../../src/redux/notes/thunks';
-import { signIn, signOut } from '../../src/redux/session/thunks';
+import { signOut } from '../../src/redux/session/thunks';
 import { foregroundChanged, syncRequested } from '../../src/redux/sync/connection';
-import { pass, settle, SimulatedDevice, startFakeClock } from './simulatedDevice';
+import { pass, settle, signInOn, SimulatedDevice, startDevice, startFakeClock } from './simulatedDevice';
 
 const MB = 1024 * 1024;
 
 afterEach(() => vi.useRealTimers());
-
-async function signInOn(device, email, password = PASSWORD) {
-  await pass(100);
-  await settle(device.dispatch(signIn('login', { email, password })));
-  await pass(200);
-  return device;
-}
-
-async function startDevice(options) {
-  const practice = await startPractice(options);
-  startFakeClock(practice.clock.now);
-  return {
-    ...practice,
-    device: await signInOn(new SimulatedDevice(practice.server).start(), practice.email),
-  };
-}
 
 async function restartWithoutSignal(device) {
   Object.assign(device, { signal: false }).restart();

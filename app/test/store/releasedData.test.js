@@ -23,6 +23,8 @@ test.each(['0.2.0'])('a device last used with %s opens whole, without signal', a
   const { changes } = read(`../../../server/test/fixtures/${release}.snapshot.json`);
   for (const [resource, records] of Object.entries(changes))
     expect(device.state.records[resource]).toMatchObject(keyBy(records, 'id'));
+  for (const { serviceId, serviceName } of Object.values(device.state.records.appointments))
+    expect(serviceName).toBe(device.state.records.services[serviceId].name);
   expect(device.state.unsent.queue).toMatchObject([{ body: 'Written offline' }]);
   expect(Object.values(device.state.unsent.drafts)).toEqual(['Half a thou']);
 });

@@ -1,5 +1,8 @@
 import { requestFor } from '@wellness/core';
 import { onTestFinished, vi } from 'vitest';
+import { PASSWORD } from '../../../server/test/support/apiClient';
+import { startPractice } from '../../../server/test/support/testServer';
+import { signIn } from '../../src/redux/session/thunks';
 import { createStore } from '../../src/redux/store';
 
 const UNREACHABLE = { error: { code: 'unreachable', message: 'No connection' } };
@@ -118,6 +121,7 @@ export class SimulatedDevice {
   async send(name, routeArguments, { accessToken } = {}) {
     this.requests.push(name);
     if (!this.signal || this.faulty('dropRequest')) return UNREACHABLE;
+    if (this.faulty('serverFault')) return { error: { code: 'internal', message: 'Something went wrong.' } };
     const { method, url, query = {}, body } = requestFor(name, routeArguments);
     const inject = () =>
       this.server.inject({
@@ -140,4 +144,21 @@ export class SimulatedDevice {
     const json = response.body ? response.json() : undefined;
     return response.statusCode < 300 ? { data: json } : { error: json };
   }
+}
+
+export async function signInOn(device, email, password = PASSWORD) {
+  await pass(100);
+  await settle(device.dispatch(signIn('login', { email, password })));
+  await pass(200);
+  return device;
+}
+
+/** A practice, and a device that is signed in to it, on a fake clock. */
+export async function startDevice(options) {
+  const practice = await startPractice(options);
+  startFakeClock(practice.clock.now);
+  return {
+    ...practice,
+    device: await signInOn(new SimulatedDevice(practice.server).start(), practice.email),
+  };
 }

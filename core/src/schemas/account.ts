@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { digitsOf } from '../text/digits';
+import { plainText } from '../text/tidy';
 import { email } from './fields';
 
 const MAX_PASSWORD = 128;
@@ -22,7 +22,11 @@ export const emailInput = z.object({ email });
 export const resetLinkInput = z.object({ token: z.string().max(200) });
 export const resetInput = resetLinkInput.extend({ password: newPassword });
 export const emailCodeInput = z.object({
-  code: z.string(SIX_DIGITS).max(40, SIX_DIGITS).overwrite(digitsOf).length(6, SIX_DIGITS),
+  code: z
+    .string(SIX_DIGITS)
+    .max(40, SIX_DIGITS)
+    .overwrite((typed) => plainText(typed).replace(/\D/g, ''))
+    .length(6, SIX_DIGITS),
 });
 export const passwordChangeInput = z.object({ currentPassword, password: newPassword });
 

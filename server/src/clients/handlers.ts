@@ -1,14 +1,22 @@
+import { birthDateFault, dateAt } from '@wellness/core';
 import { LIST_START, positionOf, rowsAfter } from '../base/database/paging';
 import type { Handlers } from '../base/http/handler';
 import { LIST_ROWS, listPage } from '../base/http/listPage';
-import { writePractice } from '../base/runtime/writePractice';
+import { invalid } from '../base/refusal';
+import { writePractice, type Write } from '../base/runtime/writePractice';
 import { addClient, clients } from './clients';
+
+function checkBirthDate({ now, practitioner }: Write, birthDate: string | null | undefined): void {
+  const fault = birthDateFault(birthDate, dateAt(now, practitioner.timeZone));
+  if (fault) throw invalid({ birthDate: fault });
+}
 
 export const clientHandlers = {
   createClient: (call) =>
-    writePractice(call, (write) =>
-      clients.createOnce(write, call.body.id, () => addClient(write, call.body)),
-    ),
+    writePractice(call, (write) => {
+      checkBirthDate(write, call.body.birthDate);
+      return clients.createOnce(write, call.body.id, () => addClient(write, call.body));
+    }),
 
   listClients: (call) =>
     listPage(call, clients, 'createdAt', () =>
@@ -25,6 +33,7 @@ export const clientHandlers = {
   updateClient: (call) =>
     writePractice(call, async (write) => {
       const client = await clients.get(write, call.params.id, call.body.version);
+      checkBirthDate(write, call.body.birthDate);
       return clients.recordOf(await clients.revise(write, client, call.body));
     }),
 } satisfies Partial<Handlers>;

@@ -1,9 +1,11 @@
 import { DAY_MS, formatPrice, type PublicBooking } from '@wellness/core';
+import { mayUseEmail } from '../accounts/practitioners';
 import { waitAfterAttempt } from '../base/limits/rateLimits';
 import type { MessageKind } from '../base/outbox/messageKind';
 import { enqueue } from '../base/outbox/store';
 import type { Context } from '../base/runtime/context';
 import type { Write } from '../base/runtime/writePractice';
+import { DeliveryFailure } from '../base/transports/deliveryFailure';
 import type { AppointmentRow } from '../schedule/appointments';
 import { calendarFileOf, loadBooking, publicBookingOf } from './bookingView';
 import { findOnlineBooking, issueManageToken } from './onlineBookings';
@@ -54,12 +56,15 @@ function nextStep(
 
 /** Nothing that the visitor typed goes into the mail, so the form cannot carry a message to a stranger. */
 async function mailBooking(
-  { db, now, mailer, publicUrl }: Context,
+  { db, now, mailer, publicUrl, settings }: Context,
   { appointmentId, about }: { appointmentId: string; about: About },
 ): Promise<void> {
   const row = await findOnlineBooking(db, 'appointmentId', appointmentId);
   if (!row) return;
-  const booking = publicBookingOf(await loadBooking(db, row), now());
+  const loaded = await loadBooking(db, row);
+  if (!mayUseEmail(settings, loaded.practitioner))
+    throw new DeliveryFailure('The practice’s email is not confirmed.');
+  const booking = publicBookingOf(loaded, now());
   const cancelled = booking.status === 'cancelled';
   // Overtaken while it waited. The cancellation has a mail of its own.
   if (cancelled && about !== 'cancelled') return;

@@ -64,6 +64,11 @@ export async function furnishPractice(anonymous, mark) {
   const examples = {
     health: {},
     sync: { cursor: 'none', wait: 0 },
+    describeServer: {},
+    checkResetLink: { token: 'unknown' },
+    changeEmail: { email: newEmail(), password: PASSWORD },
+    requestEmailCode: {},
+    confirmEmail: { code: '000000' },
     register: { email: newEmail(), password: PASSWORD },
     login: { email, password: PASSWORD },
     refresh: { refreshToken },

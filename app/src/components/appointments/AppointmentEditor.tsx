@@ -31,7 +31,7 @@ import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 import { CancelledEditor } from './CancelledEditor';
 import { ClientChooser } from './ClientChooser';
-import { SlotChooser, startAround, TappedTime } from './SlotChooser';
+import { SlotChooser, startAround } from './SlotChooser';
 import { useAppointmentForm, type AppointmentValues } from './useAppointmentForm';
 import { useFreeTimes } from './useFreeTimes';
 import { WithAppointment } from './WithAppointment';
@@ -40,6 +40,7 @@ interface Props {
   appointment?: Appointment;
   preset?: Partial<AppointmentValues>;
   likelyServiceId?: string;
+  tappedTime?: number;
   date: LocalDate;
   onSaved?: (appointment: Appointment) => void;
 }
@@ -48,7 +49,14 @@ type Offer = VisitLength & { id: string; name: string; priceMinor: number; curre
 
 const NO_LENGTH = { durationMin: 0, bufferMin: 0 };
 
-function AppointmentEditor({ appointment, preset, likelyServiceId, date, onSaved }: Props): ReactNode {
+function AppointmentEditor({
+  appointment,
+  preset,
+  likelyServiceId,
+  tappedTime,
+  date,
+  onSaved,
+}: Props): ReactNode {
   const { timeZone } = usePracticeClock();
   const currency = useAppSelector(selectCurrency);
   const booked = useAppSelector(selectAppointmentsInOrder);
@@ -128,6 +136,7 @@ function AppointmentEditor({ appointment, preset, likelyServiceId, date, onSaved
           <SlotChooser
             freeTimes={freeTimes}
             firstDate={date}
+            tappedTime={tappedTime}
             startsAt={startsAt}
             onChange={(chosen) => form.set({ startsAt: chosen })}
           />
@@ -156,14 +165,13 @@ export function NewAppointmentScreen({ navigation, route }: ScreenProps<'NewAppo
   // Fitted to the service that the editor opens with, so that an untouched form has no changes to discard.
   const [startsAt] = useState(() => startAround(tapped, freeTimes));
   return (
-    <TappedTime value={tapped}>
-      <AppointmentEditor
-        date={date}
-        preset={{ clientId, startsAt }}
-        likelyServiceId={serviceId}
-        onSaved={({ id }) => leave(() => navigation.replace('Appointment', { id }))}
-      />
-    </TappedTime>
+    <AppointmentEditor
+      date={date}
+      preset={{ clientId, startsAt }}
+      tappedTime={tapped}
+      likelyServiceId={serviceId}
+      onSaved={({ id }) => leave(() => navigation.replace('Appointment', { id }))}
+    />
   );
 }
 

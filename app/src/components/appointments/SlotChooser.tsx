@@ -10,7 +10,7 @@ import {
   type LocalDate,
 } from '@wellness/core';
 import groupBy from 'lodash/groupBy';
-import { createContext, use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
 import { selectWeekStart } from '../../redux/practice/selectors';
 import { formatCount } from '../../utils/format/amounts';
@@ -33,12 +33,11 @@ const DAYS_SEARCHED = 365;
 interface Props {
   freeTimes: FreeTimes;
   firstDate: LocalDate;
+  /** The free time that was tapped in the schedule to open this editor, if any was. */
+  tappedTime?: number;
   startsAt: string;
   onChange: (startsAt: string) => void;
 }
-
-/** The free time that was tapped in the schedule to open this editor, if any was. */
-export const TappedTime = createContext<number | undefined>(undefined);
 
 /** The start for a tap, which is blank if the service does not fit there. */
 export function startAround(tapped: number | undefined, freeTimes: FreeTimes): string {
@@ -92,7 +91,7 @@ export function SlotChooser(props: Props): ReactNode {
   const { today, timeZone } = usePracticeClock();
   const weekStart = useAppSelector(selectWeekStart);
   const [otherTime, setOtherTime] = useState(false);
-  const [tapped, setTapped] = useState(use(TappedTime));
+  const [tapped, setTapped] = useState(props.tappedTime);
   useFitToTap(tapped, props);
 
   // Other days can be looked at without losing the start. When the start changes, its day comes into view.

@@ -1,6 +1,7 @@
-import { clientFields, type Client } from '@wellness/core';
+import { birthDateFault, clientFields, type Client, type FieldErrors } from '@wellness/core';
 import { useApi } from '../../redux/hooks';
 import { formatDate } from '../../utils/format/dates';
+import { usePracticeClock } from '../calendar/usePracticeClock';
 import { useRecordForm, type RecordForm } from '../forms/useRecordForm';
 
 type ClientValues = Record<'fullName' | 'phone' | 'email' | 'birthDate' | 'preferences', string>;
@@ -22,6 +23,7 @@ export function useClientForm(
   outcomes: { onSaved?: (client: Client) => void; onFailure?: () => void },
 ): ClientForm {
   const api = useApi();
+  const { today } = usePracticeClock();
   return useRecordForm({
     ...outcomes,
     resource: 'clients',
@@ -29,6 +31,10 @@ export function useClientForm(
     record: client,
     valuesOf: clientValuesOf,
     schema: clientFields,
+    check({ birthDate }): FieldErrors {
+      const fault = birthDateFault(birthDate, today);
+      return fault ? { birthDate: fault } : {};
+    },
     create: (fields) => api('createClient', fields),
     update: ({ id, version }, changes) => api('updateClient', { id, version, ...changes }),
     describe: ({ birthDate }, before) =>

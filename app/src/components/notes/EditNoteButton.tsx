@@ -14,6 +14,11 @@ export function EditNoteButton({ note }: { note: ProgressNote | QueuedNote }): R
   return unfinished ? (
     <Button label="Finish correction" icon="edit-2" variant="plain" onPress={edit} />
   ) : (
-    <IconButton label="Edit note" icon="edit-2" disabled={offline && !isQueued(note)} onPress={edit} />
+    <IconButton
+      label={isQueued(note) ? 'Edit pending note' : 'Edit note'}
+      icon="edit-2"
+      disabled={offline && !isQueued(note)}
+      onPress={edit}
+    />
   );
 }

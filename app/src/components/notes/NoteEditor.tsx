@@ -1,8 +1,9 @@
 import { noteFields, type ProgressNote } from '@wellness/core';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import noop from 'lodash/noop';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useApi, useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { isQueued, selectQueuedNotes } from '../../redux/notes/selectors';
-import { correctQueuedNote, queueNote, typeCorrection } from '../../redux/notes/thunks';
+import { correctQueuedNote, loadUnsentNotes, queueNote, typeCorrection } from '../../redux/notes/thunks';
 import type { ApiFailure } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
 import type { Correction, QueuedNote } from '../../types/notes';
@@ -12,7 +13,7 @@ import { RemoveButton } from '../forms/RemoveButton';
 import { useForm, type Form } from '../forms/useForm';
 import { useRecordForm } from '../forms/useRecordForm';
 import { useLeaveGuard } from '../frame/LeaveGuard';
-import { MissingScreen } from '../frame/screens';
+import { MissingScreen, StackScreen } from '../frame/screens';
 import { TextField } from '../ui/TextField';
 
 type NoteForm = Form<{ body: string }>;
@@ -108,16 +109,29 @@ export function EditNoteScreen({
     params: { id },
   },
 }: ScreenProps<'EditNote'>): ReactNode {
+  const dispatch = useAppDispatch();
+  // After a reload this screen is drawn before the device's storage has been read.
+  const [loaded, setLoaded] = useState(false);
+  useEffect(
+    () =>
+      void dispatch(loadUnsentNotes())
+        .catch(noop)
+        .then(() => setLoaded(true)),
+    [dispatch],
+  );
   const correction = useAppSelector((state) => state.corrections[id]);
   const current = useAppSelector(
     (state) => selectQueuedNotes(state).find((note) => note.id === id) ?? state.records.progressNotes[id],
   );
+
   // As it was when opened, so that its sending or deletion meanwhile does not take the form away.
-  const [{ note, resumed }] = useState({
-    note: correction?.note ?? current,
-    resumed: correction ? { body: correction.body } : undefined,
-  });
-  if (!note) return <MissingScreen noun="note" />;
+  const [opened, setOpened] = useState<Props<Correction['note']>>();
+  const found = correction
+    ? { note: correction.note, resumed: { body: correction.body } }
+    : current && { note: current };
+  if (loaded && found && !opened) setOpened(found);
+  if (!opened) return loaded ? <MissingScreen noun="note" /> : <StackScreen title="Edit note" />;
+  const { note, resumed } = opened;
   return isQueued(note) ? (
     <QueuedNoteEditor note={note} resumed={resumed} />
   ) : (

@@ -1,8 +1,8 @@
 import { sql, type Kysely } from 'kysely';
 import { runStatements } from './statements';
 
-/** Emails are now stored with composed accents. Where two accounts differ only in that, one keeps the other form. */
-async function composeEmails(
+/** Gives each email its one spelling. Of two accounts that then share one, the second keeps its accents decomposed. */
+async function normaliseEmails(
   db: Kysely<unknown>,
   table: string,
   key: string,
@@ -11,12 +11,16 @@ async function composeEmails(
   const [name, id] = [sql.table(table), sql.ref(key)];
   const { rows } = await sql<{ id: string; email: string }>`
     select ${id} as id, email from ${name} where length(email) <> octet_length(email)`.execute(db);
-  const taken = new Set(unique ? rows.map(({ email }) => email) : []);
-  for (const row of rows.filter(({ email }) => email !== email.normalize('NFC'))) {
-    const email = ['NFC', 'NFD'].map((form) => row.email.normalize(form)).find((each) => !taken.has(each));
-    if (!email) continue;
-    if (unique) taken.add(email);
-    await sql`update ${name} set email = ${email} where ${id} = ${row.id}`.execute(db);
+  for (const row of rows) {
+    const composed = row.email
+      .replace(/\p{DI}/gu, '')
+      .normalize('NFKC')
+      .toLowerCase()
+      .normalize('NFC');
+    for (const email of composed === row.email ? [] : [composed.normalize('NFD'), composed]) {
+      const free = unique ? sql`not exists (select 1 from ${name} where email = ${email})` : sql`true`;
+      await sql`update ${name} set email = ${email} where ${id} = ${row.id} and ${free}`.execute(db);
+    }
   }
 }
 
@@ -49,7 +53,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       "expiresAt" bigint not null)`,
     `create table "endedSignIns" ("refreshHash" text not null primary key, reason text not null, "createdAt" bigint not null)`,
   ]);
-  await composeEmails(db, 'practitioners', 'id', true);
-  await composeEmails(db, 'clients', 'id', false);
-  await composeEmails(db, 'onlineBookings', 'appointmentId', false);
+  await normaliseEmails(db, 'practitioners', 'id', true);
+  await normaliseEmails(db, 'clients', 'id', false);
+  await normaliseEmails(db, 'onlineBookings', 'appointmentId', false);
 }
