@@ -4,6 +4,8 @@ import { notificationPrefsRecord } from './schemas/alerts';
 import { appointmentRecord } from './schemas/appointment';
 import { availabilityRecord } from './schemas/availability';
 import { clientRecord } from './schemas/client';
+import { clientMailRecord } from './schemas/clientMail';
+import { placeRecord } from './schemas/place';
 import { practitionerRecord } from './schemas/practitioner';
 import { noteRecord } from './schemas/progressNote';
 import { serviceRecord } from './schemas/service';
@@ -24,6 +26,7 @@ export const RECORDS = {
   availability: declared({ schema: availabilityRecord, kept: 'all' }),
   notificationPrefs: declared({ schema: notificationPrefsRecord, kept: 'all' }),
   timeOff: declared({ schema: timeOffRecord, kept: 'all' }),
+  places: declared({ schema: placeRecord, kept: 'all' }),
   services: declared({ schema: serviceRecord, kept: 'all' }),
   clients: declared({ schema: clientRecord, kept: 'all' }),
   progressNotes: declared({
@@ -32,6 +35,7 @@ export const RECORDS = {
   }),
   appointments: declared({ schema: appointmentRecord, kept: { datedBy: 'startsAt' } }),
   activity: declared({ schema: activityRecord, kept: { datedBy: 'at' } }),
+  clientMails: declared({ schema: clientMailRecord, kept: { datedBy: 'startsAt' } }),
 };
 
 export type Resource = keyof typeof RECORDS;

@@ -10,7 +10,7 @@ import {
   type HoursRule,
 } from '@wellness/core';
 import { insertPractitioner } from '../../server/src/accounts/practitioners';
-import type { Database } from '../../server/src/base/database/tables';
+import type { Database, Tables } from '../../server/src/base/database/tables';
 import { hashPassword } from '../../server/src/base/secrets';
 import type { ClientRow } from '../../server/src/clients/clients';
 import type { ActivityRow } from '../../server/src/messages/activity';
@@ -31,6 +31,7 @@ export interface SampleSize {
 export const SAMPLE_PASSWORD = 'lavender and oak';
 const TIME_ZONE = 'Europe/London';
 const ROWS_PER_INSERT = 200;
+const YEAR_MS = 365 * DAY_MS;
 
 const RULES: HoursRule[] = [
   ...[1, 2, 3, 4, 5].flatMap((weekday) => [
@@ -41,6 +42,8 @@ const RULES: HoursRule[] = [
 ];
 
 class Sample {
+  readonly places: Tables['places'][];
+  readonly clientMails: Tables['clientMails'][] = [];
   readonly services: ServiceRow[];
   readonly clients: ClientRow[];
   readonly appointments: AppointmentRow[] = [];
@@ -53,7 +56,9 @@ class Sample {
     private readonly now: number,
     size: SampleSize,
   ) {
+    this.places = words.PLACES.map((place) => ({ ...this.owned(), ...place, private: 0, version: 1 }));
     this.services = words.SERVICES.map((service) => ({
+      placeId: this.places[0]?.id ?? null,
       ...this.owned(),
       ...service,
       bookableOnline: 1,
@@ -82,7 +87,9 @@ class Sample {
       fullName: `${first} ${last}`,
       // Ofcom keeps this range for drama.
       phone: `07700 900${String(index % 1000).padStart(3, '0')}`,
-      email: `client${index + 1}@example.com`,
+      // Every sixth gives only a phone.
+      email: index % 6 === 5 ? null : `client${index + 1}@example.com`,
+      messages: 1,
       birthDate: random.chance(60)
         ? `${1950 + random.below(55)}-0${1 + random.below(9)}-${10 + random.below(18)}`
         : null,
@@ -116,6 +123,30 @@ class Sample {
       : 'confirmed';
   }
 
+  private logMail(
+    { id: appointmentId, startsAt, status }: AppointmentRow,
+    { id: clientId }: ClientRow,
+    at: number,
+  ): void {
+    this.clientMails.push({
+      ...this.owned(),
+      appointmentId,
+      clientId,
+      about: status === 'requested' ? 'request' : 'confirmation',
+      status: 'sent',
+      reason: null,
+      actor: 'practitioner',
+      sequence: 1,
+      known: null,
+      message: null,
+      startsAt,
+      createdAt: at,
+      sentAt: at,
+      counted: 1,
+      dismissed: 0,
+    });
+  }
+
   private book(startsAt: number, service: ServiceRow): void {
     const { random } = this;
     const client = random.pick(this.clients);
@@ -140,7 +171,12 @@ class Sample {
       source: requested ? 'platform' : 'practitioner',
       clientNote: requested ? random.pick(words.CLIENT_NOTES) : null,
       practitionerNote: null,
+      placeId: service.placeId,
+      movedFrom: null,
+      bookedPhone: null,
+      lateCancellation: 0,
       remindedFor: null,
+      clientRemindedFor: startsAt < this.now + DAY_MS ? startsAt : null,
       cancelledBy: cancelled ? 'client' : null,
       cancelReason: cancelled ? random.pick(words.CANCEL_REASONS) : null,
       version: 1,
@@ -159,6 +195,7 @@ class Sample {
       actor: requested ? 'client' : 'practitioner',
       read: requested ? 0 : 1,
     });
+    if (client.email && startsAt > this.now - YEAR_MS) this.logMail(appointment, client, bookedAt);
     if (status !== 'completed') return;
 
     client.lastVisitAt = Math.max(client.lastVisitAt ?? -Infinity, startsAt);
@@ -198,6 +235,7 @@ export async function addSamplePractice(
       practiceType: 'massage',
       timeZone: TIME_ZONE,
       currency: 'GBP',
+      ...words.PROFILE,
       weeklyHours: JSON.stringify(RULES),
       changeCounter: 1,
       bookingSlug: newSlug('Maya Okafor'),
@@ -205,7 +243,15 @@ export async function addSamplePractice(
     if (!practitioner) throw new Error(`${email} already has an account.`);
 
     const sample = new Sample(new Random(`${seed} ${email}`), practitioner.id, now, size);
-    for (const table of ['services', 'clients', 'appointments', 'progressNotes', 'activity'] as const) {
+    for (const table of [
+      'places',
+      'services',
+      'clients',
+      'appointments',
+      'progressNotes',
+      'activity',
+      'clientMails',
+    ] as const) {
       for (let first = 0; first < sample[table].length; first += ROWS_PER_INSERT) {
         await transaction
           .insertInto(table)

@@ -78,3 +78,22 @@ export const PLANS = [
 ];
 
 export const CANCEL_REASONS = ['Has a cold', 'Work trip', 'Childcare fell through'];
+
+export const PLACES = [
+  {
+    name: 'Garden studio',
+    address: '14 Alder Lane\nBristol',
+    directions: 'Through the green gate, to the left of the house.',
+    videoUrl: null,
+  },
+  { name: 'Video call', address: null, directions: null, videoUrl: 'https://meet.example.com/maya' },
+];
+
+export const PROFILE = {
+  phone: '07700 900999',
+  contactEmail: 'hello@example.com',
+  about:
+    'Massage for desk-bound backs, runners and expectant mothers, in a quiet studio at the end of a garden.',
+  cancelCutoffHours: 24,
+  policy: 'Please give a day’s notice. A later cancellation is charged at half the price.',
+};

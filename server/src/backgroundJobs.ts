@@ -7,12 +7,14 @@ import { CHANNELS, type MessageKind } from './base/outbox/messageKind';
 import type { Context } from './base/runtime/context';
 import { RepeatingJob } from './base/runtime/repeatingJob';
 import { removeOldMailFiles } from './base/transports/mailer';
-import { bookingMail } from './messages/bookingMail';
+import { alertMail } from './messages/alertMail';
 import { pushMessage } from './messages/pushes';
 import { queueDueReminders } from './messages/reminders';
+import { clientMail } from './messages/sendClientMail';
 import { backUpDaily, removeOldBackups } from './operations/backups/backUp';
 import { accountErasedMail, eraseClosedAccounts } from './operations/eraseAccounts';
 import { pruneUnreadRows } from './operations/prune';
+import { settleLapsedMoves } from './schedule/waitingMoves';
 
 const OUTBOX_ROUND_MS = 5000;
 const REMINDER_ROUND_MS = 20_000;
@@ -22,7 +24,8 @@ const MESSAGE_KINDS: MessageKind[] = [
   passwordResetMail,
   emailCodeMail,
   accountErasedMail,
-  bookingMail,
+  clientMail,
+  alertMail,
   pushMessage,
 ];
 
@@ -54,6 +57,7 @@ export class BackgroundJobs {
       ...UPKEEP.map(
         (task) => new RepeatingJob(UPKEEP_ROUND_MS, (stopping) => task(context, stopping), report),
       ),
+      new RepeatingJob(REMINDER_ROUND_MS, () => settleLapsedMoves(context), report),
       new RepeatingJob(REMINDER_ROUND_MS, () => queueDueReminders(context), report),
       ...this.outbox,
     ];

@@ -4,9 +4,11 @@ import type { Handlers } from './base/http/handler';
 import { clientHandlers } from './clients/handlers';
 import { activityHandlers } from './messages/activityHandlers';
 import { alertHandlers } from './messages/alertHandlers';
+import { clientMailHandlers } from './messages/clientMailHandlers';
 import { operationHandlers } from './operations/handlers';
 import { portalHandlers } from './portal/handlers';
 import { emailHandlers } from './practice/emailHandlers';
+import { placeHandlers } from './practice/placeHandlers';
 import { profileHandlers } from './practice/profileHandlers';
 import { serviceHandlers } from './practice/serviceHandlers';
 import { timeOffHandlers } from './practice/timeOffHandlers';
@@ -24,12 +26,14 @@ export const handlers: Handlers = {
   ...emailHandlers,
   ...weeklyHoursHandlers,
   ...timeOffHandlers,
+  ...placeHandlers,
   ...serviceHandlers,
   ...clientHandlers,
   ...scheduleHandlers,
   ...noteHandlers,
   ...activityHandlers,
   ...alertHandlers,
+  ...clientMailHandlers,
   ...portalHandlers,
   ...syncHandlers,
   ...transferHandlers,

@@ -99,26 +99,25 @@ test('an insert stores a field that earlier inserts left out', async () => {
   ]);
 });
 
-test.each(SYNCED_TABLES.filter((table) => table !== activity).map(({ name, limit }) => [name, limit.rows]))(
-  'a practice holds at most its limit of %s, %i',
-  async (resource, limit) => {
-    const { anonymous, db } = await startServer();
-    const { api, examples } = await furnishPractice(anonymous, 'Mine');
-    const create = Object.keys(routes).find(
-      (name) => routes[name].status === 201 && routes[name].stores === resource,
-    );
-    const counts = await db.selectFrom('recordCounts').selectAll().where('resource', '=', resource).execute();
-    expect(counts).toMatchObject([{ count: (await everyRow(db))[resource].length }]);
+test.each(
+  SYNCED_TABLES.filter(({ limit }) => !limit.dropsOldest).map(({ name, limit }) => [name, limit.rows]),
+)('a practice holds at most its limit of %s, %i', async (resource, limit) => {
+  const { anonymous, db } = await startServer();
+  const { api, examples } = await furnishPractice(anonymous, 'Mine');
+  const create = Object.keys(routes).find(
+    (name) => routes[name].status === 201 && routes[name].stores === resource,
+  );
+  const counts = await db.selectFrom('recordCounts').selectAll().where('resource', '=', resource).execute();
+  expect(counts).toMatchObject([{ count: (await everyRow(db))[resource].length }]);
 
-    await db.updateTable('recordCounts').set({ count: limit }).where('resource', '=', resource).execute();
-    const before = await everyRow(db);
-    expect(await api[create](examples[create])).toMatchObject({
-      code: 'too_large',
-      message: expect.stringContaining(limit.toLocaleString('en')),
-    });
-    expect(await everyRow(db)).toEqual(before);
-  },
-);
+  await db.updateTable('recordCounts').set({ count: limit }).where('resource', '=', resource).execute();
+  const before = await everyRow(db);
+  expect(await api[create](examples[create])).toMatchObject({
+    code: 'too_large',
+    message: expect.stringContaining(limit.toLocaleString('en')),
+  });
+  expect(await everyRow(db)).toEqual(before);
+});
 
 test('a full Activity list drops its oldest item, and refuses no booking', async () => {
   const { api, db, book, clock } = await startPractice();

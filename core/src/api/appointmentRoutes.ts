@@ -2,12 +2,14 @@ import {
   appointmentInput,
   appointmentPatch,
   appointmentsQuery,
+  cancelManyInput,
+  keepOldTimeInput,
   slotsQuery,
   slotsReply,
   statusInput,
 } from '../schemas/appointment';
 import { idParams, pageQuery } from '../schemas/fields';
-import { givesList, givesRecord, givesWritten } from './recordReplies';
+import { givesList, givesRecord, givesWritten, givesWrittenList } from './recordReplies';
 import type { RouteTable } from './routeSpec';
 
 export const appointmentRoutes = {
@@ -63,6 +65,42 @@ export const appointmentRoutes = {
     status: 200,
     ...givesWritten('appointments'),
     errors: ['version_conflict', 'invalid_transition'],
+  },
+  keepOldTime: {
+    method: 'POST',
+    path: '/appointments/:id/keep-old-time',
+    summary: 'Turn down a client’s move, and keep the time that was confirmed',
+    params: idParams,
+    body: keepOldTimeInput,
+    status: 200,
+    ...givesWritten('appointments'),
+    errors: ['version_conflict', 'invalid_transition'],
+  },
+  cancelAppointments: {
+    method: 'POST',
+    path: '/appointments/cancel',
+    summary: 'Cancel several appointments, all or none, with one message for their clients',
+    body: cancelManyInput,
+    status: 200,
+    ...givesWrittenList('appointments'),
+    errors: ['version_conflict', 'invalid_transition', 'not_found'],
+  },
+  mailAppointment: {
+    method: 'POST',
+    path: '/appointments/:id/mail',
+    summary: 'Mail the client how a coming appointment stands, unless such a mail is already waiting',
+    params: idParams,
+    status: 200,
+    ...givesWritten('clientMails'),
+    errors: ['invalid_transition'],
+  },
+  dismissClientMail: {
+    method: 'POST',
+    path: '/client-mails/:id/dismiss',
+    summary: 'Mark a mail that did not go out as dealt with',
+    params: idParams,
+    status: 200,
+    ...givesWritten('clientMails'),
   },
   listActivity: {
     method: 'GET',

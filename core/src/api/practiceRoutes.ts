@@ -1,5 +1,6 @@
 import { availabilityChange } from '../schemas/availability';
 import { idParams, pageQuery } from '../schemas/fields';
+import { placeInput, placePatch } from '../schemas/place';
 import { practitionerPatch } from '../schemas/practitioner';
 import { serviceInput, servicePatch } from '../schemas/service';
 import { timeOffInput, timeOffPatch } from '../schemas/timeOff';
@@ -72,6 +73,34 @@ export const practiceRoutes = {
     params: idParams,
     status: 204,
     removes: 'timeOff',
+  },
+  listPlaces: { method: 'GET', path: '/places', summary: 'List places', status: 200, ...givesList('places') },
+  createPlace: {
+    method: 'POST',
+    path: '/places',
+    summary: 'Add a place: an address or a video link',
+    body: placeInput,
+    status: 201,
+    ...givesWritten('places'),
+  },
+  updatePlace: {
+    method: 'PATCH',
+    path: '/places/:id',
+    summary: 'Change a place. Nobody is mailed',
+    params: idParams,
+    body: placePatch,
+    errors: ['version_conflict'],
+    status: 200,
+    ...givesWritten('places'),
+  },
+  deletePlace: {
+    method: 'DELETE',
+    path: '/places/:id',
+    summary: 'Delete a place at which no visit is coming, and take it off its services and past visits',
+    params: idParams,
+    status: 204,
+    errors: ['has_upcoming'],
+    removes: 'places',
   },
   listServices: {
     method: 'GET',

@@ -18,6 +18,14 @@ export function givesList<R extends Resource>(
   return { stores, reply: listOf(record) as never };
 }
 
+/** The records that were written, as `items`. */
+export function givesWrittenList<R extends Resource>(
+  stores: R,
+): { stores: R; reply: z.ZodType<{ items: RecordOf<R>[] } & Partial<RecordChanges>> } {
+  const record: z.ZodObject = RECORDS[stores].schema;
+  return { stores, reply: listOf(record).extend(otherChanges) as never };
+}
+
 /** The record that was written, with `changes` and `deleted` beside it if the write touched others too. */
 export function givesWritten<R extends Resource>(
   stores: R,

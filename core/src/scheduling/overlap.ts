@@ -20,3 +20,13 @@ export function visitInterval(start: number, { durationMin }: Pick<VisitLength, 
 export function heldInterval(start: number, { durationMin, bufferMin }: VisitLength): Interval {
   return { start, end: start + (durationMin + bufferMin) * MINUTE_MS };
 }
+
+/** All the time that an appointment keeps from others. While a client's move waits, that includes their old time. */
+export function heldIntervalsOf(
+  appointment: VisitLength & { startsAt: string; movedFrom: string | null },
+): Interval[] {
+  const { startsAt, movedFrom } = appointment;
+  return (movedFrom ? [startsAt, movedFrom] : [startsAt]).map((start) =>
+    heldInterval(Date.parse(start), appointment),
+  );
+}

@@ -5,7 +5,6 @@ import type { VisitLength } from './overlap';
 
 export const SLOT_STEP_MIN = 15;
 export const MAX_SLOT_DAYS = 62;
-const STEP_MS = SLOT_STEP_MIN * MINUTE_MS;
 
 export interface SlotQuery extends WorkingHours {
   date: LocalDate;
@@ -14,6 +13,8 @@ export interface SlotQuery extends WorkingHours {
   /** The held interval of each booking that takes up time. */
   held: readonly Interval[];
   notBefore: number;
+  /** The practice's own step, for the times that clients are offered. */
+  stepMin?: number;
 }
 
 /** The start times ruled out by `obstacles` for something that lasts `length`. */
@@ -24,6 +25,7 @@ function startsRunningInto(obstacles: readonly Interval[], length: number): Inte
 /** The instants at which the service can start, in order. */
 export function freeSlots(query: SlotQuery): number[] {
   const duration = query.service.durationMin * MINUTE_MS;
+  const step = (query.stepMin ?? SLOT_STEP_MIN) * MINUTE_MS;
   const blocked = mergeIntervals([
     { start: -Infinity, end: query.notBefore },
     ...startsRunningInto(query.held, duration + query.service.bufferMin * MINUTE_MS),
@@ -34,7 +36,7 @@ export function freeSlots(query: SlotQuery): number[] {
   let next = 0;
   let block = blocked[next];
   for (const range of workingRanges(query, dayNumberOf(query.date), query.days)) {
-    for (let start = range.start; start + duration <= range.end; start += STEP_MS) {
+    for (let start = range.start; start + duration <= range.end; start += step) {
       while (block && block.end <= start) block = blocked[++next];
       if (!block || start < block.start) slots.push(start);
     }

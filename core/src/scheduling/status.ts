@@ -28,3 +28,12 @@ export function statusChangeFault(
   const needsStart = next === 'completed' || next === 'no_show';
   return needsStart && now < current.start ? 'This appointment has not started yet.' : null;
 }
+
+/** The start that the practitioner has agreed to, if any. While a client's move waits, it is still the old one. */
+export function confirmedStartOf<Time>(visit: {
+  status: AppointmentStatus;
+  startsAt: Time;
+  movedFrom: Time | null;
+}): Time | null {
+  return visit.status === 'confirmed' ? visit.startsAt : visit.movedFrom;
+}

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import type { AppointmentStatus } from '../scheduling/status';
 import { flag, requiredLine, stamped } from './fields';
 
 export const REMINDER_CHOICES = [0, 15, 60, 1440] as const;
@@ -31,9 +32,15 @@ export type PushData = z.infer<typeof pushData>;
 /** The preference that each alert is under. */
 export const ALERT_TOGGLES = { booked: 'newBooking', changed: 'change', cancelled: 'cancellation' } as const;
 
-export const PUSH_TITLES: Record<PushData['type'], string> = {
-  booked: 'New booking',
-  changed: 'A booking was moved',
-  cancelled: 'A booking was cancelled',
-  reminder: 'Appointment coming up',
+const TITLES: Record<PushData['type'], [confirmed: string, requested?: string]> = {
+  booked: ['New booking', 'New request'],
+  changed: ['A booking was moved', 'A client asks for another time'],
+  cancelled: ['A booking was cancelled'],
+  reminder: ['Appointment coming up'],
 };
+
+/** `status` is the appointment's, if it is known. */
+export function alertTitle(type: PushData['type'], status: AppointmentStatus | undefined): string {
+  const [title, ifRequested = title] = TITLES[type];
+  return status === 'requested' ? ifRequested : title;
+}

@@ -1,6 +1,16 @@
 import * as z from 'zod';
 import type { LocalDate } from '../time/calendar';
-import { clearable, email, paragraphs, phone, recordId, requiredLine, stamped, version } from './fields';
+import {
+  clearable,
+  email,
+  flag,
+  paragraphs,
+  phone,
+  recordId,
+  requiredLine,
+  stamped,
+  version,
+} from './fields';
 
 export const clientFields = z.object({
   fullName: requiredLine(100, 'Enter the client’s name.'),
@@ -12,6 +22,7 @@ export const clientFields = z.object({
       .refine((date) => date >= '1900' && date < '2200', 'Check the year of birth.'),
   ),
   preferences: clearable(paragraphs(4000)),
+  messages: flag.optional(),
 });
 
 /** Why a birth date cannot be right, or null if it can. The schema cannot tell, since it has no clock. */
@@ -29,6 +40,9 @@ export const clientRecord = stamped.extend({
   email: z.string().nullable(),
   birthDate: z.iso.date().nullable(),
   preferences: z.string().nullable(),
+  messages: z
+    .boolean()
+    .describe('Whether they are mailed about their appointments. They can turn it off too.'),
   lastVisitAt: z.iso.datetime().nullable().describe('The start of the latest completed appointment.'),
   noteCount: z.int(),
   platformClientId: z

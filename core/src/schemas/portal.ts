@@ -1,6 +1,8 @@
 import * as z from 'zod';
+import { findTimeZone } from '../time/zones';
 import { appointmentFields, appointmentRecord, slotsQuery } from './appointment';
 import { clearable, email, line, paragraphs, phone, recordId, requiredLine } from './fields';
+import { publicPlace } from './place';
 import { practitionerRecord } from './practitioner';
 import { serviceRecord } from './service';
 
@@ -16,35 +18,67 @@ export const bookingInput = appointmentFields.pick({ serviceId: true, startsAt: 
   email,
   phone: clearable(phone),
   clientNote: clearable(paragraphs(2000)),
+  timeZone: clearable(
+    line(60)
+      .overwrite((name) => findTimeZone(name) ?? '')
+      .min(1, 'Give a time zone such as Europe/London.'),
+  ).describe('The zone in which this booking’s mails give times.'),
+  locale: clearable(line(35)).describe(
+    'A language tag. Its region decides the clock and the order of a date.',
+  ),
+  priceMinor: z
+    .int('Give the price that was shown.')
+    .optional()
+    .describe('The price that was shown. Any other is refused.'),
   requestId: recordId()
     .optional()
     .describe('A random id. Repeating a request with it returns the same booking.'),
 });
 
-const publicService = serviceRecord.pick({
-  id: true,
-  name: true,
-  category: true,
-  durationMin: true,
-  priceMinor: true,
-  instructions: true,
-});
+const publicService = serviceRecord
+  .pick({
+    id: true,
+    name: true,
+    category: true,
+    durationMin: true,
+    priceMinor: true,
+    instructions: true,
+  })
+  .extend({ place: publicPlace.nullable() });
 export type PublicService = z.infer<typeof publicService>;
 
-const publicProfile = practitionerRecord.pick({ displayName: true, timeZone: true });
+const publicProfile = practitionerRecord.pick({
+  displayName: true,
+  timeZone: true,
+  phone: true,
+  contactEmail: true,
+  cancelCutoffHours: true,
+  policy: true,
+});
+export type PublicProfile = z.infer<typeof publicProfile>;
 
 export const publicPractice = practitionerRecord
-  .pick({ displayName: true, practiceType: true, timeZone: true, currency: true, autoConfirm: true })
-  .extend({ services: z.array(publicService) });
+  .pick({
+    practiceType: true,
+    currency: true,
+    autoConfirm: true,
+    about: true,
+    noticeHours: true,
+    horizonDays: true,
+  })
+  .extend({ ...publicProfile.shape, services: z.array(publicService) });
 export type PublicPractice = z.infer<typeof publicPractice>;
 
-/** A booking as its client may see it: nothing from the client's record, and none of the practitioner's notes. */
+/** A booking as its client may see it: none of the practitioner's notes, and by the link shown on screen nothing from the client's record. */
 export const publicBooking = appointmentRecord
   .pick({
     id: true,
     startsAt: true,
     endsAt: true,
     status: true,
+    movedFrom: true,
+    serviceId: true,
+    serviceName: true,
     priceMinor: true,
     currency: true,
     clientNote: true,
@@ -54,7 +88,7 @@ export const publicBooking = appointmentRecord
   .extend({
     ...publicProfile.shape,
     bookingSlug: z.string().nullable().describe('Null once the practice has closed.'),
-    serviceName: z.string(),
+    place: publicPlace.nullable(),
     instructions: z.string().nullable(),
     fullName: z.string(),
     email: z.string(),

@@ -20,6 +20,7 @@ export const serviceFields = z.object({
   bufferMin: wholeNumber(0, MAX_BUFFER_MIN, 'minutes').optional(),
   category: clearable(line(60)),
   instructions: clearable(paragraphs(2000)),
+  placeId: recordId().nullish(),
   bookableOnline: flag.optional(),
   archived: flag.optional(),
 });
@@ -34,6 +35,7 @@ export const serviceRecord = stamped.extend({
   bufferMin: z.int(),
   category: z.string().nullable(),
   instructions: z.string().nullable(),
+  placeId: z.guid().nullable(),
   bookableOnline: z.boolean(),
   archived: z.boolean(),
   version: z.int(),

@@ -1,5 +1,6 @@
-import ical, { ICalEventStatus } from 'ical-generator';
+import ical, { ICalAttendeeStatus, ICalCalendarMethod, ICalEventStatus } from 'ical-generator';
 import type { Appointment } from '../schemas/appointment';
+import type { PublicPlace } from '../schemas/place';
 
 export interface CalendarEvent extends Pick<
   Appointment,
@@ -7,6 +8,10 @@ export interface CalendarEvent extends Pick<
 > {
   title: string;
   notes?: string | null;
+  location?: string | null;
+  url?: string;
+  /** Makes it an invitation, which a calendar updates and removes as later ones arrive. */
+  invitation?: { organizer: { name: string; email: string }; attendee: string };
 }
 
 const STATUSES: Partial<Record<Appointment['status'], ICalEventStatus>> = {
@@ -14,9 +19,26 @@ const STATUSES: Partial<Record<Appointment['status'], ICalEventStatus>> = {
   cancelled: ICalEventStatus.CANCELLED,
 };
 
+export function calendarMethodOf({ invitation, status }: CalendarEvent): ICalCalendarMethod {
+  if (!invitation) return ICalCalendarMethod.PUBLISH;
+  return status === 'cancelled' ? ICalCalendarMethod.CANCEL : ICalCalendarMethod.REQUEST;
+}
+
+/** A place as a calendar's one line. */
+export function locationOf(place: PublicPlace | null | undefined): string | undefined {
+  return (
+    place?.videoUrl ??
+    (place ? [place.name, place.address].filter(Boolean).join(', ').replace(/\n/g, ', ') : undefined)
+  );
+}
+
 /** An .ics file. A later version of the same appointment replaces the earlier one in a calendar. */
 export function calendarFile(event: CalendarEvent): string {
-  const calendar = ical({ prodId: '//Wellness Practitioner Scheduling//EN' });
+  const { organizer, attendee } = event.invitation ?? {};
+  const calendar = ical({
+    prodId: '//Wellness Practitioner Scheduling//EN',
+    method: calendarMethodOf(event),
+  });
   calendar.createEvent({
     id: event.id,
     sequence: event.version,
@@ -25,7 +47,12 @@ export function calendarFile(event: CalendarEvent): string {
     end: new Date(event.endsAt),
     summary: event.title,
     description: event.notes,
+    location: event.location,
+    url: event.url,
     status: STATUSES[event.status] ?? ICalEventStatus.CONFIRMED,
+    // The name is written between quotes, where the format has no escape for one.
+    organizer: organizer && { ...organizer, name: organizer.name.replace(/["\\]/g, '') || 'Practice' },
+    attendees: attendee ? [{ email: attendee, status: ICalAttendeeStatus.ACCEPTED, rsvp: false }] : [],
   });
   return calendar.toString();
 }

@@ -1,11 +1,11 @@
 import { DAY_MS } from '@wellness/core';
 import { randomInt } from 'node:crypto';
 import { countAttempt, waitAfterAttempt } from '../base/limits/rateLimits';
+import { Deferral } from '../base/outbox/deferral';
 import type { MessageKind } from '../base/outbox/messageKind';
 import { enqueue } from '../base/outbox/store';
 import type { Write } from '../base/runtime/writePractice';
 import { hashToken } from '../base/secrets';
-import { DeliveryFailure } from '../base/transports/deliveryFailure';
 import { getPractitioner } from './practitioners';
 
 const CODE_LIFETIME_MS = DAY_MS;
@@ -28,9 +28,8 @@ export const emailCodeMail: MessageKind<CodeFor> = {
     const { id: practitionerId, email, emailConfirmed } = await getPractitioner({ db, ...codeFor });
     if (emailConfirmed || email !== codeFor.email) return;
     // Past an address's daily cap the code waits, so that nobody can flood a stranger by opening accounts.
-    const retryAfterMs = await waitAfterAttempt(context, 'codesByEmail', email);
-    if (retryAfterMs > 0)
-      throw new DeliveryFailure('This address has had its codes for today.', { retryAfterMs });
+    const waitMs = await waitAfterAttempt(context, 'codesByEmail', email);
+    if (waitMs > 0) throw new Deferral(waitMs);
     const code = String(randomInt(1_000_000)).padStart(6, '0');
     await db
       .insertInto('emailCodes')

@@ -1,5 +1,5 @@
 import { foldText, isoOf, isoOrNull, type Parsed } from '@wellness/core';
-import { initially, integer, nullable, text } from '../base/database/columns';
+import { flagColumn, initially, integer, nullable, text } from '../base/database/columns';
 import type { Scope } from '../base/database/tables';
 import type { Write } from '../base/runtime/writePractice';
 import { SyncedTable, type SyncedRow } from '../base/synced/syncedTable';
@@ -10,6 +10,7 @@ const columns = {
   email: nullable(text()),
   birthDate: nullable(text()),
   preferences: nullable(text()),
+  messages: flagColumn(true),
   /** Kept here, with `noteCount`, because devices hold only recent history. */
   lastVisitAt: nullable(integer()),
   noteCount: initially(0, integer()),
@@ -28,6 +29,7 @@ declare module '../base/database/tables' {
 declare module '../base/runtime/writePractice' {
   interface PracticeEvents {
     clientAdded: { clientId: string };
+    clientEmailChanged: { clientId: string };
   }
 }
 
@@ -46,6 +48,7 @@ export const clients = new SyncedTable({
     email: row.email,
     birthDate: row.birthDate,
     preferences: row.preferences,
+    messages: !!row.messages,
     lastVisitAt: isoOrNull(row.lastVisitAt),
     noteCount: row.noteCount,
     platformClientId: row.platformClientId,

@@ -34,6 +34,9 @@ export const clientHandlers = {
     writePractice(call, async (write) => {
       const client = await clients.get(write, call.params.id, call.body.version);
       checkBirthDate(write, call.body.birthDate);
-      return clients.recordOf(await clients.revise(write, client, call.body));
+      const revised = await clients.revise(write, client, call.body);
+      if (revised.email !== client.email)
+        write.events.push({ type: 'clientEmailChanged', clientId: client.id });
+      return clients.recordOf(revised);
     }),
 } satisfies Partial<Handlers>;

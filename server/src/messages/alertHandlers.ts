@@ -22,9 +22,8 @@ export const alertHandlers = {
 
   updateNotificationPrefs: (call) =>
     writePractice(call, async (write) => {
-      const { reminderMinutes = write.practitioner.reminderMinutes } = call.body;
-      if (reminderMinutes !== write.practitioner.reminderMinutes)
-        await restartReminders(write, reminderMinutes);
-      return prefsOf(await updatePractitioner(write, { ...call.body, prefsStamp: write.stamp }));
+      const changed = await updatePractitioner(write, { ...call.body, prefsStamp: write.stamp });
+      if (changed.reminderMinutes !== write.practitioner.reminderMinutes) await restartReminders(write);
+      return prefsOf(changed);
     }),
 } satisfies Partial<Handlers>;

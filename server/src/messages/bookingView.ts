@@ -1,61 +1,80 @@
-import { calendarFile, isoOf, isOpen, type PublicBooking } from '@wellness/core';
+import {
+  confirmedStartOf,
+  cutoffOf,
+  isOpen,
+  locationOf,
+  practiceClock,
+  publicPlaceOf,
+  type CalendarEvent,
+  type Clock,
+  type Place,
+} from '@wellness/core';
 import { getPractitioner } from '../accounts/practitioners';
 import type { PractitionerRow } from '../base/database/practitioners';
-import type { Database } from '../base/database/tables';
-import { isOnline, services, type ServiceRow } from '../practice/services';
+import type { Scope } from '../base/database/tables';
+import { places } from '../practice/places';
+import { services, type ServiceRow } from '../practice/services';
 import { appointments, type AppointmentRow } from '../schedule/appointments';
-import type { OnlineBookingRow } from './onlineBookings';
+import { atOldTime, hasLapsed } from '../schedule/waitingMoves';
+import { findOnlineBooking, type OnlineBookingRow } from './onlineBookings';
 
+/** An appointment with all that its client's pages and mails are made from. */
 export interface LoadedBooking {
-  booking: OnlineBookingRow;
   appointment: AppointmentRow;
   service: ServiceRow;
+  place: Place | undefined;
   practitioner: PractitionerRow;
+  /** Absent if the practitioner booked it. */
+  typed: OnlineBookingRow | undefined;
 }
 
-export async function loadBooking(db: Database, booking: OnlineBookingRow): Promise<LoadedBooking> {
-  const scope = { db, practitionerId: booking.practitionerId };
-  const appointment = await appointments.get(scope, booking.appointmentId);
+export async function loadBooking(scope: Scope, appointmentId: string): Promise<LoadedBooking> {
+  const appointment = await appointments.get(scope, appointmentId);
+  const service = await services.get(scope, appointment.serviceId);
+  const placeId = appointment.placeId ?? service.placeId;
   return {
-    booking,
     appointment,
-    service: await services.get(scope, appointment.serviceId),
+    service,
+    place: placeId ? places.recordOf(await places.get(scope, placeId)) : undefined,
     practitioner: await getPractitioner(scope),
+    typed: await findOnlineBooking(scope.db, 'appointmentId', appointmentId),
   };
 }
 
-export function publicBookingOf(
-  { booking, appointment, service, practitioner }: LoadedBooking,
-  now: number,
-): PublicBooking {
-  const { id, status, priceMinor, currency, clientNote, version } = appointment;
-  const canCancel = isOpen(status) && now < appointment.startsAt;
-  return {
-    id,
-    status,
-    priceMinor,
-    currency,
-    clientNote,
-    version,
-    startsAt: isoOf(appointment.startsAt),
-    endsAt: isoOf(appointment.endsAt),
-    updatedAt: isoOf(appointment.updatedAt),
-    displayName: practitioner.displayName,
-    timeZone: practitioner.timeZone,
-    bookingSlug: practitioner.deletionRequestedAt === null ? practitioner.bookingSlug : null,
-    serviceName: appointment.serviceName,
-    instructions: service.instructions,
-    fullName: booking.fullName,
-    email: booking.email,
-    canCancel,
-    canMove: canCancel && isOnline(service),
-  };
+/** The client's own clock and zone, as far as their booking told them. */
+export function clockOf({ typed, practitioner }: LoadedBooking): Clock {
+  const usual = practiceClock(typed?.timeZone ?? practitioner.timeZone);
+  return { ...usual, locale: typed?.locale ?? usual.locale };
 }
 
-export function calendarFileOf(booking: PublicBooking): string {
-  return calendarFile({
-    ...booking,
-    title: `${booking.serviceName} with ${booking.displayName}`,
-    notes: booking.instructions,
+export function openSlugOf({ deletionRequestedAt, bookingSlug }: PractitionerRow): string | null {
+  return deletionRequestedAt === null ? bookingSlug : null;
+}
+
+export function canChangeByLink({ appointment, practitioner }: LoadedBooking, now: number): boolean {
+  const cutoff = cutoffOf(appointment.movedFrom ?? appointment.startsAt, practitioner);
+  return isOpen(appointment.status) && now < cutoff && !hasLapsed(appointment, now);
+}
+
+/** The entry for the client's calendar. While a move waits, it stays at the time that is confirmed. */
+export function calendarEventOf(
+  { appointment, service, place, practitioner }: LoadedBooking,
+  url?: string,
+): CalendarEvent {
+  const confirmed = confirmedStartOf(appointment) !== null;
+  const held = appointments.recordOf({
+    ...appointment,
+    ...atOldTime(appointment),
+    ...(confirmed && { status: 'confirmed' }),
   });
+  const shown = place && publicPlaceOf(place, confirmed);
+  return {
+    ...held,
+    title: `${appointment.serviceName} with ${practitioner.displayName}`,
+    notes: [shown?.directions, service.instructions, url && `Your booking: ${url}`]
+      .filter(Boolean)
+      .join('\n\n'),
+    location: locationOf(shown),
+    url,
+  };
 }

@@ -6,18 +6,22 @@ import { outbox } from '../base/outbox/store';
 import { deletions } from '../base/synced/deletions';
 import { recordCounts } from '../base/synced/recordCounts';
 import { deviceTokens } from '../messages/deviceTokens';
-import { ONLINE_BOOKING_TABLES } from '../messages/onlineBookings';
+import { links } from '../messages/links';
+import { onlineBookings } from '../messages/onlineBookings';
+import { formerSlugs } from '../practice/slug';
 import { SYNCED_TABLES } from '../sync/syncedRecords';
 
 /** Every table, each after those that it refers to. */
 export const ALL_TABLES: Table[] = [
   practitioners,
   ...ACCOUNT_TABLES,
+  formerSlugs,
   deviceTokens,
   rateLimits,
   outbox,
   deletions,
   recordCounts,
   ...SYNCED_TABLES,
-  ...ONLINE_BOOKING_TABLES,
+  onlineBookings,
+  links,
 ];

@@ -3,6 +3,7 @@ import { endAllSessions } from '../accounts/sessions';
 import type { Handlers } from '../base/http/handler';
 import { invalid } from '../base/refusal';
 import { writePractice } from '../base/runtime/writePractice';
+import { reserveSlug } from '../practice/slug';
 import { markClosedAccounts } from './backups/erasedAccounts';
 import { cancelUpcomingOfClosed } from './eraseAccounts';
 import { eraseClient } from './eraseClient';
@@ -21,6 +22,8 @@ export const operationHandlers = {
         erasureNoticeTo: mayUseEmail(write.settings, practitioner) ? practitioner.email : null,
       });
       await endAllSessions(write, 'account_deleted');
+      // Or another practice could take over the link that this one's clients still have.
+      await reserveSlug(write, practitioner.bookingSlug);
     });
     // The account is closed. If either of these fails, the erasure job does it before any row goes.
     await Promise.allSettled([

@@ -10,6 +10,8 @@ const LINKS_KEPT_MS = 90 * DAY_MS;
 
 /** Rows that nothing reads any more, by table. */
 function unreadRows(now: number): [keyof Tables, Expression<SqlBool>][] {
+  const longAgo = now - LINKS_KEPT_MS;
+  const ofOldVisit = sql<boolean>`"createdAt" <= ${longAgo} and (select "endsAt" from appointments where id = "appointmentId") <= ${longAgo}`;
   return [
     ['rateLimits', sql`"resetsAt" <= ${now}`],
     ['passwordResets', sql`"expiresAt" <= ${now}`],
@@ -17,10 +19,8 @@ function unreadRows(now: number): [keyof Tables, Expression<SqlBool>][] {
     ['endedSignIns', sql`"createdAt" <= ${now - REFRESH_LIFETIME_MS}`],
     ['tokens', sql`"createdAt" <= ${now - REFRESH_LIFETIME_MS}`],
     ['sessions', sql`not exists (select 1 from tokens where "sessionId" = sessions.id)`],
-    [
-      'onlineBookings',
-      sql`(select "endsAt" from appointments where id = "appointmentId") <= ${now - LINKS_KEPT_MS}`,
-    ],
+    ['onlineBookings', ofOldVisit],
+    ['manageTokens', ofOldVisit],
   ];
 }
 

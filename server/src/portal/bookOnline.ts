@@ -1,81 +1,76 @@
-import type { Parsed, RouteReply } from '@wellness/core';
+import { englishLocaleFor, PLAIN_LOCALE, wordPrice, type Parsed, type RouteReply } from '@wellness/core';
 import { countAttempt } from '../base/limits/rateLimits';
-import { rateLimited } from '../base/refusal';
+import { invalid } from '../base/refusal';
 import type { Context } from '../base/runtime/context';
 import { writePractice, type Write } from '../base/runtime/writePractice';
 import { hashToken } from '../base/secrets';
 import { addClient, findClient } from '../clients/clients';
-import { loadBooking, publicBookingOf } from '../messages/bookingView';
-import {
-  findOnlineBooking,
-  insertOnlineBooking,
-  issueManageToken,
-  upcomingStartsOf,
-  type OnlineBookingRow,
-} from '../messages/onlineBookings';
-import { getPractitionerBySlug } from '../practice/profile';
+import { loadBooking } from '../messages/bookingView';
+import { issueLink } from '../messages/links';
+import { findOnlineBooking } from '../messages/onlineBookings';
+import { getPractitionerBySlug } from '../practice/slug';
 import { book } from '../schedule/booking';
+import { checkBookingCaps } from './bookingCaps';
 import { getOnlineService, requireOffered } from './offers';
+import { publicBookingOf } from './openBooking';
 
-const MAX_UPCOMING_PER_VISITOR = 6;
+type Request = Parsed<'createBooking', 'body'>;
 
-/** Counted by address. A cap by email would tell a stranger how many bookings that person has. */
-async function checkCaps(write: Write, visitorHash: string): Promise<void> {
-  const [soonest = 0, ...later] = await upcomingStartsOf(write, visitorHash);
-  if (write.settings.rateLimits && later.length + 1 >= MAX_UPCOMING_PER_VISITOR) {
-    throw rateLimited(
-      soonest - write.now,
-      `You have ${MAX_UPCOMING_PER_VISITOR} upcoming bookings here. For more, contact the practice.`,
-    );
-  }
-  await countAttempt(write, 'bookingsByPractice', write.practitionerId);
-}
-
-async function bookOnce(
-  write: Write,
-  request: Parsed<'createBooking', 'body'>,
-  ip: string,
-): Promise<OnlineBookingRow> {
-  const { db, practitionerId } = write;
-  const { serviceId, startsAt, fullName, email, phone, clientNote, requestId } = request;
+/** Gives the appointment's id: of a new booking, or of the one that the same form has already made. */
+async function bookOnce(write: Write, request: Request, ip: string): Promise<string> {
+  const { db, practitionerId, practitioner, now } = write;
+  const { serviceId, startsAt, fullName, email, phone, clientNote, requestId, priceMinor } = request;
+  // The id is what is secret. The rest keeps a second booking from the same page, or a shared address, apart.
   const requestHash = requestId
-    ? hashToken(JSON.stringify([requestId, serviceId, startsAt, fullName, email, practitionerId]))
+    ? hashToken(JSON.stringify([requestId, serviceId, Date.parse(startsAt), email, practitionerId]))
     : null;
   const repeated = requestHash && (await findOnlineBooking(db, 'requestHash', requestHash));
-  if (repeated) return repeated;
+  if (repeated) return repeated.appointmentId;
 
-  await requireOffered(write, startsAt, { service: await getOnlineService(write, serviceId) });
+  const service = await getOnlineService(write, serviceId);
+  const locale = request.locale ? englishLocaleFor(request.locale) : null;
+  if (priceMinor !== undefined && priceMinor !== service.priceMinor) {
+    const price = wordPrice(service.priceMinor, practitioner.currency, locale ?? PLAIN_LOCALE);
+    throw invalid({ priceMinor: `The price has just changed, to ${price}. Nothing is booked yet.` });
+  }
+  await requireOffered(write, startsAt, { service });
   const visitorHash = hashToken(`${practitionerId} ${ip}`);
-  await checkCaps(write, visitorHash);
+  await checkBookingCaps(write, visitorHash);
 
   const client =
-    (await findClient(write, fullName, email)) ??
-    (await addClient(write, { fullName, email, phone: phone ?? null }));
-  const booking = {
-    appointmentId: crypto.randomUUID(),
-    practitionerId,
-    fullName,
-    email,
-    visitorHash,
-    requestHash,
-  };
-  await book(write, { id: booking.appointmentId, clientId: client.id, serviceId, startsAt, clientNote });
-  await insertOnlineBooking(db, booking);
-  return booking;
+    (await findClient(write, fullName, email)) ?? (await addClient(write, { fullName, email, phone }));
+  const { id: appointmentId } = await book(write, {
+    clientId: client.id,
+    serviceId,
+    startsAt,
+    clientNote,
+    bookedPhone: phone,
+  });
+  const typed = { fullName, email, timeZone: request.timeZone ?? null, locale };
+  await db
+    .insertInto('onlineBookings')
+    .values({ ...typed, appointmentId, practitionerId, visitorHash, requestHash, createdAt: now })
+    .execute();
+  return appointmentId;
 }
 
 /** `ip` is the address that the limits count by. */
 export async function bookOnline(
   context: Context,
   slug: string,
-  request: Parsed<'createBooking', 'body'>,
+  request: Request,
   ip: string,
 ): Promise<RouteReply<'createBooking'>> {
   await countAttempt(context, 'bookingByAddress', ip);
   const { id: practitionerId } = await getPractitionerBySlug(context.db, slug);
   return writePractice({ context, practitionerId, actor: 'client' }, async (write) => {
-    const booking = await bookOnce(write, request, ip);
-    const manageToken = await issueManageToken(write.db, booking.appointmentId);
-    return { ...publicBookingOf(await loadBooking(write.db, booking), write.now), manageToken };
+    const booking = await loadBooking(write, await bookOnce(write, request, ip));
+    const { id: appointmentId, clientId } = booking.appointment;
+    const manageToken = await issueLink(write, {
+      appointmentId,
+      clientId: clientId ?? '',
+      channel: 'screen',
+    });
+    return { ...publicBookingOf({ ...booking, holder: booking.typed ?? request }, write.now), manageToken };
   });
 }

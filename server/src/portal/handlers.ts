@@ -1,11 +1,11 @@
 import type { Handlers } from '../base/http/handler';
-import { publicBookingOf } from '../messages/bookingView';
-import { getPractitionerBySlug } from '../practice/profile';
+import { getPractitionerBySlug } from '../practice/slug';
 import { lengthOf } from '../schedule/appointments';
 import { slotListOf } from '../schedule/findSlots';
 import { bookOnline } from './bookOnline';
-import { cancelByLink, moveByLink, openBooking, slotsToMoveTo } from './manageBooking';
+import { cancelByLink, moveByLink, slotsToMoveTo } from './manageBooking';
 import { getOnlineService, offeredSlots } from './offers';
+import { openBooking, publicBookingOf } from './openBooking';
 import { publicPracticeOf } from './publicPractice';
 
 export const portalHandlers = {

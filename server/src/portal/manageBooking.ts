@@ -4,16 +4,11 @@ import { countAttempt } from '../base/limits/rateLimits';
 import { Refusal } from '../base/refusal';
 import type { Context } from '../base/runtime/context';
 import { writePractice, type Write } from '../base/runtime/writePractice';
-import { loadBooking, publicBookingOf, type LoadedBooking } from '../messages/bookingView';
-import { getBookingByToken } from '../messages/onlineBookings';
 import { lengthOf, type AppointmentRow } from '../schedule/appointments';
 import { edit } from '../schedule/booking';
 import { changeStatus } from '../schedule/changeStatus';
 import { offeredSlots, requireOffered, type Days } from './offers';
-
-export async function openBooking(db: Database, manageToken: string): Promise<LoadedBooking> {
-  return loadBooking(db, await getBookingByToken(db, manageToken));
-}
+import { openBooking, publicBookingOf, type OpenedBooking } from './openBooking';
 
 async function changeAsClient(
   context: Context,
@@ -39,7 +34,7 @@ async function changeAsClient(
 
 export async function slotsToMoveTo(
   { db, now }: Context,
-  loaded: LoadedBooking,
+  loaded: OpenedBooking,
   days: Days,
 ): Promise<number[]> {
   if (!publicBookingOf(loaded, now()).canMove) return [];

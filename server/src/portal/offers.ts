@@ -21,8 +21,10 @@ export async function offeredSlots(
   search: Omit<SlotSearch, 'notBefore'>,
   now: number,
 ): Promise<number[]> {
-  const { notBefore, notAfter } = onlineBookingWindow(now);
-  return (await findSlots(db, practitioner, { ...search, notBefore })).filter((start) => start <= notAfter);
+  const { notBefore, notAfter } = onlineBookingWindow(now, practitioner);
+  return (
+    await findSlots(db, practitioner, { ...search, notBefore, stepMin: practitioner.slotStepMin })
+  ).filter((start) => start <= notAfter);
 }
 
 export async function requireOffered(

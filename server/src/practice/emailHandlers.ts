@@ -2,6 +2,7 @@ import { isMailedCode, queueEmailCode } from '../accounts/emailCodes';
 import { getPractitioner, practitionersWithEmail, updatePractitioner } from '../accounts/practitioners';
 import type { Handlers } from '../base/http/handler';
 import { countAttempt } from '../base/limits/rateLimits';
+import { releaseDeferred } from '../base/outbox/store';
 import { invalid, Refusal } from '../base/refusal';
 import { writePractice } from '../base/runtime/writePractice';
 import { passwordMatches } from '../base/secrets';
@@ -38,6 +39,7 @@ export const emailHandlers = {
       if (write.practitioner.emailConfirmed) return profileOf(write.practitioner);
       if (!(await isMailedCode(write, call.body.code)))
         throw invalid({ code: 'This code is wrong, or older than a day.' });
+      await releaseDeferred(write);
       return profileOf(await updatePractitioner(write, { emailConfirmed: true, stamp: write.stamp }));
     });
   },

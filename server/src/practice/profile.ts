@@ -1,39 +1,33 @@
-import { isoOf, type Practitioner } from '@wellness/core';
+import { isoOf, type Practitioner, type PublicProfile } from '@wellness/core';
 import { isNew } from '../accounts/practitioners';
 import type { PractitionerRow } from '../base/database/practitioners';
-import { precompiled } from '../base/database/precompiled';
-import type { Database } from '../base/database/tables';
-import { notFound } from '../base/refusal';
+
+export function publicProfileOf(row: PractitionerRow): PublicProfile {
+  const { displayName, timeZone, phone, contactEmail, cancelCutoffHours, policy } = row;
+  return { displayName, timeZone, phone, contactEmail, cancelCutoffHours, policy };
+}
 
 export function profileOf(row: PractitionerRow): Practitioner {
-  const { id, stamp, email, displayName, practiceType, timeZone, currency } = row;
   return {
-    id,
-    stamp,
-    email,
+    id: row.id,
+    stamp: row.stamp,
+    email: row.email,
     emailConfirmed: !!row.emailConfirmed,
-    displayName,
-    practiceType,
-    timeZone,
-    currency,
+    ...publicProfileOf(row),
+    practiceType: row.practiceType,
+    currency: row.currency,
+    weekStart: row.weekStart,
+    about: row.about,
+    noticeHours: row.noticeHours,
+    horizonDays: row.horizonDays,
+    slotStepMin: row.slotStepMin,
+    messageClients: !!row.messageClients,
+    askAboutMessages: !!row.askAboutMessages,
+    clientReminderHours: row.clientReminderHours,
     autoConfirm: !!row.autoConfirm,
     bookingSlug: row.bookingSlug,
     isNew: isNew(row),
     version: row.version,
     createdAt: isoOf(row.createdAt),
   };
-}
-
-const selectBySlug = precompiled((db, args: { slug: string }) =>
-  db
-    .selectFrom('practitioners')
-    .selectAll()
-    .where('bookingSlug', '=', args.slug)
-    .where('deletionRequestedAt', 'is', null),
-);
-
-export async function getPractitionerBySlug(db: Database, slug: string): Promise<PractitionerRow> {
-  const [row] = await selectBySlug(db, { slug });
-  if (!row) throw notFound('booking page');
-  return row;
 }

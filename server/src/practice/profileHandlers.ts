@@ -1,31 +1,42 @@
+import type { Parsed } from '@wellness/core';
 import { getPractitioner, updatePractitioner } from '../accounts/practitioners';
+import type { PractitionerRow } from '../base/database/practitioners';
 import type { Handlers } from '../base/http/handler';
-import { requireVersion } from '../base/refusal';
-import { writePractice } from '../base/runtime/writePractice';
+import { invalid, requireVersion } from '../base/refusal';
+import { writePractice, type Write } from '../base/runtime/writePractice';
 import { profileOf } from './profile';
 import { keepFaceValues } from './services';
-import { newSlug } from './slug';
+import { claimSlug, newSlug } from './slug';
 import { keepWholeDays } from './timeOff';
+
+async function updateProfile(
+  write: Write,
+  changes: Parsed<'updatePractitioner', 'body'>,
+): Promise<PractitionerRow> {
+  const { stamp, practitioner } = write;
+  const { currency, timeZone, displayName, bookingSlug, messageClients } = changes;
+  requireVersion(changes.version, practitioner.version, 'Your profile');
+  const { noticeHours = practitioner.noticeHours, horizonDays = practitioner.horizonDays } = changes;
+  if (noticeHours >= horizonDays * 24)
+    throw invalid({
+      noticeHours: 'This notice leaves no time to book. Shorten it, or let clients book further ahead.',
+    });
+  if (timeZone && timeZone !== practitioner.timeZone) await keepWholeDays(write, timeZone);
+  if (currency) await keepFaceValues(write, currency);
+  if (bookingSlug) await claimSlug(write, bookingSlug);
+  return updatePractitioner(write, {
+    ...changes,
+    // The first link is made once, so that a change of name does not break it.
+    bookingSlug: bookingSlug ?? practitioner.bookingSlug ?? (displayName && newSlug(displayName)),
+    askAboutMessages: messageClients === undefined ? undefined : false,
+    stamp,
+    version: practitioner.version + 1,
+  });
+}
 
 export const profileHandlers = {
   getPractitioner: async (call) => profileOf(await getPractitioner(call)),
 
   updatePractitioner: (call) =>
-    writePractice(call, async (write) => {
-      const { currency, timeZone, displayName } = call.body;
-      const { stamp, practitioner } = write;
-      requireVersion(call.body.version, practitioner.version, 'Your profile');
-      if (timeZone && timeZone !== practitioner.timeZone) await keepWholeDays(write, timeZone);
-      if (currency) await keepFaceValues(write, currency);
-      // The link is made once, so that a change of name does not break it.
-      const bookingSlug = practitioner.bookingSlug ?? (displayName && newSlug(displayName));
-      return profileOf(
-        await updatePractitioner(write, {
-          ...call.body,
-          bookingSlug,
-          stamp,
-          version: practitioner.version + 1,
-        }),
-      );
-    }),
+    writePractice(call, async (write) => profileOf(await updateProfile(write, call.body))),
 } satisfies Partial<Handlers>;

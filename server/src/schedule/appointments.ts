@@ -1,14 +1,17 @@
 import {
+  heldInterval,
   isoOf,
+  isoOrNull,
   LONGEST_HOLD_MS,
   MINUTE_MS,
   OPEN_STATUSES,
+  visitInterval,
   type Appointment,
   type AppointmentStatus,
   type Party,
   type VisitLength,
 } from '@wellness/core';
-import { initially, integer, nullable, text } from '../base/database/columns';
+import { flagColumn, initially, integer, nullable, text } from '../base/database/columns';
 import { rowsAfter, type Position } from '../base/database/paging';
 import { precompiled } from '../base/database/precompiled';
 import { LIST_ROWS } from '../base/http/listPage';
@@ -24,15 +27,20 @@ const columns = {
   /** The end of the buffer. */
   heldUntil: integer(),
   status: text<AppointmentStatus>(),
+  movedFrom: nullable(integer()),
+  placeId: nullable(text()),
   priceMinor: integer(),
   currency: text(),
   source: text<Appointment['source']>(),
   clientNote: nullable(text()),
+  bookedPhone: nullable(text()),
   practitionerNote: nullable(text()),
   cancelledBy: nullable(text<Party>()),
   cancelReason: nullable(text()),
-  /** The start for which no further reminder is due. A move makes it differ from `startsAt`. */
+  lateCancellation: flagColumn(false),
+  // The start for which the practitioner, and the client, need no further reminder. A move makes another due.
   remindedFor: nullable(integer()),
+  clientRemindedFor: nullable(integer()),
   version: initially(1, integer()),
   updatedAt: integer(),
 };
@@ -43,6 +51,7 @@ export type AppointmentChange =
   | 'requested'
   | 'moved'
   | 'changed'
+  | 'oldTimeKept'
   | 'accepted'
   | 'declined'
   | 'cancelled'
@@ -54,6 +63,10 @@ export interface AppointmentEvent {
   appointment: AppointmentRow;
   /** Absent for a new one. */
   before?: AppointmentRow;
+  /** False if the client is not to be told. */
+  notifyClient?: boolean;
+  /** The practitioner's words for the client. */
+  message?: string | null;
 }
 
 declare module '../base/database/tables' {
@@ -72,6 +85,18 @@ export function lengthOf({ startsAt, endsAt, heldUntil }: AppointmentRow): Visit
   return { durationMin: (endsAt - startsAt) / MINUTE_MS, bufferMin: (heldUntil - endsAt) / MINUTE_MS };
 }
 
+/** The columns of an appointment that starts at `start`. */
+export function timesAt(
+  start: number,
+  length: VisitLength,
+): Pick<AppointmentRow, 'startsAt' | 'endsAt' | 'heldUntil'> {
+  return {
+    startsAt: start,
+    endsAt: visitInterval(start, length).end,
+    heldUntil: heldInterval(start, length).end,
+  };
+}
+
 export const appointments = new SyncedTable({
   name: 'appointments',
   noun: 'appointment',
@@ -79,7 +104,7 @@ export const appointments = new SyncedTable({
   limit: { rows: 1_000_000 },
   whenClientIsErased: {
     foundBy: 'clientId',
-    erase: ['clientId', 'clientNote', 'practitionerNote', 'cancelReason'],
+    erase: ['clientId', 'clientNote', 'bookedPhone', 'practitionerNote', 'cancelReason'],
   },
   recordOf: (row) => ({
     id: row.id,
@@ -89,27 +114,31 @@ export const appointments = new SyncedTable({
     startsAt: isoOf(row.startsAt),
     endsAt: isoOf(row.endsAt),
     status: row.status,
+    movedFrom: isoOrNull(row.movedFrom),
+    placeId: row.placeId,
     serviceName: row.serviceName,
     ...lengthOf(row),
     priceMinor: row.priceMinor,
     currency: row.currency,
     source: row.source,
     clientNote: row.clientNote,
+    bookedPhone: row.bookedPhone,
     practitionerNote: row.practitionerNote,
     cancelledBy: row.cancelledBy,
     cancelReason: row.cancelReason,
+    lateCancellation: !!row.lateCancellation,
     version: row.version,
     updatedAt: isoOf(row.updatedAt),
   }),
 });
 
-/** A client must be known to be the caller's. */
+/** A client or place must be known to be the caller's. */
 type Owner = 'practitionerId' | 'clientId';
 
 /** The first few of a practice's or a client's appointments that are still open and have not ended. */
 export function upcomingAppointments(
   { db, now }: Write,
-  owner: Owner,
+  owner: Owner | 'placeId',
   ownerId: string,
   limit: number,
 ): Promise<AppointmentRow[]> {

@@ -1,12 +1,18 @@
-import { statusChangeFault, type Parsed } from '@wellness/core';
+import { confirmedStartOf, statusChangeFault, type Parsed } from '@wellness/core';
 import { Refusal } from '../base/refusal';
 import type { Write } from '../base/runtime/writePractice';
 import { clients } from '../clients/clients';
-import { appointments, type AppointmentChange, type AppointmentRow } from './appointments';
+import {
+  appointments,
+  type AppointmentChange,
+  type AppointmentEvent,
+  type AppointmentRow,
+} from './appointments';
+import { atOldTime, hasLapsed } from './waitingMoves';
 
 function changeOf(before: AppointmentRow, { status, cancelledBy }: AppointmentRow): AppointmentChange {
   if (status === 'cancelled')
-    return before.status === 'requested' && cancelledBy === 'practitioner' ? 'declined' : 'cancelled';
+    return confirmedStartOf(before) === null && cancelledBy === 'practitioner' ? 'declined' : 'cancelled';
   return status === 'completed' || status === 'no_show' ? status : 'accepted';
 }
 
@@ -16,21 +22,42 @@ async function recordVisit(write: Write, { clientId, startsAt }: AppointmentRow)
     await clients.update(write, client, { lastVisitAt: startsAt });
 }
 
+function requireAcceptable(appointment: AppointmentRow, now: number, notifyClient?: boolean): void {
+  if (hasLapsed(appointment, now))
+    throw new Refusal('invalid_transition', 'This move was not answered in time, so the old time stands.');
+  // The client may have come all the same, so it can be recorded, but nobody should think that they were told.
+  if (appointment.startsAt <= now && notifyClient !== false)
+    throw new Refusal(
+      'invalid_transition',
+      'This request’s time has passed. It can be accepted only without telling the client.',
+    );
+}
+
 export async function changeStatus(
   write: Write,
   appointment: AppointmentRow,
-  request: Omit<Parsed<'setAppointmentStatus', 'body'>, 'version'>,
+  request: Omit<Parsed<'setAppointmentStatus', 'body'>, 'version'> & Pick<AppointmentEvent, 'message'>,
 ): Promise<AppointmentRow> {
-  const { status, cancelReason, cancelledBy = 'practitioner' } = request;
+  const {
+    status,
+    cancelReason,
+    cancelledBy = 'practitioner',
+    lateCancellation,
+    notifyClient,
+    message,
+  } = request;
   const fault = statusChangeFault(
     { status: appointment.status, start: appointment.startsAt },
     status,
     write.now,
   );
   if (fault) throw new Refusal('invalid_transition', fault);
+  if (status === 'confirmed') requireAcceptable(appointment, write.now, notifyClient);
   const changed = await appointments.revise(write, appointment, {
     status,
-    ...(status === 'cancelled' && { cancelledBy, cancelReason }),
+    movedFrom: null,
+    // What is cancelled is the visit that the client held, not a time that they had only asked for.
+    ...(status === 'cancelled' && { ...atOldTime(appointment), cancelledBy, cancelReason, lateCancellation }),
   });
   if (status === 'completed') await recordVisit(write, changed);
   write.events.push({
@@ -38,6 +65,8 @@ export async function changeStatus(
     change: changeOf(appointment, changed),
     appointment: changed,
     before: appointment,
+    notifyClient,
+    message,
   });
   return changed;
 }

@@ -19,6 +19,7 @@ export interface SlotSearch {
   date: LocalDate;
   days: number;
   notBefore: number;
+  stepMin?: number;
   moving?: AppointmentRow;
 }
 

@@ -3,7 +3,6 @@ import { getPractitioner } from '../accounts/practitioners';
 import { LIST_END, LIST_START, positionOf } from '../base/database/paging';
 import type { Call, Handlers } from '../base/http/handler';
 import { listPage } from '../base/http/listPage';
-import { Refusal } from '../base/refusal';
 import { writePractice, type Write } from '../base/runtime/writePractice';
 import { clients } from '../clients/clients';
 import { services } from '../practice/services';
@@ -11,9 +10,11 @@ import { appointmentLists, appointments, lengthOf, type AppointmentRow } from '.
 import { book, edit } from './booking';
 import { changeStatus } from './changeStatus';
 import { findSlots, slotListOf } from './findSlots';
+import { deletePlaceInSteps, deleteService } from './removals';
+import { keepOldTime } from './waitingMoves';
 
 function changeCurrentVersion(
-  call: Call<'updateAppointment'> | Call<'setAppointmentStatus'>,
+  call: Call<'updateAppointment'> | Call<'setAppointmentStatus'> | Call<'keepOldTime'>,
   change: (write: Write, appointment: AppointmentRow) => Promise<AppointmentRow>,
 ): Promise<Appointment> {
   return writePractice(call, async (write) => {
@@ -63,17 +64,28 @@ export const scheduleHandlers = {
   setAppointmentStatus: (call) =>
     changeCurrentVersion(call, (write, appointment) => changeStatus(write, appointment, call.body)),
 
-  // Here and not with the services, since it depends on the appointments.
-  deleteService: (call) =>
+  keepOldTime: (call) =>
+    changeCurrentVersion(call, (write, appointment) =>
+      keepOldTime(write, appointment, call.body.notifyClient),
+    ),
+
+  cancelAppointments: (call) =>
     writePractice(call, async (write) => {
-      const { id } = await services.get(write, call.params.id);
-      const booked = await write.db
-        .selectFrom('appointments')
-        .select('id')
-        .where('serviceId', '=', id)
-        .limit(1)
-        .executeTakeFirst();
-      if (booked) throw new Refusal('has_appointments', 'This service has appointments. Archive it instead.');
-      await services.remove(write, id);
+      const { items, ...telling } = call.body;
+      const cancelled: Appointment[] = [];
+      for (const [id, version] of new Map(items.map((item) => [item.id, item.version]))) {
+        const appointment = await appointments.get(write, id, version);
+        cancelled.push(
+          appointments.recordOf(await changeStatus(write, appointment, { ...telling, status: 'cancelled' })),
+        );
+      }
+      return { items: cancelled };
     }),
+
+  deleteService: (call) => writePractice(call, (write) => deleteService(write, call.params.id)),
+
+  deletePlace: ({ context, practitionerId, params }) =>
+    context.heavyWork.repeat(practitionerId, () =>
+      writePractice({ context, practitionerId }, (write) => deletePlaceInSteps(write, params.id)),
+    ),
 } satisfies Partial<Handlers>;

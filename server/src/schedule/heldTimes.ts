@@ -5,26 +5,41 @@ import {
   type AppointmentStatus,
   type Interval,
 } from '@wellness/core';
+import { sql } from 'kysely';
 import { precompiled } from '../base/database/precompiled';
 import type { Scope } from '../base/database/tables';
 import type { AppointmentRow } from './appointments';
 
-/** The held intervals that touch a span. An appointment that is being moved never blocks itself. */
+/** The held intervals that touch a span, as core's `heldIntervalsOf` gives them. An appointment that is being moved never blocks itself. */
 type HeldTimes = (scope: Scope, span: Interval, moving?: AppointmentRow) => Promise<Interval[]>;
 
 function heldBy(statuses: readonly AppointmentStatus[]): HeldTimes {
-  const select = precompiled((db, args: Interval & { practitionerId: string; earliest: number }) =>
-    db
-      .selectFrom('appointments')
-      .select(['startsAt as start', 'heldUntil as end'])
-      .where('practitionerId', '=', args.practitionerId)
-      .where('startsAt', '>', args.earliest)
-      .where('startsAt', '<', args.end)
-      .where('heldUntil', '>', args.start)
-      .where('status', 'in', statuses),
+  const select = precompiled(
+    (db, args: Interval & { practitionerId: string; earliest: number; movingId: string }) => {
+      const ofPractice = db.selectFrom('appointments').where('practitionerId', '=', args.practitionerId);
+      const oldEnd = sql<number>`"movedFrom" + "heldUntil" - "startsAt"`;
+      const oldTimes = ofPractice
+        .select([sql<number>`"movedFrom"`.as('start'), oldEnd.as('end')])
+        .where('movedFrom', '>', args.earliest)
+        .where('movedFrom', '<', args.end)
+        .where(oldEnd, '>', args.start)
+        .where('id', '<>', args.movingId);
+      return ofPractice
+        .select(['startsAt as start', 'heldUntil as end'])
+        .where('startsAt', '>', args.earliest)
+        .where('startsAt', '<', args.end)
+        .where('heldUntil', '>', args.start)
+        .where('status', 'in', statuses)
+        .unionAll(oldTimes);
+    },
   );
   return async ({ db, practitionerId }, span, moving) => {
-    const held = await select(db, { ...span, practitionerId, earliest: span.start - LONGEST_HOLD_MS });
+    const held = await select(db, {
+      ...span,
+      practitionerId,
+      earliest: span.start - LONGEST_HOLD_MS,
+      movingId: moving?.id ?? '',
+    });
     // Matching by time and not by id lets the query be answered from the index alone.
     const own =
       moving && statuses.includes(moving.status)

@@ -4,7 +4,9 @@ import { singleRecord, type SyncedRecord } from '../base/synced/syncedRecord';
 import { SyncedTable } from '../base/synced/syncedTable';
 import { clients } from '../clients/clients';
 import { activity } from '../messages/activity';
+import { clientMails } from '../messages/clientMails';
 import { prefsOf } from '../messages/notificationPrefs';
+import { places } from '../practice/places';
 import { profileOf } from '../practice/profile';
 import { services } from '../practice/services';
 import { timeOff } from '../practice/timeOff';
@@ -18,11 +20,13 @@ export const SYNCED: { [R in Resource]: SyncedRecord<R> } = {
   availability: singleRecord(availabilityOf),
   notificationPrefs: singleRecord(prefsOf),
   timeOff,
+  places,
   services,
   clients,
   progressNotes: notes,
   appointments,
   activity,
+  clientMails,
 };
 
 export type AnySyncedTable = SyncedTable<Resource, Columns>;

@@ -42,6 +42,20 @@ export async function furnishPractice(anonymous, mark) {
   await api.saveDeviceToken({ token: `${mark}-phone`, platform: 'ios' });
   const alert = (await api.listActivity()).items.find(({ read }) => !read);
 
+  const idlePlace = await api.createPlace({ name: `${mark} place` });
+  const place = await api.createPlace({ name: `${mark} studio`, address: `${mark} Street` });
+  const moving = await bookOnline('2030-06-12T09:00:00Z', { fullName: `${mark} mover` });
+  await api.setAppointmentStatus({ id: moving.id, version: 1, status: 'confirmed' });
+  await anonymous.moveBooking({ manageToken: moving.manageToken, startsAt: '2030-06-12T12:00:00Z' });
+  const mail = await api.mailAppointment({ id: moving.id });
+  const placeFields = {
+    name: 'Home',
+    address: '1 Lane',
+    directions: 'Ring',
+    videoUrl: 'https://meet.example.com/a',
+    private: true,
+  };
+
   const day = { date: '2030-06-10', days: 2 };
   const serviceFields = {
     name: 'Yoga',
@@ -50,6 +64,7 @@ export async function furnishPractice(anonymous, mark) {
     bufferMin: 5,
     category: 'Class',
     instructions: 'Bring a mat',
+    placeId: place.id,
     bookableOnline: true,
     archived: false,
   };
@@ -59,6 +74,7 @@ export async function furnishPractice(anonymous, mark) {
     email: 'ada@example.com',
     birthDate: '1990-03-01',
     preferences: 'Quiet',
+    messages: false,
   };
   const { refreshToken } = api.tokens;
   const examples = {
@@ -85,6 +101,18 @@ export async function furnishPractice(anonymous, mark) {
       timeZone: 'Europe/London',
       currency: 'JPY',
       autoConfirm: true,
+      phone: '07700 900100',
+      contactEmail: 'hello@example.com',
+      about: 'Calm hands',
+      bookingSlug: `own-${practitioner.id}`,
+      weekStart: 7,
+      messageClients: true,
+      clientReminderHours: 48,
+      noticeHours: 1,
+      horizonDays: 90,
+      slotStepMin: 30,
+      cancelCutoffHours: 1,
+      policy: 'Be kind',
     },
     getAvailability: {},
     replaceAvailability: { rules: [{ weekday: 1, startLocal: '09:00', endLocal: '17:00' }] },
@@ -92,6 +120,10 @@ export async function furnishPractice(anonymous, mark) {
     createTimeOff: { ...away, reason: 'Away' },
     updateTimeOff: { id: timeOff.id, ...away, reason: 'Away' },
     deleteTimeOff: { id: timeOff.id },
+    listPlaces: {},
+    createPlace: placeFields,
+    updatePlace: { id: place.id, version: 1, ...placeFields },
+    deletePlace: { id: idlePlace.id },
     listServices: {},
     createService: serviceFields,
     updateService: { id: service.id, ...serviceFields },
@@ -114,8 +146,14 @@ export async function furnishPractice(anonymous, mark) {
     listSlots: { serviceId: service.id, excludeAppointmentId: appointment.id, ...day },
     listAppointments: { clientId: client.id, from: monday('00:00'), to: monday('23:00'), cursor: '' },
     getAppointment: { id: appointment.id },
-    createAppointment: { ...booking, startsAt: monday('14:00') },
-    updateAppointment: { id: appointment.id, version: 1, ...booking, startsAt: monday('09:30') },
+    createAppointment: { ...booking, placeId: place.id, notifyClient: true, startsAt: monday('14:00') },
+    updateAppointment: {
+      id: appointment.id,
+      version: 1,
+      ...booking,
+      placeId: place.id,
+      startsAt: monday('09:30'),
+    },
     setAppointmentStatus: {
       id: appointment.id,
       version: 1,
@@ -123,6 +161,14 @@ export async function furnishPractice(anonymous, mark) {
       cancelReason: 'Ill',
       cancelledBy: 'client',
     },
+    keepOldTime: { id: moving.id, version: 3, notifyClient: true },
+    cancelAppointments: {
+      items: [{ id: appointment.id, version: 1 }],
+      message: 'I am ill',
+      notifyClient: true,
+    },
+    mailAppointment: { id: moving.id },
+    dismissClientMail: { id: mail.id },
     listActivity: { cursor: '' },
     markActivityRead: { ids: [alert.id] },
     saveDeviceToken: { token: 'new-phone', platform: 'android' },
@@ -139,6 +185,9 @@ export async function furnishPractice(anonymous, mark) {
       email: 'bo@example.com',
       phone: '07700 900124',
       clientNote: 'Hi',
+      timeZone: 'America/New_York',
+      locale: 'en-US',
+      priceMinor: 6500,
     },
     getBooking: { manageToken },
     listMoveSlots: { manageToken, ...day },
@@ -147,6 +196,7 @@ export async function furnishPractice(anonymous, mark) {
   };
   const takenIds = {
     createTimeOff: timeOff.id,
+    createPlace: place.id,
     createService: service.id,
     createClient: client.id,
     createNote: note.id,

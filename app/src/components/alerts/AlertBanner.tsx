@@ -1,4 +1,4 @@
-import { PUSH_TITLES } from '@wellness/core';
+import { alertTitle } from '@wellness/core';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -41,7 +41,7 @@ export function AlertBanner(): ReactNode {
         <Column grow>
           <ListRow
             leading={<IconDisc icon="bell" />}
-            title={PUSH_TITLES[banner.type]}
+            title={alertTitle(banner.type, undefined)}
             detail={detail}
             trailing={false}
             onPress={() => dispatch(alertTapped(banner))}

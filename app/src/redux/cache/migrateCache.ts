@@ -1,9 +1,19 @@
 import mapValues from 'lodash/mapValues';
 import type { Tables } from '../sync/records';
 
+const PROFILE_OF_FORMAT_1 = {
+  noticeHours: 2,
+  horizonDays: 365,
+  slotStepMin: 15,
+  cancelCutoffHours: 0,
+  clientReminderHours: 24,
+};
+
 // Each step gives an older format's records the fields that screens now read, until a snapshot replaces them.
 const STEPS: Record<number, (tables: Tables) => Partial<Tables>> = {
-  1: ({ appointments, services }) => ({
+  1: ({ practitioner, clients, appointments, services }) => ({
+    practitioner: mapValues(practitioner, (each) => ({ ...PROFILE_OF_FORMAT_1, ...each })),
+    clients: mapValues(clients, (each) => ({ ...each, messages: true })),
     appointments: mapValues(appointments, (each) => ({
       ...each,
       serviceName: services[each.serviceId]?.name ?? '',

@@ -4,6 +4,7 @@ import * as records from './migrations/0002-records';
 import * as platform from './migrations/0003-platform';
 import * as paging from './migrations/0004-paging';
 import * as history from './migrations/0006-history';
+import * as messages from './migrations/0007-messages';
 import type { Database } from './tables';
 
 // What a released migration does never changes: stored data must open whole in every later release.
@@ -13,6 +14,7 @@ const migrations: Record<string, Migration> = {
   '0003-platform': platform,
   '0004-paging': paging,
   '0006-history': history,
+  '0007-messages': messages,
 };
 
 export async function migrate(db: Database): Promise<void> {

@@ -1,4 +1,4 @@
-import type { NotificationPrefs, PracticeType } from '@wellness/core';
+import { SLOT_STEP_MIN, type NotificationPrefs, type PracticeType } from '@wellness/core';
 import { flagColumn, initially, integer, nullable, text, type RowChanges, type RowOf } from './columns';
 import type { Table } from './tables';
 
@@ -25,6 +25,18 @@ const columns = {
   currency: initially('USD', text()),
   bookingSlug: nullable(text()),
   autoConfirm: flagColumn(false),
+  weekStart: nullable(integer()),
+  phone: nullable(text()),
+  contactEmail: nullable(text()),
+  about: nullable(text()),
+  noticeHours: initially(2, integer()),
+  horizonDays: initially(365, integer()),
+  slotStepMin: initially(SLOT_STEP_MIN, integer<number>()),
+  cancelCutoffHours: initially(0, integer()),
+  policy: nullable(text()),
+  messageClients: flagColumn(true),
+  askAboutMessages: flagColumn(false),
+  clientReminderHours: initially(24, integer()),
 
   hoursStamp: initially(0, integer()),
   hoursVersion: initially(1, integer()),

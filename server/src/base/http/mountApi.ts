@@ -90,7 +90,7 @@ function addRoute(server: FastifyInstance, context: Context, api: Api, name: str
       if (spec.givesFile) return sendFile(reply, spec.givesFile, result as AsyncIterable<string>);
       if (!serialize) return reply.send();
       const whole =
-        written && spec.stores ? withOtherChanges(result as { id: string }, spec.stores, written) : result;
+        written && spec.stores ? withOtherChanges(result as object, spec.stores, written) : result;
       return reply.type('application/json; charset=utf-8').send(serialize(whole));
     },
   });

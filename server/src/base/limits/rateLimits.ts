@@ -33,11 +33,14 @@ const LIMITS = {
   codesByEmail: { max: 10, windowMs: DAY_MS },
   codeGuessesByAccount: { max: 20, windowMs: DAY_MS },
   exportByAccount: { max: 10, windowMs: HOUR_MS },
-  bookingByAddress: { max: 20, windowMs: HOUR_MS },
-  bookingsByPractice: { max: 50, windowMs: DAY_MS },
+  bookingByAddress: { max: 60, windowMs: HOUR_MS },
   movesByBooking: { max: 5, windowMs: DAY_MS },
-  mailByPracticeAndActor: { max: 150, windowMs: DAY_MS },
-  mailByRecipient: { max: 20, windowMs: DAY_MS },
+  // Mail that visitors cause is counted apart, so that they cannot use up what the practitioner needs.
+  visitorMailByPractice: { max: 150, windowMs: DAY_MS },
+  visitorMailByRecipient: { max: 20, windowMs: DAY_MS },
+  practiceMailByPractice: { max: 300, windowMs: DAY_MS },
+  practiceMailByRecipient: { max: 50, windowMs: DAY_MS },
+  alertMailByPractice: { max: 100, windowMs: DAY_MS },
 } as const;
 
 export type LimitName = keyof typeof LIMITS;

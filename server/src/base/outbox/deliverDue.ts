@@ -2,8 +2,9 @@ import { HOUR_MS } from '@wellness/core';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Context } from '../runtime/context';
 import { DeliveryFailure } from '../transports/deliveryFailure';
+import { Deferral } from './deferral';
 import type { Channel, MessageKind } from './messageKind';
-import { claimDue, postpone, removeMessage, type OutboxRow } from './store';
+import { claimDue, defer, postpone, removeMessage, type OutboxRow } from './store';
 
 const FIRST_RETRY_MS = 10_000;
 
@@ -18,18 +19,22 @@ async function deliver(
   log: FastifyBaseLogger,
 ): Promise<void> {
   const message = JSON.parse(row.message) as { kind: string };
+  const kind = kinds.find(({ name }) => name === message.kind);
   try {
     if (row.expiresAt <= context.now())
       throw new DeliveryFailure('It is too late to send it.', { permanent: true });
-    const kind = kinds.find(({ name }) => name === message.kind);
     if (!kind) throw new DeliveryFailure('Only a newer release can send it.');
     await kind.send(context, message as never);
   } catch (error) {
-    const { permanent, retryAfterMs = 0 } = error instanceof DeliveryFailure ? error.advice : {};
+    if (error instanceof Deferral && kind)
+      return defer(context.db, row.id, context.now() + error.waitMs, kind.lifetimeMs);
+    const advice = error instanceof DeliveryFailure ? error.advice : {};
+    const { permanent, retryAfterMs = 0 } = advice;
     log.warn(
       { err: error, kind: message.kind, attempts: row.attempts },
       permanent ? 'A message was dropped' : 'A message will be tried again',
     );
+    await kind?.onFailure?.(context, message as never, advice);
     if (!permanent)
       return postpone(context.db, row.id, context.now() + Math.max(retryAfterMs, backOff(row.attempts)));
   }

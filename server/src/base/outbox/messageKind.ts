@@ -1,4 +1,5 @@
 import type { Context } from '../runtime/context';
+import type { Advice } from '../transports/deliveryFailure';
 
 export const CHANNELS = ['mail', 'push'] as const;
 export type Channel = (typeof CHANNELS)[number];
@@ -11,4 +12,6 @@ export interface MessageKind<Details = never> {
   /** A message that is still unsent after this long is dropped. */
   lifetimeMs: number;
   send: (context: Context, details: Details) => Promise<void>;
+  /** Hears of each failed try. After a permanent one there is no other. */
+  onFailure?: (context: Context, details: Details, advice: Advice) => Promise<void>;
 }

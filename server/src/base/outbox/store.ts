@@ -1,6 +1,8 @@
 import { MINUTE_MS } from '@wellness/core';
+import { sql } from 'kysely';
 import { integer, nullable, text, type RowOf } from '../database/columns';
 import { declareTable, type Database } from '../database/tables';
+import type { Write } from '../runtime/writePractice';
 import type { Channel, MessageKind } from './messageKind';
 
 const columns = {
@@ -9,6 +11,9 @@ const columns = {
   channel: text<Channel>(),
   /** JSON: the kind's name and its details. */
   message: text(),
+  /** Messages of one lane are sent one at a time, in order of position. */
+  lane: nullable(text()),
+  position: integer(),
   attempts: integer(),
   dueAt: integer(),
   expiresAt: integer(),
@@ -36,6 +41,7 @@ export async function enqueue<Details extends object>(
   from: { db: Database; now: number; practitionerId?: string; wakeOutbox: () => void },
   { name, channel, lifetimeMs }: MessageKind<Details>,
   details: Details,
+  lane: string | null = null,
 ): Promise<void> {
   await from.db
     .insertInto('outbox')
@@ -44,6 +50,8 @@ export async function enqueue<Details extends object>(
       practitionerId: from.practitionerId ?? null,
       channel,
       message: JSON.stringify({ kind: name, ...details }),
+      lane,
+      position: lane ? sql`(select coalesce(max(position), 0) + 1 from outbox where lane = ${lane})` : 0,
       attempts: 0,
       dueAt: from.now,
       expiresAt: from.now + lifetimeMs,
@@ -59,6 +67,11 @@ export async function claimDue(db: Database, channel: Channel, now: number): Pro
     .select('id')
     .where('channel', '=', channel)
     .where('dueAt', '<=', now)
+    // One that is deferred holds nothing up. One that is due, being sent or to be tried again does.
+    .where(
+      sql<boolean>`not exists (select 1 from outbox as earlier where earlier.lane = outbox.lane
+        and earlier.position < outbox.position and (earlier.attempts > 0 or earlier."dueAt" <= ${now}))`,
+    )
     .orderBy('dueAt')
     .limit(BATCH)
     .execute();
@@ -75,6 +88,25 @@ export async function claimDue(db: Database, channel: Channel, now: number): Pro
 
 export async function postpone(db: Database, id: string, dueAt: number): Promise<void> {
   await db.updateTable('outbox').set({ dueAt }).where('id', '=', id).execute();
+}
+
+export async function defer(db: Database, id: string, dueAt: number, lifetimeMs: number): Promise<void> {
+  await db
+    .updateTable('outbox')
+    .set({ dueAt, attempts: 0, expiresAt: dueAt + lifetimeMs })
+    .where('id', '=', id)
+    .execute();
+}
+
+/** Has a practice's deferred messages looked at again, once what they waited for has happened. */
+export async function releaseDeferred({ db, practitionerId, now, wakeOutbox }: Write): Promise<void> {
+  await db
+    .updateTable('outbox')
+    .set({ dueAt: now })
+    .where('practitionerId', '=', practitionerId)
+    .where('attempts', '=', 0)
+    .execute();
+  wakeOutbox();
 }
 
 export async function removeMessage(db: Database, id: string): Promise<void> {

@@ -78,7 +78,7 @@ export async function writePractice<Result>(
       wakeOutbox: () => (queuedMessage = true),
     };
     const outcome = await work(write);
-    // Activity reaches devices by sync alone, or nearly every reply would carry some.
+    // Activity and the log of mail reach devices by sync alone, or nearly every reply would carry some.
     await context.followUp({ ...write, written: undefined });
     return outcome;
   });

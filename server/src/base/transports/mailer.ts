@@ -2,11 +2,15 @@ import { DAY_MS } from '@wellness/core';
 import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createTransport, type SendMailOptions } from 'nodemailer';
+import addressparser from 'nodemailer/lib/addressparser';
 import type { Settings } from '../settings';
 import { DeliveryFailure } from './deliveryFailure';
 
-export interface Mail extends Pick<SendMailOptions, 'subject' | 'text' | 'attachments'> {
+export interface Mail extends Pick<SendMailOptions, 'subject' | 'text' | 'html' | 'headers' | 'icalEvent'> {
   to: string;
+  replyTo?: string;
+  /** Replaces the name in MAIL_FROM. The address stays, since only that one may send from here. */
+  senderName?: string;
 }
 
 export type Mailer = (mail: Mail) => Promise<void>;
@@ -20,11 +24,14 @@ async function mailFolder({ dataDir }: Settings): Promise<string> {
   return folder;
 }
 
-// As an object, the address is never parsed as a list of recipients.
-const addressed = (mail: Mail, from: string): SendMailOptions => ({
+// As an object, an address is never parsed as a list of recipients.
+const addressed = ({ senderName, replyTo, to, ...mail }: Mail, from: string): SendMailOptions => ({
   ...mail,
-  from,
-  to: { name: '', address: mail.to },
+  from: senderName
+    ? { name: senderName, address: addressparser(from, { flatten: true })[0]?.address ?? from }
+    : from,
+  to: { name: '', address: to },
+  replyTo: replyTo && { name: senderName ?? '', address: replyTo },
 });
 
 function smtpMailer(url: string, from: string): Mailer {

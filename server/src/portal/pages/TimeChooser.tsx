@@ -10,10 +10,12 @@ import {
   startOfMonth,
   startOfWeek,
   wallClockAt,
+  wordWallClock,
+  wordZone,
+  type BookingRules,
   type LocalDate,
 } from '@wellness/core';
 import type { VNode } from 'preact';
-import { describeZone, wordWallClock } from '../../messages/wording';
 import type { Days } from '../offers';
 
 export type ListSlots = (days: Days) => Promise<number[]>;
@@ -33,10 +35,11 @@ const daysIn = (month: LocalDate): number => dayNumberOf(addMonths(month, 1)) - 
 export async function loadMonth(
   listSlots: ListSlots,
   asked: string | undefined,
-  timeZone: string,
+  practice: BookingRules & { timeZone: string },
   now: number,
 ): Promise<MonthOfSlots> {
-  const { notBefore, notAfter } = onlineBookingWindow(now);
+  const { timeZone } = practice;
+  const { notBefore, notAfter } = onlineBookingWindow(now, practice);
   const [first, last] = [startOfMonth(dateAt(notBefore, timeZone)), startOfMonth(dateAt(notAfter, timeZone))];
   const wanted = localDate.safeParse(asked).data;
   let month = startOfMonth(wanted ?? first);
@@ -132,7 +135,7 @@ export function TimeChooser({
         <form id="times" {...form}>
           <div>
             <h2>{word(date, 'day')}</h2>
-            <p className="hint">Times are in {describeZone(timeZone)}.</p>
+            <p className="hint">Times are in {wordZone(timeZone)}.</p>
           </div>
           <div className="times">
             {slotsByDay.get(date)?.map((startsAt) => (

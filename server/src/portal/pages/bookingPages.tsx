@@ -8,6 +8,9 @@ import {
   recordId,
   slugParams,
   wallClockAt,
+  wordMoment,
+  wordWallClock,
+  wordZone,
   type PublicPractice,
   type PublicService,
 } from '@wellness/core';
@@ -17,8 +20,7 @@ import { refusalFor } from '../../base/http/sendError';
 import { visitorOf } from '../../base/limits/visitorOf';
 import { notFound, parseOrRefuse, type Refusal } from '../../base/refusal';
 import type { Context } from '../../base/runtime/context';
-import { describeMoment, describeZone, wordWallClock } from '../../messages/wording';
-import { getPractitionerBySlug } from '../../practice/profile';
+import { getPractitionerBySlug } from '../../practice/slug';
 import { bookOnline } from '../bookOnline';
 import { getOnlineService, offeredSlots } from '../offers';
 import { publicPracticeOf } from '../publicPractice';
@@ -120,9 +122,9 @@ async function detailsPage(
     >
       <div className="card">
         <h2>{service.name}</h2>
-        {!lost && <p>{describeMoment(Date.parse(startsAt), timeZone, locale)}</p>}
+        {!lost && <p>{wordMoment(Date.parse(startsAt), { timeZone: timeZone, locale })}</p>}
         <p className="muted">
-          {terms(service, practice, locale)} · {describeZone(timeZone)}
+          {terms(service, practice, locale)} · {wordZone(timeZone)}
         </p>
       </div>
       <DetailsForm
@@ -170,12 +172,7 @@ export function addBookingPages(pages: FastifyInstance, context: Context): void 
 
   pages.get('/:slug/:serviceId', async (request, reply) => {
     const { practice, service, slug, path, locale, listSlots } = await choiceOf(context, request);
-    const month = await loadMonth(
-      listSlots,
-      textFields(request.query).date,
-      practice.timeZone,
-      context.now(),
-    );
+    const month = await loadMonth(listSlots, textFields(request.query).date, practice, context.now());
     return sendPage(
       reply,
       <Page

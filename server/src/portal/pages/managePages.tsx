@@ -1,12 +1,20 @@
-import { formatPrice, manageParams, moveInput, type PublicBooking } from '@wellness/core';
+import {
+  calendarFile,
+  formatPrice,
+  manageParams,
+  moveInput,
+  wordMoment,
+  wordZone,
+  type PublicBooking,
+} from '@wellness/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { VNode } from 'preact';
 import { refusalFor } from '../../base/http/sendError';
 import { parseOrRefuse, type Refusal } from '../../base/refusal';
 import type { Context } from '../../base/runtime/context';
-import { calendarFileOf, publicBookingOf } from '../../messages/bookingView';
-import { describeMoment, describeZone, HEADLINES } from '../../messages/wording';
-import { cancelByLink, moveByLink, openBooking, slotsToMoveTo } from '../manageBooking';
+import { calendarEventOf } from '../../messages/bookingView';
+import { cancelByLink, moveByLink, slotsToMoveTo } from '../manageBooking';
+import { openBooking, publicBookingOf } from '../openBooking';
 import { Page } from './Page';
 import { localeOf, paramsOf, sendPage, textFields } from './pageRequests';
 import { loadMonth, TimeChooser } from './TimeChooser';
@@ -15,9 +23,9 @@ function Summary({ booking, locale }: { booking: PublicBooking; locale: string }
   return (
     <div className="card">
       <h2>{booking.serviceName}</h2>
-      <p>{describeMoment(Date.parse(booking.startsAt), booking.timeZone, locale)}</p>
+      <p>{wordMoment(Date.parse(booking.startsAt), { timeZone: booking.timeZone, locale })}</p>
       <p className="muted">
-        {describeZone(booking.timeZone)} · {formatPrice(booking.priceMinor, booking.currency, locale)} · for{' '}
+        {wordZone(booking.timeZone)} · {formatPrice(booking.priceMinor, booking.currency, locale)} · for{' '}
         {booking.fullName}
       </p>
       {booking.canCancel && booking.instructions && <p className="text">{booking.instructions}</p>}
@@ -98,12 +106,12 @@ export function addManagePages(pages: FastifyInstance, context: Context): void {
     const month = await loadMonth(
       (days) => slotsToMoveTo(context, loaded, days),
       textFields(request.query).date,
-      booking.timeZone,
+      loaded.practitioner,
       context.now(),
     );
     const page = (
       <Page
-        above={`Booked for  ${describeMoment(Date.parse(booking.startsAt), booking.timeZone, locale)}`}
+        above={`Booked for  ${wordMoment(Date.parse(booking.startsAt), { timeZone: booking.timeZone, locale })}`}
         title={`Move your ${booking.serviceName}`}
         back={back}
         alert={refusal?.message}
@@ -125,7 +133,7 @@ export function addManagePages(pages: FastifyInstance, context: Context): void {
   });
 
   pages.get('/manage/:manageToken/booking.ics', async (request, reply) => {
-    const file = calendarFileOf((await open(request)).booking);
+    const file = calendarFile(calendarEventOf((await open(request)).loaded));
     return reply.type('text/calendar; charset=utf-8').header('cache-control', 'no-store').send(file);
   });
 
@@ -162,3 +170,12 @@ export function addManagePages(pages: FastifyInstance, context: Context): void {
     return reply.redirect(path, 303);
   });
 }
+
+const HEADLINES = {
+  requested: 'Your request has been sent',
+  confirmed: 'Your booking is confirmed',
+  cancelled: 'Your booking is cancelled',
+  // The practitioner's verdict on a visit is not for the client.
+  completed: 'This booking is in the past',
+  no_show: 'This booking is in the past',
+};

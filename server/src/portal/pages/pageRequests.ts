@@ -1,11 +1,10 @@
-import { ERROR_STATUS } from '@wellness/core';
+import { ERROR_STATUS, PLAIN_LOCALE } from '@wellness/core';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { createHash } from 'node:crypto';
 import type { VNode } from 'preact';
 import { render } from 'preact-render-to-string';
 import type * as z from 'zod';
 import { notFound, type Refusal } from '../../base/refusal';
-import { PLAIN_LOCALE } from '../../messages/wording';
 import { STYLES } from './styles';
 
 const STYLE_HASH = createHash('sha256').update(STYLES).digest('base64');

@@ -1,0 +1,63 @@
+import { formatPrice } from '../money/prices';
+import { countryOfTimeZone } from '../time/countries';
+import { wallClockAt } from '../time/wallClock';
+import { repeatedTimeMark } from '../time/zones';
+
+/** How a client reads times. The words are English; the locale decides the clock and the order of a date. */
+export interface Clock {
+  timeZone: string;
+  locale: string;
+}
+
+// Spelt-out months and a 24-hour clock read the same to all.
+export const PLAIN_LOCALE = 'en-GB';
+const TWELVE_HOUR_REGIONS = ['US', 'CA', 'AU', 'NZ', 'IN', 'PH'];
+
+/** One of a few known locales, so that nothing of what a visitor sent is passed on. Takes a language tag or a country. */
+export function englishLocaleFor(tag: string | null | undefined): string {
+  const [, inTag, country] = /^[a-zA-Z]{2,3}[-_]([a-zA-Z]{2})\b|^([A-Z]{2})$/.exec(tag ?? '') ?? [];
+  const region = inTag?.toUpperCase() ?? country;
+  return region && TWELVE_HOUR_REGIONS.includes(region) ? `en-${region}` : PLAIN_LOCALE;
+}
+
+/** For a client of whom nothing else is known. */
+export function practiceClock(timeZone: string): Clock {
+  return { timeZone, locale: englishLocaleFor(countryOfTimeZone(timeZone)) };
+}
+
+const STYLES = {
+  day: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
+  shortDay: { weekday: 'short', day: 'numeric', month: 'short' },
+  month: { month: 'long', year: 'numeric' },
+  weekday: { weekday: 'short' },
+  time: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+const TWELVE_HOUR = { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' } as const;
+
+const formats = new Map<string, Intl.DateTimeFormat>();
+
+/** Words a wall-clock reading. Intl is never asked for a zone's offset, since its data can be stale. */
+export function wordWallClock(wallClock: number, style: keyof typeof STYLES, locale: string): string {
+  let format = formats.get(style + locale);
+  if (!format) {
+    const options = style === 'time' && locale !== PLAIN_LOCALE ? TWELVE_HOUR : STYLES[style];
+    formats.set(style + locale, (format = new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' })));
+  }
+  return format.format(wallClock);
+}
+
+export function wordTime(instant: number, { timeZone, locale }: Clock): string {
+  const time = wordWallClock(wallClockAt(instant, timeZone), 'time', locale);
+  const mark = repeatedTimeMark(instant, timeZone);
+  return mark ? `${time} ${mark}` : time;
+}
+
+export function wordMoment(instant: number, clock: Clock, day: 'day' | 'shortDay' = 'day'): string {
+  return `${wordWallClock(wallClockAt(instant, clock.timeZone), day, clock.locale)} at ${wordTime(instant, clock)}`;
+}
+
+export const wordZone = (timeZone: string): string => `${timeZone.replace(/_/g, ' ')} time`;
+
+export function wordPrice(priceMinor: number, currency: string, locale: string): string {
+  return priceMinor === 0 ? 'Free' : formatPrice(priceMinor, currency, locale);
+}

@@ -1,0 +1,64 @@
+import { isOpen } from '../scheduling/status';
+import type { Appointment } from '../schemas/appointment';
+
+/** What a client can know of a visit. */
+export type VisitFacts = Pick<
+  Appointment,
+  | 'status'
+  | 'startsAt'
+  | 'endsAt'
+  | 'movedFrom'
+  | 'serviceName'
+  | 'priceMinor'
+  | 'currency'
+  | 'placeId'
+  | 'cancelledBy'
+>;
+
+export function factsOf(visit: VisitFacts): VisitFacts {
+  const { status, startsAt, endsAt, movedFrom, serviceName, priceMinor, currency, placeId, cancelledBy } =
+    visit;
+  return { status, startsAt, endsAt, movedFrom, serviceName, priceMinor, currency, placeId, cancelledBy };
+}
+
+export type News =
+  | 'requested'
+  | 'confirmed'
+  | 'declined'
+  | 'cancelled'
+  | 'moved'
+  | 'requestMoved'
+  | 'moveRequested'
+  | 'oldTimeStands'
+  | 'changed'
+  | 'reminder';
+
+/** What there is to tell someone who last knew the visit as `known`, or not at all. Null if nothing differs. */
+export function newsOf(known: VisitFacts | null, visit: VisitFacts): News | null {
+  const wasRequest = known?.status === 'requested' && !known.movedFrom;
+  if (visit.status === 'cancelled')
+    return wasRequest && visit.cancelledBy === 'practitioner' ? 'declined' : 'cancelled';
+  const moved = known?.startsAt !== visit.startsAt;
+  if (visit.movedFrom && moved) return 'moveRequested';
+  if (!known) return visit.status === 'requested' ? 'requested' : 'confirmed';
+  if (known.movedFrom && !visit.movedFrom)
+    return known.movedFrom === visit.startsAt ? 'oldTimeStands' : 'moved';
+  if (wasRequest && visit.status === 'confirmed') return 'confirmed';
+  if (moved) return wasRequest ? 'requestMoved' : 'moved';
+  const terms = ['endsAt', 'serviceName', 'priceMinor', 'currency', 'placeId'] as const;
+  return terms.some((term) => known[term] !== visit[term]) ? 'changed' : null;
+}
+
+/** Past entries send nothing, but a client must hear that a visit under way is off. */
+export function isWorthTelling({ status, startsAt, endsAt }: VisitFacts, now: number): boolean {
+  return status === 'cancelled' ? Date.parse(endsAt) > now : isOpen(status) && Date.parse(startsAt) > now;
+}
+
+/** Whether a client is mailed about an appointment unasked. The server goes by this, and the app says so beforehand. */
+export function isMailed(
+  practice: { messageClients: boolean | number },
+  client: { email: string | null; messages: boolean | number } | undefined,
+  source: Appointment['source'],
+): boolean {
+  return !!client?.email && !!client.messages && (!!practice.messageClients || source === 'platform');
+}

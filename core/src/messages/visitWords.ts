@@ -1,0 +1,123 @@
+import { confirmedStartOf } from '../scheduling/status';
+import { publicPlaceOf, type Place, type PublicPlace } from '../schemas/place';
+import type { PublicProfile } from '../schemas/portal';
+import { MINUTE_MS } from '../time/calendar';
+import { offsetAt } from '../time/zones';
+import { wordMoment, wordPrice, wordZone, type Clock } from './clock';
+import type { News, VisitFacts } from './news';
+
+export interface Telling {
+  news: News;
+  visit: VisitFacts;
+  known: VisitFacts | null;
+  practice: Pick<PublicProfile, 'displayName' | 'timeZone'>;
+  place?: Place;
+  clock: Clock;
+  /** The practitioner's own words. */
+  message?: string | null;
+}
+
+/** A message to a client, before it is laid out as a mail or a text. */
+export interface VisitWords {
+  headline: string;
+  subject: string;
+  paragraphs: string[];
+  details: { label: string; text: string; href?: string }[];
+}
+
+const HEADLINES: Record<News, string> = {
+  requested: 'Your request has been sent',
+  confirmed: 'Your booking is confirmed',
+  declined: 'Your request was declined',
+  cancelled: 'Your booking is cancelled',
+  moved: 'Your booking has moved',
+  requestMoved: 'Your request has a new time',
+  moveRequested: 'You have asked for another time',
+  oldTimeStands: 'Your booking stays at its old time',
+  changed: 'Your booking has changed',
+  reminder: 'Your visit is coming up',
+};
+
+function whatHappened({
+  news,
+  visit,
+  known,
+  practice: { displayName },
+  clock,
+}: Telling): (string | false | null)[] {
+  const at = (time: string): string => wordMoment(Date.parse(time), clock);
+  const price = (facts: VisitFacts): string =>
+    wordPrice(facts.priceMinor, facts.currency, clock.locale).replace('Free', 'free');
+  if (news === 'declined') return [`${displayName} cannot take this request.`];
+  if (news === 'cancelled')
+    return [
+      visit.cancelledBy === 'client'
+        ? 'It is cancelled, as you asked.'
+        : `${displayName} has had to cancel it.`,
+    ];
+  if (news === 'reminder')
+    return [
+      visit.movedFrom && `You have asked to move it to ${at(visit.startsAt)}. That is not confirmed yet.`,
+    ];
+  const from = known?.movedFrom ?? known?.startsAt;
+  return [
+    visit.status === 'requested' &&
+      `This is not confirmed yet. You will hear from us when ${displayName} answers.`,
+    visit.movedFrom && `Until then, your booking on ${at(visit.movedFrom)} stands.`,
+    news === 'oldTimeStands' && known && `It was not moved to ${at(known.startsAt)}.`,
+    !visit.movedFrom && !!from && from !== visit.startsAt && `It has moved from ${at(from)}.`,
+    known &&
+      known.serviceName !== visit.serviceName &&
+      `It is now ${visit.serviceName}, and no longer ${known.serviceName}.`,
+    known && price(known) !== price(visit) && `The price is now ${price(visit)}. It was ${price(known)}.`,
+    known && known.placeId !== visit.placeId && 'The place has changed.',
+  ];
+}
+
+function placeDetails({
+  name,
+  address,
+  directions,
+  videoUrl,
+  isVideo,
+  withheld,
+}: PublicPlace): VisitWords['details'] {
+  const later = withheld && `You get the ${isVideo ? 'link' : 'address'} once this is confirmed.`;
+  return [
+    { label: 'Where', text: [name, address, later].filter(Boolean).join('\n') },
+    ...(videoUrl ? [{ label: 'Join the call', text: videoUrl, href: videoUrl }] : []),
+    ...(directions ? [{ label: 'Directions', text: directions }] : []),
+  ];
+}
+
+/** The one wording of news about a visit. It holds nothing that a visitor typed, and none of the practitioner's notes. */
+export function wordVisit(telling: Telling): VisitWords {
+  const { news, visit, practice, place, clock, message } = telling;
+  const start = Date.parse((news === 'reminder' && visit.movedFrom) || visit.startsAt);
+  const minutes = (Date.parse(visit.endsAt) - Date.parse(visit.startsAt)) / MINUTE_MS;
+  const differs = offsetAt(start, clock.timeZone) !== offsetAt(start, practice.timeZone);
+  const atPractice =
+    differs && `${wordMoment(start, { ...clock, timeZone: practice.timeZone }, 'shortDay')} at the practice`;
+  const isOn = visit.status !== 'cancelled';
+  return {
+    headline: HEADLINES[news],
+    subject: `${HEADLINES[news]}: ${wordMoment(start, clock, 'shortDay')}`,
+    paragraphs: [whatHappened(telling).filter(Boolean).join(' '), message ?? ''].filter(Boolean),
+    details: [
+      { label: 'What', text: `${visit.serviceName} with ${practice.displayName}, ${minutes} min` },
+      {
+        label: 'When',
+        text: [`${wordMoment(start, clock)} (${wordZone(clock.timeZone)})`, atPractice]
+          .filter(Boolean)
+          .join('\n'),
+      },
+      ...(isOn && place ? placeDetails(publicPlaceOf(place, confirmedStartOf(visit) !== null)) : []),
+      ...(isOn ? [{ label: 'Price', text: wordPrice(visit.priceMinor, visit.currency, clock.locale) }] : []),
+    ],
+  };
+}
+
+export function plainTextOf({ headline, paragraphs, details }: VisitWords): string {
+  const lines = details.map(({ label, text }) => `${label}: ${text}`);
+  return [`${headline}.`, ...paragraphs, lines.join('\n')].join('\n\n');
+}

@@ -1,0 +1,68 @@
+import { isoOf, isoOrNull, type ClientMail, type Party } from '@wellness/core';
+import { flagColumn, initially, integer, nullable, text } from '../base/database/columns';
+import type { Scope } from '../base/database/tables';
+import { SyncedTable, type SyncedRow } from '../base/synced/syncedTable';
+
+const columns = {
+  appointmentId: text(),
+  clientId: text(),
+  about: text<ClientMail['about']>(),
+  status: initially('waiting', text<ClientMail['status']>()),
+  reason: nullable(text<NonNullable<ClientMail['reason']>>()),
+  /** Who caused it. */
+  actor: text<Party>(),
+  /** The stamp at which it was queued, which orders an appointment's mails. */
+  sequence: integer(),
+  /** JSON: the visit as it was before the change. Null if it is new to this client. */
+  known: nullable(text()),
+  /** The practitioner's words. */
+  message: nullable(text()),
+  startsAt: integer(),
+  createdAt: integer(),
+  sentAt: nullable(integer()),
+  /** It has been let through the daily caps, so another try is not counted again. */
+  counted: flagColumn(false),
+  dismissed: flagColumn(false),
+};
+export type ClientMailRow = SyncedRow<typeof columns>;
+
+declare module '../base/database/tables' {
+  interface Tables {
+    clientMails: ClientMailRow;
+  }
+}
+
+export const clientMails = new SyncedTable({
+  name: 'clientMails',
+  noun: 'mail',
+  columns,
+  createdAt: 'startsAt',
+  limit: { rows: 2_000_000, dropsOldest: true },
+  whenClientIsErased: { foundBy: 'clientId', erase: 'row' },
+  recordOf: (row) => ({
+    id: row.id,
+    stamp: row.stamp,
+    appointmentId: row.appointmentId,
+    clientId: row.clientId,
+    about: row.about,
+    status: row.status,
+    reason: row.reason,
+    startsAt: isoOf(row.startsAt),
+    createdAt: isoOf(row.createdAt),
+    sentAt: isoOrNull(row.sentAt),
+    dismissed: !!row.dismissed,
+  }),
+});
+
+/** All the mail to one client about one appointment, oldest first. */
+export async function mailsAbout(
+  { db }: Scope,
+  { appointmentId, clientId }: Pick<ClientMailRow, 'appointmentId' | 'clientId'>,
+): Promise<ClientMailRow[]> {
+  const rows = await db
+    .selectFrom('clientMails')
+    .selectAll()
+    .where('appointmentId', '=', appointmentId)
+    .execute();
+  return rows.filter((row) => row.clientId === clientId).sort((a, b) => a.sequence - b.sequence);
+}

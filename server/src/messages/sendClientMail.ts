@@ -1,0 +1,128 @@
+import { DAY_MS, HOUR_MS, isWorthTelling } from '@wellness/core';
+import { mayUseEmail } from '../accounts/practitioners';
+import { waitAfterAttempt } from '../base/limits/rateLimits';
+import { Deferral } from '../base/outbox/deferral';
+import type { MessageKind } from '../base/outbox/messageKind';
+import type { Context } from '../base/runtime/context';
+import { writePractice, type Write } from '../base/runtime/writePractice';
+import type { Mail } from '../base/transports/mailer';
+import { clients } from '../clients/clients';
+import { loadBooking } from './bookingView';
+import { clientMails, mailsAbout, type ClientMailRow } from './clientMails';
+import { composeVisitMail } from './composeVisitMail';
+import { currentNewsOf } from './currentNews';
+import { issueLink } from './links';
+
+type Reason = NonNullable<ClientMailRow['reason']>;
+
+interface Details {
+  practitionerId: string;
+  mailId: string;
+}
+
+/** Calling a visit off is never held back from someone who was told that it is on. Each is called off only once. */
+async function mustArrive(write: Write, mail: ClientMailRow): Promise<boolean> {
+  if (mail.about !== 'cancellation' || mail.actor !== 'practitioner') return false;
+  if ((await mailsAbout(write, mail)).some(({ about, counted }) => about === 'cancellation' && counted))
+    return false;
+  const mailed = write.db
+    .selectFrom('manageTokens')
+    .select('channel')
+    .where('appointmentId', '=', mail.appointmentId)
+    .where('channel', '<>', 'screen');
+  return !!(await mailed.limit(1).executeTakeFirst());
+}
+
+/** Why the mail cannot go yet, and for how long. */
+async function holdUpOf(
+  write: Write,
+  mail: ClientMailRow,
+  to: string,
+): Promise<{ reason: Reason; waitMs: number } | undefined> {
+  // Confirming the email releases it sooner.
+  if (!mayUseEmail(write.settings, write.practitioner))
+    return { reason: 'email_unconfirmed', waitMs: HOUR_MS };
+  if (mail.counted || (await mustArrive(write, mail))) return undefined;
+  const cause = mail.actor === 'client' ? 'visitor' : 'practice';
+  const waitMs =
+    (await waitAfterAttempt(write, `${cause}MailByRecipient`, `${write.practitionerId} ${to}`)) ||
+    (await waitAfterAttempt(write, `${cause}MailByPractice`, write.practitionerId));
+  return waitMs > 0 ? { reason: 'daily_limit', waitMs } : undefined;
+}
+
+/** Decides under the practice's lock, so that the address, the link and the facts are all of one moment. */
+async function prepare(write: Write, mailId: string, publicUrl: string): Promise<Mail | Deferral | void> {
+  const mail = await clientMails.find(write, mailId);
+  if (mail?.status !== 'waiting') return;
+  const end = async (status: 'skipped' | 'failed', reason: Reason): Promise<void> =>
+    void (await clientMails.update(write, mail, { status, reason }));
+  const booking = await loadBooking(write, mail.appointmentId);
+  const current = await currentNewsOf(write, mail, booking.appointment);
+  const isTooLate = current
+    ? current.news !== 'reminder' && !isWorthTelling(current.visit, write.now)
+    : mail.about === 'reminder' && mail.startsAt <= write.now;
+  if (isTooLate) return end('failed', mail.reason ?? 'mail_server');
+  if (!current) return end('skipped', 'outdated');
+
+  const client = await clients.get(write, mail.clientId);
+  if (!client.email || !client.messages) return end('skipped', 'not_wanted');
+  const holdUp = await holdUpOf(write, mail, client.email);
+  await clientMails.update(write, mail, holdUp ? { reason: holdUp.reason } : { counted: true });
+  if (holdUp) return new Deferral(holdUp.waitMs);
+  const token = await issueLink(write, {
+    appointmentId: mail.appointmentId,
+    clientId: client.id,
+    channel: 'mail',
+  });
+  return composeVisitMail({
+    ...current,
+    booking,
+    client,
+    to: client.email,
+    message: mail.message,
+    publicUrl,
+    token,
+    now: write.now,
+  });
+}
+
+function record(
+  context: Context,
+  { practitionerId, mailId }: Details,
+  outcome: Partial<Pick<ClientMailRow, 'status' | 'reason' | 'sentAt'>>,
+): Promise<void> {
+  return writePractice({ context, practitionerId, evenIfClosed: true }, async (write) => {
+    const mail = await clientMails.find(write, mailId);
+    if (mail?.status === 'waiting') await clientMails.update(write, mail, outcome);
+  });
+}
+
+export const clientMail: MessageKind<Details> = {
+  name: 'clientMail',
+  channel: 'mail',
+  lifetimeMs: 3 * DAY_MS,
+
+  async send(context, details) {
+    const writer = { context, practitionerId: details.practitionerId, evenIfClosed: true };
+    const prepared = await writePractice(writer, (write) =>
+      prepare(write, details.mailId, context.publicUrl()),
+    );
+    if (prepared instanceof Deferral) throw prepared;
+    if (!prepared) return;
+    await context.mailer(prepared);
+    // Without SMTP it has only been written to a file.
+    await record(
+      context,
+      details,
+      context.settings.smtpUrl
+        ? { status: 'sent', reason: null, sentAt: context.now() }
+        : { status: 'skipped', reason: 'no_mail_server' },
+    );
+  },
+
+  onFailure: (context, details, { permanent, recipientRefused }) =>
+    record(context, details, {
+      status: permanent ? 'failed' : 'waiting',
+      reason: recipientRefused ? 'address_refused' : 'mail_server',
+    }),
+};

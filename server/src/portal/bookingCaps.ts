@@ -1,0 +1,40 @@
+import { DAY_MS, HOUR_MS, OPEN_STATUSES } from '@wellness/core';
+import { Refusal } from '../base/refusal';
+import type { Write } from '../base/runtime/writePractice';
+
+const MAX_UPCOMING_PER_VISITOR = 24;
+const MAX_NEW_PER_PRACTICE = 200;
+
+/**
+ * Counts only bookings that still stand, so booking and cancelling again uses nothing up. Visitors are counted by
+ * address: a cap by email would tell a stranger how many bookings that person has.
+ */
+export async function checkBookingCaps(
+  { db, practitionerId, now, settings }: Write,
+  visitorHash: string,
+): Promise<void> {
+  if (!settings.rateLimits) return;
+  const standing = db
+    .selectFrom('onlineBookings')
+    .innerJoin('appointments', 'appointments.id', 'appointmentId')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('onlineBookings.practitionerId', '=', practitionerId)
+    .where('startsAt', '>', now)
+    .where('status', 'in', OPEN_STATUSES);
+  const refuse = (message: string): Refusal =>
+    new Refusal('rate_limited', message, { retryAfterS: HOUR_MS / 1000 });
+  if (
+    (await standing.where('visitorHash', '=', visitorHash).executeTakeFirstOrThrow()).count >=
+    MAX_UPCOMING_PER_VISITOR
+  )
+    throw refuse(
+      `${MAX_UPCOMING_PER_VISITOR} upcoming visits have been booked here from this network, perhaps by other people. Use another connection, such as mobile data, or contact the practice.`,
+    );
+  if (
+    (await standing.where('createdAt', '>', now - DAY_MS).executeTakeFirstOrThrow()).count >=
+    MAX_NEW_PER_PRACTICE
+  )
+    throw refuse(
+      'This practice has had unusually many online bookings today. Try again later, or contact the practice.',
+    );
+}
