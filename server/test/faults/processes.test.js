@@ -167,7 +167,7 @@ describe('two processes on PostgreSQL', () => {
       expect((await bookOnline(hourAhead(index), { email: `v${index}@example.com` })).status).toBe(
         'requested',
       );
-    const smtp = await startSmtpServer(port);
+    const smtp = await startSmtpServer({ port });
     await expect.poll(() => smtp.received.length, { timeout: 90_000 }).toBeGreaterThanOrEqual(60);
     await sleep(6000);
     expect([smtp.received.length, new Set(smtp.received.map(({ to }) => to.text)).size]).toEqual([60, 60]);

@@ -4,13 +4,25 @@ import type { Context } from '../runtime/context';
 import { DeliveryFailure } from '../transports/deliveryFailure';
 import { Deferral } from './deferral';
 import type { Channel, MessageKind } from './messageKind';
-import { claimDue, defer, postpone, removeMessage, type OutboxRow } from './store';
+import { CLAIM_MS, claimDue, defer, postpone, removeMessage, type OutboxRow } from './store';
 
 const FIRST_RETRY_MS = 10_000;
 
 // The jitter keeps the messages held up by one outage from all returning together.
 const backOff = (attempts: number): number =>
   Math.round(Math.min(FIRST_RETRY_MS * 2 ** (attempts - 1), HOUR_MS) * (1 + Math.random() / 2));
+
+/** Keeps other processes from taking over a message whose delivery is slow. */
+async function whileClaimed({ db, now }: Context, id: string, delivery: Promise<void>): Promise<void> {
+  let renewal = Promise.resolve();
+  // A renewal that fails is made up for by the next.
+  const renew = (): Promise<void> => postpone(db, id, now() + CLAIM_MS).catch(() => {});
+  const timer = setInterval(() => (renewal = renewal.then(renew)), CLAIM_MS / 4);
+  await delivery.finally(() => {
+    clearInterval(timer);
+    return renewal;
+  });
+}
 
 async function deliver(
   context: Context,
@@ -24,7 +36,7 @@ async function deliver(
     if (row.expiresAt <= context.now())
       throw new DeliveryFailure('It is too late to send it.', { permanent: true });
     if (!kind) throw new DeliveryFailure('Only a newer release can send it.');
-    await kind.send(context, message as never);
+    await whileClaimed(context, row.id, kind.send(context, message as never));
   } catch (error) {
     if (error instanceof Deferral && kind)
       return defer(context.db, row.id, context.now() + error.waitMs, kind.lifetimeMs);

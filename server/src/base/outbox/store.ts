@@ -33,8 +33,8 @@ export const outbox = declareTable({
 });
 
 const BATCH = 10;
-// Longer than any delivery may take. If the process dies meanwhile, the message then falls due again.
-const CLAIM_MS = 2 * MINUTE_MS;
+// A claim is renewed while its delivery lasts. If the process dies, the message falls due again after this.
+export const CLAIM_MS = 2 * MINUTE_MS;
 
 /** Call this in the transaction that causes the message, so that both happen or neither does. */
 export async function enqueue<Details extends object>(

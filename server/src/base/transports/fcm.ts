@@ -28,11 +28,15 @@ function messageOf({ token, title, body, data, expiresAt }: Push, now: number): 
   };
 }
 
-function failureOf({ status, headers }: Response, now: number): DeliveryFailure {
+function failureOf(
+  { status, headers }: Response,
+  errorCode: string | undefined,
+  now: number,
+): DeliveryFailure {
   const retryAfter = headers.get('retry-after') ?? '';
   const askedMs = Number(retryAfter) * 1000 || Date.parse(retryAfter) - now;
   const permanent = status < 500 && status !== 429;
-  return new DeliveryFailure(`FCM answered with status ${status}`, {
+  return new DeliveryFailure(`FCM answered with status ${status} ${errorCode ?? 'and no errorCode'}`, {
     permanent,
     retryAfterMs: askedMs || (status === 429 ? MINUTE_MS : 0),
   });
@@ -60,8 +64,9 @@ export function createPushSender({ fcmCredentials, fcmUrl }: Settings): PushSend
       ({ response, text } = await post(push, now));
     }
     if (response.ok) return 'sent';
+    const errorCode = /"errorCode":\s*"(\w+)"/.exec(text)?.[1];
     // INVALID_ARGUMENT can mean a fault in the message, so only this code condemns a token.
-    if (/"errorCode":\s*"UNREGISTERED"/.test(text)) return 'unregistered';
-    throw failureOf(response, now);
+    if (errorCode === 'UNREGISTERED') return 'unregistered';
+    throw failureOf(response, errorCode, now);
   };
 }

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { createTransport, type SendMailOptions } from 'nodemailer';
 import addressparser from 'nodemailer/lib/addressparser';
 import type { Settings } from '../settings';
-import { DeliveryFailure } from './deliveryFailure';
+import { smtpFailureOf, smtpOptionsOf } from './smtp';
 
 export interface Mail extends Pick<SendMailOptions, 'subject' | 'text' | 'html' | 'headers' | 'icalEvent'> {
   to: string;
@@ -15,11 +15,12 @@ export interface Mail extends Pick<SendMailOptions, 'subject' | 'text' | 'html' 
 
 export type Mailer = (mail: Mail) => Promise<void>;
 
-const SMTP_TIMEOUT_MS = 15_000;
 const MAIL_FILE_LIFETIME_MS = 14 * DAY_MS;
 
-async function mailFolder({ dataDir }: Settings): Promise<string> {
-  const folder = join(dataDir, 'mail');
+export const mailFolderOf = ({ dataDir }: Settings): string => join(dataDir, 'mail');
+
+async function mailFolder(settings: Settings): Promise<string> {
+  const folder = mailFolderOf(settings);
   await mkdir(folder, { recursive: true, mode: 0o700 });
   return folder;
 }
@@ -35,17 +36,10 @@ const addressed = ({ senderName, replyTo, to, ...mail }: Mail, from: string): Se
 });
 
 function smtpMailer(url: string, from: string): Mailer {
-  const transport = createTransport({
-    url,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
-  });
+  const transport = createTransport(smtpOptionsOf(url));
   return async (mail) => {
-    await transport.sendMail(addressed(mail, from)).catch(({ code, command, responseCode = 0 }) => {
-      // The server's own words are left out, since they often repeat the recipient.
-      const permanent = command === 'RCPT TO' && responseCode >= 500;
-      throw new DeliveryFailure(`SMTP failed at ${command}: ${code} ${responseCode || ''}`, { permanent });
+    await transport.sendMail(addressed(mail, from)).catch((error: Error) => {
+      throw smtpFailureOf(error);
     });
   };
 }
