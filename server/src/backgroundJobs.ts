@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@wellness/core';
 import type { FastifyBaseLogger } from 'fastify';
 import { emailCodeMail } from './accounts/emailCodes';
 import { passwordResetMail } from './accounts/resetLinks';
+import { finishEmptyingJournal } from './base/database/journal';
 import { deliverDue } from './base/outbox/deliverDue';
 import { CHANNELS, type MessageKind } from './base/outbox/messageKind';
 import type { Context } from './base/runtime/context';
@@ -11,11 +12,15 @@ import { alertMail } from './messages/alertMail';
 import { pushMessage } from './messages/pushes';
 import { queueDueReminders } from './messages/reminders';
 import { clientMail } from './messages/sendClientMail';
-import { backUpDaily, removeOldBackups } from './operations/backups/backUp';
+import { backUpWhenDue } from './operations/backups/backUp';
+import { removeOldBackups } from './operations/backups/backupFiles';
+import { watched } from './operations/backups/backupHealth';
+import { settleAllErasures } from './operations/backups/erasedRecords';
 import { accountErasedMail, eraseClosedAccounts } from './operations/eraseAccounts';
 import { pruneUnreadRows } from './operations/prune';
 import { settleLapsedMoves } from './schedule/waitingMoves';
 
+const JOURNAL_ROUND_MS = 2000;
 const OUTBOX_ROUND_MS = 5000;
 const REMINDER_ROUND_MS = 20_000;
 const UPKEEP_ROUND_MS = 10 * MINUTE_MS;
@@ -33,7 +38,8 @@ const UPKEEP: ((context: Context, stopping: AbortSignal) => Promise<void>)[] = [
   eraseClosedAccounts,
   pruneUnreadRows,
   removeOldMailFiles,
-  backUpDaily,
+  watched(settleAllErasures),
+  watched(backUpWhenDue),
   removeOldBackups,
 ];
 
@@ -58,6 +64,7 @@ export class BackgroundJobs {
         (task) => new RepeatingJob(UPKEEP_ROUND_MS, (stopping) => task(context, stopping), report),
       ),
       new RepeatingJob(REMINDER_ROUND_MS, () => settleLapsedMoves(context), report),
+      new RepeatingJob(JOURNAL_ROUND_MS, () => finishEmptyingJournal(context.db), report),
       new RepeatingJob(REMINDER_ROUND_MS, () => queueDueReminders(context), report),
       ...this.outbox,
     ];

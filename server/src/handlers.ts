@@ -5,6 +5,7 @@ import { clientHandlers } from './clients/handlers';
 import { activityHandlers } from './messages/activityHandlers';
 import { alertHandlers } from './messages/alertHandlers';
 import { clientMailHandlers } from './messages/clientMailHandlers';
+import { backupHealth } from './operations/backups/backupHealth';
 import { operationHandlers } from './operations/handlers';
 import { portalHandlers } from './portal/handlers';
 import { emailHandlers } from './practice/emailHandlers';
@@ -20,6 +21,7 @@ import { transferHandlers } from './transfer/handlers';
 
 export const handlers: Handlers = {
   health: async () => ({ status: 'ok' }),
+  backupHealth: async ({ context }) => backupHealth(context),
   ...signInHandlers,
   ...passwordHandlers,
   ...profileHandlers,

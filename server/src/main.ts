@@ -2,8 +2,9 @@ import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { version } from '../../package.json';
 import { readSettings, type Settings } from './base/settings';
+import { afterPostgresRestore } from './operations/backups/afterPostgresRestore';
 import { backUp } from './operations/backups/backUp';
-import { afterPostgresRestore, restore } from './operations/backups/restore';
+import { restore } from './operations/backups/restore';
 import { moveToPostgres } from './operations/moveToPostgres';
 import { serve } from './serve';
 
@@ -14,6 +15,7 @@ const HELP = `Usage: wellness-server [command]
   restore <file>      Replace the SQLite database with a backup, with the server stopped
   move-to-postgres    Copy the SQLite database into the empty database at DATABASE_URL
   after-restore       Make a restored PostgreSQL database safe to serve
+    --force           Even though the DATA_DIR that its server used is lost
   --help, --version
 
 Settings come from the environment. See docs/hosting.md.
@@ -22,7 +24,7 @@ Settings come from the environment. See docs/hosting.md.
   DATA_DIR            ./data
   DATABASE_URL        Use PostgreSQL
   PUBLIC_URL          The base of mailed links
-  SMTP_URL, MAIL_FROM Without them, mail is written to DATA_DIR/mail
+  SMTP_URL, MAIL_FROM Without them no mail is sent, only written to DATA_DIR/mail
   FCM_CREDENTIALS     A Firebase service-account file, for push
   TRUST_PROXY         on or off
   REGISTRATION        open or closed
@@ -32,7 +34,8 @@ Settings come from the environment. See docs/hosting.md.
 interface Command {
   /** How many file names it may be given. */
   files: number[];
-  run: (settings: Settings, file: string) => Promise<string>;
+  takesForce?: true;
+  run: (settings: Settings, file: string, force?: boolean) => Promise<string>;
 }
 
 const COMMANDS = new Map<string, Command>([
@@ -51,14 +54,22 @@ const COMMANDS = new Map<string, Command>([
     },
   ],
   ['restore', { files: [1], run: (settings, file) => restore(settings, Date.now(), file) }],
-  ['move-to-postgres', { files: [0], run: moveToPostgres }],
-  ['after-restore', { files: [0], run: (settings) => afterPostgresRestore(settings, Date.now()) }],
+  ['move-to-postgres', { files: [0], run: (settings) => moveToPostgres(settings, Date.now()) }],
+  [
+    'after-restore',
+    {
+      files: [0],
+      takesForce: true,
+      run: (settings, _, force) => afterPostgresRestore(settings, Date.now(), force),
+    },
+  ],
 ]);
 
 async function main(): Promise<string> {
   const options = {
     help: { type: 'boolean', short: 'h' },
     version: { type: 'boolean', short: 'v' },
+    force: { type: 'boolean' },
   } as const;
   const { values, positionals } = parseArgs({ options, allowPositionals: true });
   if (values.help) return HELP;
@@ -67,7 +78,8 @@ async function main(): Promise<string> {
   const command = COMMANDS.get(name);
   if (!command?.files.includes(files.length))
     throw new Error(`"${positionals.join(' ')}" is not a complete command. See --help.`);
-  return command.run(readSettings(process.env), files[0] ?? '');
+  if (values.force && !command.takesForce) throw new Error(`${name} does not take --force. See --help.`);
+  return command.run(readSettings(process.env), files[0] ?? '', values.force);
 }
 
 try {

@@ -1,13 +1,18 @@
-import { openDatabase } from './base/database/openDatabase';
+import { lockDataFolder } from './base/database/dataFolder';
 import type { Settings } from './base/settings';
 import { createPushSender } from './base/transports/fcm';
-import { createMailer } from './base/transports/mailer';
+import { createMailer, mailFolderOf } from './base/transports/mailer';
 import { createServer } from './createServer';
+import { markFolderAsServing } from './operations/backups/afterPostgresRestore';
+import { removeStagedFiles } from './operations/backups/restore';
+import { openLiveDatabase } from './operations/openLiveDatabase';
 
 /** Gives the address, and runs the server until the process is told to stop. */
 export async function serve(settings: Settings, webRoot: string): Promise<string> {
   const pushSender = createPushSender(settings);
-  const db = await openDatabase(settings);
+  const unlock = settings.databaseUrl ? undefined : lockDataFolder(settings);
+  const db = await openLiveDatabase(settings, Date.now());
+  await (settings.databaseUrl ? markFolderAsServing(db, settings) : removeStagedFiles(settings));
   const server = await createServer({
     db,
     settings,
@@ -17,10 +22,17 @@ export async function serve(settings: Settings, webRoot: string): Promise<string
     webRoot,
   });
   const address = await server.listen({ host: settings.host, port: settings.port });
+  if (!settings.smtpUrl)
+    server.log.warn(
+      `No mail is sent, since SMTP_URL is not set. Reset links and clients' mail are only written to ${mailFolderOf(settings)}`,
+    );
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, () => {
       server.log.info({ signal }, 'Stopping');
-      void server.close().then(() => db.destroy());
+      void server
+        .close()
+        .then(() => db.destroy())
+        .then(unlock);
     });
   }
   return address;

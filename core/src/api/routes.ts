@@ -18,6 +18,15 @@ export const routes = {
     status: 200,
     reply: z.object({ status: z.literal('ok') }),
   },
+  backupHealth: {
+    method: 'GET',
+    path: '/health/backups',
+    summary: 'Check that backups are being made. On PostgreSQL they are external: the host makes them',
+    public: true,
+    status: 200,
+    reply: z.object({ status: z.enum(['ok', 'external']) }),
+    errors: ['unavailable'],
+  },
   sync: {
     method: 'GET',
     path: '/sync',

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@wellness/core';
 import { sql } from 'kysely';
 import { deleteSome } from '../base/database/batches';
-import { emptyJournal } from '../base/database/sqlite';
+import { emptyJournal } from '../base/database/journal';
 import type { MessageKind } from '../base/outbox/messageKind';
 import { enqueue } from '../base/outbox/store';
 import type { Context } from '../base/runtime/context';

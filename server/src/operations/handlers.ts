@@ -4,12 +4,24 @@ import type { Handlers } from '../base/http/handler';
 import { invalid } from '../base/refusal';
 import { writePractice } from '../base/runtime/writePractice';
 import { reserveSlug } from '../practice/slug';
+import { noteHandlers } from '../records/noteHandlers';
 import { markClosedAccounts } from './backups/erasedAccounts';
+import { settleErasure } from './backups/erasedRecords';
 import { cancelUpcomingOfClosed } from './eraseAccounts';
 import { eraseClient } from './eraseClient';
 
 export const operationHandlers = {
-  deleteClient: ({ context, practitionerId, params }) => eraseClient(context, practitionerId, params.id),
+  async deleteClient({ context, practitionerId, params: { id } }) {
+    await eraseClient(context, practitionerId, id);
+    await settleErasure(context, { resource: 'clients', id, practitionerId });
+  },
+
+  // Takes the place of the notes' own handler, whose floor knows nothing of backups.
+  async deleteNote(call) {
+    const { context, practitionerId, params } = call;
+    await noteHandlers.deleteNote(call);
+    await settleErasure(context, { resource: 'progressNotes', id: params.id, practitionerId });
+  },
 
   async deleteAccount(call) {
     await writePractice(call, async (write) => {

@@ -1,10 +1,12 @@
 import { sql } from 'kysely';
 import { existsSync } from 'node:fs';
-import { openDatabase, sqliteFileOf } from '../base/database/openDatabase';
+import { markMoved, sqliteFileOf, withDataFolderLocked } from '../base/database/dataFolder';
+import { openDatabase } from '../base/database/openDatabase';
 import { requireUnused } from '../base/database/sqlite';
 import { untyped, type Database } from '../base/database/tables';
 import type { Settings } from '../base/settings';
 import { ALL_TABLES } from './allTables';
+import { openLiveDatabase } from './openLiveDatabase';
 
 const ROWS_PER_INSERT = 500;
 
@@ -26,24 +28,35 @@ async function copyTable(source: Database, target: Database, table: string): Pro
 }
 
 /** All or nothing. Sign-ins, cursors and links move too, so devices notice nothing. */
-export async function moveToPostgres(settings: Settings): Promise<string> {
-  const file = sqliteFileOf(settings);
-  if (!settings.databaseUrl) throw new Error('DATABASE_URL: must name the PostgreSQL database to move into');
-  if (!existsSync(file)) throw new Error(`DATA_DIR: there is no ${file} to move`);
-  requireUnused(file);
-  const source = await openDatabase({ ...settings, databaseUrl: undefined });
-  const target = await openDatabase(settings);
-  try {
-    const rows = await target.transaction().execute(async (db) => {
+async function copyEverything(settings: Settings, now: number, target: Database): Promise<number> {
+  const source = await openLiveDatabase({ ...settings, databaseUrl: undefined }, now);
+  return target
+    .transaction()
+    .execute(async (db) => {
       if (await db.selectFrom('practitioners').select('id').limit(1).executeTakeFirst())
         throw new Error('The PostgreSQL database already holds accounts.');
       let total = 0;
       for (const { name } of ALL_TABLES) total += await copyTable(source, db, name);
+      // Before the commit, so that no crash leaves two databases that can both be served.
+      await markMoved(settings);
       return total;
-    });
-    await sql`analyze`.execute(target);
-    return `Copied ${rows} rows. Once the server runs well on PostgreSQL, delete ${file}: erasing an account no longer reaches it.`;
-  } finally {
-    await Promise.all([source.destroy(), target.destroy()]);
-  }
+    })
+    .finally(() => source.destroy());
+}
+
+export async function moveToPostgres(settings: Settings, now: number): Promise<string> {
+  const file = sqliteFileOf(settings);
+  if (!settings.databaseUrl) throw new Error('DATABASE_URL: must name the PostgreSQL database to move into');
+  if (!existsSync(file)) throw new Error(`DATA_DIR: there is no ${file} to move`);
+  return withDataFolderLocked(settings, async () => {
+    requireUnused(file);
+    const target = await openDatabase(settings);
+    try {
+      const rows = await copyEverything(settings, now, target);
+      await sql`analyze`.execute(target);
+      return `Copied ${rows} rows. Once the server runs well on PostgreSQL, delete ${file}: erasing an account no longer reaches it.`;
+    } finally {
+      await target.destroy();
+    }
+  });
 }

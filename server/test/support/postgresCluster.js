@@ -16,10 +16,14 @@ export async function freePort() {
   return port;
 }
 
+export const postgresProgram = (name) =>
+  join(
+    process.env.POSTGRES_BIN ?? join(DEBIAN_HOME, String(Math.max(...readdirSync(DEBIAN_HOME))), 'bin'),
+    name,
+  );
+
 /** A throw-away PostgreSQL server, from Debian's package or from the folder in POSTGRES_BIN. */
 export async function startPostgres({ durable = true } = {}) {
-  const bin =
-    process.env.POSTGRES_BIN ?? join(DEBIAN_HOME, String(Math.max(...readdirSync(DEBIAN_HOME))), 'bin');
   const folder = mkdtempSync(join(tmpdir(), 'wellness-pg-'));
   chmodSync(folder, 0o777);
   const port = await freePort();
@@ -27,7 +31,7 @@ export async function startPostgres({ durable = true } = {}) {
     // PostgreSQL refuses to run as root.
     const [command, ...rest] = [
       ...(process.getuid() === 0 ? ['runuser', '-u', 'postgres', '--'] : []),
-      join(bin, program),
+      postgresProgram(program),
       '-D',
       join(folder, 'data'),
       ...args,
@@ -46,10 +50,10 @@ export async function startPostgres({ durable = true } = {}) {
   return { url: `postgres://wellness@127.0.0.1:${port}`, start, crash, remove };
 }
 
-export async function newDatabaseOn(clusterUrl) {
+export async function newDatabaseOn(clusterUrl, options = '') {
   const name = `test_${crypto.randomUUID().replaceAll('-', '')}`;
   const admin = new pg.Client(`${clusterUrl}/postgres`);
   await admin.connect();
-  await admin.query(`create database ${name}`).finally(() => admin.end());
+  await admin.query(`create database ${name} ${options}`).finally(() => admin.end());
   return `${clusterUrl}/${name}`;
 }

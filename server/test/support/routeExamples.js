@@ -79,6 +79,7 @@ export async function furnishPractice(anonymous, mark) {
   const { refreshToken } = api.tokens;
   const examples = {
     health: {},
+    backupHealth: {},
     sync: { cursor: 'none', wait: 0 },
     describeServer: {},
     checkResetLink: { token: 'unknown' },

@@ -3,11 +3,11 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { inject, onTestFinished } from 'vitest';
-import { openDatabase } from '../../src/base/database/openDatabase';
 import { readSettings } from '../../src/base/settings';
 import { createPushSender } from '../../src/base/transports/fcm';
 import { createMailer } from '../../src/base/transports/mailer';
 import { createServer } from '../../src/createServer';
+import { openLiveDatabase } from '../../src/operations/openLiveDatabase';
 import { apiClient, newPractice } from './apiClient';
 import { newDatabaseOn } from './postgresCluster';
 
@@ -40,7 +40,7 @@ export async function startServer({ env, now = MONDAY_MORNING, ...parts } = {}) 
     PUBLIC_URL: 'http://practice.test',
     ...env,
   });
-  const db = await openDatabase(settings);
+  const db = await openLiveDatabase(settings, clock.now);
   const server = await createServer({
     db,
     settings,

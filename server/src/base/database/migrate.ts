@@ -17,11 +17,22 @@ const migrations: Record<string, Migration> = {
   '0007-messages': messages,
 };
 
+const migratorOf = (db: Database): Migrator =>
+  new Migrator({ db, provider: { getMigrations: async () => migrations } });
+
+/** When the first migration ran. An empty database has no such time. */
+export async function createdAt(db: Database): Promise<Date | undefined> {
+  return (await migratorOf(db).getMigrations())[0]?.executedAt;
+}
+
+/** Whether an earlier release wrote this database. */
+export async function needsUpgrade(db: Database): Promise<boolean> {
+  const known = await migratorOf(db).getMigrations();
+  return known.some(({ executedAt }) => executedAt) && known.some(({ executedAt }) => !executedAt);
+}
+
 export async function migrate(db: Database): Promise<void> {
-  const { error } = await new Migrator({
-    db,
-    provider: { getMigrations: async () => migrations },
-  }).migrateToLatest();
+  const { error } = await migratorOf(db).migrateToLatest();
   if (/previously executed migration .* is missing/.test(String(error))) {
     throw new Error('This database was written by a newer release. Upgrade the server to open it.');
   }

@@ -1,26 +1,28 @@
 import { Kysely, type Dialect } from 'kysely';
-import { mkdirSync } from 'node:fs';
-import { join } from 'node:path';
 import type { Settings } from '../settings';
+import { makeDataFolder, sqliteFileOf } from './dataFolder';
 import { migrate } from './migrate';
-import { postgresDialect } from './postgres';
+import { isPostgres, postgresDialect, requireUnicode } from './postgres';
 import { sqliteDialect } from './sqlite';
 import type { Database } from './tables';
 
-export const sqliteFileOf = ({ dataDir }: Settings): string => join(dataDir, 'practice.sqlite');
+type BeforeMigrating = (db: Database) => Promise<void>;
 
-export async function openMigrated(dialect: Dialect): Promise<Database> {
+export async function openMigrated(dialect: Dialect, beforeMigrating?: BeforeMigrating): Promise<Database> {
   const db: Database = new Kysely({ dialect });
-  await migrate(db).catch(async (error: unknown) => {
+  try {
+    if (isPostgres(db)) await requireUnicode(db);
+    await beforeMigrating?.(db);
+    await migrate(db);
+    return db;
+  } catch (error) {
     await db.destroy();
     throw error;
-  });
-  return db;
+  }
 }
 
-export function openDatabase(settings: Settings): Promise<Database> {
-  mkdirSync(settings.dataDir, { recursive: true, mode: 0o700 });
-  return openMigrated(
-    settings.databaseUrl ? postgresDialect(settings.databaseUrl) : sqliteDialect(sqliteFileOf(settings)),
-  );
+export async function openDatabase(settings: Settings, beforeMigrating?: BeforeMigrating): Promise<Database> {
+  if (settings.databaseUrl) return openMigrated(postgresDialect(settings.databaseUrl), beforeMigrating);
+  makeDataFolder(settings);
+  return openMigrated(sqliteDialect(sqliteFileOf(settings)), beforeMigrating);
 }

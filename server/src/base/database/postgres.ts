@@ -1,4 +1,4 @@
-import { PostgresAdapter, PostgresDialect, type Dialect, type Kysely } from 'kysely';
+import { PostgresAdapter, PostgresDialect, sql, type Dialect, type Kysely } from 'kysely';
 import pg from 'pg';
 
 export function connectionTo(connectionString: string): pg.ClientConfig {
@@ -15,6 +15,17 @@ export function postgresDialect(url: string): Dialect {
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
   return new PostgresDialect({ pool });
+}
+
+/** Any other encoding refuses most of the world's names. SQL_ASCII stores bytes as they come, so it loses nothing. */
+export async function requireUnicode<Tables>(db: Kysely<Tables>): Promise<void> {
+  const { rows } = await sql<{ server_encoding: string }>`show server_encoding`.execute(db);
+  const encoding = rows[0]?.server_encoding;
+  if (encoding !== 'UTF8' && encoding !== 'SQL_ASCII')
+    throw new Error(
+      `DATABASE_URL: the database's encoding is ${encoding}, and must be UTF8. ` +
+        'Make one with "createdb -E UTF8 -T template0", and bring any data over with pg_dump and pg_restore.',
+    );
 }
 
 export function isPostgres<Tables>(db: Kysely<Tables>): boolean {

@@ -1,6 +1,6 @@
 import Sqlite from 'better-sqlite3';
 import {
-  sql,
+  Kysely,
   SqliteAdapter,
   SqliteDialect,
   type Dialect,
@@ -8,10 +8,11 @@ import {
   type SqliteStatement,
 } from 'kysely';
 import { closeSync, openSync } from 'node:fs';
-import { isPostgres } from './postgres';
 import type { Database } from './tables';
 
 const MAX_CACHED_STATEMENTS = 500;
+/** How long a write waits for another process's. */
+export const BUSY_WAIT_MS = 5000;
 
 // Without this, Kysely runs migrations outside a transaction, and a crash would leave half a schema.
 class TransactionalAdapter extends SqliteAdapter {
@@ -29,7 +30,7 @@ class TransactionalDialect extends SqliteDialect {
 export function sqliteDialect(file: string): Dialect {
   // SQLite gives its journal files the permissions of this one.
   closeSync(openSync(file, 'a', 0o600));
-  const connection = new Sqlite(file);
+  const connection = new Sqlite(file, { timeout: BUSY_WAIT_MS });
   connection.pragma('journal_mode = WAL');
   // In WAL mode the default does not sync on commit, so a power cut could lose an acknowledged write.
   connection.pragma('synchronous = FULL');
@@ -52,9 +53,10 @@ export function sqliteDialect(file: string): Dialect {
   return new TransactionalDialect({ database: { prepare, close: () => connection.close() } });
 }
 
-/** Overwrites the old copies of pages that the write-ahead log still holds. */
-export async function emptyJournal(db: Database): Promise<void> {
-  if (!isPostgres(db)) await sql`pragma wal_checkpoint(truncate)`.execute(db);
+/** Opens a file as it is, with no migration. If it is missing or damaged, its queries fail. */
+export function openReadOnly(file: string): Database {
+  const database = async (): Promise<Sqlite.Database> => new Sqlite(file, { readonly: true });
+  return new Kysely({ dialect: new SqliteDialect({ database }) });
 }
 
 /** Folds the write-ahead log into the file, which SQLite refuses while any other connection is open. */

@@ -1,57 +1,75 @@
-import { DAY_MS, isoOf } from '@wellness/core';
+import { DAY_MS, HOUR_MS } from '@wellness/core';
+import { sql } from 'kysely';
 import { existsSync } from 'node:fs';
-import { mkdir, readdir, rm } from 'node:fs/promises';
-import { join } from 'node:path';
-import { sqliteFileOf } from '../../base/database/openDatabase';
+import { rm, stat, statfs } from 'node:fs/promises';
+import { sqliteFileOf } from '../../base/database/dataFolder';
+import { needsUpgrade } from '../../base/database/migrate';
+import { openReadOnly } from '../../base/database/sqlite';
+import type { Database } from '../../base/database/tables';
 import type { Context } from '../../base/runtime/context';
 import type { Settings } from '../../base/settings';
+import { backupFolder, backupsAt, datedFile, type DatedFile, type FileKind } from './backupFiles';
 import { verifiedCopy } from './verifiedCopy';
-
-const KEPT_MS = 14 * DAY_MS;
-// If backups have been failing, the last good one stays for as long as the 30-day promise of erasure allows.
-const LAST_KEPT_MS = 28 * DAY_MS;
-
-export async function backupFolder({ dataDir }: Settings): Promise<string> {
-  const folder = join(dataDir, 'backups');
-  await mkdir(folder, { recursive: true, mode: 0o700 });
-  return folder;
-}
-
-export async function datedFile(
-  settings: Settings,
-  kind: 'backup' | 'replaced',
-  now: number,
-): Promise<string> {
-  return join(await backupFolder(settings), `${kind}-${isoOf(now).replaceAll(':', '.')}.sqlite`);
-}
-
-/** Newest first. */
-async function datedFiles(settings: Settings): Promise<{ path: string; isBackup: boolean; at: number }[]> {
-  const folder = await backupFolder(settings);
-  const files = (await readdir(folder)).map((name) => ({
-    path: join(folder, name),
-    isBackup: /^backup-.*\.sqlite$/.test(name),
-    at: Date.parse(name.replace(/^(?:backup|replaced)-(.{13})\.(..)\.(.{7})\.sqlite.*$|^.*$/, '$1:$2:$3')),
-  }));
-  return files.filter(({ at }) => !Number.isNaN(at)).sort((a, b) => b.at - a.at);
-}
 
 export async function backUp(settings: Settings, now: number, file?: string): Promise<string> {
   if (settings.databaseUrl) throw new Error('This backs up SQLite. Back up PostgreSQL with pg_dump.');
-  const target = file || (await datedFile(settings, 'backup', now));
+  const source = sqliteFileOf(settings);
+  const target = file || (await datedFile(settings, 'daily', now));
   if (existsSync(target)) throw new Error(`${target} already exists.`);
-  await verifiedCopy(sqliteFileOf(settings), target);
+  await verifiedCopy(source, target);
   return target;
 }
 
-export async function backUpDaily({ settings, now }: Context): Promise<void> {
-  const latest = (await datedFiles(settings)).find(({ isBackup }) => isBackup);
-  if (!settings.databaseUrl && now() - (latest?.at ?? 0) >= DAY_MS) await backUp(settings, now());
+/** Every write advances a change counter, and a restore sets a new epoch. Signing in does neither. */
+async function revisionOf(db: Database): Promise<string> {
+  const query = sql`select count(*), total("changeCounter"), max(epoch) from practitioners`;
+  return JSON.stringify((await query.execute(db)).rows);
 }
 
-export async function removeOldBackups({ settings, now }: Context): Promise<void> {
-  const files = await datedFiles(settings);
-  const latest = files.find(({ isBackup }) => isBackup);
-  for (const file of files)
-    if (now() - file.at >= (file === latest ? LAST_KEPT_MS : KEPT_MS)) await rm(file.path, { force: true });
+async function holdsEverything(backup: DatedFile | undefined, db: Database): Promise<boolean> {
+  if (!backup) return false;
+  const copy = openReadOnly(backup.path);
+  const revision = await revisionOf(copy).catch(() => 'unreadable');
+  await copy.destroy();
+  return revision === (await revisionOf(db));
+}
+
+/** A copy must leave as much free as it takes, so that bookings can still be saved. Old hourly copies give way. */
+async function makeRoom(settings: Settings, now: number): Promise<void> {
+  const needed = 2 * (await stat(sqliteFileOf(settings))).size;
+  const spare = (await backupsAt(settings, now)).slice(1).filter(({ kind }) => kind === 'hourly');
+  for (;;) {
+    const { bavail, bsize } = await statfs(await backupFolder(settings));
+    if (bavail * bsize >= needed) return;
+    const oldest = spare.pop();
+    if (!oldest) throw new Error(`A backup needs ${Math.ceil(needed / 1e6)} MB of free disk space.`);
+    await rm(oldest.path, { force: true });
+  }
+}
+
+async function backUpAs(kind: FileKind, settings: Settings, now: number): Promise<void> {
+  await makeRoom(settings, now);
+  await verifiedCopy(sqliteFileOf(settings), await datedFile(settings, kind, now));
+}
+
+/** Once a day, and in each hour in which there is something new. */
+export async function backUpWhenDue({ db, settings, now: clock }: Context): Promise<void> {
+  if (settings.databaseUrl) return;
+  const now = clock();
+  const backups = await backupsAt(settings, now);
+  if (!backups.some(({ kind, at }) => kind === 'daily' && now - at < DAY_MS))
+    return backUpAs('daily', settings, now);
+  const hourStart = now - (now % HOUR_MS);
+  if (backups.every(({ at }) => at < hourStart) && !(await holdsEverything(backups[0], db)))
+    await backUpAs('hourly', settings, now);
+}
+
+export async function backUpBeforeUpgrade(db: Database, settings: Settings, now: number): Promise<void> {
+  if (settings.databaseUrl || !(await needsUpgrade(db))) return;
+  // A migration that fails at every restart must not fill the disk with copies.
+  const [latest] = await backupsAt(settings, now);
+  if (latest?.kind === 'beforeUpgrade' && (await holdsEverything(latest, db))) return;
+  await backUpAs('beforeUpgrade', settings, now).catch(({ message }: Error) => {
+    throw new Error(`The database was not upgraded, since it could not be backed up first. ${message}`);
+  });
 }

@@ -1,7 +1,7 @@
 import { mkdir, readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Context } from '../../base/runtime/context';
-import { backupFolder } from './backUp';
+import { backupFolder } from './backupFiles';
 
 // An empty file per deleted account, named by its random id. It lives beside the backups, since a restore
 // must know of deletions made after the backup even when the database is gone.

@@ -1,100 +1,96 @@
-import { MINUTE_MS } from '@wellness/core';
-import Sqlite from 'better-sqlite3';
-import { sql } from 'kysely';
-import { existsSync } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
-import { dirname } from 'node:path';
-import { openDatabase, openMigrated, sqliteFileOf } from '../../base/database/openDatabase';
-import type { PractitionerRow } from '../../base/database/practitioners';
-import { requireUnused, sqliteDialect } from '../../base/database/sqlite';
-import type { Database } from '../../base/database/tables';
+import { constants, existsSync } from 'node:fs';
+import { chmod, copyFile, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { basename, dirname, join } from 'node:path';
+import { sqliteFileOf, withDataFolderLocked } from '../../base/database/dataFolder';
+import { openMigrated } from '../../base/database/openDatabase';
+import { openReadOnly, requireUnused, sqliteDialect } from '../../base/database/sqlite';
 import type { Settings } from '../../base/settings';
-import { backupFolder, datedFile } from './backUp';
-import { markedAccounts } from './erasedAccounts';
-import { verifiedCopy } from './verifiedCopy';
+import { backupFolder, datedFile } from './backupFiles';
+import { carryOver } from './carryOver';
+import { findLosses, type Losses } from './lostBookings';
+import { scrub } from './scrub';
+import { syncToDisk, verifiedCopy } from './verifiedCopy';
 
-type Account = Pick<PractitionerRow, 'id' | 'passwordHash'> &
-  Partial<Pick<PractitionerRow, 'deletionRequestedAt'>>;
+const stagedFileOf = (settings: Settings): string => `${sqliteFileOf(settings)}.restoring`;
 
-/** Removes what must not come back with old data. `later` are the accounts as they were just before the restore. */
-function scrub(restored: Database, now: number, erasedIds: string[], later: Account[] = []): Promise<void> {
-  return restored.transaction().execute(async (db) => {
-    for (const id of [
-      ...erasedIds,
-      ...later.filter((account) => account.deletionRequestedAt).map((account) => account.id),
-    ]) {
-      await db.deleteFrom('practitioners').where('id', '=', id).execute();
-    }
-    await db.deleteFrom('practitioners').where('deletionRequestedAt', 'is not', null).execute();
-    // A password may have been changed because someone else knew it.
-    for (const { id, passwordHash } of later)
-      await db.updateTable('practitioners').set({ passwordHash }).where('id', '=', id).execute();
-    for (const table of ['sessions', 'passwordResets', 'outbox'] as const)
-      await db.deleteFrom(table).execute();
-    await db.updateTable('practitioners').set({ epoch: crypto.randomUUID() }).execute();
-    const lead = sql`(select "reminderMinutes" from practitioners where id = "practitionerId") * ${sql.lit(MINUTE_MS)}`;
-    await db
-      .updateTable('appointments')
-      .set({ remindedFor: sql.ref('startsAt') })
-      .where('startsAt', '>', now)
-      .where(sql`"startsAt" - ${lead}`, '<=', now)
-      .execute();
-  });
+/** Removes what a restore leaves if it is interrupted, journals included. The folder must be locked. */
+export async function removeStagedFiles(settings: Settings): Promise<void> {
+  const prefix = basename(stagedFileOf(settings));
+  for (const name of await readdir(settings.dataDir))
+    if (name.startsWith(prefix)) await rm(join(settings.dataDir, name));
 }
 
-function accountsIn(file: string): Account[] | undefined {
-  const connection = new Sqlite(file, { readonly: true });
+interface Comparison {
+  /** What could not be taken from the replaced file. */
+  unread: string[];
+  losses?: Losses;
+}
+
+async function stage(settings: Settings, now: number, backup: string): Promise<Comparison> {
+  const staged = stagedFileOf(settings);
+  await verifiedCopy(backup, staged);
+  const db = await openMigrated(sqliteDialect(staged));
+  const replaced = openReadOnly(sqliteFileOf(settings));
   try {
-    return connection.prepare<[], Account>('select * from practitioners').all();
-  } catch {
-    return undefined;
+    const unread: string[] = [];
+    await scrub(db, {
+      settings,
+      now,
+      backupFolders: [await backupFolder(settings), dirname(backup)],
+      amend: async (restored) => unread.push(...(await carryOver(replaced, restored))),
+    }).finally(() => db.destroy());
+    return { unread, losses: await findLosses(replaced, staged).catch(() => undefined) };
   } finally {
-    connection.close();
+    await replaced.destroy();
   }
 }
 
-/** The backup is made ready beside the database, which is touched only once that has succeeded. */
+/** The old file is copied and not moved, so that the folder holds a whole database at every moment. */
+async function keepReplaced(settings: Settings, now: number): Promise<string> {
+  const [live, kept] = [sqliteFileOf(settings), await datedFile(settings, 'replaced', now)];
+  for (const suffix of ['', '-wal'].filter((each) => existsSync(live + each))) {
+    await copyFile(live + suffix, kept + suffix, constants.COPYFILE_FICLONE);
+    await chmod(kept + suffix, 0o600);
+    await syncToDisk(kept + suffix);
+  }
+  await syncToDisk(dirname(kept));
+  return `The file that it replaced is kept for 14 days as ${kept}.`;
+}
+
+/** Clients' details go into a private file, since what a command prints often ends up in a log. */
+async function reportLosses(settings: Settings, now: number, losses?: Losses): Promise<string> {
+  if (!losses)
+    return 'What was saved after the backup is lost, and cannot be listed. Tell every practitioner.';
+  if (losses.sections.length === 0) return 'No booking, client or note was lost.';
+  const file = await datedFile(settings, 'lostBookings', now);
+  await writeFile(file, `${losses.sections.join('\n\n')}\n`, { mode: 0o600, flush: true });
+  return `Bookings lost or changed back: ${losses.bookings}. Practitioners to tell: ${losses.sections.length}. What each lost is in ${file}, which names clients.`;
+}
+
+/** The backup is made ready beside the database, and takes its place in one step. */
+async function replaceDatabase(settings: Settings, now: number, backup: string): Promise<string> {
+  const live = sqliteFileOf(settings);
+  if (existsSync(live)) requireUnused(live);
+  await removeStagedFiles(settings);
+  const { unread, losses } = await stage(settings, now, backup);
+  const report = [
+    `Restored ${backup}. Everyone must sign in again.`,
+    existsSync(live) && (await keepReplaced(settings, now)),
+    unread.length > 0 &&
+      `The replaced file could not be read for ${unread.join(', ')}. Deletions were taken from the lists beside the backups.`,
+    await reportLosses(settings, now, losses),
+  ];
+  // A journal left behind by the old file would be replayed into the new one.
+  for (const suffix of ['-wal', '-shm', '-journal']) await rm(live + suffix, { force: true });
+  await rename(stagedFileOf(settings), live);
+  await syncToDisk(settings.dataDir);
+  return report.filter(Boolean).join('\n');
+}
+
 export async function restore(settings: Settings, now: number, backup: string): Promise<string> {
   if (settings.databaseUrl)
     throw new Error('This restores SQLite. For PostgreSQL use pg_restore, then after-restore.');
-  const live = sqliteFileOf(settings);
-  const hasLive = existsSync(live);
-  if (hasLive) requireUnused(live);
-  const later = hasLive ? accountsIn(live) : undefined;
-  const erasedIds = [
-    ...(await markedAccounts(await backupFolder(settings))),
-    ...(await markedAccounts(dirname(backup))),
-  ];
-
-  const staged = `${live}.restoring`;
-  try {
-    await verifiedCopy(backup, staged);
-    const db = await openMigrated(sqliteDialect(staged));
-    await scrub(db, now, erasedIds, later).finally(() => db.destroy());
-  } catch (error) {
-    await rm(staged, { force: true });
-    throw error;
-  }
-
-  const replaced = await datedFile(settings, 'replaced', now);
-  // A log left behind by the old file would be replayed into the new one.
-  for (const suffix of ['', '-wal', '-shm'])
-    if (existsSync(live + suffix)) await rename(live + suffix, replaced + suffix);
-  await rename(staged, live);
-  return [
-    `Restored ${backup}. Everyone must sign in again.`,
-    hasLive && `The file that it replaced is kept for 14 days as ${replaced}.`,
-    !later &&
-      'Passwords are those of the backup, since there was no readable database to take newer ones from.',
-  ]
-    .filter(Boolean)
-    .join('\n');
-}
-
-export async function afterPostgresRestore(settings: Settings, now: number): Promise<string> {
-  if (!settings.databaseUrl)
-    throw new Error('DATABASE_URL: must be set. For SQLite, restore does this by itself.');
-  const db = await openDatabase(settings);
-  await scrub(db, now, await markedAccounts(await backupFolder(settings))).finally(() => db.destroy());
-  return 'The database is ready to serve. Everyone must sign in again, with the password that they had at the backup.';
+  return withDataFolderLocked(settings, () =>
+    replaceDatabase(settings, now, backup).finally(() => removeStagedFiles(settings)),
+  );
 }

@@ -1,0 +1,83 @@
+import { existsSync } from 'node:fs';
+import { appendFile, open } from 'node:fs/promises';
+import { join } from 'node:path';
+import { emptyJournal } from '../../base/database/journal';
+import type { Database } from '../../base/database/tables';
+import type { Context } from '../../base/runtime/context';
+import type { Settings } from '../../base/settings';
+import { backupFolder } from './backupFiles';
+
+/** The records whose deletion outlasts a restore. A record that is removed for any other reason must not be listed. */
+export const ERASABLE = ['clients', 'progressNotes'] as const;
+
+export interface Erasure {
+  resource: (typeof ERASABLE)[number];
+  id: string;
+  practitionerId: string;
+}
+
+const ROWS_PER_STEP = 1000;
+
+// A line of ids per erasure. It lives beside the backups, since a restore needs it even when the database is gone.
+const listIn = (backups: string): string => join(backups, 'erased-records.txt');
+const lineOf = ({ resource, id, practitionerId }: Erasure): string => `${resource} ${id} ${practitionerId}`;
+const WHOLE_LINE = new RegExp(`^(${ERASABLE.join('|')}) \\S+ \\S{36}$`);
+
+async function linesIn(backups: string): Promise<Set<string>> {
+  const lines = new Set<string>();
+  if (existsSync(listIn(backups)))
+    for await (const line of (await open(listIn(backups))).readLines())
+      if (WHOLE_LINE.test(line)) lines.add(line);
+  return lines;
+}
+
+export async function listedErasures(backups: string): Promise<Erasure[]> {
+  return [...(await linesIn(backups))].map((line) => {
+    const [resource, id, practitionerId] = line.split(' ');
+    return { resource, id, practitionerId } as Erasure;
+  });
+}
+
+async function addToList(settings: Settings, erasures: Erasure[]): Promise<void> {
+  if (erasures.length === 0) return;
+  // The break comes first, so that a line which a crash cut short cannot spoil the next.
+  const lines = erasures.map((erasure) => `\n${lineOf(erasure)}`).join('');
+  await appendFile(listIn(await backupFolder(settings)), lines, { mode: 0o600, flush: true });
+}
+
+/** Call this once an erasure is committed. It never fails: `settleAllErasures` makes up for it. */
+export async function settleErasure({ db, settings }: Context, erasure: Erasure): Promise<void> {
+  await Promise.allSettled([addToList(settings, [erasure]), emptyJournal(db)]);
+}
+
+/** What a database has erased, in batches. */
+export async function* erasuresIn(db: Database): AsyncGenerator<Erasure[]> {
+  for (const resource of ERASABLE) {
+    for (let after: string | undefined = ''; after !== undefined;) {
+      const rows: Omit<Erasure, 'resource'>[] = await db
+        .selectFrom('deletions')
+        .select(['id', 'practitionerId'])
+        .where('resource', '=', resource)
+        .where('id', '>', after)
+        .orderBy('id')
+        .limit(ROWS_PER_STEP)
+        .execute();
+      yield rows.map((row) => ({ ...row, resource }));
+      after = rows[ROWS_PER_STEP - 1]?.id;
+    }
+  }
+}
+
+/** Catches up with erasures that a crash cut short, or that another process made. */
+export async function settleAllErasures(
+  { db, settings, heavyWork }: Context,
+  stopping: AbortSignal,
+): Promise<void> {
+  await emptyJournal(db);
+  const listed = await linesIn(await backupFolder(settings));
+  for await (const batch of erasuresIn(db)) {
+    const missing = batch.filter((erasure) => !listed.has(lineOf(erasure)));
+    await heavyWork.step('erasures', () => addToList(settings, missing));
+    stopping.throwIfAborted();
+  }
+}

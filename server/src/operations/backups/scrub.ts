@@ -1,0 +1,62 @@
+import { MINUTE_MS } from '@wellness/core';
+import { sql } from 'kysely';
+import type { Database } from '../../base/database/tables';
+import { ChangeFeed } from '../../base/runtime/changeFeed';
+import type { Context } from '../../base/runtime/context';
+import { HeavyWork } from '../../base/runtime/heavyWork';
+import type { Settings } from '../../base/settings';
+import { followUp } from '../../messages/followUp';
+import { eraseAccountsAgain, eraseRecordsAgain } from './eraseAgain';
+import { markedAccounts } from './erasedAccounts';
+import { listedErasures } from './erasedRecords';
+
+/** Lets restored data be changed by the server's own operations, with nobody listening and nothing sent. */
+function contextFor(db: Database, settings: Settings, now: number): Context {
+  return {
+    db,
+    settings,
+    now: () => now,
+    changes: new ChangeFeed(),
+    heavyWork: new HeavyWork(),
+    followUp,
+    mailer: () => Promise.reject(new Error('A restore sends no mail.')),
+    publicUrl: () => settings.publicUrl ?? '',
+    wakeOutbox: () => {},
+  };
+}
+
+function endSignInsAndMessages(restored: Database, now: number): Promise<void> {
+  return restored.transaction().execute(async (db) => {
+    for (const table of ['sessions', 'passwordResets', 'outbox'] as const)
+      await db.deleteFrom(table).execute();
+    await db.updateTable('practitioners').set({ epoch: crypto.randomUUID() }).execute();
+    const lead = sql`(select "reminderMinutes" from practitioners where id = "practitionerId") * ${sql.lit(MINUTE_MS)}`;
+    await db
+      .updateTable('appointments')
+      .set({ remindedFor: sql.ref('startsAt') })
+      .where('startsAt', '>', now)
+      .where(sql`"startsAt" - ${lead}`, '<=', now)
+      .execute();
+  });
+}
+
+interface Scrubbing {
+  settings: Settings;
+  now: number;
+  /** The folders whose lists say what has been erased. */
+  backupFolders: string[];
+  /** Runs before messages are dropped, so none that it causes is sent. */
+  amend?: (restored: Context) => Promise<unknown>;
+}
+
+/** Removes what must not come back with old data. It can be repeated. */
+export async function scrub(db: Database, { settings, now, backupFolders, amend }: Scrubbing): Promise<void> {
+  const restored = contextFor(db, settings, now);
+  await db.deleteFrom('practitioners').where('deletionRequestedAt', 'is not', null).execute();
+  for (const folder of backupFolders) {
+    await eraseAccountsAgain(restored, await markedAccounts(folder));
+    await eraseRecordsAgain(restored, await listedErasures(folder));
+  }
+  await amend?.(restored);
+  await endSignInsAndMessages(db, now);
+}

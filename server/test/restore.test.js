@@ -1,0 +1,212 @@
+import { DAY_MS, routes } from '@wellness/core';
+import { appendFileSync, cpSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
+import { backUp } from '../src/operations/backups/backUp';
+import { listedErasures } from '../src/operations/backups/erasedRecords';
+import { restore } from '../src/operations/backups/restore';
+import { newPractice, ONLINE, PASSWORD } from './support/apiClient';
+import { addFormerClient, furnishPractice } from './support/routeExamples';
+import { everyRow, monday, SQLITE, startPractice, startServer, temporaryFolder } from './support/testServer';
+
+const start = () => startPractice({ ...ONLINE, server: { env: SQLITE } });
+const restart = ({ dataDir }) => startServer({ env: { ...SQLITE, DATA_DIR: dataDir } });
+const filesIn = ({ dataDir }, kind) =>
+  readdirSync(join(dataDir, 'backups')).filter((name) => name.startsWith(kind));
+const liveFile = ({ dataDir }) => join(dataDir, 'practice.sqlite');
+const erasedList = ({ dataDir }) => join(dataDir, 'backups', 'erased-records.txt');
+
+test('a restore brings back the records, and not sign-ins, old passwords or sent mail', async () => {
+  const { api, settings, clock, bookOnline, newMail, email, stop } = await start();
+  const kept = await bookOnline(monday('10:00'));
+  const backup = await backUp(settings, clock.now);
+  const { cursor } = await api.sync();
+  await bookOnline(monday('12:00'));
+  await api.changePassword({ currentPassword: PASSWORD, password: 'cedar and sage' });
+  await newMail();
+  await expect(restore(settings, clock.now, backup)).rejects.toThrow(/Stop the server/);
+  await stop();
+  await restore(settings, clock.now, backup);
+
+  const after = await restart(settings);
+  expect(await after.newMail()).toEqual([]);
+  expect((await after.anonymous.as(api.tokens).sync()).status).toBe(401);
+  expect((await after.anonymous.login({ email, password: PASSWORD })).status).toBe(401);
+  const again = after.anonymous.as(await after.anonymous.login({ email, password: 'cedar and sage' }));
+  expect(await again.sync({ cursor })).toMatchObject({
+    reset: true,
+    changes: { appointments: [{ id: kept.id }] },
+  });
+
+  await after.stop();
+  await restore(settings, clock.now + 1, join(settings.dataDir, 'backups', filesIn(settings, 'replaced')[0]));
+  expect(await (await restart(settings)).db.selectFrom('appointments').select('id').execute()).toHaveLength(
+    2,
+  );
+});
+
+test('a deleted account stays deleted, even when the database was destroyed', async () => {
+  const { api, anonymous, settings, clock, email, stop } = await start();
+  const staying = await newPractice(anonymous);
+  const backup = await backUp(settings, clock.now);
+  await api.deleteAccount({ email });
+  await stop();
+  const live = liveFile(settings);
+  writeFileSync(live, 'wreckage '.repeat(1000));
+  await restore(settings, clock.now, backup);
+  expect(readFileSync(live).includes(email)).toBe(false);
+  expect(await (await restart(settings)).db.selectFrom('practitioners').select('email').execute()).toEqual([
+    { email: staying.email },
+  ]);
+});
+
+test.each([
+  ['cut short', (bytes) => bytes.subarray(0, bytes.length / 2)],
+  ['empty', () => ''],
+])('a backup that is %s is refused, and nothing changes', async (_, spoil) => {
+  const { api, settings, clock, stop, client } = await start();
+  const backup = await backUp(settings, clock.now);
+  await stop();
+  writeFileSync(backup, spoil(readFileSync(backup)));
+  await expect(restore(settings, clock.now, backup)).rejects.toThrow(/could not be copied/);
+  expect(await (await restart(settings)).anonymous.as(api.tokens).getClient(client)).toEqual(client);
+});
+
+test.each([
+  ['the database is destroyed', (settings) => writeFileSync(liveFile(settings), 'wreckage '.repeat(1000))],
+  ['the database is missing', (settings) => rmSync(liveFile(settings))],
+  ['the list of erasures is missing', (settings) => rmSync(erasedList(settings))],
+])('deleted clients and notes stay deleted when %s', async (_, damage) => {
+  const practice = await start();
+  const { api, client, settings, clock, email, book, stop } = practice;
+  const former = await addFormerClient(practice, 'Quillon');
+  const upcoming = await book(monday('15:00'), { clientId: former.clientId, practitionerNote: 'Quillon' });
+  const write = (body, id) => ({ id, clientId: client.id, body });
+  const [kept, deleted] = [await api.createNote(write('Kept')), await api.createNote(write('Sciatica'))];
+  const backup = await backUp(settings, clock.now);
+  const newer = await api.createNote(write('Newer than the backup'));
+  for (const note of [deleted, newer]) await api.deleteNote(note);
+  await api.setAppointmentStatus({ id: upcoming.id, version: 1, status: 'cancelled' });
+  await api.deleteClient({ id: former.clientId });
+  await stop();
+  expect(readFileSync(erasedList(settings), 'utf8')).toMatch(/^(\n\w+ [\da-f-]{36} [\da-f-]{36})+$/);
+  damage(settings);
+  await restore(settings, clock.now, backup);
+
+  expect(readFileSync(liveFile(settings), 'latin1')).not.toMatch(/Quillon|Sciatica/i);
+  const after = await restart(settings);
+  expect(JSON.stringify({ ...(await everyRow(after.db)), deletions: [] })).not.toMatch(former.traces);
+  expect(await after.newMail()).toEqual([]);
+  const again = after.anonymous.as(await after.anonymous.login({ email, password: PASSWORD }));
+  expect(await again.getAppointment(upcoming)).toMatchObject({ status: 'cancelled', clientId: null });
+  expect((await again.createNote(write('Sent again', newer.id))).fields).toHaveProperty('id');
+  expect((await again.listNotes({ clientId: client.id })).items).toMatchObject([{ id: kept.id }]);
+  expect((await again.getClient(client)).noteCount).toBe(1);
+});
+
+test('a copy of the backups folder carries the erasures to a new machine', async () => {
+  const { api, client, settings, clock } = await start();
+  await backUp(settings, clock.now);
+  await api.deleteClient(client);
+  const [copy, fresh] = [temporaryFolder(), { ...settings, dataDir: join(temporaryFolder(), 'data') }];
+  cpSync(join(settings.dataDir, 'backups'), copy, { recursive: true });
+  expect(await restore(fresh, clock.now, join(copy, filesIn(settings, 'backup')[0]))).toMatch(
+    /cannot be listed/,
+  );
+  expect((await everyRow((await restart(fresh)).db)).clients).toEqual([]);
+});
+
+test('an erasure whose line a crash cut short is listed by the next round, once', async () => {
+  const { server, api, client, settings, practitioner } = await startPractice();
+  await api.deleteClient(client);
+  writeFileSync(erasedList(settings), readFileSync(erasedList(settings), 'utf8').slice(0, -5));
+  for (let round = 0; round < 2; round++) await server.jobs.runAll();
+  expect(await listedErasures(join(settings.dataDir, 'backups'))).toEqual([
+    { resource: 'clients', id: client.id, practitionerId: practitioner.id },
+  ]);
+  expect(readFileSync(erasedList(settings), 'utf8').split(practitioner.id)).toHaveLength(2);
+});
+
+// A restore would erase a client that was only merged away, with all their notes.
+test.each(Object.keys(routes).filter((name) => routes[name].method !== 'GET'))(
+  '%s is listed as an erasure only if it is one',
+  async (name) => {
+    const { server, anonymous, settings } = await startServer();
+    const { api, examples } = await furnishPractice(anonymous, 'Mine');
+    await api[name](examples[name]);
+    await server.jobs.runAll();
+    const listed = await listedErasures(join(settings.dataDir, 'backups'));
+    expect(listed.length > 0).toBe(['deleteClient', 'deleteNote'].includes(name));
+  },
+);
+
+test('a link that was revoked stays revoked, and others still work', async () => {
+  const { api, client, settings, clock, bookOnline, stop } = await start();
+  const [revoked, working] = [await bookOnline(monday('10:00')), await bookOnline(monday('12:00'))];
+  const backup = await backUp(settings, clock.now);
+  await api.updateAppointment({ id: revoked.id, version: 1, clientId: client.id });
+  await stop();
+  await restore(settings, clock.now, backup);
+  const { anonymous } = await restart(settings);
+  expect((await anonymous.getBooking(revoked)).status).toBe(404);
+  expect((await anonymous.getBooking(working)).status).toBe('requested');
+});
+
+test('what was lost is listed by practitioner in a private file, which expires', async () => {
+  const practice = await start();
+  const { api, anonymous, client, settings, clock, email, book, bookOnline, stop } = practice;
+  await newPractice(anonymous);
+  await book(monday('09:00'));
+  const [moved, cancelled] = [await book(monday('10:00')), await book(monday('11:00'))];
+  const backup = await backUp(settings, clock.now);
+  await api.updateAppointment({ id: moved.id, version: 1, startsAt: monday('14:00') });
+  await api.setAppointmentStatus({ id: cancelled.id, version: 1, status: 'cancelled' });
+  await bookOnline(monday('16:00'));
+  await api.createNote({ clientId: client.id, body: 'Sciatica' });
+  await api.deleteClient({ id: (await addFormerClient(practice, 'Quillon')).clientId });
+  const newcomer = await newPractice(anonymous);
+  await stop();
+
+  const printed = await restore(settings, clock.now, backup);
+  const file = join(settings.dataDir, 'backups', filesIn(settings, 'lost-bookings')[0]);
+  expect(printed).toContain(`changed back: 3. Practitioners to tell: 2. What each lost is in ${file}`);
+  expect(printed).not.toMatch(/Zoë|Lind|@/);
+  expect(statSync(file).mode & 0o777).toBe(0o600);
+  const text = readFileSync(file, 'utf8').replace(/Monday,? 10 June 2030 at /g, '');
+  expect(text.trim().split('\n\n').sort()).toEqual(
+    [
+      `Maya Okafor <${email}> (Europe/London)
+Lost: bookings made or changed 3, clients added 1, notes written or changed 1
+- Was: 11:00, cancelled, Deep tissue, Zoë Álvarez, +1 (202) 555-0143
+  Now: 11:00, confirmed, Deep tissue, Zoë Álvarez
+- Was: 14:00, confirmed, Deep tissue, Zoë Álvarez, +1 (202) 555-0143
+  Now: 10:00, confirmed, Deep tissue, Zoë Álvarez
+- Was: 16:00, requested, Deep tissue, Mara Lind, lind@example.com
+  Now: missing`,
+      `Maya Okafor <${newcomer.email}> (Europe/London)
+This account is newer than the backup, and must be created again.
+Lost: bookings made or changed 0, clients added 1, notes written or changed 0`,
+    ].sort(),
+  );
+
+  const after = await restart(settings);
+  after.clock.now += 14 * DAY_MS;
+  await after.server.jobs.runAll();
+  expect([...filesIn(settings, 'lost'), ...filesIn(settings, 'replaced')]).toEqual([]);
+});
+
+test('the files of an interrupted restore do not reach the next', async () => {
+  const { api, settings, clock, stop, client } = await start();
+  const backup = await backUp(settings, clock.now);
+  await api.updateClient({ id: client.id, fullName: 'From another restore' });
+  for (const suffix of ['', '-wal', '-shm'])
+    cpSync(liveFile(settings) + suffix, `${liveFile(settings)}.restoring${suffix}`);
+  for (const suffix of ['.part', '.part-journal'])
+    appendFileSync(`${liveFile(settings)}.restoring${suffix}`, 'half');
+  await stop();
+  expect(await restore(settings, clock.now, backup)).toContain('No booking, client or note was lost.');
+  expect(readdirSync(settings.dataDir).sort()).toEqual(['backups', 'lock', 'practice.sqlite']);
+  expect((await everyRow((await restart(settings)).db)).clients).toMatchObject([
+    { fullName: client.fullName },
+  ]);
+});
