@@ -6,6 +6,7 @@ import { afterPostgresRestore } from './operations/backups/afterPostgresRestore'
 import { backUp } from './operations/backups/backUp';
 import { restore } from './operations/backups/restore';
 import { moveToPostgres } from './operations/moveToPostgres';
+import { printResetLink } from './operations/resetLinkCommand';
 import { serve } from './serve';
 
 const HELP = `Usage: wellness-server [command]
@@ -16,6 +17,7 @@ const HELP = `Usage: wellness-server [command]
   move-to-postgres    Copy the SQLite database into the empty database at DATABASE_URL
   after-restore       Make a restored PostgreSQL database safe to serve
     --force           Even though the DATA_DIR that its server used is lost
+  reset-link <email>  Print a link with which that account's owner sets a new password
   --help, --version
 
 Settings come from the environment. See docs/hosting.md.
@@ -32,33 +34,34 @@ Settings come from the environment. See docs/hosting.md.
   LOG_LEVEL           debug, info, warn, error or silent`;
 
 interface Command {
-  /** How many file names it may be given. */
-  files: number[];
+  /** How many arguments it may be given. */
+  operands: number[];
   takesForce?: true;
-  run: (settings: Settings, file: string, force?: boolean) => Promise<string>;
+  run: (settings: Settings, operand: string, force?: boolean) => Promise<string>;
 }
 
 const COMMANDS = new Map<string, Command>([
   [
     'serve',
     {
-      files: [0],
+      operands: [0],
       run: async (settings) => `Ready at ${await serve(settings, join(import.meta.dirname, 'web'))}`,
     },
   ],
   [
     'backup',
     {
-      files: [0, 1],
+      operands: [0, 1],
       run: async (settings, file) => `Wrote and verified ${await backUp(settings, Date.now(), file)}`,
     },
   ],
-  ['restore', { files: [1], run: (settings, file) => restore(settings, Date.now(), file) }],
-  ['move-to-postgres', { files: [0], run: (settings) => moveToPostgres(settings, Date.now()) }],
+  ['restore', { operands: [1], run: (settings, file) => restore(settings, Date.now(), file) }],
+  ['reset-link', { operands: [1], run: printResetLink }],
+  ['move-to-postgres', { operands: [0], run: (settings) => moveToPostgres(settings, Date.now()) }],
   [
     'after-restore',
     {
-      files: [0],
+      operands: [0],
       takesForce: true,
       run: (settings, _, force) => afterPostgresRestore(settings, Date.now(), force),
     },
@@ -74,12 +77,12 @@ async function main(): Promise<string> {
   const { values, positionals } = parseArgs({ options, allowPositionals: true });
   if (values.help) return HELP;
   if (values.version) return version;
-  const [name = 'serve', ...files] = positionals;
+  const [name = 'serve', ...operands] = positionals;
   const command = COMMANDS.get(name);
-  if (!command?.files.includes(files.length))
+  if (!command?.operands.includes(operands.length))
     throw new Error(`"${positionals.join(' ')}" is not a complete command. See --help.`);
   if (values.force && !command.takesForce) throw new Error(`${name} does not take --force. See --help.`);
-  return command.run(readSettings(process.env), files[0] ?? '', values.force);
+  return command.run(readSettings(process.env), operands[0] ?? '', values.force);
 }
 
 try {

@@ -16,6 +16,7 @@ export const clientMailRecord = stamped.extend({
       'no_mail_server',
       'outdated',
       'not_wanted',
+      'restored',
     ])
     .nullable()
     .describe('Why it waits, failed or was skipped.'),

@@ -1,5 +1,5 @@
 import { integer, text, type RowOf } from '../base/database/columns';
-import { declareTable, type Database } from '../base/database/tables';
+import { declareTable, type Database, type Scope } from '../base/database/tables';
 import { notFound } from '../base/refusal';
 import type { Write } from '../base/runtime/writePractice';
 import { hashToken, newToken } from '../base/secrets';
@@ -52,13 +52,13 @@ export async function getLink(db: Database, token: string): Promise<LinkRow> {
 }
 
 /** For an appointment that goes to another client: its links end, and what the first one typed goes. */
-export async function revokeLinksOf({ db }: Write, appointmentId: string): Promise<void> {
+export async function revokeLinksOf({ db }: Scope, appointmentId: string): Promise<void> {
   for (const table of ['manageTokens', 'onlineBookings'] as const)
     await db.deleteFrom(table).where('appointmentId', '=', appointmentId).execute();
 }
 
 /** For a client whose address is replaced, since the old mailbox may be a stranger's. */
-export async function revokeMailedLinks({ db }: Write, clientId: string): Promise<void> {
+export async function revokeMailedLinks({ db }: Scope, clientId: string): Promise<void> {
   await db
     .deleteFrom('manageTokens')
     .where('clientId', '=', clientId)

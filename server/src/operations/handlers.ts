@@ -4,7 +4,7 @@ import type { Handlers } from '../base/http/handler';
 import { invalid } from '../base/refusal';
 import { writePractice } from '../base/runtime/writePractice';
 import { reserveSlug } from '../practice/slug';
-import { noteHandlers } from '../records/noteHandlers';
+import { deleteNote } from '../records/notes';
 import { markClosedAccounts } from './backups/erasedAccounts';
 import { settleErasure } from './backups/erasedRecords';
 import { cancelUpcomingOfClosed } from './eraseAccounts';
@@ -16,10 +16,10 @@ export const operationHandlers = {
     await settleErasure(context, { resource: 'clients', id, practitionerId });
   },
 
-  // Takes the place of the notes' own handler, whose floor knows nothing of backups.
+  // Here and not with the notes, whose floor knows nothing of backups.
   async deleteNote(call) {
     const { context, practitionerId, params } = call;
-    await noteHandlers.deleteNote(call);
+    await writePractice(call, (write) => deleteNote(write, call.params.id));
     await settleErasure(context, { resource: 'progressNotes', id: params.id, practitionerId });
   },
 

@@ -24,16 +24,6 @@ async function addNote(
   return notes.insert(write, { clientId, appointmentId, body, createdAt: writtenAt }, id);
 }
 
-async function deleteNote(write: Write, id: string): Promise<void> {
-  const { clientId } = await notes.get(write, id);
-  await notes.remove(write, id);
-  const client = await clients.get(write, clientId);
-  await clients.update(write, client, { noteCount: client.noteCount - 1 });
-  // The note that is now the latest may be too old for devices to hold. A new stamp sends it to them.
-  const [latest] = await notesBefore(write.db, clientId, LIST_END, 1);
-  if (latest) await notes.update(write, latest, {});
-}
-
 export const noteHandlers = {
   async listNotes(call) {
     const { id: clientId } = await clients.referencedBy('clientId', call, call.query.clientId);
@@ -52,6 +42,4 @@ export const noteHandlers = {
       const note = await notes.get(write, call.params.id, call.body.version);
       return notes.recordOf(await notes.revise(write, note, call.body));
     }),
-
-  deleteNote: (call) => writePractice(call, (write) => deleteNote(write, call.params.id)),
 } satisfies Partial<Handlers>;

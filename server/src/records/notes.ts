@@ -1,9 +1,10 @@
 import { isoOf } from '@wellness/core';
 import { initially, integer, nullable, text } from '../base/database/columns';
-import { rowsAfter, type Position } from '../base/database/paging';
+import { LIST_END, rowsAfter, type Position } from '../base/database/paging';
 import type { Database } from '../base/database/tables';
 import type { Write } from '../base/runtime/writePractice';
 import { SyncedTable, type SyncedRow } from '../base/synced/syncedTable';
+import { clients } from '../clients/clients';
 import type { AppointmentRow } from '../schedule/appointments';
 
 const columns = {
@@ -59,4 +60,14 @@ export async function detachNotes(write: Write, { id, clientId }: AppointmentRow
     .where('appointmentId', '=', id)
     .execute();
   for (const note of attached) await notes.update(write, note, { appointmentId: null });
+}
+
+export async function deleteNote(write: Write, id: string): Promise<void> {
+  const { clientId } = await notes.get(write, id);
+  await notes.remove(write, id);
+  const client = await clients.get(write, clientId);
+  await clients.update(write, client, { noteCount: client.noteCount - 1 });
+  // The note that is now the latest may be too old for devices to hold. A new stamp sends it to them.
+  const [latest] = await notesBefore(write.db, clientId, LIST_END, 1);
+  if (latest) await notes.update(write, latest, {});
 }

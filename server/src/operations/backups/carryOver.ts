@@ -1,6 +1,9 @@
+import { practitionersWithEmail } from '../../accounts/practitioners';
 import type { Database } from '../../base/database/tables';
 import type { Context } from '../../base/runtime/context';
-import { revokeOnlineBooking } from '../../messages/onlineBookings';
+import { clients } from '../../clients/clients';
+import { revokeLinksOf, revokeMailedLinks } from '../../messages/links';
+import { appointments } from '../../schedule/appointments';
 import { eraseAccountsAgain, eraseRecordsAgain } from './eraseAgain';
 import { erasuresIn, type Erasure } from './erasedRecords';
 
@@ -39,13 +42,29 @@ const STEPS = [
     },
     apply: eraseRecordsAgain,
   }),
-  // A password may have been changed because someone else knew it.
+  // A password may have been changed because someone else knew it, and an email because it was someone else's.
   step({
-    what: 'newer passwords',
-    read: (replaced) => replaced.selectFrom('practitioners').select(['id', 'passwordHash']).execute(),
+    what: 'newer passwords and emails',
+    read: (replaced) => replaced.selectFrom('practitioners').selectAll().execute(),
     async apply({ db }, rows) {
-      for (const { id, passwordHash } of rows)
-        await db.updateTable('practitioners').set({ passwordHash }).where('id', '=', id).execute();
+      for (const { id, passwordHash, email, emailConfirmed } of rows) {
+        const account = db.updateTable('practitioners').where('id', '=', id);
+        await account.set({ passwordHash }).execute();
+        const isFree = (await practitionersWithEmail(db, email)).every((holder) => holder.id === id);
+        if (isFree) await account.set({ email, emailConfirmed }).execute();
+      }
+    },
+  }),
+  step({
+    what: 'clients’ corrected emails and opt-outs',
+    read: (replaced) => replaced.selectFrom('clients').selectAll().where('version', '>', 1).execute(),
+    async apply({ db }, rows) {
+      for (const { id, practitionerId, version, email, messages } of rows) {
+        const older = await clients.find({ db, practitionerId }, id);
+        if (!older || older.version >= version) continue;
+        await db.updateTable('clients').set({ email, messages }).where('id', '=', id).execute();
+        if (email !== older.email) await revokeMailedLinks({ db, practitionerId }, id);
+      }
     },
   }),
   step({
@@ -53,12 +72,15 @@ const STEPS = [
     read: (replaced) =>
       replaced
         .selectFrom('appointments')
-        .select(['id', 'practitionerId'])
-        .where('source', '=', 'platform')
-        .where('id', 'not in', replaced.selectFrom('onlineBookings').select('appointmentId'))
+        .select(['id', 'practitionerId', 'clientId', 'version'])
+        .where('version', '>', 1)
         .execute(),
     async apply({ db }, rows) {
-      for (const { id, practitionerId } of rows) await revokeOnlineBooking({ db, practitionerId }, id);
+      for (const { id, practitionerId, clientId, version } of rows) {
+        const older = await appointments.find({ db, practitionerId }, id);
+        if (older && older.version < version && older.clientId !== clientId)
+          await revokeLinksOf({ db, practitionerId }, id);
+      }
     },
   }),
 ];

@@ -1,10 +1,9 @@
-import type { Call } from '../../base/http/handler';
 import type { Context } from '../../base/runtime/context';
 import { writePractice } from '../../base/runtime/writePractice';
 import { recordDeletions, wasDeleted } from '../../base/synced/deletions';
 import { clients } from '../../clients/clients';
-import { noteHandlers } from '../../records/noteHandlers';
-import { notes } from '../../records/notes';
+import { reserveSlug } from '../../practice/slug';
+import { deleteNote, notes } from '../../records/notes';
 import { appointments, upcomingAppointments } from '../../schedule/appointments';
 import { changeStatus } from '../../schedule/changeStatus';
 import { eraseClient } from '../eraseClient';
@@ -24,7 +23,7 @@ const ERASERS = {
   progressNotes: {
     table: notes,
     erase: (context: Context, { practitionerId, id }: Erasure) =>
-      noteHandlers.deleteNote({ context, practitionerId, params: { id } } as Call<'deleteNote'>),
+      writePractice({ context, practitionerId }, (write) => deleteNote(write, id)),
   },
 };
 
@@ -44,5 +43,13 @@ export async function eraseRecordsAgain(context: Context, erasures: Erasure[]): 
 }
 
 export async function eraseAccountsAgain({ db }: Context, ids: string[]): Promise<void> {
-  for (const id of ids) await db.deleteFrom('practitioners').where('id', '=', id).execute();
+  for (const id of ids) {
+    const account = await db
+      .selectFrom('practitioners')
+      .select('bookingSlug')
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (account) await reserveSlug({ db, practitionerId: id }, account.bookingSlug);
+    await db.deleteFrom('practitioners').where('id', '=', id).execute();
+  }
 }

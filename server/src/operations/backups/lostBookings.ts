@@ -1,6 +1,6 @@
+import { PLAIN_LOCALE, wordMoment } from '@wellness/core';
 import { sql } from 'kysely';
 import type { Database } from '../../base/database/tables';
-import { describeMoment } from '../../messages/wording';
 
 interface Practice {
   id: string;
@@ -52,7 +52,7 @@ const bookingsOf = (practitionerId: string) => sql<LostBooking>`
 
 function describeBooking(booking: LostBooking, timeZone: string): string {
   const visit = (start: number, ...details: (string | null)[]): string =>
-    [describeMoment(start, timeZone), ...details].filter(Boolean).join(', ');
+    [wordMoment(start, { timeZone: timeZone, locale: PLAIN_LOCALE }), ...details].filter(Boolean).join(', ');
   const { startsAt, status, service, client, phone, email, restoredStart } = booking;
   const restored =
     restoredStart === null

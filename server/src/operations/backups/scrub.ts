@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '@wellness/core';
 import { sql } from 'kysely';
 import type { Database } from '../../base/database/tables';
 import { ChangeFeed } from '../../base/runtime/changeFeed';
@@ -6,6 +5,7 @@ import type { Context } from '../../base/runtime/context';
 import { HeavyWork } from '../../base/runtime/heavyWork';
 import type { Settings } from '../../base/settings';
 import { followUp } from '../../messages/followUp';
+import { skipPassedReminders } from '../../messages/reminders';
 import { eraseAccountsAgain, eraseRecordsAgain } from './eraseAgain';
 import { markedAccounts } from './erasedAccounts';
 import { listedErasures } from './erasedRecords';
@@ -30,13 +30,12 @@ function endSignInsAndMessages(restored: Database, now: number): Promise<void> {
     for (const table of ['sessions', 'passwordResets', 'outbox'] as const)
       await db.deleteFrom(table).execute();
     await db.updateTable('practitioners').set({ epoch: crypto.randomUUID() }).execute();
-    const lead = sql`(select "reminderMinutes" from practitioners where id = "practitionerId") * ${sql.lit(MINUTE_MS)}`;
     await db
-      .updateTable('appointments')
-      .set({ remindedFor: sql.ref('startsAt') })
-      .where('startsAt', '>', now)
-      .where(sql`"startsAt" - ${lead}`, '<=', now)
+      .updateTable('clientMails')
+      .set({ status: 'failed', reason: 'restored' })
+      .where('status', '=', 'waiting')
       .execute();
+    await skipPassedReminders(db, now, sql`true`);
   });
 }
 
