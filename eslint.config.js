@@ -37,6 +37,7 @@ const COMPONENT_FLOORS = [
   'frame',
   'forms',
   'calendar',
+  'places',
   'services',
   'notes',
   'clients',

@@ -7,6 +7,7 @@ const COMPILED = [
   '@expo',
   '@react-navigation',
   'react-error-boundary',
+  'uqr',
   'react-redux',
   'immer',
   '@reduxjs',

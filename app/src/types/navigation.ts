@@ -32,6 +32,12 @@ export type StackParams = {
   EditTimeOff: { id: string };
   Notifications: undefined;
   OnlineBooking: undefined;
+  BookingLink: undefined;
+  BookingRules: undefined;
+  ClientMessages: undefined;
+  Places: undefined;
+  NewPlace: undefined;
+  EditPlace: { id: string };
   Profile: undefined;
   Email: undefined;
   ChangeEmail: undefined;

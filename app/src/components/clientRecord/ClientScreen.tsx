@@ -46,7 +46,10 @@ export function ClientScreen({ navigation, route }: ScreenProps<'Client'>): Reac
           <Card>
             <Detail label="Preferences" value={preferences} />
             <Detail label="Phone" value={phone} />
-            <Detail label="Email" value={email} />
+            <Detail
+              label={client.messages ? 'Email' : 'Email (gets no emails about appointments)'}
+              value={email}
+            />
             <Detail label="Date of birth" value={birthDate && formatDate(birthDate)} />
           </Card>
         )}

@@ -11,8 +11,10 @@ import { useLeaveGuard } from '../frame/LeaveGuard';
 import { MissingScreen } from '../frame/screens';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
 import { PickerField } from '../ui/PickerField';
 import { TextField } from '../ui/TextField';
+import { Toggle } from '../ui/Toggle';
 import { ContactFields } from './ContactFields';
 import { useClientForm } from './useClientForm';
 
@@ -29,6 +31,25 @@ function ClientEditor({ client, onSaved, children }: Props): ReactNode {
     <FormScreen title={client ? 'Edit client' : 'New client'} form={form} submitLabel="Save">
       <Column gap="lg">
         <ContactFields form={form} isNew={!client} />
+        {client?.email && form.values.email.trim().toLowerCase() !== client.email ? (
+          <Notice
+            tone="info"
+            icon="info"
+            message={`Booking links that were emailed to ${client.email} will stop working.`}
+          />
+        ) : null}
+        {form.values.email !== '' && (
+          <Toggle
+            label="Email about appointments"
+            hint={
+              client?.messages === false
+                ? 'You or the client turned this off. Ask them before turning it on.'
+                : 'Confirmations, changes and reminders.'
+            }
+            value={form.values.messages}
+            onChange={(messages) => form.set({ messages })}
+          />
+        )}
         <Row style={{ alignItems: 'flex-end' }}>
           <PickerField
             grow

@@ -4,17 +4,20 @@ import { formatDate } from '../../utils/format/dates';
 import { usePracticeClock } from '../calendar/usePracticeClock';
 import { useRecordForm, type RecordForm } from '../forms/useRecordForm';
 
-type ClientValues = Record<'fullName' | 'phone' | 'email' | 'birthDate' | 'preferences', string>;
+type ClientValues = Record<'fullName' | 'phone' | 'email' | 'birthDate' | 'preferences', string> & {
+  messages: boolean;
+};
 export type ClientForm = RecordForm<ClientValues>;
 
 export function clientValuesOf(client: Client | undefined): ClientValues {
-  const { fullName = '', phone, email, birthDate, preferences } = client ?? {};
+  const { fullName = '', phone, email, birthDate, preferences, messages = true } = client ?? {};
   return {
     fullName,
     phone: phone ?? '',
     email: email ?? '',
     birthDate: birthDate ?? '',
     preferences: preferences ?? '',
+    messages,
   };
 }
 

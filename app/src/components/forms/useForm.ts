@@ -36,7 +36,7 @@ export interface FormStatus {
 export interface Form<Values> extends FormStatus {
   values: Values;
   set: (changes: Partial<Values>) => void;
-  reset: (values?: Values) => void;
+  reset(values?: Values): void;
   /** Saves with some of the request's fields changed for this try only. */
   submitWith: (fields: object) => void;
   errorOf: (field: string) => string | undefined;

@@ -29,7 +29,7 @@ interface Options<R extends Resource, Values, Schema extends z.ZodType, Stored =
   /** Puts the user's changes on top of another device's, where whole fields are too coarse for that. */
   combine?: (typed: Values, before: Values, latest: Values) => Values;
   /** Defaults to going back. */
-  onSaved?: (record: Stored) => void;
+  onSaved?: (record: Stored) => void | Promise<void>;
 }
 
 export type RecordForm<Values> = Form<Values> & { id: string };

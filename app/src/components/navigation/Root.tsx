@@ -25,7 +25,12 @@ import { FaultBoundary } from '../frame/FaultBoundary';
 import { LeaveGuardProvider } from '../frame/LeaveGuard';
 import { EditNoteScreen } from '../notes/NoteEditor';
 import { OnboardingScreen } from '../onboarding/OnboardingScreen';
+import { EditPlaceScreen, NewPlaceScreen } from '../places/PlaceEditor';
+import { PlacesScreen } from '../places/PlacesScreen';
 import { EditServiceScreen, NewServiceScreen } from '../services/ServiceEditor';
+import { BookingLinkScreen } from '../settings/BookingLinkScreen';
+import { BookingRulesScreen } from '../settings/BookingRulesScreen';
+import { ClientMessagesScreen } from '../settings/ClientMessagesScreen';
 import { OnlineBookingScreen } from '../settings/OnlineBookingScreen';
 import { ProfileScreen } from '../settings/ProfileScreen';
 import { useColors } from '../ui/theme';
@@ -62,6 +67,12 @@ const SCREENS = {
       <Stack.Screen name="EditTimeOff" component={EditTimeOffScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="OnlineBooking" component={OnlineBookingScreen} />
+      <Stack.Screen name="BookingLink" component={BookingLinkScreen} />
+      <Stack.Screen name="BookingRules" component={BookingRulesScreen} />
+      <Stack.Screen name="ClientMessages" component={ClientMessagesScreen} />
+      <Stack.Screen name="Places" component={PlacesScreen} />
+      <Stack.Screen name="NewPlace" component={NewPlaceScreen} />
+      <Stack.Screen name="EditPlace" component={EditPlaceScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="Email" component={EmailScreen} />
       <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />

@@ -1,28 +1,25 @@
-import {
-  parsePrice,
-  priceText,
-  serviceFields,
-  toAsciiDigits,
-  type FieldErrors,
-  type Service,
-} from '@wellness/core';
+import { parsePrice, priceText, serviceFields, type FieldErrors, type Service } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { useApi, useAppSelector } from '../../redux/hooks';
 import { selectCurrency } from '../../redux/practice/selectors';
+import { selectActiveServices } from '../../redux/services/selectors';
 import type { ScreenProps } from '../../types/navigation';
+import { MINUTES, typedNumber } from '../../utils/format/typedNumber';
 import { FormScreen } from '../forms/FormScreen';
 import { useRecordForm } from '../forms/useRecordForm';
 import { MissingScreen } from '../frame/screens';
+import { PlaceChooser } from '../places/PlaceChooser';
 import { Column } from '../ui/Layout';
 import { TextField } from '../ui/TextField';
 import { Toggle } from '../ui/Toggle';
 import { RetireService } from './RetireService';
 
-const minutesIn = (typed: string): number => Number(toAsciiDigits(typed).replace(/min\w*\.?/i, ''));
-
 function ServiceEditor({ service }: { service?: Service }): ReactNode {
   const api = useApi();
   const currency = useAppSelector(selectCurrency);
+  const usualPlaceId = useAppSelector(
+    (state) => selectActiveServices(state).find(({ placeId }) => placeId)?.placeId ?? '',
+  );
   const form = useRecordForm({
     resource: 'services',
     subject: 'This service',
@@ -34,6 +31,7 @@ function ServiceEditor({ service }: { service?: Service }): ReactNode {
       priceMinor: stored ? priceText(stored.priceMinor, currency) : '',
       bufferMin: String(stored?.bufferMin ?? 0),
       instructions: stored?.instructions ?? '',
+      placeId: stored ? (stored.placeId ?? '') : usualPlaceId,
       bookableOnline: stored?.bookableOnline ?? false,
     }),
     schema: serviceFields,
@@ -43,8 +41,9 @@ function ServiceEditor({ service }: { service?: Service }): ReactNode {
       return {
         ...values,
         priceMinor,
-        durationMin: minutesIn(values.durationMin),
-        bufferMin: minutesIn(values.bufferMin),
+        durationMin: typedNumber(values.durationMin, MINUTES),
+        bufferMin: typedNumber(values.bufferMin, MINUTES),
+        placeId: values.placeId || null,
       };
     },
     check(values): FieldErrors {
@@ -82,6 +81,13 @@ function ServiceEditor({ service }: { service?: Service }): ReactNode {
           multiline
           hint="What a client should bring or know."
           {...form.text('instructions')}
+        />
+        <PlaceChooser
+          optional
+          hint={service?.placeId ? 'Booked appointments keep their place.' : undefined}
+          error={form.errorOf('placeId')}
+          placeId={form.values.placeId}
+          onChange={(placeId) => form.set({ placeId })}
         />
         <Toggle
           label="Bookable online"

@@ -9,6 +9,7 @@ import { selectServices } from '../../redux/services/selectors';
 import { sortedBy } from '../../utils/sortedBy';
 import { AddButton } from '../frame/AddButton';
 import { TabScreen } from '../frame/screens';
+import { IconDisc } from '../ui/Badges';
 import { RowGroup, Section } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { describeService } from './describeService';
@@ -51,6 +52,20 @@ export function ServicesScreen(): ReactNode {
       {categories.map(([key, services]) => (
         <ServiceGroup key={key} title={services[0]?.category} services={services} />
       ))}
+      {active.length > 0 && (
+        <RowGroup>
+          <ListRow
+            leading={<IconDisc icon="link" />}
+            title="Your booking page"
+            detail={
+              active.some(({ bookableOnline }) => bookableOnline)
+                ? 'Share its link or QR code'
+                : 'Let clients book these themselves'
+            }
+            onPress={() => navigation.navigate('OnlineBooking')}
+          />
+        </RowGroup>
+      )}
       {archived.length > 0 && <ServiceGroup title="Archived" services={archived} />}
     </TabScreen>
   );

@@ -1,76 +1,74 @@
+import type { BookingRules } from '@wellness/core';
 import { useState, type ReactNode } from 'react';
 import { Linking } from 'react-native';
-import { useApi, useAppSelector, useOffline } from '../../redux/hooks';
+import { useApi, useAppSelector } from '../../redux/hooks';
 import { selectPractitioner } from '../../redux/practice/selectors';
 import { selectActiveServices } from '../../redux/services/selectors';
-import { apiUrl } from '../../utils/device/apiUrl';
+import type { ScreenProps } from '../../types/navigation';
+import { bookingLinkOf } from '../../utils/bookingLink';
 import { shareLink, SHARING } from '../../utils/device/shareLink';
+import { formatCount } from '../../utils/format/amounts';
 import { ActionButton } from '../forms/ActionButton';
-import { useInstantSetting } from '../forms/useInstantSetting';
+import { InstantToggle } from '../forms/InstantToggle';
 import { StackScreen } from '../frame/screens';
-import { Card, Section } from '../ui/Card';
+import { Button } from '../ui/Button';
+import { Card, RowGroup, Section } from '../ui/Card';
 import { Detail } from '../ui/Detail';
 import { Row } from '../ui/Layout';
+import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
+import { QrCode } from '../ui/QrCode';
+import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-import { Toggle } from '../ui/Toggle';
 
-interface SwitchProps {
-  label: string;
-  hint?: string;
-  value: boolean;
-  save: (value: boolean) => Promise<unknown>;
-}
-
-function InstantToggle({ value, save, ...toggle }: SwitchProps): ReactNode {
-  const offline = useOffline();
-  const { values, change, failure } = useInstantSetting({ value }, (changes) => save(!!changes.value));
+function LinkCard({ link }: { link: string }): ReactNode {
+  const [shared, setShared] = useState<string>();
+  const [showsCode, setShowsCode] = useState(false);
   return (
-    <>
-      <Toggle {...toggle} disabled={offline} value={values.value} onChange={(on) => change({ value: on })} />
-      <Notice urgent message={failure} />
-    </>
+    <Card>
+      <Detail label="Your booking page" value={link} />
+      <ActionButton
+        worksOffline
+        label={shared === link ? SHARING.done : SHARING.label}
+        icon={SHARING.icon}
+        action={() => shareLink(link).then(() => setShared(link))}
+      />
+      <Row wrap gap="sm">
+        <Button grow label="QR code" icon="grid" variant="soft" onPress={() => setShowsCode(true)} />
+        <ActionButton
+          grow
+          onlyReads
+          label="Open"
+          icon="external-link"
+          variant="soft"
+          action={() => Linking.openURL(link)}
+        />
+      </Row>
+      <Sheet title="Scan to book" open={showsCode} onClose={() => setShowsCode(false)}>
+        <QrCode text={link} label="QR code for your booking page" />
+        <Text variant="small" color="muted" centered>
+          {link}
+        </Text>
+      </Sheet>
+    </Card>
   );
 }
 
-export function OnlineBookingScreen(): ReactNode {
+function describeRules({ noticeHours, horizonDays, cancelCutoffHours }: BookingRules): string {
+  const cutoff =
+    cancelCutoffHours > 0 ? `, cancel until ${formatCount(cancelCutoffHours, 'hour')} before` : '';
+  return `From ${formatCount(noticeHours, 'hour')} to ${formatCount(horizonDays, 'day')} ahead${cutoff}`;
+}
+
+export function OnlineBookingScreen({ navigation }: ScreenProps<'OnlineBooking'>): ReactNode {
   const api = useApi();
-  const { bookingSlug, autoConfirm = false } = useAppSelector(selectPractitioner) ?? {};
+  const practitioner = useAppSelector(selectPractitioner);
   const services = useAppSelector(selectActiveServices);
-  const [shared, setShared] = useState(false);
-  const link = apiUrl.replace(/\/api\/?$/, `/book/${bookingSlug}`);
+  if (!practitioner) return null;
+  const { bookingSlug, autoConfirm, phone, contactEmail } = practitioner;
   return (
     <StackScreen title="Online booking">
-      <Card>
-        <Detail label="Your booking page" value={link} />
-        <Row wrap gap="sm">
-          <ActionButton
-            grow
-            worksOffline
-            label={shared ? SHARING.done : SHARING.label}
-            icon={SHARING.icon}
-            action={() => shareLink(link).then(() => setShared(true))}
-          />
-          <ActionButton
-            grow
-            label="Open"
-            icon="external-link"
-            variant="soft"
-            action={() => Linking.openURL(link)}
-          />
-        </Row>
-        <Text variant="small" color="muted">
-          Clients choose from your free times, from two hours to a year ahead. They need no account.
-        </Text>
-      </Card>
-      <Card>
-        <InstantToggle
-          label="Confirm automatically"
-          hint="When off, you accept or decline each request."
-          value={autoConfirm}
-          save={(on) => api('updatePractitioner', { autoConfirm: on })}
-        />
-      </Card>
+      <LinkCard link={bookingLinkOf(bookingSlug)} />
       <Section title="Bookable online">
         <Notice
           tone="info"
@@ -93,6 +91,29 @@ export function OnlineBookingScreen(): ReactNode {
           </Card>
         )}
       </Section>
+      <Card>
+        <InstantToggle
+          label="Confirm automatically"
+          hint="When off, you accept or decline each request."
+          value={autoConfirm}
+          save={(on) => api('updatePractitioner', { autoConfirm: on })}
+        />
+      </Card>
+      <RowGroup>
+        <ListRow
+          title="Booking rules"
+          detail={describeRules(practitioner)}
+          onPress={() => navigation.navigate('BookingRules')}
+        />
+        <ListRow
+          title="Contact details"
+          detail={
+            [phone, contactEmail].filter(Boolean).join(' · ') || 'Your page does not say how to reach you yet'
+          }
+          onPress={() => navigation.navigate('Profile')}
+        />
+        <ListRow title="Link name" detail={bookingSlug} onPress={() => navigation.navigate('BookingLink')} />
+      </RowGroup>
     </StackScreen>
   );
 }

@@ -17,7 +17,7 @@ export function SettingsScreen(): ReactNode {
   const practitioner = useAppSelector(selectPractitioner);
   const unread = useAppSelector((state) => selectUnreadAlerts(state).length);
   if (!practitioner) return null;
-  const { displayName, email, timeZone, currency } = practitioner;
+  const { displayName, email, timeZone, currency, messageClients } = practitioner;
   const editProfile = (): void => navigation.navigate('Profile');
   return (
     <TabScreen title="Settings">
@@ -41,6 +41,18 @@ export function SettingsScreen(): ReactNode {
           title="Online booking"
           detail="Your link for clients"
           onPress={() => navigation.navigate('OnlineBooking')}
+        />
+        <ListRow
+          leading={<IconDisc icon="map-pin" />}
+          title="Places"
+          detail="Addresses and video links"
+          onPress={() => navigation.navigate('Places')}
+        />
+        <ListRow
+          leading={<IconDisc icon="send" />}
+          title="Emails to clients"
+          detail={messageClients ? 'Confirmations and reminders' : 'Only for online bookings'}
+          onPress={() => navigation.navigate('ClientMessages')}
         />
         <ListRow
           leading={<IconDisc icon="bell" />}

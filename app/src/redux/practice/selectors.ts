@@ -18,7 +18,10 @@ export const selectCurrency = (state: RootState): string => selectPractitioner(s
 export const selectCountry = createSelector([selectTimeZone], countryOfTimeZone);
 
 /** The weekday on which the practice's weeks start. 1 is Monday and 7 is Sunday. */
-export const selectWeekStart = createSelector([selectTimeZone], weekStartOf);
+export const selectWeekStart = createSelector(
+  [(state: RootState) => selectPractitioner(state)?.weekStart, selectTimeZone],
+  (chosen, timeZone) => chosen ?? weekStartOf(timeZone),
+);
 
 export function selectWeeklyHours({ records, session }: RootState): HoursRule[] {
   return records.availability[session.practitionerId ?? '']?.rules ?? NO_RULES;
