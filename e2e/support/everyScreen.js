@@ -10,8 +10,14 @@ export async function furnishEveryScreen({ api, book, bookOnline, client, servic
     email: 'maximiliana.featherstonehaugh@example.com',
     preferences: 'Firm pressure. No music.',
   });
+  const place = await api.createPlace({
+    name: 'The garden studio behind the old post office',
+    address: '14 Alder Lane\nBristol',
+    directions: 'Through the green gate.',
+  });
   await api.updateService({
     id: service.id,
+    placeId: place.id,
     name: 'Deep tissue massage with hot stones and aromatherapy',
     category: 'Massage',
     bookableOnline: true,
@@ -58,6 +64,13 @@ export async function furnishEveryScreen({ api, book, bookOnline, client, servic
       'password',
       'delete-account',
     ].map((name) => [name, `/settings/${name}`]),
+    ['places', '/settings/places'],
+    ['edit place', `/settings/places/${place.id}`],
+    ['QR code', '/settings/online-booking', ['QR code']],
+    ...['online-booking/link', 'online-booking/rules', 'client-emails'].map((name) => [
+      name,
+      `/settings/${name}`,
+    ]),
     ['hours', '/settings/hours', ['Add hours on Monday']],
     ['time zones', '/settings/profile', [/^Time zone:/]],
     ['edit time off', `/settings/time-off/${away.id}`],

@@ -56,7 +56,7 @@ const COMMANDS = new Map<string, Command>([
     },
   ],
   ['restore', { operands: [1], run: (settings, file) => restore(settings, Date.now(), file) }],
-  ['reset-link', { operands: [1], run: printResetLink }],
+  ['reset-link', { operands: [1], run: (settings, email) => printResetLink(settings, email, Date.now()) }],
   ['move-to-postgres', { operands: [0], run: (settings) => moveToPostgres(settings, Date.now()) }],
   [
     'after-restore',

@@ -19,13 +19,13 @@ async function startWithPhone() {
 }
 
 test('a push can be shown and tapped, and names no client or service', async () => {
-  const { fcm, server, bookOnline } = await startWithPhone();
+  const { fcm, bookOnline, newMail } = await startWithPhone();
   const { id } = await bookOnline(monday('10:00'));
-  await server.jobs.runAll();
+  expect((await newMail()).map(({ to }) => to.text)).toEqual(['lind@example.com']);
   expect(fcm.received).toMatchObject([
     {
       token: 'phone',
-      notification: { title: 'New booking' },
+      notification: { title: 'New request' },
       data: { type: 'booked', appointmentId: id },
       android: { priority: 'HIGH' },
     },

@@ -16,6 +16,7 @@ function send({ env }, changeUrl = (url) => url) {
   return createMailer(readSettings(variables))(mail).catch((failure) => failure);
 }
 
+/** With SMTP set, signing up leaves one mail in the outbox: the code that confirms the address. */
 async function startLogging(env) {
   const lines = [];
   const logStream = { write: (line) => lines.push(line) };
@@ -98,9 +99,8 @@ test.each([
   ['refuseDataWith', 0],
 ])('after %s 554 5.7.1, the log has the status and %i mail arrives later', async (stage, arriving) => {
   const smtp = await startSmtpServer();
-  const { server, bookOnline, clock, log } = await startLogging(smtp.env);
+  const { server, clock, log } = await startLogging(smtp.env);
   smtp[stage] = '554 5.7.1 <lind@example.com> denied';
-  await bookOnline(monday('10:00'));
   await server.jobs.runAll();
   smtp[stage] = undefined;
   clock.now += HOUR_MS;
@@ -112,8 +112,7 @@ test.each([
 
 test('no other process takes over a mail whose acknowledgement is slow', async () => {
   const smtp = await startSmtpServer();
-  const { server, db, bookOnline, clock } = await startLogging(smtp.env);
-  await bookOnline(monday('10:00'));
+  const { server, db, clock } = await startLogging(smtp.env);
   vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
   onTestFinished(() => vi.useRealTimers());
   const takenOver = [];

@@ -47,6 +47,7 @@ test('a snapshot comes in pages that hold the window and each client’s latest 
   const expected = {
     ...all,
     appointments: all.appointments.filter(({ startsAt }) => recent(startsAt)),
+    clientMails: all.clientMails.filter(({ startsAt }) => recent(startsAt)),
     activity: all.activity.filter(({ at }) => recent(at)),
     progressNotes: all.progressNotes.filter(
       (note) => recent(note.createdAt) || latest.get(note.clientId) === note,

@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@wellness/core';
 import { expect, test } from 'vitest';
+import { printResetLink } from '../src/operations/resetLinkCommand';
 import { PASSWORD } from './support/apiClient';
 import { startMailedPractice } from './support/mailedPractice';
 import { startPractice } from './support/testServer';
@@ -76,4 +77,12 @@ test('repeating a change of password succeeds, and other devices are told why th
     expect((await change(PASSWORD, 'cedar and sage')).status).toBe(204);
   expect((await change(PASSWORD, 'a third password')).fields).toHaveProperty('currentPassword');
   expect(await anonymous.refresh(other)).toMatchObject({ status: 401, reason: 'password_changed' });
+});
+
+test('the host can print a reset link, also for an unconfirmed email', async () => {
+  const { anonymous, settings, email, clock } = await startMailedPractice({ confirmed: false });
+  const text = await printResetLink(settings, ` ${email.toUpperCase()}`, clock.now);
+  await anonymous.resetPassword({ token: tokenIn({ text }), password: 'cedar and sage' });
+  expect(await anonymous.login({ email, password: 'cedar and sage' })).toHaveProperty('accessToken');
+  await expect(printResetLink(settings, 'nobody@example.com', clock.now)).rejects.toThrow(/No account/);
 });

@@ -2,7 +2,7 @@ import Sqlite from 'better-sqlite3';
 import { copyFileSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { hashPassword } from '../src/base/secrets';
+import { hashPassword, hashToken } from '../src/base/secrets';
 import { PASSWORD } from './support/apiClient';
 import { monday, SQLITE, startServer, temporaryFolder } from './support/testServer';
 
@@ -21,7 +21,9 @@ test.each(['0.1.0', '0.2.0'])('a database written by %s opens whole', async (rel
   for (const [resource, records] of Object.entries(then.changes)) {
     expect(byId(now.changes[resource])).toMatchObject(byId(records));
   }
-  expect(now.changes.practitioner[0].emailConfirmed).toBe(true);
+  expect(now.changes.practitioner).toMatchObject([
+    { emailConfirmed: true, messageClients: false, askAboutMessages: true },
+  ]);
   const nameOf = Object.fromEntries(now.changes.services.map(({ id, name }) => [id, name]));
   for (const { serviceId, serviceName } of now.changes.appointments)
     expect(serviceName).toBe(nameOf[serviceId]);
@@ -68,4 +70,20 @@ test('two accounts of 0.2.0 whose emails differ only in how an accent is stored 
   expect((await anonymous.register({ email: 'zoë@example.com', password: PASSWORD })).fields).toHaveProperty(
     'email',
   );
+});
+
+test('the links and the waiting mail of 0.2.0 go on working', async () => {
+  const DATA_DIR = temporaryFolder();
+  copyFileSync(fixture('0.2.0.sqlite'), join(DATA_DIR, 'practice.sqlite'));
+  const old = new Sqlite(join(DATA_DIR, 'practice.sqlite'));
+  const { appointmentId, practitionerId, email } = old.prepare('select * from onlineBookings').get();
+  old.prepare('insert into manageTokens values (?, ?)').run(hashToken('old-link'), appointmentId);
+  const message = JSON.stringify({ kind: 'bookingMail', appointmentId, about: 'status' });
+  old
+    .prepare(`insert into outbox values (?, ?, 'mail', ?, 1, 0, 9e12)`)
+    .run(crypto.randomUUID(), practitionerId, message);
+  old.close();
+  const { anonymous, newMail } = await startServer({ env: { DATA_DIR, ...SQLITE } });
+  expect(await anonymous.getBooking({ manageToken: 'old-link' })).toMatchObject({ id: appointmentId, email });
+  expect((await newMail()).map(({ to }) => to.text)).toEqual([email]);
 });

@@ -6,6 +6,7 @@ import { backUp } from '../src/operations/backups/backUp';
 import { listedErasures } from '../src/operations/backups/erasedRecords';
 import { restore } from '../src/operations/backups/restore';
 import { newPractice, ONLINE, PASSWORD } from './support/apiClient';
+import { linkIn } from './support/clientMail';
 import { addFormerClient, furnishPractice } from './support/routeExamples';
 import { everyRow, monday, SQLITE, startPractice, startServer, temporaryFolder } from './support/testServer';
 
@@ -209,4 +210,37 @@ test('the files of an interrupted restore do not reach the next', async () => {
   expect((await everyRow((await restart(settings)).db)).clients).toMatchObject([
     { fullName: client.fullName },
   ]);
+});
+
+test('a restore keeps corrected emails and opt-outs, and repeats no mail or reminder', async () => {
+  const { api, book, bookOnline, settings, clock, newMail, stop } = await start();
+  const addClient = async (email, startsAt) => {
+    const client = await api.createClient({ fullName: 'Someone', email });
+    await book(startsAt, { clientId: client.id });
+    return client;
+  };
+  const mistyped = await addClient('jo@gmial.example', '2030-06-20T09:00:00Z');
+  const optingOut = await addClient('theo@example.com', '2030-06-20T10:00:00Z');
+  await addClient('reminded@example.com', '2030-06-11T08:00:00Z');
+  const misdirected = linkIn((await newMail()).find(({ to }) => to.text === mistyped.email));
+  await bookOnline('2030-06-21T09:00:00Z');
+  const backup = await backUp(settings, clock.now + 1);
+  await api.updateClient({ id: mistyped.id, email: 'jo@gmail.example' });
+  await api.updateClient({ id: optingOut.id, messages: false });
+  await api.changeEmail({ email: 'maya.new@example.com', password: PASSWORD });
+  await stop();
+  await restore(settings, Date.parse(monday('10:00')), backup);
+
+  const after = await restart(settings);
+  after.clock.now = Date.parse(monday('10:00'));
+  expect(await after.newMail()).toEqual([]);
+  expect((await after.anonymous.getBooking(misdirected)).status).toBe(404);
+  const again = after.anonymous.as(
+    await after.anonymous.login({ email: 'maya.new@example.com', password: PASSWORD }),
+  );
+  expect((await again.exportAccount()).clientMails).toContainEqual(
+    expect.objectContaining({ status: 'failed', reason: 'restored' }),
+  );
+  after.clock.now = Date.parse('2030-06-19T12:00:00Z');
+  expect((await after.newMail()).map(({ to }) => to.text)).toEqual(['jo@gmail.example']);
 });

@@ -2,6 +2,7 @@ import { confirmedStartOf, factsOf, isMailed, isWorthTelling } from '@wellness/c
 import { enqueue } from '../base/outbox/store';
 import { Refusal } from '../base/refusal';
 import type { Write } from '../base/runtime/writePractice';
+import { hashToken } from '../base/secrets';
 import { clients } from '../clients/clients';
 import { appointments, type AppointmentEvent, type AppointmentRow } from '../schedule/appointments';
 import { atOldTime } from '../schedule/waitingMoves';
@@ -24,8 +25,9 @@ export async function queueClientMail(
     startsAt,
     createdAt,
   });
-  // One client's mails go out one after another, in the order of what happened.
-  await enqueue(write, clientMail, { practitionerId, mailId: row.id }, mail.clientId);
+  // One client's mails go out one after another, in the order of what happened. The lane must not name them,
+  // since it outlives their deletion.
+  await enqueue(write, clientMail, { practitionerId, mailId: row.id }, hashToken(mail.clientId));
   return row;
 }
 

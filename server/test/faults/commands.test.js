@@ -161,7 +161,8 @@ test('a mail server with a private certificate that acknowledges after 20 second
     NODE_EXTRA_CA_CERTS,
     PUBLIC_URL: 'http://practice.test',
   });
-  await (await newPractice(server.anonymous, ALWAYS_OPEN)).bookOnline(soon);
+  // Signing up sends one mail, the code that confirms the address.
+  await newPractice(server.anonymous);
   const { db } = await startServer({ env: store });
   await expect.poll(() => db.selectFrom('outbox').select('id').execute(), { timeout: 90_000 }).toEqual([]);
   expect(smtp.received).toHaveLength(1);

@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, isoOf } from '@wellness/core';
 import { setTimeout as sleep } from 'node:timers/promises';
+import pg from 'pg';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { Random } from '../../../scripts/sample/random';
 import { everyDay, newPractice, ONLINE, PASSWORD } from '../support/apiClient';
@@ -150,22 +151,33 @@ describe('two processes on PostgreSQL', () => {
     expect((await Promise.all(guesses)).filter(({ status }) => status === 401)).toHaveLength(10);
   });
 
-  test('mail outlasts a dead SMTP server, and each is then sent once', async () => {
+  test('mail outlasts a dead SMTP server, and each mail and reminder is then sent once', async () => {
     const port = await freePort();
     const mail = {
       SMTP_URL: `smtp://127.0.0.1:${port}`,
       MAIL_FROM: 'a@example.com',
       PUBLIC_URL: 'http://practice.test',
     };
-    const [server] = await startProcesses(2, { ...(await storeOn('PostgreSQL')), ...mail });
-    const { bookOnline } = await newPractice(server.anonymous, ALWAYS_OPEN);
+    const env = { ...(await storeOn('PostgreSQL')), ...mail };
+    const [server] = await startProcesses(2, env);
+    const { api, bookOnline } = await newPractice(server.anonymous, ALWAYS_OPEN);
+    await api.updatePractitioner({ autoConfirm: true, clientReminderHours: 0 });
+    const database = new pg.Client(env.DATABASE_URL);
+    await database.connect();
+    await database.query('update practitioners set "emailConfirmed" = 1').finally(() => database.end());
     for (let index = 0; index < 60; index++)
       expect((await bookOnline(hourAhead(index), { email: `v${index}@example.com` })).status).toBe(
-        'requested',
+        'confirmed',
       );
     const smtp = await startSmtpServer({ port });
     await expect.poll(() => smtp.received.length, { timeout: 90_000 }).toBeGreaterThanOrEqual(60);
-    await sleep(6000);
-    expect([smtp.received.length, new Set(smtp.received.map(({ to }) => to.text)).size]).toEqual([60, 60]);
+    // Every reminder falls due at once, for both processes to find.
+    await api.updatePractitioner({ clientReminderHours: 168 });
+    await expect.poll(() => smtp.received.length, { timeout: 90_000 }).toBeGreaterThanOrEqual(120);
+    await sleep(22_000);
+    expect([
+      smtp.received.length,
+      new Set(smtp.received.map(({ to, subject }) => to.text + subject)).size,
+    ]).toEqual([120, 120]);
   });
 });

@@ -70,6 +70,9 @@ export async function startServer({ env, now = MONDAY_MORNING, ...parts } = {}) 
   return { server, db, settings, clock, anonymous, newMail, stop };
 }
 
+/** Leaves out the mail to practitioners, whose addresses come from `newEmail`. */
+export const toClients = (mails) => mails.filter(({ to }) => !to.text.startsWith('maya.'));
+
 export async function startPractice(options = {}) {
   const started = await startServer(options.server);
   return { ...started, ...(await newPractice(started.anonymous, options)) };
