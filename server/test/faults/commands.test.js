@@ -12,7 +12,6 @@ import { BUILT_SERVER, command, spawnServer } from '../support/serverProcess';
 import { startSmtpServer } from '../support/smtpServer';
 import { everyRow, startServer, temporaryFolder } from '../support/testServer';
 
-const ALWAYS_OPEN = { ...ONLINE, rules: everyDay('00:00', '24:00'), profile: { timeZone: 'UTC' } };
 const soon = isoOf((Math.floor(Date.now() / DAY_MS) + 2) * DAY_MS);
 
 let cluster;
