@@ -4,7 +4,7 @@ import type { Database, Scope } from '../base/database/tables';
 import { invalid, Refusal } from '../base/refusal';
 import type { Write } from '../base/runtime/writePractice';
 import { isOnline, services, type ServiceRow } from '../practice/services';
-import { findSlots, type SlotSearch } from '../schedule/findSlots';
+import { loadSlotFinder, type SlotFinder, type SlotSearch } from '../schedule/findSlots';
 import { clashesWith } from '../schedule/heldTimes';
 
 export type Days = Pick<SlotSearch, 'date' | 'days'>;
@@ -15,16 +15,27 @@ export async function getOnlineService(scope: Scope, serviceId: string): Promise
   return service;
 }
 
+/** Finds only the times that the practice's rules let a client choose. */
+export async function loadOfferFinder(
+  db: Database,
+  practitioner: PractitionerRow,
+  search: Days & Pick<SlotSearch, 'moving'>,
+  longestBufferMin: number,
+  now: number,
+): Promise<SlotFinder> {
+  const { notBefore, notAfter } = onlineBookingWindow(now, practitioner);
+  const rules = { notBefore, stepMin: practitioner.slotStepMin };
+  const find = await loadSlotFinder(db, practitioner, { ...search, ...rules }, longestBufferMin);
+  return (service) => find(service).filter((start) => start <= notAfter);
+}
+
 export async function offeredSlots(
   db: Database,
   practitioner: PractitionerRow,
   search: Omit<SlotSearch, 'notBefore'>,
   now: number,
 ): Promise<number[]> {
-  const { notBefore, notAfter } = onlineBookingWindow(now, practitioner);
-  return (
-    await findSlots(db, practitioner, { ...search, notBefore, stepMin: practitioner.slotStepMin })
-  ).filter((start) => start <= notAfter);
+  return (await loadOfferFinder(db, practitioner, search, search.service.bufferMin, now))(search.service);
 }
 
 export async function requireOffered(

@@ -23,16 +23,29 @@ export interface SlotSearch {
   moving?: AppointmentRow;
 }
 
+export type SlotFinder = (service: VisitLength) => number[];
+
+/** Reads the days' busy time once, to answer for any service whose buffer is at most `longestBufferMin`. */
+export async function loadSlotFinder(
+  db: Database,
+  practitioner: PractitionerRow,
+  search: Omit<SlotSearch, 'service'>,
+  longestBufferMin: number,
+): Promise<SlotFinder> {
+  const span = spanOfDays(search.date, search.days, practitioner.timeZone);
+  // The last slot's buffer can run past midnight.
+  const reach = { start: span.start, end: span.end + longestBufferMin * MINUTE_MS };
+  const held = await takenTimes({ db, practitionerId: practitioner.id }, reach, search.moving);
+  const hours = await workingHoursOf(db, practitioner, span);
+  return (service) => freeSlots({ ...search, ...hours, held, service });
+}
+
 export async function findSlots(
   db: Database,
   practitioner: PractitionerRow,
   search: SlotSearch,
 ): Promise<number[]> {
-  const span = spanOfDays(search.date, search.days, practitioner.timeZone);
-  // The last slot's buffer can run past midnight.
-  const reach = { start: span.start, end: span.end + search.service.bufferMin * MINUTE_MS };
-  const held = await takenTimes({ db, practitionerId: practitioner.id }, reach, search.moving);
-  return freeSlots({ ...search, ...(await workingHoursOf(db, practitioner, span)), held });
+  return (await loadSlotFinder(db, practitioner, search, search.service.bufferMin))(search.service);
 }
 
 export function slotListOf(starts: number[], length: VisitLength): RouteReply<'listSlots'> {

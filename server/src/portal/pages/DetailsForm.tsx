@@ -1,7 +1,6 @@
 import type { FieldErrors } from '@wellness/core';
 import type { ComponentChildren, VNode } from 'preact';
-
-type Typed = Partial<Record<string, string>>;
+import type { Fields } from './pageRequests';
 
 interface FieldProps {
   name: string;
@@ -31,18 +30,19 @@ export function Field({ name, label, errors, control }: FieldProps): VNode {
 
 interface Props {
   action: string;
-  typed: Typed;
+  typed: Fields;
   errors: FieldErrors;
   submitLabel: string;
-  /** The control that holds `startsAt`. */
+  /** What to know before sending. */
+  terms: ComponentChildren;
+  /** The hidden fields, and the control that holds `startsAt`. */
   children: ComponentChildren;
 }
 
-export function DetailsForm({ action, typed, errors, submitLabel, children }: Props): VNode {
+export function DetailsForm({ action, typed, errors, submitLabel, terms, children }: Props): VNode {
   return (
     <form method="post" action={action}>
       {children}
-      <input type="hidden" name="requestId" value={typed.requestId ?? crypto.randomUUID()} />
       <Field
         name="fullName"
         label="Your name (required)"
@@ -76,6 +76,7 @@ export function DetailsForm({ action, typed, errors, submitLabel, children }: Pr
         errors={errors}
         control={(field) => <textarea {...field} rows={3} value={typed.clientNote} />}
       />
+      {terms}
       <button className="button">{submitLabel}</button>
       <p className="hint">Your details go to the practice, to arrange your visit. You need no account.</p>
     </form>

@@ -1,25 +1,35 @@
 import type { ComponentChildren, VNode } from 'preact';
+import type { Fields } from './pageRequests';
 import { STYLES } from './styles';
 
 interface Props {
   title: string;
-  above?: string;
+  /** The practice's name, where the title is not. */
+  site?: string;
   back?: { href: string; label: string };
+  /** Above and below the title, in the header. */
+  above?: string;
+  below?: ComponentChildren;
   alert?: string;
+  /** Beside the content in a wide window, and after it in a narrow one. */
+  aside?: ComponentChildren;
+  wide?: boolean;
   children?: ComponentChildren;
 }
 
-export function Page({ title, above, back, alert, children }: Props): VNode {
+export function Page({ title, site, back, above, below, alert, aside, wide, children }: Props): VNode {
   return (
     <html lang="en">
       <head>
         <meta charSet="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <meta name="robots" content="noindex" />
-        <title>{[title, above].filter(Boolean).join(' · ')}</title>
+        <title>{[title, site].filter(Boolean).join(' · ')}</title>
+        {/* Saves the browser's request for an icon. */}
+        <link rel="icon" href="data:," />
         <style dangerouslySetInnerHTML={{ __html: STYLES }} />
       </head>
-      <body>
+      <body className={wide || aside ? 'wide' : undefined}>
         <header>
           <div>
             {back && (
@@ -27,19 +37,43 @@ export function Page({ title, above, back, alert, children }: Props): VNode {
                 ← {back.label}
               </a>
             )}
-            {above && <p>{above}</p>}
+            {above && <p className="above">{above}</p>}
             <h1>{title}</h1>
+            {below}
           </div>
         </header>
-        <main>
-          {alert && (
-            <p className="alert" role="alert">
-              {alert}
-            </p>
-          )}
-          {children}
-        </main>
+        <div className="columns">
+          <main>
+            {alert && (
+              <p className="alert" role="alert">
+                {alert}
+              </p>
+            )}
+            {children}
+          </main>
+          {aside && <aside>{aside}</aside>}
+        </div>
       </body>
     </html>
+  );
+}
+
+export function HiddenFields({ fields }: { fields: Fields }): VNode {
+  return (
+    <>
+      {Object.entries(fields).map(
+        ([name, value]) => value && <input key={name} type="hidden" name={name} value={value} />,
+      )}
+    </>
+  );
+}
+
+/** One entry of a `dl`. */
+export function Fact({ label, children }: { label: string; children: ComponentChildren }): VNode {
+  return (
+    <div>
+      <dt>{label}</dt>
+      <dd>{children}</dd>
+    </div>
   );
 }

@@ -1,153 +1,132 @@
 import {
-  addMonths,
-  dateAt,
   DAY_MS,
   dayNumberOf,
   daysFrom,
   isoOf,
-  localDate,
-  onlineBookingWindow,
-  startOfMonth,
+  minutesAt,
   startOfWeek,
-  wallClockAt,
+  wordTime,
   wordWallClock,
-  wordZone,
-  type BookingRules,
   type LocalDate,
 } from '@wellness/core';
 import type { VNode } from 'preact';
-import type { Days } from '../offers';
-
-export type ListSlots = (days: Days) => Promise<number[]>;
-
-export interface MonthOfSlots {
-  month: LocalDate;
-  date: LocalDate | undefined;
-  slotsByDay: Map<LocalDate, number[]>;
-  earlier: LocalDate | undefined;
-  later: LocalDate | undefined;
-  timeZone: string;
-}
-
-const daysIn = (month: LocalDate): number => dayNumberOf(addMonths(month, 1)) - dayNumberOf(month);
-
-/** The month of the date asked for, or else the first month that has a free time. */
-export async function loadMonth(
-  listSlots: ListSlots,
-  asked: string | undefined,
-  practice: BookingRules & { timeZone: string },
-  now: number,
-): Promise<MonthOfSlots> {
-  const { timeZone } = practice;
-  const { notBefore, notAfter } = onlineBookingWindow(now, practice);
-  const [first, last] = [startOfMonth(dateAt(notBefore, timeZone)), startOfMonth(dateAt(notAfter, timeZone))];
-  const wanted = localDate.safeParse(asked).data;
-  let month = startOfMonth(wanted ?? first);
-  let items = await listSlots({ date: month, days: daysIn(month) });
-  for (
-    let next = addMonths(month, 1);
-    !wanted && items.length === 0 && next <= last;
-    next = addMonths(next, 1)
-  ) {
-    items = await listSlots({ date: next, days: daysIn(next) });
-    if (items.length > 0) month = next;
-  }
-  const slotsByDay = new Map<LocalDate, number[]>();
-  for (const startsAt of items) {
-    const day = dateAt(startsAt, timeZone);
-    if (!slotsByDay.get(day)?.push(startsAt)) slotsByDay.set(day, [startsAt]);
-  }
-  const date = wanted && slotsByDay.has(wanted) ? wanted : [...slotsByDay.keys()][0];
-  return {
-    month,
-    date,
-    slotsByDay,
-    timeZone,
-    earlier: month > first ? addMonths(month, -1) : undefined,
-    later: month < last ? addMonths(month, 1) : undefined,
-  };
-}
+import { daysIn, type MonthOfSlots } from './monthOfSlots';
+import { HiddenFields } from './Page';
+import { withQuery, type Fields } from './pageRequests';
+import type { VisitorClock } from './visitorClock';
+import { ZoneNote } from './zoneChoice';
 
 interface Props extends MonthOfSlots {
-  locale: string;
+  /** The day whose times are listed. */
+  date: LocalDate | undefined;
+  clock: VisitorClock;
   /** The page itself, to which a day's link leads. */
   path: string;
-  /** Where a chosen time is sent, as `startsAt`. */
-  form: { method: 'get' | 'post'; action: string };
+  /** The page that a chosen time leads to, as `startsAt` beside these fields. */
+  next: { path: string; fields?: Fields };
+  /** The visitor's own time, which cannot be chosen again. */
+  current?: number;
 }
 
-export function TimeChooser({
-  month,
-  date,
-  slotsByDay,
-  earlier,
-  later,
-  timeZone,
-  locale,
-  path,
-  form,
-}: Props): VNode {
-  const word = (day: LocalDate, style: 'day' | 'month' | 'weekday'): string =>
-    wordWallClock(dayNumberOf(day) * DAY_MS, style, locale);
-  const lead = dayNumberOf(month) - dayNumberOf(startOfWeek(month));
+const PARTS_OF_DAY = [
+  { name: 'Morning', untilHour: 12 },
+  { name: 'Afternoon', untilHour: 17 },
+  { name: 'Evening', untilHour: 24 },
+];
+
+const wordDate = (day: LocalDate, style: 'day' | 'month' | 'weekday', { locale }: VisitorClock): string =>
+  wordWallClock(dayNumberOf(day) * DAY_MS, style, locale);
+
+function Calendar({ month, date, slotsByDay, earlier, later, weekStart, clock, path }: Props): VNode {
+  const linkTo = (day: LocalDate): string => withQuery(path, { date: day, timeZone: clock.chosenZone });
+  const firstCell = startOfWeek(month, weekStart);
   const arrow = (to: LocalDate | undefined, label: string, glyph: string): VNode =>
     to ? (
-      <a className="link" href={`${path}?date=${to}`} aria-label={label}>
+      <a className="link" href={linkTo(to)} aria-label={label}>
         {glyph}
       </a>
     ) : (
       <span className="link" />
     );
   return (
-    <>
-      <section className="card" aria-label="Choose a day">
-        <div className="spread">
-          {arrow(earlier, 'Previous month', '←')}
-          <h2>{word(month, 'month')}</h2>
-          {arrow(later, 'Next month', '→')}
-        </div>
-        <div className="month">
-          {daysFrom(startOfWeek(month), 7).map((day) => (
-            <abbr key={day} aria-hidden="true">
-              {word(day, 'weekday')}
-            </abbr>
-          ))}
-          {daysFrom(startOfWeek(month), lead + daysIn(month)).map((day) =>
-            slotsByDay.has(day) ? (
-              <a
-                key={day}
-                className="day"
-                href={`${path}?date=${day}#times`}
-                aria-label={word(day, 'day')}
-                aria-current={day === date ? 'date' : undefined}
-              >
-                {Number(day.slice(8))}
-              </a>
-            ) : (
-              <span key={day} className="day" aria-hidden="true">
-                {day >= month && Number(day.slice(8))}
-              </span>
-            ),
-          )}
-        </div>
-      </section>
-      {date ? (
-        <form id="times" {...form}>
-          <div>
-            <h2>{word(date, 'day')}</h2>
-            <p className="hint">Times are in {wordZone(timeZone)}.</p>
-          </div>
+    <section className="card calendar" aria-label="Choose a day">
+      <div className="spread">
+        {arrow(earlier, 'Previous month', '←')}
+        <h2>{wordDate(month, 'month', clock)}</h2>
+        {arrow(later, 'Next month', '→')}
+      </div>
+      <div className="month">
+        {daysFrom(firstCell, 7).map((day) => (
+          <abbr key={day} aria-hidden="true">
+            {wordDate(day, 'weekday', clock)}
+          </abbr>
+        ))}
+        {daysFrom(firstCell, dayNumberOf(month) - dayNumberOf(firstCell) + daysIn(month)).map((day) =>
+          slotsByDay.has(day) ? (
+            <a
+              key={day}
+              href={`${linkTo(day)}#times`}
+              aria-label={wordDate(day, 'day', clock)}
+              aria-current={day === date ? 'date' : undefined}
+            >
+              {Number(day.slice(8))}
+            </a>
+          ) : (
+            <span key={day} aria-hidden="true">
+              {day >= month && Number(day.slice(8))}
+            </span>
+          ),
+        )}
+      </div>
+    </section>
+  );
+}
+
+function TimesOfDay({ date, slotsByDay, clock, path, next, current }: Props & { date: LocalDate }): VNode {
+  const times = slotsByDay.get(date) ?? [];
+  const partOf = times.map((start) => {
+    const hour = minutesAt(start, clock.timeZone) / 60;
+    return PARTS_OF_DAY.find(({ untilHour }) => hour < untilHour);
+  });
+  return (
+    <form id="times" action={next.path}>
+      <div className="lines">
+        <h2>{wordDate(date, 'day', clock)}</h2>
+        {times.length > 0 ? (
+          <ZoneNote path={path} date={date} clock={clock} times={times} />
+        ) : (
+          <p className="muted">There are no free times on this day. Choose another.</p>
+        )}
+      </div>
+      <HiddenFields fields={{ ...next.fields, timeZone: clock.chosenZone }} />
+      {PARTS_OF_DAY.filter((part) => partOf.includes(part)).map((part) => (
+        <fieldset key={part.name}>
+          <legend>{part.name}</legend>
           <div className="times">
-            {slotsByDay.get(date)?.map((startsAt) => (
-              <button key={startsAt} className="choice" name="startsAt" value={isoOf(startsAt)}>
-                {wordWallClock(wallClockAt(startsAt, timeZone), 'time', locale)}
-              </button>
-            ))}
+            {times
+              .filter((_, index) => partOf[index] === part)
+              .map((start) => (
+                <button key={start} name="startsAt" value={isoOf(start)} disabled={start === current}>
+                  {wordTime(start, clock)}
+                  {start === current && <small> Yours</small>}
+                </button>
+              ))}
           </div>
-        </form>
+        </fieldset>
+      ))}
+    </form>
+  );
+}
+
+export function TimeChooser(props: Props): VNode {
+  return (
+    <div className="chooser">
+      <Calendar {...props} />
+      {props.date ? (
+        <TimesOfDay {...props} date={props.date} />
       ) : (
         <p className="muted">There are no free times in this month.</p>
       )}
-    </>
+    </div>
   );
 }

@@ -4,7 +4,9 @@ import { refusalFor } from '../../base/http/sendError';
 import { notFound } from '../../base/refusal';
 import type { Context } from '../../base/runtime/context';
 import { addBookingPages } from './bookingPages';
+import { addEmailPages } from './emailPages';
 import { addManagePages } from './managePages';
+import { addMovePages } from './movePages';
 import { Page } from './Page';
 import { sendPage } from './pageRequests';
 
@@ -25,6 +27,8 @@ export async function mountPages(pages: FastifyInstance, context: Context): Prom
   });
   addBookingPages(pages, context);
   addManagePages(pages, context);
+  addMovePages(pages, context);
+  await pages.register(async (scope) => addEmailPages(scope, context));
   pages.get('/*', async () => {
     throw notFound('page');
   });

@@ -1,4 +1,4 @@
-import { ERROR_STATUS, PLAIN_LOCALE } from '@wellness/core';
+import { ERROR_STATUS, localDate, manageParams, moveInput, type LocalDate } from '@wellness/core';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { createHash } from 'node:crypto';
 import type { VNode } from 'preact';
@@ -6,14 +6,13 @@ import { render } from 'preact-render-to-string';
 import type * as z from 'zod';
 import { notFound, type Refusal } from '../../base/refusal';
 import { STYLES } from './styles';
+import { ZONE_SCRIPT } from './zoneScript';
 
-const STYLE_HASH = createHash('sha256').update(STYLES).digest('base64');
-const CONTENT_POLICY = `default-src 'none'; style-src 'sha256-${STYLE_HASH}'; img-src 'self'; form-action 'self'; base-uri 'none'; frame-ancestors 'none'`;
+const hashOf = (source: string): string => `'sha256-${createHash('sha256').update(source).digest('base64')}'`;
+const POLICY = `default-src 'none'; style-src ${hashOf(STYLES)}; img-src data:; form-action 'self'; base-uri 'none'; frame-ancestors 'none'`;
+const POLICY_WITH_SCRIPT = `${POLICY}; script-src ${hashOf(ZONE_SCRIPT)}`;
 
-/** The pages are in English. The visitor's variety of it decides the clock and the order of a date. */
-export function localeOf(request: FastifyRequest): string {
-  return /^en-(US|CA|AU|NZ|IN|IE|ZA)\b/.exec(request.headers['accept-language'] ?? '')?.[0] ?? PLAIN_LOCALE;
-}
+export type Fields = Partial<Record<string, string>>;
 
 export function paramsOf<Schema extends z.ZodType>(
   schema: Schema,
@@ -24,16 +23,41 @@ export function paramsOf<Schema extends z.ZodType>(
   return data;
 }
 
+export const manageTokenOf = (request: FastifyRequest): string => paramsOf(manageParams, request).manageToken;
+
 /** A form's or a query's fields as text, whatever was really sent. */
-export function textFields(sent: unknown): Partial<Record<string, string>> {
+export function textFields(sent: unknown): Fields {
   return Object.fromEntries(Object.entries(sent ?? {}).filter(([, value]) => typeof value === 'string'));
 }
 
+export function dateIn(request: FastifyRequest): LocalDate | undefined {
+  const { date } = textFields(request.query);
+  return date ? localDate.safeParse(date).data : undefined;
+}
+
+export function startIn(fields: Fields): number | undefined {
+  const { data } = moveInput.safeParse(fields);
+  return data && Date.parse(data.startsAt);
+}
+
+/** Leaves out the fields that have no value. */
+export function withQuery(path: string, fields: Fields): string {
+  const pairs = Object.entries(fields).flatMap(([name, value]) =>
+    value ? `${name}=${encodeURIComponent(value)}` : [],
+  );
+  return pairs.length > 0 ? `${path}?${pairs.join('&')}` : path;
+}
+
+/** No browser stores the page, unless its route has set `cache-control`. */
 export function sendPage(reply: FastifyReply, page: VNode, refusal?: Refusal): FastifyReply {
+  const html = `<!doctype html>${render(page)}`;
   if (refusal?.details.retryAfterS) reply.header('retry-after', refusal.details.retryAfterS);
   return reply
     .code(refusal ? ERROR_STATUS[refusal.code] : 200)
-    .headers({ 'content-security-policy': CONTENT_POLICY, 'cache-control': 'no-store' })
+    .headers({
+      'content-security-policy': html.includes('<script>') ? POLICY_WITH_SCRIPT : POLICY,
+      'cache-control': reply.getHeader('cache-control') ?? 'no-store',
+    })
     .type('text/html; charset=utf-8')
-    .send(`<!doctype html>${render(page)}`);
+    .send(html);
 }

@@ -1,0 +1,156 @@
+import { cutoffOf, MINUTE_MS, wordMoment, wordPrice } from '@wellness/core';
+import type { VNode } from 'preact';
+import { heldStartOf, type OwnBooking } from './ownBooking';
+import { Fact, Page } from './Page';
+import { withQuery } from './pageRequests';
+import { Contact, PlaceLines } from './practiceParts';
+import { When } from './When';
+
+const STAGES = {
+  requested: { title: 'Your request has been sent', isOn: true },
+  moveRequested: { title: 'You have asked for another time', isOn: true },
+  confirmed: { title: 'Your booking is confirmed', isOn: true },
+  unanswered: { title: 'This request’s time has passed', isOn: false },
+  cancelled: { title: 'Your booking is cancelled', isOn: false },
+  past: { title: 'This booking is in the past', isOn: false },
+};
+type Stage = keyof typeof STAGES;
+
+function stageOf({ booking: { status, movedFrom, startsAt, endsAt }, now }: OwnBooking): Stage {
+  if (status === 'cancelled') return 'cancelled';
+  if (movedFrom) return 'moveRequested';
+  if (status === 'requested') return now < Date.parse(startsAt) ? 'requested' : 'unanswered';
+  // The practitioner's verdict on a visit is not for the client.
+  return status === 'confirmed' && now < Date.parse(endsAt) ? 'confirmed' : 'past';
+}
+
+export function Summary(own: OwnBooking): VNode {
+  const { booking, clock } = own;
+  const { isOn } = STAGES[stageOf(own)];
+  const minutes = (Date.parse(booking.endsAt) - Date.parse(booking.startsAt)) / MINUTE_MS;
+  return (
+    <section className="card">
+      <div className="service">
+        <h2>{booking.serviceName}</h2>
+        <p className="price">
+          {minutes} min · {wordPrice(booking.priceMinor, booking.currency, clock.locale)}
+        </p>
+      </div>
+      <dl>
+        <Fact label={booking.movedFrom ? 'Still booked' : 'When'}>
+          <When start={heldStartOf(booking)} clock={clock} practiceZone={booking.timeZone} />
+        </Fact>
+        {booking.movedFrom && (
+          <Fact label="Asked for">
+            <When start={Date.parse(booking.startsAt)} clock={clock} practiceZone={booking.timeZone} />
+          </Fact>
+        )}
+        {booking.place && (
+          <Fact label="Where">
+            <PlaceLines place={booking.place} mayBeConfirmed={isOn} />
+          </Fact>
+        )}
+        <Fact label="For">
+          <p>{booking.fullName}</p>
+          <p className="hint">{booking.email}</p>
+        </Fact>
+        {isOn && booking.instructions && (
+          <Fact label="Good to know">
+            <p className="text">{booking.instructions}</p>
+          </Fact>
+        )}
+      </dl>
+    </section>
+  );
+}
+
+function standingOf(stage: Stage, { booking, clock, sendsMail }: OwnBooking): string | undefined {
+  const { displayName } = booking;
+  // Everyone reads the same condition, so that it tells nobody whether this client has turned them off.
+  const answer = sendsMail
+    ? `We will email you when ${displayName} answers, unless emails are turned off for you. This page will show the answer too.`
+    : `Come back to this page to see the answer from ${displayName}.`;
+  if (stage === 'requested') return `It is not confirmed yet. ${answer}`;
+  if (stage === 'moveRequested')
+    return `The new time is not confirmed yet. Until it is, your booking on ${wordMoment(heldStartOf(booking), clock)} stands. ${answer}`;
+  return stage === 'unanswered' ? 'It was not confirmed in time.' : undefined;
+}
+
+/** Why a change that the client may want has to go through the practice. */
+function reasonToGetInTouch({ booking }: OwnBooking): string | undefined {
+  if (!booking.canCancel) return 'It is now too close to the visit to move or cancel online.';
+  return booking.canMove ? undefined : 'This booking cannot be moved online.';
+}
+
+function PrivateLink({ path, link, sendsMail }: OwnBooking): VNode {
+  return (
+    <section className={sendsMail ? 'card' : 'card notice'}>
+      <h2>{sendsMail ? 'Your private link' : 'Save your private link'}</h2>
+      <p>
+        {sendsMail
+          ? 'Keep it to come back to this booking.'
+          : 'Bookmark this page or copy its link now. It is your only way back to this booking.'}{' '}
+        Anyone who has it can see and change the booking.
+      </p>
+      <a href={path}>{link}</a>
+    </section>
+  );
+}
+
+export function BookingPage({ alert, ...own }: OwnBooking & { alert?: string }): VNode {
+  const { booking, path, clock, sendsMail } = own;
+  const { displayName, bookingSlug, policy, canCancel, canMove, cancelCutoffHours } = booking;
+  const stage = stageOf(own);
+  const { title, isOn } = STAGES[stage];
+  const standing = standingOf(stage, own);
+  const reason = isOn ? reasonToGetInTouch(own) : undefined;
+  const timeZone = clock.timeZone === booking.timeZone ? undefined : clock.timeZone;
+  const home = bookingSlug && withQuery(`/book/${bookingSlug}`, { timeZone });
+  return (
+    <Page
+      title={title}
+      site={displayName}
+      {...(home ? { back: { href: home, label: displayName } } : { above: displayName })}
+      alert={alert}
+    >
+      {standing && <p>{standing}</p>}
+      {isOn && !sendsMail && <PrivateLink {...own} />}
+      <Summary {...own} />
+      {isOn && (
+        <div className="actions">
+          <a className="button soft" href={`${path}/booking.ics`}>
+            Add to calendar
+          </a>
+          {canMove && (
+            <a className="button soft" href={`${path}/move`}>
+              Move
+            </a>
+          )}
+          {canCancel && (
+            <a className="button danger" href={`${path}/cancel`}>
+              Cancel
+            </a>
+          )}
+        </div>
+      )}
+      {canCancel && cancelCutoffHours > 0 && (
+        <p className="hint">
+          You can {canMove ? 'move or cancel' : 'cancel'} online until{' '}
+          {wordMoment(cutoffOf(heldStartOf(booking), booking), clock, 'shortDay')}.
+        </p>
+      )}
+      {!isOn && home && (
+        <a className="button" href={home}>
+          Book another visit
+        </a>
+      )}
+      {home ? (
+        <Contact practice={booking} reason={reason} />
+      ) : (
+        <p className="muted">{displayName} no longer takes bookings here.</p>
+      )}
+      {isOn && policy && <p className="hint text">{policy}</p>}
+      {isOn && sendsMail && <PrivateLink {...own} />}
+    </Page>
+  );
+}

@@ -1,0 +1,45 @@
+import type { FastifyInstance } from 'fastify';
+import type { VNode } from 'preact';
+import type { Context } from '../../base/runtime/context';
+import { openSlugOf } from '../../messages/bookingView';
+import { mailPreferenceOf, setMailPreference, type MailPreference } from '../mailPreference';
+import { HiddenFields, Page } from './Page';
+import { manageTokenOf, sendPage, textFields } from './pageRequests';
+import { Contact } from './practiceParts';
+
+function EmailsPage({ practitioner, messages, changed }: MailPreference & { changed?: boolean }): VNode {
+  const { displayName } = practitioner;
+  const titleWhenOn = changed ? 'Emails are turned on' : 'Stop these emails?';
+  return (
+    <Page above={displayName} site={displayName} title={messages ? titleWhenOn : 'Emails are turned off'}>
+      <p>
+        {messages ? 'If you stop them, you' : 'You'} get no confirmations, reminders or news of changes from{' '}
+        {displayName} through this site, not even if a visit is cancelled. Your bookings stay as they are.
+      </p>
+      <form method="post">
+        <HiddenFields fields={{ messages: messages ? 'off' : 'on' }} />
+        <button className={messages && !changed ? 'button' : 'button soft'}>
+          {messages ? 'Stop these emails' : 'Turn emails on again'}
+        </button>
+      </form>
+      {openSlugOf(practitioner) && <Contact practice={practitioner} />}
+    </Page>
+  );
+}
+
+export function addEmailPages(pages: FastifyInstance, context: Context): void {
+  // A mail program's one-click request (RFC 8058) may be multipart. Its body only says what a POST here means anyway.
+  pages.addContentTypeParser('multipart/form-data', { parseAs: 'buffer' }, async () => ({}));
+
+  // Mail scanners open links, so only a POST changes anything.
+  pages.get('/manage/:manageToken/emails', async (request, reply) =>
+    sendPage(reply, <EmailsPage {...await mailPreferenceOf(context.db, manageTokenOf(request))} />),
+  );
+
+  // Mail programs follow no redirect, so the page itself is the answer.
+  pages.post('/manage/:manageToken/emails', async (request, reply) => {
+    const manageToken = manageTokenOf(request);
+    await setMailPreference(context, manageToken, textFields(request.body).messages === 'on');
+    return sendPage(reply, <EmailsPage {...await mailPreferenceOf(context.db, manageToken)} changed />);
+  });
+}

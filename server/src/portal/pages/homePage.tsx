@@ -1,0 +1,155 @@
+import {
+  dateAt,
+  foldText,
+  isoOf,
+  spanOfDays,
+  wallClockAt,
+  wordTime,
+  wordWallClock,
+  type PracticeType,
+  type PublicPlace,
+} from '@wellness/core';
+import { Fragment, type VNode } from 'preact';
+import { nextOffers } from '../nextOffers';
+import { listOnlineServices, type OnlineService } from '../onlineServices';
+import { HiddenFields, Page } from './Page';
+import { withQuery } from './pageRequests';
+import { Contact, emailLinkOf, phoneLinkOf, PlaceLines, Policy } from './practiceParts';
+import { wordTerms, type Site } from './site';
+import { ZoneNote } from './zoneChoice';
+
+const NEXT_TIMES = 3;
+
+// These keep the page light. A service's own page has its whole text and its place.
+const EXCERPT_LENGTH = 160;
+const MOST_SERVICES_WITH_TEXT = 30;
+const MOST_PLACES = 6;
+const MOST_PLACES_WITH_DIRECTIONS = 3;
+
+const KINDS: Record<PracticeType, string | undefined> = {
+  massage: 'Massage therapy',
+  yoga: 'Yoga',
+  nutrition: 'Nutrition',
+  physiotherapy: 'Physiotherapy',
+  alternative: 'Alternative healing',
+  other: undefined,
+};
+
+function excerpt(text: string): string {
+  const letters = [...text];
+  return letters.length > EXCERPT_LENGTH ? `${letters.slice(0, EXCERPT_LENGTH).join('')}…` : text;
+}
+
+interface CardProps {
+  site: Site;
+  service: OnlineService;
+  times: number[];
+  requestId: string;
+  withPlace: boolean;
+  withText: boolean;
+}
+
+function ServiceCard({ site, service, times, requestId, withPlace, withText }: CardProps): VNode {
+  const { clock } = site;
+  const path = `${site.path}/${service.id}`;
+  const timesPage = withQuery(path, { timeZone: clock.chosenZone });
+  return (
+    <form className="card" action={`${path}/details`}>
+      <div className="service">
+        <h3>
+          <a href={timesPage}>{service.name}</a>
+        </h3>
+        <p className="price">{wordTerms(service, site)}</p>
+      </div>
+      {withPlace && service.place && <p className="hint">{service.place.name}</p>}
+      {withText && service.instructions && <p className="muted">{excerpt(service.instructions)}</p>}
+      {times.length > 0 ? (
+        <div className="times next">
+          <HiddenFields fields={{ requestId, timeZone: clock.chosenZone }} />
+          {times.map((start) => (
+            <button key={start} name="startsAt" value={isoOf(start)}>
+              <small>{wordWallClock(wallClockAt(start, clock.timeZone), 'shortDay', clock.locale)} </small>
+              {wordTime(start, clock)}
+            </button>
+          ))}
+          <a href={timesPage}>All times</a>
+        </div>
+      ) : (
+        <p className="hint">No free times just now.</p>
+      )}
+    </form>
+  );
+}
+
+function Places({ places }: { places: PublicPlace[] }): VNode | null {
+  if (places.length === 0) return null;
+  const brief = places.length > MOST_PLACES_WITH_DIRECTIONS;
+  return (
+    <section id="where" className="card">
+      <h2>Where</h2>
+      {places.slice(0, MOST_PLACES).map((place, index) => (
+        <PlaceLines key={index} place={brief ? { ...place, directions: null } : place} />
+      ))}
+      {places.length > MOST_PLACES && <p className="hint">There are more. Each service shows its own.</p>}
+    </section>
+  );
+}
+
+/** Who, where, and each service with the first free time of its next few days. */
+export async function homePage(site: Site, alert?: string): Promise<VNode> {
+  const { db, practitioner, clock, now } = site;
+  const { displayName, practiceType, about, phone, contactEmail } = practitioner;
+  const services = await listOnlineServices(site);
+  const nextFrom = (start: number): number =>
+    spanOfDays(dateAt(start, clock.timeZone), 1, clock.timeZone).end;
+  const timesOf = await nextOffers(db, practitioner, services, { count: NEXT_TIMES, nextFrom }, now);
+  const allTimes = services.flatMap(timesOf);
+  const places = [...new Set(services.flatMap(({ place }) => place ?? []))];
+  const headings = services.map(({ category }) => foldText(category ?? ''));
+  const card = {
+    site,
+    requestId: crypto.randomUUID(),
+    withPlace: places.length > 1 && places.length <= MOST_SERVICES_WITH_TEXT,
+    withText: services.length <= MOST_SERVICES_WITH_TEXT,
+  };
+  return (
+    <Page
+      above={KINDS[practiceType] ?? 'Book a visit with'}
+      title={displayName}
+      below={
+        <>
+          {about && <p className="text about">{about}</p>}
+          {(phone || contactEmail) && (
+            <p className="pills">
+              {phone && <a href={phoneLinkOf(phone)}>Call</a>}
+              {contactEmail && <a href={emailLinkOf(contactEmail)}>Email</a>}
+              {places.length > 0 && <a href="#where">Where</a>}
+            </p>
+          )}
+        </>
+      }
+      alert={alert}
+      aside={
+        services.length > 0 ? (
+          <>
+            <Places places={places} />
+            {allTimes.length > 0 && <Contact practice={practitioner} />}
+            <Policy practice={practitioner} />
+          </>
+        ) : undefined
+      }
+    >
+      {allTimes.length > 0 ? (
+        <ZoneNote path={site.path} clock={clock} times={allTimes} />
+      ) : (
+        <Contact practice={practitioner} reason="Nothing can be booked online just now." />
+      )}
+      {services.map((service, index) => (
+        <Fragment key={service.id}>
+          {headings[index] !== headings[index - 1] && <h2>{service.category ?? 'Choose a service'}</h2>}
+          <ServiceCard {...card} service={service} times={timesOf(service)} />
+        </Fragment>
+      ))}
+    </Page>
+  );
+}

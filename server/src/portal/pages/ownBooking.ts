@@ -1,0 +1,48 @@
+import { isMailed, type PublicBooking } from '@wellness/core';
+import type { FastifyRequest } from 'fastify';
+import { mayUseEmail } from '../../accounts/practitioners';
+import type { Context } from '../../base/runtime/context';
+import { clockOf } from '../../messages/bookingView';
+import { openBooking, publicBookingOf, type OpenedBooking } from '../openBooking';
+import { manageTokenOf } from './pageRequests';
+import { withChosenZone, type VisitorClock } from './visitorClock';
+
+/** A booking's own pages, as one request sees them. */
+export interface OwnBooking {
+  loaded: OpenedBooking;
+  booking: PublicBooking;
+  path: string;
+  /** The private link, whole. */
+  link: string;
+  back: { href: string; label: string };
+  clock: VisitorClock;
+  now: number;
+  /** Whether the practice mails about such a booking. It never depends on the client's record, which it would give away. */
+  sendsMail: boolean;
+}
+
+export async function openOwnBooking(context: Context, request: FastifyRequest): Promise<OwnBooking> {
+  const { db, settings } = context;
+  const manageToken = manageTokenOf(request);
+  const loaded = await openBooking(db, manageToken);
+  const { practitioner, appointment, holder } = loaded;
+  const now = context.now();
+  const path = `/book/manage/${manageToken}`;
+  return {
+    loaded,
+    booking: publicBookingOf(loaded, now),
+    path,
+    link: context.publicUrl() + path,
+    back: { href: path, label: 'Your booking' },
+    clock: withChosenZone(clockOf(loaded), request),
+    now,
+    sendsMail:
+      !!settings.smtpUrl &&
+      mayUseEmail(settings, practitioner) &&
+      isMailed(practitioner, { email: holder.email, messages: true }, appointment.source),
+  };
+}
+
+/** The time that the client holds. While a move waits, it is still the old one. */
+export const heldStartOf = ({ movedFrom, startsAt }: PublicBooking): number =>
+  Date.parse(movedFrom ?? startsAt);

@@ -1,0 +1,82 @@
+import { dialledPartsOf, type PublicPlace, type PublicProfile } from '@wellness/core';
+import type { VNode } from 'preact';
+
+export function wordHours(hours: number): string {
+  if (hours > 48 && hours % 24 === 0) return `${hours / 24} days`;
+  return hours === 1 ? '1 hour' : `${hours} hours`;
+}
+
+export function phoneLinkOf(phone: string): string {
+  const { number, extension } = dialledPartsOf(phone);
+  return `tel:${number}${extension ? `,${extension}` : ''}`;
+}
+
+export const emailLinkOf = (email: string): string =>
+  `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
+
+const mapLinkOf = (address: string): string =>
+  `https://www.google.com/maps/search/?api=1&query=${encodeURIComponent(address.replace(/\n+/g, ', '))}`;
+
+interface ContactProps {
+  practice: PublicProfile;
+  /** Why the visitor has to get in touch. Without one, a practice that gives no details shows nothing. */
+  reason?: string;
+}
+
+export function Contact({ practice, reason }: ContactProps): VNode | null {
+  const { displayName, phone, contactEmail } = practice;
+  if (!phone && !contactEmail && !reason) return null;
+  return (
+    <section className="card">
+      <h2>Get in touch</h2>
+      {reason && <p>{reason}</p>}
+      {phone || contactEmail ? (
+        <div className="links">
+          {phone && <a href={phoneLinkOf(phone)}>{phone}</a>}
+          {contactEmail && <a href={emailLinkOf(contactEmail)}>{contactEmail}</a>}
+        </div>
+      ) : (
+        <p className="muted">Contact {displayName} as you usually do, or where you found this link.</p>
+      )}
+    </section>
+  );
+}
+
+interface PlaceProps {
+  place: PublicPlace;
+  /** False once there is no booking left to confirm. */
+  mayBeConfirmed?: boolean;
+}
+
+export function PlaceLines({ place, mayBeConfirmed = true }: PlaceProps): VNode {
+  const { name, address, directions, videoUrl, isVideo, withheld } = place;
+  return (
+    <div className="lines">
+      <p className="strong">{name}</p>
+      {address && <p className="text">{address}</p>}
+      {withheld && mayBeConfirmed && (
+        <p className="muted">
+          {isVideo ? 'By video. The link' : 'The address'} is shown once your booking is confirmed.
+        </p>
+      )}
+      {directions && <p className="muted text">{directions}</p>}
+      <div className="links">
+        {videoUrl && <a href={videoUrl}>Join the call</a>}
+        {address && <a href={mapLinkOf(address)}>Open in maps</a>}
+      </div>
+    </div>
+  );
+}
+
+export function Policy({ practice: { cancelCutoffHours, policy } }: { practice: PublicProfile }): VNode {
+  return (
+    <section className="card">
+      <h2>Changes and cancelling</h2>
+      <p>
+        You can move or cancel online until{' '}
+        {cancelCutoffHours > 0 ? `${wordHours(cancelCutoffHours)} before your visit` : 'your visit starts'}.
+      </p>
+      {policy && <p className="muted text">{policy}</p>}
+    </section>
+  );
+}
