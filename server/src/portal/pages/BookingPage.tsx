@@ -3,7 +3,7 @@ import type { VNode } from 'preact';
 import { heldStartOf, type OwnBooking } from './ownBooking';
 import { Fact, Page } from './Page';
 import { withQuery } from './pageRequests';
-import { Contact, PlaceLines } from './practiceParts';
+import { Contact, PlaceLines, Policy } from './practiceParts';
 import { When } from './When';
 
 const STAGES = {
@@ -82,6 +82,12 @@ function reasonToGetInTouch({ booking }: OwnBooking): string | undefined {
   return booking.canMove ? undefined : 'This booking cannot be moved online.';
 }
 
+function deadlineOf({ booking, clock }: OwnBooking): string | null {
+  if (!booking.canCancel || booking.cancelCutoffHours === 0) return null;
+  const cutoff = wordMoment(cutoffOf(heldStartOf(booking), booking), clock, 'shortDay');
+  return `You can ${booking.canMove ? 'move or cancel' : 'cancel'} online until ${cutoff}.`;
+}
+
 function PrivateLink({ path, link, sendsMail }: OwnBooking): VNode {
   return (
     <section className={sendsMail ? 'card' : 'card notice'}>
@@ -99,7 +105,7 @@ function PrivateLink({ path, link, sendsMail }: OwnBooking): VNode {
 
 export function BookingPage({ alert, ...own }: OwnBooking & { alert?: string }): VNode {
   const { booking, path, clock, sendsMail } = own;
-  const { displayName, bookingSlug, policy, canCancel, canMove, cancelCutoffHours } = booking;
+  const { displayName, bookingSlug, canCancel, canMove } = booking;
   const stage = stageOf(own);
   const { title, isOn } = STAGES[stage];
   const standing = standingOf(stage, own);
@@ -118,7 +124,7 @@ export function BookingPage({ alert, ...own }: OwnBooking & { alert?: string }):
       <Summary {...own} />
       {isOn && (
         <div className="actions">
-          <a className="button soft" href={`${path}/booking.ics`}>
+          <a className="button soft long" href={`${path}/booking.ics`}>
             Add to calendar
           </a>
           {canMove && (
@@ -133,12 +139,6 @@ export function BookingPage({ alert, ...own }: OwnBooking & { alert?: string }):
           )}
         </div>
       )}
-      {canCancel && cancelCutoffHours > 0 && (
-        <p className="hint">
-          You can {canMove ? 'move or cancel' : 'cancel'} online until{' '}
-          {wordMoment(cutoffOf(heldStartOf(booking), booking), clock, 'shortDay')}.
-        </p>
-      )}
       {!isOn && home && (
         <a className="button" href={home}>
           Book another visit
@@ -149,7 +149,7 @@ export function BookingPage({ alert, ...own }: OwnBooking & { alert?: string }):
       ) : (
         <p className="muted">{displayName} no longer takes bookings here.</p>
       )}
-      {isOn && policy && <p className="hint text">{policy}</p>}
+      {isOn && <Policy practice={booking} rule={deadlineOf(own)} />}
       {isOn && sendsMail && <PrivateLink {...own} />}
     </Page>
   );

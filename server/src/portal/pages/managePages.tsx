@@ -9,6 +9,7 @@ import { BookingPage, Summary } from './BookingPage';
 import { openOwnBooking } from './ownBooking';
 import { Page } from './Page';
 import { manageTokenOf, sendPage } from './pageRequests';
+import { Policy } from './practiceParts';
 
 export function addManagePages(pages: FastifyInstance, context: Context): void {
   pages.get('/manage/:manageToken', async (request, reply) =>
@@ -33,7 +34,7 @@ export function addManagePages(pages: FastifyInstance, context: Context): void {
       <Page title="Cancel this booking?" site={booking.displayName} back={back}>
         <Summary {...own} />
         {booking.movedFrom && <p>This cancels your booking, and not only the move that you asked for.</p>}
-        {booking.policy && <p className="hint text">{booking.policy}</p>}
+        <Policy practice={booking} rule={null} />
         <form className="actions" method="post">
           <button className="button danger">Yes, cancel it</button>
           <a className="button soft" href={path}>

@@ -105,7 +105,7 @@ function ConfirmMove({ start, ...own }: OwnBooking & { start: number }): VNode {
         <HiddenFields fields={{ startsAt: isoOf(start), timeZone: clock.chosenZone }} />
         <button className="button">{isWithdrawal ? 'Yes, keep it' : 'Yes, move it'}</button>
         <a className="button soft" href={path}>
-          Leave it as it is
+          Not now
         </a>
       </form>
     </Page>

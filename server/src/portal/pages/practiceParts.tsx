@@ -68,14 +68,25 @@ export function PlaceLines({ place, mayBeConfirmed = true }: PlaceProps): VNode 
   );
 }
 
-export function Policy({ practice: { cancelCutoffHours, policy } }: { practice: PublicProfile }): VNode {
+interface PolicyProps {
+  practice: PublicProfile;
+  /** What applies to one booking, in place of the general rule. Null leaves the rule out. */
+  rule?: string | null;
+}
+
+function generalRuleOf({ cancelCutoffHours }: PublicProfile): string {
+  const limit =
+    cancelCutoffHours > 0 ? `${wordHours(cancelCutoffHours)} before your visit` : 'your visit starts';
+  return `You can move or cancel online until ${limit}.`;
+}
+
+export function Policy({ practice, rule = generalRuleOf(practice) }: PolicyProps): VNode | null {
+  const { policy } = practice;
+  if (!rule && !policy) return null;
   return (
     <section className="card">
       <h2>Changes and cancelling</h2>
-      <p>
-        You can move or cancel online until{' '}
-        {cancelCutoffHours > 0 ? `${wordHours(cancelCutoffHours)} before your visit` : 'your visit starts'}.
-      </p>
+      {rule && <p>{rule}</p>}
       {policy && <p className="muted text">{policy}</p>}
     </section>
   );

@@ -12,13 +12,13 @@ header .link{margin:-12px 0 -4px;justify-content:start}
 .columns,main,aside,form,dl,.card,.lines,.zone,.field,.chooser,.pair{display:grid;gap:16px;align-content:start}
 .columns{padding-bottom:48px}
 .card{gap:8px;padding:16px;background:var(--surface);border:1px solid var(--line);border-radius:18px}
-.lines,.field{gap:4px}.zone{gap:8px;justify-items:start}
+.lines,.field{gap:4px}.zone{gap:12px;justify-items:start}
 h1,h2{font-family:Georgia,'Noto Serif',serif;font-weight:400;line-height:1.2}
-h1{font-size:min(2rem,11vw)}h2{font-size:min(1.3rem,9vw)}h3{font-size:1.1rem}
+h1{font-size:clamp(1.25rem,9vw,2rem)}h2{font-size:clamp(1.1rem,7vw,1.3rem)}h3{font-size:1.1rem}
 form+h2{margin-top:12px}
 a{color:var(--accent)}
 header a,h3 a{color:inherit;text-decoration:none}
-h3 a,.zone p a{padding:13px 0}
+h3 a,.zone p a{display:inline-block;margin:-12px 0;padding:12px 0}
 a:active,button:active{opacity:.6}
 :focus-visible{outline:3px solid var(--accent);outline-offset:2px}
 header :focus-visible{outline-color:var(--on-band)}
@@ -29,7 +29,7 @@ header :focus-visible{outline-color:var(--on-band)}
 .spread,.service,.pills,.actions{display:flex;gap:8px}
 .spread{align-items:center;justify-content:space-between;text-align:center}.spread .link{flex:none}
 .service{flex-wrap:wrap;align-items:baseline;justify-content:space-between;gap:2px 16px}
-.pills,.actions{flex-wrap:wrap}.actions>*{flex:1 1 8rem}
+.pills,.actions{flex-wrap:wrap}.actions>*{flex:1 1 8rem}.actions>.long{flex-basis:11rem}
 .link,.links a,.pills a{display:inline-flex;align-items:center;min-width:44px;min-height:44px}
 .link{justify-content:center;text-decoration:none}
 .links{display:grid;justify-items:start;margin:-4px 0 -8px}
@@ -60,7 +60,7 @@ small{font-size:.8rem;font-weight:400}
 input,textarea,select{width:100%;min-height:48px;padding:12px;border:1px solid var(--outline);border-radius:12px;background:var(--surface);color:inherit;font:inherit}
 [aria-invalid]{border-color:var(--danger)}
 @media(max-width:30rem){.next{grid-auto-rows:auto;margin-bottom:-8px;grid-template-columns:repeat(auto-fill,minmax(min(4.8rem,100%),1fr))}.next>a{grid-column:1/-1;min-height:44px}}
-@media(min-width:30.01rem){.next{grid-template-columns:repeat(4,1fr)}dl>div{display:grid;grid-template-columns:8rem 1fr;align-items:baseline}}
+@media(min-width:30.01rem){.next{grid-template-columns:repeat(4,1fr)}dl>div{display:grid;grid-template-columns:8.5rem 1fr;align-items:baseline}}
 @media(min-width:52rem){
 .wide header>div,.wide .columns{max-width:62rem}
 header>div{padding-block:40px}h1{font-size:2.6rem}
