@@ -36,6 +36,7 @@ test('a client books, moves and cancels on the page, and the open app follows', 
   await visitor.tap('Move', 'link');
   await visitor.tap(/12 June/, 'link');
   await visitor.tap('14:00');
+  await visitor.tap('Yes, move it');
   await user.sees('14:00 – 15:00');
   await visitor.tap('Cancel', 'link');
   await visitor.tap('Yes, cancel it');

@@ -1,6 +1,7 @@
 import { requestFor, routes } from '@wellness/core';
 import { expect, test } from 'vitest';
 import { Random } from '../../scripts/sample/random';
+import { withoutZoneScript } from './support/pageVisitor';
 import { furnishPractice } from './support/routeExamples';
 import { startServer } from './support/testServer';
 
@@ -85,6 +86,8 @@ const ODD_TYPES = [
   'application/json; charset=utf-16',
 ];
 
+const ACTIVE_MARKUP = /<(script|img)/;
+
 const asText = (value) => (typeof value === 'string' ? value.toWellFormed() : String(JSON.stringify(value)));
 
 function spoil(random, example, asForm) {
@@ -121,7 +124,8 @@ function pageRequest(random, { examples, slug, service, manageToken }) {
     `/book/${slug}`,
     page,
     `${page}/details`,
-    `/book/manage/${manageToken}/move`,
+    `${page}/zone`,
+    ...['move', 'move/confirm', 'move/zone', 'emails'].map((name) => `/book/manage/${manageToken}/${name}`),
     `/book/${encodeURIComponent(random.pick(ODD_TEXT))}`,
   ]);
   return random.chance(50)
@@ -149,7 +153,7 @@ test(
       const { statusCode, body, headers } = await server.inject(request);
       statuses.add(statusCode);
       const isPage = request.url.startsWith('/book/') && headers['content-type']?.includes('html');
-      if (statusCode >= 500 || (isPage && /<(script|img)/.test(body)))
+      if (statusCode >= 500 || (isPage && ACTIVE_MARKUP.test(withoutZoneScript(body))))
         faults.push(JSON.stringify([statusCode, request]).slice(0, 400));
     }
     expect(faults).toEqual([]);
@@ -158,8 +162,10 @@ test(
     const mails = await newMail();
     expect(await db.selectFrom('outbox').select('id').execute()).toEqual([]);
     expect(mails.length).toBeGreaterThan(20);
+    expect(mails.some(({ html }) => html && html.includes('&lt;script>'))).toBe(true);
     for (const mail of mails) {
-      expect([mail.html, mail.bcc, mail.to.value.length]).toEqual([false, undefined, 1]);
+      expect([mail.bcc, mail.to.value.length]).toEqual([undefined, 1]);
+      expect(mail.html || '').not.toMatch(ACTIVE_MARKUP);
       for (const { content } of mail.attachments)
         expect(String(content).match(/^END:VEVENT/gm)).toHaveLength(1);
     }

@@ -1,0 +1,83 @@
+import { everyDay, newPractice } from '../../server/test/support/apiClient';
+import { monday } from '../../server/test/support/testServer';
+
+const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley de la Cruz';
+
+/** Adds a full practice with long names and an empty one, and lists the clients' pages as [name, path, ...buttons to press]. */
+export async function furnishEveryPage({ anonymous, newMail }) {
+  const empty = await newPractice(anonymous);
+  const { api, slug, service, bookOnline } = await newPractice(anonymous, {
+    rules: everyDay('09:00', '20:00'),
+    profile: {
+      displayName: `${LONG_NAME} Bodywork`,
+      about: 'Sports and remedial massage in a quiet garden room.\nQualified since 2016, and fully insured.',
+      phone: '+44 7700 900100',
+      contactEmail: 'maximiliana.featherstonehaugh@bodywork.example.com',
+      cancelCutoffHours: 24,
+      policy: 'A visit that is cancelled later than that is charged in full.',
+      slotStepMin: 30,
+    },
+  });
+  const studio = await api.createPlace({
+    name: 'The garden room at Llanfairpwllgwyngyllgogerychwyrndrobwll',
+    address: '14 Orchard Lane\nBristol BS6 5QT',
+    directions: 'Through the side gate, and ring the lower bell.',
+  });
+  const call = await api.createPlace({ name: 'Online', videoUrl: 'https://meet.example.com/abc-defg-hij' });
+  await api.updateService({
+    id: service.id,
+    name: 'Deep tissue massage with hot stones and aromatherapy',
+    category: 'Massage',
+    bookableOnline: true,
+    instructions: 'Come ten minutes early.',
+    placeId: studio.id,
+  });
+  const chat = await api.createService({
+    name: 'First chat',
+    durationMin: 15,
+    priceMinor: 0,
+    bookableOnline: true,
+    placeId: call.id,
+  });
+
+  const friday = (time) => `2030-06-14T${time}:00+01:00`;
+  const booked = async (startsAt, status, fields) => {
+    const { id, manageToken } = await bookOnline(startsAt, { fullName: LONG_NAME, ...fields });
+    if (status) await api.setAppointmentStatus({ id, version: 1, status });
+    return manageToken;
+  };
+  const [request, confirmed, soon, moving, cancelled] = [
+    await booked(friday('09:00')),
+    await booked(friday('11:00'), 'confirmed'),
+    await booked(monday('11:00'), 'confirmed', { serviceId: chat.id, timeZone: 'America/New_York' }),
+    await booked(friday('13:00'), 'confirmed'),
+    await booked(friday('17:00'), 'cancelled'),
+  ];
+  await anonymous.moveBooking({ manageToken: moving, startsAt: friday('15:00') });
+  const mail = (await newMail()).find(({ text }) => text.includes('Bodywork') && text.includes('/emails'));
+  const emails = /\/book\/manage\/[\w-]+\/emails/.exec(mail.text)[0];
+
+  const times = `/book/${slug}/${service.id}`;
+  const manage = (token) => `/book/manage/${token}`;
+  const at = (time) => new URLSearchParams({ startsAt: time });
+  return [
+    ['services', `/book/${slug}`],
+    ['no services', `/book/${empty.slug}`],
+    ['service gone', `/book/${slug}/${empty.service.id}`],
+    ['times', times],
+    ['times in another zone', `${times}?timeZone=America/Los_Angeles`],
+    ['time zones', `${times}/zone`],
+    ['details', `${times}/details?${at(monday('14:00'))}`],
+    ['request', manage(request)],
+    ['confirmed', manage(confirmed)],
+    ['inside the cut-off', manage(soon)],
+    ['waiting move', manage(moving)],
+    ['cancelled', manage(cancelled)],
+    ['move', `${manage(confirmed)}/move`],
+    ['confirm a move', `${manage(confirmed)}/move/confirm?${at(friday('18:00'))}`],
+    ['cancel', `${manage(confirmed)}/cancel`],
+    ['stop emails', emails],
+    ['emails stopped', emails, ['Stop these emails']],
+    ['not found', '/book/nobody'],
+  ].map(([name, ...rest]) => [`page: ${name}`, ...rest]);
+}
