@@ -1,6 +1,7 @@
 import axe from 'axe-core';
 import { expect } from 'vitest';
 import { test } from './support/browserTest';
+import { furnishEveryPage } from './support/everyPage';
 import { furnishEveryScreen, showScreen, SIGNED_OUT_SCREENS } from './support/everyScreen';
 
 async function faultsOf(page) {
@@ -30,7 +31,7 @@ test.for([
     const faults = [];
     for (const [user, screens] of [
       [practice.user, await furnishEveryScreen(practice)],
-      [await practice.open(device), SIGNED_OUT_SCREENS],
+      [await practice.open(device), [...SIGNED_OUT_SCREENS, ...(await furnishEveryPage(practice))]],
     ]) {
       for (const screen of screens) {
         await showScreen(user, screen);

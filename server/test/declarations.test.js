@@ -80,7 +80,7 @@ test('deleting a client leaves no trace of them in any table, and touches nobody
   expect(await api.deleteClient({ id: former.clientId })).toEqual({ status: 204 });
   const { deletions, ...after } = await everyRow(db);
   expect(deletions.map(({ id }) => id)).toContain(former.clientId);
-  expect(JSON.stringify(after)).not.toMatch(former.traces);
+  expect(JSON.stringify(Object.values(after))).not.toMatch(former.traces);
   expect((await anonymous.getBooking(former)).status).toBe(404);
   for (const { name } of erasing)
     expect(after[name]).toEqual(expect.arrayContaining(before[name].filter((row) => !isTheirs(row))));

@@ -70,11 +70,25 @@ test('a repeated request is one booking', async () => {
   expect((await bookOnline(monday('10:00'), { requestId, email: 'other@example.com' })).code).toBe('overlap');
 });
 
+test('the same request books again after its client has cancelled, but not after a refusal', async () => {
+  const { api, anonymous, bookOnline } = await startPractice(ONLINE);
+  const requestId = crypto.randomUUID();
+  const send = () => bookOnline(monday('10:00'), { requestId });
+  const first = await send();
+  await anonymous.cancelBooking(first);
+  const second = await send();
+  expect([second.id === first.id, second.status]).toEqual([false, 'requested']);
+  await api.setAppointmentStatus({ id: second.id, version: 1, status: 'cancelled' });
+  expect(await send()).toMatchObject({ id: second.id, status: 'cancelled' });
+});
+
 test('a price that has changed since it was shown is not charged', async () => {
   const { api, service, bookOnline } = await startPractice(ONLINE);
   await api.updateService({ id: service.id, priceMinor: 7000 });
   expect((await bookOnline(monday('10:00'), { priceMinor: 6500 })).fields.priceMinor).toContain('£70.00');
-  expect((await bookOnline(monday('10:00'), { priceMinor: 7000 })).priceMinor).toBe(7000);
+  const inEuros = await bookOnline(monday('10:00'), { priceMinor: 7000, currency: 'EUR' });
+  expect(inEuros.fields.priceMinor).toContain('£70.00');
+  expect((await bookOnline(monday('10:00'), { priceMinor: 7000, currency: 'gbp' })).priceMinor).toBe(7000);
 });
 
 test('a request whose time has passed is accepted only on purpose, and nobody is mailed', async () => {

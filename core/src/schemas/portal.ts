@@ -30,6 +30,7 @@ export const bookingInput = appointmentFields.pick({ serviceId: true, startsAt: 
     .int('Give the price that was shown.')
     .optional()
     .describe('The price that was shown. Any other is refused.'),
+  currency: line(10).toUpperCase().optional().describe('Of the price that was shown.'),
   requestId: recordId()
     .optional()
     .describe('A random id. Repeating a request with it returns the same booking.'),

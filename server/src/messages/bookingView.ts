@@ -8,6 +8,7 @@ import {
   type CalendarEvent,
   type Clock,
   type Place,
+  type PublicPlace,
 } from '@wellness/core';
 import { getPractitioner } from '../accounts/practitioners';
 import type { PractitionerRow } from '../base/database/practitioners';
@@ -56,18 +57,22 @@ export function canChangeByLink({ appointment, practitioner }: LoadedBooking, no
   return isOpen(appointment.status) && now < cutoff && !hasLapsed(appointment, now);
 }
 
+/** A video link or private address is shown from confirmation until the visit is over. */
+export function shownPlaceOf({ appointment, place }: LoadedBooking, now: number): PublicPlace | null {
+  const { endsAt } = { ...appointment, ...atOldTime(appointment) };
+  return place ? publicPlaceOf(place, confirmedStartOf(appointment) !== null && now < endsAt) : null;
+}
+
 /** The entry for the client's calendar. While a move waits, it stays at the time that is confirmed. */
-export function calendarEventOf(
-  { appointment, service, place, practitioner }: LoadedBooking,
-  url?: string,
-): CalendarEvent {
+export function calendarEventOf(booking: LoadedBooking, now: number, url?: string): CalendarEvent {
+  const { appointment, service, practitioner } = booking;
   const confirmed = confirmedStartOf(appointment) !== null;
   const held = appointments.recordOf({
     ...appointment,
     ...atOldTime(appointment),
     ...(confirmed && { status: 'confirmed' }),
   });
-  const shown = place && publicPlaceOf(place, confirmed);
+  const shown = shownPlaceOf(booking, now);
   return {
     ...held,
     title: `${appointment.serviceName} with ${practitioner.displayName}`,

@@ -73,7 +73,7 @@ export function composeVisitMail(parts: Parts): Mail {
   const stop = { label: 'Stop these emails', href: `${link}/emails` };
 
   const replyTo = practitioner.contactEmail ?? practitioner.erasureNoticeTo ?? practitioner.email;
-  const entry = calendarEventOf(booking, isOn ? link : undefined);
+  const entry = calendarEventOf(booking, now, isOn ? link : undefined);
   const cancelled = {
     ...visit,
     title: `${visit.serviceName} with ${practitioner.displayName}`,

@@ -9,6 +9,7 @@ import { loadBooking } from '../messages/bookingView';
 import { issueLink } from '../messages/links';
 import { findOnlineBooking } from '../messages/onlineBookings';
 import { getPractitionerBySlug } from '../practice/slug';
+import { appointments } from '../schedule/appointments';
 import { book } from '../schedule/booking';
 import { checkBookingCaps } from './bookingCaps';
 import { getOnlineService, requireOffered } from './offers';
@@ -19,17 +20,27 @@ type Request = Parsed<'createBooking', 'body'>;
 /** Gives the appointment's id: of a new booking, or of the one that the same form has already made. */
 async function bookOnce(write: Write, request: Request, ip: string): Promise<string> {
   const { db, practitionerId, practitioner, now } = write;
-  const { serviceId, startsAt, fullName, email, phone, clientNote, requestId, priceMinor } = request;
+  const { serviceId, startsAt, fullName, email, phone, clientNote, requestId } = request;
   // The id is what is secret. The rest keeps a second booking from the same page, or a shared address, apart.
   const requestHash = requestId
     ? hashToken(JSON.stringify([requestId, serviceId, Date.parse(startsAt), email, practitionerId]))
     : null;
   const repeated = requestHash && (await findOnlineBooking(db, 'requestHash', requestHash));
-  if (repeated) return repeated.appointmentId;
+  if (repeated) {
+    const { appointmentId } = repeated;
+    // Someone who has cancelled and sends the form again wants the time back.
+    if ((await appointments.get(write, appointmentId)).cancelledBy !== 'client') return appointmentId;
+    await db
+      .updateTable('onlineBookings')
+      .set({ requestHash: null })
+      .where('appointmentId', '=', appointmentId)
+      .execute();
+  }
 
   const service = await getOnlineService(write, serviceId);
   const locale = request.locale ? englishLocaleFor(request.locale) : null;
-  if (priceMinor !== undefined && priceMinor !== service.priceMinor) {
+  const { priceMinor = service.priceMinor, currency = practitioner.currency } = request;
+  if (priceMinor !== service.priceMinor || currency !== practitioner.currency) {
     const price = wordPrice(service.priceMinor, practitioner.currency, locale ?? PLAIN_LOCALE);
     throw invalid({ priceMinor: `The price has just changed, to ${price}. Nothing is booked yet.` });
   }

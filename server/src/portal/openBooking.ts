@@ -1,8 +1,14 @@
-import { confirmedStartOf, publicPlaceOf, type PublicBooking } from '@wellness/core';
+import type { PublicBooking } from '@wellness/core';
 import type { Database } from '../base/database/tables';
 import { notFound } from '../base/refusal';
 import { clients } from '../clients/clients';
-import { canChangeByLink, loadBooking, openSlugOf, type LoadedBooking } from '../messages/bookingView';
+import {
+  canChangeByLink,
+  loadBooking,
+  openSlugOf,
+  shownPlaceOf,
+  type LoadedBooking,
+} from '../messages/bookingView';
 import { getLink } from '../messages/links';
 import { publicProfileOf } from '../practice/profile';
 import { isOnline } from '../practice/services';
@@ -26,7 +32,7 @@ export async function openBooking(db: Database, manageToken: string): Promise<Op
 }
 
 export function publicBookingOf(booking: OpenedBooking, now: number): PublicBooking {
-  const { service, place, practitioner, holder } = booking;
+  const { service, practitioner, holder } = booking;
   // A move that has lapsed is shown as it is about to be stored.
   const lapsed = hasLapsed(booking.appointment, now);
   const appointment: AppointmentRow = {
@@ -48,7 +54,6 @@ export function publicBookingOf(booking: OpenedBooking, now: number): PublicBook
     updatedAt,
   } = appointments.recordOf(appointment);
   const canCancel = canChangeByLink(booking, now);
-  const isOn = confirmedStartOf(appointment) !== null && now < appointment.endsAt;
   return {
     ...{
       id,
@@ -67,7 +72,7 @@ export function publicBookingOf(booking: OpenedBooking, now: number): PublicBook
     ...publicProfileOf(practitioner),
     bookingSlug: openSlugOf(practitioner),
     instructions: service.instructions,
-    place: place ? publicPlaceOf(place, isOn) : null,
+    place: shownPlaceOf(booking, now),
     fullName: holder.fullName,
     email: holder.email,
     canCancel,

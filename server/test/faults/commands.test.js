@@ -127,7 +127,7 @@ test('after pg_restore, what was erased stays erased, and only the right DATA_DI
   command(restored, 'after-restore');
   const rows = { ...(await everyRow(after.db)), deletions: [] };
   for (const trace of [former.traces, 'Sciatica', leaving.email])
-    expect(JSON.stringify(rows)).not.toMatch(trace);
+    expect(JSON.stringify(Object.values(rows))).not.toMatch(trace);
   expect(rows).toMatchObject({ outbox: [], clients: [{ id: practice.client.id, noteCount: 0 }] });
   expect(rows.appointments.map(({ status }) => status)).toEqual(['cancelled', 'cancelled']);
 });

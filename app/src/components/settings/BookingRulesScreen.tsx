@@ -1,6 +1,8 @@
 import { bookingRuleFields } from '@wellness/core';
 import union from 'lodash/union';
 import type { ReactNode } from 'react';
+import { useAppSelector } from '../../redux/hooks';
+import { selectPractitioner } from '../../redux/practice/selectors';
 import { formatDuration } from '../../utils/format/amounts';
 import { DAYS, HOURS, typedNumber } from '../../utils/format/typedNumber';
 import { FormScreen } from '../forms/FormScreen';
@@ -29,6 +31,10 @@ export function BookingRulesScreen(): ReactNode {
       horizonDays: typedNumber(values.horizonDays, DAYS),
       cancelCutoffHours: typedNumber(values.cancelCutoffHours, HOURS),
     }),
+  });
+  const isReachable = useAppSelector((state) => {
+    const profile = selectPractitioner(state);
+    return !!(profile?.phone ?? profile?.contactEmail);
   });
   const steps = union(USUAL_STEPS_MIN, [form.values.slotStepMin]);
   return (
@@ -66,6 +72,11 @@ export function BookingRulesScreen(): ReactNode {
           hint="This close to a visit, a client must contact you to move or cancel. 0 allows it until the start."
           {...form.text('cancelCutoffHours')}
         />
+        {!isReachable && !!typedNumber(form.values.cancelCutoffHours, HOURS) && (
+          <Text color="muted">
+            Your page has no way to reach you yet. Add a phone or contact email to your profile.
+          </Text>
+        )}
         <TextField
           label="Cancellation policy"
           multiline

@@ -61,11 +61,14 @@ export async function detailsPage(
     startsAt: start === undefined ? undefined : isoOf(start),
     requestId: requestIdField.safeParse(typed.requestId).data ?? crypto.randomUUID(),
     priceMinor: String(service.priceMinor),
+    currency: practitioner.currency,
     timeZone: clock.chosenZone,
     locale: clock.locale,
   };
   // Whatever else was refused, the form now carries the new price, so it has to be pointed out.
-  const hasNewPrice = typed.priceMinor !== undefined && typed.priceMinor !== hidden.priceMinor;
+  const hasNewPrice = (['priceMinor', 'currency'] as const).some(
+    (field) => (typed[field] ?? hidden[field]) !== hidden[field],
+  );
   const date = asked === undefined ? undefined : dateAt(asked, clock.timeZone);
   const isCapped = refusal?.code === 'rate_limited';
   return (

@@ -17,10 +17,8 @@ export function addManagePages(pages: FastifyInstance, context: Context): void {
   );
 
   pages.get('/manage/:manageToken/booking.ics', async (request, reply) => {
-    const { loaded, booking, link } = await openOwnBooking(context, request);
-    // The file shows no more of the place than the page does, which matters once the visit is over.
-    const place = loaded.place && { ...loaded.place, ...booking.place };
-    const file = calendarFile(calendarEventOf({ ...loaded, place }, link));
+    const { loaded, link } = await openOwnBooking(context, request);
+    const file = calendarFile(calendarEventOf(loaded, context.now(), link));
     return reply.type('text/calendar; charset=utf-8').header('cache-control', 'no-store').send(file);
   });
 
