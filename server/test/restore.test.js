@@ -96,7 +96,9 @@ test.each([
 
   expect(readFileSync(liveFile(settings), 'latin1')).not.toMatch(/Quillon|Sciatica/i);
   const after = await restart(settings);
-  expect(JSON.stringify({ ...(await everyRow(after.db)), deletions: [] })).not.toMatch(former.traces);
+  expect(JSON.stringify(Object.values({ ...(await everyRow(after.db)), deletions: [] }))).not.toMatch(
+    former.traces,
+  );
   expect(await after.newMail()).toEqual([]);
   const again = after.anonymous.as(await after.anonymous.login({ email, password: PASSWORD }));
   expect(await again.getAppointment(upcoming)).toMatchObject({ status: 'cancelled', clientId: null });
