@@ -3,8 +3,8 @@ import * as bookings from './migrations/0001-bookings';
 import * as records from './migrations/0002-records';
 import * as platform from './migrations/0003-platform';
 import * as paging from './migrations/0004-paging';
-import * as history from './migrations/0006-history';
-import * as messages from './migrations/0007-messages';
+import * as history from './migrations/0005-history';
+import * as messages from './migrations/0006-messages';
 import type { Database } from './tables';
 
 // What a released migration does never changes: stored data must open whole in every later release.
@@ -13,8 +13,8 @@ const migrations: Record<string, Migration> = {
   '0002-records': records,
   '0003-platform': platform,
   '0004-paging': paging,
-  '0006-history': history,
-  '0007-messages': messages,
+  '0005-history': history,
+  '0006-messages': messages,
 };
 
 const migratorOf = (db: Database): Migrator =>
