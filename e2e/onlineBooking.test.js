@@ -26,7 +26,7 @@ test('a client books, moves and cancels on the page, and the open app follows', 
   await visitor.tap('Request booking');
   await visitor.sees('Your request has been sent');
   await user.sees('Requested: Mara Lind');
-  await user.tap(/^New booking/);
+  await user.tap(/^New request/);
   await user.sees('<b>Stiff</b> neck');
   await user.tap('Accept');
   await user.sees('Confirmed');

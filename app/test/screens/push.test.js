@@ -96,7 +96,7 @@ test('a refreshed token gets the pushes, which show as a banner in the foregroun
   newToken();
   emit('onTokenRefresh');
   const { data } = await pushFromBooking(practice);
-  await control('button', /^New booking/);
+  await control('button', /^New request|^News about/);
   emit('onMessage', { data: { ...data, type: 'reminder' } });
   await tap(/Appointment coming up/);
   await sees('Stiff neck');
@@ -121,6 +121,19 @@ test('a refreshed token gets the pushes, which show as a banner in the foregroun
       notificationPrefs: [{ reminderMinutes: 15 }],
     }),
   );
+});
+
+test('a push and the sync of the same alert give one banner, whichever comes first', async () => {
+  const { api, bookOnline } = await startWorking(ONLINE);
+  const { id } = await bookOnline(londonTime(dayFromNow(2), '10:00'));
+  const push = { data: { type: 'booked', appointmentId: id } };
+  emit('onMessage', push);
+  expect(await screen.findAllByRole('button', { name: /^New request/ })).toHaveLength(1);
+  await tap('Dismiss');
+  emit('onMessage', push);
+  await api.createClient({ fullName: 'Theo Lind' });
+  await sees('New client: Theo Lind');
+  expect(screen.queryByRole('button', { name: /^New (request|booking)/ })).toBeNull();
 });
 
 test('onboarding really asks for permission, and a refusal leads to the system settings', async () => {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Activity } from '@wellness/core';
+import type { Activity, Appointment } from '@wellness/core';
 import type { ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
 import { selectClientName } from '../../redux/appointments/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { formatAgo, formatMoment } from '../../utils/format/dates';
@@ -26,11 +27,23 @@ const LOOKS = withFallback<Activity['kind'] | NonNullable<Activity['detail']>, L
   plainLook,
 );
 
+const OLD_TIME_KEPT: Look = { label: 'Old time kept', icon: 'corner-up-left', tone: 'info' };
+const MOVE_ASKED: Look = { ...STATUS_LOOK.requested, label: 'Asks to move' };
+
+function lookOf({ kind, detail, startsAt }: Activity, appointment: Appointment | undefined): Look {
+  if (kind === 'changed' && detail === 'declined') return OLD_TIME_KEPT;
+  if (detail === 'moved' && appointment?.movedFrom && appointment.startsAt === startsAt) return MOVE_ASKED;
+  return LOOKS[detail && detail in LOOKS ? detail : kind];
+}
+
 export function ActivityRow({ item }: { item: Activity }): ReactNode {
   const navigation = useNavigation();
   const { now, today, timeZone } = usePracticeClock();
   const clientName = useAppSelector((state) => selectClientName(state, item.clientId));
-  const { label, ...look } = LOOKS[item.detail && item.detail in LOOKS ? item.detail : item.kind];
+  const { label, ...look } = useAppSelector(
+    (state) => lookOf(item, state.records.appointments[item.appointmentId ?? '']),
+    shallowEqual,
+  );
   const { appointmentId, clientId } = item;
   const times = [item.previousStartsAt, item.startsAt].flatMap((time) =>
     time ? formatMoment(Date.parse(time), timeZone, today) : [],

@@ -1,11 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import { alertTitle } from '@wellness/core';
+import partition from 'lodash/partition';
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { alertTapped, bannerClosed } from '../../redux/alerts/slice';
+import { alertTapped, bannersClosed, keyOfBanner, type Banner } from '../../redux/alerts/slice';
 import { selectClientName } from '../../redux/appointments/selectors';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { formatMoment } from '../../utils/format/dates';
+import { asItStands } from '../../utils/schedule/waitingMoves';
 import { usePracticeClock } from '../calendar/usePracticeClock';
 import { IconDisc } from '../ui/Badges';
 import { IconButton } from '../ui/Button';
@@ -14,42 +16,86 @@ import { ListRow } from '../ui/ListRow';
 import { radius, readableColumn, space, themedStyles } from '../ui/theme';
 
 const SHOWN_MS = 8000;
+/** More than these become one banner, which leads to the list. */
+const MAX_ALERTS = 2;
+
+interface CardProps {
+  title: string;
+  detail?: string;
+  onOpen: () => void;
+  onClose: () => void;
+}
+
+function BannerCard({ title, detail, onOpen, onClose }: CardProps): ReactNode {
+  return (
+    <Row role="alert" gap="xxs" style={useStyles().banner}>
+      <Column grow>
+        <ListRow
+          leading={<IconDisc icon="bell" />}
+          title={title}
+          detail={detail}
+          trailing={false}
+          onPress={onOpen}
+        />
+      </Column>
+      <IconButton label="Dismiss" icon="x" onPress={onClose} />
+    </Row>
+  );
+}
+
+function AppointmentBanner({ banner }: { banner: Banner }): ReactNode {
+  const dispatch = useAppDispatch();
+  const { today, timeZone } = usePracticeClock();
+  const detail = useAppSelector((state) => {
+    const appointment = state.records.appointments[banner.appointmentId];
+    if (!appointment) return undefined;
+    const { clientId, startsAt } = banner.type === 'reminder' ? asItStands(appointment) : appointment;
+    return `${selectClientName(state, clientId)} · ${formatMoment(Date.parse(startsAt), timeZone, today)}`;
+  });
+  return (
+    <BannerCard
+      title={alertTitle(banner.type, banner.status)}
+      detail={detail}
+      onOpen={() => dispatch(alertTapped(banner))}
+      onClose={() => dispatch(bannersClosed([banner]))}
+    />
+  );
+}
 
 /** Floats over whatever screen is open. */
 export function AlertBanner(): ReactNode {
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const { today, timeZone } = usePracticeClock();
-  const banner = useAppSelector((state) => state.alerts.banner);
-  const detail = useAppSelector((state) => {
-    const appointment = state.records.appointments[banner?.appointmentId ?? ''];
-    return (
-      appointment &&
-      `${selectClientName(state, appointment.clientId)} · ${formatMoment(Date.parse(appointment.startsAt), timeZone, today)}`
-    );
-  });
+  const banners = useAppSelector((state) => state.alerts.banners);
   useEffect(() => {
-    const timer = banner && setTimeout(() => dispatch(bannerClosed()), SHOWN_MS);
+    if (banners.length === 0) return undefined;
+    const timer = setTimeout(() => dispatch(bannersClosed(banners)), SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [banner, dispatch]);
+  }, [banners, dispatch]);
 
-  if (!banner) return null;
+  if (banners.length === 0) return null;
+  const [reminders, alerts] = partition(banners, ({ type }) => type === 'reminder');
+  const tooMany = alerts.length > MAX_ALERTS;
+  const closeAlerts = (): void => void dispatch(bannersClosed(alerts));
   return (
-    <View role="alert" style={[styles.layer, { top }]}>
-      <Row gap="xxs" style={styles.banner}>
-        <Column grow>
-          <ListRow
-            leading={<IconDisc icon="bell" />}
-            title={alertTitle(banner.type, undefined)}
-            detail={detail}
-            trailing={false}
-            onPress={() => dispatch(alertTapped(banner))}
-          />
-        </Column>
-        <IconButton label="Dismiss" icon="x" onPress={() => dispatch(bannerClosed())} />
-      </Row>
-    </View>
+    <Column gap="xs" style={[styles.layer, { top }]}>
+      {tooMany && (
+        <BannerCard
+          title={`News about ${alerts.length} bookings`}
+          detail="See them all"
+          onOpen={() => {
+            closeAlerts();
+            navigation.navigate('Notifications');
+          }}
+          onClose={closeAlerts}
+        />
+      )}
+      {(tooMany ? reminders : banners).map((banner) => (
+        <AppointmentBanner key={keyOfBanner(banner)} banner={banner} />
+      ))}
+    </Column>
   );
 }
 

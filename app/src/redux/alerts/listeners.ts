@@ -1,25 +1,26 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { ALERT_TOGGLES, MINUTE_MS, pushData } from '@wellness/core';
+import { ALERT_TOGGLES, pushData, type PushData } from '@wellness/core';
 import noop from 'lodash/noop';
 import type { PushListeners } from '../../types/device';
 import type { AppDispatch, StartListening } from '../listeners';
 import { signedIn } from '../session/slice';
 import { foregroundChanged, syncRequested } from '../sync/connection';
 import { synced } from '../sync/records';
-import { selectNotificationPrefs } from './selectors';
-import { alertArrived, alertTapped, pushTokenChanged } from './slice';
+import { selectNotificationPrefs, selectUnreadAlerts } from './selectors';
+import { alertsSynced, alertTapped, pushTokenChanged, reminderArrived, type Banner } from './slice';
 import { checkPushPermission } from './thunks';
 
 export function pushListeners(dispatch: AppDispatch): PushListeners {
-  const announce = (event: typeof alertArrived | typeof alertTapped) => (received: unknown) => {
+  const onPush = (react: (data: PushData) => unknown) => (received: unknown) => {
     const { data } = pushData.safeParse(received);
-    if (data) dispatch(event(data));
+    if (data) react(data);
     dispatch(syncRequested());
   };
   return {
     onToken: () => dispatch(pushTokenChanged()),
-    onMessage: announce(alertArrived),
-    onOpened: announce(alertTapped),
+    // Any other alert is in Activity, and gets its one banner from the sync that this starts.
+    onMessage: onPush((data) => data.type === 'reminder' && dispatch(reminderArrived(data))),
+    onOpened: onPush((data) => dispatch(alertTapped(data))),
   };
 }
 
@@ -46,23 +47,24 @@ export function keepPushWorking(startListening: StartListening): void {
   });
 }
 
-/** Sync raises the banner too, so that it works in a browser and without permission. */
+/**
+ * Banners come from sync, so that they work in a browser and without permission. An alert is new if this device
+ * had not heard of it, whatever its clock says.
+ */
 export function bannerNewAlerts(startListening: StartListening): void {
   startListening({
     actionCreator: synced,
     effect({ payload: { reset, changes } }, { dispatch, getState, getOriginalState }) {
+      const state = getState();
       const known = getOriginalState().records.activity;
-      const alert = changes.activity?.findLast(
-        ({ id, read, at }) => !read && !known[id] && Date.parse(at) > Date.now() - MINUTE_MS,
-      );
-      const { data } = pushData.safeParse({ type: alert?.kind, appointmentId: alert?.appointmentId });
-      if (
-        !reset &&
-        data &&
-        data.type !== 'reminder' &&
-        selectNotificationPrefs(getState())?.[ALERT_TOGGLES[data.type]]
-      )
-        dispatch(alertArrived(data));
+      const unread = changes.activity && !reset ? selectUnreadAlerts(state) : [];
+      const banners = unread.flatMap(({ id, kind, appointmentId }): Banner[] => {
+        const data = !known[id] && pushData.safeParse({ type: kind, appointmentId }).data;
+        if (!data || data.type === 'reminder' || !selectNotificationPrefs(state)?.[ALERT_TOGGLES[data.type]])
+          return [];
+        return [{ ...data, status: state.records.appointments[data.appointmentId]?.status }];
+      });
+      if (banners.length > 0 || state.alerts.justTapped) dispatch(alertsSynced(banners));
     },
   });
 }
