@@ -30,6 +30,8 @@ export type StackParams = {
   TimeOff: undefined;
   NewTimeOff: undefined;
   EditTimeOff: { id: string };
+  CancelDay: { date: string };
+  CancelInTimeOff: { id: string };
   Notifications: undefined;
   OnlineBooking: undefined;
   BookingLink: undefined;

@@ -1,11 +1,9 @@
 import {
   dateAt,
   instantOf,
-  isoOf,
   isOpen,
   localDate,
   minutesOfTime,
-  visitInterval,
   type Appointment,
   type LocalDate,
   type VisitLength,
@@ -14,13 +12,17 @@ import { useState, type ReactNode } from 'react';
 import * as z from 'zod';
 import { selectAppointmentsInOrder } from '../../redux/appointments/selectors';
 import { useAppSelector } from '../../redux/hooks';
+import { newsOfEdit } from '../../redux/messages/reach';
 import { selectCurrency } from '../../redux/practice/selectors';
 import { selectServices } from '../../redux/services/selectors';
 import type { ScreenProps } from '../../types/navigation';
 import { formatShortDay, formatTimeRange } from '../../utils/format/dates';
+import { timesFrom } from '../../utils/schedule/waitingMoves';
 import { usePracticeClock } from '../calendar/usePracticeClock';
 import { FormScreen } from '../forms/FormScreen';
 import { useLeaveGuard } from '../frame/LeaveGuard';
+import { WhoIsTold } from '../messages/WhoIsTold';
+import { PlaceChooser } from '../places/PlaceChooser';
 import { describeService } from '../services/describeService';
 import { FirstServicePrompt } from '../services/FirstServicePrompt';
 import { Section } from '../ui/Card';
@@ -76,10 +78,12 @@ function AppointmentEditor({
       offers[0]
     )?.id;
 
-  const form = useAppointmentForm({ appointment, preset, suggestService, onSaved });
+  const [notifyClient, setNotifyClient] = useState(true);
+  const form = useAppointmentForm({ appointment, preset, suggestService, notifyClient, onSaved });
   const { clientId, serviceId, startsAt } = form.values;
   const offer = offerOf(serviceId || suggestService(clientId));
   const freeTimes = useFreeTimes(offer ?? NO_LENGTH, form.id);
+  const servicePlaceId = useAppSelector((state) => state.records.services[offer?.id ?? '']?.placeId);
   const title = appointment ? 'Edit appointment' : 'New appointment';
   const note = (
     <TextField label="Note" multiline hint="Only you see this." {...form.text('practitionerNote')} />
@@ -97,13 +101,39 @@ function AppointmentEditor({
 
   const start = Date.parse(startsAt);
   const keepsTime = startsAt === appointment?.startsAt && serviceId === appointment.serviceId;
-  const summary = offer && startsAt !== '' && (
+  const usualPlaceId = form.usualPlaceId(offer?.id ?? '');
+  const placeId = (form.values.placeId ?? usualPlaceId) || null;
+  const edited = offer &&
+    startsAt !== '' && {
+      status: 'confirmed' as const,
+      source: 'practitioner' as const,
+      movedFrom: null,
+      cancelledBy: null,
+      ...appointment,
+      ...timesFrom(startsAt, offer),
+      clientId,
+      placeId,
+      serviceName: offer.name,
+      priceMinor: offer.priceMinor,
+      currency: offer.currency,
+    };
+  const answersMove = !!appointment?.movedFrom && (!keepsTime || clientId !== appointment.clientId);
+  const summary = edited && (
     <>
       <Text variant="label" centered>
-        {formatShortDay(dateAt(start, timeZone))} ·{' '}
-        {formatTimeRange({ startsAt, endsAt: isoOf(visitInterval(start, offer).end) }, timeZone)}
+        {formatShortDay(dateAt(start, timeZone))} · {formatTimeRange(edited, timeZone)}
       </Text>
       <Notice tone="warning" message={!keepsTime && !form.failure && freeTimes.warningFor(start)} />
+      <Notice
+        tone="info"
+        icon="info"
+        message={answersMove && 'Saving confirms this time, and frees the old one.'}
+      />
+      <WhoIsTold
+        visits={clientId ? newsOfEdit(appointment, edited) : []}
+        notify={notifyClient}
+        onChange={setNotifyClient}
+      />
     </>
   );
   return (
@@ -141,6 +171,16 @@ function AppointmentEditor({
             onChange={(chosen) => form.set({ startsAt: chosen })}
           />
         </Section>
+      )}
+      {offer && (
+        <PlaceChooser
+          placeId={placeId ?? servicePlaceId ?? ''}
+          optional={!servicePlaceId}
+          error={form.errorOf('placeId')}
+          onChange={(chosen) =>
+            form.set({ placeId: chosen === (usualPlaceId ?? servicePlaceId ?? '') ? null : chosen })
+          }
+        />
       )}
       {note}
     </FormScreen>

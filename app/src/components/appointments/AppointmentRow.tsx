@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Appointment } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { formatMoment, formatTimeRange } from '../../utils/format/dates';
+import type { ScheduleEntry } from '../../utils/schedule/waitingMoves';
 import { usePracticeClock } from '../calendar/usePracticeClock';
 import { IconDisc } from '../ui/Badges';
 import { ListRow } from '../ui/ListRow';
@@ -9,7 +9,7 @@ import { STATUS_LOOK } from './statusLook';
 import { useAppointmentNames } from './useAppointmentNames';
 
 interface Props {
-  appointment: Appointment;
+  appointment: ScheduleEntry;
   withDate?: boolean;
   withoutClient?: boolean;
 }
@@ -19,18 +19,22 @@ export function AppointmentRow({ appointment, withDate, withoutClient }: Props):
   const { today, timeZone } = usePracticeClock();
   const { clientName, serviceName } = useAppointmentNames(appointment);
   const { label, icon, tone } = STATUS_LOOK[appointment.status];
-  const time = withDate
-    ? formatMoment(Date.parse(appointment.startsAt), timeZone, today)
-    : formatTimeRange(appointment, timeZone);
+  const moment = (instant: string): string => formatMoment(Date.parse(instant), timeZone, today);
+  const time = withDate ? moment(appointment.startsAt) : formatTimeRange(appointment, timeZone);
   const missed = appointment.status === 'cancelled' || appointment.status === 'no_show';
   const parts = withoutClient ? [time, serviceName] : [clientName, time, serviceName];
-  const [title = '', ...details] = missed ? [...parts, label] : parts;
+  const [title = '', ...details] = [
+    ...parts,
+    missed && label,
+    appointment.lateCancellation && 'Late',
+    appointment.movingTo && `Asks to move to ${moment(appointment.movingTo)}`,
+    appointment.movedFrom && `Asks to move from ${moment(appointment.movedFrom)}`,
+  ].filter((part): part is string => !!part);
 
   return (
     <ListRow
       leading={<IconDisc icon={icon} tone={tone} label={missed ? undefined : label} />}
       title={title}
-
       detail={details.join(' · ')}
       onPress={() => navigation.navigate('Appointment', { id: appointment.id })}
     />

@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { dateAt, isOpen, type Appointment } from '@wellness/core';
+import { isOpen, locationOf, publicPlaceOf, type Appointment } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
+import { selectPlaceOf } from '../../redux/places/selectors';
 import { selectTimeZone } from '../../redux/practice/selectors';
 import type { ScreenProps } from '../../types/navigation';
 import { addToCalendar } from '../../utils/device/calendar';
-import { formatFullDay, formatTimeRange } from '../../utils/format/dates';
+import { asItStands } from '../../utils/schedule/waitingMoves';
 import { ContactButtons } from '../clients/ContactButtons';
 import { ActionButton } from '../forms/ActionButton';
 import { OnlineButton } from '../forms/OnlineButton';
 import { StackScreen } from '../frame/screens';
+import { VisitMessages } from '../messages/VisitMessages';
 import { UnfinishedNotes } from '../notes/UnfinishedNotes';
 import { VisitNotes } from '../notes/VisitNotes';
 import { describeService } from '../services/describeService';
@@ -21,11 +23,14 @@ import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { MIN_TARGET } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
+import { BookedPhone } from './BookedPhone';
 import { CancelButton } from './CancelButton';
 import { StatusActions } from './StatusActions';
 import { StatusPill } from './statusLook';
 import { useAppointmentNames } from './useAppointmentNames';
 import { useReadAlertsOf } from './useReadAlertsOf';
+import { VisitPlace } from './VisitPlace';
+import { VisitTime } from './VisitTime';
 import { WithAppointment } from './WithAppointment';
 
 function AppointmentDetail({ appointment }: { appointment: Appointment }): ReactNode {
@@ -35,6 +40,13 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }): React
   const client = useAppSelector((state) => state.records.clients[appointment.clientId ?? '']);
   const instructions = useAppSelector((state) => state.records.services[appointment.serviceId]?.instructions);
   const { clientName, serviceName } = useAppointmentNames(appointment);
+  const place = useAppSelector((state) => selectPlaceOf(state, appointment));
+  const standing = asItStands(appointment);
+  const event = {
+    ...standing,
+    title: `${clientName}: ${serviceName}`,
+    location: locationOf(place && publicPlaceOf(place, true)),
+  };
   useReadAlertsOf(id);
   const name = <Text variant="display">{clientName}</Text>;
   return (
@@ -53,6 +65,7 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }): React
         <Column gap="xxs">
           <Row wrap gap="sm">
             <StatusPill status={status} />
+            {appointment.lateCancellation && <Pill label="Late cancellation" icon="clock" tone="warning" />}
             {appointment.source === 'platform' && <Pill label="Booked online" icon="globe" tone="neutral" />}
           </Row>
           {client ? (
@@ -65,13 +78,16 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }): React
           ) : (
             name
           )}
-          <Text variant="strong">{formatTimeRange(appointment, timeZone)}</Text>
-          <Text color="muted">{formatFullDay(dateAt(Date.parse(appointment.startsAt), timeZone))}</Text>
+          <VisitTime appointment={appointment} />
         </Column>
         <StatusActions appointment={appointment} />
         {client && <ContactButtons client={client} />}
+        {client && !!appointment.bookedPhone && (
+          <BookedPhone phone={appointment.bookedPhone} client={client} />
+        )}
         <Card>
           <Detail label={serviceName} value={describeService(appointment, appointment.currency)} />
+          {place && <VisitPlace place={place} />}
           {cancelledBy && (
             <Detail
               label={cancelledBy === 'client' ? 'Cancelled by the client' : 'Cancelled by you'}
@@ -84,6 +100,7 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }): React
           <Detail label="Special instructions" value={instructions} />
         </Card>
       </Column>
+      <VisitMessages appointment={appointment} />
       {client ? <VisitNotes client={client} appointment={appointment} /> : <UnfinishedNotes />}
       <Column gap="sm">
         {isOpen(status) ? (
@@ -92,7 +109,7 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }): React
             worksOffline
             icon="calendar"
             variant="soft"
-            action={() => addToCalendar({ ...appointment, title: `${clientName}: ${serviceName}` }, timeZone)}
+            action={() => addToCalendar(event, timeZone)}
           />
         ) : (
           client && (
@@ -109,7 +126,7 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }): React
             />
           )
         )}
-        {status === 'confirmed' && <CancelButton appointment={appointment} />}
+        {standing.status === 'confirmed' && <CancelButton appointment={appointment} />}
       </Column>
     </StackScreen>
   );

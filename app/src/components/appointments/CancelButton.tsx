@@ -1,17 +1,23 @@
-import { statusInput, type Appointment, type Party } from '@wellness/core';
+import { cutoffOf, statusInput, type Appointment, type Party } from '@wellness/core';
 import { useState, type ReactNode } from 'react';
-import { useApi, useAppDispatch } from '../../redux/hooks';
+import { useApi, useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { selectPractitioner } from '../../redux/practice/selectors';
 import { latestRecord } from '../../redux/sync/catchUp';
 import type { ApiFailure } from '../../types/api';
+import { formatCount } from '../../utils/format/amounts';
+import { asCancelled, asItStands } from '../../utils/schedule/waitingMoves';
 import { OnlineButton } from '../forms/OnlineButton';
 import { SubmitButton } from '../forms/SubmitButton';
 import { useForm } from '../forms/useForm';
+import { WhoIsTold } from '../messages/WhoIsTold';
 import { Chips } from '../ui/Chips';
 import { Field } from '../ui/Field';
 import type { Option } from '../ui/RadioGroup';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
+import { Toggle } from '../ui/Toggle';
+import { useNow } from '../ui/useNow';
 import { useDescribeAppointment } from './useDescribeAppointment';
 
 const PARTIES: Option<Party>[] = [
@@ -26,7 +32,10 @@ export function CancelButton({ appointment }: { appointment: Appointment }): Rea
   // The sheet acts on the appointment that the user was looking at, not on what another device makes of it.
   const [shown, setShown] = useState(appointment);
   const dispatch = useAppDispatch();
-  const declining = shown.status === 'requested';
+  const standing = asItStands(open ? shown : appointment);
+  const declining = standing.status === 'requested';
+  const cancelCutoffHours = useAppSelector((state) => selectPractitioner(state)?.cancelCutoffHours ?? 0);
+  const insideCutoff = useNow() >= cutoffOf(Date.parse(standing.startsAt), { cancelCutoffHours });
   const afterRefusal = async (failure: ApiFailure): Promise<void> => {
     const latest =
       failure.code === 'version_conflict' && (await dispatch(latestRecord('appointments', shown.id)));
@@ -36,9 +45,19 @@ export function CancelButton({ appointment }: { appointment: Appointment }): Rea
     throw new Error(`${failure.message}. Check it above before you go on.`);
   };
   const form = useForm({
-    initial: { cancelledBy: 'practitioner' as Party, cancelReason: '' },
+    initial: {
+      cancelledBy: 'practitioner' as Party,
+      cancelReason: '',
+      late: undefined as boolean | undefined,
+      notifyClient: true,
+    },
     schema: statusInput,
-    toRequest: (values) => ({ ...values, status: 'cancelled', version: shown.version }),
+    toRequest: ({ late = insideCutoff, ...values }) => ({
+      ...values,
+      lateCancellation: values.cancelledBy === 'client' && late,
+      status: 'cancelled',
+      version: shown.version,
+    }),
     submit: (change) => api('setAppointmentStatus', { id: shown.id, ...change }).catch(afterRefusal),
     onFailure: () => setOpen(true),
   });
@@ -59,7 +78,7 @@ export function CancelButton({ appointment }: { appointment: Appointment }): Rea
         open={open}
         onClose={() => setOpen(false)}
       >
-        <Text color="muted">{describe(shown)}</Text>
+        <Text color="muted">{describe(standing)}</Text>
         {!declining && (
           <Field label="Who cancelled?">
             <Chips
@@ -70,10 +89,27 @@ export function CancelButton({ appointment }: { appointment: Appointment }): Rea
             />
           </Field>
         )}
+        {form.values.cancelledBy === 'client' && (
+          <Toggle
+            label="Late cancellation"
+            hint={
+              insideCutoff && cancelCutoffHours > 0
+                ? `It is inside your cut-off of ${formatCount(cancelCutoffHours, 'hour')}.`
+                : undefined
+            }
+            value={form.values.late ?? insideCutoff}
+            onChange={(late) => form.set({ late })}
+          />
+        )}
         <TextField
           label="Reason"
           hint="Only you see the reason. This frees the time, and cannot be undone."
           {...form.text('cancelReason')}
+        />
+        <WhoIsTold
+          visits={[asCancelled(shown)]}
+          notify={form.values.notifyClient}
+          onChange={(notifyClient) => form.set({ notifyClient })}
         />
         <SubmitButton form={form} label={declining ? 'Yes, decline it' : 'Yes, cancel it'} destructive />
       </Sheet>

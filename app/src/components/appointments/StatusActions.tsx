@@ -1,38 +1,44 @@
-import { statusChangeFault, type Appointment, type AppointmentStatus } from '@wellness/core';
+import { statusChangeFault, type Appointment } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { useApi } from '../../redux/hooks';
-import { ActionButton } from '../forms/ActionButton';
+import { ActionButton, type ActionProps } from '../forms/ActionButton';
 import { Row } from '../ui/Layout';
 import { useNow } from '../ui/useNow';
-import { CancelButton } from './CancelButton';
+import { RequestActions } from './RequestActions';
+import { useAppointmentNames } from './useAppointmentNames';
 
 const FINAL = 'This cannot be changed afterwards.';
+
+export function CompleteButton({
+  appointment,
+  ...look
+}: { appointment: Appointment } & Omit<ActionProps, 'action'>): ReactNode {
+  const api = useApi();
+  const { id, version } = appointment;
+  const { clientName } = useAppointmentNames(appointment);
+  return (
+    <ActionButton
+      {...look}
+      question={{
+        title: 'Mark as completed?',
+        message: `The visit of ${clientName} cannot be changed afterwards.`,
+        yes: 'Yes, completed',
+      }}
+      action={() => api('setAppointmentStatus', { id, version, status: 'completed' })}
+    />
+  );
+}
 
 /** The next step for an appointment: answering a request, or saying how a visit that has started went. */
 export function StatusActions({ appointment }: { appointment: Appointment }): ReactNode {
   const api = useApi();
   const now = useNow();
   const { id, version, status } = appointment;
-  const mark = (next: AppointmentStatus) => () => api('setAppointmentStatus', { id, version, status: next });
-
-  if (status === 'requested') {
-    return (
-      <Row wrap gap="sm">
-        <ActionButton grow label="Accept" icon="check" action={mark('confirmed')} />
-        <CancelButton appointment={appointment} />
-      </Row>
-    );
-  }
+  if (status === 'requested') return <RequestActions appointment={appointment} />;
   if (statusChangeFault({ status, start: Date.parse(appointment.startsAt) }, 'completed', now)) return null;
   return (
     <Row wrap gap="sm">
-      <ActionButton
-        grow
-        label="Mark completed"
-        icon="check-circle"
-        question={{ title: 'Mark as completed?', message: FINAL, yes: 'Yes, completed' }}
-        action={mark('completed')}
-      />
+      <CompleteButton appointment={appointment} grow label="Mark completed" icon="check-circle" />
       <ActionButton
         grow
         label="No-show"
@@ -40,7 +46,7 @@ export function StatusActions({ appointment }: { appointment: Appointment }): Re
         icon="user-x"
         variant="soft"
         question={{ title: 'Mark as a no-show?', message: FINAL, yes: 'Yes, a no-show', destructive: true }}
-        action={mark('no_show')}
+        action={() => api('setAppointmentStatus', { id, version, status: 'no_show' })}
       />
     </Row>
   );

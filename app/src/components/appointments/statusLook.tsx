@@ -29,6 +29,9 @@ export const STATUS_LOOK = withFallback<AppointmentStatus, Look>(
   plainLook,
 );
 
+/** A client's old time, while their move waits for an answer. */
+export const RESERVED_LOOK: Look = { label: 'Reserved', icon: 'lock', tone: 'accent' };
+
 export function StatusPill({ status }: { status: AppointmentStatus }): ReactNode {
   return <Pill {...STATUS_LOOK[status]} />;
 }

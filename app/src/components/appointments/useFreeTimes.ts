@@ -2,6 +2,7 @@ import {
   dateAt,
   freeSlots,
   heldInterval,
+  heldIntervalsOf,
   intersects,
   isoOf,
   isOpen,
@@ -9,7 +10,6 @@ import {
   LONGEST_HOLD_MS,
   visitInterval,
   type Appointment,
-  type Interval,
   type LocalDate,
   type VisitLength,
 } from '@wellness/core';
@@ -27,9 +27,6 @@ export interface FreeTimes {
   warningFor: (start: number) => string | undefined;
 }
 
-const heldBy = (appointment: Appointment): Interval =>
-  heldInterval(Date.parse(appointment.startsAt), appointment);
-
 /**
  * Runs the server's own rules on the synced records, so that offers need no request and follow other devices.
  * The server still has the last word.
@@ -40,11 +37,15 @@ export function useFreeTimes(length: VisitLength, ownId: string): FreeTimes {
   const now = useNow();
   const othersFrom = (instant: number): Appointment[] => {
     const earliest = isoOf(instant - LONGEST_HOLD_MS);
-    return holders.filter(({ id, startsAt }) => startsAt > earliest && id !== ownId);
+    return holders.filter(
+      ({ id, startsAt, movedFrom }) => (startsAt > earliest || !!movedFrom) && id !== ownId,
+    );
   };
-  const held = othersFrom(now).map(heldBy);
+  const held = othersFrom(now).flatMap(heldIntervalsOf);
   const clashesAt = (start: number): Appointment[] =>
-    othersFrom(start).filter((other) => intersects(heldBy(other), heldInterval(start, length)));
+    othersFrom(start).filter((other) =>
+      heldIntervalsOf(other).some((taken) => intersects(taken, heldInterval(start, length))),
+    );
   const isInHours = (start: number): boolean => isWithinHours(visitInterval(start, length), hours);
   return {
     length,
@@ -54,9 +55,10 @@ export function useFreeTimes(length: VisitLength, ownId: string): FreeTimes {
       const date = dateAt(tapped, hours.timeZone);
       const steps = freeSlots({ ...hours, date, days: 1, service: length, held: [], notBefore: 0 });
       // A gap that is just long enough may start between two steps.
-      const gapStarts = [...othersFrom(tapped - LONGEST_HOLD_MS).map(heldBy), ...hours.timeOff].map(
-        ({ end }) => end,
-      );
+      const gapStarts = [
+        ...othersFrom(tapped - LONGEST_HOLD_MS).flatMap(heldIntervalsOf),
+        ...hours.timeOff,
+      ].map(({ end }) => end);
       return [tapped, ...[...steps, ...gapStarts].sort((a, b) => b - a)]
         .filter((start) => start <= tapped && tapped < heldInterval(start, length).end)
         .find((start) => isInHours(start) && clashesAt(start).length === 0);

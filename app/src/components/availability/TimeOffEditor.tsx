@@ -1,15 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
 import { intersects, intervalOf, timeOffInput, type TimeOff } from '@wellness/core';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { selectOpenAppointments } from '../../redux/appointments/selectors';
 import { useApi, useAppSelector } from '../../redux/hooks';
+import { selectCancellable } from '../../redux/sickDay/selectors';
 import type { ScreenProps } from '../../types/navigation';
 import { formatCount } from '../../utils/format/amounts';
 import { daysOfTimeOff, describeTimeOff, spanOfTimeOff } from '../../utils/schedule/timeOffDays';
+import { asItStands } from '../../utils/schedule/waitingMoves';
 import { AppointmentRow } from '../appointments/AppointmentRow';
 import { usePracticeClock } from '../calendar/usePracticeClock';
 import { FormScreen } from '../forms/FormScreen';
+import { OnlineButton } from '../forms/OnlineButton';
 import { RemoveButton } from '../forms/RemoveButton';
 import { useRecordForm } from '../forms/useRecordForm';
+import { useLeaveGuard } from '../frame/LeaveGuard';
 import { MissingScreen } from '../frame/screens';
 import { Section } from '../ui/Card';
 import { GrowingList } from '../ui/GrowingList';
@@ -21,7 +26,10 @@ import { Toggle } from '../ui/Toggle';
 
 function TimeOffEditor({ timeOff }: { timeOff?: TimeOff }): ReactNode {
   const api = useApi();
-  const { today, timeZone } = usePracticeClock();
+  const navigation = useNavigation<ScreenProps<'EditTimeOff'>['navigation']>();
+  const { leave } = useLeaveGuard();
+  const { now, today, timeZone } = usePracticeClock();
+  const goesOnToCancel = useRef(false);
   const form = useRecordForm({
     resource: 'timeOff',
     subject: 'This time off',
@@ -37,21 +45,39 @@ function TimeOffEditor({ timeOff }: { timeOff?: TimeOff }): ReactNode {
     toRequest: (values) => ({ ...spanOfTimeOff(values, timeZone), reason: values.reason }),
     create: (fields) => api('createTimeOff', fields),
     update: ({ id, version }, changes) => api('updateTimeOff', { ...changes, id, version }),
+    onSaved: ({ id }) =>
+      leave(goesOnToCancel.current ? () => navigation.replace('CancelInTimeOff', { id }) : undefined),
   });
+  const save = (thenCancel: boolean): void => {
+    goesOnToCancel.current = thenCancel;
+    form.submit();
+  };
   const { values, set, errorOf } = form;
   const span = intervalOf(spanOfTimeOff(values, timeZone));
-  const covered = useAppSelector(selectOpenAppointments).filter((appointment) =>
-    intersects(intervalOf(appointment), span),
-  );
+  const covered = useAppSelector(selectOpenAppointments)
+    .map(asItStands)
+    .filter((visit) => intersects(intervalOf(visit), span));
+  const canCancel = useAppSelector((state) => selectCancellable(state, span, now).length > 0);
   const warning =
     covered.length > 0 && `${formatCount(covered.length, 'appointment')} in this time will stay booked.`;
 
   return (
     <FormScreen
       title={timeOff ? 'Edit time off' : 'New time off'}
-      form={form}
+      form={{ ...form, submit: () => save(false) }}
       submitLabel="Save"
-      summary={<Notice tone="warning" message={warning} />}
+      summary={
+        <Notice tone="warning" message={warning}>
+          {canCancel && (
+            <OnlineButton
+              label="Save, and cancel appointments"
+              variant="plain"
+              disabled={form.submitting}
+              onPress={() => save(true)}
+            />
+          )}
+        </Notice>
+      }
     >
       <Column gap="lg">
         <Toggle label="Whole days" value={values.wholeDays} onChange={(wholeDays) => set({ wholeDays })} />

@@ -6,15 +6,13 @@ import { selectRecentActivity } from '../../redux/activity/selectors';
 import {
   selectAppointmentsByDay,
   selectNextAppointment,
-  selectRequests,
-  withoutCancelled,
+  countedVisits,
 } from '../../redux/appointments/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { selectWeekStart } from '../../redux/practice/selectors';
 import { selectActiveServices } from '../../redux/services/selectors';
 import { formatCount, formatHours } from '../../utils/format/amounts';
 import { formatLongDay } from '../../utils/format/dates';
-import { UnconfirmedEmailNotice } from '../account/EmailScreen';
 import { ActivityRow } from '../alerts/ActivityRow';
 import { PermissionNotice } from '../alerts/PermissionNotice';
 import { AppointmentRow } from '../appointments/AppointmentRow';
@@ -25,16 +23,18 @@ import { UnfinishedNotes } from '../notes/UnfinishedNotes';
 import { FirstServicePrompt } from '../services/FirstServicePrompt';
 import { Card, RowGroup, Section } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
-import { GrowingList } from '../ui/GrowingList';
 import { Text } from '../ui/Text';
+import { BookingPagePointer } from './BookingPagePointer';
+import { NeedsYou } from './NeedsYou';
 import { NextAppointmentCard } from './NextAppointmentCard';
+import { TomorrowsTexts } from './TomorrowsTexts';
 
 function TodaysAppointments(): ReactNode {
   const { today } = usePracticeClock();
   const byDay = useAppSelector(selectAppointmentsByDay);
-  const todays = withoutCancelled(byDay.get(today));
+  const todays = countedVisits(byDay.get(today));
   const weekStart = useAppSelector(selectWeekStart);
-  const week = daysFrom(startOfWeek(today, weekStart), 7).flatMap((day) => withoutCancelled(byDay.get(day)));
+  const week = daysFrom(startOfWeek(today, weekStart), 7).flatMap((day) => countedVisits(byDay.get(day)));
   const weekHours = `${formatHours(sumBy(week, 'durationMin'))} booked this week`;
   if (todays.length === 0)
     return (
@@ -58,7 +58,6 @@ export function DashboardScreen(): ReactNode {
   const navigation = useNavigation();
   const { now, today } = usePracticeClock();
   const next = useAppSelector((state) => selectNextAppointment(state, isoOf(now)));
-  const requests = useAppSelector(selectRequests);
   const hasServices = useAppSelector((state) => selectActiveServices(state).length > 0);
   const activity = useAppSelector(selectRecentActivity);
   return (
@@ -70,17 +69,10 @@ export function DashboardScreen(): ReactNode {
       <PermissionNotice />
       {next && <NextAppointmentCard appointment={next} />}
       <UnfinishedNotes />
-      <UnconfirmedEmailNotice />
-      {requests.length > 0 && (
-        <Section title={`${formatCount(requests.length, 'request')} waiting`}>
-          <GrowingList
-            items={requests}
-            first={2}
-            renderItem={(request) => <AppointmentRow key={request.id} appointment={request} withDate />}
-          />
-        </Section>
-      )}
+      <NeedsYou />
       <TodaysAppointments />
+      <TomorrowsTexts />
+      <BookingPagePointer />
       {!hasServices && <FirstServicePrompt />}
       {activity.length > 0 && (
         <Section title="Recent activity">

@@ -33,6 +33,7 @@ import { BookingRulesScreen } from '../settings/BookingRulesScreen';
 import { ClientMessagesScreen } from '../settings/ClientMessagesScreen';
 import { OnlineBookingScreen } from '../settings/OnlineBookingScreen';
 import { ProfileScreen } from '../settings/ProfileScreen';
+import { CancelDayScreen, CancelInTimeOffScreen } from '../sickDay/CancelManyScreen';
 import { useColors } from '../ui/theme';
 import { linking } from './linking';
 import { StartingScreen } from './StartingScreen';
@@ -65,6 +66,8 @@ const SCREENS = {
       <Stack.Screen name="TimeOff" component={TimeOffScreen} />
       <Stack.Screen name="NewTimeOff" component={NewTimeOffScreen} />
       <Stack.Screen name="EditTimeOff" component={EditTimeOffScreen} />
+      <Stack.Screen name="CancelDay" component={CancelDayScreen} />
+      <Stack.Screen name="CancelInTimeOff" component={CancelInTimeOffScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="OnlineBooking" component={OnlineBookingScreen} />
       <Stack.Screen name="BookingLink" component={BookingLinkScreen} />

@@ -34,6 +34,8 @@ export const linking: LinkingOptions<StackParams> = {
       TimeOff: 'settings/time-off',
       NewTimeOff: 'settings/time-off/new',
       EditTimeOff: 'settings/time-off/:id',
+      CancelDay: 'schedule/:date/cancel',
+      CancelInTimeOff: 'settings/time-off/:id/cancel',
       Notifications: 'settings/notifications',
       OnlineBooking: 'settings/online-booking',
       BookingLink: 'settings/online-booking/link',

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatTimeRange } from '../../utils/format/dates';
 import type { Block } from '../../utils/schedule/dayLayout';
-import { STATUS_LOOK } from '../appointments/statusLook';
+import { RESERVED_LOOK, STATUS_LOOK } from '../appointments/statusLook';
 import { useAppointmentNames } from '../appointments/useAppointmentNames';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -28,10 +28,16 @@ export function AppointmentBlock({ block, origin, timeZone, narrow, onPress }: P
   const { appointment, lane, lanes } = block;
   const colors = useColors();
   const { clientName, serviceName } = useAppointmentNames(appointment);
-  const status = STATUS_LOOK[appointment.status];
+  const reserved = !!appointment.movingTo;
+  const status = reserved ? RESERVED_LOOK : STATUS_LOOK[appointment.status];
   const { ink, wash } = tones[status.tone];
   const { top, height } = placeOnTimeline(block, origin);
-  const detail = `${formatTimeRange(appointment, timeZone)} · ${serviceName}`;
+  const about = reserved
+    ? 'Reserved until you answer'
+    : appointment.movedFrom
+      ? 'Asks to move here'
+      : serviceName;
+  const detail = `${formatTimeRange(appointment, timeZone)} · ${about}`;
   // A short visit's block already covers the start of its buffer.
   const covered = Math.max(0, block.end - block.start - appointment.durationMin);
   const buffer = isOpen(appointment.status) ? (appointment.bufferMin - covered) * POINTS_PER_MINUTE : 0;
@@ -40,7 +46,7 @@ export function AppointmentBlock({ block, origin, timeZone, narrow, onPress }: P
     height: height - 1,
     left: `${(100 * lane) / lanes}%`,
     right: `${100 - (100 * (lane + 1)) / lanes}%`,
-    backgroundColor: colors[wash],
+    backgroundColor: colors[reserved ? 'surface' : wash],
     borderColor: colors[ink],
     boxShadow: buffer > 0 ? `0 ${buffer + 3}px 0 -3px ${colors[wash]}${HALF_CLEAR}` : undefined,
   } as const;
@@ -48,7 +54,7 @@ export function AppointmentBlock({ block, origin, timeZone, narrow, onPress }: P
     <Touchable
       aria-label={narrow ? `${clientName}, ${detail}, ${status.label}` : undefined}
       onPress={() => onPress(appointment.id)}
-      style={[styles.block, narrow ? styles.narrow : styles.wide, placed]}
+      style={[styles.block, narrow ? styles.narrow : styles.wide, reserved && styles.reserved, placed]}
     >
       {narrow ? (
         <>
@@ -102,6 +108,7 @@ const styles = StyleSheet.create({
     alignContent: 'flex-start',
     columnGap: space.xs,
   },
+  reserved: { borderWidth: 1, borderLeftWidth: 1, borderStyle: 'dashed' },
   firstName: { flexShrink: 0 },
   name: { maxWidth: '80%' },
   beside: { flex: 1 },

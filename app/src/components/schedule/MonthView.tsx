@@ -11,7 +11,7 @@ import chunk from 'lodash/chunk';
 import countBy from 'lodash/countBy';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { selectAppointmentsByDay, withoutCancelled } from '../../redux/appointments/selectors';
+import { selectAppointmentsByDay, countedVisits } from '../../redux/appointments/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { selectTimeOffOn, selectWeekStart } from '../../redux/practice/selectors';
 import { formatLongDay } from '../../utils/format/dates';
@@ -20,6 +20,7 @@ import { AppointmentRow } from '../appointments/AppointmentRow';
 import { STATUS_LOOK } from '../appointments/statusLook';
 import { DayButton, DayMark } from '../calendar/DayButton';
 import { TimeOffNotices } from '../calendar/TimeOffNotices';
+import { CancelDayButton } from '../sickDay/CancelDayButton';
 import { RowGroup, Section } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { space, tones, useColors } from '../ui/theme';
@@ -64,7 +65,7 @@ export function MonthView({
                 timeOff={nameTimeOff(timeOffOn(day))}
                 onPress={onChange}
               >
-                {Object.entries(countBy(withoutCancelled(byDay.get(day)), 'status')).map(
+                {Object.entries(countBy(countedVisits(byDay.get(day)), 'status')).map(
                   ([status, count], index) => (
                     <DayMark
                       key={index}
@@ -89,6 +90,7 @@ export function MonthView({
         ) : (
           <Text color="muted">Nothing is booked. Add an appointment with the + button.</Text>
         )}
+        <CancelDayButton date={date} />
       </Section>
     </ScrollView>
   );

@@ -11,6 +11,7 @@ import { formatHourMark } from '../../utils/format/dates';
 import { layOutDay, visibleMinutes } from '../../utils/schedule/dayLayout';
 import { nameTimeOff } from '../../utils/schedule/timeOffDays';
 import { usePracticeClock } from '../calendar/usePracticeClock';
+import { CancelDayButton } from '../sickDay/CancelDayButton';
 import { Text } from '../ui/Text';
 import { space, themedStyles } from '../ui/theme';
 import { AppointmentBlock } from './AppointmentBlock';
@@ -42,6 +43,7 @@ export function Timeline({ dates }: { dates: LocalDate[] }): ReactNode {
   const hourMarks = range(visible.start, visible.end, 60);
   const nowMinute = minutesAt(now, timeZone);
 
+  const onlyDate = dates.length === 1 && dates[0];
   const isEmpty = days.every(({ blocks }) => blocks.length === 0);
   const whyClosed =
     days.every(({ open }) => open.length === 0) &&
@@ -119,6 +121,7 @@ export function Timeline({ dates }: { dates: LocalDate[] }): ReactNode {
             ))}
           </View>
         </View>
+        {!!onlyDate && <CancelDayButton date={onlyDate} />}
         <CancelledVisits dates={dates} />
       </ScrollView>
     </>

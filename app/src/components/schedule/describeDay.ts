@@ -1,8 +1,8 @@
 import type { Appointment } from '@wellness/core';
-import { withoutCancelled } from '../../redux/appointments/selectors';
+import { countedVisits } from '../../redux/appointments/selectors';
 import { formatCount } from '../../utils/format/amounts';
 
 export function describeDay(appointments: readonly Appointment[] | undefined): string | undefined {
-  const { length } = withoutCancelled(appointments);
+  const { length } = countedVisits(appointments);
   return length > 0 ? formatCount(length, 'appointment') : undefined;
 }

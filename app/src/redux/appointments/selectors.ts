@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { dateAt, isOpen, SLOT_BLOCKING_STATUSES, type Appointment, type LocalDate } from '@wellness/core';
+import { dateAt, isOpen, SLOT_BLOCKING_STATUSES, type LocalDate } from '@wellness/core';
+import { asItStands, type ScheduleEntry } from '../../utils/schedule/waitingMoves';
 import { sortedBy } from '../../utils/sortedBy';
 import { selectTimeZone } from '../practice/selectors';
 import type { RootState } from '../state';
@@ -9,11 +10,19 @@ export const selectAppointmentsInOrder = createSelector(
   (appointments) => sortedBy(Object.values(appointments), ({ startsAt }) => startsAt),
 );
 
-/** Each appointment under the practice's date on which it starts. */
+/** Every appointment in order, and a waiting move at its old time too. */
+const selectScheduleEntries = createSelector([selectAppointmentsInOrder], (appointments): ScheduleEntry[] => {
+  const oldTimes = appointments.filter(({ movedFrom }) => movedFrom).map(asItStands);
+  return oldTimes.length > 0
+    ? sortedBy([...appointments, ...oldTimes], ({ startsAt }) => startsAt)
+    : appointments;
+});
+
+/** Each entry under the practice's date on which it starts. */
 export const selectAppointmentsByDay = createSelector(
-  [selectAppointmentsInOrder, selectTimeZone],
+  [selectScheduleEntries, selectTimeZone],
   (appointments, timeZone) => {
-    const days = new Map<LocalDate, Appointment[]>();
+    const days = new Map<LocalDate, ScheduleEntry[]>();
     for (const appointment of appointments) {
       const date = dateAt(Date.parse(appointment.startsAt), timeZone);
       if (!days.get(date)?.push(appointment)) days.set(date, [appointment]);
@@ -34,22 +43,25 @@ export const selectRequests = createSelector([selectOpenAppointments], (appointm
   appointments.filter(({ status }) => status === 'requested'),
 );
 
+export const selectConfirmedVisits = createSelector([selectScheduleEntries], (entries) =>
+  entries.filter(({ status }) => status === 'confirmed'),
+);
+
 export const selectAppointmentsOfClient = createSelector(
   [selectAppointmentsInOrder, (_: RootState, clientId: string) => clientId],
   (appointments, clientId) => appointments.filter((appointment) => appointment.clientId === clientId),
 );
 
 /** The visit under way, or else the next one. */
-export function selectNextAppointment(state: RootState, nowIso: string): Appointment | undefined {
-  return selectOpenAppointments(state).find(
-    ({ endsAt, status }) => endsAt > nowIso && status === 'confirmed',
-  );
+export function selectNextAppointment(state: RootState, nowIso: string): ScheduleEntry | undefined {
+  return selectConfirmedVisits(state).find(({ endsAt }) => endsAt > nowIso);
 }
 
 export function selectClientName(state: RootState, clientId: string | null): string {
   return state.records.clients[clientId ?? '']?.fullName ?? 'Deleted client';
 }
 
-export function withoutCancelled(appointments: readonly Appointment[] = []): Appointment[] {
-  return appointments.filter(({ status }) => status !== 'cancelled');
+/** A cancelled visit does not count, and a waiting move counts once, at its old time. */
+export function countedVisits(entries: readonly ScheduleEntry[] = []): ScheduleEntry[] {
+  return entries.filter(({ status, movedFrom }) => status !== 'cancelled' && !movedFrom);
 }

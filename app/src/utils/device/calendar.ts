@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 
 /** Opens the calendar's own editor. Android never says whether the event was saved, so neither does the app. */
 export async function addToCalendar(
-  { title, notes, startsAt, endsAt }: CalendarEvent,
+  { title, notes, location, startsAt, endsAt }: CalendarEvent,
   timeZone: string,
 ): Promise<void> {
   const needsPermission = Platform.OS === 'ios' && parseInt(String(Platform.Version), 10) < 17;
@@ -15,6 +15,7 @@ export async function addToCalendar(
   await createEventInCalendarAsync({
     title,
     notes: notes ?? undefined,
+    location: location ?? undefined,
     startDate: startsAt,
     endDate: endsAt,
     timeZone,

@@ -1,5 +1,8 @@
 import { dialledPartsOf } from '@wellness/core';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
+
+// iOS and Android differ on what comes before a text's body. Both accept the browser's form.
+const BEFORE_BODY = Platform.select({ ios: '&', android: '?', default: '?&' });
 
 const LINKS = {
   call(phone: string) {
@@ -7,15 +10,17 @@ const LINKS = {
     // At a comma the phone waits for the call to connect, and then keys in the rest.
     return `tel:${number}${extension ? `,${extension}` : ''}`;
   },
-  text: (phone: string) => `sms:${dialledPartsOf(phone).number}`,
+  text: (phone: string, body?: string) =>
+    `sms:${dialledPartsOf(phone).number}${body ? `${BEFORE_BODY}body=${encodeURIComponent(body)}` : ''}`,
   // An address may hold ? and &, which would otherwise start headers.
   email: (email: string) => `mailto:${email.split('@').map(encodeURIComponent).join('@')}`,
 };
 
 export type ContactWay = keyof typeof LINKS;
 
-export async function contact(way: ContactWay, address: string): Promise<void> {
-  await Linking.openURL(LINKS[way](address)).catch(() => {
+/** Opens the device's own app, with `body` typed into a text. Whether anything is then sent, it never says. */
+export async function contact(way: ContactWay, address: string, body?: string): Promise<void> {
+  await Linking.openURL(LINKS[way](address, body)).catch(() => {
     throw new Error(`This device has no app to ${way} with.`);
   });
 }

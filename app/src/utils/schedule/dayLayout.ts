@@ -8,19 +8,19 @@ import {
   spanOfDays,
   subtractIntervals,
   workingRanges,
-  type Appointment,
   type Interval,
   type LocalDate,
   type TimeOff,
   type WorkingHours,
 } from '@wellness/core';
+import type { ScheduleEntry } from './waitingMoves';
 
 /** A shorter visit is drawn this long, so that its name can be read and tapped. */
 const SHORTEST_BLOCK_MIN = 20;
 
 /** Intervals here are minutes on the wall clock since the day's midnight. A block's is what it covers as drawn. */
 export interface Block extends Interval {
-  appointment: Appointment;
+  appointment: ScheduleEntry;
   /** Blocks that would cover each other, such as two short visits in a row, sit side by side. */
   lane: number;
   lanes: number;
@@ -52,7 +52,7 @@ function assignLanes(blocks: Block[]): void {
 export function layOutDay(
   date: LocalDate,
   hours: WorkingHours,
-  appointments: readonly Appointment[],
+  appointments: readonly ScheduleEntry[],
   timeOff: readonly TimeOff[],
 ): DayLayout {
   const day = spanOfDays(date, 1, hours.timeZone);

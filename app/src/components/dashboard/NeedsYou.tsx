@@ -1,0 +1,155 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Appointment } from '@wellness/core';
+import type { ReactNode } from 'react';
+import { selectClientName } from '../../redux/appointments/selectors';
+import { selectNeeds, type Need } from '../../redux/attention/selectors';
+import { useApi, useAppSelector } from '../../redux/hooks';
+import type { StuckMail } from '../../redux/messages/selectors';
+import { selectPractitioner } from '../../redux/practice/selectors';
+import { formatMoment } from '../../utils/format/dates';
+import { CompleteButton } from '../appointments/StatusActions';
+import { STATUS_LOOK } from '../appointments/statusLook';
+import { useAppointmentNames } from '../appointments/useAppointmentNames';
+import { usePracticeClock } from '../calendar/usePracticeClock';
+import { ActionButton } from '../forms/ActionButton';
+import { DismissMailButton, SendMailButton } from '../messages/MailButtons';
+import { explainOutcome, mailLookOf, nameOutcome } from '../messages/mailWords';
+import { ActionRow } from '../ui/ActionRow';
+import { IconDisc } from '../ui/Badges';
+import { Button } from '../ui/Button';
+import { Section } from '../ui/Card';
+import { GrowingList } from '../ui/GrowingList';
+import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+import { useNow } from '../ui/useNow';
+
+const FIRST_SHOWN = 3;
+
+function useMoment(): (instant: string) => string {
+  const { today, timeZone } = usePracticeClock();
+  return (instant) => formatMoment(Date.parse(instant), timeZone, today);
+}
+
+/** It is answered on its own screen, which shows the client's note and who will be told. */
+function RequestRow({ visit }: { visit: Appointment }): ReactNode {
+  const navigation = useNavigation();
+  const moment = useMoment();
+  const { id, startsAt, movedFrom } = visit;
+  const hasPassed = Date.parse(startsAt) <= useNow();
+  const { clientName, serviceName } = useAppointmentNames(visit);
+  return (
+    <ListRow
+      leading={<IconDisc {...STATUS_LOOK.requested} />}
+      title={clientName}
+      detail={
+        movedFrom
+          ? `Asks to move from ${moment(movedFrom)} to ${moment(startsAt)}`
+          : `${moment(startsAt)} · ${hasPassed ? 'Its time has passed' : serviceName}`
+      }
+      trailing={
+        <Text variant="strong" color="accent">
+          Answer
+        </Text>
+      }
+      onPress={() => navigation.navigate('Appointment', { id })}
+    />
+  );
+}
+
+function UnmarkedRow({ visit }: { visit: Appointment }): ReactNode {
+  const navigation = useNavigation();
+  const moment = useMoment();
+  const { clientName } = useAppointmentNames(visit);
+  return (
+    <ActionRow
+      leading={<IconDisc icon="clipboard" tone="neutral" />}
+      title={clientName}
+      detail={`${moment(visit.startsAt)} · Not marked yet`}
+      onPress={() => navigation.navigate('Appointment', { id: visit.id })}
+      beside={
+        <CompleteButton
+          appointment={visit}
+          label="Complete"
+          fullLabel={`Complete: ${clientName}, ${moment(visit.startsAt)}`}
+          variant="plain"
+        />
+      }
+    />
+  );
+}
+
+function MailRow({ mails }: { mails: StuckMail }): ReactNode {
+  const navigation = useNavigation();
+  const moment = useMoment();
+  const mail = mails.at(-1) ?? mails[0];
+  const { appointmentId, clientId } = mail;
+  const name = useAppSelector((state) => selectClientName(state, clientId));
+  const email = useAppSelector((state) => state.records.clients[clientId]?.email);
+  return (
+    <ActionRow
+      leading={<IconDisc {...mailLookOf(mail)} />}
+      title={`${nameOutcome(mail)}: ${name}`}
+      detail={[`${moment(mail.startsAt)} visit`, email, explainOutcome(mail)].filter(Boolean).join(' · ')}
+      onPress={() => navigation.navigate('Appointment', { id: appointmentId })}
+    >
+      <DismissMailButton mails={mails} />
+      <SendMailButton appointmentId={appointmentId} clientId={clientId} />
+    </ActionRow>
+  );
+}
+
+function ConfirmEmailRow(): ReactNode {
+  const navigation = useNavigation();
+  const email = useAppSelector((state) => selectPractitioner(state)?.email);
+  return (
+    <ActionRow
+      leading={<IconDisc icon="mail" tone="warning" />}
+      title="Is this your email?"
+      detail={`Until ${email} is confirmed, emails to your clients wait and you cannot reset your password.`}
+    >
+      <Button label="Confirm email" variant="soft" onPress={() => navigation.navigate('Email')} />
+    </ActionRow>
+  );
+}
+
+function AskAboutMessagesRow(): ReactNode {
+  const api = useApi();
+  const sendsMail = useAppSelector((state) => state.server.sendsMail);
+  const answer = (messageClients: boolean) => () => api('updatePractitioner', { messageClients });
+  return (
+    <ActionRow
+      leading={<IconDisc icon="send" tone="info" />}
+      title="Email your clients?"
+      detail={`Those with an email would get a confirmation, each change and a reminder, also of visits that are already booked${sendsMail === false ? ', once this server is set up to send email' : ''}. You can change this in Settings.`}
+    >
+      <ActionButton label="No" fullLabel="No, do not email them" variant="plain" action={answer(false)} />
+      <ActionButton label="Yes, email them" variant="soft" action={answer(true)} />
+    </ActionRow>
+  );
+}
+
+function rowFor(need: Need): ReactNode {
+  switch (need.kind) {
+    case 'confirmEmail':
+      return <ConfirmEmailRow key={need.key} />;
+    case 'askAboutMessages':
+      return <AskAboutMessagesRow key={need.key} />;
+    case 'request':
+      return <RequestRow key={need.key} visit={need.visit} />;
+    case 'unmarked':
+      return <UnmarkedRow key={need.key} visit={need.visit} />;
+    case 'mail':
+      return <MailRow key={need.key} mails={need.mails} />;
+  }
+}
+
+export function NeedsYou(): ReactNode {
+  const now = useNow();
+  const needs = useAppSelector((state) => selectNeeds(state, now));
+  if (needs.length === 0) return null;
+  return (
+    <Section title="Needs you">
+      <GrowingList items={needs} first={FIRST_SHOWN} renderItem={rowFor} />
+    </Section>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ClientMail } from '@wellness/core';
+import type { ReactNode } from 'react';
+import { useApi, useAppSelector } from '../../redux/hooks';
+import { selectCanMailNow } from '../../redux/messages/selectors';
+import { ActionButton } from '../forms/ActionButton';
+import { useNow } from '../ui/useNow';
+
+interface Props {
+  appointmentId: string;
+  /** Nothing is shown unless the appointment is still theirs. */
+  clientId: string | null;
+  label?: string;
+}
+
+export function SendMailButton({ appointmentId, clientId, label = 'Send again' }: Props): ReactNode {
+  const api = useApi();
+  const now = useNow();
+  const canMail = useAppSelector((state) => {
+    const appointment = state.records.appointments[appointmentId];
+    return appointment?.clientId === clientId && selectCanMailNow(state, appointment, now);
+  });
+  if (!canMail) return null;
+  return (
+    <ActionButton
+      label={label}
+      icon="send"
+      variant="soft"
+      action={() => api('mailAppointment', { id: appointmentId })}
+    />
+  );
+}
+
+export function DismissMailButton({ mails }: { mails: ClientMail[] }): ReactNode {
+  const api = useApi();
+  return (
+    <ActionButton
+      label="Dismiss"
+      variant="plain"
+      action={() => Promise.all(mails.map(({ id }) => api('dismissClientMail', { id })))}
+    />
+  );
+}
