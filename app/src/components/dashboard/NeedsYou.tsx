@@ -120,7 +120,7 @@ function AskAboutMessagesRow(): ReactNode {
     <ActionRow
       leading={<IconDisc icon="send" tone="info" />}
       title="Email your clients?"
-      detail={`Those with an email would get a confirmation, each change and a reminder, also of visits that are already booked${sendsMail === false ? ', once this server is set up to send email' : ''}. You can change this in Settings.`}
+      detail={`Those with an email would hear of each new booking and change, and be reminded of their visits${sendsMail === false ? ', once this server is set up to send email' : ''}. You can change this in Settings.`}
     >
       <ActionButton label="No" fullLabel="No, do not email them" variant="plain" action={answer(false)} />
       <ActionButton label="Yes, email them" variant="soft" action={answer(true)} />

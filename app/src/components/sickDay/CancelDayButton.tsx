@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { spanOfDays, type LocalDate } from '@wellness/core';
+import { isoOf, isOpen, type LocalDate } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { countedVisits, selectAppointmentsByDay } from '../../redux/appointments/selectors';
 import { useAppSelector } from '../../redux/hooks';
-import { selectCancellable } from '../../redux/sickDay/selectors';
-import { usePracticeClock } from '../calendar/usePracticeClock';
 import { OnlineButton } from '../forms/OnlineButton';
 import { space } from '../ui/theme';
+import { useNow } from '../ui/useNow';
 
 /** Shown on a day that still has something to cancel. */
 export function CancelDayButton({ date }: { date: LocalDate }): ReactNode {
   const navigation = useNavigation();
-  const { now, timeZone } = usePracticeClock();
-  const day = spanOfDays(date, 1, timeZone);
-  if (!useAppSelector((state) => selectCancellable(state, day, now).length > 0)) return null;
+  const nowIso = isoOf(useNow());
+  const visits = countedVisits(useAppSelector(selectAppointmentsByDay).get(date));
+  if (!visits.some(({ status, endsAt }) => isOpen(status) && endsAt > nowIso)) return null;
   return (
     <View style={styles.place}>
       <OnlineButton
