@@ -140,8 +140,8 @@ test('requests wait on the Dashboard, to be accepted or declined', async ({ star
     .execute();
   await db.updateTable('practitioners').set({ changeCounter: 99 }).execute();
   await user.page.reload();
-  await user.sees('2 requests waiting');
-  await user.tap(/Requested.*Today, 10:00 ·/);
+  await user.sees('Needs you');
+  await user.tap(/Today, 10:00 ·.*Answer/);
   await user.sees('Stiff neck');
   await user.tap('Accept');
   await user.sees('Confirmed');
@@ -151,7 +151,7 @@ test('requests wait on the Dashboard, to be accepted or declined', async ({ star
   expect(readFileSync(await (await download).path(), 'utf8')).toContain('DTSTART:20300610T090000Z');
 
   await user.tap('Back');
-  await user.tap(/Requested.*Today, 14:00 ·/);
+  await user.tap(/Today, 14:00 ·.*Answer/);
   await user.tap('Decline');
   await user.tap('Yes, decline it');
   await user.sees('Cancelled by you');

@@ -134,6 +134,17 @@ test('a push and the sync of the same alert give one banner, whichever comes fir
   await api.createClient({ fullName: 'Theo Lind' });
   await sees('New client: Theo Lind');
   expect(screen.queryByRole('button', { name: /^New (request|booking)/ })).toBeNull();
+
+  screen.unmount();
+  const missed = await bookOnline(londonTime(dayFromNow(2), '12:00'), { clientNote: 'Stiff neck' });
+  firebase.getInitialNotification.mockResolvedValueOnce({
+    data: { type: 'booked', appointmentId: missed.id },
+  });
+  launch();
+  await sees('Stiff neck');
+  await api.updateAppointment({ id: missed.id, version: missed.version, practitionerNote: 'Synced' });
+  await sees('Synced');
+  expect(screen.queryByRole('button', { name: /^New (request|booking)/ })).toBeNull();
 });
 
 test('onboarding really asks for permission, and a refusal leads to the system settings', async () => {
