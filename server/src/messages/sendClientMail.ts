@@ -55,7 +55,7 @@ async function prepare(write: Write, mailId: string, publicUrl: string): Promise
   const mail = await clientMails.find(write, mailId);
   if (mail?.status !== 'waiting') return;
   const end = async (status: 'skipped' | 'failed', reason: Reason): Promise<void> =>
-    void (await clientMails.update(write, mail, { status, reason }));
+    void (await clientMails.update(write, mail, { status, reason, dismissed: false }));
   const booking = await loadBooking(write, mail.appointmentId);
   const current = await currentNewsOf(write, mail, booking.appointment);
   const isTooLate = current
@@ -93,7 +93,9 @@ function record(
 ): Promise<void> {
   return writePractice({ context, practitionerId, evenIfClosed: true }, async (write) => {
     const mail = await clientMails.find(write, mailId);
-    if (mail?.status === 'waiting') await clientMails.update(write, mail, outcome);
+    // It may have been dismissed while it waited, but a failure is news.
+    const changes = { ...outcome, ...(outcome.status === 'failed' && { dismissed: false }) };
+    if (mail?.status === 'waiting') await clientMails.update(write, mail, changes);
   });
 }
 
@@ -103,10 +105,12 @@ export const clientMail: MessageKind<Details> = {
   lifetimeMs: 3 * DAY_MS,
 
   async send(context, details) {
-    const writer = { context, practitionerId: details.practitionerId, evenIfClosed: true };
+    const writer = { context, practitionerId: details.practitionerId, evenIfClosed: true, quietly: true };
     const prepared = await writePractice(writer, (write) =>
       prepare(write, details.mailId, context.publicUrl()),
     );
+    // Otherwise devices hear of it when the outcome is recorded.
+    if (!prepared || prepared instanceof Deferral) context.changes.announce(details.practitionerId);
     if (prepared instanceof Deferral) throw prepared;
     if (!prepared) return;
     await context.mailer(prepared);

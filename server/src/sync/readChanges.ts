@@ -3,7 +3,7 @@ import { getPractitioner } from '../accounts/practitioners';
 import type { Context } from '../base/runtime/context';
 import type { Reading } from '../base/synced/syncedRecord';
 import { cursorAt, cursorWithin, progressOf } from './cursor';
-import { SOURCES } from './sources';
+import { latestStampsOf, SOURCES } from './sources';
 
 /** A page ends with the batch that takes it past this many characters. */
 const PAGE_CHARACTERS = 400_000;
@@ -26,10 +26,11 @@ async function readPage(reading: Reading, cursor: string | undefined, now: numbe
     source: 0,
   };
   page.reset = !continued;
+  const latestStamps = progress.kind === 'delta' ? await latestStampsOf(reading) : undefined;
   for (let size = 0, source; (source = SOURCES[progress.kind][progress.source]);) {
     if (size >= PAGE_CHARACTERS)
       return { ...page, cursor: cursorWithin(practitioner, progress), hasMore: true };
-    const read = await source(reading, progress, page);
+    const read = await source({ ...reading, latestStamps }, progress, page);
     size += read.size;
     progress.after = read.next;
     if (!read.next) progress.source++;

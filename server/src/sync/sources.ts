@@ -1,16 +1,36 @@
 import { RECORDS, RESOURCES, type RecordChanges, type Resource } from '@wellness/core';
 import type { Columns } from '../base/database/columns';
 import { LIST_START, rowsAfter, type Position } from '../base/database/paging';
+import { precompiled } from '../base/database/precompiled';
 import { untyped } from '../base/database/tables';
-import { deletionsAfter } from '../base/synced/deletions';
+import { deletions, deletionsAfter } from '../base/synced/deletions';
 import { batchOf, READ_BATCH, type ReadBatch, type Reading } from '../base/synced/syncedRecord';
 import type { SyncedRow } from '../base/synced/syncedTable';
 import type { Progress } from './cursor';
 import { SYNCED, SYNCED_TABLES, type AnySyncedTable } from './syncedRecords';
 
+/** By table. Null for one without rows. */
+type LatestStamps = Record<string, number | null>;
+
+const selectLatestStamps = precompiled((db, args: { practitionerId: string }) =>
+  untyped(db).selectNoFrom(({ selectFrom }) =>
+    [...SYNCED_TABLES, deletions].map(({ name }) =>
+      selectFrom(name)
+        .select(({ fn }) => fn.max('stamp').as('stamp'))
+        .where('practitionerId', '=', args.practitionerId)
+        .as(name),
+    ),
+  ),
+);
+
+/** A write touches few tables, so a delta asks once which those are, in place of asking each. */
+export async function latestStampsOf({ db, practitionerId }: Reading): Promise<LatestStamps> {
+  return (await selectLatestStamps(db, { practitionerId }))[0] as LatestStamps;
+}
+
 /** Reads one batch into a page. Gives what it cost, in characters, and where to continue. */
 export type Source = (
-  reading: Reading,
+  reading: Reading & { latestStamps?: LatestStamps },
   progress: Progress,
   page: RecordChanges,
 ) => Promise<{ size: number; next?: Position }>;
@@ -78,6 +98,14 @@ const deletedIds: Source = async (reading, { from, after }, page) => {
   return { size: sizeOf(items), next };
 };
 
+function unlessUnchanged(table: Resource | 'deletions', source: Source): Source {
+  return async (reading, progress, page) => {
+    const latest = reading.latestStamps?.[table];
+    if (latest !== null && (latest ?? Infinity) >= progress.from) return source(reading, progress, page);
+    return { size: table === 'deletions' ? 0 : add(page, table, []) };
+  };
+}
+
 function snapshotSources(resource: Resource): Source[] {
   const { kept } = RECORDS[resource];
   const table = SYNCED_TABLES.find(({ name }) => name === resource);
@@ -90,7 +118,9 @@ function snapshotSources(resource: Resource): Source[] {
 export const SOURCES: Record<Progress['kind'], Source[]> = {
   snapshot: RESOURCES.flatMap(snapshotSources),
   delta: [
-    ...RESOURCES.map((resource) => recordsFrom(resource, SYNCED[resource].readChanged, 'from')),
-    deletedIds,
+    ...RESOURCES.map((resource) =>
+      unlessUnchanged(resource, recordsFrom(resource, SYNCED[resource].readChanged, 'from')),
+    ),
+    unlessUnchanged('deletions', deletedIds),
   ],
 };

@@ -7,7 +7,7 @@ import type { Context } from '../runtime/context';
 import type { Written } from '../runtime/writePractice';
 import type { Caller, SignedInCall } from './handler';
 import { openApiDocument } from './openApi';
-import { withOtherChanges } from './otherChanges';
+import { writeSerializerOf } from './otherChanges';
 import { serializerOf } from './serializer';
 
 export interface Api {
@@ -66,7 +66,11 @@ async function sendFile(
 
 function addRoute(server: FastifyInstance, context: Context, api: Api, name: string, spec: RouteSpec): void {
   const callers = new WeakMap<FastifyRequest, Caller>();
-  const serialize = spec.reply && !spec.givesFile && serializerOf(spec.reply);
+  const writes = spec.method !== 'GET' && spec.stores;
+  const serialize =
+    spec.reply &&
+    !spec.givesFile &&
+    (writes ? writeSerializerOf(spec.reply, writes) : serializerOf(spec.reply));
   server.route({
     method: spec.method,
     url: spec.path,
@@ -79,7 +83,7 @@ function addRoute(server: FastifyInstance, context: Context, api: Api, name: str
           void callers.set(request, await api.authenticate(context, request.headers.authorization)),
     async handler(request, reply) {
       const caller = callers.get(request);
-      const written: Written | undefined = spec.stores && spec.method !== 'GET' ? new Map() : undefined;
+      const written: Written | undefined = writes ? new Map() : undefined;
       const from = caller ? signedInCall(context, caller, reply) : { context, ip: visitorOf(request.ip) };
       const result = await api.handlers[name]?.(
         Object.assign(from, inputOf(spec, request), { written }) as never,
@@ -89,9 +93,7 @@ function addRoute(server: FastifyInstance, context: Context, api: Api, name: str
       reply.code(spec.status).header('cache-control', 'no-store');
       if (spec.givesFile) return sendFile(reply, spec.givesFile, result as AsyncIterable<string>);
       if (!serialize) return reply.send();
-      const whole =
-        written && spec.stores ? withOtherChanges(result as object, spec.stores, written) : result;
-      return reply.type('application/json; charset=utf-8').send(serialize(whole));
+      return reply.type('application/json; charset=utf-8').send(serialize(result, written as Written));
     },
   });
 }

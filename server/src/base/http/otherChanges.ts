@@ -1,8 +1,10 @@
-import type { Resource } from '@wellness/core';
+import { recordChanges, type Resource } from '@wellness/core';
+import type * as z from 'zod';
 import type { Written } from '../runtime/writePractice';
+import { serializerOf } from './serializer';
 
-/** Adds to a written record, or to a list of them, the others that its write changed or deleted, if there are any. */
-export function withOtherChanges(record: object, resource: Resource, written: Written): object {
+/** What a write changed or deleted besides the record, or the list of them, that it answers with. */
+function otherChangesOf(record: object, resource: Resource, written: Written): object | undefined {
   const { items = [record] } = record as { items?: object[] };
   const named = new Set(items.map((item) => (item as { id: string }).id));
   const changes: Record<string, object[]> = {};
@@ -16,5 +18,20 @@ export function withOtherChanges(record: object, resource: Resource, written: Wr
       any = true;
     }
   }
-  return any ? { ...record, changes, deleted } : record;
+  return any ? { changes, deleted } : undefined;
+}
+
+const serializeOthers = serializerOf(recordChanges);
+
+/** The two parts are written apart, so that the code for every kind of record exists once, not once a route. */
+export function writeSerializerOf(
+  reply: z.ZodType,
+  resource: Resource,
+): (record: unknown, written: Written) => string {
+  const serializeOwn = serializerOf((reply as z.ZodObject).omit({ changes: true, deleted: true }));
+  return (record, written) => {
+    const own = serializeOwn(record);
+    const others = otherChangesOf(record as object, resource, written);
+    return others ? `${own.slice(0, -1)},${serializeOthers(others).slice(1)}` : own;
+  };
 }

@@ -38,6 +38,8 @@ export interface Writer {
   written?: Written;
   /** For winding up an account whose deletion has been requested. */
   evenIfClosed?: boolean;
+  /** Leaves held polls asleep, for a write that another will soon follow. */
+  quietly?: boolean;
 }
 
 const advanceCounter = precompiled((db, args: { practitionerId: string }) =>
@@ -57,7 +59,7 @@ export function noteWritten({ written }: Write, resource: Resource, id: string, 
  * that no other write can come between a check and its write, and gives the stamp that sync goes by.
  */
 export async function writePractice<Result>(
-  { context, practitionerId, actor = 'practitioner', written, evenIfClosed }: Writer,
+  { context, practitionerId, actor = 'practitioner', written, evenIfClosed, quietly }: Writer,
   work: (write: Write) => Promise<Result>,
 ): Promise<Result> {
   let queuedMessage = false;
@@ -82,7 +84,7 @@ export async function writePractice<Result>(
     await context.followUp({ ...write, written: undefined });
     return outcome;
   });
-  context.changes.announce(practitionerId);
+  if (!quietly) context.changes.announce(practitionerId);
   if (queuedMessage) context.wakeOutbox();
   return result;
 }
