@@ -3,6 +3,7 @@ import { expect } from 'vitest';
 import { test } from './support/browserTest';
 import { furnishEveryPage } from './support/everyPage';
 import { furnishEveryScreen, showScreen, SIGNED_OUT_SCREENS } from './support/everyScreen';
+import { furnishVisitScreens } from './support/visitScreens';
 
 async function faultsOf(page) {
   await page.evaluate(axe.source);
@@ -30,7 +31,7 @@ test.for([
     const practice = await startWorking({ device });
     const faults = [];
     for (const [user, screens] of [
-      [practice.user, await furnishEveryScreen(practice)],
+      [practice.user, [...(await furnishEveryScreen(practice)), ...(await furnishVisitScreens(practice))]],
       [await practice.open(device), [...SIGNED_OUT_SCREENS, ...(await furnishEveryPage(practice))]],
     ]) {
       for (const screen of screens) {

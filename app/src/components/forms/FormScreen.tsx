@@ -10,6 +10,7 @@ interface Props {
   submitLabel: string;
   /** Shown above the button. */
   summary?: ReactNode;
+  destructive?: boolean;
   worksOffline?: boolean;
   onDiscard?: () => void;
 }
@@ -27,6 +28,7 @@ export function FormScreen({
   form,
   submitLabel,
   summary,
+  destructive,
   worksOffline,
   onDiscard,
   children,
@@ -45,7 +47,12 @@ export function FormScreen({
       footer={
         <>
           {summary}
-          <SubmitButton form={form} label={submitLabel} worksOffline={worksOffline} />
+          <SubmitButton
+            form={form}
+            label={submitLabel}
+            destructive={destructive}
+            worksOffline={worksOffline}
+          />
         </>
       }
     >

@@ -102,6 +102,7 @@ function CancelMany({ span, when, blocksIt = false }: Props): ReactNode {
     <FormScreen
       title={TITLE}
       form={form}
+      destructive
       submitLabel={`Yes, cancel ${formatCount(booked.length, 'appointment')}`}
     >
       <Notice
