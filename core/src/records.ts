@@ -2,12 +2,14 @@ import * as z from 'zod';
 import { activityRecord } from './schemas/activity';
 import { notificationPrefsRecord } from './schemas/alerts';
 import { appointmentRecord } from './schemas/appointment';
-import { availabilityRecord } from './schemas/availability';
+import { availabilityRecord, dateHoursRecord } from './schemas/availability';
 import { clientRecord } from './schemas/client';
 import { clientMailRecord } from './schemas/clientMail';
+import { classRecord } from './schemas/groupClass';
 import { placeRecord } from './schemas/place';
 import { practitionerRecord } from './schemas/practitioner';
 import { noteRecord } from './schemas/progressNote';
+import { seriesRecord } from './schemas/series';
 import { serviceRecord } from './schemas/service';
 import { timeOffRecord } from './schemas/timeOff';
 import { DAY_MS } from './time/calendar';
@@ -26,6 +28,7 @@ export const RECORDS = {
   availability: declared({ schema: availabilityRecord, kept: 'all' }),
   notificationPrefs: declared({ schema: notificationPrefsRecord, kept: 'all' }),
   timeOff: declared({ schema: timeOffRecord, kept: 'all' }),
+  dateHours: declared({ schema: dateHoursRecord, kept: 'all' }),
   places: declared({ schema: placeRecord, kept: 'all' }),
   services: declared({ schema: serviceRecord, kept: 'all' }),
   clients: declared({ schema: clientRecord, kept: 'all' }),
@@ -33,6 +36,8 @@ export const RECORDS = {
     schema: noteRecord,
     kept: { datedBy: 'createdAt', andLatestOfEachClient: true },
   }),
+  series: declared({ schema: seriesRecord, kept: { datedBy: 'lastStartsAt' } }),
+  classes: declared({ schema: classRecord, kept: { datedBy: 'startsAt' } }),
   appointments: declared({ schema: appointmentRecord, kept: { datedBy: 'startsAt' } }),
   activity: declared({ schema: activityRecord, kept: { datedBy: 'at' } }),
   clientMails: declared({ schema: clientMailRecord, kept: { datedBy: 'startsAt' } }),

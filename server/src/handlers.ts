@@ -15,7 +15,9 @@ import { serviceHandlers } from './practice/serviceHandlers';
 import { timeOffHandlers } from './practice/timeOffHandlers';
 import { weeklyHoursHandlers } from './practice/weeklyHoursHandlers';
 import { noteHandlers } from './records/noteHandlers';
+import { classHandlers } from './schedule/classHandlers';
 import { scheduleHandlers } from './schedule/handlers';
+import { seriesHandlers } from './schedule/seriesHandlers';
 import { syncHandlers } from './sync/handlers';
 import { transferHandlers } from './transfer/handlers';
 
@@ -32,6 +34,8 @@ export const handlers: Handlers = {
   ...serviceHandlers,
   ...clientHandlers,
   ...scheduleHandlers,
+  ...seriesHandlers,
+  ...classHandlers,
   ...noteHandlers,
   ...activityHandlers,
   ...alertHandlers,

@@ -5,7 +5,7 @@ import { furnishPractice } from './support/routeExamples';
 import { copyAfter } from './support/syncedCopy';
 import { everyRow, startServer } from './support/testServer';
 
-const namesARecord = (field) => /^(id|ids|items|token)$|Id$/.test(field);
+const namesARecord = (field) => /^(id|ids|items|classes|attended|token)$|Id$/.test(field);
 // These answer "done" when there is nothing of the caller's to act on.
 const IGNORE_UNKNOWN_IDS = ['markActivityRead', 'deleteDeviceToken'];
 // These get as far as the secret from a mail, or the mail server, that the example lacks.

@@ -1,4 +1,4 @@
-import { availabilityChange } from '../schemas/availability';
+import { availabilityChange, dateHoursInput, dateParams } from '../schemas/availability';
 import { idParams, pageQuery } from '../schemas/fields';
 import { placeInput, placePatch } from '../schemas/place';
 import { practitionerPatch } from '../schemas/practitioner';
@@ -39,6 +39,31 @@ export const practiceRoutes = {
     errors: ['version_conflict'],
     status: 200,
     ...givesWritten('availability'),
+  },
+  listDateHours: {
+    method: 'GET',
+    path: '/date-hours',
+    summary: 'List the dates that have hours of their own',
+    query: pageQuery,
+    status: 200,
+    ...givesList('dateHours'),
+  },
+  setDateHours: {
+    method: 'PUT',
+    path: '/date-hours/:date',
+    summary: 'Give a date hours of its own. No appointment is cancelled',
+    params: dateParams,
+    body: dateHoursInput,
+    errors: ['version_conflict'],
+    status: 200,
+    ...givesWritten('dateHours'),
+  },
+  deleteDateHours: {
+    method: 'DELETE',
+    path: '/date-hours/:date',
+    summary: 'Put a date back on the weekly hours, if it is not on them',
+    params: dateParams,
+    status: 204,
   },
   listTimeOff: {
     method: 'GET',
@@ -120,10 +145,10 @@ export const practiceRoutes = {
   updateService: {
     method: 'PATCH',
     path: '/services/:id',
-    summary: 'Change a service',
+    summary: 'Change a service. Coming classes that have its capacity get its new one',
     params: idParams,
     body: servicePatch,
-    errors: ['version_conflict'],
+    errors: ['version_conflict', 'has_upcoming'],
     status: 200,
     ...givesWritten('services'),
   },

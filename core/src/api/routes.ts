@@ -3,10 +3,12 @@ import { syncQuery, syncReply } from '../schemas/sync';
 import { accountRoutes } from './accountRoutes';
 import { alertRoutes } from './alertRoutes';
 import { appointmentRoutes } from './appointmentRoutes';
+import { classRoutes } from './classRoutes';
 import { clientRoutes } from './clientRoutes';
 import { portalRoutes } from './portalRoutes';
 import { practiceRoutes } from './practiceRoutes';
 import type { RouteTable } from './routeSpec';
+import { seriesRoutes } from './seriesRoutes';
 
 /** The whole API. The server's handlers, the app's endpoints and the OpenAPI document all come from it. */
 export const routes = {
@@ -39,6 +41,8 @@ export const routes = {
   ...practiceRoutes,
   ...clientRoutes,
   ...appointmentRoutes,
+  ...seriesRoutes,
+  ...classRoutes,
   ...alertRoutes,
   ...portalRoutes,
 } as const satisfies RouteTable;

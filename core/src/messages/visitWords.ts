@@ -17,12 +17,21 @@ export interface Telling {
   message?: string | null;
 }
 
+export interface VisitDetail {
+  label: string;
+  text: string;
+  /** Set if the text is itself an address. */
+  href?: string;
+  /** Follows the text. */
+  link?: { label: string; href: string };
+}
+
 /** A message to a client, before it is laid out as a mail or a text. */
 export interface VisitWords {
   headline: string;
   subject: string;
   paragraphs: string[];
-  details: { label: string; text: string; href?: string }[];
+  details: VisitDetail[];
 }
 
 const HEADLINES: Record<News, string> = {
@@ -37,6 +46,9 @@ const HEADLINES: Record<News, string> = {
   changed: 'Your booking has changed',
   reminder: 'Your visit is coming up',
 };
+
+const minutesOf = ({ startsAt, endsAt }: VisitFacts): number =>
+  (Date.parse(endsAt) - Date.parse(startsAt)) / MINUTE_MS;
 
 function whatHappened({
   news,
@@ -69,6 +81,7 @@ function whatHappened({
     known &&
       known.serviceName !== visit.serviceName &&
       `It is now ${visit.serviceName}, and no longer ${known.serviceName}.`,
+    known && minutesOf(known) !== minutesOf(visit) && `It now takes ${minutesOf(visit)} min.`,
     known && price(known) !== price(visit) && `The price is now ${price(visit)}. It was ${price(known)}.`,
     known && known.placeId !== visit.placeId && 'The place has changed.',
   ];
@@ -94,7 +107,6 @@ function placeDetails({
 export function wordVisit(telling: Telling): VisitWords {
   const { news, visit, practice, place, clock, message } = telling;
   const start = Date.parse((news === 'reminder' && visit.movedFrom) || visit.startsAt);
-  const minutes = (Date.parse(visit.endsAt) - Date.parse(visit.startsAt)) / MINUTE_MS;
   const differs = offsetAt(start, clock.timeZone) !== offsetAt(start, practice.timeZone);
   const atPractice =
     differs && `${wordMoment(start, { ...clock, timeZone: practice.timeZone }, 'shortDay')} at the practice`;
@@ -104,7 +116,7 @@ export function wordVisit(telling: Telling): VisitWords {
     subject: `${HEADLINES[news]}: ${wordMoment(start, clock, 'shortDay')}`,
     paragraphs: [whatHappened(telling).filter(Boolean).join(' '), message ?? ''].filter(Boolean),
     details: [
-      { label: 'What', text: `${visit.serviceName} with ${practice.displayName}, ${minutes} min` },
+      { label: 'What', text: `${visit.serviceName} with ${practice.displayName}, ${minutesOf(visit)} min` },
       {
         label: 'When',
         text: [`${wordMoment(start, clock)} (${wordZone(clock.timeZone)})`, atPractice]
@@ -118,6 +130,6 @@ export function wordVisit(telling: Telling): VisitWords {
 }
 
 export function plainTextOf({ headline, paragraphs, details }: VisitWords): string {
-  const lines = details.map(({ label, text }) => `${label}: ${text}`);
+  const lines = details.map(({ label, text, link }) => `${label}: ${text}${link ? `\n${link.href}` : ''}`);
   return [`${headline}.`, ...paragraphs, lines.join('\n')].join('\n\n');
 }

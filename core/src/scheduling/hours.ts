@@ -1,43 +1,67 @@
-import { DAY_MS, MINUTE_MS, minutesOfTime, weekdayOfDayNumber } from '../time/calendar';
+import {
+  DAY_MS,
+  MINUTE_MS,
+  dayNumberOf,
+  minutesOfTime,
+  weekdayOfDayNumber,
+  type LocalDate,
+} from '../time/calendar';
 import { dayNumberAt, instantOfWallClock } from '../time/wallClock';
 import { offsetAt } from '../time/zones';
-import { intersects, mergeIntervals, type Interval } from './intervals';
+import { commonIntervals, intersects, mergeIntervals, type Interval } from './intervals';
 
-export interface HoursRule {
-  weekday: number;
+export interface HoursRange {
   startLocal: string;
   endLocal: string;
+}
+
+export interface HoursRule extends HoursRange {
+  weekday: number;
 }
 
 export interface WorkingHours {
   timeZone: string;
   rules: readonly HoursRule[];
+  /** Each replaces the weekly hours on its date. */
+  dateHours?: readonly { date: LocalDate; ranges: readonly HoursRange[] }[];
+  /** A service's own hours, which narrow both. */
+  serviceHours?: readonly HoursRule[] | null;
   timeOff: readonly Interval[];
 }
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
 
-/** Each weekday's ranges as milliseconds on the wall clock since midnight, Monday first. */
-function rangesByWeekday(rules: readonly HoursRule[]): Interval[][] {
-  const week: Interval[][] = WEEKDAYS.map(() => []);
-  for (const rule of rules) {
-    const start = minutesOfTime(rule.startLocal) * MINUTE_MS;
-    week[rule.weekday - 1]?.push({ start, end: minutesOfTime(rule.endLocal) * MINUTE_MS });
-  }
-  return week.map(mergeIntervals);
+/** As milliseconds on the wall clock since midnight. */
+function wallRangesOf(ranges: readonly HoursRange[]): Interval[] {
+  return mergeIntervals(
+    ranges.map(({ startLocal, endLocal }) => ({
+      start: minutesOfTime(startLocal) * MINUTE_MS,
+      end: minutesOfTime(endLocal) * MINUTE_MS,
+    })),
+  );
 }
 
-/** The weekly hours as instants, in order. Ranges of different days stay apart, even where they touch. */
+/** Monday first. */
+function rangesByWeekday(rules: readonly HoursRule[]): Interval[][] {
+  return WEEKDAYS.map((weekday) => wallRangesOf(rules.filter((rule) => rule.weekday === weekday)));
+}
+
+/** The hours as instants, in order. Ranges of different days stay apart, even where they touch. */
 export function workingRanges(
-  { rules, timeZone }: Pick<WorkingHours, 'rules' | 'timeZone'>,
+  { rules, dateHours = [], serviceHours, timeZone }: Omit<WorkingHours, 'timeOff'>,
   firstDayNumber: number,
   days: number,
 ): Interval[] {
   const week = rangesByWeekday(rules);
+  const serviceWeek = serviceHours && rangesByWeekday(serviceHours);
+  const byDay = new Map(dateHours.map(({ date, ranges }) => [dayNumberOf(date), ranges]));
   const ranges: Interval[] = [];
   for (let day = firstDayNumber; day < firstDayNumber + days; day++) {
-    const wallRanges = week[weekdayOfDayNumber(day) - 1];
-    if (!wallRanges?.length) continue;
+    const weekdayIndex = weekdayOfDayNumber(day) - 1;
+    const own = byDay.get(day);
+    const open = own ? wallRangesOf(own) : (week[weekdayIndex] ?? []);
+    const wallRanges = serviceWeek ? commonIntervals(open, serviceWeek[weekdayIndex] ?? []) : open;
+    if (wallRanges.length === 0) continue;
     const midnight = day * DAY_MS;
     const offset = offsetAt(midnight - DAY_MS, timeZone);
     // With no clock change near, the ranges only shift, and stay apart and in order.

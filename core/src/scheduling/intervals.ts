@@ -20,6 +20,15 @@ export function mergeIntervals(intervals: readonly Interval[]): Interval[] {
   return merged;
 }
 
+/** The time that lies in both. */
+export function commonIntervals(some: readonly Interval[], others: readonly Interval[]): Interval[] {
+  return mergeIntervals(
+    some.flatMap((a) =>
+      others.map((b) => ({ start: Math.max(a.start, b.start), end: Math.min(a.end, b.end) })),
+    ),
+  );
+}
+
 export function subtractIntervals(whole: Interval, holes: readonly Interval[]): Interval[] {
   const rest: Interval[] = [];
   let start = whole.start;

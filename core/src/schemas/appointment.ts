@@ -14,17 +14,32 @@ import {
   wholeMinuteInstant,
   wholeNumber,
 } from './fields';
+import { visitDuration, visitPrice } from './service';
 
 export const party = z.enum(['client', 'practitioner'], 'Say who cancelled.');
 export type Party = z.infer<typeof party>;
 
-const notifyClient = flag.optional().describe('False sends the client no mail about this change.');
+export const notifyClient = flag.optional().describe('False sends the client no mail about this change.');
+
+export const seriesScope = z
+  .enum(['this', 'following'], 'Choose this one, or this and following.')
+  .optional()
+  .describe('`following` also changes the later ones of its series that are not over, all or none.');
+
+/** Where an appointment or a class stands in its series. */
+export const seriesMemberFields = {
+  seriesId: z.guid().nullable(),
+  seriesPosition: z.int().nullable().describe('1 is the first.'),
+  seriesDate: z.iso.date().nullable().describe('Its date by the series’ rule, also if it was moved alone.'),
+};
 
 export const appointmentFields = z.object({
   clientId: recordId('Choose a client.'),
   serviceId: recordId('Choose a service.'),
   startsAt: wholeMinuteInstant('Choose a time.'),
   placeId: recordId().nullish().describe('Left out or null, it is the service’s place.'),
+  durationMin: visitDuration.optional().describe('In place of the service’s.'),
+  priceMinor: visitPrice.optional().describe('In place of the service’s.'),
   practitionerNote: clearable(paragraphs(2000)),
   notifyClient,
   overrideAvailability: flag
@@ -34,7 +49,7 @@ export const appointmentFields = z.object({
 
 export const appointmentInput = appointmentFields.extend({ id: recordId().optional() });
 
-export const appointmentPatch = appointmentFields.partial().extend({ version });
+export const appointmentPatch = appointmentFields.partial().extend({ version, scope: seriesScope });
 
 export const appointmentsQuery = pageQuery.extend({
   from: instant().optional().describe('The earliest start.'),
@@ -47,7 +62,8 @@ export const statusInput = z.object({
   status: z.enum(APPOINTMENT_STATUSES, 'Choose a status.'),
   cancelReason: clearable(paragraphs(500)),
   cancelledBy: party.optional(),
-  lateCancellation: flag.optional(),
+  lateCancellation: flag.optional().describe('Of this appointment only, whatever the scope.'),
+  scope: seriesScope.describe('`following` also cancels the later ones of its series that are not over.'),
   notifyClient: notifyClient.describe(
     'False sends the client no mail. Only so can a request whose time has passed be accepted.',
   ),
@@ -57,14 +73,23 @@ export const keepOldTimeInput = z.object({ version, notifyClient });
 
 export const MAX_CANCELLED_AT_ONCE = 200;
 
-export const cancelManyInput = z.object({
-  items: z
-    .array(z.object({ id: recordId(), version }), 'List the appointments to cancel.')
-    .min(1, 'List the appointments to cancel.')
-    .max(MAX_CANCELLED_AT_ONCE, `Cancel at most ${MAX_CANCELLED_AT_ONCE} at once.`),
-  message: clearable(paragraphs(500)).describe('Goes into each client’s mail.'),
-  notifyClient,
-});
+const versioned = z
+  .array(z.object({ id: recordId(), version }), 'List the appointments to cancel.')
+  .max(MAX_CANCELLED_AT_ONCE, `Cancel at most ${MAX_CANCELLED_AT_ONCE} at once.`);
+
+export const cancelMessage = clearable(paragraphs(500)).describe('Goes into each client’s mail.');
+
+export const cancelManyInput = z
+  .object({
+    items: versioned,
+    classes: versioned.optional().describe('Each is cancelled with all its seats.'),
+    message: cancelMessage,
+    notifyClient,
+  })
+  .refine(({ items, classes = [] }) => items.length + classes.length > 0, {
+    path: ['items'],
+    error: 'List the appointments to cancel.',
+  });
 
 export const appointmentRecord = stamped.extend({
   clientId: z.guid().nullable().describe('Null once the client has been deleted.'),
@@ -76,6 +101,12 @@ export const appointmentRecord = stamped.extend({
     .datetime()
     .nullable()
     .describe('While a client’s move waits for an answer: their confirmed start, which stays reserved.'),
+  classId: z.guid().nullable().describe('Set for a seat in a class.'),
+  movedFromClassId: z
+    .guid()
+    .nullable()
+    .describe('While a seat’s move waits: the class in which it stays reserved.'),
+  ...seriesMemberFields,
   placeId: z.guid().nullable().describe('Null means the service’s place, if it has one.'),
   // Copied when booked, so that later changes to the service or the currency leave the appointment alone.
   serviceName: z.string(),
@@ -106,5 +137,11 @@ export const slotsQuery = z.object({
 });
 
 export const slotsReply = z.object({
-  items: z.array(z.object({ startsAt: z.iso.datetime(), endsAt: z.iso.datetime() })),
+  items: z.array(
+    z.object({
+      startsAt: z.iso.datetime(),
+      endsAt: z.iso.datetime(),
+      placesLeft: z.int().optional().describe('For a class. One that is full is left out.'),
+    }),
+  ),
 });

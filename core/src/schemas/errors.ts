@@ -24,6 +24,7 @@ export const errorReply = z.object({
   code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
+  dates: z.array(z.iso.date()).optional().describe('Of several dates, those that were refused.'),
   reason: z
     .string()
     .optional()

@@ -13,7 +13,14 @@ export const moveInput = appointmentFields.pick({ startsAt: true });
 export const publicSlotsQuery = slotsQuery.omit({ excludeAppointmentId: true });
 export const moveSlotsQuery = publicSlotsQuery.omit({ serviceId: true });
 
+export const MAX_DATES_AT_ONCE = 26;
+
 export const bookingInput = appointmentFields.pick({ serviceId: true, startsAt: true }).extend({
+  alsoAt: z
+    .array(appointmentFields.shape.startsAt, 'List the other classes’ starts.')
+    .max(MAX_DATES_AT_ONCE - 1, `Book at most ${MAX_DATES_AT_ONCE} dates at once.`)
+    .optional()
+    .describe('Further classes of the service. All are booked, or none.'),
   fullName: requiredLine(100, 'Enter your name.'),
   email,
   phone: clearable(phone),
@@ -43,6 +50,7 @@ const publicService = serviceRecord
     category: true,
     durationMin: true,
     priceMinor: true,
+    capacity: true,
     instructions: true,
   })
   .extend({ place: publicPlace.nullable() });
@@ -78,6 +86,7 @@ export const publicBooking = appointmentRecord
     endsAt: true,
     status: true,
     movedFrom: true,
+    classId: true,
     serviceId: true,
     serviceName: true,
     priceMinor: true,
@@ -98,4 +107,10 @@ export const publicBooking = appointmentRecord
   });
 export type PublicBooking = z.infer<typeof publicBooking>;
 
-export const newBookingReply = publicBooking.extend({ manageToken: z.string() });
+export const newBookingReply = publicBooking.extend({
+  manageToken: z.string(),
+  others: z
+    .array(z.object({ startsAt: z.iso.datetime(), manageToken: z.string() }))
+    .optional()
+    .describe('The bookings of `alsoAt`.'),
+});

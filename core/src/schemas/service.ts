@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import { MAX_PRICE_MINOR } from '../money/prices';
 import { MAX_BUFFER_MIN, MAX_DURATION_MIN } from '../scheduling/overlap';
+import { MAX_CAPACITY } from '../scheduling/seats';
+import { hoursRule, weeklyRules } from './availability';
 import {
   clearable,
   flag,
@@ -13,14 +15,23 @@ import {
   wholeNumber,
 } from './fields';
 
+export const visitDuration = wholeNumber(5, MAX_DURATION_MIN, 'minutes').multipleOf(
+  5,
+  'Use steps of 5 minutes.',
+);
+export const visitPrice = wholeNumber(0, MAX_PRICE_MINOR, 'minor units');
+export const classCapacity = wholeNumber(1, MAX_CAPACITY, 'places');
+
 export const serviceFields = z.object({
   name: requiredLine(80, 'Enter a name for the service.'),
-  durationMin: wholeNumber(5, MAX_DURATION_MIN, 'minutes').multipleOf(5, 'Use steps of 5 minutes.'),
-  priceMinor: wholeNumber(0, MAX_PRICE_MINOR, 'minor units'),
+  durationMin: visitDuration,
+  priceMinor: visitPrice,
   bufferMin: wholeNumber(0, MAX_BUFFER_MIN, 'minutes').optional(),
   category: clearable(line(60)),
   instructions: clearable(paragraphs(2000)),
   placeId: recordId().nullish(),
+  capacity: classCapacity.nullish().describe('Makes it a class. Null is one to one.'),
+  hours: weeklyRules.nullish().describe('They narrow the working hours. Null takes all of those.'),
   bookableOnline: flag.optional(),
   archived: flag.optional(),
 });
@@ -36,6 +47,8 @@ export const serviceRecord = stamped.extend({
   category: z.string().nullable(),
   instructions: z.string().nullable(),
   placeId: z.guid().nullable(),
+  capacity: z.int().nullable(),
+  hours: z.array(hoursRule).nullable(),
   bookableOnline: z.boolean(),
   archived: z.boolean(),
   version: z.int(),

@@ -1,4 +1,9 @@
-import ical, { ICalAttendeeStatus, ICalCalendarMethod, ICalEventStatus } from 'ical-generator';
+import ical, {
+  ICalAttendeeStatus,
+  ICalCalendarMethod,
+  ICalEventStatus,
+  type ICalEventData,
+} from 'ical-generator';
 import type { Appointment } from '../schemas/appointment';
 import type { PublicPlace } from '../schemas/place';
 
@@ -19,9 +24,11 @@ const STATUSES: Partial<Record<Appointment['status'], ICalEventStatus>> = {
   cancelled: ICalEventStatus.CANCELLED,
 };
 
-export function calendarMethodOf({ invitation, status }: CalendarEvent): ICalCalendarMethod {
-  if (!invitation) return ICalCalendarMethod.PUBLISH;
-  return status === 'cancelled' ? ICalCalendarMethod.CANCEL : ICalCalendarMethod.REQUEST;
+export function calendarMethodOf(events: CalendarEvent[]): ICalCalendarMethod {
+  if (events.some(({ invitation }) => !invitation)) return ICalCalendarMethod.PUBLISH;
+  if (events.every(({ status }) => status === 'cancelled')) return ICalCalendarMethod.CANCEL;
+  // An invitation can hold only one event.
+  return events.length === 1 ? ICalCalendarMethod.REQUEST : ICalCalendarMethod.PUBLISH;
 }
 
 /** A place as a calendar's one line. */
@@ -32,14 +39,9 @@ export function locationOf(place: PublicPlace | null | undefined): string | unde
   );
 }
 
-/** An .ics file. A later version of the same appointment replaces the earlier one in a calendar. */
-export function calendarFile(event: CalendarEvent): string {
+function entryOf(event: CalendarEvent, method: ICalCalendarMethod): ICalEventData {
   const { organizer, attendee } = event.invitation ?? {};
-  const calendar = ical({
-    prodId: '//Wellness Practitioner Scheduling//EN',
-    method: calendarMethodOf(event),
-  });
-  calendar.createEvent({
+  return {
     id: event.id,
     sequence: event.version,
     stamp: new Date(event.updatedAt),
@@ -52,7 +54,19 @@ export function calendarFile(event: CalendarEvent): string {
     status: STATUSES[event.status] ?? ICalEventStatus.CONFIRMED,
     // The name is written between quotes, where the format has no escape for one.
     organizer: organizer && { ...organizer, name: organizer.name.replace(/["\\]/g, '') || 'Practice' },
-    attendees: attendee ? [{ email: attendee, status: ICalAttendeeStatus.ACCEPTED, rsvp: false }] : [],
-  });
-  return calendar.toString();
+    attendees:
+      attendee && method !== ICalCalendarMethod.PUBLISH
+        ? [{ email: attendee, status: ICalAttendeeStatus.ACCEPTED, rsvp: false }]
+        : [],
+  };
+}
+
+/** An .ics file. A later version of the same appointment replaces the earlier one in a calendar. */
+export function calendarFile(...events: CalendarEvent[]): string {
+  const method = calendarMethodOf(events);
+  return ical({
+    prodId: '//Wellness Practitioner Scheduling//EN',
+    method,
+    events: events.map((event) => entryOf(event, method)),
+  }).toString();
 }

@@ -1,4 +1,4 @@
-import { fieldErrorsOf, MINUTE_MS, type ErrorCode, type FieldErrors } from '@wellness/core';
+import { fieldErrorsOf, MINUTE_MS, type ErrorCode, type FieldErrors, type LocalDate } from '@wellness/core';
 import type * as z from 'zod';
 
 /** An answer of "no" that the caller can act on, as opposed to a fault of the server. */
@@ -6,7 +6,12 @@ export class Refusal extends Error {
   constructor(
     readonly code: ErrorCode,
     message: string,
-    readonly details: { fields?: FieldErrors; retryAfterS?: number; reason?: string } = {},
+    readonly details: {
+      fields?: FieldErrors;
+      retryAfterS?: number;
+      reason?: string;
+      dates?: LocalDate[];
+    } = {},
   ) {
     super(message);
   }

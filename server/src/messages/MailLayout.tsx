@@ -59,7 +59,7 @@ function MailLayout({ sender, words, action, footer }: MailContent): VNode {
               borderRadius: '16px',
             }}
           >
-            {words.details.map(({ label, text, href }) => (
+            {words.details.map(({ label, text, href, link }) => (
               <p key={label} style={TEXT}>
                 <span style={{ color: MUTED, fontSize: '14px', fontWeight: 600 }}>{label}</span>
                 <br />
@@ -69,6 +69,11 @@ function MailLayout({ sender, words, action, footer }: MailContent): VNode {
                   </a>
                 ) : (
                   lines(text)
+                )}
+                {link && (
+                  <a href={link.href} style={{ display: 'block', color: ACCENT }}>
+                    {link.label}
+                  </a>
                 )}
               </p>
             ))}

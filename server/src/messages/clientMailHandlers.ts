@@ -2,7 +2,7 @@ import type { Handlers } from '../base/http/handler';
 import { writePractice } from '../base/runtime/writePractice';
 import { appointments } from '../schedule/appointments';
 import { clientMails } from './clientMails';
-import { mailAgain } from './queueClientMail';
+import { dismissFailure, mailAgain } from './queueClientMail';
 
 export const clientMailHandlers = {
   mailAppointment: (call) =>
@@ -11,7 +11,8 @@ export const clientMailHandlers = {
     ),
 
   dismissClientMail: (call) =>
-    writePractice(call, async (write) =>
-      clientMails.recordOf(await clientMails.update(write, call.params, { dismissed: true })),
-    ),
+    writePractice(call, async (write) => {
+      await dismissFailure(write, await clientMails.get(write, call.params.id));
+      return clientMails.recordOf(await clientMails.get(write, call.params.id));
+    }),
 } satisfies Partial<Handlers>;

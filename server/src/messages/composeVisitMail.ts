@@ -3,9 +3,10 @@ import {
   calendarMethodOf,
   cutoffOf,
   wordMoment,
-  wordVisit,
+  wordVisits,
   type CalendarEvent,
   type Clock,
+  type Telling,
 } from '@wellness/core';
 import type { Mail } from '../base/transports/mailer';
 import type { ClientRow } from '../clients/clients';
@@ -14,15 +15,20 @@ import { calendarEventOf, canChangeByLink, clockOf, openSlugOf, type LoadedBooki
 import type { CurrentNews } from './currentNews';
 import { renderMail, type MailContent } from './MailLayout';
 
-interface Parts extends CurrentNews {
+export interface MailedVisit extends CurrentNews {
   booking: LoadedBooking;
+  token: string;
+}
+
+interface Envelope {
   client: ClientRow;
   to: string;
   message: string | null;
   publicUrl: string;
-  token: string;
   now: number;
 }
+
+type Parts = Envelope & MailedVisit;
 
 function rebookingOf(
   { booking: { service, practitioner }, publicUrl }: Parts,
@@ -37,61 +43,76 @@ function rebookingOf(
     : undefined;
 }
 
-function smallPrintOf({ booking, visit, now }: Parts, clock: Clock): string[] {
+function smallPrintOf({ booking, visit, now }: Parts, clock: Clock, isOnlyVisit: boolean): string[] {
   const { displayName, phone, policy, cancelCutoffHours } = booking.practitioner;
   if (!openSlugOf(booking.practitioner)) return [`${displayName} no longer takes bookings here.`];
   const contact = `To reach ${displayName}, reply to this email${phone ? ` or call ${phone}` : ''}.`;
   if (visit.status === 'cancelled') return [contact];
   const cutoff = cutoffOf(Date.parse(visit.movedFrom ?? visit.startsAt), booking.practitioner);
-  const limit =
-    now < cutoff
+  const limit = !isOnlyVisit
+    ? `You can move or cancel each online until ${cancelCutoffHours} ${cancelCutoffHours === 1 ? 'hour' : 'hours'} before it starts.`
+    : now < cutoff
       ? `You can move or cancel online until ${wordMoment(cutoff, clock, 'shortDay')}.`
       : 'It is now too close to the visit to move or cancel online.';
   return [cancelCutoffHours > 0 ? limit : '', policy ?? '', contact].filter(Boolean);
 }
 
-/** Nothing that a visitor typed goes into it, so the booking form cannot carry a message to a stranger. */
-export function composeVisitMail(parts: Parts): Mail {
-  const { visit, client, to, publicUrl, token, now } = parts;
-  // A client whose booking went to someone else learns nothing of what it has become.
-  const isOwn = parts.booking.appointment.clientId === client.id;
-  const booking = isOwn ? parts.booking : { ...parts.booking, typed: undefined };
-  const { practitioner, service, place } = booking;
-  const isOn = visit.status !== 'cancelled';
-  const clock = clockOf(booking);
-  const link = `${publicUrl}/book/manage/${token}`;
+function calendarEntryOf({ booking, visit, now, to }: Parts, link: string, replyTo: string): CalendarEvent {
+  const { displayName } = booking.practitioner;
+  const cancelled = {
+    ...visit,
+    title: `${visit.serviceName} with ${displayName}`,
+    notes: null,
+    location: null,
+    url: undefined,
+  };
+  return {
+    ...calendarEventOf(booking, now, link),
+    ...(visit.status === 'cancelled' && cancelled),
+    invitation: { organizer: { name: displayName, email: replyTo }, attendee: to },
+  };
+}
 
-  const words = wordVisit({ ...parts, practice: practitioner, place, clock });
+function linkLabelOf({ booking, now }: Parts): string {
+  if (!canChangeByLink(booking, now)) return 'View your booking';
+  return isOnline(booking.service) ? 'View, move or cancel' : 'View or cancel';
+}
+
+/** Nothing that a visitor typed goes into it, so the booking form cannot carry a message to a stranger. */
+export function composeVisitMail(envelope: Envelope, visits: [MailedVisit, ...MailedVisit[]]): Mail {
+  const { client, to, publicUrl } = envelope;
+  const all = visits.map((each) => ({ ...envelope, ...each }));
+  const first = { ...envelope, ...visits[0] };
+  const { practitioner, service } = first.booking;
+  // A client whose booking went to someone else learns nothing of what it has become.
+  const isOwn = first.booking.appointment.clientId === client.id;
+  const clock = clockOf(isOwn ? first.booking : { ...first.booking, typed: undefined });
+  const isOn = first.visit.status !== 'cancelled';
+  const isOnlyVisit = all.length === 1;
+  const linkOf = ({ token }: Parts): string => `${publicUrl}/book/manage/${token}`;
+  const actionOf = (parts: Parts): MailContent['action'] =>
+    parts.visit.status === 'cancelled' ? undefined : { label: linkLabelOf(parts), href: linkOf(parts) };
+  const tellingOf = (parts: Parts): Telling => ({
+    ...parts,
+    practice: practitioner,
+    place: parts.booking.place,
+    clock,
+  });
+
+  const words = wordVisits([tellingOf(first), ...all.slice(1).map(tellingOf)], all.map(actionOf));
   // Families share a mailbox. A name is given only if the practitioner typed it.
   if (!client.platformClientId) words.details.unshift({ label: 'For', text: client.fullName });
   if (isOn && service.instructions) words.details.push({ label: 'Good to know', text: service.instructions });
-  const label = canChangeByLink(booking, now)
-    ? isOnline(service)
-      ? 'View, move or cancel'
-      : 'View or cancel'
-    : 'View your booking';
-  const stop = { label: 'Stop these emails', href: `${link}/emails` };
-
+  const stop = { label: 'Stop these emails', href: `${linkOf(first)}/emails` };
   const replyTo = practitioner.contactEmail ?? practitioner.erasureNoticeTo ?? practitioner.email;
-  const entry = calendarEventOf(booking, now, isOn ? link : undefined);
-  const cancelled = {
-    ...visit,
-    title: `${visit.serviceName} with ${practitioner.displayName}`,
-    notes: null,
-    location: null,
-  };
-  const event: CalendarEvent = {
-    ...entry,
-    ...(!isOn && cancelled),
-    invitation: { organizer: { name: practitioner.displayName, email: replyTo }, attendee: to },
-  };
+  const events = all.map((parts) => calendarEntryOf(parts, linkOf(parts), replyTo));
   return {
     ...renderMail({
       sender: practitioner.displayName,
       words,
-      action: isOn ? { label, href: link } : rebookingOf(parts, isOwn),
+      action: isOn ? (isOnlyVisit ? actionOf(first) : undefined) : rebookingOf(first, isOwn),
       footer: [
-        ...smallPrintOf(parts, clock).map((text) => ({ text })),
+        ...smallPrintOf(first, clock, isOnlyVisit).map((text) => ({ text })),
         {
           text: isOn
             ? 'The links in this email are private to you.'
@@ -104,6 +125,10 @@ export function composeVisitMail(parts: Parts): Mail {
     senderName: practitioner.displayName,
     replyTo,
     headers: { 'List-Unsubscribe': `<${stop.href}>`, 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' },
-    icalEvent: { filename: 'booking.ics', method: calendarMethodOf(event), content: calendarFile(event) },
+    icalEvent: {
+      filename: 'booking.ics',
+      method: calendarMethodOf(events),
+      content: calendarFile(...events),
+    },
   };
 }

@@ -3,9 +3,10 @@ import type { Write } from '../base/runtime/writePractice';
 import { detachNotes } from '../records/notes';
 import type { AppointmentChange, AppointmentEvent } from '../schedule/appointments';
 import { recordActivity } from './activity';
+import type { ClientMailRow } from './clientMails';
 import { revokeLinksOf, revokeMailedLinks } from './links';
 import { queueAlert } from './pushes';
-import { mailClientsOf } from './queueClientMail';
+import { logMailsOf, queueClientMails } from './queueClientMail';
 import { skipRemindersOfArranged } from './reminders';
 
 const ACTIVITY_OF = {
@@ -21,28 +22,32 @@ const ACTIVITY_OF = {
   no_show: { kind: 'changed', detail: 'no_show' },
 } satisfies Record<AppointmentChange, Pick<Activity, 'kind' | 'detail'>>;
 
-async function followAppointment(write: Write, event: AppointmentEvent): Promise<void> {
-  const { change, appointment, before } = event;
+/** Gives the mails that it has logged. */
+async function followAppointment(write: Write, event: AppointmentEvent): Promise<ClientMailRow[]> {
+  const { change, appointment, before, followsFirst } = event;
   const { kind, detail } = ACTIVITY_OF[change];
   const { id: appointmentId, clientId, startsAt } = appointment;
   const previousStartsAt = change === 'moved' ? before?.startsAt : null;
-  await recordActivity(write, { kind, detail, appointmentId, clientId, startsAt, previousStartsAt });
+  if (!followsFirst)
+    await recordActivity(write, { kind, detail, appointmentId, clientId, startsAt, previousStartsAt });
   if (before && before.clientId !== clientId) {
     await revokeLinksOf(write, appointmentId);
     await detachNotes(write, before);
   }
-  if (kind === 'completed' || change === 'no_show') return;
+  if (kind === 'completed' || change === 'no_show') return [];
   await skipRemindersOfArranged(write, event);
-  if (write.actor === 'client') await queueAlert(write, kind, appointment);
-  await mailClientsOf(write, event);
+  if (write.actor === 'client' && !followsFirst) await queueAlert(write, kind, appointment);
+  return logMailsOf(write, event);
 }
 
 /** Tells everyone who should know of a write's events, in the transaction that made them happen. */
 export async function followUp(write: Write): Promise<void> {
+  const mails: ClientMailRow[] = [];
   for (const event of write.events) {
-    if (event.type === 'appointment') await followAppointment(write, event);
+    if (event.type === 'appointment') mails.push(...(await followAppointment(write, event)));
     if (event.type === 'clientAdded')
       await recordActivity(write, { kind: 'client_added', clientId: event.clientId });
     if (event.type === 'clientEmailChanged') await revokeMailedLinks(write, event.clientId);
   }
+  await queueClientMails(write, mails);
 }

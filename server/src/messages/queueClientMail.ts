@@ -9,14 +9,14 @@ import { atOldTime } from '../schedule/waitingMoves';
 import { clientMails, mailsAbout, type ClientMailRow } from './clientMails';
 import { clientMail } from './sendClientMail';
 
-export async function queueClientMail(
+export function logMail(
   write: Write,
   { id: appointmentId, startsAt }: AppointmentRow,
   mail: Pick<ClientMailRow, 'clientId' | 'about'> & { before?: AppointmentRow; message?: string | null },
 ): Promise<ClientMailRow> {
-  const { practitionerId, actor, stamp: sequence, now: createdAt } = write;
+  const { actor, stamp: sequence, now: createdAt } = write;
   const known = mail.before && JSON.stringify(factsOf(appointments.recordOf(mail.before)));
-  const row = await clientMails.insert(write, {
+  return clientMails.insert(write, {
     ...mail,
     appointmentId,
     known,
@@ -25,10 +25,16 @@ export async function queueClientMail(
     startsAt,
     createdAt,
   });
-  // One client's mails go out one after another, in the order of what happened. The lane must not name them,
-  // since it outlives their deletion.
-  await enqueue(write, clientMail, { practitionerId, mailId: row.id }, hashToken(mail.clientId));
-  return row;
+}
+
+/** What one write has logged for a client goes out as one mail, so a series of 52 is not 52. */
+export async function queueClientMails(write: Write, logged: ClientMailRow[]): Promise<void> {
+  for (const clientId of new Set(logged.map((mail) => mail.clientId))) {
+    const mailIds = logged.filter((mail) => mail.clientId === clientId).map(({ id }) => id);
+    // One client's mails go out one after another, in the order of what happened. The lane must not name them,
+    // since it outlives their deletion.
+    await enqueue(write, clientMail, { practitionerId: write.practitionerId, mailIds }, hashToken(clientId));
+  }
 }
 
 function aboutOf({ status, movedFrom }: AppointmentRow, before?: AppointmentRow): ClientMailRow['about'] {
@@ -42,28 +48,39 @@ async function tellClient(
   appointment: AppointmentRow,
   before?: AppointmentRow,
   message?: string | null,
-): Promise<void> {
+): Promise<ClientMailRow[]> {
   const { clientId, source } = appointment;
-  if (!clientId || !isWorthTelling(appointments.recordOf(appointment), write.now)) return;
-  if (!isMailed(write.practitioner, await clients.find(write, clientId), source)) return;
-  await queueClientMail(write, appointment, {
-    clientId,
-    about: aboutOf(appointment, before),
-    before,
-    message,
-  });
+  if (!clientId || !isWorthTelling(appointments.recordOf(appointment), write.now)) return [];
+  if (!isMailed(write.practitioner, await clients.find(write, clientId), source)) return [];
+  return [
+    await logMail(write, appointment, { clientId, about: aboutOf(appointment, before), before, message }),
+  ];
 }
 
-export async function mailClientsOf(
+export async function logMailsOf(
   write: Write,
   { appointment, before, notifyClient = true, message }: AppointmentEvent,
-): Promise<void> {
-  if (!notifyClient) return;
+): Promise<ClientMailRow[]> {
+  if (!notifyClient) return [];
   if (!before || before.clientId === appointment.clientId)
     return tellClient(write, appointment, before, message);
   // Given to another client: for the first it is cancelled, and for the second it is new.
-  await tellClient(write, { ...before, ...atOldTime(before), status: 'cancelled' }, before);
-  await tellClient(write, appointment);
+  return [
+    ...(await tellClient(write, { ...before, ...atOldTime(before), status: 'cancelled' }, before)),
+    ...(await tellClient(write, appointment)),
+  ];
+}
+
+/** Marks a failure as dealt with, for every visit that the same mail was about. Gives those entries. */
+export async function dismissFailure(write: Write, mail: ClientMailRow): Promise<ClientMailRow[]> {
+  const together = await write.db
+    .selectFrom('clientMails')
+    .select('id')
+    .where('clientId', '=', mail.clientId)
+    .where('sequence', '=', mail.sequence)
+    .where('status', '=', 'failed')
+    .execute();
+  return clientMails.updateAll(write, [mail.id, ...together.map(({ id }) => id)], { dismissed: 1 });
 }
 
 /** At the practitioner's wish, so also in a practice that does not mail unasked. */
@@ -74,14 +91,22 @@ export async function mailAgain(write: Write, appointment: AppointmentRow): Prom
   if (!isWorthTelling(appointments.recordOf(appointment), write.now))
     throw new Refusal('invalid_transition', 'This appointment’s time has passed.');
   const earlier = await mailsAbout(write, { appointmentId: appointment.id, clientId: client.id });
+  const others = new Set<string>();
   for (const failed of earlier.filter(({ status, dismissed }) => status === 'failed' && !dismissed))
-    await clientMails.update(write, failed, { dismissed: true });
-  return (
-    earlier.findLast(({ status }) => status === 'waiting') ??
-    queueClientMail(write, appointment, {
-      clientId: client.id,
-      about: aboutOf(appointment),
-      message: earlier.at(-1)?.message,
-    })
-  );
+    for (const { appointmentId } of await dismissFailure(write, failed)) others.add(appointmentId);
+  const waiting = earlier.findLast(({ status }) => status === 'waiting');
+  const message = earlier.at(-1)?.message;
+  const log = (visit: AppointmentRow): Promise<ClientMailRow> =>
+    logMail(write, visit, { clientId: client.id, about: aboutOf(visit), message });
+  const own = waiting ?? (await log(appointment));
+  const logged = waiting ? [] : [own];
+  // The other visits of a mail that failed are told again with it.
+  others.delete(appointment.id);
+  for (const id of others) {
+    const other = await appointments.get(write, id);
+    if (other.clientId === client.id && isWorthTelling(appointments.recordOf(other), write.now))
+      logged.push(await log(other));
+  }
+  await queueClientMails(write, logged);
+  return own;
 }

@@ -5,7 +5,7 @@ import type { Context } from '../base/runtime/context';
 import { writePractice, type Write } from '../base/runtime/writePractice';
 import { appointments, type AppointmentEvent, type AppointmentRow } from '../schedule/appointments';
 import { queuePush } from './pushes';
-import { queueClientMail } from './queueClientMail';
+import { logMail, queueClientMails } from './queueClientMail';
 
 interface Reminder {
   /** Holds the start for which it is no longer due. */
@@ -17,26 +17,35 @@ interface Reminder {
   queue: (write: Write, appointment: AppointmentRow, start: number) => Promise<unknown>;
 }
 
+const CONFIRMED_START = sql<number>`coalesce("movedFrom", "startsAt")`;
+
 const PRACTITIONERS: Reminder = {
   doneFor: 'remindedFor',
   leadMs: sql`"reminderMinutes" * ${sql.lit(MINUTE_MS)}`,
   wanted: sql`true`,
-  queue: (write, { id }) => queuePush(write, { type: 'reminder', appointmentId: id }),
+  async queue(write, { id, classId, movedFromClassId }, start) {
+    const heldClass = movedFromClassId ?? classId;
+    // A class is one reminder, however many have booked it.
+    if (heldClass)
+      await write.db
+        .updateTable('appointments')
+        .set({ remindedFor: start })
+        .where(({ eb, or }) => or([eb('classId', '=', heldClass), eb('movedFromClassId', '=', heldClass)]))
+        .where(CONFIRMED_START, '=', start)
+        .execute();
+    await queuePush(write, { type: 'reminder', appointmentId: id });
+  },
 };
 
 const CLIENTS: Reminder = {
   doneFor: 'clientRemindedFor',
   leadMs: sql`"messageClients" * "clientReminderHours" * ${sql.lit(HOUR_MS)}`,
   wanted: sql`exists (select 1 from clients where clients.id = "clientId" and clients.email is not null and messages = 1)`,
-  queue: (write, appointment, startsAt) =>
-    queueClientMail(
-      write,
-      { ...appointment, startsAt },
-      { clientId: appointment.clientId ?? '', about: 'reminder' },
-    ),
+  async queue(write, appointment, startsAt) {
+    const mail = { clientId: appointment.clientId ?? '', about: 'reminder' } as const;
+    await queueClientMails(write, [await logMail(write, { ...appointment, startsAt }, mail)]);
+  },
 };
-
-const CONFIRMED_START = sql<number>`coalesce("movedFrom", "startsAt")`;
 
 /** Marks reminders as done whose moment has passed, for the appointments that `which` selects. */
 export async function skipPassedReminders(

@@ -7,17 +7,18 @@ import type { Context } from '../base/runtime/context';
 import { writePractice, type Write } from '../base/runtime/writePractice';
 import type { Mail } from '../base/transports/mailer';
 import { clients } from '../clients/clients';
-import { loadBooking } from './bookingView';
+import { loadBooking, type LoadedBooking } from './bookingView';
 import { clientMails, mailsAbout, type ClientMailRow } from './clientMails';
-import { composeVisitMail } from './composeVisitMail';
-import { currentNewsOf } from './currentNews';
+import { composeVisitMail, type MailedVisit } from './composeVisitMail';
+import { currentNewsOf, type CurrentNews } from './currentNews';
 import { issueLink } from './links';
 
 type Reason = NonNullable<ClientMailRow['reason']>;
 
 interface Details {
   practitionerId: string;
-  mailId: string;
+  /** The log's entries that go out as one mail, to one client. */
+  mailIds: string[];
 }
 
 /** Calling a visit off is never held back from someone who was told that it is on. Each is called off only once. */
@@ -50,8 +51,10 @@ async function holdUpOf(
   return waitMs > 0 ? { reason: 'daily_limit', waitMs } : undefined;
 }
 
-/** Decides under the practice's lock, so that the address, the link and the facts are all of one moment. */
-async function prepare(write: Write, mailId: string, publicUrl: string): Promise<Mail | Deferral | void> {
+type Due = CurrentNews & { mail: ClientMailRow; booking: LoadedBooking };
+
+/** What an entry has to say now. One that has nothing is closed, with the reason. */
+async function dueOf(write: Write, mailId: string): Promise<Due | void> {
   const mail = await clientMails.find(write, mailId);
   if (mail?.status !== 'waiting') return;
   const end = async (status: 'skipped' | 'failed', reason: Reason): Promise<void> =>
@@ -62,40 +65,52 @@ async function prepare(write: Write, mailId: string, publicUrl: string): Promise
     ? current.news !== 'reminder' && !isWorthTelling(current.visit, write.now)
     : mail.about === 'reminder' && mail.startsAt <= write.now;
   if (isTooLate) return end('failed', mail.reason ?? 'mail_server');
-  if (!current) return end('skipped', 'outdated');
+  return current ? { ...current, mail, booking } : end('skipped', 'outdated');
+}
 
-  const client = await clients.get(write, mail.clientId);
-  if (!client.email || !client.messages) return end('skipped', 'not_wanted');
-  const holdUp = await holdUpOf(write, mail, client.email);
-  await clientMails.update(write, mail, holdUp ? { reason: holdUp.reason } : { counted: true });
+/** Decides under the practice's lock, so that the address, the links and the facts are all of one moment. */
+async function prepare(write: Write, mailIds: string[], publicUrl: string): Promise<Mail | Deferral | void> {
+  const due: Due[] = [];
+  for (const mailId of mailIds) {
+    const each = await dueOf(write, mailId);
+    if (each) due.push(each);
+  }
+  const first = due[0]?.mail;
+  if (!first) return;
+  const ids = due.map(({ mail }) => mail.id);
+  const client = await clients.get(write, first.clientId);
+  if (!client.email || !client.messages)
+    return void (await clientMails.updateAll(write, ids, { status: 'skipped', reason: 'not_wanted' }));
+  const holdUp = await holdUpOf(write, first, client.email);
+  await clientMails.updateAll(write, ids, holdUp ? { reason: holdUp.reason } : { counted: 1 });
   if (holdUp) return new Deferral(holdUp.waitMs);
-  const token = await issueLink(write, {
-    appointmentId: mail.appointmentId,
-    clientId: client.id,
-    channel: 'mail',
-  });
-  return composeVisitMail({
-    ...current,
-    booking,
-    client,
-    to: client.email,
-    message: mail.message,
-    publicUrl,
-    token,
-    now: write.now,
-  });
+  const visits: MailedVisit[] = [];
+  for (const each of due.sort((a, b) => a.visit.startsAt.localeCompare(b.visit.startsAt))) {
+    const link = { appointmentId: each.mail.appointmentId, clientId: client.id, channel: 'mail' } as const;
+    visits.push({ ...each, token: await issueLink(write, link) });
+  }
+  const envelope = { client, to: client.email, message: first.message, publicUrl, now: write.now };
+  return composeVisitMail(envelope, visits as [MailedVisit, ...MailedVisit[]]);
 }
 
 function record(
   context: Context,
-  { practitionerId, mailId }: Details,
+  { practitionerId, mailIds }: Details,
   outcome: Partial<Pick<ClientMailRow, 'status' | 'reason' | 'sentAt'>>,
 ): Promise<void> {
   return writePractice({ context, practitionerId, evenIfClosed: true }, async (write) => {
-    const mail = await clientMails.find(write, mailId);
-    // It may have been dismissed while it waited, but a failure is news.
-    const changes = { ...outcome, ...(outcome.status === 'failed' && { dismissed: false }) };
-    if (mail?.status === 'waiting') await clientMails.update(write, mail, changes);
+    const waiting = await clientMails
+      .select(write)
+      .where('id', 'in', mailIds)
+      .where('status', '=', 'waiting')
+      .execute();
+    if (waiting.length > 0)
+      await clientMails.updateAll(
+        write,
+        waiting.map(({ id }) => id),
+        // It may have been dismissed while it waited, but a failure is news.
+        { ...outcome, ...(outcome.status === 'failed' && { dismissed: 0 }) },
+      );
   });
 }
 
@@ -107,7 +122,7 @@ export const clientMail: MessageKind<Details> = {
   async send(context, details) {
     const writer = { context, practitionerId: details.practitionerId, evenIfClosed: true, quietly: true };
     const prepared = await writePractice(writer, (write) =>
-      prepare(write, details.mailId, context.publicUrl()),
+      prepare(write, details.mailIds, context.publicUrl()),
     );
     // Otherwise devices hear of it when the outcome is recorded.
     if (!prepared || prepared instanceof Deferral) context.changes.announce(details.practitionerId);

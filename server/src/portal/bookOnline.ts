@@ -1,4 +1,12 @@
-import { englishLocaleFor, PLAIN_LOCALE, wordPrice, type Parsed, type RouteReply } from '@wellness/core';
+import {
+  dateAt,
+  englishLocaleFor,
+  isoOf,
+  PLAIN_LOCALE,
+  wordPrice,
+  type Parsed,
+  type RouteReply,
+} from '@wellness/core';
 import { countAttempt } from '../base/limits/rateLimits';
 import { invalid } from '../base/refusal';
 import type { Context } from '../base/runtime/context';
@@ -8,9 +16,11 @@ import { addClient, findClient } from '../clients/clients';
 import { loadBooking } from '../messages/bookingView';
 import { issueLink } from '../messages/links';
 import { findOnlineBooking } from '../messages/onlineBookings';
+import { isClass } from '../practice/services';
 import { getPractitionerBySlug } from '../practice/slug';
 import { appointments } from '../schedule/appointments';
 import { book } from '../schedule/booking';
+import { onEveryDate } from '../schedule/claims';
 import { checkBookingCaps } from './bookingCaps';
 import { getOnlineService, requireOffered } from './offers';
 import { publicBookingOf } from './openBooking';
@@ -18,7 +28,7 @@ import { publicBookingOf } from './openBooking';
 type Request = Parsed<'createBooking', 'body'>;
 
 /** Gives the appointment's id: of a new booking, or of the one that the same form has already made. */
-async function bookOnce(write: Write, request: Request, ip: string): Promise<string> {
+async function bookOnce(write: Write, request: Request, ip: string, followsFirst: boolean): Promise<string> {
   const { db, practitionerId, practitioner, now } = write;
   const { serviceId, startsAt, fullName, email, phone, clientNote, requestId } = request;
   // The id is what is secret. The rest keeps a second booking from the same page, or a shared address, apart.
@@ -38,6 +48,8 @@ async function bookOnce(write: Write, request: Request, ip: string): Promise<str
   }
 
   const service = await getOnlineService(write, serviceId);
+  if (request.alsoAt?.length && !isClass(service))
+    throw invalid({ alsoAt: 'Only classes can be booked for several dates at once.' });
   const locale = request.locale ? englishLocaleFor(request.locale) : null;
   const { priceMinor = service.priceMinor, currency = practitioner.currency } = request;
   if (priceMinor !== service.priceMinor || currency !== practitioner.currency) {
@@ -46,7 +58,7 @@ async function bookOnce(write: Write, request: Request, ip: string): Promise<str
   }
   await requireOffered(write, startsAt, { service });
   const visitorHash = hashToken(`${practitionerId} ${ip}`);
-  await checkBookingCaps(write, visitorHash);
+  await checkBookingCaps(write, visitorHash, isClass(service));
 
   const client =
     (await findClient(write, fullName, email)) ?? (await addClient(write, { fullName, email, phone }));
@@ -56,6 +68,7 @@ async function bookOnce(write: Write, request: Request, ip: string): Promise<str
     startsAt,
     clientNote,
     bookedPhone: phone,
+    followsFirst,
   });
   const typed = { fullName, email, timeZone: request.timeZone ?? null, locale };
   await db
@@ -75,13 +88,20 @@ export async function bookOnline(
   await countAttempt(context, 'bookingByAddress', ip);
   const { id: practitionerId } = await getPractitionerBySlug(context.db, slug);
   return writePractice({ context, practitionerId, actor: 'client' }, async (write) => {
-    const booking = await loadBooking(write, await bookOnce(write, request, ip));
-    const { id: appointmentId, clientId } = booking.appointment;
-    const manageToken = await issueLink(write, {
-      appointmentId,
-      clientId: clientId ?? '',
-      channel: 'screen',
+    const starts = new Set([request.startsAt, ...(request.alsoAt ?? [])].map(Date.parse));
+    const dates = [...starts].map((start) => ({ date: dateAt(start, write.practitioner.timeZone), start }));
+    const [first, ...others] = await onEveryDate(dates, async ({ start }) => {
+      const id = await bookOnce(
+        write,
+        { ...request, startsAt: isoOf(start) },
+        ip,
+        write.events.some(({ type }) => type === 'appointment'),
+      );
+      const booking = await loadBooking(write, id);
+      const clientId = booking.appointment.clientId ?? '';
+      const manageToken = await issueLink(write, { appointmentId: id, clientId, channel: 'screen' });
+      return { ...publicBookingOf({ ...booking, holder: booking.typed ?? request }, write.now), manageToken };
     });
-    return { ...publicBookingOf({ ...booking, holder: booking.typed ?? request }, write.now), manageToken };
+    return { ...(first as NonNullable<typeof first>), ...(request.alsoAt && { others }) };
   });
 }

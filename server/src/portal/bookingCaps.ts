@@ -2,8 +2,8 @@ import { DAY_MS, HOUR_MS, OPEN_STATUSES } from '@wellness/core';
 import { Refusal } from '../base/refusal';
 import type { Write } from '../base/runtime/writePractice';
 
-const MAX_UPCOMING_PER_VISITOR = 24;
-const MAX_NEW_PER_PRACTICE = 200;
+const VISITS = { noun: 'visits', upcomingPerVisitor: 24, newPerPractice: 200 };
+const SEATS = { noun: 'class places', upcomingPerVisitor: 150, newPerPractice: 2000 };
 
 /**
  * Counts only bookings that still stand, so booking and cancelling again uses nothing up. Visitors are counted by
@@ -12,27 +12,29 @@ const MAX_NEW_PER_PRACTICE = 200;
 export async function checkBookingCaps(
   { db, practitionerId, now, settings }: Write,
   visitorHash: string,
+  isSeat: boolean,
 ): Promise<void> {
   if (!settings.rateLimits) return;
+  const { noun, upcomingPerVisitor, newPerPractice } = isSeat ? SEATS : VISITS;
   const standing = db
     .selectFrom('onlineBookings')
     .innerJoin('appointments', 'appointments.id', 'appointmentId')
     .select(({ fn }) => fn.countAll<number>().as('count'))
     .where('onlineBookings.practitionerId', '=', practitionerId)
+    .where('classId', isSeat ? 'is not' : 'is', null)
     .where('startsAt', '>', now)
     .where('status', 'in', OPEN_STATUSES);
   const refuse = (message: string): Refusal =>
     new Refusal('rate_limited', message, { retryAfterS: HOUR_MS / 1000 });
   if (
     (await standing.where('visitorHash', '=', visitorHash).executeTakeFirstOrThrow()).count >=
-    MAX_UPCOMING_PER_VISITOR
+    upcomingPerVisitor
   )
     throw refuse(
-      `${MAX_UPCOMING_PER_VISITOR} upcoming visits have been booked here from this network, perhaps by other people. Use another connection, such as mobile data, or contact the practice.`,
+      `${upcomingPerVisitor} upcoming ${noun} have been booked here from this network, perhaps by other people. Use another connection, such as mobile data, or contact the practice.`,
     );
   if (
-    (await standing.where('createdAt', '>', now - DAY_MS).executeTakeFirstOrThrow()).count >=
-    MAX_NEW_PER_PRACTICE
+    (await standing.where('createdAt', '>', now - DAY_MS).executeTakeFirstOrThrow()).count >= newPerPractice
   )
     throw refuse(
       'This practice has had unusually many online bookings today. Try again later, or contact the practice.',

@@ -1,10 +1,9 @@
 import type { Handlers } from '../base/http/handler';
 import { getPractitionerBySlug } from '../practice/slug';
-import { lengthOf } from '../schedule/appointments';
-import { slotListOf } from '../schedule/findSlots';
+import { listSlots } from '../schedule/findSlots';
 import { bookOnline } from './bookOnline';
-import { cancelByLink, moveByLink, slotsToMoveTo } from './manageBooking';
-import { getOnlineService, offeredSlots } from './offers';
+import { cancelByLink, moveByLink, moveSearchOf } from './manageBooking';
+import { getOnlineService, offered } from './offers';
 import { openBooking, publicBookingOf } from './openBooking';
 import { publicPracticeOf } from './publicPractice';
 
@@ -15,7 +14,7 @@ export const portalHandlers = {
   async listPublicSlots({ context: { db, now }, params, query: { serviceId, date, days = 1 } }) {
     const practitioner = await getPractitionerBySlug(db, params.slug);
     const service = await getOnlineService({ db, practitionerId: practitioner.id }, serviceId);
-    return slotListOf(await offeredSlots(db, practitioner, { service, date, days }, now()), service);
+    return listSlots(db, practitioner, offered({ service, date, days }, practitioner, now()));
   },
 
   createBooking: ({ context, params, body, ip }) => bookOnline(context, params.slug, body, ip),
@@ -23,9 +22,11 @@ export const portalHandlers = {
   getBooking: async ({ context: { db, now }, params }) =>
     publicBookingOf(await openBooking(db, params.manageToken), now()),
 
-  async listMoveSlots({ context, params, query: { date, days = 1 } }) {
-    const loaded = await openBooking(context.db, params.manageToken);
-    return slotListOf(await slotsToMoveTo(context, loaded, { date, days }), lengthOf(loaded.appointment));
+  async listMoveSlots({ context: { db, now }, params, query: { date, days = 1 } }) {
+    const loaded = await openBooking(db, params.manageToken);
+    if (!publicBookingOf(loaded, now()).canMove) return { items: [] };
+    const search = offered({ date, days, ...moveSearchOf(loaded) }, loaded.practitioner, now());
+    return listSlots(db, loaded.practitioner, search);
   },
 
   moveBooking: ({ context, params, body }) => moveByLink(context, params.manageToken, body.startsAt),

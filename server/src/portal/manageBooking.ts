@@ -4,9 +4,10 @@ import { countAttempt } from '../base/limits/rateLimits';
 import { Refusal } from '../base/refusal';
 import type { Context } from '../base/runtime/context';
 import { writePractice, type Write } from '../base/runtime/writePractice';
-import { lengthOf, type AppointmentRow } from '../schedule/appointments';
-import { edit } from '../schedule/booking';
 import { changeStatus } from '../schedule/changeStatus';
+import { edit } from '../schedule/editing';
+import type { SlotSearch } from '../schedule/findSlots';
+import { lengthOf } from '../schedule/visitTimes';
 import { offeredSlots, requireOffered, type Days } from './offers';
 import { openBooking, publicBookingOf, type OpenedBooking } from './openBooking';
 
@@ -14,22 +15,29 @@ async function changeAsClient(
   context: Context,
   manageToken: string,
   may: 'canMove' | 'canCancel',
-  change: (write: Write, appointment: AppointmentRow) => Promise<unknown>,
+  change: (write: Write, booking: OpenedBooking) => Promise<unknown>,
 ): Promise<PublicBooking> {
-  const openIfAllowed = async (db: Database): Promise<AppointmentRow> => {
+  const openIfAllowed = async (db: Database): Promise<OpenedBooking> => {
     const loaded = await openBooking(db, manageToken);
-    if (publicBookingOf(loaded, context.now())[may]) return loaded.appointment;
+    if (publicBookingOf(loaded, context.now())[may]) return loaded;
     throw new Refusal(
       'invalid_transition',
       'This booking can no longer be changed here. Contact the practice.',
     );
   };
-  const { practitionerId } = await openIfAllowed(context.db);
+  const { practitionerId } = (await openIfAllowed(context.db)).appointment;
   return writePractice({ context, practitionerId, actor: 'client' }, async (write) => {
     // Read again under the lock: the practitioner may have changed it meanwhile.
     await change(write, await openIfAllowed(write.db));
     return publicBookingOf(await openBooking(write.db, manageToken), write.now);
   });
+}
+
+export function moveSearchOf({
+  service,
+  appointment,
+}: OpenedBooking): Pick<SlotSearch, 'service' | 'moving'> {
+  return { service: { ...service, ...lengthOf(appointment) }, moving: appointment };
 }
 
 export async function slotsToMoveTo(
@@ -38,21 +46,21 @@ export async function slotsToMoveTo(
   days: Days,
 ): Promise<number[]> {
   if (!publicBookingOf(loaded, now()).canMove) return [];
-  const search = { ...days, service: lengthOf(loaded.appointment), moving: loaded.appointment };
-  return offeredSlots(db, loaded.practitioner, search, now());
+  return offeredSlots(db, loaded.practitioner, { ...days, ...moveSearchOf(loaded) }, now());
 }
 
 export function moveByLink(context: Context, manageToken: string, startsAt: string): Promise<PublicBooking> {
-  return changeAsClient(context, manageToken, 'canMove', async (write, appointment) => {
+  return changeAsClient(context, manageToken, 'canMove', async (write, booking) => {
+    const { appointment } = booking;
     if (Date.parse(startsAt) === appointment.startsAt) return;
-    await requireOffered(write, startsAt, { service: lengthOf(appointment), moving: appointment });
+    await requireOffered(write, startsAt, moveSearchOf(booking));
     await countAttempt(write, 'movesByBooking', appointment.id);
     await edit(write, appointment, { startsAt });
   });
 }
 
 export async function cancelByLink(context: Context, manageToken: string): Promise<void> {
-  await changeAsClient(context, manageToken, 'canCancel', (write, appointment) =>
+  await changeAsClient(context, manageToken, 'canCancel', (write, { appointment }) =>
     changeStatus(write, appointment, { status: 'cancelled', cancelledBy: 'client' }),
   );
 }

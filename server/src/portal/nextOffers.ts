@@ -1,6 +1,7 @@
 import { dateOfDayNumber, dayNumberAt, onlineBookingWindow, type VisitLength } from '@wellness/core';
 import type { PractitionerRow } from '../base/database/practitioners';
 import type { Database } from '../base/database/tables';
+import type { SoughtService } from '../schedule/findSlots';
 import { loadOfferFinder } from './offers';
 
 // Most searches end within the first week.
@@ -15,7 +16,8 @@ interface Wanted {
 }
 
 const holdOf = ({ durationMin, bufferMin }: VisitLength): number => durationMin + bufferMin;
-const keyOf = ({ durationMin, bufferMin }: VisitLength): string => `${durationMin}+${bufferMin}`;
+const keyOf = ({ durationMin, bufferMin, hours }: SoughtService): string =>
+  `${durationMin}+${bufferMin} ${hours}`;
 
 /**
  * The next times on offer for each of some services, up to the horizon. Busy time is read once a span, services
@@ -24,10 +26,10 @@ const keyOf = ({ durationMin, bufferMin }: VisitLength): string => `${durationMi
 export async function nextOffers(
   db: Database,
   practitioner: PractitionerRow,
-  services: readonly VisitLength[],
+  services: readonly SoughtService[],
   { count, nextFrom = (start) => start, from = 0 }: Wanted,
   now: number,
-): Promise<(service: VisitLength) => number[]> {
+): Promise<(service: SoughtService) => number[]> {
   const { notBefore, notAfter } = onlineBookingWindow(now, practitioner);
   const searches = new Map(
     services.map((length) => [keyOf(length), { length, from, found: [] as number[] }]),
@@ -45,7 +47,7 @@ export async function nextOffers(
     for (const search of open) {
       if (holdOf(search.length) >= holdWithoutRoom) continue;
       const starts = find(search.length);
-      if (starts.length === 0) holdWithoutRoom = holdOf(search.length);
+      if (starts.length === 0 && search.length.hours === null) holdWithoutRoom = holdOf(search.length);
       for (const start of starts) {
         if (start < search.from) continue;
         if (search.found.push(start) === count) break;

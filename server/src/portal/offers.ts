@@ -3,8 +3,14 @@ import type { PractitionerRow } from '../base/database/practitioners';
 import type { Database, Scope } from '../base/database/tables';
 import { invalid, Refusal } from '../base/refusal';
 import type { Write } from '../base/runtime/writePractice';
-import { isOnline, services, type ServiceRow } from '../practice/services';
-import { loadSlotFinder, type SlotFinder, type SlotSearch } from '../schedule/findSlots';
+import { isClass, isOnline, services, type ServiceRow } from '../practice/services';
+import {
+  findClasses,
+  findSlots,
+  loadSlotFinder,
+  type SlotFinder,
+  type SlotSearch,
+} from '../schedule/findSlots';
 import { clashesWith } from '../schedule/heldTimes';
 
 export type Days = Pick<SlotSearch, 'date' | 'days'>;
@@ -15,38 +21,48 @@ export async function getOnlineService(scope: Scope, serviceId: string): Promise
   return service;
 }
 
-/** Finds only the times that the practice's rules let a client choose. */
-export async function loadOfferFinder(
+/** Narrows a search to the times that the practice's rules let a client choose. */
+export function offered<Search>(
+  search: Search,
+  practitioner: PractitionerRow,
+  now: number,
+): Search & Pick<SlotSearch, 'notBefore' | 'notAfter' | 'stepMin'> {
+  return { ...search, ...onlineBookingWindow(now, practitioner), stepMin: practitioner.slotStepMin };
+}
+
+export function loadOfferFinder(
   db: Database,
   practitioner: PractitionerRow,
   search: Days & Pick<SlotSearch, 'moving'>,
   longestBufferMin: number,
   now: number,
 ): Promise<SlotFinder> {
-  const { notBefore, notAfter } = onlineBookingWindow(now, practitioner);
-  const rules = { notBefore, stepMin: practitioner.slotStepMin };
-  const find = await loadSlotFinder(db, practitioner, { ...search, ...rules }, longestBufferMin);
-  return (service) => find(service).filter((start) => start <= notAfter);
+  return loadSlotFinder(db, practitioner, offered(search, practitioner, now), longestBufferMin);
 }
 
-export async function offeredSlots(
+export function offeredSlots(
   db: Database,
   practitioner: PractitionerRow,
   search: Omit<SlotSearch, 'notBefore'>,
   now: number,
 ): Promise<number[]> {
-  return (await loadOfferFinder(db, practitioner, search, search.service.bufferMin, now))(search.service);
+  return findSlots(db, practitioner, offered(search, practitioner, now));
 }
 
+/** Whether a class has room is found out as its seat is claimed. */
 export async function requireOffered(
   write: Write,
   startsAt: string,
   search: Pick<SlotSearch, 'service' | 'moving'>,
 ): Promise<void> {
+  const { db, practitioner, now } = write;
   const start = Date.parse(startsAt);
-  const day = { date: dateAt(start, write.practitioner.timeZone), days: 1 };
-  if ((await offeredSlots(write.db, write.practitioner, { ...search, ...day }, write.now)).includes(start))
-    return;
+  const day = offered({ ...search, date: dateAt(start, practitioner.timeZone), days: 1 }, practitioner, now);
+  if (isClass(search.service)) {
+    if ((await findClasses(db, practitioner, day)).some((each) => each.startsAt === start)) return;
+    throw new Refusal('outside_availability', 'This class is no longer available. Choose another.');
+  }
+  if ((await findSlots(db, practitioner, day)).includes(start)) return;
   const clashes = await clashesWith(write, heldInterval(start, search.service), search.moving);
   throw clashes.length > 0
     ? new Refusal('overlap', 'Someone else has just taken this time. Choose another.')

@@ -69,6 +69,7 @@ export function publicBookingOf(booking: OpenedBooking, now: number): PublicBook
       version,
       updatedAt,
     },
+    classId: appointment.classId,
     ...publicProfileOf(practitioner),
     bookingSlug: openSlugOf(practitioner),
     instructions: service.instructions,

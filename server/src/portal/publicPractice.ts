@@ -24,14 +24,17 @@ export async function publicPracticeOf(db: Database, practitioner: PractitionerR
     about,
     noticeHours,
     horizonDays,
-    services: online.map(({ id, name, category, durationMin, priceMinor, instructions, place }) => ({
-      id,
-      name,
-      category,
-      durationMin,
-      priceMinor,
-      instructions,
-      place,
-    })),
+    services: online.map(
+      ({ id, name, category, durationMin, priceMinor, capacity, instructions, place }) => ({
+        id,
+        name,
+        category,
+        durationMin,
+        priceMinor,
+        capacity,
+        instructions,
+        place,
+      }),
+    ),
   };
 }

@@ -1,7 +1,7 @@
 import type { Handlers } from '../base/http/handler';
 import { writePractice } from '../base/runtime/writePractice';
 import { checkPlace } from './places';
-import { services } from './services';
+import { services, storedHours } from './services';
 
 export const serviceHandlers = {
   listServices: async (call) => ({
@@ -12,14 +12,11 @@ export const serviceHandlers = {
     writePractice(call, (write) =>
       services.createOnce(write, call.body.id, async () => {
         await checkPlace(write, call.body.placeId);
-        return services.insert(write, { ...call.body, updatedAt: write.now }, call.body.id);
+        return services.insert(
+          write,
+          { ...call.body, hours: storedHours(call.body.hours), updatedAt: write.now },
+          call.body.id,
+        );
       }),
     ),
-
-  updateService: (call) =>
-    writePractice(call, async (write) => {
-      const service = await services.get(write, call.params.id, call.body.version);
-      await checkPlace(write, call.body.placeId);
-      return services.recordOf(await services.revise(write, service, call.body));
-    }),
 } satisfies Partial<Handlers>;

@@ -1,5 +1,7 @@
-import { isoOf, sameFaceValue } from '@wellness/core';
+import { isoOf, sameFaceValue, type HoursRule } from '@wellness/core';
 import { flagColumn, initially, integer, nullable, text } from '../base/database/columns';
+import type { Scope } from '../base/database/tables';
+import { invalid } from '../base/refusal';
 import type { Write } from '../base/runtime/writePractice';
 import { SyncedTable, type SyncedRow } from '../base/synced/syncedTable';
 
@@ -11,6 +13,9 @@ const columns = {
   category: nullable(text()),
   instructions: nullable(text()),
   placeId: nullable(text()),
+  capacity: nullable(integer()),
+  /** JSON. */
+  hours: nullable(text()),
   bookableOnline: flagColumn(false),
   archived: flagColumn(false),
   version: initially(1, integer()),
@@ -22,6 +27,14 @@ declare module '../base/database/tables' {
   interface Tables {
     services: ServiceRow;
   }
+}
+
+export function serviceHoursOf({ hours }: Pick<ServiceRow, 'hours'>): HoursRule[] | null {
+  return hours === null ? null : (JSON.parse(hours) as HoursRule[]);
+}
+
+export function storedHours(hours: HoursRule[] | null | undefined): string | null | undefined {
+  return hours && JSON.stringify(hours);
 }
 
 export const services = new SyncedTable({
@@ -40,6 +53,8 @@ export const services = new SyncedTable({
     category: row.category,
     instructions: row.instructions,
     placeId: row.placeId,
+    capacity: row.capacity,
+    hours: serviceHoursOf(row),
     bookableOnline: !!row.bookableOnline,
     archived: !!row.archived,
     version: row.version,
@@ -48,6 +63,15 @@ export const services = new SyncedTable({
 });
 
 export const isOnline = (service: ServiceRow): boolean => !!service.bookableOnline && !service.archived;
+
+export const isClass = (service: Pick<ServiceRow, 'capacity'>): boolean => service.capacity !== null;
+
+/** The service that a request wants to book. */
+export async function getActiveService(scope: Scope, serviceId: string): Promise<ServiceRow> {
+  const service = await services.referencedBy('serviceId', scope, serviceId);
+  if (service.archived) throw invalid({ serviceId: 'This service is archived.' });
+  return service;
+}
 
 /** Before a change of currency: a service of 65.00 euros becomes one of 65 yen, not 6,500. */
 export async function keepFaceValues(write: Write, currency: string): Promise<void> {

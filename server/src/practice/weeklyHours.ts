@@ -1,9 +1,17 @@
-import type { Availability, HoursRule, Interval, Parsed, WorkingHours } from '@wellness/core';
+import {
+  dayNumberAt,
+  type Availability,
+  type HoursRule,
+  type Interval,
+  type Parsed,
+  type WorkingHours,
+} from '@wellness/core';
 import { updatePractitioner } from '../accounts/practitioners';
 import type { PractitionerRow } from '../base/database/practitioners';
 import type { Database } from '../base/database/tables';
 import { requireVersion } from '../base/refusal';
 import type { Write } from '../base/runtime/writePractice';
+import { dateHours, dateHoursBetween } from './dateHours';
 import { timeOffDuring } from './timeOff';
 
 export function availabilityOf(row: PractitionerRow): Availability {
@@ -28,12 +36,18 @@ export function replaceWeeklyHours(
   });
 }
 
-/** The weekly hours, with the time off that touches a span. */
+/** The weekly hours, with the dates' own hours and the time off that touches a span. */
 export async function workingHoursOf(
   db: Database,
   practitioner: PractitionerRow,
   span: Interval,
 ): Promise<WorkingHours> {
-  const timeOff = await timeOffDuring(db, { practitionerId: practitioner.id, ...span });
-  return { timeZone: practitioner.timeZone, rules: availabilityOf(practitioner).rules, timeOff };
+  const { id: practitionerId, timeZone } = practitioner;
+  const days = { first: dayNumberAt(span.start, timeZone), last: dayNumberAt(span.end, timeZone) };
+  return {
+    timeZone,
+    rules: availabilityOf(practitioner).rules,
+    dateHours: (await dateHoursBetween(db, { practitionerId, ...days })).map(dateHours.recordOf),
+    timeOff: await timeOffDuring(db, { practitionerId, ...span }),
+  };
 }

@@ -1,15 +1,11 @@
 import {
-  heldInterval,
   isoOf,
   isoOrNull,
   LONGEST_HOLD_MS,
-  MINUTE_MS,
   OPEN_STATUSES,
-  visitInterval,
   type Appointment,
   type AppointmentStatus,
   type Party,
-  type VisitLength,
 } from '@wellness/core';
 import { flagColumn, initially, integer, nullable, text } from '../base/database/columns';
 import { rowsAfter, type Position } from '../base/database/paging';
@@ -17,17 +13,19 @@ import { precompiled } from '../base/database/precompiled';
 import { LIST_ROWS } from '../base/http/listPage';
 import type { Write } from '../base/runtime/writePractice';
 import { SyncedTable, type SyncedRow } from '../base/synced/syncedTable';
+import { memberColumns } from './series';
+import { lengthOf, timeColumns } from './visitTimes';
 
 const columns = {
   clientId: nullable(text()),
   serviceId: text(),
   serviceName: text(),
-  startsAt: integer(),
-  endsAt: integer(),
-  /** The end of the buffer. */
-  heldUntil: integer(),
+  ...timeColumns,
   status: text<AppointmentStatus>(),
   movedFrom: nullable(integer()),
+  classId: nullable(text()),
+  movedFromClassId: nullable(text()),
+  ...memberColumns,
   placeId: nullable(text()),
   priceMinor: integer(),
   currency: text(),
@@ -65,6 +63,8 @@ export interface AppointmentEvent {
   before?: AppointmentRow;
   /** False if the client is not to be told. */
   notifyClient?: boolean;
+  /** One of several that the same action changed for a client, and not the first, which stands for all in Activity. */
+  followsFirst?: boolean;
   /** The practitioner's words for the client. */
   message?: string | null;
 }
@@ -79,22 +79,6 @@ declare module '../base/runtime/writePractice' {
   interface PracticeEvents {
     appointment: AppointmentEvent;
   }
-}
-
-export function lengthOf({ startsAt, endsAt, heldUntil }: AppointmentRow): VisitLength {
-  return { durationMin: (endsAt - startsAt) / MINUTE_MS, bufferMin: (heldUntil - endsAt) / MINUTE_MS };
-}
-
-/** The columns of an appointment that starts at `start`. */
-export function timesAt(
-  start: number,
-  length: VisitLength,
-): Pick<AppointmentRow, 'startsAt' | 'endsAt' | 'heldUntil'> {
-  return {
-    startsAt: start,
-    endsAt: visitInterval(start, length).end,
-    heldUntil: heldInterval(start, length).end,
-  };
 }
 
 export const appointments = new SyncedTable({
@@ -115,6 +99,11 @@ export const appointments = new SyncedTable({
     endsAt: isoOf(row.endsAt),
     status: row.status,
     movedFrom: isoOrNull(row.movedFrom),
+    classId: row.classId,
+    movedFromClassId: row.movedFromClassId,
+    seriesId: row.seriesId,
+    seriesPosition: row.seriesPosition,
+    seriesDate: row.seriesDate,
     placeId: row.placeId,
     serviceName: row.serviceName,
     ...lengthOf(row),
@@ -132,13 +121,13 @@ export const appointments = new SyncedTable({
   }),
 });
 
-/** A client or place must be known to be the caller's. */
+/** A client, place, service or series must be known to be the caller's. */
 type Owner = 'practitionerId' | 'clientId';
 
-/** The first few of a practice's or a client's appointments that are still open and have not ended. */
+/** The first few of the owner's appointments that are still open and have not ended. */
 export function upcomingAppointments(
   { db, now }: Write,
-  owner: Owner | 'placeId',
+  owner: Owner | 'placeId' | 'serviceId' | 'seriesId',
   ownerId: string,
   limit: number,
 ): Promise<AppointmentRow[]> {

@@ -1,59 +1,13 @@
-import {
-  confirmedStartOf,
-  heldInterval,
-  isOpen,
-  isWithinHours,
-  visitInterval,
-  type Parsed,
-  type VisitLength,
-} from '@wellness/core';
-import { invalid, Refusal } from '../base/refusal';
+import type { Parsed, WorkingHours } from '@wellness/core';
 import type { Write } from '../base/runtime/writePractice';
 import { clients } from '../clients/clients';
-import { checkPlace } from '../practice/places';
-import { services, type ServiceRow } from '../practice/services';
-import { workingHoursOf } from '../practice/weeklyHours';
-import { appointments, lengthOf, timesAt, type AppointmentRow } from './appointments';
-import { clashesWith, takenTimes } from './heldTimes';
+import { checkPlace, places } from '../practice/places';
+import { getActiveService, isClass, type ServiceRow } from '../practice/services';
+import { appointments, type AppointmentEvent, type AppointmentRow } from './appointments';
+import { claimVisit, requireTermsOfClass } from './claims';
+import type { Membership } from './series';
 
-interface Claim {
-  start: number;
-  length: VisitLength;
-  overrideAvailability?: boolean;
-  moving?: AppointmentRow;
-}
-
-async function claimTime(
-  write: Write,
-  { start, length, overrideAvailability, moving }: Claim,
-): Promise<Pick<AppointmentRow, 'startsAt' | 'endsAt' | 'heldUntil'>> {
-  const visit = visitInterval(start, length);
-  const held = heldInterval(start, length);
-  const isTaken = (await takenTimes(write, held, moving)).length > 0;
-  if (isTaken && (await clashesWith(write, held, moving)).length > 0) {
-    throw new Refusal('overlap', 'This time overlaps another appointment. Choose another time.');
-  }
-  if (isTaken && !overrideAvailability)
-    throw new Refusal('outside_availability', 'This time overlaps a completed visit.');
-  if (
-    !overrideAvailability &&
-    !isWithinHours(visit, await workingHoursOf(write.db, write.practitioner, visit))
-  ) {
-    throw new Refusal(
-      'outside_availability',
-      'This time is outside your working hours, or in your time off.',
-    );
-  }
-  return timesAt(start, length);
-}
-
-async function activeService(write: Write, serviceId: string): Promise<ServiceRow> {
-  const service = await services.referencedBy('serviceId', write, serviceId);
-  if (service.archived) throw invalid({ serviceId: 'This service is archived.' });
-  return service;
-}
-
-function termsOf(
+export function termsOf(
   write: Write,
   service: ServiceRow,
 ): Pick<AppointmentRow, 'serviceId' | 'serviceName' | 'priceMinor' | 'currency'> {
@@ -65,106 +19,68 @@ function termsOf(
   };
 }
 
-/** Books for the practitioner and for clients alike. */
+/** Whether a booking or move waits for the practitioner. A seat does so only if it would give away a private place. */
+export async function needsApproval(
+  write: Write,
+  service: ServiceRow,
+  placeId: string | null,
+): Promise<boolean> {
+  if (write.actor === 'practitioner' || write.practitioner.autoConfirm) return false;
+  const at = placeId ?? service.placeId;
+  return !isClass(service) || (!!at && !!(await places.get(write, at)).private);
+}
+
+export type BookingRequest = Omit<Parsed<'createAppointment', 'body'>, 'id' | 'startsAt'> & {
+  clientNote?: string | null;
+  bookedPhone?: string | null;
+};
+
+type Visit = Pick<AppointmentEvent, 'followsFirst'> & { id?: string; membership?: Membership };
+
+/** Checks a request once, to book it at any number of times, for the practitioner and for clients alike. */
+export async function bookerOf(
+  write: Write,
+  request: BookingRequest,
+  hours?: WorkingHours,
+): Promise<(start: number, visit: Visit) => Promise<AppointmentRow>> {
+  const { clientNote, bookedPhone, practitionerNote, overrideAvailability, notifyClient } = request;
+  const client = await clients.referencedBy('clientId', write, request.clientId);
+  const service = await getActiveService(write, request.serviceId);
+  await checkPlace(write, request.placeId);
+  const length = { durationMin: request.durationMin ?? service.durationMin, bufferMin: service.bufferMin };
+  return async (start, { id, membership, followsFirst }) => {
+    const claimed = {
+      placeId: request.placeId ?? service.placeId,
+      ...(await claimVisit(write, { start, service, length, overrideAvailability, hours })),
+    };
+    if (claimed.classId) requireTermsOfClass(claimed, request);
+    const isRequest = await needsApproval(write, service, claimed.placeId);
+    const appointment = await appointments.insert(
+      write,
+      {
+        ...claimed,
+        ...membership,
+        ...termsOf(write, service),
+        priceMinor: request.priceMinor ?? service.priceMinor,
+        clientId: client.id,
+        status: isRequest ? 'requested' : 'confirmed',
+        source: write.actor === 'client' ? 'platform' : 'practitioner',
+        clientNote,
+        bookedPhone,
+        practitionerNote,
+        updatedAt: write.now,
+      },
+      id,
+    );
+    const change = isRequest ? 'requested' : 'booked';
+    write.events.push({ type: 'appointment', change, appointment, notifyClient, followsFirst });
+    return appointment;
+  };
+}
+
 export async function book(
   write: Write,
-  request: Parsed<'createAppointment', 'body'> & { clientNote?: string | null; bookedPhone?: string | null },
+  request: BookingRequest & Visit & { startsAt: string },
 ): Promise<AppointmentRow> {
-  const { id, clientNote, bookedPhone, practitionerNote, overrideAvailability, notifyClient } = request;
-  const byClient = write.actor === 'client';
-  const client = await clients.referencedBy('clientId', write, request.clientId);
-  const service = await activeService(write, request.serviceId);
-  await checkPlace(write, request.placeId);
-  const time = await claimTime(write, {
-    start: Date.parse(request.startsAt),
-    length: service,
-    overrideAvailability,
-  });
-  const appointment = await appointments.insert(
-    write,
-    {
-      ...time,
-      ...termsOf(write, service),
-      clientId: client.id,
-      placeId: request.placeId ?? service.placeId,
-      status: byClient && !write.practitioner.autoConfirm ? 'requested' : 'confirmed',
-      source: byClient ? 'platform' : 'practitioner',
-      clientNote,
-      bookedPhone,
-      practitionerNote,
-      updatedAt: write.now,
-    },
-    id,
-  );
-  const change = appointment.status === 'requested' ? 'requested' : 'booked';
-  write.events.push({ type: 'appointment', change, appointment, notifyClient });
-  return appointment;
-}
-
-const SETTLED = { status: 'confirmed', movedFrom: null } as const;
-
-/** A client's move is a request, and their confirmed time stays theirs until it is answered. The practitioner's own change answers it. */
-function standingAfterMove(
-  write: Write,
-  appointment: AppointmentRow,
-  start: number,
-): Pick<AppointmentRow, 'status' | 'movedFrom'> | undefined {
-  if (write.actor === 'practitioner') return appointment.movedFrom === null ? undefined : SETTLED;
-  const movedFrom = confirmedStartOf(appointment);
-  return write.practitioner.autoConfirm || start === movedFrom ? SETTLED : { status: 'requested', movedFrom };
-}
-
-// What the previous client typed goes, since deleting that client would no longer find it here.
-const WITHOUT_PREVIOUS_CLIENT = {
-  clientNote: null,
-  bookedPhone: null,
-  source: 'practitioner',
-  clientRemindedFor: null,
-} as const;
-
-/** An edit keeps the price, length and place copied at booking, unless it changes the service. */
-export async function edit(
-  write: Write,
-  appointment: AppointmentRow,
-  request: Omit<Parsed<'updateAppointment', 'body'>, 'version'>,
-): Promise<AppointmentRow> {
-  const { clientId, serviceId, placeId, practitionerNote, overrideAvailability, notifyClient } = request;
-  const start = request.startsAt ? Date.parse(request.startsAt) : appointment.startsAt;
-  const moved = start !== appointment.startsAt;
-  const newClient = clientId !== undefined && clientId !== appointment.clientId;
-  const newService = serviceId !== undefined && serviceId !== appointment.serviceId;
-  const newPlace = placeId !== undefined && placeId !== appointment.placeId;
-
-  if (appointment.status === 'cancelled')
-    throw new Refusal('invalid_transition', 'A cancelled appointment cannot be edited.');
-  if (!moved && !newClient && !newService && !newPlace)
-    return appointments.revise(write, appointment, { practitionerNote });
-  if (!isOpen(appointment.status))
-    throw new Refusal('invalid_transition', 'This appointment is over. Only its note can change.');
-
-  if (newClient) await clients.referencedBy('clientId', write, clientId);
-  await checkPlace(write, placeId);
-  const service = newService ? await activeService(write, serviceId) : undefined;
-  const claim = {
-    start,
-    length: service ?? lengthOf(appointment),
-    overrideAvailability,
-    moving: appointment,
-  };
-  const edited = await appointments.revise(write, appointment, {
-    ...((moved || service) && (await claimTime(write, claim))),
-    ...(service && termsOf(write, service)),
-    ...(newClient && { clientId, ...WITHOUT_PREVIOUS_CLIENT }),
-    ...((moved || service || newClient) && standingAfterMove(write, appointment, start)),
-    placeId: service ? (placeId ?? service.placeId) : placeId,
-    practitionerNote,
-  });
-  write.events.push({
-    type: 'appointment',
-    change: moved ? 'moved' : 'changed',
-    appointment: edited,
-    before: appointment,
-    notifyClient,
-  });
-  return edited;
+  return (await bookerOf(write, request))(Date.parse(request.startsAt), request);
 }

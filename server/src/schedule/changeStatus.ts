@@ -8,7 +8,9 @@ import {
   type AppointmentEvent,
   type AppointmentRow,
 } from './appointments';
-import { atOldTime, hasLapsed } from './waitingMoves';
+import { seatIn } from './claims';
+import { classes } from './classes';
+import { backAtOldTime, hasLapsed } from './waitingMoves';
 
 function changeOf(before: AppointmentRow, { status, cancelledBy }: AppointmentRow): AppointmentChange {
   if (status === 'cancelled')
@@ -36,7 +38,8 @@ function requireAcceptable(appointment: AppointmentRow, now: number, notifyClien
 export async function changeStatus(
   write: Write,
   appointment: AppointmentRow,
-  request: Omit<Parsed<'setAppointmentStatus', 'body'>, 'version'> & Pick<AppointmentEvent, 'message'>,
+  request: Omit<Parsed<'setAppointmentStatus', 'body'>, 'version' | 'scope'> &
+    Pick<AppointmentEvent, 'message' | 'followsFirst'>,
 ): Promise<AppointmentRow> {
   const {
     status,
@@ -45,6 +48,7 @@ export async function changeStatus(
     lateCancellation,
     notifyClient,
     message,
+    followsFirst,
   } = request;
   const fault = statusChangeFault(
     { status: appointment.status, start: appointment.startsAt },
@@ -56,8 +60,17 @@ export async function changeStatus(
   const changed = await appointments.revise(write, appointment, {
     status,
     movedFrom: null,
+    movedFromClassId: null,
+    ...(appointment.movedFromClassId &&
+      appointment.classId &&
+      seatIn(await classes.get(write, appointment.classId))),
     // What is cancelled is the visit that the client held, not a time that they had only asked for.
-    ...(status === 'cancelled' && { ...atOldTime(appointment), cancelledBy, cancelReason, lateCancellation }),
+    ...(status === 'cancelled' && {
+      ...(await backAtOldTime(write, appointment)),
+      cancelledBy,
+      cancelReason,
+      lateCancellation,
+    }),
   });
   if (status === 'completed') await recordVisit(write, changed);
   write.events.push({
@@ -67,6 +80,7 @@ export async function changeStatus(
     before: appointment,
     notifyClient,
     message,
+    followsFirst,
   });
   return changed;
 }

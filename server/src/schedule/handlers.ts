@@ -6,11 +6,17 @@ import { listPage } from '../base/http/listPage';
 import { writePractice, type Write } from '../base/runtime/writePractice';
 import { clients } from '../clients/clients';
 import { services } from '../practice/services';
-import { appointmentLists, appointments, lengthOf, type AppointmentRow } from './appointments';
-import { book, edit } from './booking';
+import { appointmentLists, appointments, type AppointmentRow } from './appointments';
+import { book } from './booking';
+import { changeService } from './changeService';
 import { changeStatus } from './changeStatus';
-import { findSlots, slotListOf } from './findSlots';
+import { cancelClasses } from './classChanges';
+import { classes, type ClassRow } from './classes';
+import { edit } from './editing';
+import { listSlots } from './findSlots';
+import { cancelFollowing, editFollowing } from './following';
 import { deletePlaceInSteps, deleteService } from './removals';
+import { lengthOf } from './visitTimes';
 import { keepOldTime } from './waitingMoves';
 
 function changeCurrentVersion(
@@ -32,9 +38,9 @@ export const scheduleHandlers = {
       : undefined;
     const keepsService = moving?.serviceId === serviceId;
     if (service.archived && !keepsService) return { items: [] };
-    const length = keepsService ? lengthOf(moving) : service;
-    const search = { service: length, date, days, moving, notBefore: call.context.now() };
-    return slotListOf(await findSlots(call.db, await getPractitioner(call), search), length);
+    const sought = { ...service, ...(keepsService && lengthOf(moving)) };
+    const search = { service: sought, date, days, moving, notBefore: call.context.now() };
+    return listSlots(call.db, await getPractitioner(call), search);
   },
 
   async listAppointments(call) {
@@ -59,10 +65,14 @@ export const scheduleHandlers = {
     ),
 
   updateAppointment: (call) =>
-    changeCurrentVersion(call, (write, appointment) => edit(write, appointment, call.body)),
+    changeCurrentVersion(call, (write, appointment) =>
+      (call.body.scope === 'following' ? editFollowing : edit)(write, appointment, call.body),
+    ),
 
   setAppointmentStatus: (call) =>
-    changeCurrentVersion(call, (write, appointment) => changeStatus(write, appointment, call.body)),
+    changeCurrentVersion(call, (write, appointment) =>
+      (call.body.scope === 'following' ? cancelFollowing : changeStatus)(write, appointment, call.body),
+    ),
 
   keepOldTime: (call) =>
     changeCurrentVersion(call, (write, appointment) =>
@@ -71,16 +81,29 @@ export const scheduleHandlers = {
 
   cancelAppointments: (call) =>
     writePractice(call, async (write) => {
-      const { items, ...telling } = call.body;
+      const { items, classes: classItems = [], ...telling } = call.body;
+      const versionsOf = (named: typeof items): Map<string, number> =>
+        new Map(named.map(({ id, version }) => [id, version]));
       const cancelled: Appointment[] = [];
-      for (const [id, version] of new Map(items.map((item) => [item.id, item.version]))) {
+      for (const [id, version] of versionsOf(items)) {
         const appointment = await appointments.get(write, id, version);
         cancelled.push(
           appointments.recordOf(await changeStatus(write, appointment, { ...telling, status: 'cancelled' })),
         );
       }
+      const cancelling: ClassRow[] = [];
+      for (const [id, version] of versionsOf(classItems))
+        cancelling.push(await classes.get(write, id, version));
+      if (cancelling.length > 0) await cancelClasses(write, cancelling, telling);
       return { items: cancelled };
     }),
+
+  updateService: (call) =>
+    writePractice(call, async (write) =>
+      services.recordOf(
+        await changeService(write, await services.get(write, call.params.id, call.body.version), call.body),
+      ),
+    ),
 
   deleteService: (call) => writePractice(call, (write) => deleteService(write, call.params.id)),
 

@@ -10,13 +10,24 @@ import { precompiled } from '../base/database/precompiled';
 import type { Scope } from '../base/database/tables';
 import type { AppointmentRow } from './appointments';
 
-/** The held intervals that touch a span, as core's `heldIntervalsOf` gives them. An appointment that is being moved never blocks itself. */
+/** The held intervals that touch a span. A class stands for its seats. An appointment that is being moved never blocks itself. */
 type HeldTimes = (scope: Scope, span: Interval, moving?: AppointmentRow) => Promise<Interval[]>;
 
 function heldBy(statuses: readonly AppointmentStatus[]): HeldTimes {
   const select = precompiled(
     (db, args: Interval & { practitionerId: string; earliest: number; movingId: string }) => {
-      const ofPractice = db.selectFrom('appointments').where('practitionerId', '=', args.practitionerId);
+      const ofPractice = db
+        .selectFrom('appointments')
+        .where('practitionerId', '=', args.practitionerId)
+        .where('classId', 'is', null);
+      const classes = db
+        .selectFrom('classes')
+        .select(['startsAt as start', 'heldUntil as end'])
+        .where('practitionerId', '=', args.practitionerId)
+        .where('startsAt', '>', args.earliest)
+        .where('startsAt', '<', args.end)
+        .where('heldUntil', '>', args.start)
+        .where('status', '=', 'scheduled');
       const oldEnd = sql<number>`"movedFrom" + "heldUntil" - "startsAt"`;
       const oldTimes = ofPractice
         .select([sql<number>`"movedFrom"`.as('start'), oldEnd.as('end')])
@@ -30,7 +41,8 @@ function heldBy(statuses: readonly AppointmentStatus[]): HeldTimes {
         .where('startsAt', '<', args.end)
         .where('heldUntil', '>', args.start)
         .where('status', 'in', statuses)
-        .unionAll(oldTimes);
+        .unionAll(oldTimes)
+        .unionAll(classes);
     },
   );
   return async ({ db, practitionerId }, span, moving) => {
@@ -42,7 +54,7 @@ function heldBy(statuses: readonly AppointmentStatus[]): HeldTimes {
     });
     // Matching by time and not by id lets the query be answered from the index alone.
     const own =
-      moving && statuses.includes(moving.status)
+      moving && !moving.classId && statuses.includes(moving.status)
         ? held.findIndex(({ start, end }) => start === moving.startsAt && end === moving.heldUntil)
         : -1;
     return own === -1 ? held : held.toSpliced(own, 1);

@@ -1,7 +1,10 @@
 import { Refusal } from '../base/refusal';
 import type { Context } from '../base/runtime/context';
 import { writePractice, type Write } from '../base/runtime/writePractice';
-import { appointments, lengthOf, timesAt, type AppointmentRow } from './appointments';
+import { appointments, type AppointmentRow } from './appointments';
+import { seatIn, type Seat } from './claims';
+import { classes } from './classes';
+import { lengthOf, timesAt } from './visitTimes';
 
 /** The columns that put a waiting move back to the time that was confirmed. */
 export function atOldTime(
@@ -10,6 +13,21 @@ export function atOldTime(
   return appointment.movedFrom === null
     ? {}
     : { ...timesAt(appointment.movedFrom, lengthOf(appointment)), movedFrom: null };
+}
+
+/** The same for storing, where a seat must take its old class's very length and place. */
+export async function backAtOldTime(
+  write: Write,
+  appointment: AppointmentRow,
+): Promise<ReturnType<typeof atOldTime> & Partial<Seat & { movedFromClassId: null }>> {
+  const { movedFromClassId } = appointment;
+  return {
+    ...atOldTime(appointment),
+    ...(movedFromClassId && {
+      ...seatIn(await classes.get(write, movedFromClassId)),
+      movedFromClassId: null,
+    }),
+  };
 }
 
 /** If either time arrives unanswered, the old one stands. */
@@ -25,7 +43,10 @@ export async function keepOldTime(
 ): Promise<AppointmentRow> {
   if (before.movedFrom === null)
     throw new Refusal('invalid_transition', 'This appointment has no move waiting for an answer.');
-  const appointment = await appointments.revise(write, before, { ...atOldTime(before), status: 'confirmed' });
+  const appointment = await appointments.revise(write, before, {
+    ...(await backAtOldTime(write, before)),
+    status: 'confirmed',
+  });
   write.events.push({ type: 'appointment', change: 'oldTimeKept', appointment, before, notifyClient });
   return appointment;
 }

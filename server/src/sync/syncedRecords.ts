@@ -6,6 +6,7 @@ import { clients } from '../clients/clients';
 import { activity } from '../messages/activity';
 import { clientMails } from '../messages/clientMails';
 import { prefsOf } from '../messages/notificationPrefs';
+import { dateHours } from '../practice/dateHours';
 import { places } from '../practice/places';
 import { profileOf } from '../practice/profile';
 import { services } from '../practice/services';
@@ -13,6 +14,8 @@ import { timeOff } from '../practice/timeOff';
 import { availabilityOf } from '../practice/weeklyHours';
 import { notes } from '../records/notes';
 import { appointments } from '../schedule/appointments';
+import { classes } from '../schedule/classes';
+import { series } from '../schedule/series';
 
 /** How each of core's records is stored. A table comes after those that it refers to. */
 export const SYNCED: { [R in Resource]: SyncedRecord<R> } = {
@@ -20,9 +23,12 @@ export const SYNCED: { [R in Resource]: SyncedRecord<R> } = {
   availability: singleRecord(availabilityOf),
   notificationPrefs: singleRecord(prefsOf),
   timeOff,
+  dateHours,
   places,
   services,
   clients,
+  series,
+  classes,
   progressNotes: notes,
   appointments,
   activity,

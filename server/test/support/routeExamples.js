@@ -17,6 +17,9 @@ export async function addFormerClient({ api, bookOnline }, mark) {
   });
   await api.setAppointmentStatus({ id, version, status: 'cancelled', cancelReason: `${mark} reason` });
   await api.updateClient({ id: clientId, preferences: `${mark} likes`, birthDate: '1961-07-23' });
+  const { serviceId } = await api.getAppointment({ id });
+  const past = { startsAt: '2030-05-06T09:00:00Z', repeat: { unit: 'week', every: 1, count: 1 } };
+  await api.createSeries({ clientId, serviceId, ...past, overrideAvailability: true });
   await api.createNote({ clientId, appointmentId: id, body: `${mark} finding` });
   const traces = new RegExp([mark, clientId, '900777', '1961-07-23'].join('|'), 'i');
   return { clientId, appointmentId: id, manageToken, traces };
@@ -56,6 +59,20 @@ export async function furnishPractice(anonymous, mark) {
     private: true,
   };
 
+  const yoga = await api.createService({ name: `${mark} yoga`, durationMin: 60, priceMinor: 0, capacity: 3 });
+  const classAt = (startsAt) => api.createClass({ serviceId: yoga.id, startsAt });
+  const [heldClass, nextClass] = [
+    await classAt('2030-06-07T09:00:00Z'),
+    await classAt('2030-06-14T09:00:00Z'),
+  ];
+  const seatIn = ({ startsAt }) =>
+    api.createAppointment({ clientId: client.id, serviceId: yoga.id, startsAt });
+  const [heldSeat] = [await seatIn(heldClass), await seatIn(nextClass)];
+  const repeat = { unit: 'week', every: 1, count: 3 };
+  const series = await api.createSeries({ ...booking, startsAt: '2030-06-13T09:00:00Z', repeat });
+  const ranges = [{ startLocal: '10:00', endLocal: '12:00' }];
+  await api.setDateHours({ date: '2030-06-15', ranges });
+
   const day = { date: '2030-06-10', days: 2 };
   const serviceFields = {
     name: 'Yoga',
@@ -65,6 +82,8 @@ export async function furnishPractice(anonymous, mark) {
     category: 'Class',
     instructions: 'Bring a mat',
     placeId: place.id,
+    capacity: null,
+    hours: [{ weekday: 1, startLocal: '09:00', endLocal: '17:00' }],
     bookableOnline: true,
     archived: false,
   };
@@ -117,6 +136,41 @@ export async function furnishPractice(anonymous, mark) {
     },
     getAvailability: {},
     replaceAvailability: { rules: [{ weekday: 1, startLocal: '09:00', endLocal: '17:00' }] },
+    listDateHours: { cursor: '' },
+    setDateHours: { date: '2030-06-16', ranges, version: 0 },
+    deleteDateHours: { date: '2030-06-15' },
+    createSeries: {
+      ...booking,
+      placeId: place.id,
+      durationMin: 45,
+      priceMinor: 100,
+      startsAt: '2030-08-05T09:00:00Z',
+      repeat: { ...repeat, weekdays: [1, 3] },
+      skip: ['2030-08-07'],
+      moves: [{ date: '2030-08-12', startsAt: '2030-08-13T09:00:00Z' }],
+    },
+    getSeries: { id: series.id },
+    extendSeries: { id: series.id, version: 1, count: 2, skip: [], overrideAvailability: false },
+    updateSeries: { id: series.id, version: 1, ended: true },
+    listClasses: { from: monday('00:00'), to: '2030-07-01T00:00:00Z', cursor: '' },
+    getClass: { id: nextClass.id },
+    createClass: {
+      serviceId: yoga.id,
+      placeId: place.id,
+      startsAt: '2030-08-09T09:00:00Z',
+      capacity: 4,
+      repeat,
+    },
+    updateClass: {
+      id: nextClass.id,
+      version: 1,
+      startsAt: '2030-06-14T09:30:00Z',
+      placeId: place.id,
+      capacity: 2,
+      scope: 'following',
+    },
+    cancelClass: { id: nextClass.id, version: 1, scope: 'this', message: 'I am ill' },
+    markAttendance: { id: heldClass.id, attended: [heldSeat.id], absent: [] },
     listTimeOff: { cursor: '' },
     createTimeOff: { ...away, reason: 'Away' },
     updateTimeOff: { id: timeOff.id, ...away, reason: 'Away' },
@@ -165,6 +219,7 @@ export async function furnishPractice(anonymous, mark) {
     keepOldTime: { id: moving.id, version: 3, notifyClient: true },
     cancelAppointments: {
       items: [{ id: appointment.id, version: 1 }],
+      classes: [{ id: nextClass.id, version: 1 }],
       message: 'I am ill',
       notifyClient: true,
     },
@@ -202,6 +257,8 @@ export async function furnishPractice(anonymous, mark) {
     createClient: client.id,
     createNote: note.id,
     createAppointment: appointment.id,
+    createSeries: series.id,
+    createClass: nextClass.id,
   };
   return { api, email, practitioner, slug, service, manageToken, former, examples, takenIds };
 }

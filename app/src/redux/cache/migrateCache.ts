@@ -14,8 +14,10 @@ const STEPS: Record<number, (tables: Tables) => Partial<Tables>> = {
   1: ({ practitioner, clients, appointments, services }) => ({
     practitioner: mapValues(practitioner, (each) => ({ ...PROFILE_OF_FORMAT_1, ...each })),
     clients: mapValues(clients, (each) => ({ ...each, messages: true })),
+    services: mapValues(services, (each) => ({ ...each, capacity: null, hours: null })),
     appointments: mapValues(appointments, (each) => ({
       ...each,
+      ...{ classId: null, movedFromClassId: null, seriesId: null, seriesPosition: null, seriesDate: null },
       serviceName: services[each.serviceId]?.name ?? '',
     })),
   }),

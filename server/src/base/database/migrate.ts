@@ -5,6 +5,7 @@ import * as platform from './migrations/0003-platform';
 import * as paging from './migrations/0004-paging';
 import * as history from './migrations/0005-history';
 import * as messages from './migrations/0006-messages';
+import * as regulars from './migrations/0007-regulars';
 import type { Database } from './tables';
 
 // What a released migration does never changes: stored data must open whole in every later release.
@@ -15,6 +16,7 @@ const migrations: Record<string, Migration> = {
   '0004-paging': paging,
   '0005-history': history,
   '0006-messages': messages,
+  '0007-regulars': regulars,
 };
 
 const migratorOf = (db: Database): Migrator =>

@@ -28,8 +28,7 @@ export function refusalFor(error: FastifyError | Refusal, request: FastifyReques
 
 export function sendError(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply): void {
   const { code, message, details } = refusalFor(error, request);
-  if (details.retryAfterS) reply.header('retry-after', details.retryAfterS);
-  reply
-    .code(ERROR_STATUS[code])
-    .send({ code, message, fields: details.fields, reason: details.reason } satisfies ErrorReply);
+  const { retryAfterS, ...shown } = details;
+  if (retryAfterS) reply.header('retry-after', retryAfterS);
+  reply.code(ERROR_STATUS[code]).send({ code, message, ...shown } satisfies ErrorReply);
 }

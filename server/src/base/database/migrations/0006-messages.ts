@@ -23,7 +23,7 @@ async function recordWaitingMail(db: Kysely<unknown>): Promise<void> {
       db,
     );
     await sql`
-      update outbox set message = '{"kind":"clientMail","mailId":"' || id || '","practitionerId":"' || "practitionerId" || '"}'
+      update outbox set message = '{"kind":"clientMail","mailIds":["' || id || '"],"practitionerId":"' || "practitionerId" || '"}'
       where id = ${id}`.execute(db);
   }
 }
