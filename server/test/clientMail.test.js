@@ -58,7 +58,7 @@ test('a client is told of a booking, each change and its cancellation, and their
   expect(mails[0].text).toMatch(/14 Alder Lane.*Green gate.*£65\.00/s);
   expect(mails[1].text).toMatch(/moved from Wednesday,? 12 June 2030 at 10:00/);
   expect(mails[2].text).toContain(
-    'It is now Hot stones, and no longer Deep tissue. The price is now free. It was £65.00.',
+    'It is now Hot stones, and no longer Deep tissue. It now takes 90 min. The price is now free. It was £65.00.',
   );
   expect(mails.map(calendarIn)).toMatchObject([
     {

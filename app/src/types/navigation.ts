@@ -28,9 +28,14 @@ export type StackParams = {
   EditService: { id: string };
   WeeklyHours: undefined;
   TimeOff: undefined;
-  NewTimeOff: undefined;
+  NewTimeOff: { date?: string; time?: string } | undefined;
+  DateHours: { date?: string } | undefined;
   EditTimeOff: { id: string };
   CancelDay: { date: string };
+  Class: { id: string };
+  NewClass: { serviceId?: string; date?: string; time?: string } | undefined;
+  EditClass: { id: string };
+  ExtendSeries: { id: string };
   CancelInTimeOff: { id: string };
   Notifications: undefined;
   OnlineBooking: undefined;
