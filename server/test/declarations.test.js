@@ -105,7 +105,7 @@ test.each(
   const { anonymous, db } = await startServer();
   const { api, examples } = await furnishPractice(anonymous, 'Mine');
   const create = Object.keys(routes).find(
-    (name) => routes[name].status === 201 && routes[name].stores === resource,
+    (name) => routes[name].method !== 'GET' && routes[name].stores === resource,
   );
   const counts = await db.selectFrom('recordCounts').selectAll().where('resource', '=', resource).execute();
   expect(counts).toMatchObject([{ count: (await everyRow(db))[resource].length }]);

@@ -11,7 +11,7 @@ import { syncRequested } from '../../src/redux/sync/connection';
 import { pass, settle, SimulatedDevice, startFakeClock } from './simulatedDevice';
 
 const SEEDS = Array.from({ length: Number(process.env.SEEDS ?? 30) }, (_, index) => index + 1);
-const STEPS = 50;
+const STEPS = 65;
 const FAULT_PERCENT = { dropRequest: 8, dropReply: 12, delay: 12, repeat: 10, disk: 5, slowDisk: 25 };
 
 afterEach(() => vi.useRealTimers());
@@ -19,7 +19,8 @@ afterEach(() => vi.useRealTimers());
 test.each(SEEDS)(
   'seed %i: both devices end equal to the server, with no note lost or doubled',
   async (seed) => {
-    const { server, clock, email, anonymous, service } = await startPractice();
+    const { server, clock, email, anonymous, service, api: owner } = await startPractice();
+    const yoga = await owner.createService({ name: 'Yoga', durationMin: 60, priceMinor: 0, capacity: 2 });
     startFakeClock(clock.now);
     const random = new Random(`steps ${seed}`);
     const devices = [new SimulatedDevice(server).start(), new SimulatedDevice(server).start()];
@@ -36,7 +37,10 @@ test.each(SEEDS)(
     const any = (device, resource) =>
       random.pick(Object.values(device.state.records[resource]).sort((a, b) => a.stamp - b.stamp));
     const call = (device, ...request) => device.dispatch(callApi(...request)).catch(() => {});
-    const aTime = () => isoOf(Date.parse('2030-06-20T08:00Z') + random.below(8) * HOUR_MS);
+    const aTime = () =>
+      isoOf(Date.parse('2030-06-20T08:00Z') + (random.below(8) + random.below(3) * 168) * HOUR_MS);
+    const aScope = () => random.pick(['this', 'following']);
+    const repeat = { unit: 'week', every: 1, count: 3 };
     const note = (device, step) => {
       const written = { clientId: any(device, 'clients')?.id, body: `Note ${step}` };
       const createdAt = isoOf(Date.now());
@@ -69,10 +73,32 @@ test.each(SEEDS)(
       ),
       withAny('clients', (device, { id }) => random.chance(30) && call(device, 'deleteClient', { id })),
       withAny('appointments', (device, { id, version }) =>
-        call(device, 'updateAppointment', { id, version, startsAt: aTime() }),
+        call(device, 'updateAppointment', { id, version, startsAt: aTime(), scope: aScope() }),
       ),
       withAny('appointments', (device, { id, version }) =>
-        call(device, 'setAppointmentStatus', { id, version, status: 'cancelled' }),
+        call(device, 'setAppointmentStatus', { id, version, status: 'cancelled', scope: aScope() }),
+      ),
+      withAny('clients', (device, { id: clientId }) =>
+        call(device, 'createSeries', {
+          id: random.id(),
+          clientId,
+          serviceId: service.id,
+          startsAt: aTime(),
+          repeat,
+        }),
+      ),
+      withAny('series', (device, { id, version }) => call(device, 'extendSeries', { id, version, count: 1 })),
+      (device) =>
+        call(device, 'createClass', { id: random.id(), serviceId: yoga.id, startsAt: aTime(), repeat }),
+      withAny('classes', (device, { startsAt }) => {
+        const seat = { clientId: any(device, 'clients')?.id, serviceId: yoga.id, startsAt };
+        for (let tries = 0; tries < 3; tries++)
+          call(device, 'createAppointment', { id: random.id(), ...seat });
+      }),
+      withAny('classes', (device, { id, version }) =>
+        random.chance(70)
+          ? call(device, 'updateClass', { id, version, startsAt: aTime(), scope: aScope() })
+          : call(device, 'cancelClass', { id, version, scope: aScope() }),
       ),
       withAny(
         'progressNotes',
@@ -116,6 +142,22 @@ test.each(SEEDS)(
         expect(device.state.records[resource]).toEqual(keyBy(truth[resource], 'id'));
     };
     devices.forEach(expectEqualToServer);
+
+    const standing = truth.appointments.filter(({ status }) => status !== 'cancelled');
+    const scheduled = truth.classes.filter(({ status }) => status === 'scheduled');
+    const starts = [...scheduled, ...standing.filter(({ classId }) => !classId)].map(
+      ({ startsAt }) => startsAt,
+    );
+    expect(new Set(starts).size).toBe(starts.length);
+    for (const { id, status, startsAt } of truth.classes) {
+      const seats = standing.filter(({ classId }) => classId === id);
+      expect(seats.length).toBeLessThanOrEqual(status === 'scheduled' ? yoga.capacity : 0);
+      expect(seats.filter((seat) => seat.startsAt !== startsAt)).toEqual([]);
+    }
+    for (const { id, length } of truth.series)
+      expect(
+        [...truth.appointments, ...truth.classes].filter(({ seriesId }) => seriesId === id),
+      ).toHaveLength(length);
 
     const queued = devices.flatMap((device) => device.state.unsent.queue);
     expect(queued.filter(({ refusal }) => !refusal)).toEqual([]);

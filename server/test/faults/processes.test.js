@@ -66,6 +66,60 @@ describe.each([
     expect((await api.listAppointments({ from: startsAt, to: hourAhead(1) })).items).toHaveLength(1);
   });
 
+  test('200 simultaneous bookings for 12 places, from the app and the page, seat exactly 12', async () => {
+    const servers = await startProcesses(processes, await storeOn(engine));
+    const { api, client, service, slug } = await newPractice(servers[0].anonymous, {
+      ...ALWAYS_OPEN,
+      service: { bookableOnline: true, capacity: 12 },
+    });
+    const seat = { serviceId: service.id, startsAt: hourAhead(0) };
+    const { id } = await api.createClass(seat);
+    const wereSeated = await Promise.all(
+      Array.from({ length: 200 }, async (_, index) => {
+        const { anonymous, address } = servers[(index >> 1) % processes];
+        if (index % 2)
+          return !(await anonymous.as(api.tokens).createAppointment({ ...seat, clientId: client.id })).code;
+        const body = new URLSearchParams({
+          startsAt: seat.startsAt,
+          fullName: `Visitor ${index}`,
+          email: 'v@example.com',
+        });
+        const page = await fetch(`${address}/book/${slug}/${service.id}/details`, {
+          method: 'POST',
+          body,
+          redirect: 'manual',
+        });
+        return page.status === 303;
+      }),
+    );
+    expect(wereSeated.filter(Boolean)).toHaveLength(12);
+    expect((await api.listAppointments()).items.map(({ classId }) => classId)).toEqual(Array(12).fill(id));
+  });
+
+  test('a series racing single bookings never overlaps, and is never half made', async () => {
+    const servers = await startProcesses(processes, await storeOn(engine));
+    const { api, client, service } = await newPractice(servers[0].anonymous, ALWAYS_OPEN);
+    const random = new Random('series');
+    const via = () => random.pick(servers).anonymous.as(api.tokens);
+    const visit = (hour) => ({ clientId: client.id, serviceId: service.id, startsAt: hourAhead(hour) });
+    const attempts = Array.from({ length: 200 }, (_, index) => {
+      const hour = Math.floor(index / 5);
+      return random.chance(40)
+        ? via().createSeries({ ...visit(hour), repeat: { unit: 'week', every: 1, count: 8 } })
+        : via().createAppointment(visit(hour + random.below(8) * 168));
+    });
+    const replies = await Promise.all(attempts);
+    const made = replies.filter(({ code }) => !code);
+    const { appointments, series } = await api.exportAccount();
+    expect(new Set(replies.map(({ code }) => code))).toEqual(new Set([undefined, 'overlap']));
+    expect(series.length).toBeGreaterThan(0);
+    expect(replies.some(({ dates }) => dates?.length < 8)).toBe(true);
+    for (const { id } of series)
+      expect(appointments.filter(({ seriesId }) => seriesId === id)).toHaveLength(8);
+    expect(new Set(appointments.map(({ startsAt }) => startsAt)).size).toBe(appointments.length);
+    expect(appointments).toHaveLength(made.length + 7 * series.length);
+  });
+
   test('100 rounds of kill -9 lose no acknowledged write, and leave no appointment without its activity', async () => {
     const env = await storeOn(engine);
     const random = new Random('kill');

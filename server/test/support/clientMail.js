@@ -10,19 +10,28 @@ export const FRIDAY = '2030-06-14T09:00:00.000Z';
 export const headlines = (mails) => mails.map(({ subject }) => subject.split(': ')[0]);
 export const linkIn = (mail) => ({ manageToken: /book\/manage\/([\w-]+)/.exec(mail.text)[1] });
 
-/** A mail's calendar entry, as read by a library other than the one that wrote it. */
-export function calendarIn(mail) {
+export const linksIn = ({ text }) =>
+  [...text.matchAll(/book\/manage\/([\w-]+)$/gm)].map(([, manageToken]) => ({ manageToken }));
+
+/** A mail's calendar entries, as read by a library other than the one that wrote them. */
+export function calendarsIn(mail) {
   const { content } = mail.attachments.find(({ contentType }) => contentType === 'text/calendar');
   const calendar = new ICAL.Component(ICAL.parse(String(content)));
-  const events = calendar.getAllSubcomponents('vevent');
-  if (events.length !== 1) throw new Error(`${events.length} events`);
-  const fields = events[0].getAllProperties().map((field) => [field.name, field.getFirstValue()]);
-  const { dtstart, ...entry } = Object.fromEntries(fields);
-  return {
-    ...entry,
-    method: calendar.getFirstPropertyValue('method'),
-    start: dtstart.toJSDate().toISOString(),
-  };
+  return calendar.getAllSubcomponents('vevent').map((event) => {
+    const fields = event.getAllProperties().map((field) => [field.name, field.getFirstValue()]);
+    const { dtstart, ...entry } = Object.fromEntries(fields);
+    return {
+      ...entry,
+      method: calendar.getFirstPropertyValue('method'),
+      start: dtstart.toJSDate().toISOString(),
+    };
+  });
+}
+
+export function calendarIn(mail) {
+  const entries = calendarsIn(mail);
+  if (entries.length !== 1) throw new Error(`${entries.length} events`);
+  return entries[0];
 }
 
 /** A practice with a client who has an email, whose mail goes through SMTP with TLS and a sign-in. */

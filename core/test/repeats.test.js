@@ -1,0 +1,90 @@
+import fc from 'fast-check';
+import moment from 'moment-timezone';
+import { expect, test } from 'vitest';
+import { movedRule, occurrencesOn, repeatDates, repeatRuleOf } from '../src';
+
+const ODD_ZONES = [
+  'Australia/Lord_Howe',
+  'Antarctica/Troll',
+  'America/Havana',
+  'America/Santiago',
+  'Pacific/Chatham',
+  'America/New_York',
+];
+const DATE = 'YYYY-MM-DD';
+
+/** Walks the calendar a day at a time. */
+function referenceStarts(first, timeZone, { unit, every, weekdays, count }, weekStart) {
+  const local = moment.tz(first, timeZone);
+  const anchor = moment.utc(local.format(DATE));
+  const nth = Math.ceil(anchor.date() / 7);
+  const starts = [];
+  for (let day = anchor.clone(), [weeks, months] = [0, 0]; starts.length < count;) {
+    const isNth = nth === 5 ? day.date() + 7 > day.daysInMonth() : Math.ceil(day.date() / 7) === nth;
+    const meets =
+      unit === 'week'
+        ? weeks % every === 0 && (weekdays ?? [anchor.isoWeekday()]).includes(day.isoWeekday())
+        : months % every === 0 && day.isoWeekday() === anchor.isoWeekday() && isNth;
+    if (meets)
+      starts.push(
+        day.isSame(anchor) ? first : +moment.tz(`${day.format(DATE)} ${local.format('HH:mm')}`, timeZone),
+      );
+    day.add(1, 'day');
+    weeks += Number(day.isoWeekday() === weekStart);
+    months += Number(day.date() === 1);
+  }
+  return starts;
+}
+
+const weekday = fc.integer({ min: 1, max: 7 });
+const series = fc.record({
+  timeZone: fc.constantFrom(...ODD_ZONES),
+  day: fc.nat(730),
+  // Clocks change in the small hours.
+  quarter: fc.oneof(fc.nat(14), fc.nat(95)),
+  weekStart: weekday,
+  repeat: fc.record({
+    unit: fc.constantFrom('week', 'month'),
+    every: fc.oneof(fc.constant(1), fc.integer({ min: 1, max: 12 })),
+    weekdays: fc.option(fc.uniqueArray(weekday, { minLength: 1 }), { nil: undefined }),
+    count: fc.integer({ min: 1, max: 40 }),
+  }),
+});
+
+const firstOf = ({ timeZone, day, quarter }) =>
+  +moment.tz('2030-01-01', timeZone).add(day, 'days') + quarter * 900_000;
+
+test('repeats agree with a walk through the calendar, and an extension continues where they stop', () => {
+  fc.assert(
+    fc.property(series, (given) => {
+      const { timeZone, repeat, weekStart } = given;
+      const first = firstOf(given);
+      const rule = repeatRuleOf(first, repeat, given);
+      const dates = repeatDates(rule, repeat);
+      expect(occurrencesOn(dates, rule, timeZone, first).map(({ start }) => start)).toEqual(
+        referenceStarts(first, timeZone, repeat, weekStart),
+      );
+      expect(repeatDates(rule, { until: dates.at(-1) }, dates[0])).toEqual(dates.slice(1));
+    }),
+    { seed: 13, numRuns: 300 },
+  );
+});
+
+test('after a move, the rule gives exactly the moved dates', () => {
+  fc.assert(
+    fc.property(series, fc.integer({ min: -20, max: 20 }), (given, days) => {
+      const before = repeatRuleOf(firstOf(given), given.repeat, given);
+      const dates = repeatDates(before, given.repeat);
+      const to = moment.utc(dates[0]).add(days, 'days').format(DATE);
+      const { rule, moveDate } = movedRule(
+        before,
+        dates[0],
+        +moment.tz(`${to} 12:00`, given.timeZone),
+        given.timeZone,
+      );
+      expect([moveDate(dates[0]), rule.startLocal]).toEqual([to, '12:00']);
+      expect(repeatDates(rule, given.repeat)).toEqual(dates.map(moveDate));
+    }),
+    { seed: 13, numRuns: 300 },
+  );
+});
