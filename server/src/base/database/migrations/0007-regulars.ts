@@ -46,7 +46,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     `alter table services add column capacity integer`,
     `alter table services add column hours text`,
 
-    `create table "dateHours" (${SYNCED}, day integer not null, ranges text not null, version integer not null)`,
+    `create table "dateHours" (${SYNCED}, day bigint not null, ranges text not null, version integer not null)`,
     `create unique index date_hours_by_day on "dateHours" ("practitionerId", day)`,
     `create index date_hours_by_stamp on "dateHours" ("practitionerId", stamp, id)`,
 
