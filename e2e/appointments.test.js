@@ -23,6 +23,7 @@ test('a visit can be completed only once it has started (acceptance 5)', async (
   await user.tap('Mark completed');
   await user.tap('Yes, completed');
   await user.tap('Book again');
+  await user.tap('Another time');
   expect(await user.control('radio', /Deep tissue/).isChecked()).toBe(true);
   expect((await api.getAppointment({ id })).status).toBe('completed');
 });

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useAppSelector } from '../../redux/hooks';
 import { formatMoment, formatTimeRange } from '../../utils/format/dates';
 import type { ScheduleEntry } from '../../utils/schedule/waitingMoves';
 import { usePracticeClock } from '../calendar/usePracticeClock';
@@ -18,6 +19,7 @@ export function AppointmentRow({ appointment, withDate, withoutClient }: Props):
   const navigation = useNavigation();
   const { today, timeZone } = usePracticeClock();
   const { clientName, serviceName } = useAppointmentNames(appointment);
+  const seriesLength = useAppSelector(({ records }) => records.series[appointment.seriesId ?? '']?.length);
   const { label, icon, tone } = STATUS_LOOK[appointment.status];
   const moment = (instant: string): string => formatMoment(Date.parse(instant), timeZone, today);
   const time = withDate ? moment(appointment.startsAt) : formatTimeRange(appointment, timeZone);
@@ -25,6 +27,7 @@ export function AppointmentRow({ appointment, withDate, withoutClient }: Props):
   const parts = withoutClient ? [time, serviceName] : [clientName, time, serviceName];
   const [title = '', ...details] = [
     ...parts,
+    withoutClient && seriesLength && `${appointment.seriesPosition} of ${seriesLength}`,
     missed && label,
     appointment.lateCancellation && 'Late',
     appointment.movingTo && `Asks to move to ${moment(appointment.movingTo)}`,

@@ -23,8 +23,11 @@ import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { MIN_TARGET } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
+import { BookAgainButton } from './BookAgainButton';
 import { BookedPhone } from './BookedPhone';
 import { CancelButton } from './CancelButton';
+import { SeatLink } from './SeatLink';
+import { SeriesDetail } from './SeriesDetail';
 import { StatusActions } from './StatusActions';
 import { StatusPill } from './statusLook';
 import { useAppointmentNames } from './useAppointmentNames';
@@ -48,6 +51,7 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }): React
     location: locationOf(place && publicPlaceOf(place, true)),
   };
   useReadAlertsOf(id);
+  const edit = (): void => navigation.navigate('EditAppointment', { id });
   const name = <Text variant="display">{clientName}</Text>;
   return (
     <StackScreen
@@ -57,7 +61,7 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }): React
           label="Edit"
           variant="plain"
           disabled={status === 'cancelled' || !client}
-          onPress={() => navigation.navigate('EditAppointment', { id })}
+          onPress={edit}
         />
       }
     >
@@ -78,15 +82,22 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }): React
           ) : (
             name
           )}
-          <VisitTime appointment={appointment} />
+          <Row wrap style={{ justifyContent: 'space-between' }}>
+            <VisitTime appointment={appointment} />
+            {isOpen(status) && client && (
+              <OnlineButton label="Move" icon="corner-up-right" variant="soft" onPress={edit} />
+            )}
+          </Row>
         </Column>
         <StatusActions appointment={appointment} />
+        {!!appointment.classId && <SeatLink classId={appointment.classId} serviceName={serviceName} />}
         {client && <ContactButtons client={client} />}
         {client && !!appointment.bookedPhone && (
           <BookedPhone phone={appointment.bookedPhone} client={client} />
         )}
         <Card>
           <Detail label={serviceName} value={describeService(appointment, appointment.currency)} />
+          {!!appointment.seriesId && <SeriesDetail id={appointment.seriesId} visit={appointment} />}
           {place && <VisitPlace place={place} />}
           {cancelledBy && (
             <Detail
@@ -103,7 +114,8 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }): React
       <VisitMessages appointment={appointment} />
       {client ? <VisitNotes client={client} appointment={appointment} /> : <UnfinishedNotes />}
       <Column gap="sm">
-        {isOpen(status) ? (
+        {client && <BookAgainButton visit={standing} clientId={client.id} />}
+        {isOpen(status) && (
           <ActionButton
             label="Add to device calendar"
             worksOffline
@@ -111,20 +123,6 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }): React
             variant="soft"
             action={() => addToCalendar(event, timeZone)}
           />
-        ) : (
-          client && (
-            <OnlineButton
-              label="Book again"
-              icon="repeat"
-              variant="soft"
-              onPress={() =>
-                navigation.navigate('NewAppointment', {
-                  clientId: client.id,
-                  serviceId: appointment.serviceId,
-                })
-              }
-            />
-          )
         )}
         {standing.status === 'confirmed' && <CancelButton appointment={appointment} />}
       </Column>

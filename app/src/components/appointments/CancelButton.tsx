@@ -1,5 +1,7 @@
 import { cutoffOf, statusInput, type Appointment, type Party } from '@wellness/core';
 import { useState, type ReactNode } from 'react';
+import { selectLaterInSeries } from '../../redux/regulars/selectors';
+import { shallowEqual } from 'react-redux';
 import { useApi, useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectPractitioner } from '../../redux/practice/selectors';
 import { latestRecord } from '../../redux/sync/catchUp';
@@ -35,7 +37,9 @@ export function CancelButton({ appointment }: { appointment: Appointment }): Rea
   const standing = asItStands(open ? shown : appointment);
   const declining = standing.status === 'requested';
   const cancelCutoffHours = useAppSelector((state) => selectPractitioner(state)?.cancelCutoffHours ?? 0);
-  const insideCutoff = useNow() >= cutoffOf(Date.parse(standing.startsAt), { cancelCutoffHours });
+  const now = useNow();
+  const later = useAppSelector((state) => selectLaterInSeries(state, appointment, now), shallowEqual);
+  const insideCutoff = now >= cutoffOf(Date.parse(standing.startsAt), { cancelCutoffHours });
   const afterRefusal = async (failure: ApiFailure): Promise<void> => {
     const latest =
       failure.code === 'version_conflict' && (await dispatch(latestRecord('appointments', shown.id)));
@@ -50,10 +54,12 @@ export function CancelButton({ appointment }: { appointment: Appointment }): Rea
       cancelReason: '',
       late: undefined as boolean | undefined,
       notifyClient: true,
+      scope: 'this' as 'this' | 'following',
     },
     schema: statusInput,
     toRequest: ({ late = insideCutoff, ...values }) => ({
       ...values,
+      scope: later.length > 0 ? values.scope : undefined,
       lateCancellation: values.cancelledBy === 'client' && late,
       status: 'cancelled',
       version: shown.version,
@@ -61,6 +67,13 @@ export function CancelButton({ appointment }: { appointment: Appointment }): Rea
     submit: (change) => api('setAppointmentStatus', { id: shown.id, ...change }).catch(afterRefusal),
     onFailure: () => setOpen(true),
   });
+  const following = form.values.scope === 'following' ? later : [];
+  const yes = following.length > 0 ? `Yes, cancel ${following.length + 1} visits` : 'Yes, cancel it';
+  const frees = appointment.classId
+    ? 'their place in the class'
+    : following.length > 0
+      ? 'the times'
+      : 'the time';
   return (
     <>
       <OnlineButton
@@ -70,6 +83,7 @@ export function CancelButton({ appointment }: { appointment: Appointment }): Rea
         variant="danger"
         onPress={() => {
           setShown(appointment);
+          form.set({ scope: 'this' });
           setOpen(true);
         }}
       />
@@ -79,6 +93,21 @@ export function CancelButton({ appointment }: { appointment: Appointment }): Rea
         onClose={() => setOpen(false)}
       >
         <Text color="muted">{describe(standing)}</Text>
+        {later.length > 0 && (
+          <Field label="Which visits?">
+            <Chips
+              label="Which visits?"
+              options={
+                [
+                  { value: 'this', label: 'This one', detail: '1 visit' },
+                  { value: 'following', label: 'This and following', detail: `${later.length + 1} visits` },
+                ] as const
+              }
+              value={form.values.scope}
+              onChange={(scope) => form.set({ scope })}
+            />
+          </Field>
+        )}
         {!declining && (
           <Field label="Who cancelled?">
             <Chips
@@ -91,7 +120,7 @@ export function CancelButton({ appointment }: { appointment: Appointment }): Rea
         )}
         {form.values.cancelledBy === 'client' && (
           <Toggle
-            label="Late cancellation"
+            label={following.length > 0 ? 'Late cancellation, of this visit only' : 'Late cancellation'}
             hint={
               insideCutoff && cancelCutoffHours > 0
                 ? `It is inside your cut-off of ${formatCount(cancelCutoffHours, 'hour')}.`
@@ -103,15 +132,19 @@ export function CancelButton({ appointment }: { appointment: Appointment }): Rea
         )}
         <TextField
           label="Reason"
-          hint="Only you see the reason. This frees the time, and cannot be undone."
+          hint={`Only you see the reason. This frees ${frees}, and cannot be undone.`}
           {...form.text('cancelReason')}
         />
         <WhoIsTold
-          visits={[asCancelled(shown)]}
+          visits={[shown, ...following].map(asCancelled)}
           notify={form.values.notifyClient}
           onChange={(notifyClient) => form.set({ notifyClient })}
         />
-        <SubmitButton form={form} label={declining ? 'Yes, decline it' : 'Yes, cancel it'} destructive />
+        <SubmitButton
+          form={form}
+          label={declining && following.length === 0 ? 'Yes, decline it' : yes}
+          destructive
+        />
       </Sheet>
     </>
   );

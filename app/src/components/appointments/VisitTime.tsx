@@ -10,7 +10,7 @@ import { Text } from '../ui/Text';
 function Time({ label, visit }: { label?: string; visit: Appointment }): ReactNode {
   const timeZone = useAppSelector(selectTimeZone);
   return (
-    <Column gap="xxs">
+    <Column gap="xxs" style={{ flexShrink: 1 }}>
       {!!label && (
         <Text variant="label" color="muted">
           {label}
@@ -25,7 +25,7 @@ function Time({ label, visit }: { label?: string; visit: Appointment }): ReactNo
 export function VisitTime({ appointment }: { appointment: Appointment }): ReactNode {
   if (!appointment.movedFrom) return <Time visit={appointment} />;
   return (
-    <Column>
+    <Column style={{ flexShrink: 1 }}>
       <Time label="Asks to move to" visit={appointment} />
       <Time label="Old time, reserved until you answer" visit={asItStands(appointment)} />
     </Column>

@@ -1,12 +1,19 @@
-import { availabilityInput, minutesOfTime, WEEKDAYS, type HoursRule } from '@wellness/core';
+import { availabilityInput, WEEKDAYS, type HoursRule } from '@wellness/core';
 import isEqual from 'lodash/isEqual';
 import type { ReactNode } from 'react';
 import { useApi, useAppSelector } from '../../redux/hooks';
-import { formatMinutes, formatWeekday } from '../../utils/format/dates';
+import { selectDateHours } from '../../redux/practice/selectors';
+import type { ScreenProps } from '../../types/navigation';
+import { formatCount } from '../../utils/format/amounts';
+import { formatWeekday } from '../../utils/format/dates';
+import { formatRanges } from '../../utils/format/hours';
+import { HoursFields } from '../calendar/HoursFields';
+import { usePracticeClock } from '../calendar/usePracticeClock';
 import { FormScreen } from '../forms/FormScreen';
 import { useRecordForm } from '../forms/useRecordForm';
+import { RowGroup } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
-import { HoursFields } from './HoursFields';
 
 type Week = { rules: HoursRule[] };
 
@@ -16,14 +23,12 @@ const differsOn = (weekday: number, a: Week, b: Week): boolean =>
   !isEqual(hoursOn(a, weekday), hoursOn(b, weekday));
 
 function describeHoursOn(week: Week, weekday: number): string {
-  const time = (local: string): string => formatMinutes(minutesOfTime(local));
-  const ranges = hoursOn(week, weekday).map(
-    ({ startLocal, endLocal }) => `${time(startLocal)} – ${time(endLocal)}`,
-  );
-  return `${formatWeekday(weekday)} is ${ranges.join(' and ') || 'off'}`;
+  return `${formatWeekday(weekday)} is ${formatRanges(hoursOn(week, weekday)) || 'off'}`;
 }
 
-export function WeeklyHoursScreen(): ReactNode {
+export function WeeklyHoursScreen({ navigation }: ScreenProps<'WeeklyHours'>): ReactNode {
+  const { today } = usePracticeClock();
+  const ownDates = useAppSelector(selectDateHours).filter(({ date }) => date >= today).length;
   const api = useApi();
   const form = useRecordForm({
     resource: 'availability',
@@ -46,6 +51,13 @@ export function WeeklyHoursScreen(): ReactNode {
         Free times are offered within these hours. Appointments already booked stay as they are.
       </Text>
       <HoursFields form={form} />
+      <RowGroup>
+        <ListRow
+          title="Hours for one date"
+          detail={ownDates > 0 ? `${formatCount(ownDates, 'date')} coming` : 'Such as an open Saturday'}
+          onPress={() => navigation.navigate('DateHours')}
+        />
+      </RowGroup>
     </FormScreen>
   );
 }

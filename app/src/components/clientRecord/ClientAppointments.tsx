@@ -1,19 +1,14 @@
-import { isoOf, isOpen, type Appointment } from '@wellness/core';
+import { isoOf, isOpen } from '@wellness/core';
 import partition from 'lodash/partition';
 import type { ReactNode } from 'react';
 import { selectAppointmentsOfClient } from '../../redux/appointments/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { useHistory } from '../../redux/sync/history';
-import { AppointmentRow } from '../appointments/AppointmentRow';
 import { HistoryNotice } from '../frame/HistoryNotice';
 import { Section } from '../ui/Card';
-import { GrowingList } from '../ui/GrowingList';
 import { Text } from '../ui/Text';
 import { useNow } from '../ui/useNow';
-
-const row = (appointment: Appointment): ReactNode => (
-  <AppointmentRow key={appointment.id} appointment={appointment} withDate withoutClient />
-);
+import { VisitList } from './VisitList';
 
 export function ClientAppointments({ clientId }: { clientId: string }): ReactNode {
   const nowIso = isoOf(useNow());
@@ -24,11 +19,11 @@ export function ClientAppointments({ clientId }: { clientId: string }): ReactNod
     <>
       {upcoming.length > 0 && (
         <Section title="Upcoming">
-          <GrowingList items={upcoming} renderItem={row} />
+          <VisitList visits={upcoming} folds={() => true} />
         </Section>
       )}
       <Section title="History">
-        <GrowingList items={[...past].reverse()} renderItem={row} />
+        <VisitList visits={[...past].reverse()} folds={({ endsAt }) => endsAt > nowIso} />
         {past.length === 0 && history === 'complete' && <Text color="muted">No past appointments.</Text>}
         <HistoryNotice status={history} noun="appointments" />
       </Section>

@@ -1,17 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Appointment } from '@wellness/core';
+import uniqBy from 'lodash/uniqBy';
 import type { ReactNode } from 'react';
 import { selectClientName } from '../../redux/appointments/selectors';
 import { selectNeeds, type Need } from '../../redux/attention/selectors';
 import { useApi, useAppSelector } from '../../redux/hooks';
 import type { StuckMail } from '../../redux/messages/selectors';
 import { selectPractitioner } from '../../redux/practice/selectors';
+import type { EndingSeries } from '../../redux/regulars/selectors';
+import { formatCount } from '../../utils/format/amounts';
 import { formatMoment } from '../../utils/format/dates';
+import { sortedBy } from '../../utils/sortedBy';
 import { CompleteButton } from '../appointments/StatusActions';
 import { STATUS_LOOK } from '../appointments/statusLook';
 import { useAppointmentNames } from '../appointments/useAppointmentNames';
 import { usePracticeClock } from '../calendar/usePracticeClock';
 import { ActionButton } from '../forms/ActionButton';
+import { OnlineButton } from '../forms/OnlineButton';
 import { DismissMailButton, SendMailButton } from '../messages/MailButtons';
 import { explainOutcome, mailLookOf, nameOutcome } from '../messages/mailWords';
 import { ActionRow } from '../ui/ActionRow';
@@ -78,10 +83,57 @@ function UnmarkedRow({ visit }: { visit: Appointment }): ReactNode {
   );
 }
 
+function RegisterRow({ classId, seats }: { classId: string; seats: Appointment[] }): ReactNode {
+  const navigation = useNavigation();
+  const moment = useMoment();
+  const [{ serviceName, startsAt }] = seats as [Appointment];
+  return (
+    <ListRow
+      leading={<IconDisc icon="users" tone="neutral" />}
+      title={serviceName}
+      detail={`${moment(startsAt)} · ${formatCount(seats.length, 'client')} not marked yet`}
+      onPress={() => navigation.navigate('Class', { id: classId })}
+    />
+  );
+}
+
+function SeriesEndingRow({ series: { id, version, clientId }, last }: EndingSeries): ReactNode {
+  const api = useApi();
+  const navigation = useNavigation();
+  const moment = useMoment();
+  const hasEnded = Date.parse(last.startsAt) <= useNow();
+  const name = useAppSelector((state) => (clientId ? selectClientName(state, clientId) : last.serviceName));
+  return (
+    <ActionRow
+      leading={<IconDisc icon="repeat" tone="info" />}
+      title={`${hasEnded ? 'Series ended' : 'Series ending'}: ${name}`}
+      detail={`${clientId ? `${last.serviceName} · Last visit` : 'Last class'}: ${moment(last.startsAt)}`}
+      onPress={() => navigation.navigate(clientId ? 'Appointment' : 'Class', { id: last.id })}
+    >
+      <ActionButton
+        label="Let go"
+        fullLabel={`Let go: ${name}`}
+        variant="plain"
+        action={() => api('updateSeries', { id, version, ended: true })}
+      />
+      <OnlineButton
+        label="Extend"
+        fullLabel={`Extend: ${name}`}
+        variant="soft"
+        onPress={() => navigation.navigate('ExtendSeries', { id })}
+      />
+    </ActionRow>
+  );
+}
+
 function MailRow({ mails }: { mails: StuckMail }): ReactNode {
   const navigation = useNavigation();
   const moment = useMoment();
-  const mail = mails.at(-1) ?? mails[0];
+  const now = useNow();
+  const visits = sortedBy(uniqBy([...mails].reverse(), 'appointmentId'), ({ startsAt }) => startsAt);
+  // Only a visit that is still to come can be mailed about again.
+  const mail = visits.find(({ startsAt }) => Date.parse(startsAt) > now) ?? visits[0] ?? mails[0];
+  const about = `${moment(mail.startsAt)} visit${visits.length > 1 ? ` and ${visits.length - 1} more` : ''}`;
   const { appointmentId, clientId } = mail;
   const name = useAppSelector((state) => selectClientName(state, clientId));
   const email = useAppSelector((state) => state.records.clients[clientId]?.email);
@@ -89,7 +141,7 @@ function MailRow({ mails }: { mails: StuckMail }): ReactNode {
     <ActionRow
       leading={<IconDisc {...mailLookOf(mail)} />}
       title={`${nameOutcome(mail)}: ${name}`}
-      detail={[`${moment(mail.startsAt)} visit`, email, explainOutcome(mail)].filter(Boolean).join(' · ')}
+      detail={[about, email, explainOutcome(mail)].filter(Boolean).join(' · ')}
       onPress={() => navigation.navigate('Appointment', { id: appointmentId })}
     >
       <DismissMailButton mails={mails} />
@@ -138,6 +190,10 @@ function rowFor(need: Need): ReactNode {
       return <RequestRow key={need.key} visit={need.visit} />;
     case 'unmarked':
       return <UnmarkedRow key={need.key} visit={need.visit} />;
+    case 'register':
+      return <RegisterRow key={need.key} classId={need.classId} seats={need.seats} />;
+    case 'seriesEnding':
+      return <SeriesEndingRow key={need.key} {...need.ending} />;
     case 'mail':
       return <MailRow key={need.key} mails={need.mails} />;
   }

@@ -1,4 +1,5 @@
 import type { ClientMail } from '@wellness/core';
+import uniqBy from 'lodash/uniqBy';
 import type { ReactNode } from 'react';
 import { useApi, useAppSelector } from '../../redux/hooks';
 import { selectCanMailNow } from '../../redux/messages/selectors';
@@ -30,13 +31,14 @@ export function SendMailButton({ appointmentId, clientId, label = 'Send again' }
   );
 }
 
+/** For one client's mail. The server dismisses a mail about several visits as a whole. */
 export function DismissMailButton({ mails }: { mails: ClientMail[] }): ReactNode {
   const api = useApi();
   return (
     <ActionButton
       label="Dismiss"
       variant="plain"
-      action={() => Promise.all(mails.map(({ id }) => api('dismissClientMail', { id })))}
+      action={() => Promise.all(uniqBy(mails, 'createdAt').map(({ id }) => api('dismissClientMail', { id })))}
     />
   );
 }

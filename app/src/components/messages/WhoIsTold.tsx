@@ -38,7 +38,7 @@ export function WhoIsTold({ visits, listed, notify, onChange }: Props): ReactNod
   const mailed = all.filter(({ why }) => !why);
   const recipients = uniq(mailed.map(({ client }) => client));
   const left = uniqBy(
-    all.flatMap(({ client, why }) => (why ? { client, why } : [])),
+    all.flatMap(({ client, why }) => (why && !recipients.includes(client) ? { client, why } : [])),
     'client',
   );
 

@@ -16,6 +16,7 @@ import { AlertBanner } from '../alerts/AlertBanner';
 import { NotificationsScreen } from '../alerts/NotificationsScreen';
 import { EditAppointmentScreen, NewAppointmentScreen } from '../appointments/AppointmentEditor';
 import { AppointmentScreen } from '../appointments/AppointmentScreen';
+import { DateHoursScreen } from '../availability/DateHoursScreen';
 import { EditTimeOffScreen, NewTimeOffScreen } from '../availability/TimeOffEditor';
 import { TimeOffScreen } from '../availability/TimeOffScreen';
 import { WeeklyHoursScreen } from '../availability/WeeklyHoursScreen';
@@ -63,6 +64,7 @@ const SCREENS = {
       <Stack.Screen name="NewService" component={NewServiceScreen} />
       <Stack.Screen name="EditService" component={EditServiceScreen} />
       <Stack.Screen name="WeeklyHours" component={WeeklyHoursScreen} />
+      <Stack.Screen name="DateHours" component={DateHoursScreen} />
       <Stack.Screen name="TimeOff" component={TimeOffScreen} />
       <Stack.Screen name="NewTimeOff" component={NewTimeOffScreen} />
       <Stack.Screen name="EditTimeOff" component={EditTimeOffScreen} />

@@ -31,6 +31,7 @@ export const linking: LinkingOptions<StackParams> = {
       NewService: 'services/new',
       EditService: 'services/:id',
       WeeklyHours: 'settings/hours',
+      DateHours: 'settings/hours/dates',
       TimeOff: 'settings/time-off',
       NewTimeOff: 'settings/time-off/new',
       EditTimeOff: 'settings/time-off/:id',

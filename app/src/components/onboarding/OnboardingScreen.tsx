@@ -4,7 +4,7 @@ import { checkPushPermission } from '../../redux/alerts/thunks';
 import { useApi, useAppDispatch } from '../../redux/hooks';
 import { signOut } from '../../redux/session/thunks';
 import { devicePlace } from '../../utils/format/regions';
-import { HoursFields, USUAL_HOURS } from '../availability/HoursFields';
+import { HoursFields, USUAL_HOURS } from '../calendar/HoursFields';
 import { SubmitButton } from '../forms/SubmitButton';
 import { useForm } from '../forms/useForm';
 import { OfflineBanner } from '../frame/OfflineBanner';

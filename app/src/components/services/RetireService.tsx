@@ -15,10 +15,12 @@ interface Props {
 }
 
 /** Delete for a service that was never booked, archive for one that was, and restore. */
-export function RetireService({ service: { id, name, archived }, saveAs }: Props): ReactNode {
+export function RetireService({ service: { id, name, archived, capacity }, saveAs }: Props): ReactNode {
   const api = useApi();
-  const bookedLately = useAppSelector((state) =>
-    selectAppointmentsInOrder(state).some(({ serviceId }) => serviceId === id),
+  const bookedLately = useAppSelector(
+    (state) =>
+      selectAppointmentsInOrder(state).some(({ serviceId }) => serviceId === id) ||
+      Object.values(state.records.classes).some(({ serviceId }) => serviceId === id),
   );
   // Only the server knows of bookings older than the cache.
   const [bookedLongAgo, setBookedLongAgo] = useState(false);
@@ -46,8 +48,8 @@ export function RetireService({ service: { id, name, archived }, saveAs }: Props
     <Column gap="sm">
       <OnlineButton label="Archive service" icon="archive" variant="soft" onPress={() => saveAs(true)} />
       <Text variant="small" color="muted">
-        It has appointments, so it cannot be deleted. Archived, it can no longer be booked and keeps its
-        history.
+        It has {capacity ? 'classes' : 'appointments'}, so it cannot be deleted. Archived, it can no longer be
+        booked and keeps its history.
       </Text>
     </Column>
   );

@@ -1,5 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { parsePrice, priceText, serviceFields, type FieldErrors, type Service } from '@wellness/core';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useApi, useAppSelector } from '../../redux/hooks';
 import { selectCurrency } from '../../redux/practice/selectors';
 import { selectActiveServices } from '../../redux/services/selectors';
@@ -7,15 +8,22 @@ import type { ScreenProps } from '../../types/navigation';
 import { MINUTES, typedNumber } from '../../utils/format/typedNumber';
 import { FormScreen } from '../forms/FormScreen';
 import { useRecordForm } from '../forms/useRecordForm';
+import { useLeaveGuard } from '../frame/LeaveGuard';
 import { MissingScreen } from '../frame/screens';
 import { PlaceChooser } from '../places/PlaceChooser';
 import { Column } from '../ui/Layout';
 import { TextField } from '../ui/TextField';
 import { Toggle } from '../ui/Toggle';
 import { RetireService } from './RetireService';
+import { ServiceKindFields } from './ServiceKindFields';
+
+const PLACES = /places?|people|persons?/i;
 
 function ServiceEditor({ service }: { service?: Service }): ReactNode {
   const api = useApi();
+  const navigation = useNavigation();
+  const { leave } = useLeaveGuard();
+  const [wasClass] = useState(!!service?.capacity);
   const currency = useAppSelector(selectCurrency);
   const usualPlaceId = useAppSelector(
     (state) => selectActiveServices(state).find(({ placeId }) => placeId)?.placeId ?? '',
@@ -33,6 +41,8 @@ function ServiceEditor({ service }: { service?: Service }): ReactNode {
       instructions: stored?.instructions ?? '',
       placeId: stored ? (stored.placeId ?? '') : usualPlaceId,
       bookableOnline: stored?.bookableOnline ?? false,
+      capacity: stored?.capacity ? String(stored.capacity) : null,
+      hours: stored?.hours ?? null,
     }),
     schema: serviceFields,
     toRequest(values) {
@@ -44,14 +54,27 @@ function ServiceEditor({ service }: { service?: Service }): ReactNode {
         durationMin: typedNumber(values.durationMin, MINUTES),
         bufferMin: typedNumber(values.bufferMin, MINUTES),
         placeId: values.placeId || null,
+        capacity: values.capacity === null ? null : typedNumber(values.capacity, PLACES),
+        hours: values.capacity === null ? values.hours : null,
       };
     },
     check(values): FieldErrors {
       const price = parsePrice(values.priceMinor, currency);
-      return 'error' in price ? { priceMinor: price.error } : {};
+      const never = values.capacity === null && values.hours?.length === 0;
+      return {
+        ...('error' in price && { priceMinor: price.error }),
+        ...(never && { hours: 'Choose at least one day, or turn its own hours off.' }),
+      };
     },
     create: (fields) => api('createService', fields),
     update: ({ id, version }, changes) => api('updateService', { id, version, ...changes }),
+    // A class cannot be booked until it is scheduled, which the list of services offers next.
+    onSaved: ({ capacity }) =>
+      leave(
+        capacity && !wasClass
+          ? () => navigation.navigate('Tabs', { screen: 'Services' }, { pop: true })
+          : undefined,
+      ),
   });
   return (
     <FormScreen title={service ? 'Edit service' : 'New service'} form={form} submitLabel="Save">
@@ -95,6 +118,7 @@ function ServiceEditor({ service }: { service?: Service }): ReactNode {
           value={form.values.bookableOnline}
           onChange={(bookableOnline) => form.set({ bookableOnline })}
         />
+        <ServiceKindFields form={form} wasClass={wasClass} />
       </Column>
       {service && <RetireService service={service} saveAs={(archived) => form.submitWith({ archived })} />}
     </FormScreen>

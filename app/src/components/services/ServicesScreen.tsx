@@ -4,7 +4,6 @@ import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
-import { selectCurrency } from '../../redux/practice/selectors';
 import { selectServices } from '../../redux/services/selectors';
 import { sortedBy } from '../../utils/sortedBy';
 import { AddButton } from '../frame/AddButton';
@@ -12,24 +11,14 @@ import { TabScreen } from '../frame/screens';
 import { IconDisc } from '../ui/Badges';
 import { RowGroup, Section } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
-import { describeService } from './describeService';
 import { FirstServicePrompt } from './FirstServicePrompt';
+import { ServiceRow } from './ServiceRow';
 
 function ServiceGroup({ title, services }: { title?: string | null; services: Service[] }): ReactNode {
-  const navigation = useNavigation();
-  const currency = useAppSelector(selectCurrency);
   const rows = (
     <RowGroup>
       {services.map((service) => (
-        <ListRow
-          key={service.id}
-          title={service.name}
-          detail={
-            describeService(service, currency) +
-            (service.bookableOnline && !service.archived ? ' · Online' : '')
-          }
-          onPress={() => navigation.navigate('EditService', { id: service.id })}
-        />
+        <ServiceRow key={service.id} service={service} />
       ))}
     </RowGroup>
   );

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { DAY_MS, isoOf, type LocalDate } from '@wellness/core';
+import { DAY_MS, isoOf, type Appointment, type LocalDate } from '@wellness/core';
+import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
 import type { ScheduleEntry } from '../../utils/schedule/waitingMoves';
 import {
@@ -11,6 +12,7 @@ import {
 import { selectWhyNoMail } from '../messages/reach';
 import { isStuck, selectMailsOf, selectStuckMail, type StuckMail } from '../messages/selectors';
 import { selectPractitioner } from '../practice/selectors';
+import { selectEndingSeries, type EndingSeries } from '../regulars/selectors';
 import { selectMustConfirmEmail } from '../server/selectors';
 import { selectActiveServices } from '../services/selectors';
 import type { RootState } from '../state';
@@ -21,7 +23,13 @@ const FEW_APPOINTMENTS = 5;
 export type Need =
   | { kind: 'confirmEmail' | 'askAboutMessages'; key: string }
   | { kind: 'request' | 'unmarked'; key: string; visit: ScheduleEntry }
+  | { kind: 'register'; key: string; classId: string; seats: Appointment[] }
+  | { kind: 'seriesEnding'; key: string; ending: EndingSeries }
   | { kind: 'mail'; key: string; mails: StuckMail };
+
+const selectConfirmedSeats = createSelector([selectAppointmentsInOrder], (appointments) =>
+  appointments.filter(({ classId, status }) => classId && status === 'confirmed'),
+);
 
 /** All that waits for the practitioner, with what clients are waiting on before what is only bookkeeping. */
 export const selectNeeds = createSelector(
@@ -31,9 +39,11 @@ export const selectNeeds = createSelector(
     selectRequests,
     selectStuckMail,
     selectConfirmedVisits,
+    selectConfirmedSeats,
+    selectEndingSeries,
     (_: RootState, now: number) => now,
   ],
-  (mustConfirm, mustAsk, requests, stuck, confirmed, now): Need[] => {
+  (mustConfirm, mustAsk, requests, stuck, confirmed, seats, endings, now): Need[] => {
     const [nowIso, since] = [isoOf(now), isoOf(now - UNMARKED_DAYS * DAY_MS)];
     const about = (kind: 'request' | 'unmarked') => (visit: ScheduleEntry) => ({
       kind,
@@ -41,9 +51,10 @@ export const selectNeeds = createSelector(
       visit,
     });
     const [coming, passed] = partition(requests, ({ startsAt }) => startsAt > nowIso);
-    const unmarked = confirmed.filter(
-      ({ startsAt, endsAt, movingTo }) => startsAt >= since && endsAt <= nowIso && !movingTo,
-    );
+    const isUnmarked = ({ startsAt, endsAt, movingTo }: ScheduleEntry): boolean =>
+      startsAt >= since && endsAt <= nowIso && !movingTo;
+    const unmarked = confirmed.filter((visit) => isUnmarked(visit) && !visit.classId);
+    const registers = Object.entries(groupBy(seats.filter(isUnmarked), 'classId'));
     // The row about the unconfirmed email speaks for all the mail that it holds up.
     const ownRow = ([{ status, reason }]: StuckMail) =>
       status !== 'waiting' || reason !== 'email_unconfirmed';
@@ -53,6 +64,10 @@ export const selectNeeds = createSelector(
       ...coming.map(about('request')),
       ...stuck.filter(ownRow).map((mails) => ({ kind: 'mail', key: mails[0].id, mails }) as const),
       ...passed.reverse().map(about('request')),
+      ...endings.map((ending) => ({ kind: 'seriesEnding', key: ending.series.id, ending }) as const),
+      ...registers
+        .reverse()
+        .map(([classId, ofClass]) => ({ kind: 'register', key: classId, classId, seats: ofClass }) as const),
       ...unmarked.reverse().map(about('unmarked')),
     ];
   },

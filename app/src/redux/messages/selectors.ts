@@ -27,11 +27,11 @@ export const isStuck = ({ status, reason }: ClientMail): boolean =>
 export const isOnItsWay = (mail: ClientMail): boolean =>
   mail.status === 'sent' || (mail.status === 'waiting' && !isStuck(mail));
 
-/** What is stuck of one client's mail about one appointment, oldest first. */
+/** What is stuck of one client's mail about an appointment, or about several that were mailed together. Oldest first. */
 export type StuckMail = [ClientMail, ...ClientMail[]];
 
-/** Mail that the practitioner has yet to deal with. Once a later one has reached the client, there is no need. */
-export const selectStuckMail = createSelector([selectMailsByAppointment], (byAppointment) =>
+/** Once a later mail has reached the client, an earlier one needs nothing more. */
+const selectStuckByVisit = createSelector([selectMailsByAppointment], (byAppointment) =>
   Object.values(byAppointment)
     .filter((mails) => mails.some(isStuck))
     .flatMap((mails) => Object.values(groupBy(inOrder(mails), 'clientId')))
@@ -41,6 +41,13 @@ export const selectStuckMail = createSelector([selectMailsByAppointment], (byApp
         .filter((mail) => isStuck(mail) && !mail.dismissed),
     )
     .filter((mails): mails is StuckMail => mails.length > 0),
+);
+
+/** Mail that the practitioner has yet to deal with. A mail has a record for each visit that it is about. */
+export const selectStuckMail = createSelector([selectStuckByVisit], (byVisit) =>
+  Object.values(groupBy(byVisit, (mails) => `${mails[0].clientId} ${mails.at(-1)?.createdAt}`)).map(
+    (together) => inOrder(together.flat()) as StuckMail,
+  ),
 );
 
 /** Whether asking for a mail would send one. That works also in a practice that mails nobody unasked. */

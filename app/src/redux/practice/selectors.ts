@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { HoursRule, LocalDate, Practitioner, TimeOff, WorkingHours } from '@wellness/core';
+import type { DateHours, HoursRule, LocalDate, Practitioner, TimeOff, WorkingHours } from '@wellness/core';
 import { countryOfTimeZone, intervalOf, isoOf, spanOfDays, weekStartOf } from '@wellness/core';
+import keyBy from 'lodash/keyBy';
 import memoize from 'lodash/memoize';
 import { sortedBy } from '../../utils/sortedBy';
 import type { RootState } from '../state';
@@ -27,6 +28,23 @@ export function selectWeeklyHours({ records, session }: RootState): HoursRule[] 
   return records.availability[session.practitionerId ?? '']?.rules ?? NO_RULES;
 }
 
+// Until sync reports a deletion, a date can have its old record beside its new one.
+const selectHoursByDate = createSelector([(state: RootState) => state.records.dateHours], (records) =>
+  keyBy(
+    Object.values(records).sort((a, b) => a.stamp - b.stamp),
+    'date',
+  ),
+);
+
+/** The dates that have hours of their own, in order. */
+export const selectDateHours = createSelector([selectHoursByDate], (byDate) =>
+  sortedBy(Object.values(byDate), ({ date }) => date),
+);
+
+export function selectOwnHoursOn(state: RootState, date: LocalDate): DateHours | undefined {
+  return selectHoursByDate(state)[date];
+}
+
 export const selectTimeOff = createSelector([(state: RootState) => state.records.timeOff], (timeOff) =>
   sortedBy(Object.values(timeOff), ({ startsAt }) => startsAt),
 );
@@ -43,6 +61,11 @@ export const selectTimeOffOn = createSelector(
 );
 
 export const selectWorkingHours = createSelector(
-  [selectTimeZone, selectWeeklyHours, selectTimeOff],
-  (timeZone, rules, timeOff): WorkingHours => ({ timeZone, rules, timeOff: timeOff.map(intervalOf) }),
+  [selectTimeZone, selectWeeklyHours, selectDateHours, selectTimeOff],
+  (timeZone, rules, dateHours, timeOff): WorkingHours => ({
+    timeZone,
+    rules,
+    dateHours,
+    timeOff: timeOff.map(intervalOf),
+  }),
 );

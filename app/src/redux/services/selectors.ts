@@ -10,3 +10,9 @@ export const selectServices = createSelector([(state: RootState) => state.record
 export const selectActiveServices = createSelector([selectServices], (services) =>
   services.filter(({ archived }) => !archived),
 );
+
+export function selectHasUpcomingClass(state: RootState, serviceId: string, nowIso: string): boolean {
+  return Object.values(state.records.classes).some(
+    (each) => each.serviceId === serviceId && each.status === 'scheduled' && each.endsAt > nowIso,
+  );
+}

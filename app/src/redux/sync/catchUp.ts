@@ -7,7 +7,7 @@ import { syncFailed, syncRequested } from './connection';
 import { synced } from './records';
 
 /** Resolves once the store holds all that the server had at this call. Rejects if it cannot be reached. */
-function catchUp(): Thunk {
+export function catchUp(): Thunk {
   return (dispatch) =>
     new Promise((resolve, reject) => {
       // This drops the poll under way, so the next reply is to a request made from now on.

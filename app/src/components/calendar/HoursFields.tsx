@@ -24,7 +24,7 @@ import { CopyHoursButton } from './CopyHoursButton';
 
 export const USUAL_HOURS = { startLocal: '09:00', endLocal: '17:00' };
 
-type HoursForm = Form<{ rules: HoursRule[] }>;
+type HoursForm = Pick<Form<{ rules: HoursRule[] }>, 'values' | 'set' | 'errorOf'>;
 
 interface RangeProps {
   form: HoursForm;
@@ -85,7 +85,14 @@ function rangeAfter({ weekday, endLocal }: HoursRule): HoursRule {
   };
 }
 
-function DayFields({ form, weekday }: { form: HoursForm; weekday: number }): ReactNode {
+interface DayProps {
+  form: HoursForm;
+  weekday: number;
+  /** The day is one date, not part of a week. */
+  alone?: boolean;
+}
+
+export function DayFields({ form, weekday, alone }: DayProps): ReactNode {
   const { rules } = form.values;
   const name = formatWeekday(weekday);
   const ranges = rules.filter((rule) => rule.weekday === weekday);
@@ -98,7 +105,7 @@ function DayFields({ form, weekday }: { form: HoursForm; weekday: number }): Rea
   };
   return (
     <Column gap="xs" style={styles.day}>
-      <Toggle label={name} value={ranges.length > 0} onChange={switchDay} />
+      <Toggle label={alone ? 'Open' : name} value={ranges.length > 0} onChange={switchDay} />
       {ranges.map((rule, position) => (
         <RangeFields
           key={position}
@@ -119,11 +126,13 @@ function DayFields({ form, weekday }: { form: HoursForm; weekday: number }): Rea
               onPress={() => form.set({ rules: [...rules, rangeAfter(lastRange)] })}
             />
           )}
-          <CopyHoursButton
-            weekday={weekday}
-            rules={rules}
-            onChange={(copied) => form.set({ rules: copied })}
-          />
+          {!alone && (
+            <CopyHoursButton
+              weekday={weekday}
+              rules={rules}
+              onChange={(copied) => form.set({ rules: copied })}
+            />
+          )}
         </Row>
       )}
     </Column>

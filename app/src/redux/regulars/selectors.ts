@@ -1,0 +1,87 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { DAY_MS, isoOf, isOpen, type Appointment, type GroupClass, type Series } from '@wellness/core';
+import groupBy from 'lodash/groupBy';
+import { sortedBy } from '../../utils/sortedBy';
+import type { RootState } from '../state';
+
+const NEAR_END_MS = 14 * DAY_MS;
+
+type Member = Appointment | GroupClass;
+
+function bySeries<Each extends Member>(table: Readonly<Record<string, Each>>): Record<string, Each[]> {
+  const members = Object.values(table).filter(({ seriesId }) => seriesId);
+  return groupBy(
+    sortedBy(members, ({ startsAt }) => startsAt),
+    'seriesId',
+  );
+}
+
+const selectVisitsBySeries = createSelector([(state: RootState) => state.records.appointments], (all) =>
+  bySeries(all),
+);
+const selectClassesBySeries = createSelector([(state: RootState) => state.records.classes], (all) =>
+  bySeries(all),
+);
+
+/** The visits of a visit's series that its client has, in order of start. */
+export function selectOwnInSeries(state: RootState, { seriesId, clientId }: Appointment): Appointment[] {
+  if (!seriesId) return [];
+  return (selectVisitsBySeries(state)[seriesId] ?? []).filter((each) => each.clientId === clientId);
+}
+
+/** What "this and following" takes along. */
+export function selectLaterInSeries(state: RootState, visit: Appointment, now: number): Appointment[] {
+  return selectOwnInSeries(state, visit).filter(
+    ({ seriesPosition, status, endsAt }) =>
+      (seriesPosition ?? 0) > (visit.seriesPosition ?? 0) && isOpen(status) && Date.parse(endsAt) > now,
+  );
+}
+
+export function selectCanExtend(
+  { records }: Pick<RootState, 'records'>,
+  { of, clientId, serviceId }: Series,
+): boolean {
+  const service = records.services[serviceId];
+  if (!service || service.archived) return false;
+  return of === 'classes' ? !!service.capacity : !service.capacity && !!records.clients[clientId ?? ''];
+}
+
+export interface EndingSeries {
+  series: Series;
+  last: Member;
+}
+
+/** A series' last visit or class, if it is time to ask whether more should follow. */
+function lastIfNear(members: Member[], now: number): Member | undefined {
+  const nowIso = isoOf(now);
+  const standing = members.filter(({ status }) => status !== 'cancelled');
+  const last = standing.at(-1);
+  if (!last) return undefined;
+  const left = standing.filter(({ startsAt }) => startsAt > nowIso).length;
+  // Whoever has only just chosen its end need not be asked about it.
+  const hasNotBegun = members.some(({ seriesPosition, endsAt }) => seriesPosition === 1 && endsAt > nowIso);
+  const isFresh = left > 0 && 'updatedAt' in last && now - Date.parse(last.updatedAt) < DAY_MS;
+  if (hasNotBegun || isFresh) return undefined;
+  return left === 1 || Math.abs(Date.parse(last.startsAt) - now) <= NEAR_END_MS ? last : undefined;
+}
+
+/** The series that are about to run out, or just have. The earliest end comes first. */
+export const selectEndingSeries = createSelector(
+  [
+    (state: RootState) => state.records,
+    selectVisitsBySeries,
+    selectClassesBySeries,
+    (_: RootState, now: number) => now,
+  ],
+  (records, visits, classes, now): EndingSeries[] =>
+    sortedBy(
+      Object.values(records.series).flatMap((series) => {
+        if (series.ended || !selectCanExtend({ records }, series)) return [];
+        const members =
+          classes[series.id] ?? visits[series.id]?.filter(({ clientId }) => clientId === series.clientId);
+        const last = lastIfNear(members ?? [], now);
+        return last ? { series, last } : [];
+      }),
+      ({ last }) => last.startsAt,
+    ),
+);
