@@ -3,19 +3,25 @@ import {
   newsOf,
   plainTextOf,
   practiceClock,
+  wordMoment,
   wordVisit,
   type Activity,
   type Appointment,
+  type Clock,
   type News,
   type Telling,
+  type VisitDetail,
 } from '@wellness/core';
 import { bookingLinkOf } from '../../utils/bookingLink';
 import { asCancelled, timesFrom } from '../../utils/schedule/waitingMoves';
 import { selectActivityNewestFirst } from '../activity/selectors';
 import { selectPlaceOf } from '../places/selectors';
 import { selectPractitioner } from '../practice/selectors';
+import { selectOwnInSeries } from '../regulars/selectors';
 import { selectActiveServices } from '../services/selectors';
 import type { RootState } from '../state';
+
+const MOST_DATES = 8;
 
 /** What to text a client about a visit. */
 export interface TextNews extends Partial<Pick<Telling, 'known' | 'message'>> {
@@ -33,6 +39,10 @@ export function selectLatestNews(state: RootState, visit: Appointment): TextNews
   const [last, earlier] = selectHistoryOf(state, visit.id);
   const asItIs = { visit, news: newsOf(null, visit) ?? 'confirmed' };
   if (!last || (earlier && earlier.clientId !== visit.clientId)) return asItIs;
+  // A change that a visit only followed is recorded under the first visit, so its own last entry is out of date.
+  const isOutdated =
+    visit.status === 'cancelled' ? last.kind !== 'cancelled' : last.startsAt !== visit.startsAt;
+  if ((visit.seriesId || visit.classId) && isOutdated) return asItIs;
   if (last.detail === 'declined')
     return { visit, news: last.kind === 'cancelled' ? 'declined' : 'oldTimeStands' };
   if (last.previousStartsAt) {
@@ -50,15 +60,46 @@ export function selectLostVisit(state: RootState, appointment: Appointment): App
   return asCancelled({ ...appointment, ...timesFrom(startsAt, appointment), clientId, movedFrom: null });
 }
 
+const ALSO: Partial<Record<News, string>> = {
+  confirmed: 'Also booked',
+  cancelled: 'Also cancelled',
+  moved: 'Later visits are now',
+  changed: 'Also changed',
+};
+
+/** The later visits of a series that the same write changed. A text names them briefly, where a mail lists each. */
+function selectAlsoChanged(state: RootState, { visit, news }: TextNews, clock: Clock): VisitDetail[] {
+  const label = ALSO[news];
+  const dates = selectOwnInSeries(state, visit)
+    .filter(
+      ({ stamp, status, startsAt }) =>
+        stamp === visit.stamp && status === visit.status && startsAt > visit.startsAt,
+    )
+    .map(({ startsAt }) => wordMoment(Date.parse(startsAt), clock, 'shortDay'));
+  if (!label || dates.length === 0) return [];
+  const shown =
+    dates.length > MOST_DATES
+      ? [
+          ...dates.slice(0, MOST_DATES - 1),
+          `and ${dates.length - MOST_DATES + 1} more, up to ${dates.at(-1)}`,
+        ]
+      : dates;
+  return [{ label, text: shown.join('; ') }];
+}
+
 /** The words of the mail, for the phone's own messages. */
 export function selectTextOf(state: RootState, { known = null, ...news }: TextNews): string {
   const practice = selectPractitioner(state);
   if (!practice) return '';
   const place = selectPlaceOf(state, news.visit);
-  const words = wordVisit({ ...news, known, practice, place, clock: practiceClock(practice.timeZone) });
+  const clock = practiceClock(practice.timeZone);
+  const words = wordVisit({ ...news, known, practice, place, clock });
   const canRebook =
     news.visit.status === 'cancelled' &&
     selectActiveServices(state).some(({ bookableOnline }) => bookableOnline);
   const rebook = canRebook ? [{ label: 'Book another time', text: bookingLinkOf(practice.bookingSlug) }] : [];
-  return plainTextOf({ ...words, details: [...words.details, ...rebook] });
+  return plainTextOf({
+    ...words,
+    details: [...words.details, ...selectAlsoChanged(state, news, clock), ...rebook],
+  });
 }
