@@ -15,7 +15,12 @@ process.once('exit', () => rmSync(DATA_DIR, { recursive: true, force: true }));
 // No other setting is taken over, so the demo can never reach a real database or send real mail.
 const settings = readSettings({ DATA_DIR, HOST: process.env.HOST, PORT: process.env.PORT ?? '4001' });
 const db = await openDatabase(settings);
-await addSamplePractice(db, EMAIL, 'demo', Date.now(), { clients: 36, appointments: 170, daysAhead: 14 });
+await addSamplePractice(db, EMAIL, 'demo', Date.now(), {
+  clients: 36,
+  appointments: 380,
+  daysAhead: 14,
+  showcase: true,
+});
 await db.destroy();
 
 console.log(`Ready at ${await serve(settings, join(DIST, 'web'))}`);

@@ -47,6 +47,21 @@ export const SERVICES = [
   },
 ];
 
+export const CLASS_SERVICE = {
+  name: 'Stretch and breathe',
+  category: 'Movement',
+  durationMin: 75,
+  priceMinor: 1400,
+  bufferMin: 15,
+  instructions: 'Mats are provided. Bring a blanket for the last ten minutes.',
+};
+
+export const WEEKDAY_HOURS = [1, 2, 3, 4, 5].flatMap((weekday) => [
+  { weekday, startLocal: '08:00', endLocal: '13:00' },
+  { weekday, startLocal: '14:00', endLocal: '19:00' },
+]);
+export const SATURDAY_HOURS = { weekday: 6, startLocal: '09:00', endLocal: '13:00' };
+
 export const PREFERENCES = [
   'Firm pressure. Prefers no music.',
   'Allergic to almond oil: use grapeseed.',
