@@ -57,6 +57,31 @@ export async function furnishEveryPage({ anonymous, newMail }) {
   const mail = (await newMail()).find(({ text }) => text.includes('Bodywork') && text.includes('/emails'));
   const emails = /\/book\/manage\/[\w-]+\/emails/.exec(mail.text)[0];
 
+  const yoga = await api.createService({
+    name: 'Slow flow yoga for stiff shoulders and busy minds',
+    durationMin: 60,
+    priceMinor: 1200,
+    capacity: 12,
+    bookableOnline: true,
+    placeId: call.id,
+  });
+  const thursday = (day) => `2030-${day}T18:00:00+01:00`;
+  const term = ['06-13', '06-20', '06-27', '07-04'].map(thursday);
+  for (const [index, startsAt] of term.entries())
+    await api.createClass({
+      serviceId: yoga.id,
+      startsAt,
+      ...(index === 1 && { capacity: 2, placeId: studio.id }),
+    });
+  const seats = await bookOnline(term[0], {
+    serviceId: yoga.id,
+    alsoAt: term.slice(1, 3),
+    fullName: LONG_NAME,
+  });
+  await bookOnline(term[1], { serviceId: yoga.id });
+  const links = [seats, ...seats.others].map(({ manageToken }) => manageToken);
+  const timetable = `/book/${slug}/${yoga.id}`;
+
   const times = `/book/${slug}/${service.id}`;
   const manage = (token) => `/book/manage/${token}`;
   const at = (time) => new URLSearchParams({ startsAt: time });
@@ -68,6 +93,12 @@ export async function furnishEveryPage({ anonymous, newMail }) {
     ['times in another zone', `${times}?timeZone=America/Los_Angeles`],
     ['time zones', `${times}/zone`],
     ['details', `${times}/details?${at(monday('14:00'))}`],
+    ['timetable', timetable],
+    ['timetable with nothing ticked', `${timetable}/details`],
+    ['details of several dates', `${timetable}/details?${term.map(at).join('&')}`],
+    ['several dates', `/book/manage/dates?links=${links.join('.')}`],
+    ['move to another class', `${manage(links[0])}/move`],
+    ['confirm another class', `${manage(links[0])}/move/confirm?${at(term[3])}`],
     ['request', manage(request)],
     ['confirmed', manage(confirmed)],
     ['inside the cut-off', manage(soon)],

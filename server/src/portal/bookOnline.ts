@@ -16,7 +16,7 @@ import { addClient, findClient } from '../clients/clients';
 import { loadBooking } from '../messages/bookingView';
 import { issueLink } from '../messages/links';
 import { findOnlineBooking } from '../messages/onlineBookings';
-import { isClass } from '../practice/services';
+import { isClass, type ServiceRow } from '../practice/services';
 import { getPractitionerBySlug } from '../practice/slug';
 import { appointments } from '../schedule/appointments';
 import { book } from '../schedule/booking';
@@ -26,36 +26,50 @@ import { getOnlineService, requireOffered } from './offers';
 import { publicBookingOf } from './openBooking';
 
 type Request = Parsed<'createBooking', 'body'>;
+type Reply = RouteReply<'createBooking'>;
 
-/** Gives the appointment's id: of a new booking, or of the one that the same form has already made. */
-async function bookOnce(write: Write, request: Request, ip: string, followsFirst: boolean): Promise<string> {
-  const { db, practitionerId, practitioner, now } = write;
-  const { serviceId, startsAt, fullName, email, phone, clientNote, requestId } = request;
-  // The id is what is secret. The rest keeps a second booking from the same page, or a shared address, apart.
-  const requestHash = requestId
-    ? hashToken(JSON.stringify([requestId, serviceId, Date.parse(startsAt), email, practitionerId]))
-    : null;
-  const repeated = requestHash && (await findOnlineBooking(db, 'requestHash', requestHash));
-  if (repeated) {
-    const { appointmentId } = repeated;
-    // Someone who has cancelled and sends the form again wants the time back.
-    if ((await appointments.get(write, appointmentId)).cancelledBy !== 'client') return appointmentId;
-    await db
-      .updateTable('onlineBookings')
-      .set({ requestHash: null })
-      .where('appointmentId', '=', appointmentId)
-      .execute();
-  }
+const localeIn = ({ locale }: Request): string | null => (locale ? englishLocaleFor(locale) : null);
 
-  const service = await getOnlineService(write, serviceId);
+/** The id is what is secret. The rest keeps a second booking from the same page, or a shared address, apart. */
+function requestHashOf({ practitionerId }: Write, request: Request, start: number): string | null {
+  const { requestId, serviceId, email } = request;
+  return requestId ? hashToken(JSON.stringify([requestId, serviceId, start, email, practitionerId])) : null;
+}
+
+/** The appointment that the same form has already made. Someone who has cancelled it wants the time back. */
+async function bookedBefore(write: Write, request: Request, start: number): Promise<string | undefined> {
+  const requestHash = requestHashOf(write, request, start);
+  const repeated = requestHash && (await findOnlineBooking(write.db, 'requestHash', requestHash));
+  if (!repeated) return undefined;
+  const { appointmentId } = repeated;
+  if ((await appointments.get(write, appointmentId)).cancelledBy !== 'client') return appointmentId;
+  await write.db
+    .updateTable('onlineBookings')
+    .set({ requestHash: null })
+    .where('appointmentId', '=', appointmentId)
+    .execute();
+  return undefined;
+}
+
+/** The service, if it can be booked on the terms that the visitor saw. */
+async function serviceAsShown(write: Write, request: Request): Promise<ServiceRow> {
+  const { currency } = write.practitioner;
+  const service = await getOnlineService(write, request.serviceId);
+  const { priceMinor } = service;
   if (request.alsoAt?.length && !isClass(service))
     throw invalid({ alsoAt: 'Only classes can be booked for several dates at once.' });
-  const locale = request.locale ? englishLocaleFor(request.locale) : null;
-  const { priceMinor = service.priceMinor, currency = practitioner.currency } = request;
-  if (priceMinor !== service.priceMinor || currency !== practitioner.currency) {
-    const price = wordPrice(service.priceMinor, practitioner.currency, locale ?? PLAIN_LOCALE);
+  if ((request.priceMinor ?? priceMinor) !== priceMinor || (request.currency ?? currency) !== currency) {
+    const price = wordPrice(priceMinor, currency, localeIn(request) ?? PLAIN_LOCALE);
     throw invalid({ priceMinor: `The price has just changed, to ${price}. Nothing is booked yet.` });
   }
+  return service;
+}
+
+async function bookAnew(write: Write, request: Request, start: number, ip: string): Promise<string> {
+  const { db, practitionerId, now, events } = write;
+  const { serviceId, fullName, email, phone, clientNote } = request;
+  const startsAt = isoOf(start);
+  const service = await serviceAsShown(write, request);
   await requireOffered(write, startsAt, { service });
   const visitorHash = hashToken(`${practitionerId} ${ip}`);
   await checkBookingCaps(write, visitorHash, isClass(service));
@@ -68,14 +82,22 @@ async function bookOnce(write: Write, request: Request, ip: string, followsFirst
     startsAt,
     clientNote,
     bookedPhone: phone,
-    followsFirst,
+    followsFirst: events.some(({ type }) => type === 'appointment'),
   });
-  const typed = { fullName, email, timeZone: request.timeZone ?? null, locale };
+  const typed = { fullName, email, timeZone: request.timeZone ?? null, locale: localeIn(request) };
+  const requestHash = requestHashOf(write, request, start);
   await db
     .insertInto('onlineBookings')
     .values({ ...typed, appointmentId, practitionerId, visitorHash, requestHash, createdAt: now })
     .execute();
   return appointmentId;
+}
+
+async function withNewLink(write: Write, request: Request, appointmentId: string): Promise<Reply> {
+  const booking = await loadBooking(write, appointmentId);
+  const clientId = booking.appointment.clientId ?? '';
+  const manageToken = await issueLink(write, { appointmentId, clientId, channel: 'screen' });
+  return { ...publicBookingOf({ ...booking, holder: booking.typed ?? request }, write.now), manageToken };
 }
 
 /** `ip` is the address that the limits count by. */
@@ -84,24 +106,17 @@ export async function bookOnline(
   slug: string,
   request: Request,
   ip: string,
-): Promise<RouteReply<'createBooking'>> {
+): Promise<Reply> {
   await countAttempt(context, 'bookingByAddress', ip);
   const { id: practitionerId } = await getPractitionerBySlug(context.db, slug);
   return writePractice({ context, practitionerId, actor: 'client' }, async (write) => {
     const starts = new Set([request.startsAt, ...(request.alsoAt ?? [])].map(Date.parse));
     const dates = [...starts].map((start) => ({ date: dateAt(start, write.practitioner.timeZone), start }));
-    const [first, ...others] = await onEveryDate(dates, async ({ start }) => {
-      const id = await bookOnce(
-        write,
-        { ...request, startsAt: isoOf(start) },
-        ip,
-        write.events.some(({ type }) => type === 'appointment'),
-      );
-      const booking = await loadBooking(write, id);
-      const clientId = booking.appointment.clientId ?? '';
-      const manageToken = await issueLink(write, { appointmentId: id, clientId, channel: 'screen' });
-      return { ...publicBookingOf({ ...booking, holder: booking.typed ?? request }, write.now), manageToken };
+    const [first, ...rest] = await onEveryDate(dates, async ({ start }) => {
+      const id = (await bookedBefore(write, request, start)) ?? (await bookAnew(write, request, start, ip));
+      return withNewLink(write, request, id);
     });
-    return { ...(first as NonNullable<typeof first>), ...(request.alsoAt && { others }) };
+    const others = rest.map(({ startsAt, manageToken }) => ({ startsAt, manageToken }));
+    return { ...(first as Reply), ...(request.alsoAt && { others }) };
   });
 }

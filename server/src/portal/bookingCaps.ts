@@ -2,8 +2,19 @@ import { DAY_MS, HOUR_MS, OPEN_STATUSES } from '@wellness/core';
 import { Refusal } from '../base/refusal';
 import type { Write } from '../base/runtime/writePractice';
 
-const VISITS = { noun: 'visits', upcomingPerVisitor: 24, newPerPractice: 200 };
-const SEATS = { noun: 'class places', upcomingPerVisitor: 150, newPerPractice: 2000 };
+const VISITS = {
+  upcomingPerVisitor: 24,
+  newPerPractice: 200,
+  word: (cap: number) =>
+    `${cap} upcoming visits have been booked here from this network, perhaps by other people. Use`,
+};
+const SEATS = {
+  upcomingPerVisitor: 150,
+  newPerPractice: 2000,
+  // Several dates at once can pass the cap before it has been reached.
+  word: (cap: number) =>
+    `This would make more than ${cap} upcoming class places booked here from this network, perhaps by other people. Book fewer dates, use`,
+};
 
 /**
  * Counts only bookings that still stand, so booking and cancelling again uses nothing up. Visitors are counted by
@@ -15,7 +26,7 @@ export async function checkBookingCaps(
   isSeat: boolean,
 ): Promise<void> {
   if (!settings.rateLimits) return;
-  const { noun, upcomingPerVisitor, newPerPractice } = isSeat ? SEATS : VISITS;
+  const { word, upcomingPerVisitor, newPerPractice } = isSeat ? SEATS : VISITS;
   const standing = db
     .selectFrom('onlineBookings')
     .innerJoin('appointments', 'appointments.id', 'appointmentId')
@@ -31,7 +42,7 @@ export async function checkBookingCaps(
     upcomingPerVisitor
   )
     throw refuse(
-      `${upcomingPerVisitor} upcoming ${noun} have been booked here from this network, perhaps by other people. Use another connection, such as mobile data, or contact the practice.`,
+      `${word(upcomingPerVisitor)} another connection, such as mobile data, or contact the practice.`,
     );
   if (
     (await standing.where('createdAt', '>', now - DAY_MS).executeTakeFirstOrThrow()).count >= newPerPractice

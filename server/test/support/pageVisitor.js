@@ -8,6 +8,22 @@ const textOf = (html) =>
     .replace(/\s+/g, ' ')
     .trim();
 
+/** A list is sent as one field for each of its values. */
+const encode = (fields) =>
+  String(
+    new URLSearchParams(
+      Object.entries(fields).flatMap(([name, values]) => [values].flat().map((value) => [name, value])),
+    ),
+  );
+
+function inputsOf(html) {
+  const sent = {};
+  for (const { name, value = '', type, checked } of elementsOf(html, 'input'))
+    if (type !== 'checkbox' || checked !== undefined)
+      sent[name] = name in sent ? [sent[name], value].flat() : value;
+  return Object.entries(sent);
+}
+
 function elementsOf(html, tag) {
   const pattern =
     tag === 'input' ? /<input([^>]*)>()/g : new RegExp(`<${tag}\\b([^>]*)>(.*?)</${tag}>`, 'gs');
@@ -29,7 +45,7 @@ export function visitorOf(server, headers = {}) {
     const reply = await server.inject({
       url: url.split('#')[0],
       headers: { ...headers, ...(form && { 'content-type': 'application/x-www-form-urlencoded' }) },
-      ...(form && { method: 'POST', body: String(new URLSearchParams(form)) }),
+      ...(form && { method: 'POST', body: encode(form) }),
     });
     if (reply.statusCode === 303) return open(reply.headers.location);
     const html = withoutZoneScript(reply.body)
@@ -38,7 +54,7 @@ export function visitorOf(server, headers = {}) {
     const all = (tag) => elementsOf(html, tag);
     const fieldsOf = (within) =>
       Object.fromEntries([
-        ...elementsOf(within, 'input').map(({ name, value = '' }) => [name, value]),
+        ...inputsOf(within),
         ...elementsOf(within, 'textarea').map(({ name, inner }) => [name, decode(inner)]),
       ]);
     return {
@@ -58,7 +74,7 @@ export function visitorOf(server, headers = {}) {
         const { action = url, method, inner } = form;
         const button = buttonIn(form);
         const fields = { ...fieldsOf(inner), ...(button.name && { [button.name]: button.value }), ...typed };
-        return method === 'post' ? open(action, fields) : open(`${action}?${new URLSearchParams(fields)}`);
+        return method === 'post' ? open(action, fields) : open(`${action}?${encode(fields)}`);
       },
     };
   }

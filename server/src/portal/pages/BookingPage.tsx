@@ -6,17 +6,17 @@ import { withQuery } from './pageRequests';
 import { Contact, PlaceLines, Policy } from './practiceParts';
 import { When } from './When';
 
-const STAGES = {
-  requested: { title: 'Your request has been sent', isOn: true },
-  moveRequested: { title: 'You have asked for another time', isOn: true },
-  confirmed: { title: 'Your booking is confirmed', isOn: true },
-  unanswered: { title: 'This request’s time has passed', isOn: false },
-  cancelled: { title: 'Your booking is cancelled', isOn: false },
-  past: { title: 'This booking is in the past', isOn: false },
+export const STAGES = {
+  requested: { label: 'Requested', title: 'Your request has been sent', isOn: true },
+  moveRequested: { label: 'Move requested', title: 'You have asked for another time', isOn: true },
+  confirmed: { label: 'Confirmed', title: 'Your booking is confirmed', isOn: true },
+  unanswered: { label: 'Not confirmed in time', title: 'This request’s time has passed', isOn: false },
+  cancelled: { label: 'Cancelled', title: 'Your booking is cancelled', isOn: false },
+  past: { label: 'In the past', title: 'This booking is in the past', isOn: false },
 };
 type Stage = keyof typeof STAGES;
 
-function stageOf({ booking: { status, movedFrom, startsAt, endsAt }, now }: OwnBooking): Stage {
+export function stageOf({ booking: { status, movedFrom, startsAt, endsAt }, now }: OwnBooking): Stage {
   if (status === 'cancelled') return 'cancelled';
   if (movedFrom) return 'moveRequested';
   if (status === 'requested') return now < Date.parse(startsAt) ? 'requested' : 'unanswered';
@@ -64,12 +64,22 @@ export function Summary(own: OwnBooking): VNode {
   );
 }
 
-function standingOf(stage: Stage, { booking, clock, sendsMail }: OwnBooking): string | undefined {
-  const { displayName } = booking;
-  // Everyone reads the same condition, so that it tells nobody whether this client has turned them off.
-  const answer = sendsMail
+/** Everyone reads the same condition, so that it tells nobody whether this client has turned emails off. */
+export function wordAnswer({ booking: { displayName }, sendsMail }: OwnBooking): string {
+  return sendsMail
     ? `We will email you when ${displayName} answers, unless emails are turned off for you. This page will show the answer too.`
     : `Come back to this page to see the answer from ${displayName}.`;
+}
+
+/** The practice's first page, while it has one. */
+export function homeOf({ booking, clock }: OwnBooking): string | null {
+  const timeZone = clock.timeZone === booking.timeZone ? undefined : clock.timeZone;
+  return booking.bookingSlug && withQuery(`/book/${booking.bookingSlug}`, { timeZone });
+}
+
+function standingOf(stage: Stage, own: OwnBooking): string | undefined {
+  const { booking, clock } = own;
+  const answer = wordAnswer(own);
   if (stage === 'requested') return `It is not confirmed yet. ${answer}`;
   if (stage === 'moveRequested')
     return `The new time is not confirmed yet. Until it is, your booking on ${wordMoment(heldStartOf(booking), clock)} stands. ${answer}`;
@@ -104,14 +114,13 @@ function PrivateLink({ path, link, sendsMail }: OwnBooking): VNode {
 }
 
 export function BookingPage({ alert, ...own }: OwnBooking & { alert?: string }): VNode {
-  const { booking, path, clock, sendsMail } = own;
-  const { displayName, bookingSlug, canCancel, canMove } = booking;
+  const { booking, path, sendsMail } = own;
+  const { displayName, canCancel, canMove } = booking;
   const stage = stageOf(own);
   const { title, isOn } = STAGES[stage];
   const standing = standingOf(stage, own);
   const reason = isOn ? reasonToGetInTouch(own) : undefined;
-  const timeZone = clock.timeZone === booking.timeZone ? undefined : clock.timeZone;
-  const home = bookingSlug && withQuery(`/book/${bookingSlug}`, { timeZone });
+  const home = homeOf(own);
   return (
     <Page
       title={title}

@@ -1,5 +1,5 @@
 import type { ComponentChildren, VNode } from 'preact';
-import type { Fields } from './pageRequests';
+import { pairsOf, type SentFields } from './pageRequests';
 import { STYLES } from './styles';
 
 interface Props {
@@ -58,12 +58,12 @@ export function Page({ title, site, back, above, below, alert, aside, wide, chil
   );
 }
 
-export function HiddenFields({ fields }: { fields: Fields }): VNode {
+export function HiddenFields({ fields }: { fields: SentFields }): VNode {
   return (
     <>
-      {Object.entries(fields).map(
-        ([name, value]) => value && <input key={name} type="hidden" name={name} value={value} />,
-      )}
+      {pairsOf(fields).map((pair, index) => (
+        <input key={index} type="hidden" {...pair} />
+      ))}
     </>
   );
 }

@@ -1,16 +1,20 @@
-import { bookingInput, recordId, slugParams } from '@wellness/core';
+import { bookingInput, isoOf, recordId, slugParams } from '@wellness/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { refusalFor } from '../../base/http/sendError';
 import { visitorOf } from '../../base/limits/visitorOf';
 import { parseOrRefuse, Refusal } from '../../base/refusal';
 import type { Context } from '../../base/runtime/context';
+import { isClass } from '../../practice/services';
 import { bookOnline } from '../bookOnline';
 import { findOnlineService, type OnlineService } from '../onlineServices';
+import { classDetailsPage } from './classDetailsPage';
 import { detailsPage } from './detailsPage';
 import { homePage } from './homePage';
-import { dateIn, paramsOf, sendPage, startIn, textFields, withQuery } from './pageRequests';
+import { dateIn, paramsOf, sendPage, startIn, startsIn, textFields, withQuery } from './pageRequests';
+import { pathOfSeveral } from './severalBookings';
 import { openSite, type Site } from './site';
 import { timesPage } from './timesPage';
+import { faultOfTicks, timetablePage } from './timetablePage';
 import { localeOf } from './visitorClock';
 import { ZonePage } from './zoneChoice';
 
@@ -47,9 +51,13 @@ export function addBookingPages(pages: FastifyInstance, context: Context): void 
 
   pages.get(
     '/:slug/:serviceId',
-    ofService(async (site, service, request, reply) =>
-      sendPage(reply, await timesPage(site, service, dateIn(request))),
-    ),
+    ofService(async (site, service, request, reply) => {
+      const wanted = dateIn(request);
+      const page = isClass(service)
+        ? timetablePage(site, service, { wanted, ticked: startsIn(request.query) })
+        : timesPage(site, service, wanted);
+      return sendPage(reply, await page);
+    }),
   );
 
   pages.get(
@@ -66,12 +74,18 @@ export function addBookingPages(pages: FastifyInstance, context: Context): void 
     '/:slug/:serviceId/details',
     ofService(async (site, service, request, reply) => {
       const { startsAt, requestId } = textFields(request.query);
-      if (startIn({ startsAt }) === undefined)
+      const ticked = startsIn(request.query);
+      const alert = faultOfTicks(ticked);
+      if (isClass(service) && alert)
+        return sendPage(reply, await timetablePage(site, service, { ticked, alert }));
+      if (!isClass(service) && startIn({ startsAt }) === undefined)
         return reply.redirect(
           withQuery(`${site.path}/${service.id}`, { timeZone: site.clock.chosenZone }),
           303,
         );
-      const page = await detailsPage(site, service, { startsAt, requestId });
+      const page = await (isClass(service)
+        ? classDetailsPage(site, service, { requestId }, ticked)
+        : detailsPage(site, service, { startsAt, requestId }));
       // The empty form holds nothing private, and only a stored page comes back as it was left.
       return sendPage(reply.header('cache-control', 'private, no-cache'), page);
     }),
@@ -81,20 +95,28 @@ export function addBookingPages(pages: FastifyInstance, context: Context): void 
   pages.post('/:slug/:serviceId/details', async (request, reply) => {
     const { slug, serviceId } = paramsOf(serviceParams, request);
     const typed = textFields(request.body);
+    const starts = startsIn(request.body);
+    const [startsAt = typed.startsAt, ...alsoAt] = starts.map(isoOf);
     try {
       const body = parseOrRefuse(bookingInput, {
         ...typed,
         serviceId,
+        startsAt,
+        alsoAt,
         locale: typed.locale ?? localeOf(request),
         priceMinor: typed.priceMinor === undefined ? undefined : Number(typed.priceMinor),
       });
-      const { manageToken } = await bookOnline(context, slug, body, visitorOf(request.ip));
-      return reply.redirect(`/book/manage/${manageToken}`, 303);
+      const { manageToken, others = [] } = await bookOnline(context, slug, body, visitorOf(request.ip));
+      const tokens = [manageToken, ...others.map((other) => other.manageToken)];
+      return reply.redirect(others.length > 0 ? pathOfSeveral(tokens) : `/book/manage/${manageToken}`, 303);
     } catch (error) {
       const refusal = refusalFor(error as Refusal, request);
-      return ofService(async (site, service) =>
-        sendPage(reply, await detailsPage(site, service, typed, refusal), refusal),
-      )(request, reply);
+      return ofService(async (site, service) => {
+        const page = isClass(service)
+          ? classDetailsPage(site, service, typed, starts, refusal)
+          : detailsPage(site, service, typed, refusal);
+        return sendPage(reply, await page, refusal);
+      })(request, reply);
     }
   });
 }

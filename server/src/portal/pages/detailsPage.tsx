@@ -1,27 +1,18 @@
-import {
-  cutoffOf,
-  dateAt,
-  isoOf,
-  recordId,
-  spanOfDays,
-  wordMoment,
-  wordPrice,
-  wordZone,
-} from '@wellness/core';
+import { dateAt, isoOf, spanOfDays, wordMoment, wordZone } from '@wellness/core';
 import type { VNode } from 'preact';
 import type { Refusal } from '../../base/refusal';
 import { nextOffers } from '../nextOffers';
 import type { OnlineService } from '../onlineServices';
-import { DetailsForm, Field } from './DetailsForm';
+import { Field } from './DetailsForm';
+import { DetailsLayout, isLostTime } from './DetailsLayout';
 import { homePage } from './homePage';
-import { Fact, HiddenFields, Page } from './Page';
+import { Fact, HiddenFields } from './Page';
 import { startIn, withQuery, type Fields } from './pageRequests';
-import { Contact, PlaceLines, Policy, wordHours } from './practiceParts';
-import { wordTerms, type Site } from './site';
+import { PlaceLines } from './practiceParts';
+import type { Site } from './site';
 import { When } from './When';
 
 const MAX_ALTERNATIVES = 80;
-const requestIdField = recordId();
 
 /** From the day of the time that was lost, or from today if nothing follows it. */
 async function alternativesTo(
@@ -47,51 +38,23 @@ export async function detailsPage(
   typed: Fields,
   refusal?: Refusal,
 ): Promise<VNode> {
-  const { practitioner, clock, now } = site;
-  const { displayName, autoConfirm, cancelCutoffHours } = practitioner;
+  const { practitioner, clock } = site;
   const path = `${site.path}/${service.id}`;
   const asked = startIn(typed);
-  const start = refusal?.code === 'overlap' || refusal?.code === 'outside_availability' ? undefined : asked;
+  const start = isLostTime(refusal) ? undefined : asked;
   const alternatives = start === undefined ? await alternativesTo(asked, site, service) : [];
   if (start === undefined && alternatives.length === 0)
     return homePage(site, `Nothing is booked: ${service.name} has no free times left.`);
 
-  const errors = refusal?.details.fields ?? {};
-  const hidden = {
-    startsAt: start === undefined ? undefined : isoOf(start),
-    requestId: requestIdField.safeParse(typed.requestId).data ?? crypto.randomUUID(),
-    priceMinor: String(service.priceMinor),
-    currency: practitioner.currency,
-    timeZone: clock.chosenZone,
-    locale: clock.locale,
-  };
-  // Whatever else was refused, the form now carries the new price, so it has to be pointed out.
-  const hasNewPrice = (['priceMinor', 'currency'] as const).some(
-    (field) => (typed[field] ?? hidden[field]) !== hidden[field],
-  );
   const date = asked === undefined ? undefined : dateAt(asked, clock.timeZone);
-  const isCapped = refusal?.code === 'rate_limited';
+  const starts = start === undefined ? [] : [start];
   return (
-    <Page
-      title="Your details"
-      site={displayName}
-      back={{ href: withQuery(path, { date, timeZone: clock.chosenZone }), label: 'Times' }}
-      below={<p>Booking with {displayName}</p>}
+    <DetailsLayout
+      {...{ site, service, typed, refusal, starts }}
       alert={refusal?.message}
-      aside={
+      back={{ href: withQuery(path, { date, timeZone: clock.chosenZone }), label: 'Times' }}
+      facts={
         <>
-          <Policy practice={practitioner} />
-          {!isCapped && <Contact practice={practitioner} />}
-        </>
-      }
-    >
-      {isCapped && <Contact practice={practitioner} reason="Nothing is booked yet." />}
-      <section className="card">
-        <div className="service">
-          <h2>{service.name}</h2>
-          <p className="price">{wordTerms(service, site)}</p>
-        </div>
-        <dl>
           {start !== undefined && (
             <Fact label="When">
               <When start={start} clock={clock} practiceZone={practitioner.timeZone} />
@@ -102,50 +65,30 @@ export async function detailsPage(
               <PlaceLines place={{ ...service.place, directions: null }} />
             </Fact>
           )}
-        </dl>
-      </section>
-      <DetailsForm
-        action={`${path}/details`}
-        typed={typed}
-        errors={errors}
-        submitLabel={autoConfirm ? 'Book' : 'Request booking'}
-        terms={
-          <>
-            {hasNewPrice && (
-              <p className="notice">
-                The price is now {wordPrice(service.priceMinor, practitioner.currency, clock.locale)}.
-              </p>
-            )}
-            {start !== undefined && cancelCutoffHours > 0 && cutoffOf(start, practitioner) <= now && (
-              <p className="notice">
-                This visit starts within {wordHours(cancelCutoffHours)}, so you will not be able to move or
-                cancel it online.
-              </p>
-            )}
-          </>
-        }
-      >
-        <HiddenFields fields={hidden} />
-        {start === undefined && (
-          <Field
-            name="startsAt"
-            label="Another time"
-            errors={errors}
-            control={(field) => (
-              <select {...field} required>
-                <option value="">Choose a time</option>
-                <optgroup label={wordZone(clock.timeZone)}>
-                  {alternatives.map((slot) => (
-                    <option key={slot} value={isoOf(slot)}>
-                      {wordMoment(slot, clock, 'shortDay')}
-                    </option>
-                  ))}
-                </optgroup>
-              </select>
-            )}
-          />
-        )}
-      </DetailsForm>
-    </Page>
+        </>
+      }
+      submitLabel={practitioner.autoConfirm ? 'Book' : 'Request booking'}
+    >
+      <HiddenFields fields={{ startsAt: starts.map(isoOf) }} />
+      {start === undefined && (
+        <Field
+          name="startsAt"
+          label="Another time"
+          errors={refusal?.details.fields ?? {}}
+          control={(field) => (
+            <select {...field} required>
+              <option value="">Choose a time</option>
+              <optgroup label={wordZone(clock.timeZone)}>
+                {alternatives.map((slot) => (
+                  <option key={slot} value={isoOf(slot)}>
+                    {wordMoment(slot, clock, 'shortDay')}
+                  </option>
+                ))}
+              </optgroup>
+            </select>
+          )}
+        />
+      )}
+    </DetailsLayout>
   );
 }

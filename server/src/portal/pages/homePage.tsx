@@ -10,12 +10,15 @@ import {
   type PublicPlace,
 } from '@wellness/core';
 import { Fragment, type VNode } from 'preact';
+import { isClass } from '../../practice/services';
 import { nextOffers } from '../nextOffers';
 import { listOnlineServices, type OnlineService } from '../onlineServices';
+import { hasRoom, offeredClasses, placesLeftIn } from '../timetable';
 import { HiddenFields, Page } from './Page';
 import { withQuery } from './pageRequests';
 import { Contact, emailLinkOf, phoneLinkOf, PlaceLines, Policy } from './practiceParts';
 import { wordTerms, type Site } from './site';
+import { wordNoRoom, wordPlacesLeft } from './Timetable';
 import { ZoneNote } from './zoneChoice';
 
 const NEXT_TIMES = 3;
@@ -40,16 +43,46 @@ function excerpt(text: string): string {
   return letters.length > EXCERPT_LENGTH ? `${letters.slice(0, EXCERPT_LENGTH).join('')}…` : text;
 }
 
-interface CardProps {
+interface NextTimes {
+  times: { start: number; placesLeft?: number }[];
+  /** What to say if there are none. */
+  none: string;
+}
+
+/** Of a class its next dates with room, and otherwise the first free time of the next few days. */
+async function withNextTimes(
+  site: Site,
+  services: OnlineService[],
+): Promise<(NextTimes & { service: OnlineService })[]> {
+  const { db, practitioner, clock, now } = site;
+  const nextFrom = (start: number): number =>
+    spanOfDays(dateAt(start, clock.timeZone), 1, clock.timeZone).end;
+  const oneToOne = services.filter((service) => !isClass(service));
+  const startsOf = await nextOffers(db, practitioner, oneToOne, { count: NEXT_TIMES, nextFrom }, now);
+  return Promise.all(
+    services.map(async (service) => {
+      if (!isClass(service))
+        return {
+          service,
+          times: startsOf(service).map((start) => ({ start })),
+          none: 'No free times just now.',
+        };
+      const classes = await offeredClasses(site, service);
+      const times = classes.map((each) => ({ start: each.startsAt, placesLeft: placesLeftIn(each) }));
+      return { service, times: times.filter(hasRoom).slice(0, NEXT_TIMES), none: wordNoRoom(classes) };
+    }),
+  );
+}
+
+interface CardProps extends NextTimes {
   site: Site;
   service: OnlineService;
-  times: number[];
   requestId: string;
   withPlace: boolean;
   withText: boolean;
 }
 
-function ServiceCard({ site, service, times, requestId, withPlace, withText }: CardProps): VNode {
+function ServiceCard({ site, service, times, none, requestId, withPlace, withText }: CardProps): VNode {
   const { clock } = site;
   const path = `${site.path}/${service.id}`;
   const timesPage = withQuery(path, { timeZone: clock.chosenZone });
@@ -66,16 +99,17 @@ function ServiceCard({ site, service, times, requestId, withPlace, withText }: C
       {times.length > 0 ? (
         <div className="times next">
           <HiddenFields fields={{ requestId, timeZone: clock.chosenZone }} />
-          {times.map((start) => (
+          {times.map(({ start, placesLeft }) => (
             <button key={start} name="startsAt" value={isoOf(start)}>
               <small>{wordWallClock(wallClockAt(start, clock.timeZone), 'shortDay', clock.locale)} </small>
               {wordTime(start, clock)}
+              {placesLeft && <small> {wordPlacesLeft(placesLeft)}</small>}
             </button>
           ))}
-          <a href={timesPage}>All times</a>
+          <a href={timesPage}>{isClass(service) ? 'Timetable' : 'All times'}</a>
         </div>
       ) : (
-        <p className="hint">No free times just now.</p>
+        <p className="hint">{none}</p>
       )}
     </form>
   );
@@ -95,15 +129,13 @@ function Places({ places }: { places: PublicPlace[] }): VNode | null {
   );
 }
 
-/** Who, where, and each service with the first free time of its next few days. */
+/** Who, where, and each service with its next times. */
 export async function homePage(site: Site, alert?: string): Promise<VNode> {
-  const { db, practitioner, clock, now } = site;
+  const { practitioner, clock } = site;
   const { displayName, practiceType, about, phone, contactEmail } = practitioner;
   const services = await listOnlineServices(site);
-  const nextFrom = (start: number): number =>
-    spanOfDays(dateAt(start, clock.timeZone), 1, clock.timeZone).end;
-  const timesOf = await nextOffers(db, practitioner, services, { count: NEXT_TIMES, nextFrom }, now);
-  const allTimes = services.flatMap(timesOf);
+  const offers = await withNextTimes(site, services);
+  const allTimes = offers.flatMap(({ times }) => times.map(({ start }) => start));
   const places = [...new Set(services.flatMap(({ place }) => place ?? []))];
   const headings = services.map(({ category }) => foldText(category ?? ''));
   const card = {
@@ -144,10 +176,10 @@ export async function homePage(site: Site, alert?: string): Promise<VNode> {
       ) : (
         <Contact practice={practitioner} reason="Nothing can be booked online just now." />
       )}
-      {services.map((service, index) => (
+      {offers.map(({ service, ...next }, index) => (
         <Fragment key={service.id}>
           {headings[index] !== headings[index - 1] && <h2>{service.category ?? 'Choose a service'}</h2>}
-          <ServiceCard {...card} service={service} times={timesOf(service)} />
+          <ServiceCard {...card} service={service} {...next} />
         </Fragment>
       ))}
     </Page>

@@ -9,6 +9,7 @@ import { addManagePages } from './managePages';
 import { addMovePages } from './movePages';
 import { Page } from './Page';
 import { sendPage } from './pageRequests';
+import { addSeveralBookingsPage } from './severalBookings';
 
 /** The pages on which clients book. They need no script and no account. */
 export async function mountPages(pages: FastifyInstance, context: Context): Promise<void> {
@@ -27,6 +28,7 @@ export async function mountPages(pages: FastifyInstance, context: Context): Prom
   });
   addBookingPages(pages, context);
   addManagePages(pages, context);
+  addSeveralBookingsPage(pages, context);
   addMovePages(pages, context);
   await pages.register(async (scope) => addEmailPages(scope, context));
   pages.get('/*', async () => {

@@ -4,34 +4,82 @@ import type { VNode } from 'preact';
 import { refusalFor } from '../../base/http/sendError';
 import { parseOrRefuse, Refusal } from '../../base/refusal';
 import type { Context } from '../../base/runtime/context';
+import { isClass } from '../../practice/services';
 import { moveByLink, slotsToMoveTo } from '../manageBooking';
 import type { Days } from '../offers';
+import { hasRoom, loadTimetable, type ListedClass } from '../timetable';
 import { BookingPage } from './BookingPage';
 import { freeDayNear, loadMonth } from './monthOfSlots';
 import { heldStartOf, openOwnBooking, type OwnBooking } from './ownBooking';
 import { Fact, HiddenFields, Page } from './Page';
 import { dateIn, manageTokenOf, sendPage, startIn, textFields, withQuery } from './pageRequests';
-import { Contact, wordHours } from './practiceParts';
+import { Contact, PlaceLines, wordHours } from './practiceParts';
 import { TimeChooser } from './TimeChooser';
+import { OtherDates, partOf, Timetable } from './Timetable';
 import { When } from './When';
-import { ZonePage } from './zoneChoice';
+import { ZoneNote, ZonePage } from './zoneChoice';
 
 const dayOf = (start: number | undefined, { clock }: OwnBooking): LocalDate | undefined =>
   start === undefined ? undefined : dateAt(start, clock.timeZone);
 
+const timetableOf = ({ db }: Context, { loaded, now }: OwnBooking): Promise<ListedClass[]> =>
+  loadTimetable({ db, practitioner: loaded.practitioner, now }, loaded.service, loaded.appointment);
+
+async function classChooser(context: Context, own: OwnBooking, wanted?: LocalDate): Promise<VNode> {
+  const { booking, clock } = own;
+  const path = `${own.path}/move`;
+  const current = Date.parse(booking.startsAt);
+  const timetable = await timetableOf(context, own);
+  if (!timetable.some((each) => hasRoom(each) && each.start !== current))
+    return <p className="muted">No other class has a place left just now.</p>;
+  const part = partOf(timetable, clock, wanted ?? dayOf(heldStartOf(booking), own));
+  return (
+    <form className="timetable" action={`${path}/confirm`}>
+      <div className="lines">
+        <h2>Choose another class</h2>
+        <ZoneNote path={path} date={wanted} clock={clock} times={part.listed.map(({ start }) => start)} />
+      </div>
+      <HiddenFields fields={{ timeZone: clock.chosenZone }} />
+      <Timetable listed={part.listed} clock={clock} current={current} />
+      <OtherDates {...part} path={path} clock={clock} />
+    </form>
+  );
+}
+
 /** Opens on the booked day, even if that has no other free time. */
+async function timeChooser(
+  context: Context,
+  own: OwnBooking,
+  wanted?: LocalDate,
+): Promise<VNode | undefined> {
+  const { loaded, booking, path, clock, now } = own;
+  const bookedDay = dateAt(heldStartOf(booking), clock.timeZone);
+  const listSlots = (days: Days): Promise<number[]> => slotsToMoveTo(context, loaded, days);
+  const search = { listSlots, practitioner: loaded.practitioner, timeZone: clock.timeZone, now };
+  const month = await loadMonth(search, wanted ?? bookedDay);
+  return (
+    month && (
+      <TimeChooser
+        {...month}
+        date={!wanted && month.month === startOfMonth(bookedDay) ? bookedDay : freeDayNear(month, wanted)}
+        clock={clock}
+        path={`${path}/move`}
+        next={{ path: `${path}/move/confirm` }}
+        current={Date.parse(booking.startsAt)}
+      />
+    )
+  );
+}
+
 async function movePage(
   context: Context,
   own: OwnBooking,
   wanted?: LocalDate,
   refusal?: Refusal,
 ): Promise<VNode> {
-  const { loaded, booking, path, back, clock, now } = own;
+  const { loaded, booking, back, clock } = own;
   const held = heldStartOf(booking);
-  const bookedDay = dateAt(held, clock.timeZone);
-  const listSlots = (days: Days): Promise<number[]> => slotsToMoveTo(context, loaded, days);
-  const search = { listSlots, practitioner: loaded.practitioner, timeZone: clock.timeZone, now };
-  const month = await loadMonth(search, wanted ?? bookedDay);
+  const chooser = isClass(loaded.service) ? classChooser : timeChooser;
   const isCapped = refusal?.code === 'rate_limited';
   return (
     <Page
@@ -47,16 +95,7 @@ async function movePage(
       alert={refusal?.message}
       wide
     >
-      {month && !isCapped && (
-        <TimeChooser
-          {...month}
-          date={!wanted && month.month === startOfMonth(bookedDay) ? bookedDay : freeDayNear(month, wanted)}
-          clock={clock}
-          path={`${path}/move`}
-          next={{ path: `${path}/move/confirm` }}
-          current={Date.parse(booking.startsAt)}
-        />
-      )}
+      {!isCapped && (await chooser(context, own, wanted))}
       <div className="pair">
         <Contact practice={booking} reason="If you cannot move it here, ask the practice." />
       </div>
@@ -64,8 +103,25 @@ async function movePage(
   );
 }
 
-function ConfirmMove({ start, ...own }: OwnBooking & { start: number }): VNode {
-  const { loaded, booking, path, clock, now } = own;
+type Target = Pick<ListedClass, 'start' | 'isRequest' | 'place'>;
+
+/** Gives a refusal for a time that is not on offer. Only a class has a place of its own. */
+async function targetAt(context: Context, own: OwnBooking, start: number): Promise<Target | Refusal> {
+  const { loaded, booking } = own;
+  if (isClass(loaded.service)) {
+    const listed = (await timetableOf(context, own)).find((each) => each.start === start);
+    if (listed && hasRoom(listed)) return listed;
+    const state = listed ? 'full' : 'no longer available';
+    return new Refusal('outside_availability', `This class is ${state}. Choose another.`);
+  }
+  const day = { date: dateAt(start, booking.timeZone), days: 1 };
+  return (await slotsToMoveTo(context, loaded, day)).includes(start)
+    ? { start, isRequest: !loaded.practitioner.autoConfirm, place: null }
+    : new Refusal('outside_availability', 'This time is no longer available. Choose another.');
+}
+
+function ConfirmMove({ start, isRequest, place, own }: Target & { own: OwnBooking }): VNode {
+  const { booking, path, clock, now } = own;
   const { displayName, timeZone, status, movedFrom, cancelCutoffHours } = booking;
   const held = heldStartOf(booking);
   const isConfirmed = status === 'confirmed' || !!movedFrom;
@@ -88,9 +144,14 @@ function ConfirmMove({ start, ...own }: OwnBooking & { start: number }): VNode {
           <Fact label={isWithdrawal ? 'When' : 'To'}>
             <When start={start} clock={clock} practiceZone={timeZone} />
           </Fact>
+          {place && !isWithdrawal && (
+            <Fact label="Where">
+              <PlaceLines place={{ ...place, directions: null }} />
+            </Fact>
+          )}
         </dl>
       </section>
-      {!isWithdrawal && !loaded.practitioner.autoConfirm && (
+      {!isWithdrawal && isRequest && (
         <p>
           {displayName} has to confirm the new time.{isConfirmed && ' Until then, your old time stands.'}
         </p>
@@ -129,16 +190,15 @@ export function addMovePages(pages: FastifyInstance, context: Context): void {
 
   pages.get('/manage/:manageToken/move/confirm', async (request, reply) => {
     const own = await openOwnBooking(context, request);
-    const { loaded, booking, path } = own;
+    const { booking, path } = own;
     const start = startIn(textFields(request.query));
     // After a move, Back leads here with the time that is now theirs.
     if (!booking.canMove || start === Date.parse(booking.startsAt)) return reply.redirect(path, 303);
     if (start === undefined) return reply.redirect(`${path}/move`, 303);
-    const day = { date: dateAt(start, booking.timeZone), days: 1 };
-    if ((await slotsToMoveTo(context, loaded, day)).includes(start))
-      return sendPage(reply, <ConfirmMove {...own} start={start} />);
-    const gone = new Refusal('outside_availability', 'This time is no longer available. Choose another.');
-    return sendPage(reply, await movePage(context, own, dayOf(start, own), gone), gone);
+    const target = await targetAt(context, own, start);
+    return target instanceof Refusal
+      ? sendPage(reply, await movePage(context, own, dayOf(start, own), target), target)
+      : sendPage(reply, <ConfirmMove {...target} own={own} />);
   });
 
   pages.post('/manage/:manageToken/move', async (request, reply) => {

@@ -21,9 +21,12 @@ export interface OwnBooking {
   sendsMail: boolean;
 }
 
-export async function openOwnBooking(context: Context, request: FastifyRequest): Promise<OwnBooking> {
+export async function openOwnBooking(
+  context: Context,
+  request: FastifyRequest,
+  manageToken = manageTokenOf(request),
+): Promise<OwnBooking> {
   const { db, settings } = context;
-  const manageToken = manageTokenOf(request);
   const loaded = await openBooking(db, manageToken);
   const { practitioner, appointment, holder } = loaded;
   const now = context.now();

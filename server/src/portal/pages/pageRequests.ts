@@ -13,6 +13,8 @@ const POLICY = `default-src 'none'; style-src ${hashOf(STYLES)}; img-src data:; 
 const POLICY_WITH_SCRIPT = `${POLICY}; script-src ${hashOf(ZONE_SCRIPT)}`;
 
 export type Fields = Partial<Record<string, string>>;
+/** A list stands for a field that is sent once for each of its values. */
+export type SentFields = Partial<Record<string, string | string[]>>;
 
 export function paramsOf<Schema extends z.ZodType>(
   schema: Schema,
@@ -40,11 +42,22 @@ export function startIn(fields: Fields): number | undefined {
   return data && Date.parse(data.startsAt);
 }
 
+/** Every `startsAt` of a form or query that is a time, once each and in order. */
+export function startsIn(sent: unknown): number[] {
+  const values = [(sent as SentFields | null | undefined)?.startsAt].flat();
+  const starts = values.flatMap((startsAt) => startIn({ startsAt }) ?? []);
+  return [...new Set(starts)].sort((a, b) => a - b);
+}
+
 /** Leaves out the fields that have no value. */
-export function withQuery(path: string, fields: Fields): string {
-  const pairs = Object.entries(fields).flatMap(([name, value]) =>
-    value ? `${name}=${encodeURIComponent(value)}` : [],
+export function pairsOf(fields: SentFields): { name: string; value: string }[] {
+  return Object.entries(fields).flatMap(([name, values]) =>
+    [values].flat().flatMap((value) => (value ? { name, value } : [])),
   );
+}
+
+export function withQuery(path: string, fields: SentFields): string {
+  const pairs = pairsOf(fields).map(({ name, value }) => `${name}=${encodeURIComponent(value)}`);
   return pairs.length > 0 ? `${path}?${pairs.join('&')}` : path;
 }
 

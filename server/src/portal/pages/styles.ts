@@ -58,6 +58,14 @@ small{font-size:.8rem;font-weight:400}
 .alert,p.notice{padding:12px 16px;border-radius:12px;font-weight:600}
 .notice{border:0;background:var(--notice)}
 input,textarea,select{width:100%;min-height:48px;padding:12px;border:1px solid var(--outline);border-radius:12px;background:var(--surface);color:inherit;font:inherit}
+.timetable{max-width:38rem}.classes{display:grid;gap:8px}
+.class{display:flex;flex-wrap:wrap;gap:4px 12px;align-items:center;min-height:56px;padding:8px 12px;border:1px solid var(--line);border-radius:12px;background:var(--surface);color:inherit;font:inherit;font-weight:600;line-height:1.3;text-align:start;cursor:pointer;scroll-margin:88px}
+.class>span{flex:1 1 6rem}.class small{display:block;font-size:.9rem}.class>.left{flex:0 1 auto;font-size:.9rem;color:var(--accent)}
+.class input{flex:none;width:24px;height:24px;min-height:0;accent-color:var(--accent);scroll-margin:104px}
+.class:has(:checked){border-color:var(--accent);background:var(--soft)}.class:has(:checked) small{color:inherit}
+.class:disabled,.class:has(:disabled){border:1px dashed var(--outline);background:none;color:var(--muted);cursor:auto}.class:disabled>.left,:disabled~.left{color:inherit!important}
+.onward{display:grid;position:sticky;bottom:0;margin:-8px 0;padding:8px 0;background:var(--ground)}
+.own{min-height:44px;font-size:.9rem}
 [aria-invalid]{border-color:var(--danger)}
 @media(max-width:30rem){.next{grid-auto-rows:auto;margin-bottom:-8px;grid-template-columns:repeat(auto-fill,minmax(min(4.8rem,100%),1fr))}.next>a{grid-column:1/-1;min-height:44px}}
 @media(min-width:30.01rem){.next{grid-template-columns:repeat(4,1fr)}dl>div{display:grid;grid-template-columns:8.5rem 1fr;align-items:baseline}}

@@ -1,0 +1,139 @@
+import { dateAt, isoOf, wordMoment, wordPrice, wordZone } from '@wellness/core';
+import type { VNode } from 'preact';
+import type { Refusal } from '../../base/refusal';
+import type { OnlineService } from '../onlineServices';
+import { hasRoom, loadTimetable, type ListedClass } from '../timetable';
+import { DetailsLayout, isLostTime } from './DetailsLayout';
+import { homePage } from './homePage';
+import { Fact, HiddenFields } from './Page';
+import { withQuery, type Fields } from './pageRequests';
+import { PlaceLines } from './practiceParts';
+import type { Site } from './site';
+import { partOf, Timetable, wordNoRoom } from './Timetable';
+import { faultOfTicks } from './timetablePage';
+import { When } from './When';
+
+/** A refusal names days of the practice, which the visitor may call otherwise, and which may have two classes. */
+function wordLoss(site: Site, asked: number[], timetable: ListedClass[], refusal: Refusal): string {
+  const lost = asked.flatMap((start) => {
+    const listed = timetable.find((each) => each.start === start);
+    const isNamed = refusal.details.dates?.includes(dateAt(start, site.practitioner.timeZone));
+    if (!isNamed || (listed && hasRoom(listed))) return [];
+    return `${wordMoment(start, site.clock, 'shortDay')} is ${listed ? 'full' : 'no longer available'}.`;
+  });
+  return `Nothing is booked. ${lost.join(' ') || 'The timetable has just changed.'}`;
+}
+
+function Dates({ site, starts, chosen }: { site: Site; starts: number[]; chosen: ListedClass[] }): VNode {
+  const { clock, practitioner } = site;
+  const [first = 0] = starts;
+  if (starts.length === 1) return <When start={first} clock={clock} practiceZone={practitioner.timeZone} />;
+  return (
+    <>
+      {starts.map((start) => {
+        const listed = chosen.find((each) => each.start === start);
+        return (
+          <p key={start} className="strong">
+            {wordMoment(start, clock, 'shortDay')}
+            {listed?.isElsewhere && <small> · {listed.place?.name}</small>}
+          </p>
+        );
+      })}
+      <p className="hint">{wordZone(clock.timeZone)}</p>
+    </>
+  );
+}
+
+function wordApproval({ practitioner, clock }: Site, classes: ListedClass[]): string | undefined {
+  const requests = classes.filter(({ isRequest }) => isRequest);
+  if (requests.length === 0) return undefined;
+  const start = `${practitioner.displayName} has to confirm your place`;
+  if (requests.length === classes.length) return `${start}.`;
+  const dates = requests.map((each) => wordMoment(each.start, clock, 'shortDay'));
+  return `${start} on ${dates.join('; ')}. Other dates are booked at once.`;
+}
+
+/**
+ * As for a visit, room is not checked until the form is sent. If a class has none by then, the form shows the
+ * timetable with the other dates still ticked.
+ */
+export async function classDetailsPage(
+  site: Site,
+  service: OnlineService,
+  typed: Fields,
+  asked: number[],
+  refusal?: Refusal,
+): Promise<VNode> {
+  const { practitioner, clock } = site;
+  const timetable = await loadTimetable(site, service);
+  const fault =
+    refusal && isLostTime(refusal) ? wordLoss(site, asked, timetable, refusal) : faultOfTicks(asked);
+  if (fault && !timetable.some(hasRoom)) return homePage(site, `${fault} ${wordNoRoom(timetable)}`);
+
+  const date = asked[0] === undefined ? undefined : dateAt(asked[0], clock.timeZone);
+  const starts = fault ? [] : asked;
+  const near =
+    timetable.find((each) => hasRoom(each) && each.start >= (asked[0] ?? 0)) ?? timetable.find(hasRoom);
+  const { listed } = partOf(timetable, clock, near && dateAt(near.start, clock.timeZone), asked);
+  // What the form can book: the dates chosen, or any that it lets the visitor tick.
+  const classes = fault ? listed.filter(hasRoom) : timetable.filter(({ start }) => asked.includes(start));
+  const places = classes.map(({ place }) => place);
+  const distinct = [...new Map(places.map((place) => [JSON.stringify(place), place])).values()];
+  const shownPlaces = distinct.filter((place) => place !== null);
+  const approval = wordApproval(site, classes);
+  const isRequest = classes.length > 0 && classes.every((each) => each.isRequest);
+  const several = starts.length > 1;
+  return (
+    <DetailsLayout
+      {...{ site, service, typed, refusal, starts }}
+      alert={fault ?? refusal?.message}
+      back={{
+        href: withQuery(`${site.path}/${service.id}`, {
+          date,
+          timeZone: clock.chosenZone,
+          startsAt: asked.map(isoOf),
+        }),
+        label: 'Timetable',
+      }}
+      facts={
+        <>
+          {starts.length > 0 && (
+            <Fact label="When">
+              <Dates site={site} starts={starts} chosen={classes} />
+            </Fact>
+          )}
+          {shownPlaces.length > 0 && (
+            <Fact label="Where">
+              {shownPlaces.map((place, index) => (
+                <PlaceLines key={index} place={{ ...place, directions: null }} />
+              ))}
+            </Fact>
+          )}
+          {several && service.priceMinor > 0 && (
+            <Fact label="In all">
+              <p>{wordPrice(service.priceMinor * starts.length, practitioner.currency, clock.locale)}</p>
+            </Fact>
+          )}
+        </>
+      }
+      submitLabel={
+        several
+          ? `${isRequest ? 'Request' : 'Book'} ${starts.length} dates`
+          : isRequest
+            ? 'Request booking'
+            : 'Book'
+      }
+      terms={approval && <p>{approval}</p>}
+    >
+      <HiddenFields fields={{ startsAt: starts.map(isoOf) }} />
+      {fault && (
+        <>
+          <p className="hint">
+            Check your dates, and send the form again. Times are in {wordZone(clock.timeZone)}.
+          </p>
+          <Timetable listed={listed} clock={clock} ticked={asked} />
+        </>
+      )}
+    </DetailsLayout>
+  );
+}
