@@ -1,15 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { intersects, intervalOf, timeOffInput, type TimeOff } from '@wellness/core';
+import { intersects, intervalOf, localDate, timeOffInput, type TimeOff } from '@wellness/core';
 import { useRef, type ReactNode } from 'react';
 import { selectOpenAppointments } from '../../redux/appointments/selectors';
+import { inOrderOfStart, selectClassEntries } from '../../redux/classes/selectors';
 import { useApi, useAppSelector } from '../../redux/hooks';
 import { selectCancellable } from '../../redux/sickDay/selectors';
 import type { ScreenProps } from '../../types/navigation';
-import { formatCount } from '../../utils/format/amounts';
-import { daysOfTimeOff, describeTimeOff, spanOfTimeOff } from '../../utils/schedule/timeOffDays';
+import { countEntries, isClassEntry } from '../../utils/schedule/classEntries';
+import {
+  daysOfTimeOff,
+  describeTimeOff,
+  newTimeOffDays,
+  spanOfTimeOff,
+} from '../../utils/schedule/timeOffDays';
 import { asItStands } from '../../utils/schedule/waitingMoves';
-import { AppointmentRow } from '../appointments/AppointmentRow';
 import { usePracticeClock } from '../calendar/usePracticeClock';
+import { EntryRow } from '../classes/EntryRow';
 import { FormScreen } from '../forms/FormScreen';
 import { OnlineButton } from '../forms/OnlineButton';
 import { RemoveButton } from '../forms/RemoveButton';
@@ -24,7 +30,15 @@ import { PickerField } from '../ui/PickerField';
 import { TextField } from '../ui/TextField';
 import { Toggle } from '../ui/Toggle';
 
-function TimeOffEditor({ timeOff }: { timeOff?: TimeOff }): ReactNode {
+function TimeOffEditor({
+  timeOff,
+  date,
+  time,
+}: {
+  timeOff?: TimeOff;
+  date?: string;
+  time?: string;
+}): ReactNode {
   const api = useApi();
   const navigation = useNavigation<ScreenProps<'EditTimeOff'>['navigation']>();
   const { leave } = useLeaveGuard();
@@ -38,7 +52,7 @@ function TimeOffEditor({ timeOff }: { timeOff?: TimeOff }): ReactNode {
     valuesOf: (stored) => ({
       ...(stored
         ? daysOfTimeOff(stored, timeZone)
-        : { firstDay: today, lastDay: today, wholeDays: true, from: '09:00', until: '13:00' }),
+        : newTimeOffDays(localDate.safeParse(date).data ?? today, time, timeZone)),
       reason: stored?.reason ?? '',
     }),
     schema: timeOffInput,
@@ -54,12 +68,15 @@ function TimeOffEditor({ timeOff }: { timeOff?: TimeOff }): ReactNode {
   };
   const { values, set, errorOf } = form;
   const span = intervalOf(spanOfTimeOff(values, timeZone));
-  const covered = useAppSelector(selectOpenAppointments)
-    .map(asItStands)
-    .filter((visit) => intersects(intervalOf(visit), span));
+  const visits = useAppSelector(selectOpenAppointments)
+    .filter(({ classId }) => !classId)
+    .map(asItStands);
+  const classes = useAppSelector(selectClassEntries).filter(({ status }) => status === 'confirmed');
+  const covered = inOrderOfStart(
+    [...visits, ...classes].filter((entry) => intersects(intervalOf(entry), span)),
+  );
   const canCancel = useAppSelector((state) => selectCancellable(state, span, now).length > 0);
-  const warning =
-    covered.length > 0 && `${formatCount(covered.length, 'appointment')} in this time will stay booked.`;
+  const warning = covered.length > 0 && `${countEntries(covered)} in this time will stay booked.`;
 
   return (
     <FormScreen
@@ -70,7 +87,7 @@ function TimeOffEditor({ timeOff }: { timeOff?: TimeOff }): ReactNode {
         <Notice tone="warning" message={warning}>
           {canCancel && (
             <OnlineButton
-              label="Save, and cancel appointments"
+              label={covered.some(isClassEntry) ? 'Save, and cancel them' : 'Save, and cancel appointments'}
               variant="plain"
               disabled={form.submitting}
               onPress={() => save(true)}
@@ -131,9 +148,7 @@ function TimeOffEditor({ timeOff }: { timeOff?: TimeOff }): ReactNode {
         <Section title="Booked in this time">
           <GrowingList
             items={covered}
-            renderItem={(appointment) => (
-              <AppointmentRow key={appointment.id} appointment={appointment} withDate />
-            )}
+            renderItem={(entry) => <EntryRow key={entry.id} entry={entry} withDate />}
           />
         </Section>
       )}
@@ -148,8 +163,8 @@ function TimeOffEditor({ timeOff }: { timeOff?: TimeOff }): ReactNode {
   );
 }
 
-export function NewTimeOffScreen(): ReactNode {
-  return <TimeOffEditor />;
+export function NewTimeOffScreen({ route }: ScreenProps<'NewTimeOff'>): ReactNode {
+  return <TimeOffEditor date={route.params?.date} time={route.params?.time} />;
 }
 
 export function EditTimeOffScreen({ route }: ScreenProps<'EditTimeOff'>): ReactNode {

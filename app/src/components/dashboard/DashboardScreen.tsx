@@ -3,20 +3,18 @@ import { daysFrom, isoOf, startOfWeek } from '@wellness/core';
 import sumBy from 'lodash/sumBy';
 import type { ReactNode } from 'react';
 import { selectRecentActivity } from '../../redux/activity/selectors';
-import {
-  selectAppointmentsByDay,
-  selectNextAppointment,
-  countedVisits,
-} from '../../redux/appointments/selectors';
+import { countedVisits } from '../../redux/appointments/selectors';
+import { selectEntriesByDay, selectNextEntry } from '../../redux/classes/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { selectWeekStart } from '../../redux/practice/selectors';
 import { selectActiveServices } from '../../redux/services/selectors';
-import { formatCount, formatHours } from '../../utils/format/amounts';
+import { formatHours } from '../../utils/format/amounts';
 import { formatLongDay } from '../../utils/format/dates';
+import { countEntries } from '../../utils/schedule/classEntries';
 import { ActivityRow } from '../alerts/ActivityRow';
 import { PermissionNotice } from '../alerts/PermissionNotice';
-import { AppointmentRow } from '../appointments/AppointmentRow';
 import { usePracticeClock } from '../calendar/usePracticeClock';
+import { EntryRow } from '../classes/EntryRow';
 import { AddButton } from '../frame/AddButton';
 import { TabScreen } from '../frame/screens';
 import { UnfinishedNotes } from '../notes/UnfinishedNotes';
@@ -31,7 +29,7 @@ import { TomorrowsTexts } from './TomorrowsTexts';
 
 function TodaysAppointments(): ReactNode {
   const { today } = usePracticeClock();
-  const byDay = useAppSelector(selectAppointmentsByDay);
+  const byDay = useAppSelector(selectEntriesByDay);
   const todays = countedVisits(byDay.get(today));
   const weekStart = useAppSelector(selectWeekStart);
   const week = daysFrom(startOfWeek(today, weekStart), 7).flatMap((day) => countedVisits(byDay.get(day)));
@@ -43,11 +41,11 @@ function TodaysAppointments(): ReactNode {
       </Card>
     );
   return (
-    <Section title={`${formatCount(todays.length, 'appointment')} today`}>
+    <Section title={`${countEntries(todays)} today`}>
       <Text color="muted">{weekHours}</Text>
       <RowGroup>
-        {todays.map((appointment) => (
-          <AppointmentRow key={appointment.id} appointment={appointment} />
+        {todays.map((entry) => (
+          <EntryRow key={entry.id} entry={entry} />
         ))}
       </RowGroup>
     </Section>
@@ -57,7 +55,7 @@ function TodaysAppointments(): ReactNode {
 export function DashboardScreen(): ReactNode {
   const navigation = useNavigation();
   const { now, today } = usePracticeClock();
-  const next = useAppSelector((state) => selectNextAppointment(state, isoOf(now)));
+  const next = useAppSelector((state) => selectNextEntry(state, isoOf(now)));
   const hasServices = useAppSelector((state) => selectActiveServices(state).length > 0);
   const activity = useAppSelector(selectRecentActivity);
   return (
@@ -67,7 +65,7 @@ export function DashboardScreen(): ReactNode {
       actions={<AddButton label="New appointment" onPress={() => navigation.navigate('NewAppointment')} />}
     >
       <PermissionNotice />
-      {next && <NextAppointmentCard appointment={next} />}
+      {next && <NextAppointmentCard entry={next} />}
       <UnfinishedNotes />
       <NeedsYou />
       <TodaysAppointments />

@@ -20,6 +20,7 @@ import { DateHoursScreen } from '../availability/DateHoursScreen';
 import { EditTimeOffScreen, NewTimeOffScreen } from '../availability/TimeOffEditor';
 import { TimeOffScreen } from '../availability/TimeOffScreen';
 import { WeeklyHoursScreen } from '../availability/WeeklyHoursScreen';
+import { ClassScreen } from '../classes/ClassScreen';
 import { ClientScreen } from '../clientRecord/ClientScreen';
 import { EditClientScreen, NewClientScreen } from '../clients/ClientEditor';
 import { FaultBoundary } from '../frame/FaultBoundary';
@@ -68,6 +69,7 @@ const SCREENS = {
       <Stack.Screen name="TimeOff" component={TimeOffScreen} />
       <Stack.Screen name="NewTimeOff" component={NewTimeOffScreen} />
       <Stack.Screen name="EditTimeOff" component={EditTimeOffScreen} />
+      <Stack.Screen name="Class" component={ClassScreen} />
       <Stack.Screen name="CancelDay" component={CancelDayScreen} />
       <Stack.Screen name="CancelInTimeOff" component={CancelInTimeOffScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />

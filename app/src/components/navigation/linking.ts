@@ -35,6 +35,7 @@ export const linking: LinkingOptions<StackParams> = {
       TimeOff: 'settings/time-off',
       NewTimeOff: 'settings/time-off/new',
       EditTimeOff: 'settings/time-off/:id',
+      Class: 'classes/:id',
       CancelDay: 'schedule/:date/cancel',
       CancelInTimeOff: 'settings/time-off/:id/cancel',
       Notifications: 'settings/notifications',

@@ -1,16 +1,16 @@
 import type { LocalDate } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { selectAppointmentsByDay } from '../../redux/appointments/selectors';
+import { selectEntriesByDay } from '../../redux/classes/selectors';
 import { useAppSelector } from '../../redux/hooks';
-import { AppointmentRow } from '../appointments/AppointmentRow';
+import { EntryRow } from '../classes/EntryRow';
 import { Section } from '../ui/Card';
 import { GrowingList } from '../ui/GrowingList';
 import { space } from '../ui/theme';
 
 /** Listed beneath the timeline, where they cover neither their freed time nor the visit that took it. */
 export function CancelledVisits({ dates }: { dates: LocalDate[] }): ReactNode {
-  const byDay = useAppSelector(selectAppointmentsByDay);
+  const byDay = useAppSelector(selectEntriesByDay);
   const cancelled = dates
     .flatMap((date) => byDay.get(date) ?? [])
     .filter(({ status }) => status === 'cancelled');
@@ -21,9 +21,7 @@ export function CancelledVisits({ dates }: { dates: LocalDate[] }): ReactNode {
         <GrowingList
           items={cancelled}
           first={2}
-          renderItem={(visit) => (
-            <AppointmentRow key={visit.id} appointment={visit} withDate={dates.length > 1} />
-          )}
+          renderItem={(entry) => <EntryRow key={entry.id} entry={entry} withDate={dates.length > 1} />}
         />
       </Section>
     </View>

@@ -11,19 +11,20 @@ import chunk from 'lodash/chunk';
 import countBy from 'lodash/countBy';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { selectAppointmentsByDay, countedVisits } from '../../redux/appointments/selectors';
+import { countedVisits } from '../../redux/appointments/selectors';
+import { selectEntriesByDay } from '../../redux/classes/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { selectTimeOffOn, selectWeekStart } from '../../redux/practice/selectors';
 import { formatLongDay } from '../../utils/format/dates';
 import { nameTimeOff } from '../../utils/schedule/timeOffDays';
-import { AppointmentRow } from '../appointments/AppointmentRow';
 import { STATUS_LOOK } from '../appointments/statusLook';
 import { DayButton, DayMark } from '../calendar/DayButton';
 import { TimeOffNotices } from '../calendar/TimeOffNotices';
-import { CancelDayButton } from '../sickDay/CancelDayButton';
+import { EntryRow } from '../classes/EntryRow';
 import { RowGroup, Section } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { space, tones, useColors } from '../ui/theme';
+import { DayActions } from './DayActions';
 import { describeDay } from './describeDay';
 
 /** The whole weeks that a date's month touches. */
@@ -43,7 +44,7 @@ export function MonthView({
   onChange: (date: LocalDate) => void;
 }): ReactNode {
   const colors = useColors();
-  const byDay = useAppSelector(selectAppointmentsByDay);
+  const byDay = useAppSelector(selectEntriesByDay);
   const weekStart = useAppSelector(selectWeekStart);
   const timeOffOn = useAppSelector(selectTimeOffOn);
   const chosenDay = byDay.get(date);
@@ -83,14 +84,14 @@ export function MonthView({
         <TimeOffNotices date={date} />
         {chosenDay ? (
           <RowGroup>
-            {chosenDay.map((appointment, index) => (
-              <AppointmentRow key={index} appointment={appointment} />
+            {chosenDay.map((entry, index) => (
+              <EntryRow key={index} entry={entry} />
             ))}
           </RowGroup>
         ) : (
           <Text color="muted">Nothing is booked. Add an appointment with the + button.</Text>
         )}
-        <CancelDayButton date={date} />
+        <DayActions date={date} />
       </Section>
     </ScrollView>
   );

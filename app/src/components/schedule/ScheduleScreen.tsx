@@ -1,7 +1,7 @@
 import { addDays, addMonths, daysFrom, localDate, startOfWeek, type LocalDate } from '@wellness/core';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { selectAppointmentsByDay } from '../../redux/appointments/selectors';
+import { selectEntriesByDay } from '../../redux/classes/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { selectWeekStart } from '../../redux/practice/selectors';
 import type { TabProps } from '../../types/navigation';
@@ -43,7 +43,7 @@ const VIEW_OPTIONS = Object.entries(VIEWS).map(([value, { label }]) => ({ value:
 
 export function ScheduleScreen({ navigation, route }: TabProps<'Schedule'>): ReactNode {
   const { today } = usePracticeClock();
-  const byDay = useAppSelector(selectAppointmentsByDay);
+  const byDay = useAppSelector(selectEntriesByDay);
   const weekStart = useAppSelector(selectWeekStart);
   const [view, setView] = useState(
     VIEW_OPTIONS.find(({ value }) => value === route.params?.view)?.value ?? 'day',

@@ -4,18 +4,19 @@ import range from 'lodash/range';
 import type { ReactNode } from 'react';
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { selectAppointmentsByDay } from '../../redux/appointments/selectors';
+import { selectEntriesByDay } from '../../redux/classes/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { selectTimeOffOn, selectWorkingHours } from '../../redux/practice/selectors';
 import { formatHourMark } from '../../utils/format/dates';
+import { isClassEntry, type DayEntry } from '../../utils/schedule/classEntries';
 import { layOutDay, visibleMinutes } from '../../utils/schedule/dayLayout';
 import { nameTimeOff } from '../../utils/schedule/timeOffDays';
 import { usePracticeClock } from '../calendar/usePracticeClock';
-import { CancelDayButton } from '../sickDay/CancelDayButton';
 import { Text } from '../ui/Text';
 import { space, themedStyles } from '../ui/theme';
-import { AppointmentBlock } from './AppointmentBlock';
 import { CancelledVisits } from './CancelledVisits';
+import { DayActions } from './DayActions';
+import { EntryBlock } from './EntryBlock';
 import { FreeTime } from './FreeTime';
 import { TimeOffBand } from './TimeOffBand';
 import { GUTTER_WIDTH, placeOnTimeline } from './timelineScale';
@@ -25,9 +26,10 @@ export function Timeline({ dates }: { dates: LocalDate[] }): ReactNode {
   const styles = useStyles();
   const { now, today, timeZone } = usePracticeClock();
   const navigation = useNavigation();
-  const openAppointment = (id: string): void => navigation.navigate('Appointment', { id });
+  const openEntry = (entry: DayEntry): void =>
+    navigation.navigate(isClassEntry(entry) ? 'Class' : 'Appointment', { id: entry.id });
   const hours = useAppSelector(selectWorkingHours);
-  const byDay = useAppSelector(selectAppointmentsByDay);
+  const byDay = useAppSelector(selectEntriesByDay);
   const timeOffOn = useAppSelector(selectTimeOffOn);
   const days = dates.map((date) =>
     layOutDay(
@@ -108,20 +110,20 @@ export function Timeline({ dates }: { dates: LocalDate[] }): ReactNode {
                   <FreeTime key={index} date={date} free={minutes} origin={visible.start} />
                 ))}
                 {blocks.map((block, index) => (
-                  <AppointmentBlock
+                  <EntryBlock
                     key={index}
                     block={block}
                     origin={visible.start}
                     timeZone={timeZone}
                     narrow={days.length > 1}
-                    onPress={openAppointment}
+                    onPress={openEntry}
                   />
                 ))}
               </View>
             ))}
           </View>
         </View>
-        {!!onlyDate && <CancelDayButton date={onlyDate} />}
+        {!!onlyDate && <DayActions date={onlyDate} />}
         <CancelledVisits dates={dates} />
       </ScrollView>
     </>

@@ -1,8 +1,6 @@
-import type { Appointment } from '@wellness/core';
 import { countedVisits } from '../../redux/appointments/selectors';
-import { formatCount } from '../../utils/format/amounts';
+import { countEntries, type DayEntry } from '../../utils/schedule/classEntries';
 
-export function describeDay(appointments: readonly Appointment[] | undefined): string | undefined {
-  const { length } = countedVisits(appointments);
-  return length > 0 ? formatCount(length, 'appointment') : undefined;
+export function describeDay(entries: readonly DayEntry[] | undefined): string | undefined {
+  return countEntries(countedVisits(entries)) || undefined;
 }

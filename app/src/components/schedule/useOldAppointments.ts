@@ -19,5 +19,8 @@ export function useOldAppointments(date: LocalDate, firstInView: LocalDate): His
     from: isoOf(Math.max(0, startOf(addDays(month, -7)))),
     to: isoOf(startOf(addDays(addMonths(month, 1), 7))),
   };
-  return useHistory('listAppointments', startOf(firstInView) < syncWindowStart(now) && span);
+  const missing = startOf(firstInView) < syncWindowStart(now) && span;
+  const appointments = useHistory('listAppointments', missing);
+  const classes = useHistory('listClasses', missing);
+  return appointments === 'complete' ? classes : appointments;
 }

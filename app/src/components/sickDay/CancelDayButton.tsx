@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { isoOf, isOpen, type LocalDate } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { countedVisits, selectAppointmentsByDay } from '../../redux/appointments/selectors';
+import { countedVisits } from '../../redux/appointments/selectors';
+import { selectEntriesByDay } from '../../redux/classes/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { OnlineButton } from '../forms/OnlineButton';
 import { space } from '../ui/theme';
@@ -12,7 +13,7 @@ import { useNow } from '../ui/useNow';
 export function CancelDayButton({ date }: { date: LocalDate }): ReactNode {
   const navigation = useNavigation();
   const nowIso = isoOf(useNow());
-  const visits = countedVisits(useAppSelector(selectAppointmentsByDay).get(date));
+  const visits = countedVisits(useAppSelector(selectEntriesByDay).get(date));
   if (!visits.some(({ status, endsAt }) => isOpen(status) && endsAt > nowIso)) return null;
   return (
     <View style={styles.place}>

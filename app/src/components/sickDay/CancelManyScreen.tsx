@@ -2,17 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { intervalOf, localDate, spanOfDays, type Appointment, type Interval } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
+import { inOrderOfStart } from '../../redux/classes/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { selectWhyNoMail } from '../../redux/messages/reach';
 import { selectMovingInto } from '../../redux/sickDay/selectors';
 import type { ScreenProps } from '../../types/navigation';
-import { formatCount } from '../../utils/format/amounts';
 import { formatLongDay, formatMoment } from '../../utils/format/dates';
+import { countEntries, isClassEntry, visitsIn } from '../../utils/schedule/classEntries';
 import { describeTimeOff } from '../../utils/schedule/timeOffDays';
 import { asCancelled } from '../../utils/schedule/waitingMoves';
 import { AppointmentRow } from '../appointments/AppointmentRow';
 import { useAppointmentNames } from '../appointments/useAppointmentNames';
 import { usePracticeClock } from '../calendar/usePracticeClock';
+import { CancelledClients } from '../classes/CancelledClients';
+import { EntryRow } from '../classes/EntryRow';
 import { FormScreen } from '../forms/FormScreen';
 import { MissingScreen, StackScreen } from '../frame/screens';
 import { WHY_NO_MAIL } from '../messages/mailWords';
@@ -26,7 +29,6 @@ import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 import { useNow } from '../ui/useNow';
-import { CancelledClients } from './CancelledClients';
 import { useCancelMany } from './useCancelMany';
 
 const TITLE = 'Cancel appointments';
@@ -72,10 +74,10 @@ function CancelMany({ span, when, blocksIt = false }: Props): ReactNode {
   const now = useNow();
   const { form, booked, cancelled } = useCancelMany(span, blocksIt);
   const { message, notifyClient } = form.values;
-  const done = cancelled.length > 0 && `${formatCount(cancelled.length, 'appointment')} cancelled.`;
+  const done = cancelled.entries.length > 0 && `${countEntries(cancelled.entries)} cancelled.`;
   const others = (
     <>
-      <CancelledClients visits={cancelled} message={message.trim()} />
+      <CancelledClients visits={cancelled.visits} message={message.trim()} />
       <MovingInto span={span} />
     </>
   );
@@ -97,14 +99,9 @@ function CancelMany({ span, when, blocksIt = false }: Props): ReactNode {
       </StackScreen>
     );
   }
-  const visits = booked.map(asCancelled);
+  const visits = inOrderOfStart(visitsIn(booked).map(asCancelled));
   return (
-    <FormScreen
-      title={TITLE}
-      form={form}
-      destructive
-      submitLabel={`Yes, cancel ${formatCount(booked.length, 'appointment')}`}
-    >
+    <FormScreen title={TITLE} form={form} destructive submitLabel={`Yes, cancel ${countEntries(booked)}`}>
       <Notice
         urgent
         tone="warning"
@@ -120,6 +117,10 @@ function CancelMany({ span, when, blocksIt = false }: Props): ReactNode {
           This cannot be undone.{blocksIt && ` ${day} becomes time off, so that nobody books it again.`}
         </Text>
       </Column>
+      <GrowingList
+        items={booked.filter(isClassEntry)}
+        renderItem={(entry) => <EntryRow key={entry.id} entry={entry} withDate />}
+      />
       <TextField
         label="Message"
         multiline

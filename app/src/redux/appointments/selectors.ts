@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { dateAt, isOpen, SLOT_BLOCKING_STATUSES, type LocalDate } from '@wellness/core';
+import { isClassEntry, type DayEntry } from '../../utils/schedule/classEntries';
 import { asItStands, type ScheduleEntry } from '../../utils/schedule/waitingMoves';
 import { sortedBy } from '../../utils/sortedBy';
 import { selectTimeZone } from '../practice/selectors';
@@ -52,16 +53,13 @@ export const selectAppointmentsOfClient = createSelector(
   (appointments, clientId) => appointments.filter((appointment) => appointment.clientId === clientId),
 );
 
-/** The visit under way, or else the next one. */
-export function selectNextAppointment(state: RootState, nowIso: string): ScheduleEntry | undefined {
-  return selectConfirmedVisits(state).find(({ endsAt }) => endsAt > nowIso);
-}
-
 export function selectClientName(state: RootState, clientId: string | null): string {
   return state.records.clients[clientId ?? '']?.fullName ?? 'Deleted client';
 }
 
 /** A cancelled visit does not count, and a waiting move counts once, at its old time. */
-export function countedVisits(entries: readonly ScheduleEntry[] = []): ScheduleEntry[] {
-  return entries.filter(({ status, movedFrom }) => status !== 'cancelled' && !movedFrom);
+export function countedVisits<Entry extends DayEntry>(entries: readonly Entry[] = []): Entry[] {
+  return entries.filter(
+    (entry: DayEntry) => entry.status !== 'cancelled' && (isClassEntry(entry) || !entry.movedFrom),
+  );
 }

@@ -13,14 +13,14 @@ import {
   type TimeOff,
   type WorkingHours,
 } from '@wellness/core';
-import type { ScheduleEntry } from './waitingMoves';
+import type { DayEntry } from './classEntries';
 
 /** A shorter visit is drawn this long, so that its name can be read and tapped. */
 const SHORTEST_BLOCK_MIN = 20;
 
 /** Intervals here are minutes on the wall clock since the day's midnight. A block's is what it covers as drawn. */
 export interface Block extends Interval {
-  appointment: ScheduleEntry;
+  entry: DayEntry;
   /** Blocks that would cover each other, such as two short visits in a row, sit side by side. */
   lane: number;
   lanes: number;
@@ -48,11 +48,11 @@ function assignLanes(blocks: Block[]): void {
   }
 }
 
-/** `appointments` may include the previous day's. Cancelled ones take no room, since their time is free again. */
+/** `entries` may include the previous day's. Cancelled ones take no room, since their time is free again. */
 export function layOutDay(
   date: LocalDate,
   hours: WorkingHours,
-  appointments: readonly ScheduleEntry[],
+  entries: readonly DayEntry[],
   timeOff: readonly TimeOff[],
 ): DayLayout {
   const day = spanOfDays(date, 1, hours.timeZone);
@@ -63,16 +63,16 @@ export function layOutDay(
   const open = workingRanges(hours, dayNumberOf(date), 1).flatMap((range) =>
     subtractIntervals(range, hours.timeOff),
   );
-  const visits = appointments.filter(({ status }) => status !== 'cancelled');
+  const visits = entries.filter(({ status }) => status !== 'cancelled');
   const held = visits.map((visit) => heldInterval(Date.parse(visit.startsAt), visit));
 
   const blocks = visits
     .filter(({ endsAt }) => Date.parse(endsAt) > day.start)
-    .map((appointment) => {
-      const { start, end } = inMinutes(intervalOf(appointment));
+    .map((entry) => {
+      const { start, end } = inMinutes(intervalOf(entry));
       // When clocks go back, a visit can end at the reading that it started at, or start before an earlier one.
-      const length = end > start ? end - start : appointment.durationMin;
-      return { appointment, start, end: start + Math.max(length, SHORTEST_BLOCK_MIN), lane: 0, lanes: 1 };
+      const length = end > start ? end - start : entry.durationMin;
+      return { entry, start, end: start + Math.max(length, SHORTEST_BLOCK_MIN), lane: 0, lanes: 1 };
     })
     .sort((a, b) => a.start - b.start);
   assignLanes(blocks);

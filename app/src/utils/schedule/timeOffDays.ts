@@ -5,6 +5,7 @@ import {
   intervalOf,
   isoOf,
   localDate,
+  MINUTE_MS,
   minutesAt,
   minutesOfTime,
   timeOfMinutes,
@@ -37,6 +38,16 @@ export function daysOfTimeOff(timeOff: Span, timeZone: string): TimeOffDays {
     from: wholeDays ? '09:00' : timeAt(start),
     until: wholeDays ? '13:00' : timeAt(end),
   };
+}
+
+const TIME_OF_DAY = /^([01]\d|2[0-3]):[0-5]\d$/;
+
+/** What new time off starts as: an hour from the time, or without one the whole day. */
+export function newTimeOffDays(date: LocalDate, time: string | undefined, timeZone: string): TimeOffDays {
+  if (!time || !TIME_OF_DAY.test(time))
+    return { firstDay: date, lastDay: date, wholeDays: true, from: '09:00', until: '13:00' };
+  const start = instantOf(date, minutesOfTime(time), timeZone);
+  return daysOfTimeOff({ startsAt: isoOf(start), endsAt: isoOf(start + 60 * MINUTE_MS) }, timeZone);
 }
 
 /** An end whose date or time is missing comes out blank. */

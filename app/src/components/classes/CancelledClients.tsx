@@ -1,9 +1,13 @@
-import type { Appointment, ClientMail } from '@wellness/core';
+import { dateAt, type Appointment, type ClientMail } from '@wellness/core';
+import groupBy from 'lodash/groupBy';
+import uniqBy from 'lodash/uniqBy';
 import type { ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 import { selectClientName } from '../../redux/appointments/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { isOnItsWay, selectMailsOf } from '../../redux/messages/selectors';
+import { selectTimeZone } from '../../redux/practice/selectors';
+import { formatShortDay, formatTime } from '../../utils/format/dates';
 import { ClientToText } from '../messages/ClientToText';
 import { nameOutcome } from '../messages/mailWords';
 import { Section } from '../ui/Card';
@@ -22,6 +26,22 @@ function MailedRow({ mail }: { mail: ClientMail }): ReactNode {
   );
 }
 
+/** One text for a client, however many of their visits are off. */
+function UntoldRow({
+  visits: [first, ...later],
+  message,
+}: {
+  visits: Appointment[];
+  message: string;
+}): ReactNode {
+  const timeZone = useAppSelector(selectTimeZone);
+  const times = later
+    .map(({ startsAt }) => Date.parse(startsAt))
+    .map((start) => `${formatShortDay(dateAt(start, timeZone))}, ${formatTime(start, timeZone)}`);
+  const also = times.length > 0 ? `Also cancelled: ${times.join('; ')}.` : '';
+  return first && <ClientToText visit={first} news="cancelled" message={`${message}\n${also}`.trim()} />;
+}
+
 /** Goes by what became of each mail, so a client whose mail fails joins those to text. */
 export function CancelledClients({ visits, message }: { visits: Appointment[]; message: string }): ReactNode {
   const mails = useAppSelector(
@@ -37,8 +57,16 @@ export function CancelledClients({ visits, message }: { visits: Appointment[]; m
       ),
     shallowEqual,
   );
-  const untold = visits.filter((_, index) => !mails[index]);
-  const sent = mails.filter((mail) => !!mail);
+  const untold = Object.entries(
+    groupBy(
+      visits.filter((_, index) => !mails[index]),
+      'clientId',
+    ),
+  );
+  const sent = uniqBy(
+    mails.filter((mail) => !!mail),
+    'clientId',
+  );
   return (
     <>
       {untold.length > 0 && (
@@ -49,8 +77,8 @@ export function CancelledClients({ visits, message }: { visits: Appointment[]; m
           <GrowingList
             items={untold}
             first={FIRST_SHOWN}
-            renderItem={(visit) => (
-              <ClientToText key={visit.id} visit={visit} news="cancelled" message={message} />
+            renderItem={([clientId, theirs]) => (
+              <UntoldRow key={clientId} visits={theirs} message={message} />
             )}
           />
         </Section>

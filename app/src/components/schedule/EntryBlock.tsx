@@ -2,9 +2,11 @@ import { isOpen } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatTimeRange } from '../../utils/format/dates';
+import { describeSeats, isClassEntry, type DayEntry } from '../../utils/schedule/classEntries';
 import type { Block } from '../../utils/schedule/dayLayout';
-import { RESERVED_LOOK, STATUS_LOOK } from '../appointments/statusLook';
-import { useAppointmentNames } from '../appointments/useAppointmentNames';
+import { RESERVED_LOOK, STATUS_LOOK, type Look } from '../appointments/statusLook';
+import { lookOfClass } from '../classes/classLook';
+import { useEntryTitle } from '../classes/useEntryTitle';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { radius, space, tones, useColors } from '../ui/theme';
@@ -20,27 +22,31 @@ interface Props {
   timeZone: string;
   /** In a week's column there is room only for a first name. */
   narrow: boolean;
-  onPress: (appointmentId: string) => void;
+  onPress: (entry: DayEntry) => void;
+}
+
+function describe(entry: DayEntry): { status: Look; about: string } {
+  if (isClassEntry(entry)) return { status: lookOfClass(entry), about: describeSeats(entry) };
+  if (entry.movingTo) return { status: RESERVED_LOOK, about: 'Reserved until you answer' };
+  return {
+    status: STATUS_LOOK[entry.status],
+    about: entry.movedFrom ? 'Asks to move here' : entry.serviceName,
+  };
 }
 
 /** A week draws about fifty of these, so it is one view, and its buffer is its shadow. */
-export function AppointmentBlock({ block, origin, timeZone, narrow, onPress }: Props): ReactNode {
-  const { appointment, lane, lanes } = block;
+export function EntryBlock({ block, origin, timeZone, narrow, onPress }: Props): ReactNode {
+  const { entry, lane, lanes } = block;
   const colors = useColors();
-  const { clientName, serviceName } = useAppointmentNames(appointment);
-  const reserved = !!appointment.movingTo;
-  const status = reserved ? RESERVED_LOOK : STATUS_LOOK[appointment.status];
+  const title = useEntryTitle(entry);
+  const { status, about } = describe(entry);
+  const reserved = status === RESERVED_LOOK;
   const { ink, wash } = tones[status.tone];
   const { top, height } = placeOnTimeline(block, origin);
-  const about = reserved
-    ? 'Reserved until you answer'
-    : appointment.movedFrom
-      ? 'Asks to move here'
-      : serviceName;
-  const detail = `${formatTimeRange(appointment, timeZone)} · ${about}`;
+  const detail = `${formatTimeRange(entry, timeZone)} · ${about}`;
   // A short visit's block already covers the start of its buffer.
-  const covered = Math.max(0, block.end - block.start - appointment.durationMin);
-  const buffer = isOpen(appointment.status) ? (appointment.bufferMin - covered) * POINTS_PER_MINUTE : 0;
+  const covered = Math.max(0, block.end - block.start - entry.durationMin);
+  const buffer = isOpen(entry.status) ? (entry.bufferMin - covered) * POINTS_PER_MINUTE : 0;
   const placed = {
     top,
     height: height - 1,
@@ -52,8 +58,8 @@ export function AppointmentBlock({ block, origin, timeZone, narrow, onPress }: P
   } as const;
   return (
     <Touchable
-      aria-label={narrow ? `${clientName}, ${detail}, ${status.label}` : undefined}
-      onPress={() => onPress(appointment.id)}
+      aria-label={narrow ? `${title}, ${detail}, ${status.label}` : undefined}
+      onPress={() => onPress(entry)}
       style={[styles.block, narrow ? styles.narrow : styles.wide, reserved && styles.reserved, placed]}
     >
       {narrow ? (
@@ -65,15 +71,27 @@ export function AppointmentBlock({ block, origin, timeZone, narrow, onPress }: P
             allowFontScaling={false}
             style={styles.firstName}
           >
-            {clientName.split(' ')[0]}
+            {title.split(' ')[0]}
           </Text>
+          {isClassEntry(entry) && (
+            <Text
+              variant="caption"
+              color={ink}
+              numberOfLines={1}
+              ellipsizeMode="clip"
+              allowFontScaling={false}
+              style={styles.firstName}
+            >
+              {entry.seats.length}/{entry.capacity}
+            </Text>
+          )}
           <Icon name={status.icon} color={ink} size={12} />
         </>
       ) : (
         <>
           <Icon name={status.icon} color={ink} size={13} label={status.label} />
           <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.name}>
-            {clientName}
+            {title}
           </Text>
           <Text
             variant="small"

@@ -1,0 +1,177 @@
+import { useNavigation } from '@react-navigation/native';
+import { dateAt, foldText, isoOf, MINUTE_MS, syncWindowStart, type Appointment } from '@wellness/core';
+import xor from 'lodash/xor';
+import { useState, type ReactNode } from 'react';
+import { selectCancelledSeats, selectClassEntry } from '../../redux/classes/selectors';
+import { useAppSelector } from '../../redux/hooks';
+import { selectPlaceOf } from '../../redux/places/selectors';
+import { useHistory } from '../../redux/sync/history';
+import type { ScreenProps } from '../../types/navigation';
+import { formatFullDay, formatTimeRange } from '../../utils/format/dates';
+import {
+  countEntries,
+  describeSeats,
+  hasTakenPlace,
+  type ClassEntry,
+} from '../../utils/schedule/classEntries';
+import { sortedBy } from '../../utils/sortedBy';
+import { VisitPlace } from '../appointments/VisitPlace';
+import { usePracticeClock } from '../calendar/usePracticeClock';
+import { OnlineButton } from '../forms/OnlineButton';
+import { HistoryNotice } from '../frame/HistoryNotice';
+import { MissingScreen, StackScreen } from '../frame/screens';
+import { Pill } from '../ui/Badges';
+import { Card, RowGroup, Section } from '../ui/Card';
+import { EmptyState, Loading } from '../ui/EmptyState';
+import { GrowingList } from '../ui/GrowingList';
+import { Column, Row } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+import { AddToClass } from './AddToClass';
+import { CancelClassButton } from './CancelClassButton';
+import { CancelledClients } from './CancelledClients';
+import { lookOfClass } from './classLook';
+import { MarkAttendance } from './MarkAttendance';
+import { SeatRow } from './SeatRow';
+import { useCancelledHere } from './useCancelledHere';
+
+function ClassHeading({ entry }: { entry: ClassEntry }): ReactNode {
+  const { timeZone } = usePracticeClock();
+  const series = useAppSelector((state) => state.records.series[entry.seriesId ?? '']);
+  const place = useAppSelector((state) => selectPlaceOf(state, entry));
+  return (
+    <Column>
+      <Column gap="xxs">
+        <Row wrap gap="sm">
+          {entry.status !== 'confirmed' && <Pill {...lookOfClass(entry)} />}
+          {series && (
+            <Pill label={`Class ${entry.seriesPosition} of ${series.length}`} icon="repeat" tone="neutral" />
+          )}
+        </Row>
+        <Text variant="display">{entry.serviceName}</Text>
+        <Text variant="strong">{formatTimeRange(entry, timeZone)}</Text>
+        <Text color="muted">{formatFullDay(dateAt(Date.parse(entry.startsAt), timeZone))}</Text>
+      </Column>
+      {place && (
+        <Card>
+          <VisitPlace place={place} />
+        </Card>
+      )}
+    </Column>
+  );
+}
+
+function Register({ entry }: { entry: ClassEntry }): ReactNode {
+  const navigation = useNavigation();
+  const { now } = usePracticeClock();
+  const { id, seats, status, startsAt } = entry;
+  const start = Date.parse(startsAt);
+  const history = useHistory(
+    'listAppointments',
+    start < syncWindowStart(now) && { from: startsAt, to: isoOf(start + MINUTE_MS) },
+  );
+  const clients = useAppSelector((state) => state.records.clients);
+  const cancelledSeats = useAppSelector((state) => selectCancelledSeats(state, id));
+  const [absentIds, setAbsentIds] = useState<string[]>([]);
+  const [message, setMessage] = useState('');
+  const cancelled = useCancelledHere();
+  const byName = (some: Appointment[]): Appointment[] =>
+    sortedBy(some, (seat) => foldText(clients[seat.clientId ?? '']?.fullName ?? '') + seat.id);
+  const isOn = status !== 'cancelled';
+  const hasSeats = history === 'complete';
+  const marking = start <= now && seats.some((seat) => seat.status === 'confirmed');
+  const cancelledBefore = cancelledSeats.filter((seat) => isOn || !cancelled.visits.includes(seat));
+  return (
+    <StackScreen
+      title="Class"
+      actions={
+        <OnlineButton
+          label="Edit"
+          variant="plain"
+          disabled={!isOn}
+          onPress={() => navigation.navigate('EditClass', { id })}
+        />
+      }
+      footer={marking && <MarkAttendance entry={entry} absentIds={absentIds} />}
+    >
+      <ClassHeading entry={entry} />
+      <HistoryNotice status={history} noun="registers" />
+      {isOn && hasSeats && (
+        <Section title={`${describeSeats(entry)} booked`}>
+          {seats.length > 0 ? (
+            <RowGroup>
+              {byName(seats).map((seat) => (
+                <SeatRow
+                  key={seat.id}
+                  seat={seat}
+                  classId={id}
+                  absence={
+                    marking
+                      ? {
+                          absent: absentIds.includes(seat.id),
+                          toggle: () => setAbsentIds((ids) => xor(ids, [seat.id])),
+                        }
+                      : undefined
+                  }
+                />
+              ))}
+            </RowGroup>
+          ) : (
+            <Text color="muted">Nobody is in this class yet.</Text>
+          )}
+          <AddToClass entry={entry} />
+        </Section>
+      )}
+      {!isOn && cancelled.entries.length > 0 && (
+        <>
+          <Notice
+            urgent
+            tone="accent"
+            icon="check"
+            message={`${countEntries(cancelled.entries)} cancelled.`}
+          />
+          <CancelledClients visits={cancelled.visits} message={message} />
+        </>
+      )}
+      {cancelledBefore.length > 0 && (
+        <Section title="Cancelled places">
+          <GrowingList
+            items={byName(cancelledBefore)}
+            first={isOn ? 2 : 20}
+            renderItem={(seat) => <SeatRow key={seat.id} seat={seat} classId={id} />}
+          />
+        </Section>
+      )}
+      {isOn && hasSeats && !hasTakenPlace(entry) && (
+        <CancelClassButton
+          entry={entry}
+          onTry={(classes, typed) => {
+            cancelled.willCancel(classes);
+            setMessage(typed);
+          }}
+        />
+      )}
+    </StackScreen>
+  );
+}
+
+export function ClassScreen({ route }: ScreenProps<'Class'>): ReactNode {
+  const { id } = route.params;
+  const entry = useAppSelector((state) => selectClassEntry(state, id));
+  const status = useHistory('getClass', !entry && { id });
+  if (entry) return <Register key={id} entry={entry} />;
+  if (status === 'complete') return <MissingScreen noun="class" />;
+  return (
+    <StackScreen title="Class">
+      {status === 'loading' ? (
+        <Loading />
+      ) : (
+        <EmptyState
+          icon="cloud-off"
+          title="Not saved on this device"
+          message="This class opens once you are online."
+        />
+      )}
+    </StackScreen>
+  );
+}
