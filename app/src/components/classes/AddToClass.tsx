@@ -2,6 +2,7 @@ import { appointmentInput } from '@wellness/core';
 import { useState, type ReactNode } from 'react';
 import { selectClientsByLastVisit } from '../../redux/clients/selectors';
 import { useApi, useAppSelector } from '../../redux/hooks';
+import { selectCurrency } from '../../redux/practice/selectors';
 import { newId } from '../../utils/device/newId';
 import type { ClassEntry } from '../../utils/schedule/classEntries';
 import { ClientRow } from '../clients/ClientRow';
@@ -67,6 +68,7 @@ function ClientSheet({ entry, seatId, open, setOpen }: SheetProps): ReactNode {
   const api = useApi();
   const { serviceId, startsAt } = entry;
   const priceMinor = useAppSelector((state) => state.records.services[serviceId]?.priceMinor ?? 0);
+  const currency = useAppSelector(selectCurrency);
   const form = useForm({
     initial: { chosenId: '', notifyClient: true },
     schema: appointmentInput,
@@ -107,6 +109,8 @@ function ClientSheet({ entry, seatId, open, setOpen }: SheetProps): ReactNode {
               {
                 ...entry,
                 priceMinor,
+                currency,
+                cancelledBy: null,
                 clientId: client.id,
                 status: 'confirmed',
                 movedFrom: null,
