@@ -6,7 +6,6 @@ import { usePracticeClock } from '../calendar/usePracticeClock';
 import { OnlineButton } from '../forms/OnlineButton';
 import { CancelDayButton } from '../sickDay/CancelDayButton';
 import { Column } from '../ui/Layout';
-import { space } from '../ui/theme';
 
 export function DayActions({ date }: { date: LocalDate }): ReactNode {
   const navigation = useNavigation();
