@@ -5,7 +5,8 @@ import type { ErrorReply } from '@wellness/core';
  * may give a code that is not listed here, so whatever tests the code must also be right for any other.
  */
 export type ApiFailure =
-  ErrorReply | { code: 'unreachable'; message: string; fields?: undefined; reason?: undefined };
+  | ErrorReply
+  | { code: 'unreachable'; message: string; fields?: undefined; dates?: undefined; reason?: undefined };
 
 export type ApiResult<Reply> = { data: Reply; error?: undefined } | { error: ApiFailure; data?: undefined };
 

@@ -1,30 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   dateAt,
   instantOf,
+  isoOf,
   isOpen,
-  localDate,
   minutesOfTime,
   type Appointment,
   type LocalDate,
-  type VisitLength,
 } from '@wellness/core';
 import { useState, type ReactNode } from 'react';
-import * as z from 'zod';
 import { selectAppointmentsInOrder } from '../../redux/appointments/selectors';
-import { useAppSelector } from '../../redux/hooks';
+import { useApi, useAppSelector } from '../../redux/hooks';
 import { newsOfEdit } from '../../redux/messages/reach';
 import { selectCurrency } from '../../redux/practice/selectors';
 import { selectServices } from '../../redux/services/selectors';
 import type { ScreenProps } from '../../types/navigation';
 import { formatShortDay, formatTimeRange } from '../../utils/format/dates';
+import { warningFor } from '../../utils/format/timeProblems';
 import { timesFrom } from '../../utils/schedule/waitingMoves';
+import { SlotChooser, startAround } from '../calendar/SlotChooser';
 import { usePracticeClock } from '../calendar/usePracticeClock';
 import { FormScreen } from '../forms/FormScreen';
 import { useLeaveGuard } from '../frame/LeaveGuard';
 import { WhoIsTold } from '../messages/WhoIsTold';
 import { PlaceChooser } from '../places/PlaceChooser';
+import { PlanSummary } from '../repeats/DateList';
+import { RepeatFields } from '../repeats/RepeatFields';
+import { SavedDates } from '../repeats/SavedDates';
+import { ScopeChooser, useScope } from '../repeats/ScopeChooser';
 import { describeService } from '../services/describeService';
 import { FirstServicePrompt } from '../services/FirstServicePrompt';
+import { Button } from '../ui/Button';
 import { Section } from '../ui/Card';
 import { Chips } from '../ui/Chips';
 import { FieldError } from '../ui/Field';
@@ -33,9 +39,10 @@ import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 import { CancelledEditor } from './CancelledEditor';
 import { ClientChooser } from './ClientChooser';
-import { SlotChooser, startAround } from './SlotChooser';
-import { useAppointmentForm, type AppointmentValues } from './useAppointmentForm';
-import { useFreeTimes } from './useFreeTimes';
+import { presetInAddress } from './presetInAddress';
+import { useAppointmentForm, type AppointmentValues, type Offer } from './useAppointmentForm';
+import { NO_LENGTH, useBookableTimes } from './useFreeTimes';
+import { VisitTerms } from './VisitTerms';
 import { WithAppointment } from './WithAppointment';
 
 interface Props {
@@ -44,12 +51,9 @@ interface Props {
   likelyServiceId?: string;
   tappedTime?: number;
   date: LocalDate;
-  onSaved?: (appointment: Appointment) => void;
+  onBlock?: () => void;
+  onSaved?: (first: { id: string }) => void;
 }
-
-type Offer = VisitLength & { id: string; name: string; priceMinor: number; currency: string };
-
-const NO_LENGTH = { durationMin: 0, bufferMin: 0 };
 
 function AppointmentEditor({
   appointment,
@@ -57,38 +61,69 @@ function AppointmentEditor({
   likelyServiceId,
   tappedTime,
   date,
+  onBlock,
   onSaved,
 }: Props): ReactNode {
+  const api = useApi();
+  const navigation = useNavigation();
   const { timeZone } = usePracticeClock();
   const currency = useAppSelector(selectCurrency);
   const booked = useAppSelector(selectAppointmentsInOrder);
   // The appointment's own service stays on offer, on the terms that it was booked at.
   const offers = useAppSelector(selectServices).flatMap((service): Offer[] =>
     service.id === appointment?.serviceId
-      ? [{ ...appointment, id: service.id, name: appointment.serviceName }]
+      ? [{ ...appointment, id: service.id, name: appointment.serviceName, isClass: !!service.capacity }]
       : service.archived
         ? []
-        : [{ ...service, currency }],
+        : [{ ...service, currency, isClass: !!service.capacity }],
   );
   const offerOf = (serviceId?: string) => offers.find(({ id }) => id === serviceId);
-  const suggestService = (clientId: string) =>
-    (
+  const offerFor = ({ serviceId, clientId }: AppointmentValues): Offer | undefined => {
+    if (serviceId) return offerOf(serviceId);
+    // Time that is free has no class in it.
+    const last = booked.findLast((visit) => visit.clientId === clientId && !(tappedTime && visit.classId));
+    return (
       offerOf(likelyServiceId) ??
-      offerOf(booked.findLast((visit) => visit.clientId === clientId)?.serviceId) ??
+      offerOf(last?.serviceId) ??
+      offers.find(({ isClass }) => !isClass) ??
       offers[0]
-    )?.id;
+    );
+  };
 
   const [notifyClient, setNotifyClient] = useState(true);
-  const form = useAppointmentForm({ appointment, preset, suggestService, notifyClient, onSaved });
+  const scope = useScope(appointment);
+  const form = useAppointmentForm({
+    appointment,
+    preset,
+    offerFor,
+    scope: scope.value,
+    notifyClient,
+    onSaved,
+  });
   const { clientId, serviceId, startsAt } = form.values;
-  const offer = offerOf(serviceId || suggestService(clientId));
-  const freeTimes = useFreeTimes(offer ?? NO_LENGTH, form.id);
+  const offer = form.terms;
+  const freeTimes = useBookableTimes(offer ?? NO_LENGTH, [form.id, ...scope.ids], offer?.id);
   const servicePlaceId = useAppSelector((state) => state.records.services[offer?.id ?? '']?.placeId);
   const title = appointment ? 'Edit appointment' : 'New appointment';
   const note = (
     <TextField label="Note" multiline hint="Only you see this." {...form.text('practitionerNote')} />
   );
 
+  const [firstFound] = form.found;
+  if (firstFound) {
+    const keepNoteAndOpen = async (): Promise<void> => {
+      const { id, version } = firstFound;
+      const practitionerNote = form.values.practitionerNote.trim();
+      if (
+        practitionerNote &&
+        'practitionerNote' in firstFound &&
+        practitionerNote !== firstFound.practitionerNote
+      )
+        await api('updateAppointment', { id, version, practitionerNote });
+      onSaved?.(firstFound);
+    };
+    return <SavedDates saved={form.found} onDone={keepNoteAndOpen} />;
+  }
   if (appointment?.status === 'cancelled') return <CancelledEditor appointment={appointment} form={form} />;
   if (appointment && !isOpen(appointment.status)) {
     return (
@@ -100,9 +135,13 @@ function AppointmentEditor({
   }
 
   const start = Date.parse(startsAt);
-  const keepsTime = startsAt === appointment?.startsAt && serviceId === appointment.serviceId;
+  const keepsTime =
+    startsAt === appointment?.startsAt &&
+    serviceId === appointment.serviceId &&
+    offer?.durationMin === appointment.durationMin;
+  const seatClass = freeTimes.classAt?.(start);
   const usualPlaceId = form.usualPlaceId(offer?.id ?? '');
-  const placeId = (form.values.placeId ?? usualPlaceId) || null;
+  const placeId = seatClass && !keepsTime ? seatClass.placeId : (form.values.placeId ?? usualPlaceId) || null;
   const edited = offer &&
     startsAt !== '' && {
       status: 'confirmed' as const,
@@ -110,7 +149,7 @@ function AppointmentEditor({
       movedFrom: null,
       cancelledBy: null,
       ...appointment,
-      ...timesFrom(startsAt, offer),
+      ...timesFrom(startsAt, seatClass ?? offer),
       clientId,
       placeId,
       serviceName: offer.name,
@@ -118,26 +157,45 @@ function AppointmentEditor({
       currency: offer.currency,
     };
   const answersMove = !!appointment?.movedFrom && (!keepsTime || clientId !== appointment.clientId);
+  const news = edited && clientId ? newsOfEdit(appointment, edited) : [];
+  const list = { noun: 'visit' as const, freeTimes, refused: form.refused };
+  // A later visit may be news even where the first has passed.
+  const lastStart = form.plan?.dates.findLast(({ skipped }) => !skipped)?.start;
+  const told =
+    offer && lastStart ? news.map((visit) => ({ ...visit, ...timesFrom(isoOf(lastStart), offer) })) : news;
   const summary = edited && (
     <>
-      <Text variant="label" centered>
-        {formatShortDay(dateAt(start, timeZone))} · {formatTimeRange(edited, timeZone)}
-      </Text>
-      <Notice tone="warning" message={!keepsTime && !form.failure && freeTimes.warningFor(start)} />
+      {form.plan ? (
+        <PlanSummary {...list} plan={form.plan} />
+      ) : (
+        <>
+          <Text variant="label" centered>
+            {formatShortDay(dateAt(start, timeZone))} · {formatTimeRange(edited, timeZone)}
+          </Text>
+          <Notice tone="warning" message={!keepsTime && !form.failure && warningFor(freeTimes, start)} />
+        </>
+      )}
+      {news.length > 0 && (
+        <ScopeChooser
+          scope={scope}
+          noun="visit"
+          moves={startsAt !== appointment?.startsAt}
+          unanswered={form.unanswered}
+        />
+      )}
       <Notice
         tone="info"
         icon="info"
         message={answersMove && 'Saving confirms this time, and frees the old one.'}
       />
-      <WhoIsTold
-        visits={clientId ? newsOfEdit(appointment, edited) : []}
-        notify={notifyClient}
-        onChange={setNotifyClient}
-      />
+      <WhoIsTold visits={told} notify={notifyClient} onChange={setNotifyClient} />
     </>
   );
   return (
     <FormScreen title={title} form={form} submitLabel="Save" summary={summary}>
+      {onBlock && !clientId && (
+        <Button label="Block this time" icon="slash" variant="soft" onPress={onBlock} />
+      )}
       <ClientChooser
         clientId={clientId}
         error={form.errorOf('clientId')}
@@ -155,7 +213,12 @@ function AppointmentEditor({
               detail: describeService(each, each.currency),
             }))}
             value={offer?.id}
-            onChange={(chosen) => form.set({ serviceId: chosen })}
+            onChange={(chosen) =>
+              form.set({
+                serviceId: chosen,
+                ...(chosen !== offer?.id && { priceMinor: null, durationMin: null }),
+              })
+            }
           />
           <FieldError error={form.errorOf('serviceId')} />
         </Section>
@@ -167,12 +230,15 @@ function AppointmentEditor({
             freeTimes={freeTimes}
             firstDate={date}
             tappedTime={tappedTime}
+            onScheduleClass={(day, time) =>
+              navigation.navigate('NewClass', { serviceId: offer.id, date: day, ...(time && { time }) })
+            }
             startsAt={startsAt}
             onChange={(chosen) => form.set({ startsAt: chosen })}
           />
         </Section>
       )}
-      {offer && (
+      {offer && !offer.isClass && (
         <PlaceChooser
           placeId={placeId ?? servicePlaceId ?? ''}
           optional={!servicePlaceId}
@@ -182,26 +248,30 @@ function AppointmentEditor({
           }
         />
       )}
+      {offer && !appointment && (
+        <RepeatFields
+          {...list}
+          plan={form.plan}
+          values={form.values.repeat}
+          unanswered={form.unanswered}
+          onChange={(repeat) => form.set({ repeat })}
+        />
+      )}
       {note}
+      {offer && <VisitTerms form={form} offer={offer} />}
     </FormScreen>
   );
 }
 
-// A browser's address can hold anything.
-const presetInAddress = z.object({
-  date: localDate.optional(),
-  time: z.iso.time().optional(),
-  clientId: z.guid().optional(),
-  serviceId: z.guid().optional(),
-});
-
 export function NewAppointmentScreen({ navigation, route }: ScreenProps<'NewAppointment'>): ReactNode {
   const { leave } = useLeaveGuard();
   const { today, timeZone } = usePracticeClock();
-  const { date = today, time, clientId = '', serviceId } = presetInAddress.safeParse(route.params).data ?? {};
+  const { date = today, time, clientId = '', serviceId } = presetInAddress(route.params);
   const tapped = time ? instantOf(date, minutesOfTime(time), timeZone) : undefined;
   const services = useAppSelector(selectServices).filter(({ archived }) => !archived);
-  const freeTimes = useFreeTimes(services[0] ?? NO_LENGTH, '');
+  const service =
+    services.find(({ id }) => id === serviceId) ?? services.find(({ capacity }) => !capacity) ?? services[0];
+  const freeTimes = useBookableTimes(service ?? NO_LENGTH, [], service?.id);
   // Fitted to the service that the editor opens with, so that an untouched form has no changes to discard.
   const [startsAt] = useState(() => startAround(tapped, freeTimes));
   return (
@@ -210,6 +280,7 @@ export function NewAppointmentScreen({ navigation, route }: ScreenProps<'NewAppo
       preset={{ clientId, startsAt }}
       tappedTime={tapped}
       likelyServiceId={serviceId}
+      onBlock={time ? () => leave(() => navigation.replace('NewTimeOff', { date, time })) : undefined}
       onSaved={({ id }) => leave(() => navigation.replace('Appointment', { id }))}
     />
   );

@@ -2,73 +2,105 @@ import {
   dateAt,
   freeSlots,
   heldInterval,
-  heldIntervalsOf,
   intersects,
-  isoOf,
-  isOpen,
   isWithinHours,
-  LONGEST_HOLD_MS,
+  spanOfDays,
   visitInterval,
-  type Appointment,
-  type LocalDate,
   type VisitLength,
 } from '@wellness/core';
-import { selectTimeHolders } from '../../redux/appointments/selectors';
+import {
+  selectHolds,
+  selectHoursOfService,
+  selectScheduledClasses,
+  selectSeatIds,
+} from '../../redux/freeTimes/selectors';
 import { useAppSelector } from '../../redux/hooks';
-import { selectWorkingHours } from '../../redux/practice/selectors';
-import { useNow } from '../ui/useNow';
+import type { FreeTimes, TimeProblem } from '../../types/freeTimes';
+import { usePracticeClock } from '../calendar/usePracticeClock';
 
-export interface FreeTimes {
-  length: VisitLength;
-  findSlots: (date: LocalDate, days: number) => number[];
-  /** The latest start at which the visit is free and covers a tapped time, if there is one. */
-  fitAround: (tapped: number) => number | undefined;
-  /** What speaks against a start time, if anything. */
-  warningFor: (start: number) => string | undefined;
-}
+/** The records that are being moved, and so never stand in their own way. */
+type Own = string | string[];
+
+export const NO_LENGTH = { durationMin: 0, bufferMin: 0 };
 
 /**
  * Runs the server's own rules on the synced records, so that offers need no request and follow other devices.
  * The server still has the last word.
  */
-export function useFreeTimes(length: VisitLength, ownId: string): FreeTimes {
-  const hours = useAppSelector(selectWorkingHours);
-  const holders = useAppSelector(selectTimeHolders);
-  const now = useNow();
-  const othersFrom = (instant: number): Appointment[] => {
-    const earliest = isoOf(instant - LONGEST_HOLD_MS);
-    return holders.filter(
-      ({ id, startsAt, movedFrom }) => (startsAt > earliest || !!movedFrom) && id !== ownId,
-    );
+export function useFreeTimes(length: VisitLength, own: Own, serviceId?: string): FreeTimes {
+  const hours = useAppSelector((state) => selectHoursOfService(state, serviceId));
+  const ownIds = new Set([own].flat());
+  const held = useAppSelector(selectHolds).filter(({ id }) => !ownIds.has(id));
+  const { now } = usePracticeClock();
+  const problemAt = (start: number): TimeProblem | undefined => {
+    const [wanted, visit] = [heldInterval(start, length), visitInterval(start, length)];
+    const clashes = held.filter((taken) => intersects(taken, wanted));
+    if (clashes.length > 0) return clashes.every(({ completed }) => completed) ? 'completed' : 'taken';
+    if (hours.timeOff.some((off) => intersects(off, visit))) return 'timeOff';
+    if (!isWithinHours(visit, hours)) return 'outsideHours';
+    return start < now ? 'past' : undefined;
   };
-  const held = othersFrom(now).flatMap(heldIntervalsOf);
-  const clashesAt = (start: number): Appointment[] =>
-    othersFrom(start).filter((other) =>
-      heldIntervalsOf(other).some((taken) => intersects(taken, heldInterval(start, length))),
-    );
-  const isInHours = (start: number): boolean => isWithinHours(visitInterval(start, length), hours);
   return {
     length,
-    // The current minute has already begun.
-    findSlots: (date, days) => freeSlots({ ...hours, date, days, service: length, held, notBefore: now + 1 }),
+    serviceId,
+    problemAt,
+    findSlots: (date, days) =>
+      // The current minute has already begun.
+      freeSlots({
+        ...hours,
+        date,
+        days,
+        service: length,
+        held: held.filter(({ end }) => end > now),
+        notBefore: now + 1,
+      }),
     fitAround(tapped) {
       const date = dateAt(tapped, hours.timeZone);
       const steps = freeSlots({ ...hours, date, days: 1, service: length, held: [], notBefore: 0 });
       // A gap that is just long enough may start between two steps.
-      const gapStarts = [
-        ...othersFrom(tapped - LONGEST_HOLD_MS).flatMap(heldIntervalsOf),
-        ...hours.timeOff,
-      ].map(({ end }) => end);
-      return [tapped, ...[...steps, ...gapStarts].sort((a, b) => b - a)]
+      const gapStarts = [...held, ...hours.timeOff].map(({ end }) => end);
+      return [tapped, ...steps, ...gapStarts]
         .filter((start) => start <= tapped && tapped < heldInterval(start, length).end)
-        .find((start) => isInHours(start) && clashesAt(start).length === 0);
+        .sort((a, b) => b - a)
+        .find((start) => [undefined, 'past'].includes(problemAt(start)));
     },
-    warningFor(start) {
-      const clashes = clashesAt(start);
-      if (clashes.some(({ status }) => isOpen(status))) return 'This time is taken.';
-      if (clashes.length > 0) return 'This time overlaps a completed visit.';
-      if (!isInHours(start)) return 'Outside your working hours, or in time off.';
-      return start < now ? 'This time is in the past.' : undefined;
+  };
+}
+
+/** The times at which a client can be booked: for a class service, its classes with places left. */
+export function useBookableTimes(length: VisitLength, own: Own, serviceId?: string): FreeTimes {
+  const freeTimes = useFreeTimes(length, own, serviceId);
+  const isClass = useAppSelector((state) => !!state.records.services[serviceId ?? '']?.capacity);
+  const scheduled = useAppSelector(selectScheduledClasses);
+  const seatIds = useAppSelector(selectSeatIds);
+  const { now, timeZone } = usePracticeClock();
+  if (!isClass) return freeTimes;
+
+  const ownIds = new Set([own].flat());
+  const classes = scheduled
+    .filter((each) => each.serviceId === serviceId)
+    .map((each) => ({
+      ...each,
+      start: Date.parse(each.startsAt),
+      placesLeft: each.capacity - (seatIds.get(each.id) ?? []).filter((id) => !ownIds.has(id)).length,
+    }));
+  const open = classes.filter(({ placesLeft }) => placesLeft > 0);
+  const classAt = (start: number) => classes.find((each) => each.start === start);
+  return {
+    length,
+    serviceId,
+    classAt,
+    findSlots(date, days) {
+      const span = spanOfDays(date, days, timeZone);
+      return open.map(({ start }) => start).filter((start) => span.start <= start && start < span.end);
+    },
+    fitAround: (tapped) =>
+      open.find(({ start, endsAt }) => start <= tapped && tapped < Date.parse(endsAt))?.start,
+    problemAt(start) {
+      const found = classAt(start);
+      if (!found) return 'noClass';
+      if (found.placesLeft <= 0) return 'full';
+      return start < now ? 'past' : undefined;
     },
   };
 }

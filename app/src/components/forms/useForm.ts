@@ -3,6 +3,7 @@ import { useFormik } from 'formik';
 import { useRef, useState } from 'react';
 import type * as z from 'zod';
 import type { ApiFailure } from '../../types/api';
+import { inOwnFormat } from '../../utils/format/refusals';
 import { mayHaveHappened } from '../../utils/http/failures';
 import { useLeaveGuard } from '../frame/LeaveGuard';
 
@@ -74,7 +75,7 @@ export function useForm<Values extends object, Schema extends z.ZodType<object>>
       await whileSaving(options.submit(request, (change) => void setValues(change, false))).then(
         () => setUnanswered(false),
         (failure: ApiFailure) => {
-          const { fields, message } = failure;
+          const { fields, message } = inOwnFormat(failure);
           if (mayHaveHappened(failure)) setUnanswered(true);
           if (fields) setErrors(fields as never);
           // A refusal of something that the form has no field for must still be seen.

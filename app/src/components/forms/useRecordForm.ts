@@ -23,7 +23,9 @@ interface Options<R extends Resource, Values, Schema extends z.ZodType, Stored =
   /** What was typed before the app was last closed. */
   resumed?: Partial<Values>;
   create?: (fields: z.output<Schema> & { id: string }) => Promise<Stored>;
-  update: (from: Stored, changes: Partial<z.output<Schema>>) => Promise<Stored>;
+  /** Takes the save over if it gives a promise, for a form that can also make several records at once. */
+  saveInstead?: (fields: z.output<Schema> & { id: string }) => Promise<unknown> | undefined;
+  update: (from: Stored, changes: Partial<z.output<Schema>>, fields: z.output<Schema>) => Promise<Stored>;
   /** Says what another device saved, where the form's text fields cannot show it. */
   describe?: (latest: Stored, before: Stored | undefined) => string | undefined;
   /** Puts the user's changes on top of another device's, where whole fields are too coarse for that. */
@@ -57,10 +59,11 @@ export function useRecordForm<R extends Resource, Values extends object, Schema 
     ...options,
     initial,
     submit: (fields, revise) =>
+      options.saveInstead?.({ ...fields, id }) ??
       saver
         .save(fields, {
           create: () => create?.({ ...fields, id }) ?? Promise.reject(new Error('This does not exist.')),
-          update,
+          update: (from, changes) => update(from, changes, fields),
           latest: () => dispatch(latestRecord(resource, id)),
         })
         .then(onSaved ?? (() => leave()), (failure: unknown) => {

@@ -16,10 +16,12 @@ import { AlertBanner } from '../alerts/AlertBanner';
 import { NotificationsScreen } from '../alerts/NotificationsScreen';
 import { EditAppointmentScreen, NewAppointmentScreen } from '../appointments/AppointmentEditor';
 import { AppointmentScreen } from '../appointments/AppointmentScreen';
+import { ExtendSeriesScreen } from '../appointments/ExtendSeriesScreen';
 import { DateHoursScreen } from '../availability/DateHoursScreen';
 import { EditTimeOffScreen, NewTimeOffScreen } from '../availability/TimeOffEditor';
 import { TimeOffScreen } from '../availability/TimeOffScreen';
 import { WeeklyHoursScreen } from '../availability/WeeklyHoursScreen';
+import { EditClassScreen, NewClassScreen } from '../classes/ClassEditor';
 import { ClassScreen } from '../classes/ClassScreen';
 import { ClientScreen } from '../clientRecord/ClientScreen';
 import { EditClientScreen, NewClientScreen } from '../clients/ClientEditor';
@@ -58,6 +60,9 @@ const SCREENS = {
       <Stack.Screen name="Appointment" component={AppointmentScreen} />
       <Stack.Screen name="NewAppointment" component={NewAppointmentScreen} />
       <Stack.Screen name="EditAppointment" component={EditAppointmentScreen} />
+      <Stack.Screen name="ExtendSeries" component={ExtendSeriesScreen} />
+      <Stack.Screen name="NewClass" component={NewClassScreen} />
+      <Stack.Screen name="EditClass" component={EditClassScreen} />
       <Stack.Screen name="Client" component={ClientScreen} />
       <Stack.Screen name="NewClient" component={NewClientScreen} />
       <Stack.Screen name="EditClient" component={EditClientScreen} />

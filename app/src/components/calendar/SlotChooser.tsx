@@ -13,12 +13,9 @@ import groupBy from 'lodash/groupBy';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
 import { selectWeekStart } from '../../redux/practice/selectors';
+import type { FreeTimes } from '../../types/freeTimes';
 import { formatCount } from '../../utils/format/amounts';
 import { formatMonth, formatShortDay, formatTime } from '../../utils/format/dates';
-import { DatePager } from '../calendar/DatePager';
-import { TimeOffNotices } from '../calendar/TimeOffNotices';
-import { usePracticeClock } from '../calendar/usePracticeClock';
-import { WeekStrip } from '../calendar/WeekStrip';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Chips } from '../ui/Chips';
@@ -26,15 +23,33 @@ import { Column } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { PickerField } from '../ui/PickerField';
 import { Text } from '../ui/Text';
-import type { FreeTimes } from './useFreeTimes';
+import { DatePager } from './DatePager';
+import { TimeOffNotices } from './TimeOffNotices';
+import { usePracticeClock } from './usePracticeClock';
+import { WeekStrip } from './WeekStrip';
 
 const DAYS_SEARCHED = 365;
+
+const NO_TIMES = {
+  noneToday: 'No free times on this day.',
+  none: 'No free times in the next year. Check your weekly hours in Settings.',
+  next: 'Next free day',
+};
+const NO_CLASSES = {
+  noneToday: 'No class with places left on this day.',
+  none: 'No class with places left is coming up.',
+  next: 'Next class',
+};
 
 interface Props {
   freeTimes: FreeTimes;
   firstDate: LocalDate;
   /** The free time that was tapped in the schedule to open this editor, if any was. */
   tappedTime?: number;
+  /** Leaves out the way to a time that is not on offer. */
+  freeOnly?: boolean;
+  /** For a seat, that way is to schedule a class. */
+  onScheduleClass?: (date: LocalDate, time: string | undefined) => void;
   startsAt: string;
   onChange: (startsAt: string) => void;
 }
@@ -45,15 +60,14 @@ export function startAround(tapped: number | undefined, freeTimes: FreeTimes): s
   return start ? isoOf(start) : '';
 }
 
-/** Fits the start to the tapped time again whenever the service's length changes, but never for another reason. */
+/** Fits the start to the tapped time again whenever the service changes, but never for another reason. */
 function useFitToTap(tapped: number | undefined, { freeTimes, startsAt, onChange }: Props): void {
   const fit = useEffectEvent(() => {
     const fitted = startAround(tapped, freeTimes);
     if (tapped && fitted !== startsAt) onChange(fitted);
   });
-  const { durationMin, bufferMin } = freeTimes.length;
   // Not a layout effect: until its own has run, Formik would write over the new service with the old one.
-  useEffect(() => fit(), [durationMin, bufferMin]);
+  useEffect(() => fit(), [freeTimes.serviceId]);
 }
 
 function NoSlots({
@@ -67,17 +81,16 @@ function NoSlots({
 }): ReactNode {
   const { today, timeZone } = usePracticeClock();
   const [nextFree] = freeTimes.findSlots(date > today ? date : today, DAYS_SEARCHED);
+  const words = freeTimes.classAt ? NO_CLASSES : NO_TIMES;
   const nextDate = nextFree && dateAt(nextFree, timeZone);
   return (
     <Card>
       <Text color="muted" centered>
-        {nextDate
-          ? 'No free times on this day.'
-          : 'No free times in the next year. Check your weekly hours in Settings.'}
+        {nextDate ? words.noneToday : words.none}
       </Text>
       {!!nextDate && (
         <Button
-          label={`Next free day: ${formatShortDay(nextDate)}`}
+          label={`${words.next}: ${formatShortDay(nextDate)}`}
           variant="soft"
           onPress={() => onDate(nextDate)}
         />
@@ -87,7 +100,8 @@ function NoSlots({
 }
 
 export function SlotChooser(props: Props): ReactNode {
-  const { freeTimes, firstDate, startsAt, onChange } = props;
+  const { freeTimes, firstDate, freeOnly, onScheduleClass, startsAt, onChange } = props;
+  const { classAt } = freeTimes;
   const { today, timeZone } = usePracticeClock();
   const weekStart = useAppSelector(selectWeekStart);
   const [otherTime, setOtherTime] = useState(false);
@@ -106,6 +120,8 @@ export function SlotChooser(props: Props): ReactNode {
   );
   const slots = week[date];
   const time = startDate === date ? timeOfMinutes(minutesAt(start, timeZone)) : '';
+  const tappedHere = tapped !== undefined && dateAt(tapped, timeZone) === date ? tapped : undefined;
+  const wantedTime = time || (tappedHere && timeOfMinutes(minutesAt(tappedHere, timeZone))) || undefined;
   const choose = (chosen: string): void => {
     setTapped(undefined);
     onChange(chosen);
@@ -115,7 +131,7 @@ export function SlotChooser(props: Props): ReactNode {
   const chooseDate = (day: LocalDate): void => {
     setView({ startsAt, date: day });
     // A time in the open picker belongs to whichever day is in view.
-    if (otherTime && time && day !== date) chooseTime(day, time);
+    if (otherTime && !classAt && time && day !== date) chooseTime(day, time);
   };
   return (
     <Column gap="sm">
@@ -143,22 +159,35 @@ export function SlotChooser(props: Props): ReactNode {
           startsAt
             ? startDate !== date &&
               `Still set for ${formatShortDay(startDate)}, ${formatTime(start, timeZone)}. Choose a time to change that.`
-            : tapped !== undefined &&
-              dateAt(tapped, timeZone) === date &&
-              `This service does not fit at ${formatTime(tapped, timeZone)}. Choose another time or service.`
+            : tappedHere !== undefined &&
+              (classAt
+                ? `No class with places left at ${formatTime(tappedHere, timeZone)}.`
+                : `This service does not fit at ${formatTime(tappedHere, timeZone)}. Choose another time or service.`)
         }
       />
       {slots ? (
         <Chips
           label="Free times"
-          options={slots.map((slot) => ({ value: isoOf(slot), label: formatTime(slot, timeZone) }))}
+          options={slots.map((slot) => ({
+            value: isoOf(slot),
+            label: formatTime(slot, timeZone),
+            detail: classAt && `${formatCount(classAt(slot)?.placesLeft ?? 0, 'place')} left`,
+          }))}
           value={startsAt}
           onChange={choose}
         />
       ) : (
         <NoSlots freeTimes={freeTimes} date={date} onDate={chooseDate} />
       )}
-      {otherTime ? (
+      {classAt && onScheduleClass && (
+        <Button
+          label="Schedule a class"
+          icon="plus"
+          variant="plain"
+          onPress={() => onScheduleClass(date, wantedTime)}
+        />
+      )}
+      {classAt || freeOnly ? null : otherTime ? (
         <PickerField
           mode="time"
           label="Start time"

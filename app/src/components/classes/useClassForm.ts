@@ -1,0 +1,83 @@
+import { classFields, type GroupClass } from '@wellness/core';
+import { useApi, useAppSelector } from '../../redux/hooks';
+import type { Member } from '../../redux/series/members';
+import { formatMoment } from '../../utils/format/dates';
+import { typedNumber } from '../../utils/format/typedNumber';
+import type { Plan, RepeatValues } from '../../utils/repeatPlan';
+import { usePracticeClock } from '../calendar/usePracticeClock';
+import { useOverride } from '../forms/useOverride';
+import { useRecordForm, type RecordForm } from '../forms/useRecordForm';
+import type { Scope } from '../repeats/ScopeChooser';
+import { usePlanner } from '../repeats/usePlanner';
+import { useSeriesStart } from '../repeats/useSeriesStart';
+
+export interface ClassValues extends Record<'serviceId' | 'startsAt' | 'capacity' | 'placeId', string> {
+  repeat: RepeatValues | null;
+}
+
+interface ClassForm extends RecordForm<ClassValues> {
+  plan: Plan | undefined;
+  refused: number[];
+  /** The series that a save without an answer turns out to have made. */
+  found: Member[];
+}
+
+interface Options {
+  groupClass?: GroupClass;
+  preset?: Partial<ClassValues>;
+  scope: Scope['value'];
+  notifyClient: boolean;
+  onSaved?: (first: { id: string }) => void;
+}
+
+const BLANK = { serviceId: '', startsAt: '', capacity: '', placeId: '', repeat: null };
+
+function valuesOf({ serviceId, startsAt, capacity, placeId }: GroupClass): ClassValues {
+  return { serviceId, startsAt, capacity: String(capacity), placeId: placeId ?? '', repeat: null };
+}
+
+export function useClassForm({ groupClass, preset, scope, notifyClient, onSaved }: Options): ClassForm {
+  const api = useApi();
+  const { today, timeZone } = usePracticeClock();
+  const askingToOverride = useOverride('Schedule');
+  const planOf = usePlanner();
+  const seriesStart = useSeriesStart(onSaved);
+  const found = useAppSelector(seriesStart.selectFound);
+  const form: RecordForm<ClassValues> = useRecordForm({
+    resource: 'classes',
+    subject: 'This class',
+    record: groupClass,
+    valuesOf: (stored): ClassValues => (stored ? valuesOf(stored) : { ...BLANK, ...preset }),
+    schema: classFields,
+    toRequest: (values) => ({
+      ...values,
+      capacity: typedNumber(values.capacity, /places?|people/i),
+      placeId: values.placeId || null,
+    }),
+    check: (values) => planOf(values)?.errors ?? {},
+    describe: ({ startsAt, capacity }) =>
+      `${formatMoment(Date.parse(startsAt), timeZone, today)} · ${capacity} places`,
+    saveInstead(fields) {
+      const plan = planOf(form.values);
+      return (
+        plan &&
+        askingToOverride((overrideAvailability) =>
+          seriesStart.save(fields.id, plan, (repeat) =>
+            api('createClass', { ...fields, ...repeat, overrideAvailability }),
+          ),
+        )
+      );
+    },
+    create: (fields) =>
+      askingToOverride((overrideAvailability) => api('createClass', { ...fields, overrideAvailability })),
+    async update({ id, version }, { serviceId, ...changes }) {
+      if (serviceId)
+        throw new Error('An earlier save went through with another service, which a class cannot change.');
+      return askingToOverride((overrideAvailability) =>
+        api('updateClass', { ...changes, id, version, scope, overrideAvailability, notifyClient }),
+      );
+    },
+    onSaved,
+  });
+  return { ...form, plan: planOf(form.values), refused: seriesStart.refused, found };
+}

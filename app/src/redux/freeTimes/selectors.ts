@@ -1,0 +1,68 @@
+import { createSelector } from '@reduxjs/toolkit';
+import {
+  classesHeldBy,
+  heldInterval,
+  heldIntervalsOf,
+  SLOT_BLOCKING_STATUSES,
+  type Interval,
+  type WorkingHours,
+} from '@wellness/core';
+import { sortedBy } from '../../utils/sortedBy';
+import { selectWorkingHours } from '../practice/selectors';
+import type { RootState } from '../state';
+
+export interface Hold extends Interval {
+  id: string;
+  /** A completed visit, which the practitioner may book over. */
+  completed?: boolean;
+}
+
+const selectAppointments = (state: RootState) => state.records.appointments;
+
+export const selectScheduledClasses = createSelector(
+  [(state: RootState) => state.records.classes],
+  (classes) =>
+    sortedBy(
+      Object.values(classes).filter(({ status }) => status === 'scheduled'),
+      ({ startsAt }) => startsAt,
+    ),
+);
+
+/** All the time that is kept from others. A class stands for its seats. */
+export const selectHolds = createSelector(
+  [selectAppointments, selectScheduledClasses],
+  (appointments, classes): Hold[] => [
+    ...Object.values(appointments)
+      .filter(({ status, classId }) => !classId && SLOT_BLOCKING_STATUSES.includes(status))
+      .flatMap((visit) =>
+        heldIntervalsOf(visit).map((held) => ({
+          ...held,
+          id: visit.id,
+          completed: visit.status === 'completed',
+        })),
+      ),
+    ...classes.map((each) => ({ ...heldInterval(Date.parse(each.startsAt), each), id: each.id })),
+  ],
+);
+
+/** For each class, the ids of the appointments that take up a place in it. */
+export const selectSeatIds = createSelector([selectAppointments], (appointments) => {
+  const seats = new Map<string, string[]>();
+  for (const seat of Object.values(appointments))
+    for (const classId of classesHeldBy(seat))
+      if (!seats.get(classId)?.push(seat.id)) seats.set(classId, [seat.id]);
+  return seats;
+});
+
+export const selectHoursOfService = createSelector(
+  [
+    selectWorkingHours,
+    (state: RootState) => state.records.dateHours,
+    (state: RootState, serviceId = '') => state.records.services[serviceId]?.hours,
+  ],
+  (hours, dateHours, serviceHours): WorkingHours => ({
+    ...hours,
+    dateHours: Object.values(dateHours),
+    serviceHours,
+  }),
+);

@@ -1,0 +1,17 @@
+import type { GroupClass, LocalDate, VisitLength } from '@wellness/core';
+
+export type TimeProblem = 'taken' | 'full' | 'noClass' | 'completed' | 'timeOff' | 'outsideHours' | 'past';
+
+export type ClassWithRoom = GroupClass & { placesLeft: number };
+
+export interface FreeTimes {
+  length: VisitLength;
+  serviceId?: string;
+  /** Only for a seat, whose times are its service's classes. */
+  classAt?: (start: number) => ClassWithRoom | undefined;
+  findSlots: (date: LocalDate, days: number) => number[];
+  /** The latest start at which the visit is free and covers a tapped time, if there is one. */
+  fitAround: (tapped: number) => number | undefined;
+  /** What speaks against a start time, if anything. */
+  problemAt: (start: number) => TimeProblem | undefined;
+}

@@ -1,0 +1,19 @@
+import type { FreeTimes, TimeProblem } from '../../types/freeTimes';
+
+const OUTSIDE = 'Outside your working hours, or in time off.';
+
+/** `mark` is for a list of dates. A time that is `refused` cannot be booked even on purpose. */
+export const TIME_PROBLEMS: Record<TimeProblem, { mark: string; warning: string; refused?: boolean }> = {
+  taken: { mark: 'Taken', warning: 'This time is taken.', refused: true },
+  full: { mark: 'Full', warning: 'This class is full.', refused: true },
+  noClass: { mark: 'No class', warning: 'There is no such class at this time.', refused: true },
+  completed: { mark: 'Completed visit', warning: 'This time overlaps a completed visit.' },
+  timeOff: { mark: 'Time off', warning: OUTSIDE },
+  outsideHours: { mark: 'Outside hours', warning: OUTSIDE },
+  past: { mark: 'In the past', warning: 'This time is in the past.' },
+};
+
+export function warningFor({ problemAt }: FreeTimes, start: number): string | undefined {
+  const problem = problemAt(start);
+  return problem && TIME_PROBLEMS[problem].warning;
+}
