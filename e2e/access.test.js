@@ -1,8 +1,11 @@
 import axe from 'axe-core';
 import { expect } from 'vitest';
 import { test } from './support/browserTest';
+import { furnishClassScreens } from './support/classScreens';
 import { furnishEveryPage } from './support/everyPage';
 import { furnishEveryScreen, showScreen, SIGNED_OUT_SCREENS } from './support/everyScreen';
+import { furnishHoursScreens } from './support/hoursScreens';
+import { furnishRepeatScreens } from './support/repeatScreens';
 import { furnishVisitScreens } from './support/visitScreens';
 
 async function faultsOf(page) {
@@ -20,24 +23,31 @@ async function faultsOf(page) {
   });
 }
 
-test.for([
-  ['light', 320],
-  ['dark', 1280],
-])(
-  'axe finds nothing serious, and nothing leaves the window (%s, %i px)',
+const GROUPS = {
+  everyday: furnishEveryScreen,
+  visits: furnishVisitScreens,
+  repeats: furnishRepeatScreens,
+  classes: furnishClassScreens,
+  hours: furnishHoursScreens,
+  'signed out': async (practice) => [...SIGNED_OUT_SCREENS, ...(await furnishEveryPage(practice))],
+};
+
+test.for(
+  Object.keys(GROUPS).flatMap((group) => [
+    [group, 'light', 320],
+    [group, 'dark', 1280],
+  ]),
+)(
+  'axe finds nothing serious, and nothing leaves the window (%s, %s, %i px)',
   { timeout: 400_000 },
-  async ([colorScheme, width], { startWorking }) => {
+  async ([group, colorScheme, width], { startWorking }) => {
     const device = { colorScheme, viewport: { width, height: 700 } };
     const practice = await startWorking({ device });
+    const user = group === 'signed out' ? await practice.open(device) : practice.user;
     const faults = [];
-    for (const [user, screens] of [
-      [practice.user, [...(await furnishEveryScreen(practice)), ...(await furnishVisitScreens(practice))]],
-      [await practice.open(device), [...SIGNED_OUT_SCREENS, ...(await furnishEveryPage(practice))]],
-    ]) {
-      for (const screen of screens) {
-        await showScreen(user, screen);
-        faults.push(...(await faultsOf(user.page)).map((fault) => `${screen[0]}: ${fault}`));
-      }
+    for (const screen of await GROUPS[group](practice)) {
+      await showScreen(user, screen);
+      faults.push(...(await faultsOf(user.page)).map((fault) => `${screen[0]}: ${fault}`));
     }
     expect(faults).toEqual([]);
   },

@@ -19,8 +19,8 @@ export async function furnishRepeatScreens({ api, client, service }) {
   return [
     ['new class', '/classes/new'],
     ['edit class', `/classes/${first.id}/edit`],
-    ['new seat', `/appointments/new?serviceId=${yoga.id}`, 'Change price'],
+    ['new seat', `/appointments/new?serviceId=${yoga.id}`, ['Change price']],
     ['extend series', `/series/${series.id}/extend`],
-    ['move one date', `/series/${series.id}/extend`, /^Move Mon/],
+    ['move one date', `/series/${series.id}/extend`, [/^Move Mon/]],
   ];
 }

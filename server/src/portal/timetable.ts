@@ -4,6 +4,7 @@ import type { Database } from '../base/database/tables';
 import { places } from '../practice/places';
 import type { ServiceRow } from '../practice/services';
 import type { AppointmentRow } from '../schedule/appointments';
+import { seatNeedsApproval } from '../schedule/booking';
 import type { CountedClass } from '../schedule/classes';
 import { findClasses } from '../schedule/findSlots';
 import { offered } from './offers';
@@ -16,7 +17,7 @@ export interface ListedClass {
   place: PublicPlace | null;
   /** Whether its place is other than the service's. */
   isElsewhere: boolean;
-  /** Whether a seat in it waits for the practitioner, as `needsApproval` will decide. */
+  /** Whether a seat in it waits for the practitioner. */
   isRequest: boolean;
 }
 
@@ -60,7 +61,7 @@ export async function loadTimetable(
       placesLeft: placesLeftIn(each),
       place: place ? publicPlaceOf(place, false) : null,
       isElsewhere: placeId !== service.placeId,
-      isRequest: !practitioner.autoConfirm && !!place?.private,
+      isRequest: seatNeedsApproval(practitioner, place),
     };
   });
 }

@@ -1,4 +1,5 @@
 import type { Parsed, WorkingHours } from '@wellness/core';
+import type { PractitionerRow } from '../base/database/practitioners';
 import type { Write } from '../base/runtime/writePractice';
 import { clients } from '../clients/clients';
 import { checkPlace, places } from '../practice/places';
@@ -19,7 +20,15 @@ export function termsOf(
   };
 }
 
-/** Whether a booking or move waits for the practitioner. A seat does so only if it would give away a private place. */
+/** A client's seat waits for the practitioner only if it would give away a private place. */
+export function seatNeedsApproval(
+  { autoConfirm }: PractitionerRow,
+  place?: { private: boolean | number },
+): boolean {
+  return !autoConfirm && !!place?.private;
+}
+
+/** Whether a booking or move waits for the practitioner. */
 export async function needsApproval(
   write: Write,
   service: ServiceRow,
@@ -27,7 +36,9 @@ export async function needsApproval(
 ): Promise<boolean> {
   if (write.actor === 'practitioner' || write.practitioner.autoConfirm) return false;
   const at = placeId ?? service.placeId;
-  return !isClass(service) || (!!at && !!(await places.get(write, at)).private);
+  return (
+    !isClass(service) || seatNeedsApproval(write.practitioner, at ? await places.get(write, at) : undefined)
+  );
 }
 
 export type BookingRequest = Omit<Parsed<'createAppointment', 'body'>, 'id' | 'startsAt'> & {

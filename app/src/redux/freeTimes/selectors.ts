@@ -55,14 +55,6 @@ export const selectSeatIds = createSelector([selectAppointments], (appointments)
 });
 
 export const selectHoursOfService = createSelector(
-  [
-    selectWorkingHours,
-    (state: RootState) => state.records.dateHours,
-    (state: RootState, serviceId = '') => state.records.services[serviceId]?.hours,
-  ],
-  (hours, dateHours, serviceHours): WorkingHours => ({
-    ...hours,
-    dateHours: Object.values(dateHours),
-    serviceHours,
-  }),
+  [selectWorkingHours, (state: RootState, serviceId = '') => state.records.services[serviceId]?.hours],
+  (hours, serviceHours): WorkingHours => ({ ...hours, serviceHours }),
 );

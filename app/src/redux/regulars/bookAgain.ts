@@ -5,19 +5,18 @@ import {
   dayNumberOf,
   freeSlots,
   heldInterval,
-  heldIntervalsOf,
   instantOf,
   intersects,
   isOpen,
   isWithinHours,
   minutesAt,
-  SLOT_BLOCKING_STATUSES,
   visitInterval,
   type Appointment,
   type LocalDate,
   type Service,
 } from '@wellness/core';
 import minBy from 'lodash/minBy';
+import { selectHolds, selectHoursOfService } from '../freeTimes/selectors';
 import { selectWorkingHours } from '../practice/selectors';
 import type { RootState } from '../state';
 
@@ -39,16 +38,8 @@ export interface Offer {
 type FreeAround = (date: LocalDate, wanted: number) => number[];
 
 function freeTimesOf(state: RootState, service: Service, now: number): FreeAround {
-  const { appointments, classes } = state.records;
-  const hours = { ...selectWorkingHours(state), serviceHours: service.hours };
-  const held = [
-    ...Object.values(appointments)
-      .filter(({ status, classId }) => !classId && SLOT_BLOCKING_STATUSES.includes(status))
-      .flatMap(heldIntervalsOf),
-    ...Object.values(classes)
-      .filter(({ status }) => status === 'scheduled')
-      .map((each) => heldInterval(Date.parse(each.startsAt), each)),
-  ];
+  const hours = selectHoursOfService(state, service.id);
+  const held = selectHolds(state);
   return (date, wanted) => {
     // The wanted time may lie between the steps at which times are offered.
     const isFree =

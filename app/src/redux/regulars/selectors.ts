@@ -1,12 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { DAY_MS, isoOf, isOpen, type Appointment, type GroupClass, type Series } from '@wellness/core';
+import { DAY_MS, isoOf, type Appointment, type Series } from '@wellness/core';
 import groupBy from 'lodash/groupBy';
 import { sortedBy } from '../../utils/sortedBy';
+import { laterMembers, type Member } from '../series/members';
 import type { RootState } from '../state';
 
 const NEAR_END_MS = 14 * DAY_MS;
-
-type Member = Appointment | GroupClass;
 
 function bySeries<Each extends Member>(table: Readonly<Record<string, Each>>): Record<string, Each[]> {
   const members = Object.values(table).filter(({ seriesId }) => seriesId);
@@ -31,10 +30,7 @@ export function selectOwnInSeries(state: RootState, { seriesId, clientId }: Appo
 
 /** What "this and following" takes along. */
 export function selectLaterInSeries(state: RootState, visit: Appointment, now: number): Appointment[] {
-  return selectOwnInSeries(state, visit).filter(
-    ({ seriesPosition, status, endsAt }) =>
-      (seriesPosition ?? 0) > (visit.seriesPosition ?? 0) && isOpen(status) && Date.parse(endsAt) > now,
-  );
+  return laterMembers(selectOwnInSeries(state, visit), visit, now);
 }
 
 export function selectCanExtend(

@@ -26,9 +26,9 @@ export const selectMembers = createSelector(
 const clientOf = (member: Member): string | null => ('clientId' in member ? member.clientId : null);
 
 /** Those that "this and following" changes besides the chosen one. */
-export function laterMembers(members: Member[], chosen: Member, now: number): Member[] {
+export function laterMembers<Each extends Member>(members: Each[], chosen: Member, now: number): Each[] {
   return members.filter(
-    (each) =>
+    (each: Member) =>
       (each.seriesPosition ?? 0) > (chosen.seriesPosition ?? 0) &&
       (each.status === 'scheduled' || isOpen(each.status)) &&
       Date.parse(each.endsAt) > now &&
