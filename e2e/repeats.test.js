@@ -56,12 +56,13 @@ test('after a lost reply and a change, the series is made once and shown as it w
   const practice = await startWorking();
   const { user, api } = practice;
   await startRepeat(practice, 3);
-  const held = Promise.withResolvers();
-  await user.page.route('**/api/series', held.resolve, { times: 1 });
+  let arrived;
+  const held = new Promise((resolve) => (arrived = resolve));
+  await user.page.route('**/api/series', arrived, { times: 1 });
   await user.tap('Save');
   await user.type('Number of visits', '5');
   await user.type('Note', 'Bring oil');
-  const route = await held.promise;
+  const route = await held;
   await route.fetch();
   await route.abort();
   await user.sees(/3 visits · Zoë/);
