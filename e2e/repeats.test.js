@@ -9,9 +9,9 @@ const visits = async (api) => (await api.listAppointments()).items;
 const starts = (items) => items.map(({ startsAt }) => startsAt);
 const YOGA = { name: 'Yoga', durationMin: 60, priceMinor: 1200, capacity: 2 };
 
-async function startRepeat({ user, client, service }, count, serviceId = service.id) {
+async function startRepeat({ user, client, service }, count) {
   await user.page.goto(
-    `/appointments/new?date=2030-06-11&time=10:00&clientId=${client.id}&serviceId=${serviceId}`,
+    `/appointments/new?date=2030-06-11&time=10:00&clientId=${client.id}&serviceId=${service.id}`,
   );
   await user.tap('Repeat', 'switch');
   await user.type('Number of visits', String(count));
@@ -129,8 +129,10 @@ test('a weekly class is scheduled, given a regular, moved and extended', async (
   await user.tap('Save');
   await expect.poll(async () => starts(await classes())).toEqual([at('06-11', 10), at('06-18', 10)]);
 
-  await startRepeat(practice, 3, yoga.id);
-  await user.sees('2 places left');
+  await user.page.goto(`/appointments/new?date=2030-06-11&clientId=${client.id}&serviceId=${yoga.id}`);
+  await user.choose(/^10:00.*2 places left/);
+  await user.tap('Repeat', 'switch');
+  await user.type('Number of visits', '3');
   await user.sees(/^No class$/);
   await user.type('Number of visits', '2');
   await user.tap('Save');

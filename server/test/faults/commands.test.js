@@ -5,7 +5,7 @@ import { readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { everyDay, newPractice, ONLINE, PASSWORD } from '../support/apiClient';
+import { newPractice, ONLINE, PASSWORD } from '../support/apiClient';
 import { newDatabaseOn, postgresProgram, startPostgres } from '../support/postgresCluster';
 import { addFormerClient, furnishPractice } from '../support/routeExamples';
 import { BUILT_SERVER, command, spawnServer } from '../support/serverProcess';
