@@ -44,7 +44,8 @@ export async function createServer({ webRoot, logStream, ...parts }: ServerParts
     heavyWork: new HeavyWork(),
     followUp,
     publicUrl: () => settings.publicUrl ?? server.listeningOrigin,
-    wakeOutbox: () => jobs.wakeOutbox(),
+    // On the next turn, so that the reply is on its way first.
+    wakeOutbox: () => void setImmediate(() => jobs.wakeOutbox()),
   };
   const jobs = new BackgroundJobs(context, server.log);
   server.decorate('jobs', jobs).decorate('context', context);

@@ -38,6 +38,12 @@ interface Declaration<R extends Resource, Of extends Columns> {
   whenClientIsErased: ClientErasure<'id' | (keyof Of & string)>;
 }
 
+/** A version 7 UUID. Rows made together then share index pages, which makes their commit much smaller. */
+function timeOrderedId(now: number): string {
+  const time = now.toString(16).padStart(12, '0');
+  return `${time.slice(0, 8)}-${time.slice(8)}-7${crypto.randomUUID().slice(15)}`;
+}
+
 /** The one declaration of a synced record on the server. Every query here is scoped, so another's row does not exist. */
 export class SyncedTable<R extends Resource, Of extends Columns> implements Table, SyncedRecord<R> {
   readonly name: R;
@@ -135,7 +141,11 @@ export class SyncedTable<R extends Resource, Of extends Columns> implements Tabl
     return this.recordOf(stored || (await create()));
   }
 
-  async insert(write: Write, fields: NewRow<Of>, id: string = crypto.randomUUID()): Promise<SyncedRow<Of>> {
+  async insert(
+    write: Write,
+    fields: NewRow<Of>,
+    id: string = timeOrderedId(write.now),
+  ): Promise<SyncedRow<Of>> {
     const { practitionerId, stamp } = write;
     const row = Object.assign(wholeRow(this.declared.columns, fields), { id, practitionerId, stamp });
     if ((await this.insertOne(write.db, row)).length === 0) throw invalid({ id: 'This id cannot be used.' });
