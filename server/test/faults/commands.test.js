@@ -101,13 +101,14 @@ test('after pg_restore, what was erased stays erased, and only the right DATA_DI
   const api = server.anonymous.as(
     await server.anonymous.login({ email: practice.email, password: PASSWORD }),
   );
-  const upcoming = await practice.book(soon, { clientId: former.clientId, overrideAvailability: true });
+  await practice.book(soon, { clientId: former.clientId, overrideAvailability: true });
   const note = await api.createNote({ clientId: practice.client.id, body: 'Sciatica' });
   const leaving = await newPractice(server.anonymous);
   const dump = join(temporaryFolder(), 'dump');
   execFileSync(postgresProgram('pg_dump'), ['-Fc', '-f', dump, env.DATABASE_URL]);
-  await api.setAppointmentStatus({ id: upcoming.id, version: 1, status: 'cancelled' });
-  await api.deleteClient({ id: former.clientId });
+  const { items } = await api.listAppointments({ clientId: former.clientId });
+  await api.cancelAppointments({ items: items.filter(({ status }) => status === 'confirmed') });
+  expect(await api.deleteClient({ id: former.clientId })).toEqual({ status: 204 });
   await api.deleteNote(note);
   await leaving.api.deleteAccount({ email: leaving.email });
   await server.stop('SIGKILL');
@@ -129,7 +130,7 @@ test('after pg_restore, what was erased stays erased, and only the right DATA_DI
   for (const trace of [former.traces, 'Sciatica', leaving.email])
     expect(JSON.stringify(Object.values(rows))).not.toMatch(trace);
   expect(rows).toMatchObject({ outbox: [], clients: [{ id: practice.client.id, noteCount: 0 }] });
-  expect(rows.appointments.map(({ status }) => status)).toEqual(['cancelled', 'cancelled']);
+  expect(rows.appointments.map(({ status }) => status)).toEqual(Array(3).fill('cancelled'));
 });
 
 test('a LATIN1 database is refused, and SQL_ASCII keeps every name', async () => {
