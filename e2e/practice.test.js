@@ -67,9 +67,9 @@ test('a correction outlives the deletion of its note on another device', async (
   await heard;
   await user.tap('Save');
   await user.sees('Progress notes');
-  expect((await api.listNotes({ clientId: client.id })).items).toMatchObject([
-    { body: 'Second try', createdAt: note.createdAt },
-  ]);
+  await expect
+    .poll(async () => (await api.listNotes({ clientId: client.id })).items)
+    .toMatchObject([{ body: 'Second try', createdAt: note.createdAt }]);
 });
 
 test('a birthday stays put across the date line, and a likely duplicate is pointed out', async ({
