@@ -78,33 +78,33 @@ export const publicPractice = practitionerRecord
   .extend({ ...publicProfile.shape, services: z.array(publicService) });
 export type PublicPractice = z.infer<typeof publicPractice>;
 
+export const publicVisit = appointmentRecord.pick({
+  id: true,
+  startsAt: true,
+  endsAt: true,
+  status: true,
+  movedFrom: true,
+  classId: true,
+  serviceId: true,
+  serviceName: true,
+  priceMinor: true,
+  currency: true,
+  clientNote: true,
+  version: true,
+  updatedAt: true,
+});
+
 /** A booking as its client may see it: none of the practitioner's notes, and by the link shown on screen nothing from the client's record. */
-export const publicBooking = appointmentRecord
-  .pick({
-    id: true,
-    startsAt: true,
-    endsAt: true,
-    status: true,
-    movedFrom: true,
-    classId: true,
-    serviceId: true,
-    serviceName: true,
-    priceMinor: true,
-    currency: true,
-    clientNote: true,
-    version: true,
-    updatedAt: true,
-  })
-  .extend({
-    ...publicProfile.shape,
-    bookingSlug: z.string().nullable().describe('Null once the practice has closed.'),
-    place: publicPlace.nullable(),
-    instructions: z.string().nullable(),
-    fullName: z.string(),
-    email: z.string(),
-    canCancel: z.boolean(),
-    canMove: z.boolean(),
-  });
+export const publicBooking = publicVisit.extend({
+  ...publicProfile.shape,
+  bookingSlug: z.string().nullable().describe('Null once the practice has closed.'),
+  place: publicPlace.nullable(),
+  instructions: z.string().nullable(),
+  fullName: z.string(),
+  email: z.string(),
+  canCancel: z.boolean(),
+  canMove: z.boolean(),
+});
 export type PublicBooking = z.infer<typeof publicBooking>;
 
 export const newBookingReply = publicBooking.extend({

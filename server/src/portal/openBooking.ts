@@ -1,4 +1,4 @@
-import type { PublicBooking } from '@wellness/core';
+import { publicVisit, type PublicBooking } from '@wellness/core';
 import type { Database } from '../base/database/tables';
 import { notFound } from '../base/refusal';
 import { clients } from '../clients/clients';
@@ -39,37 +39,10 @@ export function publicBookingOf(booking: OpenedBooking, now: number): PublicBook
     ...booking.appointment,
     ...(lapsed && { ...atOldTime(booking.appointment), status: 'confirmed' }),
   };
-  const {
-    id,
-    status,
-    startsAt,
-    endsAt,
-    movedFrom,
-    serviceId,
-    serviceName,
-    priceMinor,
-    currency,
-    clientNote,
-    version,
-    updatedAt,
-  } = appointments.recordOf(appointment);
   const canCancel = canChangeByLink(booking, now);
   return {
-    ...{
-      id,
-      status,
-      startsAt,
-      endsAt,
-      movedFrom,
-      serviceId,
-      serviceName,
-      priceMinor,
-      currency,
-      clientNote,
-      version,
-      updatedAt,
-    },
-    classId: appointment.classId,
+    // Parsing drops every field that a client may not see.
+    ...publicVisit.parse(appointments.recordOf(appointment)),
     ...publicProfileOf(practitioner),
     bookingSlug: openSlugOf(practitioner),
     instructions: service.instructions,
