@@ -1,12 +1,21 @@
 import axe from 'axe-core';
 import { expect } from 'vitest';
 import { test } from './support/browserTest';
+import { furnishCalendarScreens } from './support/calendarScreens';
 import { furnishClassScreens } from './support/classScreens';
+import { furnishClientRecordScreens } from './support/clientRecordScreens';
 import { furnishEveryPage } from './support/everyPage';
 import { furnishEveryScreen, showScreen, SIGNED_OUT_SCREENS } from './support/everyScreen';
 import { furnishHoursScreens } from './support/hoursScreens';
+import { furnishImportScreens } from './support/importScreens';
+import { furnishIncomeScreens } from './support/incomeScreens';
+import { furnishIntakeScreens } from './support/intakeScreens';
+import { furnishLedgerScreens } from './support/ledgerScreens';
+import { furnishNoteScreens } from './support/noteScreens';
+import { furnishReceiptScreens } from './support/receiptScreens';
 import { furnishRepeatScreens } from './support/repeatScreens';
 import { furnishVisitScreens } from './support/visitScreens';
+import { furnishWrapUpScreens } from './support/wrapUpScreens';
 
 async function faultsOf(page) {
   await page.evaluate(axe.source);
@@ -29,6 +38,15 @@ const GROUPS = {
   repeats: furnishRepeatScreens,
   classes: furnishClassScreens,
   hours: furnishHoursScreens,
+  'wrap-up': furnishWrapUpScreens,
+  ledger: furnishLedgerScreens,
+  receipts: furnishReceiptScreens,
+  income: furnishIncomeScreens,
+  notes: furnishNoteScreens,
+  'client record': furnishClientRecordScreens,
+  intake: furnishIntakeScreens,
+  import: furnishImportScreens,
+  calendars: furnishCalendarScreens,
   'signed out': async (practice) => [...SIGNED_OUT_SCREENS, ...(await furnishEveryPage(practice))],
 };
 

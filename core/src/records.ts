@@ -3,9 +3,17 @@ import { activityRecord } from './schemas/activity';
 import { notificationPrefsRecord } from './schemas/alerts';
 import { appointmentRecord } from './schemas/appointment';
 import { availabilityRecord, dateHoursRecord } from './schemas/availability';
+import { busyTimesRecord, calendarRecord } from './schemas/calendar';
 import { clientRecord } from './schemas/client';
 import { clientMailRecord } from './schemas/clientMail';
+import { formRecord, formResponseRecord } from './schemas/form';
 import { classRecord } from './schemas/groupClass';
+import { importRecord } from './schemas/imports';
+import { deletedNoteRecord, noteRevisionRecord } from './schemas/noteHistory';
+import { noteTemplateRecord } from './schemas/noteTemplate';
+import { packRecord } from './schemas/pack';
+import { paymentRecord } from './schemas/payment';
+import { paymentSettingsRecord } from './schemas/paymentSettings';
 import { placeRecord } from './schemas/place';
 import { practitionerRecord } from './schemas/practitioner';
 import { noteRecord } from './schemas/progressNote';
@@ -16,8 +24,19 @@ import { DAY_MS } from './time/calendar';
 
 interface RecordDeclaration<Schema extends z.ZodObject> {
   schema: Schema;
-  /** What a snapshot holds and a device keeps: everything, or what `datedBy` puts inside the sync window. */
-  kept: 'all' | { datedBy: keyof z.output<Schema> & string; andLatestOfEachClient?: true };
+  /**
+   * What a snapshot holds and a device keeps: everything, or what `datedBy` puts inside the sync window. A record
+   * of which it keeps nothing is read through its own routes, and is in the export.
+   */
+  kept:
+    | 'all'
+    | 'nothing'
+    | {
+        datedBy: keyof z.output<Schema> & string;
+        andLatestOfEachClient?: true;
+        /** A client then has one latest record for each value of this field. */
+        per?: keyof z.output<Schema> & string;
+      };
 }
 
 const declared = <Schema extends z.ZodObject>(record: RecordDeclaration<Schema>) => record;
@@ -27,6 +46,7 @@ export const RECORDS = {
   practitioner: declared({ schema: practitionerRecord, kept: 'all' }),
   availability: declared({ schema: availabilityRecord, kept: 'all' }),
   notificationPrefs: declared({ schema: notificationPrefsRecord, kept: 'all' }),
+  paymentSettings: declared({ schema: paymentSettingsRecord, kept: 'all' }),
   timeOff: declared({ schema: timeOffRecord, kept: 'all' }),
   dateHours: declared({ schema: dateHoursRecord, kept: 'all' }),
   places: declared({ schema: placeRecord, kept: 'all' }),
@@ -36,6 +56,19 @@ export const RECORDS = {
     schema: noteRecord,
     kept: { datedBy: 'createdAt', andLatestOfEachClient: true },
   }),
+  noteRevisions: declared({ schema: noteRevisionRecord, kept: 'nothing' }),
+  deletedNotes: declared({ schema: deletedNoteRecord, kept: 'nothing' }),
+  noteTemplates: declared({ schema: noteTemplateRecord, kept: 'all' }),
+  forms: declared({ schema: formRecord, kept: 'all' }),
+  formResponses: declared({
+    schema: formResponseRecord,
+    kept: { datedBy: 'createdAt', andLatestOfEachClient: true, per: 'formId' },
+  }),
+  packs: declared({ schema: packRecord, kept: 'all' }),
+  payments: declared({ schema: paymentRecord, kept: { datedBy: 'createdAt', andLatestOfEachClient: true } }),
+  imports: declared({ schema: importRecord, kept: 'all' }),
+  calendars: declared({ schema: calendarRecord, kept: 'all' }),
+  busyTimes: declared({ schema: busyTimesRecord, kept: 'all' }),
   series: declared({ schema: seriesRecord, kept: { datedBy: 'lastStartsAt' } }),
   classes: declared({ schema: classRecord, kept: { datedBy: 'startsAt' } }),
   appointments: declared({ schema: appointmentRecord, kept: { datedBy: 'startsAt' } }),
@@ -48,6 +81,7 @@ export type SchemaOf<R extends Resource> = (typeof RECORDS)[R]['schema'];
 export type RecordOf<R extends Resource> = z.output<SchemaOf<R>>;
 
 export const RESOURCES = Object.keys(RECORDS) as Resource[];
+export const SYNCED_RESOURCES = RESOURCES.filter((resource) => RECORDS[resource].kept !== 'nothing');
 
 const SYNC_WINDOW_DAYS = 90;
 

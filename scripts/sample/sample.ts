@@ -14,11 +14,11 @@ import {
   type WorkingHours,
 } from '@wellness/core';
 import type { Tables } from '../../server/src/base/database/tables';
-import type { ClientRow } from '../../server/src/clients/clients';
-import type { ActivityRow } from '../../server/src/messages/activity';
-import { serviceHoursOf, type ServiceRow } from '../../server/src/practice/services';
-import type { NoteRow } from '../../server/src/records/notes';
-import type { AppointmentRow } from '../../server/src/schedule/appointments';
+import { clients, type ClientRow } from '../../server/src/clients/clients';
+import { clientMails } from '../../server/src/messages/clientMails';
+import { serviceHoursOf, services, type ServiceRow } from '../../server/src/practice/services';
+import { notes } from '../../server/src/records/notes';
+import { appointments, type AppointmentRow } from '../../server/src/schedule/appointments';
 import type { Random } from './random';
 import * as words from './words';
 
@@ -35,16 +35,19 @@ interface Arranged {
 
 /** The rows of one made-up practice. */
 export class Sample {
-  readonly dateHours: Tables['dateHours'][] = [];
-  readonly series: Tables['series'][] = [];
-  readonly classes: Tables['classes'][] = [];
-  readonly places: Tables['places'][];
-  readonly clientMails: Tables['clientMails'][] = [];
-  readonly services: ServiceRow[];
-  readonly clients: ClientRow[];
-  readonly appointments: AppointmentRow[] = [];
-  readonly progressNotes: NoteRow[] = [];
-  readonly activity: ActivityRow[] = [];
+  private readonly tables = new Map<keyof Tables, unknown[]>();
+  readonly dateHours = this.rowsOf('dateHours');
+  readonly series = this.rowsOf('series');
+  readonly classes = this.rowsOf('classes');
+  readonly places = this.rowsOf('places');
+  readonly clientMails = this.rowsOf('clientMails');
+  readonly services = this.rowsOf('services');
+  readonly clients = this.rowsOf('clients');
+  readonly appointments = this.rowsOf('appointments');
+  readonly progressNotes = this.rowsOf('progressNotes');
+  readonly activity = this.rowsOf('activity');
+  /** Changes to the practitioner's own row. */
+  readonly profile: Partial<Tables['practitioners']> = {};
   readonly hours: WorkingHours;
   /** By day, the time of classes and regulars, which other visits keep clear of. */
   private readonly reserved = new Map<number, Interval[]>();
@@ -55,26 +58,30 @@ export class Sample {
     private readonly practitionerId: string,
     readonly now: number,
     rules: HoursRule[],
-    clients: number,
+    clientCount: number,
   ) {
     this.hours = { rules, timeZone: TIME_ZONE, timeOff: [] };
-    this.places = words.PLACES.map((place) => ({ ...this.owned(), ...place, private: 0, version: 1 }));
+    for (const place of words.PLACES) this.places.push({ ...this.owned(), ...place, private: 0, version: 1 });
     this.oneToOne = words.SERVICES.map((service) => this.service(service));
-    this.services = [...this.oneToOne];
-    this.clients = Array.from({ length: clients }, (_, index) => this.client(index));
+    this.services.push(...this.oneToOne);
+    for (let index = 0; index < clientCount; index++) this.clients.push(this.client(index));
+  }
+
+  /** The rows to be stored in a synced table, to read or to add to. */
+  rowsOf<Name extends keyof Tables>(name: Name): Tables[Name][] {
+    if (!this.tables.has(name)) this.tables.set(name, []);
+    return this.tables.get(name) as Tables[Name][];
   }
 
   service(described: (typeof words.SERVICES)[number]): ServiceRow {
     return {
-      placeId: this.places[0]?.id ?? null,
       ...this.owned(),
-      ...described,
-      capacity: null,
-      hours: null,
-      bookableOnline: 1,
-      archived: 0,
-      version: 1,
-      updatedAt: this.now,
+      ...services.wholeRow({
+        placeId: this.places[0]?.id ?? null,
+        ...described,
+        bookableOnline: true,
+        updatedAt: this.now,
+      }),
     };
   }
 
@@ -87,21 +94,18 @@ export class Sample {
     const [first, last] = [words.FIRST_NAMES, words.LAST_NAMES].map((names) => names[index % names.length]);
     return {
       ...this.owned(),
-      fullName: `${first} ${last}`,
-      // Ofcom keeps this range for drama.
-      phone: `07700 900${String(index % 1000).padStart(3, '0')}`,
-      // Every sixth gives only a phone.
-      email: index % 6 === 5 ? null : `client${index + 1}@example.com`,
-      messages: 1,
-      birthDate: random.chance(60)
-        ? `${1950 + random.below(55)}-0${1 + random.below(9)}-${10 + random.below(18)}`
-        : null,
-      preferences: random.pick(words.PREFERENCES),
-      lastVisitAt: null,
-      noteCount: 0,
-      platformClientId: null,
-      version: 1,
-      createdAt: this.now - 60 * DAY_MS,
+      ...clients.wholeRow({
+        fullName: `${first} ${last}`,
+        // Ofcom keeps this range for drama.
+        phone: `07700 900${String(index % 1000).padStart(3, '0')}`,
+        // Every sixth gives only a phone.
+        email: index % 6 === 5 ? null : `client${index + 1}@example.com`,
+        birthDate: random.chance(60)
+          ? `${1950 + random.below(55)}-0${1 + random.below(9)}-${10 + random.below(18)}`
+          : null,
+        preferences: random.pick(words.PREFERENCES),
+        createdAt: this.now - 60 * DAY_MS,
+      }),
     };
   }
 
@@ -147,20 +151,18 @@ export class Sample {
   ): void {
     this.clientMails.push({
       ...this.owned(),
-      appointmentId,
-      clientId,
-      about: status === 'requested' ? 'request' : 'confirmation',
-      status: 'sent',
-      reason: null,
-      actor: 'practitioner',
-      sequence: 1,
-      known: null,
-      message: null,
-      startsAt,
-      createdAt: at,
-      sentAt: at,
-      counted: 1,
-      dismissed: 0,
+      ...clientMails.wholeRow({
+        appointmentId,
+        clientId,
+        about: status === 'requested' ? 'request' : 'confirmation',
+        status: 'sent',
+        actor: 'practitioner',
+        sequence: 1,
+        startsAt,
+        createdAt: at,
+        sentAt: at,
+        counted: true,
+      }),
     });
   }
 
@@ -177,33 +179,24 @@ export class Sample {
         random.below(60) * MINUTE_MS;
     const appointment: AppointmentRow = {
       ...this.owned(),
-      clientId: client.id,
-      serviceId: service.id,
-      serviceName: service.name,
-      startsAt,
-      endsAt,
-      heldUntil: heldInterval(startsAt, service).end,
-      status,
-      priceMinor: service.priceMinor,
-      currency: 'GBP',
-      source: requested ? 'platform' : 'practitioner',
-      clientNote: requested ? random.pick(words.CLIENT_NOTES) : null,
-      practitionerNote: null,
-      placeId: service.placeId,
-      movedFrom: null,
-      classId: null,
-      movedFromClassId: null,
-      seriesId: null,
-      seriesPosition: null,
-      seriesDate: null,
-      bookedPhone: null,
-      lateCancellation: 0,
-      remindedFor: null,
-      clientRemindedFor: startsAt < this.now + DAY_MS ? startsAt : null,
-      cancelledBy: cancelled ? 'client' : null,
-      cancelReason: cancelled ? random.pick(words.CANCEL_REASONS) : null,
-      version: 1,
-      updatedAt: bookedAt,
+      ...appointments.wholeRow({
+        clientId: client.id,
+        serviceId: service.id,
+        serviceName: service.name,
+        startsAt,
+        endsAt,
+        heldUntil: heldInterval(startsAt, service).end,
+        status,
+        priceMinor: service.priceMinor,
+        currency: 'GBP',
+        source: requested ? 'platform' : 'practitioner',
+        clientNote: requested ? random.pick(words.CLIENT_NOTES) : null,
+        placeId: service.placeId,
+        clientRemindedFor: startsAt < this.now + DAY_MS ? startsAt : null,
+        cancelledBy: cancelled ? 'client' : null,
+        cancelReason: cancelled ? random.pick(words.CANCEL_REASONS) : null,
+        updatedAt: bookedAt,
+      }),
       ...arranged?.fields,
     };
     this.appointments.push(appointment);
@@ -238,6 +231,6 @@ export class Sample {
     if (appointment.classId || !random.chance(56)) return;
     client.noteCount++;
     const body = `${random.pick(words.FINDINGS)} ${random.pick(words.PLANS)}`;
-    this.progressNotes.push({ ...this.owned(), ...about, body, version: 1, createdAt: endsAt });
+    this.progressNotes.push({ ...this.owned(), ...notes.wholeRow({ ...about, body, createdAt: endsAt }) });
   }
 }

@@ -1,9 +1,15 @@
 import { dayNumberAt } from '@wellness/core';
 import { insertPractitioner } from '../../server/src/accounts/practitioners';
-import type { Database } from '../../server/src/base/database/tables';
+import { untyped, type Database, type Tables } from '../../server/src/base/database/tables';
 import { hashPassword } from '../../server/src/base/secrets';
 import { adjustCount } from '../../server/src/base/synced/recordCounts';
 import { newSlug } from '../../server/src/practice/slug';
+import { SYNCED_TABLES } from '../../server/src/sync/syncedRecords';
+import { addCalendars } from './calendars';
+import { addClientDetails } from './clientDetails';
+import { addForms } from './forms';
+import { addMoney } from './money';
+import { addProgress } from './progress';
 import { Random } from './random';
 import { addRegulars, addSpecialHours, WeeklyClass } from './regulars';
 import { LAST_STAMP, Sample, TIME_ZONE } from './sample';
@@ -39,6 +45,8 @@ function fill(sample: Sample, { appointments, daysAhead, showcase }: SampleSize)
     sample.fillDay(day);
   }
   weekly?.finish();
+  for (const add of [addClientDetails, addProgress, addForms, addMoney, addCalendars])
+    add(sample, !!showcase);
 }
 
 /** Adds a made-up practice straight to the database, and gives its practitioner's id. */
@@ -70,26 +78,22 @@ export async function addSamplePractice(
 
     const sample = new Sample(new Random(`${seed} ${email}`), practitioner.id, now, rules, size.clients);
     fill(sample, size);
-    for (const table of [
-      'places',
-      'services',
-      'clients',
-      'dateHours',
-      'series',
-      'classes',
-      'appointments',
-      'progressNotes',
-      'activity',
-      'clientMails',
-    ] as const) {
-      for (let first = 0; first < sample[table].length; first += ROWS_PER_INSERT) {
-        await transaction
-          .insertInto(table)
-          .values(sample[table].slice(first, first + ROWS_PER_INSERT))
+    const scope = { db: transaction, practitionerId: practitioner.id };
+    for (const { name } of SYNCED_TABLES) {
+      const rows = sample.rowsOf(name as keyof Tables) as Record<string, unknown>[];
+      for (let first = 0; first < rows.length; first += ROWS_PER_INSERT)
+        await untyped(transaction)
+          .insertInto(name)
+          .values(rows.slice(first, first + ROWS_PER_INSERT))
           .execute();
-      }
-      await adjustCount({ db: transaction, practitionerId: practitioner.id }, table, 0);
+      await adjustCount(scope, name, 0);
     }
+    if (Object.keys(sample.profile).length > 0)
+      await transaction
+        .updateTable('practitioners')
+        .set(sample.profile)
+        .where('id', '=', practitioner.id)
+        .execute();
     return practitioner.id;
   });
 }

@@ -8,6 +8,7 @@ import { CHANNELS, type MessageKind } from './base/outbox/messageKind';
 import type { Context } from './base/runtime/context';
 import { RepeatingJob } from './base/runtime/repeatingJob';
 import { removeOldMailFiles } from './base/transports/mailer';
+import { refreshDueCalendars } from './calendars/refresh';
 import { alertMail } from './messages/alertMail';
 import { pushMessage } from './messages/pushes';
 import { queueDueReminders } from './messages/reminders';
@@ -19,6 +20,7 @@ import { settleAllErasures } from './operations/backups/erasedRecords';
 import { accountErasedMail, eraseClosedAccounts } from './operations/eraseAccounts';
 import { pruneUnreadRows } from './operations/prune';
 import { settleLapsedMoves } from './schedule/waitingMoves';
+import { undoUnfinishedImports } from './transfer/import/unfinished';
 
 const JOURNAL_ROUND_MS = 2000;
 const OUTBOX_ROUND_MS = 5000;
@@ -35,6 +37,7 @@ const MESSAGE_KINDS: MessageKind[] = [
 ];
 
 const UPKEEP: ((context: Context, stopping: AbortSignal) => Promise<void>)[] = [
+  undoUnfinishedImports,
   eraseClosedAccounts,
   pruneUnreadRows,
   removeOldMailFiles,
@@ -66,6 +69,7 @@ export class BackgroundJobs {
       new RepeatingJob(REMINDER_ROUND_MS, () => settleLapsedMoves(context), report),
       new RepeatingJob(JOURNAL_ROUND_MS, () => finishEmptyingJournal(context.db), report),
       new RepeatingJob(REMINDER_ROUND_MS, () => queueDueReminders(context), report),
+      new RepeatingJob(MINUTE_MS, (stopping) => refreshDueCalendars(context, stopping), report),
       ...this.outbox,
     ];
   }

@@ -5,9 +5,13 @@ import { clientHandlers } from './clients/handlers';
 import { activityHandlers } from './messages/activityHandlers';
 import { alertHandlers } from './messages/alertHandlers';
 import { clientMailHandlers } from './messages/clientMailHandlers';
+import { documentHandlers } from './messages/documentHandlers';
+import { moneyHandlers } from './money/handlers';
 import { backupHealth } from './operations/backups/backupHealth';
+import { clientRecordHandlers } from './operations/clientRecordHandlers';
 import { operationHandlers } from './operations/handlers';
 import { portalHandlers } from './portal/handlers';
+import { intakeHandlers } from './portal/intakeHandlers';
 import { emailHandlers } from './practice/emailHandlers';
 import { placeHandlers } from './practice/placeHandlers';
 import { profileHandlers } from './practice/profileHandlers';
@@ -15,11 +19,15 @@ import { serviceHandlers } from './practice/serviceHandlers';
 import { timeOffHandlers } from './practice/timeOffHandlers';
 import { weeklyHoursHandlers } from './practice/weeklyHoursHandlers';
 import { noteHandlers } from './records/noteHandlers';
+import { reportHandlers } from './reports/handlers';
 import { classHandlers } from './schedule/classHandlers';
 import { scheduleHandlers } from './schedule/handlers';
 import { seriesHandlers } from './schedule/seriesHandlers';
 import { syncHandlers } from './sync/handlers';
+import { calendarHandlers } from './transfer/calendarHandlers';
+import { csvHandlers } from './transfer/csv/handlers';
 import { transferHandlers } from './transfer/handlers';
+import { importHandlers } from './transfer/import/handlers';
 
 export const handlers: Handlers = {
   health: async () => ({ status: 'ok' }),
@@ -37,6 +45,14 @@ export const handlers: Handlers = {
   ...seriesHandlers,
   ...classHandlers,
   ...noteHandlers,
+  ...documentHandlers,
+  ...reportHandlers,
+  ...csvHandlers,
+  ...intakeHandlers,
+  ...importHandlers,
+  ...calendarHandlers,
+  ...clientRecordHandlers,
+  ...moneyHandlers,
   ...activityHandlers,
   ...alertHandlers,
   ...clientMailHandlers,

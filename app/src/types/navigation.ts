@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
 
 export type TabParams = {
   Dashboard: undefined;
@@ -10,7 +11,8 @@ export type TabParams = {
   Settings: undefined;
 };
 
-export type StackParams = {
+/** Each screen's parameters. A feature with a `screens.ts` adds its own there. */
+export interface Screens {
   SignIn: undefined;
   CreateAccount: undefined;
   ForgotPassword: undefined;
@@ -50,9 +52,22 @@ export type StackParams = {
   ChangeEmail: undefined;
   ChangePassword: undefined;
   DeleteAccount: undefined;
-};
+}
+
+export type StackParams = { [Name in keyof Screens]: Screens[Name] };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+type OutsideTheTable =
+  'SignIn' | 'CreateAccount' | 'ForgotPassword' | 'ResetPassword' | 'Onboarding' | 'Tabs';
+
+/** The screens of a signed-in practitioner, each with its address in a browser. */
+export type ScreenTable = {
+  [Name in Exclude<keyof Screens, OutsideTheTable>]: {
+    path: string;
+    component: ComponentType<ScreenProps<Name>>;
+  };
+};
 
 export type TabProps<Name extends keyof TabParams> = CompositeScreenProps<
   BottomTabScreenProps<TabParams, Name>,

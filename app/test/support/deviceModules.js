@@ -7,6 +7,8 @@ jest.mock('expo-calendar/legacy', () => ({
   createEventInCalendarAsync: jest.fn(),
   requestCalendarPermissionsAsync: async () => ({ granted: true }),
 }));
+jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => {
   const files = new Map();

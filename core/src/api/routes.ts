@@ -3,10 +3,17 @@ import { syncQuery, syncReply } from '../schemas/sync';
 import { accountRoutes } from './accountRoutes';
 import { alertRoutes } from './alertRoutes';
 import { appointmentRoutes } from './appointmentRoutes';
+import { calendarRoutes } from './calendarRoutes';
 import { classRoutes } from './classRoutes';
 import { clientRoutes } from './clientRoutes';
+import { documentRoutes } from './documentRoutes';
+import { formRoutes } from './formRoutes';
+import { importRoutes } from './importRoutes';
+import { moneyRoutes } from './moneyRoutes';
+import { noteRoutes } from './noteRoutes';
 import { portalRoutes } from './portalRoutes';
 import { practiceRoutes } from './practiceRoutes';
+import { reportRoutes } from './reportRoutes';
 import type { RouteTable } from './routeSpec';
 import { seriesRoutes } from './seriesRoutes';
 
@@ -43,6 +50,13 @@ export const routes = {
   ...appointmentRoutes,
   ...seriesRoutes,
   ...classRoutes,
+  ...noteRoutes,
+  ...moneyRoutes,
+  ...documentRoutes,
+  ...reportRoutes,
+  ...formRoutes,
+  ...importRoutes,
+  ...calendarRoutes,
   ...alertRoutes,
   ...portalRoutes,
 } as const satisfies RouteTable;

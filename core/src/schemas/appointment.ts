@@ -57,8 +57,21 @@ export const appointmentsQuery = pageQuery.extend({
   clientId: recordId().optional(),
 });
 
+const chargeFields = {
+  chargeMinor: visitPrice.nullish().describe('Null clears the charge, and returns a pack’s visit.'),
+  packId: recordId().nullish().describe('Uses one of its visits, in place of a charge.'),
+};
+
+export const chargeInput = z
+  .object({ version, ...chargeFields })
+  .refine(({ chargeMinor, packId }) => chargeMinor !== undefined || packId !== undefined, {
+    path: ['chargeMinor'],
+    error: 'Give a charge, a pack, or null for neither.',
+  });
+
 export const statusInput = z.object({
   version,
+  ...chargeFields,
   status: z.enum(APPOINTMENT_STATUSES, 'Choose a status.'),
   cancelReason: clearable(paragraphs(500)),
   cancelledBy: party.optional(),
@@ -114,6 +127,9 @@ export const appointmentRecord = stamped.extend({
   bufferMin: z.int(),
   priceMinor: z.int(),
   currency: z.string(),
+  chargeMinor: z.int().nullable().describe('What the client is to pay. Without one, nothing is owed.'),
+  paidMinor: z.int().describe('Less refunds, and without tips.'),
+  packId: z.guid().nullable().describe('The pack of which it uses a visit.'),
   source: z.enum(['platform', 'practitioner']),
   clientNote: z.string().nullable(),
   bookedPhone: z.string().nullable().describe('As typed with an online booking.'),

@@ -1,9 +1,11 @@
 import * as z from 'zod';
 import type { LocalDate } from '../time/calendar';
+import { balance } from './balance';
 import {
   clearable,
   email,
   flag,
+  line,
   paragraphs,
   phone,
   recordId,
@@ -22,7 +24,11 @@ export const clientFields = z.object({
       .refine((date) => date >= '1900' && date < '2200', 'Check the year of birth.'),
   ),
   preferences: clearable(paragraphs(4000)),
+  alert: clearable(line(200)).describe('What must not be missed, such as an allergy.'),
+  address: clearable(paragraphs(300)),
+  emergencyContact: clearable(line(200)),
   messages: flag.optional(),
+  archived: flag.optional(),
 });
 
 /** Why a birth date cannot be right, or null if it can. The schema cannot tell, since it has no clock. */
@@ -40,6 +46,11 @@ export const clientRecord = stamped.extend({
   email: z.string().nullable(),
   birthDate: z.iso.date().nullable(),
   preferences: z.string().nullable(),
+  alert: z.string().nullable(),
+  address: z.string().nullable(),
+  emergencyContact: z.string().nullable(),
+  archived: z.boolean(),
+  balances: z.array(balance).describe('One for each currency in which they owe or have credit.'),
   messages: z
     .boolean()
     .describe('Whether they are mailed about their appointments. They can turn it off too.'),

@@ -33,6 +33,7 @@ export const serviceFields = z.object({
   capacity: classCapacity.nullish().describe('Makes it a class. Null is one to one.'),
   hours: weeklyRules.nullish().describe('They narrow the working hours. Null takes all of those.'),
   bookableOnline: flag.optional(),
+  taxed: flag.optional().describe('False leaves the practice’s tax off it.'),
   archived: flag.optional(),
 });
 
@@ -50,6 +51,7 @@ export const serviceRecord = stamped.extend({
   capacity: z.int().nullable(),
   hours: z.array(hoursRule).nullable(),
   bookableOnline: z.boolean(),
+  taxed: z.boolean(),
   archived: z.boolean(),
   version: z.int(),
   updatedAt: z.iso.datetime(),

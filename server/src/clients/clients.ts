@@ -1,4 +1,4 @@
-import { foldText, isoOf, isoOrNull, type Parsed } from '@wellness/core';
+import { foldText, isoOf, isoOrNull, type Balance, type Parsed } from '@wellness/core';
 import { flagColumn, initially, integer, nullable, text } from '../base/database/columns';
 import type { Scope } from '../base/database/tables';
 import type { Write } from '../base/runtime/writePractice';
@@ -10,8 +10,14 @@ const columns = {
   email: nullable(text()),
   birthDate: nullable(text()),
   preferences: nullable(text()),
+  alert: nullable(text()),
+  address: nullable(text()),
+  emergencyContact: nullable(text()),
   messages: flagColumn(true),
-  /** Kept here, with `noteCount`, because devices hold only recent history. */
+  archived: flagColumn(false),
+  // These totals are kept here because devices hold only recent history.
+  /** JSON, or null if all is settled. */
+  balances: nullable(text()),
   lastVisitAt: nullable(integer()),
   noteCount: initially(0, integer()),
   platformClientId: nullable(text()),
@@ -48,7 +54,12 @@ export const clients = new SyncedTable({
     email: row.email,
     birthDate: row.birthDate,
     preferences: row.preferences,
+    alert: row.alert,
+    address: row.address,
+    emergencyContact: row.emergencyContact,
     messages: !!row.messages,
+    archived: !!row.archived,
+    balances: row.balances === null ? [] : (JSON.parse(row.balances) as Balance[]),
     lastVisitAt: isoOrNull(row.lastVisitAt),
     noteCount: row.noteCount,
     platformClientId: row.platformClientId,

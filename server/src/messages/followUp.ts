@@ -1,5 +1,6 @@
 import type { Activity } from '@wellness/core';
 import type { Write } from '../base/runtime/writePractice';
+import { followInLedger } from '../money/charges';
 import { detachNotes } from '../records/notes';
 import type { AppointmentChange, AppointmentEvent } from '../schedule/appointments';
 import { recordActivity } from './activity';
@@ -40,8 +41,7 @@ async function followAppointment(write: Write, event: AppointmentEvent): Promise
   return logMailsOf(write, event);
 }
 
-/** Tells everyone who should know of a write's events, in the transaction that made them happen. */
-export async function followUp(write: Write): Promise<void> {
+async function tellEveryone(write: Write): Promise<void> {
   const mails: ClientMailRow[] = [];
   for (const event of write.events) {
     if (event.type === 'appointment') mails.push(...(await followAppointment(write, event)));
@@ -50,4 +50,11 @@ export async function followUp(write: Write): Promise<void> {
     if (event.type === 'clientEmailChanged') await revokeMailedLinks(write, event.clientId);
   }
   await queueClientMails(write, mails);
+}
+
+/** All that follows from a write's events, in the transaction that made them happen. */
+export async function followUp(write: Write): Promise<void> {
+  for (const event of write.events) if (event.type === 'appointment') await followInLedger(write, event);
+  // Activity and the log of mail reach devices by sync alone, or nearly every reply would carry some.
+  await tellEveryone({ ...write, written: undefined });
 }

@@ -5,6 +5,10 @@ import { rateLimits } from '../base/limits/rateLimits';
 import { outbox } from '../base/outbox/store';
 import { deletions } from '../base/synced/deletions';
 import { recordCounts } from '../base/synced/recordCounts';
+import { CALENDAR_TABLES } from '../calendars/tables';
+import { MERGE_TABLES } from '../clients/tables';
+import { IMPORT_TABLES } from '../imported/tables';
+import { INTAKE_TABLES } from '../intake/tables';
 import { deviceTokens } from '../messages/deviceTokens';
 import { links } from '../messages/links';
 import { onlineBookings } from '../messages/onlineBookings';
@@ -24,4 +28,8 @@ export const ALL_TABLES: Table[] = [
   ...SYNCED_TABLES,
   onlineBookings,
   links,
+  ...MERGE_TABLES,
+  ...INTAKE_TABLES,
+  ...IMPORT_TABLES,
+  ...CALENDAR_TABLES,
 ];

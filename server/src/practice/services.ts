@@ -17,6 +17,7 @@ const columns = {
   /** JSON. */
   hours: nullable(text()),
   bookableOnline: flagColumn(false),
+  taxed: flagColumn(true),
   archived: flagColumn(false),
   version: initially(1, integer()),
   updatedAt: integer(),
@@ -56,6 +57,7 @@ export const services = new SyncedTable({
     capacity: row.capacity,
     hours: serviceHoursOf(row),
     bookableOnline: !!row.bookableOnline,
+    taxed: !!row.taxed,
     archived: !!row.archived,
     version: row.version,
     updatedAt: isoOf(row.updatedAt),

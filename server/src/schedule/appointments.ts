@@ -29,6 +29,9 @@ const columns = {
   placeId: nullable(text()),
   priceMinor: integer(),
   currency: text(),
+  chargeMinor: nullable(integer()),
+  paidMinor: initially(0, integer()),
+  packId: nullable(text()),
   source: text<Appointment['source']>(),
   clientNote: nullable(text()),
   bookedPhone: nullable(text()),
@@ -56,6 +59,12 @@ export type AppointmentChange =
   | 'completed'
   | 'no_show';
 
+/** An amount, a pack's visit, or neither. */
+export interface Charge {
+  chargeMinor?: number | null;
+  packId?: string | null;
+}
+
 export interface AppointmentEvent {
   change: AppointmentChange;
   appointment: AppointmentRow;
@@ -67,6 +76,8 @@ export interface AppointmentEvent {
   followsFirst?: boolean;
   /** The practitioner's words for the client. */
   message?: string | null;
+  /** What the practitioner chose to charge with this change. */
+  charge?: Charge;
 }
 
 declare module '../base/database/tables' {
@@ -109,6 +120,9 @@ export const appointments = new SyncedTable({
     ...lengthOf(row),
     priceMinor: row.priceMinor,
     currency: row.currency,
+    chargeMinor: row.chargeMinor,
+    paidMinor: row.paidMinor,
+    packId: row.packId,
     source: row.source,
     clientNote: row.clientNote,
     bookedPhone: row.bookedPhone,

@@ -49,6 +49,8 @@ export async function changeStatus(
     notifyClient,
     message,
     followsFirst,
+    chargeMinor,
+    packId,
   } = request;
   const fault = statusChangeFault(
     { status: appointment.status, start: appointment.startsAt },
@@ -81,6 +83,7 @@ export async function changeStatus(
     notifyClient,
     message,
     followsFirst,
+    charge: chargeMinor === undefined && packId === undefined ? undefined : { chargeMinor, packId },
   });
   return changed;
 }

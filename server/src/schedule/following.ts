@@ -107,6 +107,8 @@ export async function endSeries(write: Write, { seriesId }: Membership): Promise
   if (seriesId) await series.revise(write, await series.get(write, seriesId), { ended: true });
 }
 
+const ONLY_FOR_THE_FIRST = { lateCancellation: false, chargeMinor: undefined, packId: undefined };
+
 export async function cancelFollowing(
   write: Write,
   chosen: AppointmentRow,
@@ -117,7 +119,7 @@ export async function cancelFollowing(
   const [, ...later] = await ownWithFollowing(write, chosen);
   const cancelled = await changeStatus(write, chosen, request);
   for (const row of later)
-    await changeStatus(write, row, { ...request, lateCancellation: false, followsFirst: true });
+    await changeStatus(write, row, { ...request, ...ONLY_FOR_THE_FIRST, followsFirst: true });
   await endSeries(write, chosen);
   return cancelled;
 }

@@ -1,12 +1,11 @@
-import { RECORDS, RESOURCES, type RecordChanges, type Resource } from '@wellness/core';
-import type { Columns } from '../base/database/columns';
-import { LIST_START, rowsAfter, type Position } from '../base/database/paging';
+import { RECORDS, SYNCED_RESOURCES, type RecordChanges, type Resource } from '@wellness/core';
+import { LIST_START, type Position } from '../base/database/paging';
 import { precompiled } from '../base/database/precompiled';
 import { untyped } from '../base/database/tables';
 import { deletions, deletionsAfter } from '../base/synced/deletions';
-import { batchOf, READ_BATCH, type ReadBatch, type Reading } from '../base/synced/syncedRecord';
-import type { SyncedRow } from '../base/synced/syncedTable';
+import type { ReadBatch, Reading } from '../base/synced/syncedRecord';
 import type { Progress } from './cursor';
+import { readOldLatest, type Dated } from './latestOfEachClient';
 import { SYNCED, SYNCED_TABLES, type AnySyncedTable } from './syncedRecords';
 
 /** By table. Null for one without rows. */
@@ -14,7 +13,7 @@ type LatestStamps = Record<string, number | null>;
 
 const selectLatestStamps = precompiled((db, args: { practitionerId: string }) =>
   untyped(db).selectNoFrom(({ selectFrom }) =>
-    [...SYNCED_TABLES, deletions].map(({ name }) =>
+    [...SYNCED_TABLES.filter(({ reachesDevices }) => reachesDevices), deletions].map(({ name }) =>
       selectFrom(name)
         .select(({ fn }) => fn.max('stamp').as('stamp'))
         .where('practitionerId', '=', args.practitionerId)
@@ -36,6 +35,8 @@ export type Source = (
 ) => Promise<{ size: number; next?: Position }>;
 
 const CHARACTERS_PER_FIELD = 20;
+// What walking a batch of clients counts for, so that a page is bounded even if it finds nothing.
+const CHARACTERS_PER_WALK = 20_000;
 
 function sizeOf(items: object[]): number {
   let size = 0;
@@ -60,35 +61,10 @@ function recordsFrom(resource: Resource, read: ReadBatch<object>, start: 'from' 
   };
 }
 
-/** Each client's latest row, where it is too old for the window. It walks the clients, so a batch is bounded. */
-function latestOfEachClient(table: AnySyncedTable, datedBy: string): Source {
+function latestOfEachClient(table: AnySyncedTable, kept: Dated): Source {
   return async (reading, { from, after = LIST_START }, page) => {
-    const db = untyped(reading.db);
-    const latest = db
-      .selectFrom(`${table.name} as latest`)
-      .select('latest.id')
-      .whereRef('latest.clientId', '=', 'clients.id')
-      .orderBy(`latest.${datedBy}`, 'desc')
-      .orderBy('latest.id', 'desc')
-      .limit(1);
-    const ofPractice = db
-      .selectFrom('clients')
-      .select(['id', 'createdAt', latest.as('latestId')])
-      .where('practitionerId', '=', reading.practitionerId);
-    const { items, next } = batchOf(
-      await rowsAfter(ofPractice, 'createdAt', after, READ_BATCH).execute(),
-      (last) => ({
-        time: Number(last.createdAt),
-        id: String(last.id),
-      }),
-    );
-    const ids = items.flatMap(({ latestId }) => latestId ?? []);
-    const rows =
-      ids.length > 0
-        ? await db.selectFrom<string>(table.name).selectAll().where('id', 'in', ids).execute()
-        : [];
-    const old = (rows as SyncedRow<Columns>[]).filter((row) => Number(row[datedBy]) < from);
-    return { size: sizeOf(items) + add(page, table.name, old.map(table.recordOf)), next };
+    const { items, next } = await readOldLatest(reading, table, kept, from, after);
+    return { size: CHARACTERS_PER_WALK + add(page, table.name, items), next };
   };
 }
 
@@ -109,16 +85,17 @@ function unlessUnchanged(table: Resource | 'deletions', source: Source): Source 
 function snapshotSources(resource: Resource): Source[] {
   const { kept } = RECORDS[resource];
   const table = SYNCED_TABLES.find(({ name }) => name === resource);
-  if (kept === 'all' || !table) return [recordsFrom(resource, SYNCED[resource].readAll, 'beginning')];
+  if (typeof kept === 'string' || !table)
+    return [recordsFrom(resource, SYNCED[resource].readAll, 'beginning')];
   const recent = recordsFrom(resource, table.readBy(kept.datedBy), 'from');
-  return kept.andLatestOfEachClient ? [recent, latestOfEachClient(table, kept.datedBy)] : [recent];
+  return kept.andLatestOfEachClient ? [recent, latestOfEachClient(table, kept)] : [recent];
 }
 
 /** What a snapshot and a delta are made of, in the order in which they are read. */
 export const SOURCES: Record<Progress['kind'], Source[]> = {
-  snapshot: RESOURCES.flatMap(snapshotSources),
+  snapshot: SYNCED_RESOURCES.flatMap(snapshotSources),
   delta: [
-    ...RESOURCES.map((resource) =>
+    ...SYNCED_RESOURCES.map((resource) =>
       unlessUnchanged(resource, recordsFrom(resource, SYNCED[resource].readChanged, 'from')),
     ),
     unlessUnchanged('deletions', deletedIds),

@@ -2,17 +2,28 @@ import type { Resource } from '@wellness/core';
 import type { Columns } from '../base/database/columns';
 import { singleRecord, type SyncedRecord } from '../base/synced/syncedRecord';
 import { SyncedTable } from '../base/synced/syncedTable';
+import { busyTimes } from '../calendars/busyTimes';
+import { calendars } from '../calendars/calendars';
 import { clients } from '../clients/clients';
+import { imports } from '../imported/imports';
+import { formResponses } from '../intake/formResponses';
+import { forms } from '../intake/forms';
 import { activity } from '../messages/activity';
 import { clientMails } from '../messages/clientMails';
 import { prefsOf } from '../messages/notificationPrefs';
+import { packs } from '../money/packs';
+import { payments } from '../money/payments';
+import { paymentSettingsOf } from '../money/paymentSettings';
 import { dateHours } from '../practice/dateHours';
 import { places } from '../practice/places';
 import { profileOf } from '../practice/profile';
 import { services } from '../practice/services';
 import { timeOff } from '../practice/timeOff';
 import { availabilityOf } from '../practice/weeklyHours';
+import { deletedNotes } from '../records/deletedNotes';
+import { noteRevisions } from '../records/noteRevisions';
 import { notes } from '../records/notes';
+import { noteTemplates } from '../records/noteTemplates';
 import { appointments } from '../schedule/appointments';
 import { classes } from '../schedule/classes';
 import { series } from '../schedule/series';
@@ -22,6 +33,12 @@ export const SYNCED: { [R in Resource]: SyncedRecord<R> } = {
   practitioner: singleRecord(profileOf),
   availability: singleRecord(availabilityOf),
   notificationPrefs: singleRecord(prefsOf),
+  paymentSettings: singleRecord(paymentSettingsOf),
+  imports,
+  calendars,
+  busyTimes,
+  noteTemplates,
+  forms,
   timeOff,
   dateHours,
   places,
@@ -30,7 +47,12 @@ export const SYNCED: { [R in Resource]: SyncedRecord<R> } = {
   series,
   classes,
   progressNotes: notes,
+  noteRevisions,
+  deletedNotes,
+  packs,
   appointments,
+  payments,
+  formResponses,
   activity,
   clientMails,
 };

@@ -1,8 +1,18 @@
 import { newEmail, newPractice, ONLINE, PASSWORD } from './apiClient';
+import * as calendars from './examples/calendars';
+import * as clients from './examples/clients';
+import * as documents from './examples/documents';
+import * as imports from './examples/imports';
+import * as intake from './examples/intake';
+import * as money from './examples/money';
+import * as notes from './examples/notes';
+import * as reports from './examples/reports';
 import { monday } from './testServer';
 
+const FEATURES = [money, documents, reports, notes, clients, intake, imports, calendars];
+
 /** A client who can be deleted, with `mark` in each of their texts and a row in each table that can hold one. */
-export async function addFormerClient({ api, bookOnline }, mark) {
+export async function addFormerClient({ api, bookOnline }, mark, anonymous) {
   const typed = {
     fullName: `${mark} name`,
     email: `${mark}@example.com`,
@@ -21,6 +31,8 @@ export async function addFormerClient({ api, bookOnline }, mark) {
   const past = { startsAt: '2030-05-06T09:00:00Z', repeat: { unit: 'week', every: 1, count: 1 } };
   await api.createSeries({ clientId, serviceId, ...past, overrideAvailability: true });
   await api.createNote({ clientId, appointmentId: id, body: `${mark} finding` });
+  for (const { addToFormerClient } of FEATURES)
+    await addToFormerClient?.({ api, anonymous, mark, clientId, appointmentId: id, serviceId });
   const traces = new RegExp([mark, clientId, '900777', '1961-07-23'].join('|'), 'i');
   return { clientId, appointmentId: id, manageToken, traces };
 }
@@ -29,7 +41,7 @@ export async function addFormerClient({ api, bookOnline }, mark) {
 export async function furnishPractice(anonymous, mark) {
   const { api, email, practitioner, service, slug, bookOnline } = await newPractice(anonymous, ONLINE);
   const client = await api.createClient({ fullName: `${mark} client` });
-  const former = await addFormerClient({ api, bookOnline }, 'Former');
+  const former = await addFormerClient({ api, bookOnline }, 'Former', anonymous);
   const idleService = await api.createService({ name: `${mark} service`, durationMin: 30, priceMinor: 0 });
   const booking = {
     clientId: client.id,
@@ -260,5 +272,22 @@ export async function furnishPractice(anonymous, mark) {
     createSeries: series.id,
     createClass: nextClass.id,
   };
+  const practice = {
+    api,
+    anonymous,
+    mark,
+    practitioner,
+    slug,
+    bookOnline,
+    service,
+    client,
+    appointment,
+    note,
+  };
+  for (const { furnish } of FEATURES) {
+    const added = await furnish(practice);
+    Object.assign(examples, added.examples);
+    Object.assign(takenIds, added.takenIds);
+  }
   return { api, email, practitioner, slug, service, manageToken, former, examples, takenIds };
 }

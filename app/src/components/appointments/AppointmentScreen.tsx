@@ -7,10 +7,12 @@ import { selectTimeZone } from '../../redux/practice/selectors';
 import type { ScreenProps } from '../../types/navigation';
 import { addToCalendar } from '../../utils/device/calendar';
 import { asItStands } from '../../utils/schedule/waitingMoves';
+import { ClientAlert } from '../clients/ClientAlert';
 import { ContactButtons } from '../clients/ContactButtons';
 import { ActionButton } from '../forms/ActionButton';
 import { OnlineButton } from '../forms/OnlineButton';
 import { StackScreen } from '../frame/screens';
+import { VisitForms } from '../intake/VisitForms';
 import { VisitMessages } from '../messages/VisitMessages';
 import { UnfinishedNotes } from '../notes/UnfinishedNotes';
 import { VisitNotes } from '../notes/VisitNotes';
@@ -89,6 +91,7 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }): React
             )}
           </Row>
         </Column>
+        <ClientAlert client={client} />
         <StatusActions appointment={appointment} />
         {!!appointment.classId && <SeatLink classId={appointment.classId} serviceName={serviceName} />}
         {client && <ContactButtons client={client} />}
@@ -111,6 +114,7 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }): React
           <Detail label="Special instructions" value={instructions} />
         </Card>
       </Column>
+      <VisitForms appointment={appointment} />
       <VisitMessages appointment={appointment} />
       {client ? <VisitNotes client={client} appointment={appointment} /> : <UnfinishedNotes />}
       <Column gap="sm">

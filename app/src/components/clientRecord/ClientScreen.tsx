@@ -5,6 +5,8 @@ import { formatDate } from '../../utils/format/dates';
 import { ContactButtons } from '../clients/ContactButtons';
 import { OnlineButton } from '../forms/OnlineButton';
 import { MissingScreen, StackScreen } from '../frame/screens';
+import { ClientForms } from '../intake/ClientForms';
+import { ClientMoneyRow } from '../ledger/ClientMoneyRow';
 import { NotesTimeline } from '../notes/NotesTimeline';
 import { UnfinishedNotes } from '../notes/UnfinishedNotes';
 import { Card } from '../ui/Card';
@@ -54,6 +56,8 @@ export function ClientScreen({ navigation, route }: ScreenProps<'Client'>): Reac
           </Card>
         )}
       </Column>
+      <ClientMoneyRow client={client} />
+      <ClientForms client={client} />
       <NotesTimeline client={client} />
       <ClientAppointments clientId={id} />
     </StackScreen>

@@ -17,6 +17,7 @@ import { usePracticeClock } from '../calendar/usePracticeClock';
 import { EntryRow } from '../classes/EntryRow';
 import { AddButton } from '../frame/AddButton';
 import { TabScreen } from '../frame/screens';
+import { MoneyRow } from '../income/MoneyRow';
 import { UnfinishedNotes } from '../notes/UnfinishedNotes';
 import { FirstServicePrompt } from '../services/FirstServicePrompt';
 import { Card, RowGroup, Section } from '../ui/Card';
@@ -70,6 +71,7 @@ export function DashboardScreen(): ReactNode {
       <NeedsYou />
       <TodaysAppointments />
       <TomorrowsTexts />
+      <MoneyRow />
       <BookingPagePointer />
       {!hasServices && <FirstServicePrompt />}
       {activity.length > 0 && (

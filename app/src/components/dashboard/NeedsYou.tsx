@@ -15,10 +15,14 @@ import { CompleteButton } from '../appointments/StatusActions';
 import { STATUS_LOOK } from '../appointments/statusLook';
 import { useAppointmentNames } from '../appointments/useAppointmentNames';
 import { usePracticeClock } from '../calendar/usePracticeClock';
+import { DuplicateNeedRow } from '../clientRecord/DuplicateNeedRow';
 import { ActionButton } from '../forms/ActionButton';
 import { OnlineButton } from '../forms/OnlineButton';
+import { FormNeedRow } from '../intake/FormNeedRow';
 import { DismissMailButton, SendMailButton } from '../messages/MailButtons';
 import { explainOutcome, mailLookOf, nameOutcome } from '../messages/mailWords';
+import { CalendarNeedRow } from '../outsideCalendars/CalendarNeedRow';
+import { ImportNeedRow } from '../transfer/ImportNeedRow';
 import { ActionRow } from '../ui/ActionRow';
 import { IconDisc } from '../ui/Badges';
 import { Button } from '../ui/Button';
@@ -194,6 +198,14 @@ function rowFor(need: Need): ReactNode {
       return <RegisterRow key={need.key} classId={need.classId} seats={need.seats} />;
     case 'seriesEnding':
       return <SeriesEndingRow key={need.key} {...need.ending} />;
+    case 'form':
+      return <FormNeedRow key={need.key} need={need} />;
+    case 'calendar':
+      return <CalendarNeedRow key={need.key} need={need} />;
+    case 'duplicate':
+      return <DuplicateNeedRow key={need.key} need={need} />;
+    case 'import':
+      return <ImportNeedRow key={need.key} need={need} />;
     case 'mail':
       return <MailRow key={need.key} mails={need.mails} />;
   }

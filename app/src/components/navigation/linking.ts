@@ -1,5 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import mapValues from 'lodash/mapValues';
 import type { StackParams } from '../../types/navigation';
+import { WORKING_SCREENS } from './workingScreens';
 
 /** Gives each screen an address, so that Back and reload work in a browser. */
 export const linking: LinkingOptions<StackParams> = {
@@ -21,39 +23,7 @@ export const linking: LinkingOptions<StackParams> = {
           Settings: 'settings',
         },
       },
-      NewAppointment: 'appointments/new',
-      Appointment: 'appointments/:id',
-      EditAppointment: 'appointments/:id/edit',
-      ExtendSeries: 'series/:id/extend',
-      NewClass: 'classes/new',
-      EditClass: 'classes/:id/edit',
-      NewClient: 'clients/new',
-      Client: 'clients/:id',
-      EditClient: 'clients/:id/edit',
-      EditNote: 'notes/:id',
-      NewService: 'services/new',
-      EditService: 'services/:id',
-      WeeklyHours: 'settings/hours',
-      DateHours: 'settings/hours/dates',
-      TimeOff: 'settings/time-off',
-      NewTimeOff: 'settings/time-off/new',
-      EditTimeOff: 'settings/time-off/:id',
-      Class: 'classes/:id',
-      CancelDay: 'schedule/:date/cancel',
-      CancelInTimeOff: 'settings/time-off/:id/cancel',
-      Notifications: 'settings/notifications',
-      OnlineBooking: 'settings/online-booking',
-      BookingLink: 'settings/online-booking/link',
-      BookingRules: 'settings/online-booking/rules',
-      ClientMessages: 'settings/client-emails',
-      Places: 'settings/places',
-      NewPlace: 'settings/places/new',
-      EditPlace: 'settings/places/:id',
-      Profile: 'settings/profile',
-      Email: 'settings/email',
-      ChangeEmail: 'settings/email/change',
-      ChangePassword: 'settings/password',
-      DeleteAccount: 'settings/delete-account',
+      ...mapValues(WORKING_SCREENS, 'path'),
     },
   },
 };

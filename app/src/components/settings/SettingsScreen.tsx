@@ -73,6 +73,46 @@ export function SettingsScreen(): ReactNode {
             title="Time off"
             onPress={() => navigation.navigate('TimeOff')}
           />
+          <ListRow
+            leading={<IconDisc icon="calendar" />}
+            title="Other calendars"
+            detail="Google, Apple or Outlook"
+            onPress={() => navigation.navigate('Calendars')}
+          />
+        </RowGroup>
+      </Section>
+      <Section title="Records">
+        <RowGroup>
+          <ListRow
+            leading={<IconDisc icon="credit-card" />}
+            title="Receipts and tax"
+            detail="And how clients can pay"
+            onPress={() => navigation.navigate('PaymentSettings')}
+          />
+          <ListRow
+            leading={<IconDisc icon="clipboard" />}
+            title="Forms"
+            detail="Intake and consent"
+            onPress={() => navigation.navigate('Forms')}
+          />
+          <ListRow
+            leading={<IconDisc icon="file-text" />}
+            title="Note templates"
+            detail="A start for each note"
+            onPress={() => navigation.navigate('NoteTemplates')}
+          />
+          <ListRow
+            leading={<IconDisc icon="upload" />}
+            title="Import"
+            detail="Clients and appointments from a file"
+            onPress={() => navigation.navigate('Import')}
+          />
+          <ListRow
+            leading={<IconDisc icon="download" />}
+            title="Export"
+            detail="Spreadsheets of your records"
+            onPress={() => navigation.navigate('Export')}
+          />
         </RowGroup>
       </Section>
       <Section title="Account">

@@ -9,8 +9,12 @@ import {
   selectConfirmedVisits,
   selectRequests,
 } from '../appointments/selectors';
+import { selectDuplicateNeeds, type DuplicateNeed } from '../clients/needs';
+import { selectImportNeeds, type ImportNeed } from '../imports/needs';
+import { selectFormNeeds, type FormNeed } from '../intake/needs';
 import { selectWhyNoMail } from '../messages/reach';
 import { isStuck, selectMailsOf, selectStuckMail, type StuckMail } from '../messages/selectors';
+import { selectCalendarNeeds, type CalendarNeed } from '../outsideCalendars/needs';
 import { selectPractitioner } from '../practice/selectors';
 import { selectEndingSeries, type EndingSeries } from '../regulars/selectors';
 import { selectMustConfirmEmail } from '../server/selectors';
@@ -21,6 +25,10 @@ const UNMARKED_DAYS = 14;
 const FEW_APPOINTMENTS = 5;
 
 export type Need =
+  | ImportNeed
+  | DuplicateNeed
+  | CalendarNeed
+  | FormNeed
   | { kind: 'confirmEmail' | 'askAboutMessages'; key: string }
   | { kind: 'request' | 'unmarked'; key: string; visit: ScheduleEntry }
   | { kind: 'register'; key: string; classId: string; seats: Appointment[] }
@@ -41,9 +49,26 @@ export const selectNeeds = createSelector(
     selectConfirmedVisits,
     selectConfirmedSeats,
     selectEndingSeries,
+    selectCalendarNeeds,
+    selectFormNeeds,
+    selectImportNeeds,
+    selectDuplicateNeeds,
     (_: RootState, now: number) => now,
   ],
-  (mustConfirm, mustAsk, requests, stuck, confirmed, seats, endings, now): Need[] => {
+  (
+    mustConfirm,
+    mustAsk,
+    requests,
+    stuck,
+    confirmed,
+    seats,
+    endings,
+    calendars,
+    forms,
+    imports,
+    duplicates,
+    now,
+  ): Need[] => {
     const [nowIso, since] = [isoOf(now), isoOf(now - UNMARKED_DAYS * DAY_MS)];
     const about = (kind: 'request' | 'unmarked') => (visit: ScheduleEntry) => ({
       kind,
@@ -63,12 +88,16 @@ export const selectNeeds = createSelector(
       ...(mustAsk ? [{ kind: 'askAboutMessages', key: 'askAboutMessages' } as const] : []),
       ...coming.map(about('request')),
       ...stuck.filter(ownRow).map((mails) => ({ kind: 'mail', key: mails[0].id, mails }) as const),
+      ...calendars,
+      ...forms,
+      ...imports,
       ...passed.reverse().map(about('request')),
       ...endings.map((ending) => ({ kind: 'seriesEnding', key: ending.series.id, ending }) as const),
       ...registers
         .reverse()
         .map(([classId, ofClass]) => ({ kind: 'register', key: classId, classId, seats: ofClass }) as const),
       ...unmarked.reverse().map(about('unmarked')),
+      ...duplicates,
     ];
   },
 );

@@ -9,15 +9,28 @@ const PROFILE_OF_FORMAT_1 = {
   clientReminderHours: 24,
 };
 
+const CLIENT_OF_FORMAT_1 = {
+  messages: true,
+  alert: null,
+  address: null,
+  emergencyContact: null,
+  archived: false,
+  balances: [],
+};
+const NOTE_OF_FORMAT_1 = { measures: [], editedAt: null, visitAt: null };
+const SERVICE_OF_FORMAT_1 = { capacity: null, hours: null, taxed: true };
+
 // Each step gives an older format's records the fields that screens now read, until a snapshot replaces them.
 const STEPS: Record<number, (tables: Tables) => Partial<Tables>> = {
-  1: ({ practitioner, clients, appointments, services }) => ({
+  1: ({ practitioner, clients, appointments, services, progressNotes }) => ({
     practitioner: mapValues(practitioner, (each) => ({ ...PROFILE_OF_FORMAT_1, ...each })),
-    clients: mapValues(clients, (each) => ({ ...each, messages: true })),
-    services: mapValues(services, (each) => ({ ...each, capacity: null, hours: null })),
+    clients: mapValues(clients, (each) => ({ ...CLIENT_OF_FORMAT_1, ...each })),
+    progressNotes: mapValues(progressNotes, (each) => ({ ...NOTE_OF_FORMAT_1, ...each })),
+    services: mapValues(services, (each) => ({ ...SERVICE_OF_FORMAT_1, ...each })),
     appointments: mapValues(appointments, (each) => ({
       ...each,
       ...{ classId: null, movedFromClassId: null, seriesId: null, seriesPosition: null, seriesDate: null },
+      ...{ chargeMinor: null, paidMinor: 0, packId: null },
       serviceName: services[each.serviceId]?.name ?? '',
     })),
   }),

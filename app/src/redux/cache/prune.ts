@@ -17,7 +17,7 @@ function latestOfEachClient(records: Dated[], datedBy: string): Set<Dated> {
 export function recordsToKeep(tables: Tables, resource: Resource, now: number): object[] {
   const records = Object.values<object>(tables[resource]) as Dated[];
   const { kept } = RECORDS[resource];
-  if (kept === 'all') return records;
+  if (typeof kept === 'string') return kept === 'all' ? records : [];
   const from = isoOf(syncWindowStart(now));
   const latest = latestOfEachClient(kept.andLatestOfEachClient ? records : [], kept.datedBy);
   return records.filter((record) => String(record[kept.datedBy]) >= from || latest.has(record));

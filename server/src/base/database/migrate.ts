@@ -6,6 +6,13 @@ import * as paging from './migrations/0004-paging';
 import * as history from './migrations/0005-history';
 import * as messages from './migrations/0006-messages';
 import * as regulars from './migrations/0007-regulars';
+import * as money from './migrations/0008-money';
+import * as notes from './migrations/0009-notes';
+import * as clients from './migrations/0010-clients';
+import * as forms from './migrations/0011-forms';
+import * as imports from './migrations/0012-imports';
+import * as calendars from './migrations/0013-calendars';
+import * as documents from './migrations/0014-documents';
 import type { Database } from './tables';
 
 // What a released migration does never changes: stored data must open whole in every later release.
@@ -17,6 +24,13 @@ const migrations: Record<string, Migration> = {
   '0005-history': history,
   '0006-messages': messages,
   '0007-regulars': regulars,
+  '0008-money': money,
+  '0009-notes': notes,
+  '0010-clients': clients,
+  '0011-forms': forms,
+  '0012-imports': imports,
+  '0013-calendars': calendars,
+  '0014-documents': documents,
 };
 
 const migratorOf = (db: Database): Migrator =>

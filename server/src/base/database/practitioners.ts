@@ -16,7 +16,7 @@ const columns = {
   /** Part of every cursor. A new epoch makes all devices fetch a snapshot. */
   epoch: text(),
 
-  // Three synced records live in this row, each with its own stamp: the profile, the hours and the alert settings.
+  // Four synced records live in this row, each with its own stamp: the profile, the hours, and two kinds of settings.
   stamp: initially(0, integer()),
   version: initially(1, integer()),
   displayName: initially('', text()),
@@ -42,6 +42,11 @@ const columns = {
   hoursVersion: initially(1, integer()),
   /** JSON. The week is only ever read and replaced whole. */
   weeklyHours: initially('[]', text()),
+
+  paymentsStamp: initially(0, integer()),
+  /** JSON, of the settings that were ever set. */
+  paymentSettings: initially('{}', text()),
+  lastReceiptNumber: initially(0, integer()),
 
   prefsStamp: initially(0, integer()),
   newBooking: flagColumn(true),

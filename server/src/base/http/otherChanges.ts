@@ -3,6 +3,14 @@ import type * as z from 'zod';
 import type { Written } from '../runtime/writePractice';
 import { serializerOf } from './serializer';
 
+type Reply = { id: string; items?: Reply[] };
+
+/** What follows from a write's events can change a record after its handler has mapped it. */
+function asLastWritten(reply: Reply, written?: Map<string, object | null>): object {
+  if (reply.items) return { ...reply, items: reply.items.map((item) => asLastWritten(item, written)) };
+  return { ...reply, ...written?.get(reply.id) };
+}
+
 /** What a write changed or deleted besides the record, or the list of them, that it answers with. */
 function otherChangesOf(record: object, resource: Resource, written: Written): object | undefined {
   const { items = [record] } = record as { items?: object[] };
@@ -30,7 +38,7 @@ export function writeSerializerOf(
 ): (record: unknown, written: Written) => string {
   const serializeOwn = serializerOf((reply as z.ZodObject).omit({ changes: true, deleted: true }));
   return (record, written) => {
-    const own = serializeOwn(record);
+    const own = serializeOwn(asLastWritten(record as Reply, written.get(resource)));
     const others = otherChangesOf(record as object, resource, written);
     return others ? `${own.slice(0, -1)},${serializeOthers(others).slice(1)}` : own;
   };

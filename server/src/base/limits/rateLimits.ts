@@ -33,6 +33,11 @@ const LIMITS = {
   codesByEmail: { max: 10, windowMs: DAY_MS },
   codeGuessesByAccount: { max: 20, windowMs: DAY_MS },
   exportByAccount: { max: 10, windowMs: HOUR_MS },
+  csvByAccount: { max: 60, windowMs: HOUR_MS },
+  importByAccount: { max: 100, windowMs: HOUR_MS },
+  calendarReadsByAccount: { max: 60, windowMs: HOUR_MS },
+  feedReadsByFeed: { max: 120, windowMs: HOUR_MS },
+  answersByAddress: { max: 60, windowMs: HOUR_MS },
   bookingByAddress: { max: 60, windowMs: HOUR_MS },
   movesByBooking: { max: 5, windowMs: DAY_MS },
   // Mail that visitors cause is counted apart, so that they cannot use up what the practitioner needs.

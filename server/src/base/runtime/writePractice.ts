@@ -80,8 +80,7 @@ export async function writePractice<Result>(
       wakeOutbox: () => (queuedMessage = true),
     };
     const outcome = await work(write);
-    // Activity and the log of mail reach devices by sync alone, or nearly every reply would carry some.
-    await context.followUp({ ...write, written: undefined });
+    await context.followUp(write);
     return outcome;
   });
   if (!quietly) context.changes.announce(practitionerId);

@@ -1,4 +1,4 @@
-import type { RecordOf, Resource } from '@wellness/core';
+import { RECORDS, type RecordOf, type Resource } from '@wellness/core';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import {
   integer,
@@ -39,7 +39,7 @@ interface Declaration<R extends Resource, Of extends Columns> {
 }
 
 /** A version 7 UUID. Rows made together then share index pages, which makes their commit much smaller. */
-function timeOrderedId(now: number): string {
+export function timeOrderedId(now: number): string {
   const time = now.toString(16).padStart(12, '0');
   return `${time.slice(0, 8)}-${time.slice(8)}-7${crypto.randomUUID().slice(15)}`;
 }
@@ -51,10 +51,12 @@ export class SyncedTable<R extends Resource, Of extends Columns> implements Tabl
   readonly whenClientIsErased: ClientErasure;
   readonly limit: Declaration<R, Of>['limit'];
   readonly recordOf: (row: SyncedRow<Of>) => RecordOf<R>;
+  readonly reachesDevices: boolean;
 
   constructor(private readonly declared: Declaration<R, Of>) {
     this.name = declared.name;
     this.recordOf = declared.recordOf;
+    this.reachesDevices = RECORDS[declared.name].kept !== 'nothing';
     this.limit = declared.limit;
     this.whenClientIsErased = declared.whenClientIsErased;
     this.columns = { ...OWNED, ...declared.columns };
@@ -141,13 +143,18 @@ export class SyncedTable<R extends Resource, Of extends Columns> implements Tabl
     return this.recordOf(stored || (await create()));
   }
 
+  /** Every declared column, as it is stored. */
+  wholeRow(fields: NewRow<Of>): RowOf<Of> {
+    return wholeRow(this.declared.columns, fields);
+  }
+
   async insert(
     write: Write,
     fields: NewRow<Of>,
     id: string = timeOrderedId(write.now),
   ): Promise<SyncedRow<Of>> {
     const { practitionerId, stamp } = write;
-    const row = Object.assign(wholeRow(this.declared.columns, fields), { id, practitionerId, stamp });
+    const row = Object.assign(this.wholeRow(fields), { id, practitionerId, stamp });
     if ((await this.insertOne(write.db, row)).length === 0) throw invalid({ id: 'This id cannot be used.' });
     if ((await adjustCount(write, this.name, 1)) > this.limit.rows) await this.makeRoom(write);
     return this.noted(write, row);
@@ -197,12 +204,13 @@ export class SyncedTable<R extends Resource, Of extends Columns> implements Tabl
       .where('id', 'in', ids)
       .execute();
     await adjustCount(write, this.name, -ids.length);
+    if (!this.reachesDevices) return;
     await recordDeletions(write, this.name, ids);
     for (const id of ids) noteWritten(write, this.name, id, null);
   }
 
   private noted(write: Write, row: SyncedRow<Of>): SyncedRow<Of> {
-    if (write.written) noteWritten(write, this.name, row.id, this.recordOf(row));
+    if (write.written && this.reachesDevices) noteWritten(write, this.name, row.id, this.recordOf(row));
     return row;
   }
 }

@@ -1,17 +1,11 @@
 import type { Kysely } from 'kysely';
-import { runsOnPostgres, runStatements } from './statements';
-
-const SYNCED = `id text not null primary key,
-  "practitionerId" text not null references practitioners (id) on delete cascade, stamp bigint not null`;
+import { indexWhereSet, runsOnPostgres, runStatements, SYNCED } from './statements';
 
 const SERIES_MEMBER = [
   `"seriesId" text references series (id)`,
   `"seriesPosition" integer`,
   `"seriesDate" text`,
 ];
-
-const indexWhereSet = (table: string, column: string): string =>
-  `create index "${table}_by_${column}" on ${table} ("${column}") where "${column}" is not null`;
 
 // Seats of one class may overlap each other and nothing else. The prefix keeps a chosen id from posing as a class.
 const holderOf = (row = ''): string => `coalesce('c:' || ${row}"classId", ${row}id)`;

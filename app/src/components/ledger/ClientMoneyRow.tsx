@@ -1,0 +1,6 @@
+import type { Client } from '@wellness/core';
+import type { ReactNode } from 'react';
+
+export function ClientMoneyRow(_props: { client: Client }): ReactNode {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { RouteTable } from './routeSpec';
+
+export const calendarRoutes = {} as const satisfies RouteTable;

@@ -1,0 +1,3 @@
+import type { RouteTable } from './routeSpec';
+
+export const importRoutes = {} as const satisfies RouteTable;

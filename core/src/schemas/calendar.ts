@@ -1,0 +1,4 @@
+import { stamped } from './fields';
+
+export const calendarRecord = stamped;
+export const busyTimesRecord = stamped;

@@ -1,0 +1,4 @@
+import { stamped } from './fields';
+
+export const noteRevisionRecord = stamped;
+export const deletedNoteRecord = stamped;

@@ -1,0 +1,3 @@
+import { stamped } from './fields';
+
+export const noteTemplateRecord = stamped;

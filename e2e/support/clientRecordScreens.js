@@ -1,0 +1,3 @@
+export async function furnishClientRecordScreens(_practice) {
+  return [];
+}

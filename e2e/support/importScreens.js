@@ -1,0 +1,3 @@
+export async function furnishImportScreens(_practice) {
+  return [];
+}

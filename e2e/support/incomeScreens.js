@@ -1,0 +1,3 @@
+export async function furnishIncomeScreens(_practice) {
+  return [];
+}

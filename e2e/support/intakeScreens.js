@@ -1,0 +1,3 @@
+export async function furnishIntakeScreens(_practice) {
+  return [];
+}

@@ -1,0 +1,3 @@
+export async function furnishLedgerScreens(_practice) {
+  return [];
+}

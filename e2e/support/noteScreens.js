@@ -1,0 +1,3 @@
+export async function furnishNoteScreens(_practice) {
+  return [];
+}

@@ -1,0 +1,3 @@
+export async function furnishReceiptScreens(_practice) {
+  return [];
+}

@@ -1,0 +1,3 @@
+export async function furnishWrapUpScreens(_practice) {
+  return [];
+}

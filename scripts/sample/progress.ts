@@ -1,0 +1,3 @@
+import type { Sample } from './sample';
+
+export function addProgress(_sample: Sample, _showcase: boolean): void {}

@@ -1,0 +1,11 @@
+import type { Kysely } from 'kysely';
+import { pagingIndexes, runStatements, SYNCED } from './statements';
+
+export async function up(db: Kysely<unknown>): Promise<void> {
+  await runStatements(db, [
+    `create table "calendars" (${SYNCED})`,
+    ...pagingIndexes('calendars'),
+    `create table "busyTimes" (${SYNCED})`,
+    ...pagingIndexes('busyTimes'),
+  ]);
+}

@@ -1,0 +1,3 @@
+import type { Table } from '../base/database/tables';
+
+export const INTAKE_TABLES: Table[] = [];
