@@ -5,6 +5,8 @@ const project = (name, include, options) => ({
   test: { name, include: [include], ...options },
 });
 
+const READER = 'server/test/support/provideReader.js';
+
 export default defineConfig({
   test: {
     // Generous, since a slow machine must not fail a test. Speed is the benchmarks' job.
@@ -13,9 +15,11 @@ export default defineConfig({
     expect: { poll: { timeout: 20_000 } },
     projects: [
       project('core', 'core/test/*.test.js'),
-      project('store', 'app/test/store/*.test.js'),
-      project('server', 'server/test/*.test.js'),
-      project('postgres', 'server/test/*.test.js', { globalSetup: 'server/test/support/providePostgres.js' }),
+      project('store', 'app/test/store/*.test.js', { globalSetup: READER }),
+      project('server', 'server/test/*.test.js', { globalSetup: READER }),
+      project('postgres', 'server/test/*.test.js', {
+        globalSetup: [READER, 'server/test/support/providePostgres.js'],
+      }),
       project('faults', 'server/test/faults/*.test.js', { testTimeout: 600_000 }),
       project('package', 'server/test/package/*.test.js', { testTimeout: 1_200_000 }),
       project('lint', 'app/test/lint/*.test.js'),

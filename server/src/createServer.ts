@@ -13,6 +13,7 @@ import { ChangeFeed } from './base/runtime/changeFeed';
 import type { Context } from './base/runtime/context';
 import { HeavyWork } from './base/runtime/heavyWork';
 import { relayChanges } from './base/runtime/postgresRelay';
+import { ReaderPool } from './base/runtime/readerPool';
 import { handlers } from './handlers';
 import { followUp } from './messages/followUp';
 import { mountPages } from './portal/pages/mountPages';
@@ -20,13 +21,20 @@ import { mountPages } from './portal/pages/mountPages';
 export interface ServerParts extends Pick<Context, 'db' | 'now' | 'settings' | 'mailer' | 'pushSender'> {
   /** The folder with the app's web build. */
   webRoot: string;
+  /** The built `readerThread.ts`. */
+  readerScript: string;
   logStream?: LogStream;
 }
 
 const SLOWEST_REQUEST_MS = 30_000;
 const SHUTDOWN_GRACE_MS = 3000;
 
-export async function createServer({ webRoot, logStream, ...parts }: ServerParts): Promise<FastifyInstance> {
+export async function createServer({
+  webRoot,
+  readerScript,
+  logStream,
+  ...parts
+}: ServerParts): Promise<FastifyInstance> {
   const { settings, db } = parts;
   const server = Fastify({
     bodyLimit: MAX_BODY_KB * 1024,
@@ -38,10 +46,12 @@ export async function createServer({ webRoot, logStream, ...parts }: ServerParts
     frameworkErrors: sendError,
     routerOptions: { ignoreTrailingSlash: true },
   });
+  const readers = new ReaderPool(readerScript);
   const context: Context = {
     ...parts,
     changes: new ChangeFeed(),
     heavyWork: new HeavyWork(),
+    readers,
     followUp,
     publicUrl: () => settings.publicUrl ?? server.listeningOrigin,
     // On the next turn, so that the reply is on its way first.
@@ -55,6 +65,7 @@ export async function createServer({ webRoot, logStream, ...parts }: ServerParts
     // Held polls, and sockets that a browser opened in advance, would keep close() waiting.
     context.changes.close();
     setTimeout(() => server.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
+    await readers.close();
   });
   if (settings.databaseUrl)
     server.addHook('onClose', await relayChanges(context.changes, db, settings.databaseUrl));

@@ -1,3 +1,4 @@
+import { dirname, join } from 'node:path';
 import { lockDataFolder } from './base/database/dataFolder';
 import type { Settings } from './base/settings';
 import { createPushSender } from './base/transports/fcm';
@@ -20,6 +21,7 @@ export async function serve(settings: Settings, webRoot: string): Promise<string
     mailer: createMailer(settings),
     pushSender,
     webRoot,
+    readerScript: join(dirname(webRoot), 'reader.js'),
   });
   const address = await server.listen({ host: settings.host, port: settings.port });
   if (!settings.smtpUrl)

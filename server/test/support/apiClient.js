@@ -9,20 +9,21 @@ export const PASSWORD = 'lavender and oak';
  */
 export function apiClient(send, tokens = {}) {
   const call = async (name, routeArguments = {}) => {
-    const { method, url, query = {}, body } = requestFor(name, routeArguments);
+    const { method, url, query = {}, body, file } = requestFor(name, routeArguments);
     const search = new URLSearchParams(Object.entries(query).filter(([, value]) => value !== undefined));
     const headers = {
       authorization: `Bearer ${tokens.accessToken}`,
       ...(body && { 'content-type': 'application/json' }),
+      ...(file && { 'content-type': 'application/octet-stream' }),
     };
     const { status, text } = await send({
       method,
       url: `/api${url}?${search}`,
       headers,
-      body: JSON.stringify(body),
+      body: file ? Buffer.from(file) : JSON.stringify(body),
     });
     if (status !== routes[name].status) return { status, ...errorReply.parse(JSON.parse(text)) };
-    if (!routes[name].reply) return { status };
+    if (!routes[name].reply) return routes[name].givesFile ? { status, text } : { status };
     const reply = JSON.parse(text);
     // Parsing drops the fields that the schema lacks, at every depth.
     if (!isEqual(routes[name].reply.parse(reply), reply))

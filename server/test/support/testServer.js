@@ -17,7 +17,7 @@ export const MONDAY_MORNING = '2030-06-10T06:00:00.000Z';
 /** The instant of a London time on that Monday. */
 export const monday = (time) => new Date(`2030-06-10T${time}+01:00`).toISOString();
 
-const WEB_ROOT = join(import.meta.dirname, '../../../dist/web');
+const DIST = join(import.meta.dirname, '../../../dist');
 
 /** For tests of the SQLite file itself. The others run on whichever engine the project provides. */
 export const SQLITE = { DATABASE_URL: '' };
@@ -45,7 +45,8 @@ export async function startServer({ env, now = MONDAY_MORNING, ...parts } = {}) 
     db,
     settings,
     now: () => clock.now,
-    webRoot: WEB_ROOT,
+    webRoot: join(DIST, 'web'),
+    readerScript: join(DIST, 'reader.js'),
     mailer: createMailer(settings),
     pushSender: createPushSender(settings),
     ...parts,

@@ -4,6 +4,7 @@ import type { PushSender } from '../transports/fcm';
 import type { Mailer } from '../transports/mailer';
 import type { ChangeFeed } from './changeFeed';
 import type { HeavyWork } from './heavyWork';
+import type { ReaderPool } from './readerPool';
 import type { Write } from './writePractice';
 
 /** Everything that handlers use from outside themselves. */
@@ -13,6 +14,8 @@ export interface Context {
   settings: Settings;
   changes: ChangeFeed;
   heavyWork: HeavyWork;
+  /** Absent in a restore, which reads nobody's files. Use it through `runReader`. */
+  readers?: ReaderPool;
   mailer: Mailer;
   pushSender?: PushSender;
   /** The base of every link. Never taken from a request, whose Host header anyone can set. */

@@ -1,0 +1,25 @@
+import { parentPort, workerData } from 'node:worker_threads';
+import { Refusal } from './base/refusal';
+import type { ReaderJob, ReaderOutcome } from './base/runtime/readerPool';
+
+// The entry of dist/reader.js. Each reader is loaded only when it is asked for, with its libraries.
+const READERS = {};
+
+type Loaded = { [Name in keyof typeof READERS]: Awaited<ReturnType<(typeof READERS)[Name]>> };
+
+declare module './base/runtime/readerPool' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- only an interface can be augmented
+  interface Readers extends Loaded {}
+}
+
+async function outcomeOf({ name, args }: ReaderJob): Promise<ReaderOutcome> {
+  try {
+    const load = (READERS as Record<string, () => Promise<(...args: never[]) => unknown>>)[name]!;
+    return { result: await (await load())(...(args as never[])) };
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    return { refusal: { code: error.code, message: error.message, details: error.details } };
+  }
+}
+
+parentPort?.postMessage(await outcomeOf(workerData));

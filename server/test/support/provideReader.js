@@ -1,0 +1,3 @@
+import { buildReader } from '../../../scripts/buildServer';
+
+export default buildReader;
