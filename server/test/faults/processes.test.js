@@ -120,7 +120,26 @@ describe.each([
     expect(appointments).toHaveLength(made.length + 7 * series.length);
   });
 
-  test('100 rounds of kill -9 lose no acknowledged write, and leave no appointment without its activity', async () => {
+  test('200 simultaneous payments are numbered without gap or repeat, and a pack’s last visit is used once', async () => {
+    const servers = await startProcesses(processes, await storeOn(engine));
+    const { api, book, client } = await newPractice(servers[0].anonymous, ALWAYS_OPEN);
+    const via = (index) => servers[index % processes].anonymous.as(api.tokens);
+    const pack = await api.createPack({ clientId: client.id, name: 'One', visits: 1, priceMinor: 0 });
+    const visits = [];
+    for (let hour = 0; hour <= 40; hour++) visits.push(await book(hourAhead(hour)));
+    const paid = visits.pop();
+    // Every fifth is a refund that is refused, and must not use up a number.
+    const payments = Array.from({ length: 250 }, (_, index) =>
+      via(index).createPayment({ appointmentId: paid.id, amountMinor: index % 5 ? 1 : -999, method: 'cash' }),
+    );
+    const uses = visits.map(({ id }, index) => via(index).setCharge({ id, version: 1, packId: pack.id }));
+    const numbers = (await Promise.all(payments)).flatMap(({ receiptNumber }) => receiptNumber ?? []);
+    expect(numbers.sort((a, b) => a - b)).toEqual(Array.from({ length: 200 }, (_, index) => index + 1));
+    expect((await Promise.all(uses)).filter(({ packId }) => packId)).toHaveLength(1);
+    expect((await api.getBalance(client)).items).toEqual([{ currency: 'GBP', owedMinor: 6300 }]);
+  });
+
+  test('100 rounds of kill -9 lose no acknowledged write, and leave no write half made', async () => {
     const env = await storeOn(engine);
     const random = new Random('kill');
     let [server] = await startProcesses(1, env);
@@ -132,14 +151,11 @@ describe.each([
       const before = acknowledged.length;
       const writeUntilKilled = async () => {
         for (;;) {
+          const visit = { clientId: client.id, serviceId: service.id, startsAt: hourAhead(hour++) };
+          const { id } = await via.createAppointment(visit);
+          acknowledged.push(id);
           acknowledged.push(
-            (
-              await via.createAppointment({
-                clientId: client.id,
-                serviceId: service.id,
-                startsAt: hourAhead(hour++),
-              })
-            ).id,
+            (await via.createPayment({ appointmentId: id, amountMinor: 1500, method: 'cash' })).id,
           );
           acknowledged.push((await via.createNote({ clientId: client.id, body: 'A note' })).id);
         }
@@ -151,15 +167,22 @@ describe.each([
       await writers;
       [server] = await startProcesses(1, env);
     }
-    const { appointments, progressNotes, activity, clients } = await server.anonymous
+    const { appointments, progressNotes, payments, activity, clients } = await server.anonymous
       .as(api.tokens)
       .exportAccount();
-    const stored = new Set([...appointments, ...progressNotes].map(({ id }) => id));
+    const stored = new Set([...appointments, ...progressNotes, ...payments].map(({ id }) => id));
     expect(acknowledged.filter((id) => !stored.has(id))).toEqual([]);
     expect(activity.flatMap(({ appointmentId }) => appointmentId ?? []).sort()).toEqual(
       appointments.map(({ id }) => id).sort(),
     );
-    expect(clients[0].noteCount).toBe(progressNotes.length);
+    expect(clients[0]).toMatchObject({
+      noteCount: progressNotes.length,
+      balances: [{ owedMinor: payments.length * 5000 }],
+    });
+    expect(payments.map(({ receiptNumber }) => receiptNumber).sort((a, b) => a - b)).toEqual(
+      payments.map((_, index) => index + 1),
+    );
+    expect(appointments.filter(({ paidMinor }) => paidMinor === 1500)).toHaveLength(payments.length);
     console.log(`${engine}: ${acknowledged.length} acknowledged writes, all stored`);
   });
 
