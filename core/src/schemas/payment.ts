@@ -53,6 +53,8 @@ export const paymentRecord = stamped.extend({
   item: z.string().describe('The name of the service or the pack.'),
   visitOn: z.iso.date().nullable(),
   durationMin: z.int().nullable(),
+  feeFor: z.enum(['no_show', 'cancelled']).nullable().describe('Set if the visit did not take place.'),
+  packVisits: z.int().nullable(),
   amountMinor: z.int().describe('With its tax, and without the tip. Negative is a refund.'),
   tipMinor: z.int(),
   taxMinor: z.int(),

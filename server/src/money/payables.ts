@@ -19,7 +19,10 @@ export interface Payable {
   column: 'appointmentId' | 'packId';
   id: string;
   /** What a payment copies from it. */
-  facts: Pick<PaymentRow, 'clientId' | 'currency' | 'item' | 'visitOn' | 'durationMin'>;
+  facts: Pick<
+    PaymentRow,
+    'clientId' | 'currency' | 'item' | 'visitOn' | 'durationMin' | 'feeFor' | 'packVisits'
+  >;
   taxed: boolean;
   creditMinor: number;
   /** Why it takes no money but a tip, if it does not. */
@@ -40,6 +43,8 @@ async function payableVisit(write: Write, id: string): Promise<Payable> {
       item: visit.serviceName,
       visitOn: dateAt(visit.startsAt, write.practitioner.timeZone),
       durationMin: lengthOf(visit).durationMin,
+      feeFor: visit.status === 'no_show' || visit.status === 'cancelled' ? visit.status : null,
+      packVisits: null,
     },
     taxed: !!(await services.get(write, visit.serviceId)).taxed,
     creditMinor: Math.max(0, paidMinor - (chargeMinor ?? 0)),
@@ -61,7 +66,15 @@ async function payablePack(write: Write, id: string): Promise<Payable> {
   return {
     column: 'packId',
     id,
-    facts: { clientId, currency, item: pack.name ?? 'Pack', visitOn: null, durationMin: null },
+    facts: {
+      clientId,
+      currency,
+      item: pack.name ?? 'Pack',
+      visitOn: null,
+      durationMin: null,
+      feeFor: null,
+      packVisits: pack.visits,
+    },
     taxed: pack.taxed,
     creditMinor: Math.max(0, -owedForPack(pack)),
     closedBecause: pack.opening ? 'This pack was sold before, so its price is not paid here.' : null,

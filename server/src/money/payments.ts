@@ -1,4 +1,4 @@
-import { dateOfDayNumber, isoOf, isoOrNull, type PaymentMethod } from '@wellness/core';
+import { dateOfDayNumber, isoOf, isoOrNull, type Payment, type PaymentMethod } from '@wellness/core';
 import { initially, integer, nullable, text } from '../base/database/columns';
 import { SyncedTable, type SyncedRow } from '../base/synced/syncedTable';
 
@@ -13,6 +13,8 @@ const columns = {
   item: text(),
   visitOn: nullable(text()),
   durationMin: nullable(integer()),
+  feeFor: nullable(text<NonNullable<Payment['feeFor']>>()),
+  packVisits: nullable(integer()),
   amountMinor: integer(),
   tipMinor: integer(),
   taxMinor: initially(0, integer()),
@@ -54,6 +56,8 @@ export const payments = new SyncedTable({
     item: row.item,
     visitOn: row.visitOn,
     durationMin: row.durationMin,
+    feeFor: row.feeFor,
+    packVisits: row.packVisits,
     amountMinor: row.amountMinor,
     tipMinor: row.tipMinor,
     taxMinor: row.taxMinor,

@@ -1,16 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Appointment } from '@wellness/core';
-import uniqBy from 'lodash/uniqBy';
 import type { ReactNode } from 'react';
 import { selectClientName } from '../../redux/appointments/selectors';
 import { selectNeeds, type Need } from '../../redux/attention/selectors';
 import { useApi, useAppSelector } from '../../redux/hooks';
-import type { StuckMail } from '../../redux/messages/selectors';
 import { selectPractitioner } from '../../redux/practice/selectors';
 import type { EndingSeries } from '../../redux/regulars/selectors';
 import { formatCount } from '../../utils/format/amounts';
 import { formatMoment } from '../../utils/format/dates';
-import { sortedBy } from '../../utils/sortedBy';
 import { CompleteButton } from '../appointments/StatusActions';
 import { STATUS_LOOK } from '../appointments/statusLook';
 import { useAppointmentNames } from '../appointments/useAppointmentNames';
@@ -19,8 +16,7 @@ import { DuplicateNeedRow } from '../clientRecord/DuplicateNeedRow';
 import { ActionButton } from '../forms/ActionButton';
 import { OnlineButton } from '../forms/OnlineButton';
 import { FormNeedRow } from '../intake/FormNeedRow';
-import { DismissMailButton, SendMailButton } from '../messages/MailButtons';
-import { explainOutcome, mailLookOf, nameOutcome } from '../messages/mailWords';
+import { MailNeedRow } from '../messages/MailNeedRow';
 import { CalendarNeedRow } from '../outsideCalendars/CalendarNeedRow';
 import { ImportNeedRow } from '../transfer/ImportNeedRow';
 import { ActionRow } from '../ui/ActionRow';
@@ -130,30 +126,6 @@ function SeriesEndingRow({ series: { id, version, clientId }, last }: EndingSeri
   );
 }
 
-function MailRow({ mails }: { mails: StuckMail }): ReactNode {
-  const navigation = useNavigation();
-  const moment = useMoment();
-  const now = useNow();
-  const visits = sortedBy(uniqBy([...mails].reverse(), 'appointmentId'), ({ startsAt }) => startsAt);
-  // Only a visit that is still to come can be mailed about again.
-  const mail = visits.find(({ startsAt }) => Date.parse(startsAt) > now) ?? visits[0] ?? mails[0];
-  const about = `${moment(mail.startsAt)} visit${visits.length > 1 ? ` and ${visits.length - 1} more` : ''}`;
-  const { appointmentId, clientId } = mail;
-  const name = useAppSelector((state) => selectClientName(state, clientId));
-  const email = useAppSelector((state) => state.records.clients[clientId]?.email);
-  return (
-    <ActionRow
-      leading={<IconDisc {...mailLookOf(mail)} />}
-      title={`${nameOutcome(mail)}: ${name}`}
-      detail={[about, email, explainOutcome(mail)].filter(Boolean).join(' · ')}
-      onPress={() => navigation.navigate('Appointment', { id: appointmentId })}
-    >
-      <DismissMailButton mails={mails} />
-      <SendMailButton appointmentId={appointmentId} clientId={clientId} />
-    </ActionRow>
-  );
-}
-
 function ConfirmEmailRow(): ReactNode {
   const navigation = useNavigation();
   const email = useAppSelector((state) => selectPractitioner(state)?.email);
@@ -207,7 +179,7 @@ function rowFor(need: Need): ReactNode {
     case 'import':
       return <ImportNeedRow key={need.key} need={need} />;
     case 'mail':
-      return <MailRow key={need.key} mails={need.mails} />;
+      return <MailNeedRow key={need.key} mails={need.mails} />;
   }
 }
 

@@ -29,7 +29,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       "receiptNumber" integer not null, issuer text not null,
       "clientId" text references clients (id), "clientName" text,
       "appointmentId" text references appointments (id), "packId" text references packs (id),
-      item text not null, "visitOn" text, "durationMin" integer,
+      item text not null, "visitOn" text, "durationMin" integer, "feeFor" text, "packVisits" integer,
       "amountMinor" bigint not null, "tipMinor" bigint not null,
       "taxMinor" bigint not null, "taxName" text, "taxThousandths" integer,
       currency text not null, method text not null, "paidDay" bigint not null,
