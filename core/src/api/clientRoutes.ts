@@ -1,4 +1,4 @@
-import { clientInput, clientPatch } from '../schemas/client';
+import { clientInput, clientPatch, mergeInput } from '../schemas/client';
 import { idParams, pageQuery } from '../schemas/fields';
 import { givesList, givesRecord, givesWritten } from './recordReplies';
 import type { RouteTable } from './routeSpec';
@@ -44,7 +44,17 @@ export const clientRoutes = {
     summary: 'Delete a client and their notes',
     params: idParams,
     status: 204,
-    errors: ['has_upcoming'],
+    errors: ['has_upcoming', 'invalid_transition'],
     removes: 'clients',
+  },
+  mergeClient: {
+    method: 'POST',
+    path: '/clients/:id/merge',
+    summary: 'Merge a client into another, and give the one who remains',
+    params: idParams,
+    body: mergeInput,
+    status: 200,
+    ...givesWritten('clients'),
+    errors: ['version_conflict', 'invalid_transition'],
   },
 } as const satisfies RouteTable;

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { MAX_ALERT_LENGTH, MAX_PREFERENCES_LENGTH } from '../clients/merge';
 import type { LocalDate } from '../time/calendar';
 import { balance } from './balance';
 import {
@@ -14,6 +15,9 @@ import {
   version,
 } from './fields';
 
+export * from '../clients/merge';
+export * from '../clients/samePerson';
+
 export const clientFields = z.object({
   fullName: requiredLine(100, 'Enter the client’s name.'),
   phone: clearable(phone),
@@ -23,12 +27,12 @@ export const clientFields = z.object({
       .date('Choose a date, as YYYY-MM-DD.')
       .refine((date) => date >= '1900' && date < '2200', 'Check the year of birth.'),
   ),
-  preferences: clearable(paragraphs(4000)),
-  alert: clearable(line(200)).describe('What must not be missed, such as an allergy.'),
+  preferences: clearable(paragraphs(MAX_PREFERENCES_LENGTH)),
+  alert: clearable(line(MAX_ALERT_LENGTH)).describe('What must not be missed, such as an allergy.'),
   address: clearable(paragraphs(300)),
   emergencyContact: clearable(line(200)),
   messages: flag.optional(),
-  archived: flag.optional(),
+  archived: flag.optional().describe('Left out of the app’s lists, until they are booked again.'),
 });
 
 /** Why a birth date cannot be right, or null if it can. The schema cannot tell, since it has no clock. */
@@ -38,7 +42,16 @@ export function birthDateFault(birthDate: LocalDate | null | undefined, today: L
 
 export const clientInput = clientFields.extend({ id: recordId().optional() });
 
-export const clientPatch = clientFields.partial().extend({ version: version.optional() });
+export const clientPatch = clientFields.partial().extend({
+  version: version.optional(),
+  duplicateOfId: z.null('This can only be cleared.').optional().describe('Says that they are two people.'),
+});
+
+export const mergeInput = z.object({
+  intoId: recordId('Choose the client to keep.'),
+  version: version.optional(),
+  intoVersion: version.optional(),
+});
 
 export const clientRecord = stamped.extend({
   fullName: z.string(),
@@ -55,7 +68,12 @@ export const clientRecord = stamped.extend({
     .boolean()
     .describe('Whether they are mailed about their appointments. They can turn it off too.'),
   lastVisitAt: z.iso.datetime().nullable().describe('The start of the latest completed appointment.'),
+  visitCount: z.int().describe('Completed appointments.'),
+  noShowCount: z.int(),
+  lateCancellationCount: z.int(),
   noteCount: z.int(),
+  duplicateOfId: z.guid().nullable().describe('An older client who may be the person who booked online.'),
+  mergedIds: z.array(z.guid()).describe('The latest clients who were merged into this one.'),
   platformClientId: z
     .guid()
     .nullable()

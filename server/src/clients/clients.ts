@@ -1,6 +1,5 @@
-import { foldText, isoOf, isoOrNull, type Balance, type Parsed } from '@wellness/core';
+import { isoOf, isoOrNull, type Balance, type Parsed } from '@wellness/core';
 import { flagColumn, initially, integer, nullable, text } from '../base/database/columns';
-import type { Scope } from '../base/database/tables';
 import type { Write } from '../base/runtime/writePractice';
 import { SyncedTable, type SyncedRow } from '../base/synced/syncedTable';
 
@@ -19,7 +18,13 @@ const columns = {
   /** JSON, or null if all is settled. */
   balances: nullable(text()),
   lastVisitAt: nullable(integer()),
+  visitCount: initially(0, integer()),
+  noShowCount: initially(0, integer()),
+  lateCancellationCount: initially(0, integer()),
   noteCount: initially(0, integer()),
+  duplicateOfId: nullable(text()),
+  /** JSON, or null if nobody was merged into them. */
+  mergedIds: nullable(text()),
   platformClientId: nullable(text()),
   version: initially(1, integer()),
   createdAt: integer(),
@@ -61,14 +66,22 @@ export const clients = new SyncedTable({
     archived: !!row.archived,
     balances: row.balances === null ? [] : (JSON.parse(row.balances) as Balance[]),
     lastVisitAt: isoOrNull(row.lastVisitAt),
+    visitCount: row.visitCount,
+    noShowCount: row.noShowCount,
+    lateCancellationCount: row.lateCancellationCount,
     noteCount: row.noteCount,
+    duplicateOfId: row.duplicateOfId,
+    mergedIds: row.mergedIds === null ? [] : (JSON.parse(row.mergedIds) as string[]),
     platformClientId: row.platformClientId,
     version: row.version,
     createdAt: isoOf(row.createdAt),
   }),
 });
 
-export async function addClient(write: Write, fields: Parsed<'createClient', 'body'>): Promise<ClientRow> {
+export async function addClient(
+  write: Write,
+  fields: Parsed<'createClient', 'body'> & { duplicateOfId?: string },
+): Promise<ClientRow> {
   const platformClientId = write.actor === 'client' ? crypto.randomUUID() : null;
   const client = await clients.insert(
     write,
@@ -77,17 +90,4 @@ export async function addClient(write: Write, fields: Parsed<'createClient', 'bo
   );
   write.events.push({ type: 'clientAdded', clientId: client.id });
   return client;
-}
-
-/** Families share an email, so the name must match too. */
-export async function findClient(
-  scope: Scope,
-  fullName: string,
-  email: string,
-): Promise<ClientRow | undefined> {
-  const sharingEmail = await clients.select(scope).where('email', '=', email).execute();
-  // Sorted here: an ORDER BY would lead SQLite to walk every client by age.
-  return sharingEmail
-    .sort((a, b) => a.createdAt - b.createdAt)
-    .find((client) => foldText(client.fullName) === foldText(fullName));
 }

@@ -3,17 +3,28 @@ import { endAllSessions } from '../accounts/sessions';
 import type { Handlers } from '../base/http/handler';
 import { invalid } from '../base/refusal';
 import { writePractice } from '../base/runtime/writePractice';
+import { findMerge, mergesInto } from '../clients/merges';
 import { reserveSlug } from '../practice/slug';
 import { deleteNote } from '../records/notes';
 import { markClosedAccounts } from './backups/erasedAccounts';
 import { settleErasure } from './backups/erasedRecords';
 import { cancelUpcomingOfClosed } from './eraseAccounts';
 import { eraseClient } from './eraseClient';
+import { alreadyMerged } from './merge/mergeClients';
 
 export const operationHandlers = {
-  async deleteClient({ context, practitionerId, params: { id } }) {
-    await eraseClient(context, practitionerId, id);
-    await settleErasure(context, { resource: 'clients', id, practitionerId });
+  async deleteClient(call) {
+    const { context, practitionerId, params } = call;
+    // "Not found" would pass for erased, while all of it lives on under the other name.
+    const merge = await findMerge(call, params.id);
+    if (merge) throw await alreadyMerged(call, merge);
+    const formerIds = (await mergesInto(call, params.id)).map(({ formerId }) => formerId);
+    await eraseClient(context, practitionerId, params.id);
+    // An older backup holds those who were merged into them as clients of their own.
+    await settleErasure(
+      context,
+      ...[params.id, ...formerIds].map((id) => ({ resource: 'clients', id, practitionerId }) as const),
+    );
   },
 
   // Here and not with the notes, whose floor knows nothing of backups.

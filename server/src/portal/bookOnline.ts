@@ -12,7 +12,9 @@ import { invalid } from '../base/refusal';
 import type { Context } from '../base/runtime/context';
 import { writePractice, type Write } from '../base/runtime/writePractice';
 import { hashToken } from '../base/secrets';
-import { addClient, findClient } from '../clients/clients';
+import { addClient, type ClientRow } from '../clients/clients';
+import { findLikelyDuplicate } from '../clients/duplicates';
+import { findClient } from '../clients/findClient';
 import { loadBooking } from '../messages/bookingView';
 import { issueLink } from '../messages/links';
 import { findOnlineBooking } from '../messages/onlineBookings';
@@ -65,6 +67,13 @@ async function serviceAsShown(write: Write, request: Request): Promise<ServiceRo
   return service;
 }
 
+async function clientFor(write: Write, { fullName, email, phone = null }: Request): Promise<ClientRow> {
+  const known = await findClient(write, fullName, email);
+  if (known) return known;
+  const typed = { fullName, email, phone };
+  return addClient(write, { ...typed, duplicateOfId: (await findLikelyDuplicate(write, typed))?.id });
+}
+
 async function bookAnew(write: Write, request: Request, start: number, ip: string): Promise<string> {
   const { db, practitionerId, now, events } = write;
   const { serviceId, fullName, email, phone, clientNote } = request;
@@ -74,8 +83,7 @@ async function bookAnew(write: Write, request: Request, start: number, ip: strin
   const visitorHash = hashToken(`${practitionerId} ${ip}`);
   await checkBookingCaps(write, visitorHash, isClass(service));
 
-  const client =
-    (await findClient(write, fullName, email)) ?? (await addClient(write, { fullName, email, phone }));
+  const client = await clientFor(write, request);
   const { id: appointmentId } = await book(write, {
     clientId: client.id,
     serviceId,

@@ -2,6 +2,7 @@ import { confirmedStartOf, statusChangeFault, type Parsed } from '@wellness/core
 import { Refusal } from '../base/refusal';
 import type { Write } from '../base/runtime/writePractice';
 import { clients } from '../clients/clients';
+import type { CLIENT_TOTALS } from '../clients/totals';
 import {
   appointments,
   type AppointmentChange,
@@ -18,10 +19,22 @@ function changeOf(before: AppointmentRow, { status, cancelledBy }: AppointmentRo
   return status === 'completed' || status === 'no_show' ? status : 'accepted';
 }
 
-async function recordVisit(write: Write, { clientId, startsAt }: AppointmentRow): Promise<void> {
-  const client = clientId && (await clients.get(write, clientId));
-  if (client && startsAt > (client.lastVisitAt ?? -Infinity))
-    await clients.update(write, client, { lastVisitAt: startsAt });
+function counterOf({ status, lateCancellation }: AppointmentRow): keyof typeof CLIENT_TOTALS | undefined {
+  if (status === 'completed') return 'visitCount';
+  if (status === 'no_show') return 'noShowCount';
+  return lateCancellation ? 'lateCancellationCount' : undefined;
+}
+
+/** A final status is reached once, so adding to the totals keeps them right. */
+async function addToTotals(write: Write, visit: AppointmentRow): Promise<void> {
+  const counter = counterOf(visit);
+  if (!counter || !visit.clientId) return;
+  const client = await clients.get(write, visit.clientId);
+  const isLatest = visit.status === 'completed' && visit.startsAt > (client.lastVisitAt ?? -Infinity);
+  await clients.update(write, client, {
+    [counter]: Number(client[counter]) + 1,
+    ...(isLatest && { lastVisitAt: visit.startsAt }),
+  });
 }
 
 function requireAcceptable(appointment: AppointmentRow, now: number, notifyClient?: boolean): void {
@@ -74,7 +87,7 @@ export async function changeStatus(
       lateCancellation,
     }),
   });
-  if (status === 'completed') await recordVisit(write, changed);
+  await addToTotals(write, changed);
   write.events.push({
     type: 'appointment',
     change: changeOf(appointment, changed),

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { existsSync } from 'node:fs';
 import { appendFile, open } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -6,6 +7,7 @@ import type { Database } from '../../base/database/tables';
 import type { Context } from '../../base/runtime/context';
 import type { Settings } from '../../base/settings';
 import { backupFolder } from './backupFiles';
+import { hasTable } from './hasTable';
 
 /** The records whose deletion outlasts a restore. A record that is removed for any other reason must not be listed. */
 export const ERASABLE = ['clients', 'progressNotes'] as const;
@@ -46,12 +48,17 @@ async function addToList(settings: Settings, erasures: Erasure[]): Promise<void>
 }
 
 /** Call this once an erasure is committed. It never fails: `settleAllErasures` makes up for it. */
-export async function settleErasure({ db, settings }: Context, erasure: Erasure): Promise<void> {
-  await Promise.allSettled([addToList(settings, [erasure]), emptyJournal(db)]);
+export async function settleErasure({ db, settings }: Context, ...erasures: Erasure[]): Promise<void> {
+  await Promise.allSettled([addToList(settings, erasures), emptyJournal(db)]);
 }
 
-/** What a database has erased, in batches. */
+/** What a database has erased, in batches. A client who was merged away counts once the one who remained is erased. */
 export async function* erasuresIn(db: Database): AsyncGenerator<Erasure[]> {
+  const merged = db
+    .selectFrom('clientMerges')
+    .select('formerId')
+    .where(sql<boolean>`"formerId" = deletions.id`);
+  const knowsMerges = await hasTable(db, 'clientMerges');
   for (const resource of ERASABLE) {
     for (let after: string | undefined = ''; after !== undefined;) {
       const rows: Omit<Erasure, 'resource'>[] = await db
@@ -59,6 +66,9 @@ export async function* erasuresIn(db: Database): AsyncGenerator<Erasure[]> {
         .select(['id', 'practitionerId'])
         .where('resource', '=', resource)
         .where('id', '>', after)
+        .$if(resource === 'clients' && knowsMerges, (all) =>
+          all.where(({ not, exists }) => not(exists(merged))),
+        )
         .orderBy('id')
         .limit(ROWS_PER_STEP)
         .execute();

@@ -1,5 +1,19 @@
-export async function furnish(_practice) {
-  return { examples: {}, takenIds: {} };
+export async function furnish({ api, mark }) {
+  const add = (fullName, preferences) => api.createClient({ fullName: `${mark} ${fullName}`, preferences });
+  const [twin, kept] = [await add('Jo', 'Quiet'), await add('Joanne', 'Warm')];
+  return {
+    examples: { mergeClient: { id: twin.id, intoId: kept.id, version: 1, intoVersion: 1 } },
+    takenIds: {},
+  };
 }
 
-export async function addToFormerClient(_former) {}
+export async function addToFormerClient({ api, mark, clientId }) {
+  const twin = await api.createClient({
+    fullName: `${mark} twin`,
+    email: `${mark}.twin@example.com`,
+    alert: `${mark} allergy`,
+    address: `${mark} Road`,
+    emergencyContact: `${mark} partner`,
+  });
+  await api.mergeClient({ id: twin.id, intoId: clientId });
+}

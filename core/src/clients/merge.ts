@@ -1,0 +1,78 @@
+import type { Client } from '../schemas/client';
+import { foldText } from '../text/search';
+import { isSamePhone } from './samePhone';
+
+export const MAX_ALERT_LENGTH = 200;
+export const MAX_PREFERENCES_LENGTH = 4000;
+
+const SINGLE = ['fullName', 'phone', 'email', 'birthDate', 'address', 'emergencyContact'] as const;
+const JOINED = {
+  alert: { separator: '; ', maxLength: MAX_ALERT_LENGTH },
+  preferences: { separator: '\n', maxLength: MAX_PREFERENCES_LENGTH },
+};
+const CUT_SHORT = '… (in full in the notes)';
+
+export type ClientDetail = (typeof SINGLE)[number] | keyof typeof JOINED;
+export type MergedDetails = Pick<Client, ClientDetail | 'messages' | 'archived'>;
+
+export const CLIENT_LABELS: Record<ClientDetail, string> = {
+  fullName: 'Name',
+  phone: 'Phone',
+  email: 'Email',
+  birthDate: 'Date of birth',
+  address: 'Address',
+  emergencyContact: 'Emergency contact',
+  alert: 'Alert',
+  preferences: 'Preferences',
+};
+
+export interface Merge {
+  /** What the client who remains has afterwards. */
+  details: MergedDetails;
+  /** What has no room there. */
+  leftOver: { field: ClientDetail; value: string }[];
+}
+
+function saysTheSame(field: ClientDetail, a: string, b: string, country: string | null): boolean {
+  if (field === 'phone') return isSamePhone(a, b, country);
+  // A dot or a hyphen makes another mailbox.
+  return field === 'email' ? a === b : foldText(a) === foldText(b);
+}
+
+/** Only whole parts count as repeats, since "Pregnant" is also found in "Not pregnant". */
+function join(kept: string | null, added: string | null, separator: string): string | null {
+  if (!kept || !added) return kept ?? added;
+  const known = new Set(kept.toLowerCase().split(separator));
+  return [kept, ...added.split(separator).filter((part) => !known.has(part.toLowerCase()))].join(separator);
+}
+
+function cutTo(maxLength: number, text: string): string {
+  return text.slice(0, maxLength - CUT_SHORT.length).replace(/\p{Cs}$/u, '') + CUT_SHORT;
+}
+
+/** Decides a merge, for its preview and on the server alike. `country` is the practice's. */
+export function mergeDetails(from: MergedDetails, into: MergedDetails, country: string | null): Merge {
+  const texts = {} as Record<ClientDetail, string | null>;
+  const leftOver: Merge['leftOver'] = [];
+  for (const field of SINGLE) {
+    const [kept, value] = [into[field], from[field]];
+    texts[field] = kept ?? value;
+    if (kept && value && !saysTheSame(field, kept, value, country)) leftOver.push({ field, value });
+  }
+  for (const field of ['alert', 'preferences'] as const) {
+    const { separator, maxLength } = JOINED[field];
+    const value = join(into[field], from[field], separator);
+    const isTooLong = value !== null && value.length > maxLength;
+    texts[field] = isTooLong ? cutTo(maxLength, value) : value;
+    if (isTooLong) leftOver.push({ field, value });
+  }
+  const flags = { messages: into.messages && from.messages, archived: into.archived && from.archived };
+  return { details: { ...texts, fullName: into.fullName, ...flags }, leftOver };
+}
+
+/** The note that keeps what is left over, if anything is. */
+export function mergeNoteOf({ leftOver }: Merge): string | undefined {
+  if (leftOver.length === 0) return undefined;
+  const lines = leftOver.map(({ field, value }) => `${CLIENT_LABELS[field]}: ${value}`);
+  return ['Kept from a second record, which was merged into this one:', ...lines].join('\n');
+}
