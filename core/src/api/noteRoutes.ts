@@ -1,5 +1,7 @@
-import { idParams } from '../schemas/fields';
-import { noteInput, notePatch, notesQuery } from '../schemas/progressNote';
+import { idParams, listOf, pageQuery } from '../schemas/fields';
+import { noteRevisionRecord } from '../schemas/noteHistory';
+import { noteTemplateInput, noteTemplatePatch, noteTemplateRecord } from '../schemas/noteTemplate';
+import { measurement, noteInput, notePatch, notesQuery } from '../schemas/progressNote';
 import { givesList, givesRecord, givesWritten } from './recordReplies';
 import type { RouteTable } from './routeSpec';
 
@@ -31,7 +33,7 @@ export const noteRoutes = {
   updateNote: {
     method: 'PATCH',
     path: '/progress-notes/:id',
-    summary: 'Correct a note',
+    summary: 'Correct a note, keeping what it said before',
     params: idParams,
     body: notePatch,
     status: 200,
@@ -41,9 +43,59 @@ export const noteRoutes = {
   deleteNote: {
     method: 'DELETE',
     path: '/progress-notes/:id',
-    summary: 'Delete a note',
+    summary: 'Delete a note and its revisions',
     params: idParams,
     status: 204,
     removes: 'progressNotes',
+  },
+  listNoteRevisions: {
+    method: 'GET',
+    path: '/progress-notes/:id/revisions',
+    summary: 'List what a note said before each correction, newest first',
+    params: idParams,
+    status: 200,
+    reply: listOf(noteRevisionRecord),
+  },
+  listMeasures: {
+    method: 'GET',
+    path: '/clients/:id/measures',
+    summary: 'List the measures in a client’s notes, oldest first',
+    params: idParams,
+    query: pageQuery,
+    status: 200,
+    reply: listOf(measurement),
+  },
+  listNoteTemplates: {
+    method: 'GET',
+    path: '/note-templates',
+    summary: 'List note templates, with the presets that sync leaves out until they are edited',
+    status: 200,
+    reply: listOf(noteTemplateRecord),
+  },
+  createNoteTemplate: {
+    method: 'POST',
+    path: '/note-templates',
+    summary: 'Add a note template',
+    body: noteTemplateInput,
+    status: 201,
+    ...givesWritten('noteTemplates'),
+  },
+  updateNoteTemplate: {
+    method: 'PATCH',
+    path: '/note-templates/:id',
+    summary: 'Change or hide a note template, or a preset',
+    params: idParams,
+    body: noteTemplatePatch,
+    status: 200,
+    ...givesWritten('noteTemplates'),
+    errors: ['version_conflict'],
+  },
+  deleteNoteTemplate: {
+    method: 'DELETE',
+    path: '/note-templates/:id',
+    summary: 'Delete a note template',
+    params: idParams,
+    status: 204,
+    removes: 'noteTemplates',
   },
 } as const satisfies RouteTable;

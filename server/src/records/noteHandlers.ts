@@ -1,30 +1,17 @@
-import type { Parsed } from '@wellness/core';
-import { LIST_END, positionOf } from '../base/database/paging';
+import { timeOfNote } from '@wellness/core';
+import { LIST_END, LIST_START, positionOf } from '../base/database/paging';
 import type { Handlers } from '../base/http/handler';
 import { LIST_ROWS, listPage } from '../base/http/listPage';
-import { invalid } from '../base/refusal';
-import { writePractice, type Write } from '../base/runtime/writePractice';
+import { writePractice } from '../base/runtime/writePractice';
 import { clients } from '../clients/clients';
-import { appointments } from '../schedule/appointments';
-import { notes, notesBefore, type NoteRow } from './notes';
-
-async function addNote(
-  write: Write,
-  { id, clientId, appointmentId, body, createdAt }: Parsed<'createNote', 'body'>,
-): Promise<NoteRow> {
-  const client = await clients.referencedBy('clientId', write, clientId);
-  if (
-    appointmentId &&
-    (await appointments.referencedBy('appointmentId', write, appointmentId)).clientId !== clientId
-  )
-    throw invalid({ appointmentId: 'This appointment is another client’s.' });
-  await clients.update(write, client, { noteCount: client.noteCount + 1 });
-  // A device whose clock runs ahead must not pin its note to the top, nor have it refused.
-  const writtenAt = Math.min(createdAt ? Date.parse(createdAt) : Infinity, write.now);
-  return notes.insert(write, { clientId, appointmentId, body, createdAt: writtenAt }, id);
-}
+import { noteRevisions, revisionsOf } from './noteRevisions';
+import { measuredNotesAfter, notes, notesBefore } from './notes';
+import { templateHandlers } from './templateHandlers';
+import { addNote, correctNote } from './writeNotes';
 
 export const noteHandlers = {
+  ...templateHandlers,
+
   async listNotes(call) {
     const { id: clientId } = await clients.referencedBy('clientId', call, call.query.clientId);
     return listPage(call, notes, 'createdAt', () =>
@@ -40,6 +27,22 @@ export const noteHandlers = {
   updateNote: (call) =>
     writePractice(call, async (write) => {
       const note = await notes.get(write, call.params.id, call.body.version);
-      return notes.recordOf(await notes.revise(write, note, call.body));
+      return notes.recordOf(await correctNote(write, note, call.body));
     }),
+
+  async listNoteRevisions(call) {
+    const revisions = await revisionsOf(call.db, await notes.get(call, call.params.id));
+    return { items: revisions.map(noteRevisions.recordOf) };
+  },
+
+  async listMeasures(call) {
+    const { id: clientId } = await clients.get(call, call.params.id);
+    const { items, nextCursor } = await listPage(call, notes, 'createdAt', () =>
+      measuredNotesAfter(call.db, clientId, positionOf(call.query.cursor, LIST_START), LIST_ROWS),
+    );
+    const measured = items.flatMap((note) =>
+      note.measures.map((measure) => ({ ...measure, at: timeOfNote(note), noteId: note.id })),
+    );
+    return { items: measured.sort((a, b) => Date.parse(a.at) - Date.parse(b.at)), nextCursor };
+  },
 } satisfies Partial<Handlers>;

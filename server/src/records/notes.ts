@@ -1,4 +1,4 @@
-import { isoOf } from '@wellness/core';
+import { isoOf, isoOrNull } from '@wellness/core';
 import { initially, integer, nullable, text } from '../base/database/columns';
 import { LIST_END, rowsAfter, type Position } from '../base/database/paging';
 import type { Database } from '../base/database/tables';
@@ -6,13 +6,20 @@ import type { Write } from '../base/runtime/writePractice';
 import { SyncedTable, type SyncedRow } from '../base/synced/syncedTable';
 import { clients } from '../clients/clients';
 import type { AppointmentRow } from '../schedule/appointments';
+import { deletedNotes } from './deletedNotes';
+import { noteRevisions, revisionsOf } from './noteRevisions';
+import { measuresOf } from './storedMeasures';
 
 const columns = {
   clientId: text(),
   appointmentId: nullable(text()),
   body: text(),
+  measures: nullable(text()),
   version: initially(1, integer()),
+  /** A copy of its appointment's start, since devices keep a note for longer than its appointment. */
+  visitAt: nullable(integer()),
   createdAt: integer(),
+  editedAt: nullable(integer()),
 };
 export type NoteRow = SyncedRow<typeof columns>;
 
@@ -29,14 +36,17 @@ export const notes = new SyncedTable({
   createdAt: 'createdAt',
   limit: { rows: 1_000_000 },
   whenClientIsErased: { foundBy: 'clientId', erase: 'row' },
-  recordOf: ({ id, stamp, clientId, appointmentId, body, version, createdAt }) => ({
-    id,
-    stamp,
-    clientId,
-    appointmentId,
-    body,
-    version,
-    createdAt: isoOf(createdAt),
+  recordOf: (row) => ({
+    id: row.id,
+    stamp: row.stamp,
+    clientId: row.clientId,
+    appointmentId: row.appointmentId,
+    body: row.body,
+    measures: measuresOf(row),
+    version: row.version,
+    visitAt: isoOrNull(row.visitAt),
+    createdAt: isoOf(row.createdAt),
+    editedAt: isoOrNull(row.editedAt),
   }),
 });
 
@@ -51,20 +61,44 @@ export function notesBefore(
   return rowsAfter(ofClient, 'createdAt', before, limit, 'desc').execute();
 }
 
-/** For an appointment that was given to another client. The notes stay with the client whom they are about. */
-export async function detachNotes(write: Write, { id, clientId }: AppointmentRow): Promise<void> {
+/** Those with measures, oldest first. The client must be known to be the caller's. */
+export function measuredNotesAfter(
+  db: Database,
+  clientId: string,
+  after: Position,
+  limit: number,
+): Promise<NoteRow[]> {
+  const ofClient = db.selectFrom('progressNotes').selectAll().where('clientId', '=', clientId);
+  return rowsAfter(ofClient.where('measures', 'is not', null), 'createdAt', after, limit).execute();
+}
+
+async function updateNotesOfVisit(write: Write, id: string, changes: Partial<NoteRow>): Promise<void> {
   const attached = await write.db
     .selectFrom('progressNotes')
     .select('id')
-    .where('clientId', '=', clientId)
     .where('appointmentId', '=', id)
     .execute();
-  for (const note of attached) await notes.update(write, note, { appointmentId: null });
+  for (const note of attached) await notes.update(write, note, changes);
 }
 
-export async function deleteNote(write: Write, id: string): Promise<void> {
-  const { clientId } = await notes.get(write, id);
-  await notes.remove(write, id);
+/** For an appointment that is removed or given to another client. The notes stay with whom they are about. */
+export function detachNotes(write: Write, { id }: Pick<AppointmentRow, 'id'>): Promise<void> {
+  return updateNotesOfVisit(write, id, { appointmentId: null, visitAt: null });
+}
+
+/** For an appointment that has moved. */
+export function redateNotes(write: Write, { id, startsAt }: AppointmentRow): Promise<void> {
+  return updateNotesOfVisit(write, id, { visitAt: startsAt });
+}
+
+/** Leaves only that a note was deleted, and when. A restore that repeats a deletion gives its first time. */
+export async function deleteNote(write: Write, id: string, deletedAt: number = write.now): Promise<void> {
+  const note = await notes.get(write, id);
+  const { clientId } = note;
+  const revisionIds = (await revisionsOf(write.db, note)).map((revision) => revision.id);
+  if (revisionIds.length > 0) await noteRevisions.removeAll(write, revisionIds);
+  await notes.removeAll(write, [id]);
+  await deletedNotes.insert(write, { clientId, deletedAt }, id);
   const client = await clients.get(write, clientId);
   await clients.update(write, client, { noteCount: client.noteCount - 1 });
   // The note that is now the latest may be too old for devices to hold. A new stamp sends it to them.
