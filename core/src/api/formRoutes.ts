@@ -1,3 +1,100 @@
+import { idParams } from '../schemas/fields';
+import {
+  answersInput,
+  formInput,
+  formLinkInput,
+  formLinkParams,
+  formLinkReply,
+  formPatch,
+  formResponsesQuery,
+  publicForm,
+} from '../schemas/form';
+import { givesList, givesRecord, givesWritten } from './recordReplies';
 import type { RouteTable } from './routeSpec';
 
-export const formRoutes = {} as const satisfies RouteTable;
+export const formRoutes = {
+  listForms: {
+    method: 'GET',
+    path: '/forms',
+    summary: 'List forms',
+    status: 200,
+    ...givesList('forms'),
+  },
+  createForm: {
+    method: 'POST',
+    path: '/forms',
+    summary: 'Add a form',
+    body: formInput,
+    status: 201,
+    ...givesWritten('forms'),
+  },
+  updateForm: {
+    method: 'PATCH',
+    path: '/forms/:id',
+    summary: 'Change a form. Its responses keep their wording',
+    params: idParams,
+    body: formPatch,
+    status: 200,
+    ...givesWritten('forms'),
+    errors: ['version_conflict'],
+  },
+  deleteForm: {
+    method: 'DELETE',
+    path: '/forms/:id',
+    summary: 'Delete a form and end its links. Its responses stay',
+    params: idParams,
+    status: 204,
+    removes: 'forms',
+  },
+  listFormResponses: {
+    method: 'GET',
+    path: '/form-responses',
+    summary: 'List responses to forms, newest first',
+    query: formResponsesQuery,
+    status: 200,
+    ...givesList('formResponses'),
+  },
+  getFormResponse: {
+    method: 'GET',
+    path: '/form-responses/:id',
+    summary: 'Fetch a response',
+    params: idParams,
+    status: 200,
+    ...givesRecord('formResponses'),
+  },
+  markFormResponseRead: {
+    method: 'POST',
+    path: '/form-responses/:id/read',
+    summary: 'Mark a response as read',
+    params: idParams,
+    status: 200,
+    ...givesWritten('formResponses'),
+  },
+  createFormLink: {
+    method: 'POST',
+    path: '/form-links',
+    summary: 'Make a private link with which a client fills in a form',
+    body: formLinkInput,
+    status: 201,
+    reply: formLinkReply,
+  },
+  getPublicForm: {
+    method: 'GET',
+    path: '/form-links/:formToken',
+    summary: 'Fetch a form as its client',
+    public: true,
+    params: formLinkParams,
+    status: 200,
+    reply: publicForm,
+  },
+  answerForm: {
+    method: 'POST',
+    path: '/form-links/:formToken/responses',
+    summary: 'Send a form’s answers as its client. Sending the same again changes nothing',
+    public: true,
+    params: formLinkParams,
+    body: answersInput,
+    status: 204,
+    errors: ['version_conflict', 'invalid_transition'],
+  },
+} as const satisfies RouteTable;

@@ -1,4 +1,5 @@
 import { formatPrice } from '../money/prices';
+import type { LocalDate } from '../time/calendar';
 import { countryOfTimeZone } from '../time/countries';
 import { wallClockAt } from '../time/wallClock';
 import { repeatedTimeMark } from '../time/zones';
@@ -28,6 +29,7 @@ export function practiceClock(timeZone: string): Clock {
 const STYLES = {
   day: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
   shortDay: { weekday: 'short', day: 'numeric', month: 'short' },
+  date: { day: 'numeric', month: 'long', year: 'numeric' },
   month: { month: 'long', year: 'numeric' },
   weekday: { weekday: 'short' },
   time: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
@@ -44,6 +46,10 @@ export function wordWallClock(wallClock: number, style: keyof typeof STYLES, loc
     formats.set(style + locale, (format = new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' })));
   }
   return format.format(wallClock);
+}
+
+export function wordDate(date: LocalDate, locale: string): string {
+  return wordWallClock(Date.parse(date), 'date', locale);
 }
 
 export function wordTime(instant: number, { timeZone, locale }: Clock): string {

@@ -34,6 +34,8 @@ export const serviceFields = z.object({
   hours: weeklyRules.nullish().describe('They narrow the working hours. Null takes all of those.'),
   bookableOnline: flag.optional(),
   taxed: flag.optional().describe('False leaves the practice’s tax off it.'),
+  formId: recordId().nullish().describe('The form that its clients are asked to fill in.'),
+  formYearly: flag.optional().describe('They are asked every year, not just once.'),
   archived: flag.optional(),
 });
 
@@ -52,6 +54,8 @@ export const serviceRecord = stamped.extend({
   hours: z.array(hoursRule).nullable(),
   bookableOnline: z.boolean(),
   taxed: z.boolean(),
+  formId: z.guid().nullable(),
+  formYearly: z.boolean(),
   archived: z.boolean(),
   version: z.int(),
   updatedAt: z.iso.datetime(),

@@ -1,12 +1,59 @@
-import { isoOf } from '@wellness/core';
-import { integer, text } from '../base/database/columns';
-import { SyncedTable } from '../base/synced/syncedTable';
+import { isoOf, type Answer, type Signature } from '@wellness/core';
+import { flagColumn, integer, nullable, text } from '../base/database/columns';
+import type { Database } from '../base/database/tables';
+import { SyncedTable, type SyncedRow } from '../base/synced/syncedTable';
+
+const columns = {
+  clientId: text(),
+  formId: text(),
+  formName: text(),
+  intro: nullable(text()),
+  /** JSON, as is the signature. */
+  answers: text(),
+  signature: nullable(text()),
+  read: flagColumn(false),
+  createdAt: integer(),
+};
+export type FormResponseRow = SyncedRow<typeof columns>;
+
+declare module '../base/database/tables' {
+  interface Tables {
+    formResponses: FormResponseRow;
+  }
+}
 
 export const formResponses = new SyncedTable({
   name: 'formResponses',
-  noun: 'formResponses',
-  columns: { clientId: text(), formId: text(), createdAt: integer() },
-  limit: { rows: 100 },
+  noun: 'response',
+  columns,
+  createdAt: 'createdAt',
+  limit: { rows: 500_000 },
   whenClientIsErased: { foundBy: 'clientId', erase: 'row' },
-  recordOf: (row) => ({ ...row, createdAt: isoOf(row.createdAt) }),
+  recordOf: (row) => ({
+    id: row.id,
+    stamp: row.stamp,
+    clientId: row.clientId,
+    formId: row.formId,
+    formName: row.formName,
+    intro: row.intro,
+    answers: JSON.parse(row.answers) as Answer[],
+    signature: row.signature === null ? null : (JSON.parse(row.signature) as Signature),
+    read: !!row.read,
+    createdAt: isoOf(row.createdAt),
+  }),
 });
+
+export async function lastAnsweredAt(
+  db: Database,
+  { clientId, formId }: Pick<FormResponseRow, 'clientId' | 'formId'>,
+): Promise<number | undefined> {
+  const last = await db
+    .selectFrom('formResponses')
+    .select('createdAt')
+    .where('clientId', '=', clientId)
+    .where('formId', '=', formId)
+    .orderBy('createdAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return last?.createdAt;
+}

@@ -10,6 +10,8 @@ import {
 } from '@wellness/core';
 import type { Mail } from '../base/transports/mailer';
 import type { ClientRow } from '../clients/clients';
+import { formPathOf } from '../intake/formLinks';
+import type { AskedForm } from '../intake/formsToAsk';
 import { isOnline } from '../practice/services';
 import { calendarEventOf, canChangeByLink, clockOf, openSlugOf, type LoadedBooking } from './bookingView';
 import type { CurrentNews } from './currentNews';
@@ -24,6 +26,7 @@ interface Envelope {
   client: ClientRow;
   to: string;
   message: string | null;
+  forms?: AskedForm[];
   publicUrl: string;
   now: number;
 }
@@ -100,6 +103,13 @@ export function composeVisitMail(envelope: Envelope, visits: [MailedVisit, ...Ma
   });
 
   const words = wordVisits([tellingOf(first), ...all.slice(1).map(tellingOf)], all.map(actionOf));
+  words.details.unshift(
+    ...(envelope.forms ?? []).map(({ name, formToken }) => ({
+      label: 'Before your visit',
+      text: `Please fill in “${name}”.`,
+      link: { label: 'Fill in the form', href: publicUrl + formPathOf(formToken) },
+    })),
+  );
   // Families share a mailbox. A name is given only if the practitioner typed it.
   if (!client.platformClientId) words.details.unshift({ label: 'For', text: client.fullName });
   if (isOn && service.instructions) words.details.push({ label: 'Good to know', text: service.instructions });

@@ -1,3 +1,11 @@
 import type { Handlers } from '../base/http/handler';
+import { formHandlers } from '../intake/formHandlers';
+import { answerForm, openForm } from './answerForm';
 
-export const intakeHandlers = {} satisfies Partial<Handlers>;
+export const intakeHandlers = {
+  ...formHandlers,
+
+  getPublicForm: async ({ context, params }) => (await openForm(context, params.formToken)).form,
+
+  answerForm: ({ context, params, body, ip }) => answerForm(context, params.formToken, body, ip),
+} satisfies Partial<Handlers>;

@@ -1,7 +1,6 @@
 import type { Handlers } from '../base/http/handler';
 import { writePractice } from '../base/runtime/writePractice';
-import { checkPlace } from './places';
-import { services, storedHours } from './services';
+import { checkReferences, services, storedHours } from './services';
 
 export const serviceHandlers = {
   listServices: async (call) => ({
@@ -11,7 +10,7 @@ export const serviceHandlers = {
   createService: (call) =>
     writePractice(call, (write) =>
       services.createOnce(write, call.body.id, async () => {
-        await checkPlace(write, call.body.placeId);
+        await checkReferences(write, call.body);
         return services.insert(
           write,
           { ...call.body, hours: storedHours(call.body.hours), updatedAt: write.now },

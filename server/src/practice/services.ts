@@ -1,9 +1,10 @@
-import { isoOf, sameFaceValue, type HoursRule } from '@wellness/core';
+import { isoOf, sameFaceValue, type HoursRule, type Service } from '@wellness/core';
 import { flagColumn, initially, integer, nullable, text } from '../base/database/columns';
 import type { Scope } from '../base/database/tables';
 import { invalid } from '../base/refusal';
 import type { Write } from '../base/runtime/writePractice';
 import { SyncedTable, type SyncedRow } from '../base/synced/syncedTable';
+import { checkPlace } from './places';
 
 const columns = {
   name: text(),
@@ -18,6 +19,8 @@ const columns = {
   hours: nullable(text()),
   bookableOnline: flagColumn(false),
   taxed: flagColumn(true),
+  formId: nullable(text()),
+  formYearly: flagColumn(false),
   archived: flagColumn(false),
   version: initially(1, integer()),
   updatedAt: integer(),
@@ -58,6 +61,8 @@ export const services = new SyncedTable({
     hours: serviceHoursOf(row),
     bookableOnline: !!row.bookableOnline,
     taxed: !!row.taxed,
+    formId: row.formId,
+    formYearly: !!row.formYearly,
     archived: !!row.archived,
     version: row.version,
     updatedAt: isoOf(row.updatedAt),
@@ -67,6 +72,18 @@ export const services = new SyncedTable({
 export const isOnline = (service: ServiceRow): boolean => !!service.bookableOnline && !service.archived;
 
 export const isClass = (service: Pick<ServiceRow, 'capacity'>): boolean => service.capacity !== null;
+
+/** Refuses a place or a form that is not the practice's own. */
+export async function checkReferences(
+  scope: Scope,
+  { placeId, formId }: Partial<Pick<Service, 'placeId' | 'formId'>>,
+): Promise<void> {
+  await checkPlace(scope, placeId);
+  if (!formId) return;
+  const own = scope.db.selectFrom('forms').select('id').where('practitionerId', '=', scope.practitionerId);
+  if (!(await own.where('id', '=', formId).executeTakeFirst()))
+    throw invalid({ formId: 'This form does not exist.' });
+}
 
 /** The service that a request wants to book. */
 export async function getActiveService(scope: Scope, serviceId: string): Promise<ServiceRow> {

@@ -2,8 +2,7 @@ import type { Parsed } from '@wellness/core';
 import { sql } from 'kysely';
 import { Refusal } from '../base/refusal';
 import type { Write } from '../base/runtime/writePractice';
-import { checkPlace } from '../practice/places';
-import { isClass, services, storedHours, type ServiceRow } from '../practice/services';
+import { checkReferences, isClass, services, storedHours, type ServiceRow } from '../practice/services';
 import { upcomingAppointments } from './appointments';
 import { requireRoom } from './classChanges';
 import { classes, upcomingClasses } from './classes';
@@ -46,7 +45,7 @@ export async function changeService(
   request: Parsed<'updateService', 'body'>,
 ): Promise<ServiceRow> {
   const { capacity = service.capacity } = request;
-  await checkPlace(write, request.placeId);
+  await checkReferences(write, request);
   if (isClass({ capacity }) !== isClass(service)) await requireNothingUpcoming(write, service);
   else if (capacity && capacity !== service.capacity) await passOnCapacity(write, service, capacity);
   return services.revise(write, service, { ...request, hours: storedHours(request.hours) });

@@ -1,0 +1,142 @@
+import { PLAIN_LOCALE, wordDate } from '../messages/clock';
+import type { FieldErrors } from '../schemas/errors';
+import { line, paragraphs } from '../schemas/fields';
+import type { Answer, AnswersInput, Question, QuestionKind, Signature } from '../schemas/form';
+import { plainText, tidyText } from '../text/tidy';
+import { readingsOfDate } from '../text/typedDate';
+import { dayNumberOf, type LocalDate } from '../time/calendar';
+
+export const SCALE_TOP = 10;
+const MAX_ANSWER_LENGTH = 2000;
+const MAX_RESPONSE_LENGTH = 15_000;
+
+const textAnswer = paragraphs(MAX_ANSWER_LENGTH);
+const signedName = line(100).regex(/\p{L}/u, 'Type your full name.');
+
+type Reading = { values: string[] } | { error: string };
+type Reader = (typed: string[], question: Question, today: LocalDate) => Reading;
+
+const YES_OR_NO = new Map([
+  ['yes', 'yes'],
+  ['true', 'yes'],
+  ['no', 'no'],
+  ['false', 'no'],
+]);
+
+const readYesOrNo: Reader = ([typed = '']) => {
+  const value = YES_OR_NO.get(typed.toLowerCase());
+  return value ? { values: [value] } : { error: 'Answer yes or no.' };
+};
+
+const readChoices: Reader = (typed, { choices = [] }) => {
+  const chosen = typed.map((text) => choices.find((choice) => choice.toLowerCase() === text.toLowerCase()));
+  if (chosen.includes(undefined)) return { error: 'Choose from the list.' };
+  return { values: choices.filter((choice) => chosen.includes(choice)) };
+};
+
+const READERS: Record<QuestionKind, Reader> = {
+  text([typed]) {
+    const { data = '', error } = textAnswer.safeParse(typed);
+    return error ? { error: error.issues[0]?.message ?? '' } : { values: [data] };
+  },
+  yesNo: readYesOrNo,
+  consent: readYesOrNo,
+  oneOf: readChoices,
+  anyOf: readChoices,
+  scale([typed = '']) {
+    const digits = plainText(typed);
+    if (/^\d+$/.test(digits) && Number(digits) <= SCALE_TOP) return { values: [String(Number(digits))] };
+    return { error: `Choose a whole number from 0 to ${SCALE_TOP}.` };
+  },
+  date([typed = ''], _, today) {
+    const values = readingsOfDate(typed, today);
+    if (values.length === 1) return { values };
+    if (values.length === 0) return { error: 'Enter a day, month and year, such as 27 March 1990.' };
+    const readings = values.map((date) => wordDate(date, PLAIN_LOCALE)).join(' or ');
+    return { error: `This could be ${readings}. Write out the one that you mean.` };
+  },
+};
+
+const WHEN_MISSING: Record<QuestionKind, string> = {
+  text: 'Answer this question.',
+  yesNo: 'Answer yes or no.',
+  oneOf: 'Choose one.',
+  anyOf: 'Choose at least one.',
+  scale: 'Choose a number.',
+  date: 'Enter a date.',
+  consent: 'Tick the box to agree. If you do not agree, speak to the practice.',
+};
+
+function readAnswer(question: Question, sent: unknown, today: LocalDate): Reading {
+  const { kind, required } = question;
+  const given: unknown[] = [sent ?? []].flat();
+  if (given.some((each) => typeof each === 'object')) return { error: 'Give text, a number, true or false.' };
+  const typed = given.map((each) => tidyText(String(each))).filter(Boolean);
+  if (typed.length > (kind === 'anyOf' ? (question.choices?.length ?? 0) : 1))
+    return { error: 'These are too many answers for this question.' };
+  const reading = typed.length > 0 ? READERS[kind](typed, question, today) : { values: [] };
+  if ('error' in reading || !required) return reading;
+  const isGiven = kind === 'consent' ? reading.values[0] === 'yes' : reading.values.length > 0;
+  return isGiven ? reading : { error: WHEN_MISSING[kind] };
+}
+
+function readSignature(
+  { name = '', date = '', guardian = false }: NonNullable<AnswersInput['signature']>,
+  today: LocalDate,
+  errors: FieldErrors,
+): Signature {
+  const { data = '', error } = signedName.safeParse(name);
+  if (error) errors['signature.name'] = error.issues[0]?.message ?? '';
+  // The client's today may be the practice's yesterday or tomorrow.
+  const signedOn = readingsOfDate(date, today).find(
+    (each) => Math.abs(dayNumberOf(each) - dayNumberOf(today)) <= 1,
+  );
+  if (!signedOn) errors['signature.date'] = `Enter today’s date, ${wordDate(today, PLAIN_LOCALE)}.`;
+  return { name: data, date: signedOn ?? today, guardian };
+}
+
+export const isAgreed = ({ kind, values }: Answer): boolean => kind === 'consent' && values[0] === 'yes';
+
+/** What was sent, under the wording of the questions, or every fault in it. */
+export function checkAnswers(
+  questions: Question[],
+  sent: Pick<AnswersInput, 'answers' | 'signature'>,
+  today: LocalDate,
+): { answers: Answer[]; signature: Signature | null } | { errors: FieldErrors } {
+  const errors: FieldErrors = {};
+  const unclaimed = new Map(Object.entries(sent.answers));
+  const answers = questions.map((question) => {
+    const reading = readAnswer(question, unclaimed.get(question.id), today);
+    unclaimed.delete(question.id);
+    if ('error' in reading) errors[`answers.${question.id}`] = reading.error;
+    return { ...question, values: 'values' in reading ? reading.values : [] };
+  });
+  if (unclaimed.size > 0) errors.answers = 'One answer is to a question that this form does not have.';
+  if (answers.flatMap(({ values }) => values).join('').length > MAX_RESPONSE_LENGTH)
+    errors.answers = 'The answers come to more than 15,000 characters. Shorten the longest.';
+  const mustSign = answers.some(
+    (answer) => isAgreed(answer) || (answer.kind === 'consent' && answer.required),
+  );
+  const isSigned = mustSign || !!tidyText(sent.signature?.name ?? '');
+  const signature = isSigned ? readSignature(sent.signature ?? {}, today, errors) : null;
+  return Object.keys(errors).length > 0 ? { errors } : { answers, signature };
+}
+
+type DateWording = (date: LocalDate) => string;
+
+/** An answer as the app and the printed record show it, under its `label`. */
+export function wordAnswer(answer: Answer, wordDay: DateWording): string {
+  const { kind, values, low, high } = answer;
+  const [value] = values;
+  if (kind === 'consent') return isAgreed(answer) ? 'Agreed' : 'Not agreed';
+  if (value === undefined) return kind === 'anyOf' ? 'None ticked' : 'Not answered';
+  if (kind === 'yesNo') return value === 'yes' ? 'Yes' : 'No';
+  if (kind === 'date') return wordDay(value);
+  if (kind !== 'scale') return values.join('\n');
+  const ends = [low && `0: ${low}`, high && `${SCALE_TOP}: ${high}`].filter(Boolean).join(', ');
+  return `${value} of ${SCALE_TOP}${ends && ` (${ends})`}`;
+}
+
+export function wordSignature({ name, date, guardian }: Signature, wordDay: DateWording): string {
+  return `Signed by ${name}${guardian ? ', as parent or guardian,' : ''} on ${wordDay(date)}`;
+}

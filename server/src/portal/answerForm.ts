@@ -1,0 +1,89 @@
+import { checkAnswers, dateAt, isoOrNull, type AnswersInput, type PublicForm } from '@wellness/core';
+import { getPractitioner } from '../accounts/practitioners';
+import type { PractitionerRow } from '../base/database/practitioners';
+import { countAttempt } from '../base/limits/rateLimits';
+import { invalid, Refusal } from '../base/refusal';
+import type { Context } from '../base/runtime/context';
+import { writePractice, type Write } from '../base/runtime/writePractice';
+import { hashToken } from '../base/secrets';
+import { followFormLink, linkHasEnded, type FollowedLink } from '../intake/formLinks';
+import { formResponses, lastAnsweredAt } from '../intake/formResponses';
+import { findWording, wordingOf } from '../intake/forms';
+
+const MAX_RESPONSES_PER_LINK = 5;
+
+async function follow(
+  { db, now }: Context,
+  formToken: string,
+): Promise<FollowedLink & { practitioner: PractitionerRow }> {
+  const followed = await followFormLink(db, formToken, now());
+  const practitioner = await getPractitioner({ db, practitionerId: followed.link.practitionerId });
+  if (practitioner.deletionRequestedAt !== null) throw linkHasEnded();
+  return { ...followed, practitioner };
+}
+
+export interface OpenedForm {
+  form: PublicForm;
+  practitioner: PractitionerRow;
+}
+
+/** The form in the version that was shown, if that can still be answered, and else as it is now. */
+export async function openForm(context: Context, formToken: string, shown?: number): Promise<OpenedForm> {
+  const { link, client, form, practitioner } = await follow(context, formToken);
+  const asShown = shown ? await findWording(context.db, form, shown, link.createdAt) : undefined;
+  const last = await lastAnsweredAt(context.db, link);
+  return {
+    practitioner,
+    form: {
+      ...(asShown ?? wordingOf(form)),
+      displayName: practitioner.displayName,
+      fullName: client.fullName,
+      answeredAt: isoOrNull(last !== undefined && last >= link.createdAt ? last : null),
+    },
+  };
+}
+
+async function addResponse(write: Write, formToken: string, sent: AnswersInput): Promise<void> {
+  const { db, now, practitioner } = write;
+  const { link, form } = await followFormLink(db, formToken, now);
+  const wording = await findWording(db, form, sent.version, link.createdAt);
+  if (!wording) throw new Refusal('version_conflict', 'This form has changed since it was opened.');
+  const checked = checkAnswers(wording.questions, sent, dateAt(now, practitioner.timeZone));
+  if ('errors' in checked) throw invalid(checked.errors);
+
+  const sentHash = hashToken(`${formToken} ${JSON.stringify(checked)}`);
+  if (sentHash === link.lastSentHash) return;
+  if (link.responses >= MAX_RESPONSES_PER_LINK)
+    throw new Refusal(
+      'invalid_transition',
+      `This link has been used ${MAX_RESPONSES_PER_LINK} times. Ask the practice for a new one.`,
+    );
+  await formResponses.insert(write, {
+    clientId: link.clientId,
+    formId: form.id,
+    formName: wording.name,
+    intro: wording.intro,
+    answers: JSON.stringify(checked.answers),
+    signature: checked.signature && JSON.stringify(checked.signature),
+    createdAt: now,
+  });
+  await db
+    .updateTable('formLinks')
+    .set({ responses: link.responses + 1, lastSentHash: sentHash })
+    .where('tokenHash', '=', link.tokenHash)
+    .execute();
+}
+
+/** It raises no event, so nothing of it reaches Activity, mail or a push. `ip` is what the limits count by. */
+export async function answerForm(
+  context: Context,
+  formToken: string,
+  sent: AnswersInput,
+  ip: string,
+): Promise<void> {
+  await countAttempt(context, 'answersByAddress', ip);
+  const { practitionerId } = (await follow(context, formToken)).link;
+  await writePractice({ context, practitionerId, actor: 'client' }, (write) =>
+    addResponse(write, formToken, sent),
+  );
+}
