@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { owedForVisit, type Appointment } from '@wellness/core';
+import type { ReactNode } from 'react';
+import { describeBalance } from '../../utils/format/balances';
+import { formatMoment } from '../../utils/format/dates';
+import { usePracticeClock } from '../calendar/usePracticeClock';
+import { ListRow } from '../ui/ListRow';
+
+const NOT_HELD: Partial<Record<Appointment['status'], string>> = {
+  cancelled: 'Cancelled',
+  no_show: 'No-show',
+};
+
+export function VisitRow({ visit }: { visit: Appointment }): ReactNode {
+  const navigation = useNavigation();
+  const { today, timeZone } = usePracticeClock();
+  const { id, serviceName, startsAt, status, currency } = visit;
+  const owedMinor = owedForVisit(visit);
+  const details = [
+    serviceName,
+    NOT_HELD[status],
+    owedMinor !== 0 && describeBalance({ currency, owedMinor }),
+  ];
+  return (
+    <ListRow
+      title={formatMoment(Date.parse(startsAt), timeZone, today)}
+      detail={details.filter(Boolean).join(' · ')}
+      onPress={() => navigation.navigate('Appointment', { id })}
+    />
+  );
+}

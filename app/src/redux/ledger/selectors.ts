@@ -1,0 +1,47 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { owedForVisit, type Pack } from '@wellness/core';
+import uniqBy from 'lodash/uniqBy';
+import { sortedBy } from '../../utils/sortedBy';
+import { selectAppointmentsOfClient } from '../appointments/selectors';
+import { selectCurrency } from '../practice/selectors';
+import type { RootState } from '../state';
+
+const PACKS_OFFERED_AGAIN = 4;
+
+const idOf = (_: RootState, id: string): string => id;
+
+const selectNewestPacks = createSelector([(state: RootState) => state.records.packs], (packs) =>
+  sortedBy(Object.values(packs), ({ createdAt }) => createdAt).reverse(),
+);
+
+export const selectPacksOfClient = createSelector([selectNewestPacks, idOf], (packs, id) =>
+  packs.filter(({ clientId }) => clientId === id),
+);
+
+/** The kinds of pack that were sold last, to sell again. */
+export const selectUsualPacks = createSelector(
+  [selectNewestPacks, selectCurrency],
+  (packs, currency): Pack[] =>
+    uniqBy(
+      packs.filter((pack) => pack.name && pack.visits > 0 && !pack.opening && pack.currency === currency),
+      'name',
+    ).slice(0, PACKS_OFFERED_AGAIN),
+);
+
+/** Newest first. */
+export const selectPaymentsOfClient = createSelector(
+  [(state: RootState) => state.records.payments, idOf],
+  (payments, id) =>
+    Object.values(payments)
+      .filter(({ clientId }) => clientId === id)
+      .sort((a, b) => b.paidOn.localeCompare(a.paidOn) || b.receiptNumber - a.receiptNumber),
+);
+
+/** The visits behind a client's balance. Where credit and debt even out, none is listed. */
+export const selectUnsettledVisits = createSelector(
+  [selectAppointmentsOfClient, (state: RootState, id: string) => state.records.clients[id]?.balances],
+  (visits, balances) =>
+    visits.filter(
+      (visit) => owedForVisit(visit) !== 0 && balances?.some(({ currency }) => currency === visit.currency),
+    ),
+);
