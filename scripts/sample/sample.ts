@@ -217,7 +217,6 @@ export class Sample {
     if (client.email && startsAt > this.now - YEAR_MS) this.logMail(appointment, client, bookedAt);
     if (status !== 'completed') return;
 
-    client.lastVisitAt = Math.max(client.lastVisitAt ?? -Infinity, startsAt);
     this.activity.push({
       ...this.owned(),
       ...about,
@@ -229,7 +228,6 @@ export class Sample {
       read: 1,
     });
     if (appointment.classId || !random.chance(56)) return;
-    client.noteCount++;
     const body = `${random.pick(words.FINDINGS)} ${random.pick(words.PLANS)}`;
     this.progressNotes.push({ ...this.owned(), ...notes.wholeRow({ ...about, body, createdAt: endsAt }) });
   }

@@ -3,6 +3,7 @@ import { insertPractitioner } from '../../server/src/accounts/practitioners';
 import { untyped, type Database, type Tables } from '../../server/src/base/database/tables';
 import { hashPassword } from '../../server/src/base/secrets';
 import { adjustCount } from '../../server/src/base/synced/recordCounts';
+import { CLIENT_TOTALS } from '../../server/src/clients/totals';
 import { newSlug } from '../../server/src/practice/slug';
 import { SYNCED_TABLES } from '../../server/src/sync/syncedRecords';
 import { addCalendars } from './calendars';
@@ -88,6 +89,11 @@ export async function addSamplePractice(
           .execute();
       await adjustCount(scope, name, 0);
     }
+    await transaction
+      .updateTable('clients')
+      .set(CLIENT_TOTALS)
+      .where('practitionerId', '=', practitioner.id)
+      .execute();
     if (Object.keys(sample.profile).length > 0)
       await transaction
         .updateTable('practitioners')

@@ -99,14 +99,17 @@ test('an insert stores a field that earlier inserts left out', async () => {
   ]);
 });
 
+/** Where the route that adds one does not answer with it. */
+const CREATED_BY = { noteRevisions: 'updateNote', formResponses: 'answerForm' };
+
 test.each(
   SYNCED_TABLES.filter(({ limit }) => !limit.dropsOldest).map(({ name, limit }) => [name, limit.rows]),
 )('a practice holds at most its limit of %s, %i', async (resource, limit) => {
   const { anonymous, db } = await startServer();
   const { api, examples } = await furnishPractice(anonymous, 'Mine');
-  const create = Object.keys(routes).find(
-    (name) => routes[name].method !== 'GET' && routes[name].stores === resource,
-  );
+  const create =
+    CREATED_BY[resource] ??
+    Object.keys(routes).find((name) => routes[name].method !== 'GET' && routes[name].stores === resource);
   const counts = await db.selectFrom('recordCounts').selectAll().where('resource', '=', resource).execute();
   expect(counts).toMatchObject([{ count: (await everyRow(db))[resource].length }]);
 

@@ -39,7 +39,8 @@ test.each(Object.entries(routes))('%s gives and changes nothing without the righ
   };
   if (!spec.public) for (const api of [anonymous, revoked]) await refused(api, own, [401]);
   if (name === 'refresh') await refused(anonymous, revoked.tokens, [401]);
-  if (own.manageToken) await refused(anonymous, { ...own, manageToken: victim.practitioner.id }, [404]);
+  for (const link of ['manageToken', 'formToken'])
+    if (own[link]) await refused(anonymous, { ...own, [link]: victim.practitioner.id }, [404]);
   if (victim.takenIds[name]) await refused(caller.api, { ...own, id: victim.takenIds[name] }, [422]);
   for (const field of Object.keys(own).filter((each) => namesARecord(each) && own[each] !== theirs[each])) {
     await refused(

@@ -126,6 +126,7 @@ function pageRequest(random, { examples, slug, service, manageToken }) {
     `${page}/details`,
     `${page}/zone`,
     ...['move', 'move/confirm', 'move/zone', 'emails'].map((name) => `/book/manage/${manageToken}/${name}`),
+    `/book/f/${examples.getPublicForm.formToken}`,
     `/book/${encodeURIComponent(random.pick(ODD_TEXT))}`,
   ]);
   return random.chance(50)

@@ -1,3 +1,4 @@
+import { splitNumber } from '../text/splitNumber';
 import { plainText } from '../text/tidy';
 import { minorDigits } from './currencies';
 
@@ -7,27 +8,12 @@ export type ParsedPrice = { minor: number } | { error: string };
 
 const NOT_A_PRICE = { error: 'Enter the price as a number, such as 65.' };
 
-// Groups of three, or India's groups of two before the last three, all with one separator.
-const GROUPED = /^[1-9]\d{0,2}(?:([.,' ])\d{2,3}(?=\1))*[.,' ]\d{3}$/;
-
 function splitAmount(text: string, digits: number): { whole: string; fraction: string } | { error: string } {
-  const lone = /^(\d*)[.,](\d*)$/.exec(text);
-  if (lone) {
-    const [, whole = '', fraction = ''] = lone;
-    // Three digits after a lone mark are thousands to some readers and decimals to others.
-    if (!GROUPED.test(text) || digits === 3) return { whole, fraction };
-    if (digits === 0) return { whole: whole + fraction, fraction: '' };
-    return {
-      error: `“${text}” can be read in two ways. Type ${whole}${fraction}, or use ${digits} decimals.`,
-    };
-  }
-  if (/^\d+$/.test(text) || (GROUPED.test(text) && new Set(text.match(/\D/g)).size === 1)) {
-    return { whole: text.replace(/\D/g, ''), fraction: '' };
-  }
-  const [, whole = '', mark = '', fraction = ''] = /^(.+)([.,])(\d*)$/.exec(text) ?? [];
-  return GROUPED.test(whole) && !whole.includes(mark)
-    ? { whole: whole.replace(/\D/g, ''), fraction }
-    : NOT_A_PRICE;
+  const parts = splitNumber(text);
+  if (!parts?.ambiguous || digits === 3) return parts ?? NOT_A_PRICE;
+  const whole = parts.whole + parts.fraction;
+  if (digits === 0) return { whole, fraction: '' };
+  return { error: `“${text}” can be read in two ways. Type ${whole}, or use ${digits} decimals.` };
 }
 
 /** Reads a price as people type it, with a decimal comma or point, grouping and a currency sign. */
@@ -37,12 +23,10 @@ export function parsePrice(typed: string, currency: string): ParsedPrice {
     .toUpperCase()
     .replace(currency, '')
     .replace(/\p{Sc}/gu, '')
-    .replace(/[’٬]/g, "'")
     .replace(/\s+/g, ' ')
     .trim();
   if (text === '') return { error: 'Enter a price, or 0 if it is free.' };
   if (/^[-−]/.test(text)) return { error: 'A price cannot be negative.' };
-  if (!/\d/.test(text)) return NOT_A_PRICE;
 
   const amount = splitAmount(text, digits);
   if ('error' in amount) return amount;

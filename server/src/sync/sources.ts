@@ -38,11 +38,11 @@ const CHARACTERS_PER_FIELD = 20;
 // What walking a batch of clients counts for, so that a page is bounded even if it finds nothing.
 const CHARACTERS_PER_WALK = 20_000;
 
-function sizeOf(items: object[]): number {
+function sizeOf(value: unknown): number {
+  if (typeof value === 'string') return value.length;
+  if (typeof value !== 'object' || value === null) return 0;
   let size = 0;
-  for (const item of items)
-    for (const value of Object.values(item))
-      size += CHARACTERS_PER_FIELD + (typeof value === 'string' ? value.length : 0);
+  for (const part of Object.values(value)) size += CHARACTERS_PER_FIELD + sizeOf(part);
   return size;
 }
 

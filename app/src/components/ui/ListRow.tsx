@@ -9,13 +9,14 @@ import { Touchable } from './Touchable';
 interface Props {
   title: string;
   detail?: string | null;
-
+  /** Shown beneath the detail. */
+  extra?: ReactNode;
   leading?: ReactNode;
   trailing?: ReactNode;
   onPress?: () => void;
 }
 
-export function ListRow({ title, detail, leading, trailing, onPress }: Props): ReactNode {
+export function ListRow({ title, detail, extra, leading, trailing, onPress }: Props): ReactNode {
   const content = (
     <>
       {leading}
@@ -28,6 +29,7 @@ export function ListRow({ title, detail, leading, trailing, onPress }: Props): R
             {detail}
           </Text>
         )}
+        {extra}
       </Column>
       {trailing ?? (onPress && <Icon name="chevron-right" />)}
     </>

@@ -16,9 +16,12 @@ const CLIENT_OF_FORMAT_1 = {
   emergencyContact: null,
   archived: false,
   balances: [],
+  visitCount: 0,
+  noShowCount: 0,
+  lateCancellationCount: 0,
 };
 const NOTE_OF_FORMAT_1 = { measures: [], editedAt: null, visitAt: null };
-const SERVICE_OF_FORMAT_1 = { capacity: null, hours: null, taxed: true };
+const SERVICE_OF_FORMAT_1 = { capacity: null, hours: null, taxed: true, formId: null, formYearly: false };
 
 // Each step gives an older format's records the fields that screens now read, until a snapshot replaces them.
 const STEPS: Record<number, (tables: Tables) => Partial<Tables>> = {

@@ -18,12 +18,12 @@ export const selectPacksOfClient = createSelector([selectNewestPacks, idOf], (pa
   packs.filter(({ clientId }) => clientId === id),
 );
 
-/** The kinds of pack that were sold last, to sell again. */
+/** The kinds of pack that were sold last, to sell again. One that was edited or refunded is no model. */
 export const selectUsualPacks = createSelector(
   [selectNewestPacks, selectCurrency],
   (packs, currency): Pack[] =>
     uniqBy(
-      packs.filter((pack) => pack.name && pack.visits > 0 && !pack.opening && pack.currency === currency),
+      packs.filter((pack) => pack.name && pack.version === 1 && !pack.opening && pack.currency === currency),
       'name',
     ).slice(0, PACKS_OFFERED_AGAIN),
 );
