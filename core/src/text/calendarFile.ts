@@ -39,6 +39,15 @@ export function locationOf(place: PublicPlace | null | undefined): string | unde
   );
 }
 
+/** A phone's calendar gives an event a UID of its own, so a copy made there is known by this line in its notes. */
+export function calendarNotesOf({ id, notes }: Pick<CalendarEvent, 'id' | 'notes'>): string {
+  return [notes, `Booking ref. ${id}`].filter(Boolean).join('\n\n');
+}
+
+export function idInCalendarNotes(notes: string): string | undefined {
+  return /Booking ref\. ([\da-f-]{36})/.exec(notes)?.[1];
+}
+
 function entryOf(event: CalendarEvent, method: ICalCalendarMethod): ICalEventData {
   const { organizer, attendee } = event.invitation ?? {};
   return {

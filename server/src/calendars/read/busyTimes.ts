@@ -1,0 +1,92 @@
+import { commonIntervals, idInCalendarNotes, intersects, type Interval } from '@wellness/core';
+import { calendarsIn, type Component } from './components';
+import { occurrencesOf } from './occurrences';
+import { intervalFrom, timesOf, type Zones } from './times';
+import { ianaZone, zonesOf } from './zones';
+
+/** Far more than a person has, and few enough to expand in about a second. */
+const MAX_OCCURRENCES = 50_000;
+
+export interface CalendarToRead {
+  bytes: Uint8Array;
+  span: Interval;
+  /** The practice's. Whole days are in it, and so are times for which the file names no zone. */
+  timeZone: string;
+}
+
+/** All intervals are merged, and cut to the span. */
+export interface BusyTimesRead {
+  busy: Interval[];
+  /** Events that carry an id like ours. They are busy time too, unless the id is one of this practice's. */
+  withIds: { id: string; busy: Interval[] }[];
+  brokenEvents: number;
+}
+
+export type FileProblem = 'not_a_calendar' | 'cut_short' | 'too_many_events';
+
+const UUID = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/;
+// Outlook wraps the UID of an event that it did not make: "vCal-Uid", a version, and the UID, in hexadecimal.
+const WRAPPED_UID = /7643616c2d55696401000000([\da-f]{72})/;
+
+function idCarriedBy(event: Component): string | undefined {
+  const uid = event.text('UID').toLowerCase();
+  const wrapped = WRAPPED_UID.exec(uid)?.[1];
+  const unwrapped = wrapped ? Buffer.from(wrapped, 'hex').toString() : uid;
+  return [idInCalendarNotes(event.text('DESCRIPTION')), unwrapped].find((id) => id && UUID.test(id));
+}
+
+/** The events that share a UID are one series. An event without one, or a list of busy periods, is on its own. */
+function seriesIn({ children }: Component): Component[][] {
+  const byUid = new Map<unknown, Component[]>();
+  for (const child of children) {
+    if (child.kind !== 'VEVENT' && child.kind !== 'VFREEBUSY') continue;
+    const uid = (child.kind === 'VEVENT' && child.text('UID')) || child;
+    if (!byUid.get(uid)?.push(child)) byUid.set(uid, [child]);
+  }
+  return [...byUid.values()];
+}
+
+function busyPeriodsOf(list: Component, zones: Zones): Interval[] {
+  const busy = list.without((line) => /FBTYPE=FREE/i.test(line));
+  return timesOf(busy, 'FREEBUSY', zones).map((start) => {
+    if (!start.length) throw new RangeError('This period has no end.');
+    return intervalFrom(start, start.length);
+  });
+}
+
+/** When an iCalendar file says that its owner is busy. Some rules never end, so run this in a worker. */
+export function readBusyTimes({
+  bytes,
+  span,
+  timeZone,
+}: CalendarToRead): BusyTimesRead | { problem: FileProblem } {
+  const { calendars, isWhole } = calendarsIn(new TextDecoder().decode(bytes).trimStart());
+  if (calendars.length === 0) return { problem: 'not_a_calendar' };
+  if (!isWhole) return { problem: 'cut_short' };
+
+  const read: BusyTimesRead = { busy: [], withIds: [], brokenEvents: 0 };
+  const ofDates = ianaZone(timeZone);
+  let occurrences = 0;
+  for (const calendar of calendars) {
+    const zones = { ofDates, named: zonesOf(calendar, ofDates) };
+    for (const series of seriesIn(calendar)) {
+      const first = series[0] as Component;
+      const times: Interval[] = [];
+      try {
+        for (const time of first.kind === 'VEVENT'
+          ? occurrencesOf(series, span, zones)
+          : busyPeriodsOf(first, zones)) {
+          if (!intersects(time, span)) continue;
+          if (++occurrences > MAX_OCCURRENCES) return { problem: 'too_many_events' };
+          times.push(time);
+        }
+      } catch {
+        read.brokenEvents++;
+      }
+      const id = times.length > 0 && idCarriedBy(first);
+      if (id) read.withIds.push({ id, busy: commonIntervals(times, [span]) });
+      else for (const time of times) read.busy.push(time);
+    }
+  }
+  return { ...read, busy: commonIntervals(read.busy, [span]) };
+}
