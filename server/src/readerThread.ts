@@ -3,7 +3,9 @@ import { Refusal } from './base/refusal';
 import type { ReaderJob, ReaderOutcome } from './base/runtime/readerPool';
 
 // The entry of dist/reader.js. Each reader is loaded only when it is asked for, with its libraries.
-const READERS = {};
+const READERS = {
+  busyTimes: async () => (await import('./calendars/read/busyTimes')).readBusyTimes,
+};
 
 type Loaded = { [Name in keyof typeof READERS]: Awaited<ReturnType<(typeof READERS)[Name]>> };
 
