@@ -19,6 +19,8 @@ const CLIENT_OF_FORMAT_1 = {
   visitCount: 0,
   noShowCount: 0,
   lateCancellationCount: 0,
+  duplicateOfId: null,
+  mergedIds: [],
 };
 const NOTE_OF_FORMAT_1 = { measures: [], editedAt: null, visitAt: null };
 const SERVICE_OF_FORMAT_1 = { capacity: null, hours: null, taxed: true, formId: null, formYearly: false };
