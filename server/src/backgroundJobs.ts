@@ -18,6 +18,7 @@ import { removeOldBackups } from './operations/backups/backupFiles';
 import { watched } from './operations/backups/backupHealth';
 import { settleAllErasures } from './operations/backups/erasedRecords';
 import { accountErasedMail, eraseClosedAccounts } from './operations/eraseAccounts';
+import { finishMerges } from './operations/merge/mergeClients';
 import { pruneUnreadRows } from './operations/prune';
 import { settleLapsedMoves } from './schedule/waitingMoves';
 import { undoUnfinishedImports } from './transfer/import/unfinished';
@@ -38,6 +39,7 @@ const MESSAGE_KINDS: MessageKind[] = [
 
 const UPKEEP: ((context: Context, stopping: AbortSignal) => Promise<void>)[] = [
   undoUnfinishedImports,
+  finishMerges,
   eraseClosedAccounts,
   pruneUnreadRows,
   removeOldMailFiles,

@@ -62,6 +62,16 @@ export async function* printable(
   yield '</main></body></html>';
 }
 
+/** A table's cell, with a quieter second line. */
+export function Described({ text, detail }: { text: string; detail?: string }): VNode {
+  return (
+    <td>
+      {text}
+      {detail && <div className="muted">{detail}</div>}
+    </td>
+  );
+}
+
 /** Labels beside their values. One without a value is left out. */
 export function Facts({ facts }: { facts: [label: string, value: ComponentChildren][] }): VNode {
   return (

@@ -27,6 +27,7 @@ th:first-child,td:first-child{padding-left:0}
 th{font-size:9pt;font-weight:600}
 .amount{text-align:right;font-variant-numeric:tabular-nums}
 .amount,.date{white-space:nowrap}
+.wide{width:100%}
 .total>*{border-top:1pt solid #1e2b29;border-bottom:0;color:inherit;font-size:11.5pt;font-weight:700}
 .warning{margin:0 0 14pt;padding:8pt 10pt;border:1.5pt solid #a3322a;color:#a3322a;font-weight:700}
 `;

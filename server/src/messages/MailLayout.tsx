@@ -1,12 +1,23 @@
 import { plainTextOf, type VisitWords } from '@wellness/core';
 import type { ComponentChildren, VNode } from 'preact';
 import { render } from 'preact-render-to-string';
+import type { PractitionerRow } from '../base/database/practitioners';
 import type { Mail } from '../base/transports/mailer';
+import { linkedText } from '../documents/linkedText';
+import type { AmountLine } from '../documents/words';
+
+interface AmountTable {
+  heading?: string;
+  lines: AmountLine[];
+}
 
 export interface MailContent {
   /** Above the headline. */
   sender: string;
   words: VisitWords;
+  /** The practitioner's payment instructions, for a mail about what is owed. */
+  howToPay?: string | null;
+  tables?: AmountTable[];
   action?: { label: string; href: string };
   /** Small print. A line with a link ends in it. */
   footer: { text: string; link?: { label: string; href: string } }[];
@@ -23,10 +34,39 @@ const [GROUND, SURFACE, LINE, INK, MUTED, ACCENT] = [
 ];
 const TEXT = { margin: '0 0 16px', overflowWrap: 'anywhere', wordBreak: 'break-word' };
 
-const lines = (text: string): ComponentChildren =>
-  text.split('\n').flatMap((each, index) => (index > 0 ? [<br key={index} />, each] : each));
+const LABEL = { color: MUTED, fontSize: '14px', fontWeight: 600 };
+const HOW_TO_PAY = 'How to pay';
 
-function MailLayout({ sender, words, action, footer }: MailContent): VNode {
+const lines = (text: string, show = (line: string): ComponentChildren => line): ComponentChildren =>
+  text.split('\n').map((each, index) => [index > 0 && <br key={index} />, show(each)]);
+
+function Amounts({ heading, lines: rows }: AmountTable): VNode {
+  return (
+    <>
+      {heading && <h2 style={{ margin: '0 0 4px', font: '20px/1.2 Georgia, serif' }}>{heading}</h2>}
+      <table
+        style={{ ...TEXT, width: '100%', margin: '0 0 24px', borderCollapse: 'collapse', font: 'inherit' }}
+      >
+        {rows.map(({ text, detail, amount, isTotal }, index) => (
+          <tr
+            key={index}
+            style={{ borderBottom: `1px solid ${LINE}`, fontWeight: isTotal ? 700 : undefined }}
+          >
+            <td style={{ padding: '8px 12px 8px 0' }}>
+              {text}
+              {detail && <div style={{ color: MUTED, fontSize: '14px', fontWeight: 400 }}>{detail}</div>}
+            </td>
+            <td style={{ paddingTop: '8px', textAlign: 'right', verticalAlign: 'top', whiteSpace: 'nowrap' }}>
+              {amount}
+            </td>
+          </tr>
+        ))}
+      </table>
+    </>
+  );
+}
+
+function MailLayout({ sender, words, howToPay, tables, action, footer }: MailContent): VNode {
   return (
     <html lang="en">
       <head>
@@ -61,7 +101,7 @@ function MailLayout({ sender, words, action, footer }: MailContent): VNode {
           >
             {words.details.map(({ label, text, href, link }) => (
               <p key={label} style={TEXT}>
-                <span style={{ color: MUTED, fontSize: '14px', fontWeight: 600 }}>{label}</span>
+                <span style={LABEL}>{label}</span>
                 <br />
                 {href ? (
                   <a href={href} style={{ color: ACCENT }}>
@@ -77,7 +117,17 @@ function MailLayout({ sender, words, action, footer }: MailContent): VNode {
                 )}
               </p>
             ))}
+            {howToPay && (
+              <p style={TEXT}>
+                <span style={LABEL}>{HOW_TO_PAY}</span>
+                <br />
+                {lines(howToPay, (line) => linkedText(line, { color: ACCENT }))}
+              </p>
+            )}
           </div>
+          {tables?.map((table, index) => (
+            <Amounts key={index} {...table} />
+          ))}
           {action && (
             <p style={{ margin: '0 0 24px' }}>
               <a
@@ -113,13 +163,28 @@ function MailLayout({ sender, words, action, footer }: MailContent): VNode {
   );
 }
 
+/** Who a mail to a client is from. The address of an account that is being deleted has been set aside. */
+export function senderOf(practitioner: PractitionerRow): { senderName: string; replyTo: string } {
+  const { displayName, contactEmail, erasureNoticeTo, email } = practitioner;
+  return { senderName: displayName, replyTo: contactEmail ?? erasureNoticeTo ?? email };
+}
+
+function plainTableOf({ heading, lines: rows }: AmountTable): string {
+  const plain = rows.map(
+    ({ text, detail, amount }) => `${text}${detail ? ` (${detail})` : ''}${amount && `: ${amount}`}`,
+  );
+  return [...(heading ? [heading] : []), ...plain].join('\n');
+}
+
 /** The same content as HTML and as text. */
 export function renderMail(content: MailContent): Pick<Mail, 'subject' | 'html' | 'text'> {
-  const { words, action, footer } = content;
+  const { words, howToPay, tables = [], action, footer } = content;
   const linked = (link?: { label: string; href: string }): string =>
     link ? `${link.label}:\n${link.href}` : '';
   const parts = [
     plainTextOf(words),
+    howToPay && `${HOW_TO_PAY}:\n${howToPay}`,
+    ...tables.map(plainTableOf),
     linked(action),
     ...footer.map(({ text, link }) => `${text} ${linked(link)}`.trim()),
   ];

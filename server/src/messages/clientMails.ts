@@ -4,7 +4,11 @@ import type { Scope } from '../base/database/tables';
 import { SyncedTable, type SyncedRow } from '../base/synced/syncedTable';
 
 const columns = {
-  appointmentId: text(),
+  // It is about an appointment, or it is a payment's receipt, or the statement of a period.
+  appointmentId: nullable(text()),
+  paymentId: nullable(text()),
+  periodFrom: nullable(text()),
+  periodTo: nullable(text()),
   clientId: text(),
   about: text<ClientMail['about']>(),
   status: initially('waiting', text<ClientMail['status']>()),
@@ -23,6 +27,8 @@ const columns = {
   /** It has been let through the daily caps, so another try is not counted again. */
   counted: flagColumn(false),
   dismissed: flagColumn(false),
+  /** The practitioner asked for it, knowing that the client's emails are off. */
+  despiteOptOut: flagColumn(false),
 };
 export type ClientMailRow = SyncedRow<typeof columns>;
 
@@ -43,6 +49,8 @@ export const clientMails = new SyncedTable({
     id: row.id,
     stamp: row.stamp,
     appointmentId: row.appointmentId,
+    paymentId: row.paymentId,
+    period: row.periodTo === null ? null : { from: row.periodFrom, to: row.periodTo },
     clientId: row.clientId,
     about: row.about,
     status: row.status,

@@ -1,9 +1,9 @@
-import { confirmedStartOf, factsOf, isMailed, isWorthTelling } from '@wellness/core';
+import { confirmedStartOf, factsOf, isMailed, isWorthTelling, type Parsed } from '@wellness/core';
 import { enqueue } from '../base/outbox/store';
 import { Refusal } from '../base/refusal';
 import type { Write } from '../base/runtime/writePractice';
 import { hashToken } from '../base/secrets';
-import { clients } from '../clients/clients';
+import { clients, type ClientRow } from '../clients/clients';
 import { appointments, type AppointmentEvent, type AppointmentRow } from '../schedule/appointments';
 import { atOldTime } from '../schedule/waitingMoves';
 import { clientMails, mailsAbout, type ClientMailRow } from './clientMails';
@@ -83,17 +83,61 @@ export async function dismissFailure(write: Write, mail: ClientMailRow): Promise
   return clientMails.updateAll(write, [mail.id, ...together.map(({ id }) => id)], { dismissed: 1 });
 }
 
-/** At the practitioner's wish, so also in a practice that does not mail unasked. */
-export async function mailAgain(write: Write, appointment: AppointmentRow): Promise<ClientMailRow> {
-  const client = await clients.find(write, appointment.clientId ?? '');
+/** For mail at the practitioner's wish, which goes out also in a practice that does not mail unasked. */
+async function getRecipient(
+  write: Write,
+  clientId: string | null,
+  despiteOptOut = false,
+): Promise<ClientRow> {
+  const client = await clients.find(write, clientId ?? '');
   if (!client?.email) throw new Refusal('invalid_transition', 'This client has no email.');
-  if (!client.messages) throw new Refusal('invalid_transition', 'Emails are turned off for this client.');
+  if (!client.messages && !despiteOptOut)
+    throw new Refusal('invalid_transition', 'Emails are turned off for this client.');
+  return client;
+}
+
+type MailedDocument = Pick<ClientMailRow, 'about' | 'clientId'> &
+  Partial<Pick<ClientMailRow, 'paymentId' | 'periodFrom' | 'periodTo'>>;
+
+/** Queues a receipt or a statement, unless the same one is waiting. It settles earlier failures to send it. */
+export async function mailDocument(
+  write: Write,
+  document: MailedDocument,
+  { id, despiteOptOut }: Parsed<'mailReceipt', 'body'>,
+): Promise<ClientMailRow> {
+  const { clientId, about, paymentId = null, periodFrom = null, periodTo = null } = document;
+  await getRecipient(write, clientId, despiteOptOut);
+  const unsent = await write.db
+    .selectFrom('clientMails')
+    .selectAll()
+    .where('clientId', '=', clientId)
+    .where('about', '=', about)
+    .where('status', 'in', ['waiting', 'failed'])
+    .execute();
+  const same = unsent.filter(
+    (mail) => mail.paymentId === paymentId && mail.periodFrom === periodFrom && mail.periodTo === periodTo,
+  );
+  const { actor, stamp: sequence, now } = write;
+  const waiting = same.find(({ status }) => status === 'waiting');
+  // It now stands for this request, so a receipt that was voided before it is sent as void.
+  if (waiting)
+    return clientMails.update(write, waiting, { sequence, despiteOptOut: despiteOptOut || undefined });
+  for (const failed of same.filter(({ dismissed }) => !dismissed)) await dismissFailure(write, failed);
+  const fields = { ...document, despiteOptOut, actor, sequence, startsAt: now, createdAt: now };
+  const mail = await clientMails.insert(write, fields, id);
+  await queueClientMails(write, [mail]);
+  return mail;
+}
+
+export async function mailAgain(write: Write, appointment: AppointmentRow): Promise<ClientMailRow> {
+  const client = await getRecipient(write, appointment.clientId);
   if (!isWorthTelling(appointments.recordOf(appointment), write.now))
     throw new Refusal('invalid_transition', 'This appointment’s time has passed.');
   const earlier = await mailsAbout(write, { appointmentId: appointment.id, clientId: client.id });
   const others = new Set<string>();
   for (const failed of earlier.filter(({ status, dismissed }) => status === 'failed' && !dismissed))
-    for (const { appointmentId } of await dismissFailure(write, failed)) others.add(appointmentId);
+    for (const { appointmentId } of await dismissFailure(write, failed))
+      if (appointmentId) others.add(appointmentId);
   const waiting = earlier.findLast(({ status }) => status === 'waiting');
   const message = earlier.at(-1)?.message;
   const log = (visit: AppointmentRow): Promise<ClientMailRow> =>

@@ -6,9 +6,14 @@ import type { MessageKind } from '../base/outbox/messageKind';
 import type { Context } from '../base/runtime/context';
 import { writePractice, type Write } from '../base/runtime/writePractice';
 import type { Mail } from '../base/transports/mailer';
-import { clients } from '../clients/clients';
+import { clients, type ClientRow } from '../clients/clients';
+import { readStatement, type Statement } from '../documents/statement';
+import type { SteppedScope } from '../documents/statementEntries';
+import { formsToAsk } from '../intake/formsToAsk';
+import { payments } from '../money/payments';
 import { loadBooking, type LoadedBooking } from './bookingView';
 import { clientMails, mailsAbout, type ClientMailRow } from './clientMails';
+import { composeReceiptMail, composeStatementMail } from './composeDocumentMail';
 import { composeVisitMail, type MailedVisit } from './composeVisitMail';
 import { currentNewsOf, type CurrentNews } from './currentNews';
 import { issueLink } from './links';
@@ -51,12 +56,31 @@ async function holdUpOf(
   return waitMs > 0 ? { reason: 'daily_limit', waitMs } : undefined;
 }
 
+/** Whom the entries of one mail go to. Gives nothing if they are closed instead, and a deferral if they must wait. */
+async function admit(
+  write: Write,
+  first: ClientMailRow,
+  ids: string[],
+): Promise<{ client: ClientRow; to: string } | Deferral | void> {
+  const client = await clients.get(write, first.clientId);
+  if (!client.email || !(client.messages || first.despiteOptOut)) {
+    // The practitioner asked for a document, and must hear that it did not go.
+    const status = first.appointmentId ? 'skipped' : 'failed';
+    return void (await clientMails.updateAll(write, ids, { status, reason: 'not_wanted', dismissed: 0 }));
+  }
+  const holdUp = await holdUpOf(write, first, client.email);
+  await clientMails.updateAll(write, ids, holdUp ? { reason: holdUp.reason } : { counted: 1 });
+  return holdUp ? new Deferral(holdUp.waitMs) : { client, to: client.email };
+}
+
+type Prepared = Mail | Deferral | void;
+
 type Due = CurrentNews & { mail: ClientMailRow; booking: LoadedBooking };
 
 /** What an entry has to say now. One that has nothing is closed, with the reason. */
 async function dueOf(write: Write, mailId: string): Promise<Due | void> {
   const mail = await clientMails.find(write, mailId);
-  if (mail?.status !== 'waiting') return;
+  if (mail?.status !== 'waiting' || !mail.appointmentId) return;
   const end = async (status: 'skipped' | 'failed', reason: Reason): Promise<void> =>
     void (await clientMails.update(write, mail, { status, reason, dismissed: false }));
   const booking = await loadBooking(write, mail.appointmentId);
@@ -68,8 +92,7 @@ async function dueOf(write: Write, mailId: string): Promise<Due | void> {
   return current ? { ...current, mail, booking } : end('skipped', 'outdated');
 }
 
-/** Decides under the practice's lock, so that the address, the links and the facts are all of one moment. */
-async function prepare(write: Write, mailIds: string[], publicUrl: string): Promise<Mail | Deferral | void> {
+async function prepareVisits(write: Write, mailIds: string[], publicUrl: string): Promise<Prepared> {
   const due: Due[] = [];
   for (const mailId of mailIds) {
     const each = await dueOf(write, mailId);
@@ -78,19 +101,65 @@ async function prepare(write: Write, mailIds: string[], publicUrl: string): Prom
   const first = due[0]?.mail;
   if (!first) return;
   const ids = due.map(({ mail }) => mail.id);
-  const client = await clients.get(write, first.clientId);
-  if (!client.email || !client.messages)
-    return void (await clientMails.updateAll(write, ids, { status: 'skipped', reason: 'not_wanted' }));
-  const holdUp = await holdUpOf(write, first, client.email);
-  await clientMails.updateAll(write, ids, holdUp ? { reason: holdUp.reason } : { counted: 1 });
-  if (holdUp) return new Deferral(holdUp.waitMs);
+  const recipient = await admit(write, first, ids);
+  if (!recipient || recipient instanceof Deferral) return recipient;
+  const { client, to } = recipient;
   const visits: MailedVisit[] = [];
   for (const each of due.sort((a, b) => a.visit.startsAt.localeCompare(b.visit.startsAt))) {
-    const link = { appointmentId: each.mail.appointmentId, clientId: client.id, channel: 'mail' } as const;
+    const link = {
+      appointmentId: each.booking.appointment.id,
+      clientId: client.id,
+      channel: 'mail',
+    } as const;
     visits.push({ ...each, token: await issueLink(write, link) });
   }
-  const envelope = { client, to: client.email, message: first.message, publicUrl, now: write.now };
+  const forms = await formsToAsk(write, client, visits);
+  const envelope = { client, to, message: first.message, forms, publicUrl, now: write.now };
   return composeVisitMail(envelope, visits as [MailedVisit, ...MailedVisit[]]);
+}
+
+async function prepareDocument(write: Write, mailId: string, statement?: Statement): Promise<Prepared> {
+  const mail = await clientMails.find(write, mailId);
+  if (mail?.status !== 'waiting') return;
+  // A merge has come between reading the statement and now.
+  if (statement && statement.client.id !== mail.clientId) return new Deferral(0);
+  const source = statement ?? (await payments.get(write, mail.paymentId ?? ''));
+  const isVoidedSince = 'voidedAt' in source && source.voidedAt !== null && source.stamp > mail.sequence;
+  if (isVoidedSince)
+    return void (await clientMails.update(write, mail, { status: 'skipped', reason: 'outdated' }));
+  const recipient = await admit(write, mail, [mail.id]);
+  if (!recipient || recipient instanceof Deferral) return recipient;
+  const { client, to } = recipient;
+  return {
+    to,
+    ...('voidedAt' in source
+      ? composeReceiptMail(write.practitioner, client, source)
+      : composeStatementMail(source)),
+  };
+}
+
+/** Decides under the practice's lock, so that the address, the links and the facts are all of one moment. */
+async function prepare(context: Context, { practitionerId, mailIds }: Details): Promise<Prepared> {
+  const scope: SteppedScope = {
+    db: context.db,
+    practitionerId,
+    heavy: (work) => context.heavyWork.step(practitionerId, work),
+  };
+  const first = await clientMails.find(scope, mailIds[0] ?? '');
+  // A statement can take several steps to read, which no lock may span.
+  const statement = first?.periodTo
+    ? await readStatement(scope, {
+        clientId: first.clientId,
+        from: first.periodFrom,
+        to: first.periodTo,
+        now: context.now(),
+      })
+    : undefined;
+  return writePractice({ context, practitionerId, evenIfClosed: true, quietly: true }, (write) =>
+    first?.appointmentId === null
+      ? prepareDocument(write, first.id, statement)
+      : prepareVisits(write, mailIds, context.publicUrl()),
+  );
 }
 
 function record(
@@ -120,10 +189,7 @@ export const clientMail: MessageKind<Details> = {
   lifetimeMs: 3 * DAY_MS,
 
   async send(context, details) {
-    const writer = { context, practitionerId: details.practitionerId, evenIfClosed: true, quietly: true };
-    const prepared = await writePractice(writer, (write) =>
-      prepare(write, details.mailIds, context.publicUrl()),
-    );
+    const prepared = await prepare(context, details);
     // Otherwise devices hear of it when the outcome is recorded.
     if (!prepared || prepared instanceof Deferral) context.changes.announce(details.practitionerId);
     if (prepared instanceof Deferral) throw prepared;

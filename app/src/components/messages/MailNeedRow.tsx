@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ClientMail } from '@wellness/core';
 import uniqBy from 'lodash/uniqBy';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { selectClientName } from '../../redux/appointments/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import type { StuckMail } from '../../redux/messages/selectors';
@@ -10,29 +11,76 @@ import { usePracticeClock } from '../calendar/usePracticeClock';
 import { ActionRow } from '../ui/ActionRow';
 import { IconDisc } from '../ui/Badges';
 import { useNow } from '../ui/useNow';
+import { SendDocumentButton } from './DocumentMail';
 import { DismissMailButton, SendMailButton } from './MailButtons';
-import { explainOutcome, mailLookOf, nameOutcome } from './mailWords';
+import { describePeriod, explainOutcome, mailLookOf, nameOutcome } from './mailWords';
 
-export function MailNeedRow({ mails }: { mails: StuckMail }): ReactNode {
+interface Props {
+  mails: StuckMail;
+  /** The one that the row describes. */
+  mail: ClientMail;
+  about: string | null | undefined;
+  onPress: () => void;
+}
+
+function StuckRow({ mails, mail, about, onPress, children }: PropsWithChildren<Props>): ReactNode {
+  const name = useAppSelector((state) => selectClientName(state, mail.clientId));
+  const email = useAppSelector((state) => state.records.clients[mail.clientId]?.email);
+  return (
+    <ActionRow
+      leading={<IconDisc {...mailLookOf(mail)} />}
+      title={`${nameOutcome(mail)}: ${name}`}
+      detail={[about, email, explainOutcome(mail)].filter(Boolean).join(' · ')}
+      onPress={onPress}
+    >
+      <DismissMailButton mails={mails} />
+      {children}
+    </ActionRow>
+  );
+}
+
+function VisitsRow({ mails }: { mails: StuckMail }): ReactNode {
   const navigation = useNavigation();
   const { today, timeZone } = usePracticeClock();
   const now = useNow();
   const visits = sortedBy(uniqBy([...mails].reverse(), 'appointmentId'), ({ startsAt }) => startsAt);
   // Only a visit that is still to come can be mailed about again.
   const mail = visits.find(({ startsAt }) => Date.parse(startsAt) > now) ?? visits[0] ?? mails[0];
-  const about = `${formatMoment(Date.parse(mail.startsAt), timeZone, today)} visit${visits.length > 1 ? ` and ${visits.length - 1} more` : ''}`;
-  const { appointmentId, clientId } = mail;
-  const name = useAppSelector((state) => selectClientName(state, clientId));
-  const email = useAppSelector((state) => state.records.clients[clientId]?.email);
+  const others = visits.length > 1 ? ` and ${visits.length - 1} more` : '';
+  const id = mail.appointmentId ?? '';
   return (
-    <ActionRow
-      leading={<IconDisc {...mailLookOf(mail)} />}
-      title={`${nameOutcome(mail)}: ${name}`}
-      detail={[about, email, explainOutcome(mail)].filter(Boolean).join(' · ')}
-      onPress={() => navigation.navigate('Appointment', { id: appointmentId })}
+    <StuckRow
+      mails={mails}
+      mail={mail}
+      about={`${formatMoment(Date.parse(mail.startsAt), timeZone, today)} visit${others}`}
+      onPress={() => navigation.navigate('Appointment', { id })}
     >
-      <DismissMailButton mails={mails} />
-      <SendMailButton appointmentId={appointmentId} clientId={clientId} />
-    </ActionRow>
+      <SendMailButton appointmentId={id} clientId={mail.clientId} />
+    </StuckRow>
   );
+}
+
+function DocumentRow({ mails }: { mails: StuckMail }): ReactNode {
+  const navigation = useNavigation();
+  const mail = mails.at(-1) ?? mails[0];
+  const { clientId, paymentId, period } = mail;
+  const number = useAppSelector((state) => state.records.payments[paymentId ?? '']?.receiptNumber);
+  return (
+    <StuckRow
+      mails={mails}
+      mail={mail}
+      about={period ? describePeriod(period) : number ? `Receipt ${number}` : null}
+      onPress={() =>
+        paymentId
+          ? navigation.navigate('Payment', { id: paymentId })
+          : navigation.navigate('Statement', { id: clientId })
+      }
+    >
+      <SendDocumentButton document={mail} />
+    </StuckRow>
+  );
+}
+
+export function MailNeedRow({ mails }: { mails: StuckMail }): ReactNode {
+  return mails[0].appointmentId ? <VisitsRow mails={mails} /> : <DocumentRow mails={mails} />;
 }

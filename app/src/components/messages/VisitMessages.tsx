@@ -2,44 +2,20 @@ import { isWorthTelling, type Appointment, type ClientMail } from '@wellness/cor
 import isEqual from 'lodash/isEqual';
 import type { ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
-import { selectClientName } from '../../redux/appointments/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { selectWhyNoMail } from '../../redux/messages/reach';
-import { isOnItsWay, isStuck, selectCanMailNow, selectMailsOf } from '../../redux/messages/selectors';
+import { isOnItsWay, selectCanMailNow, selectMailsOf } from '../../redux/messages/selectors';
 import { selectLatestNews, selectLostVisit } from '../../redux/messages/texts';
-import { formatMoment } from '../../utils/format/dates';
-import { usePracticeClock } from '../calendar/usePracticeClock';
-import { ActionRow } from '../ui/ActionRow';
-import { IconDisc } from '../ui/Badges';
 import { Section } from '../ui/Card';
-import { GrowingList } from '../ui/GrowingList';
 import { Text } from '../ui/Text';
 import { useNow } from '../ui/useNow';
-import { DismissMailButton, SendMailButton } from './MailButtons';
-import { explainOutcome, mailLookOf, nameOutcome, WHY_NO_MAIL } from './mailWords';
+import { SendMailButton } from './MailButtons';
+import { MailLog } from './MailLog';
+import { WHY_NO_MAIL } from './mailWords';
 import { TextButton } from './TextButton';
 
 // A mail that a later one replaced is of no interest.
 const informs = ({ status, reason }: ClientMail): boolean => status !== 'skipped' || reason !== 'outdated';
-
-function MailRow({ mail, appointment }: { mail: ClientMail; appointment: Appointment }): ReactNode {
-  const { today, timeZone } = usePracticeClock();
-  const name = useAppSelector((state) => selectClientName(state, mail.clientId));
-  const detail = [
-    mail.clientId !== appointment.clientId && `For ${name}`,
-    formatMoment(Date.parse(mail.sentAt ?? mail.createdAt), timeZone, today),
-    explainOutcome(mail),
-  ];
-  return (
-    <ActionRow
-      leading={<IconDisc {...mailLookOf(mail)} />}
-      title={nameOutcome(mail)}
-      detail={detail.filter(Boolean).join(' · ')}
-    >
-      {isStuck(mail) && !mail.dismissed && <DismissMailButton mails={[mail]} />}
-    </ActionRow>
-  );
-}
 
 /** What was mailed about an appointment, and the ways to tell its client how it stands. */
 export function VisitMessages({ appointment }: { appointment: Appointment }): ReactNode {
@@ -63,11 +39,7 @@ export function VisitMessages({ appointment }: { appointment: Appointment }): Re
   if (mails.length === 0 && !canMail && !canText && !canTextLoser) return null;
   return (
     <Section title="Messages">
-      <GrowingList
-        first={3}
-        items={[...mails].reverse()}
-        renderItem={(mail) => <MailRow key={mail.id} mail={mail} appointment={appointment} />}
-      />
+      <MailLog mails={mails} clientId={clientId} />
       {isCurrent && (!!why || canMail) && (
         <Text variant="small" color="muted">
           {[

@@ -1,5 +1,6 @@
-import type { ClientMail } from '@wellness/core';
+import type { ClientMail, StatementPeriod } from '@wellness/core';
 import type { WhyNoMail } from '../../redux/messages/reach';
+import { formatDate } from '../../utils/format/dates';
 import { withFallback } from '../../utils/withFallback';
 import type { IconName } from '../ui/Icon';
 import type { Tone } from '../ui/theme';
@@ -16,10 +17,12 @@ export const WHY_NO_MAIL: Record<WhyNoMail, string> = {
 const MAIL_NAMES = withFallback<ClientMail['about'], string>(
   {
     confirmation: 'Confirmation',
-    request: 'Receipt of the request',
+    request: 'Acknowledgement',
     change: 'Change',
     cancellation: 'Cancellation',
     reminder: 'Reminder',
+    receipt: 'Receipt',
+    statement: 'Statement',
   },
   () => 'Email',
 );
@@ -56,6 +59,10 @@ export const nameOutcome = ({ about, status }: ClientMail): string =>
 export function explainOutcome({ status, reason }: ClientMail): string | undefined {
   if (!reason) return undefined;
   return (status === 'waiting' && WHILE_WAITING[reason]) || REASONS[reason];
+}
+
+export function describePeriod({ from, to }: StatementPeriod): string {
+  return from ? `${formatDate(from)} – ${formatDate(to)}` : `Up to ${formatDate(to)}`;
 }
 
 export function mailLookOf({ status }: ClientMail): { icon: IconName; tone: Tone } {

@@ -1,6 +1,78 @@
-import type { ReactNode } from 'react';
-import { StackScreen } from '../frame/screens';
+import { fieldErrorsOf, statementQuery, type StatementPeriod } from '@wellness/core';
+import { useState, type ReactNode } from 'react';
+import { useApi, useAppSelector } from '../../redux/hooks';
+import { selectMailedStatements } from '../../redux/messages/selectors';
+import type { ScreenProps } from '../../types/navigation';
+import { describeBalances } from '../../utils/format/balances';
+import { usePracticeClock } from '../calendar/usePracticeClock';
+import { MissingScreen, StackScreen } from '../frame/screens';
+import { describePeriod } from '../messages/mailWords';
+import { Section } from '../ui/Card';
+import { Chips } from '../ui/Chips';
+import { Column, Row } from '../ui/Layout';
+import { PickerField } from '../ui/PickerField';
+import { Text } from '../ui/Text';
+import { DocumentActions } from './DocumentActions';
+import { PERIODS, type PeriodName } from './statementPeriods';
 
-export function StatementScreen(): ReactNode {
-  return <StackScreen title="Statement" />;
+const OTHER = 'Other dates';
+const OPTIONS = [...(Object.keys(PERIODS) as PeriodName[]), OTHER].map((value) => ({ value, label: value }));
+
+export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactNode {
+  const { id } = route.params;
+  const api = useApi();
+  const { today } = usePracticeClock();
+  const client = useAppSelector((state) => state.records.clients[id]);
+  const mails = useAppSelector((state) => selectMailedStatements(state, id));
+  const [chosen, setChosen] = useState<PeriodName | StatementPeriod>('Last 3 months');
+  if (!client) return <MissingScreen noun="client" />;
+
+  const isNamed = typeof chosen === 'string';
+  const period = isNamed ? PERIODS[chosen](today) : chosen;
+  const dates = { from: period.from ?? period.to, to: period.to };
+  const { error } = statementQuery.safeParse(period);
+  const errors = error && fieldErrorsOf(error);
+  const picker = (field: 'from' | 'to', label: string): ReactNode => (
+    <PickerField
+      grow
+      mode="date"
+      label={label}
+      value={dates[field]}
+      error={errors?.[field]}
+      onChange={(date) => setChosen({ ...dates, [field]: date })}
+    />
+  );
+  return (
+    <StackScreen title="Statement">
+      <Column gap="xs">
+        <Text variant="display">{client.fullName}</Text>
+        <Text color="muted">{describeBalances(client.balances) || 'Owes nothing'}</Text>
+      </Column>
+      <Section title="Period">
+        <Chips
+          label="Period"
+          options={OPTIONS}
+          value={isNamed ? chosen : OTHER}
+          onChange={(name) => setChosen(name === OTHER ? dates : (name as PeriodName))}
+        />
+        {isNamed ? (
+          <Text color="muted">{describePeriod(period)}</Text>
+        ) : (
+          <Row wrap>
+            {picker('from', 'First day')}
+            {picker('to', 'Last day')}
+          </Row>
+        )}
+      </Section>
+      {!error && (
+        <DocumentActions
+          key={`${period.from} ${period.to}`}
+          fileName={`Statement ${period.to}`}
+          fetchPage={() => api('getStatement', { id, from: period.from ?? undefined, to: period.to })}
+          document={{ clientId: id, paymentId: null, period }}
+          mails={mails}
+        />
+      )}
+    </StackScreen>
+  );
 }

@@ -19,6 +19,12 @@ export function selectWhyNoMail(state: RootState, visit: ClientsVisit, now: numb
   return client.messages === false ? 'off_for_client' : 'off_for_practice';
 }
 
+/** Why a client cannot be mailed a receipt or a statement, even at the practitioner's wish. */
+export function selectWhyNoDocument(state: RootState, clientId: string): WhyNoMail | undefined {
+  if (state.server.sendsMail === false) return 'no_mail_server';
+  return state.records.clients[clientId]?.email ? undefined : 'no_email';
+}
+
 /** The news that an edit makes, for each client concerned. A note is news to nobody. */
 export function newsOfEdit(before: Appointment | undefined, after: ClientsVisit): ClientsVisit[] {
   if (!before) return [after];

@@ -6,8 +6,20 @@ import type { RootState } from '../state';
 
 const NO_MAILS: ClientMail[] = [];
 
-const selectMailsByAppointment = createSelector([(state: RootState) => state.records.clientMails], (mails) =>
-  groupBy(mails, 'appointmentId'),
+/** A client's receipt or statement. */
+export type MailedDocument = Pick<ClientMail, 'clientId' | 'paymentId' | 'period'>;
+
+/** The same for all mail about one appointment, with one receipt, or with one statement. */
+const subjectOf = ({
+  appointmentId,
+  paymentId,
+  clientId,
+  period,
+}: MailedDocument & Partial<ClientMail>): string =>
+  appointmentId ?? (period ? `${clientId} ${period.from} ${period.to}` : `receipt ${paymentId}`);
+
+const selectMailsBySubject = createSelector([(state: RootState) => state.records.clientMails], (mails) =>
+  groupBy(mails, subjectOf),
 );
 
 const inOrder = (mails: ClientMail[]): ClientMail[] =>
@@ -15,8 +27,20 @@ const inOrder = (mails: ClientMail[]): ClientMail[] =>
 
 /** An appointment's mail, oldest first. */
 export const selectMailsOf = createSelector(
-  [(state: RootState, appointmentId: string) => selectMailsByAppointment(state)[appointmentId] ?? NO_MAILS],
+  [(state: RootState, appointmentId: string) => selectMailsBySubject(state)[appointmentId] ?? NO_MAILS],
   inOrder,
+);
+
+/** The mail with one document, oldest first. */
+export function selectMailsWith(state: RootState, document: MailedDocument): ClientMail[] {
+  return selectMailsOf(state, subjectOf(document));
+}
+
+/** A client's statements of any period, oldest first. */
+export const selectMailedStatements = createSelector(
+  [(state: RootState) => state.records.clientMails, (_: RootState, clientId: string) => clientId],
+  (mails, clientId) =>
+    inOrder(Object.values(mails).filter((mail) => mail.period && mail.clientId === clientId)),
 );
 
 /** It failed, or something is holding it up. */
@@ -27,12 +51,12 @@ export const isStuck = ({ status, reason }: ClientMail): boolean =>
 export const isOnItsWay = (mail: ClientMail): boolean =>
   mail.status === 'sent' || (mail.status === 'waiting' && !isStuck(mail));
 
-/** What is stuck of one client's mail about an appointment, or about several that were mailed together. Oldest first. */
+/** What is stuck of one client's mail about one subject, or about visits that were mailed together. Oldest first. */
 export type StuckMail = [ClientMail, ...ClientMail[]];
 
 /** Once a later mail has reached the client, an earlier one needs nothing more. */
-const selectStuckByVisit = createSelector([selectMailsByAppointment], (byAppointment) =>
-  Object.values(byAppointment)
+const selectStuckBySubject = createSelector([selectMailsBySubject], (bySubject) =>
+  Object.values(bySubject)
     .filter((mails) => mails.some(isStuck))
     .flatMap((mails) => Object.values(groupBy(inOrder(mails), 'clientId')))
     .map((mails) =>
@@ -44,11 +68,11 @@ const selectStuckByVisit = createSelector([selectMailsByAppointment], (byAppoint
 );
 
 /** Mail that the practitioner has yet to deal with. A mail has a record for each visit that it is about. */
-export const selectStuckMail = createSelector([selectStuckByVisit], (byVisit) =>
-  Object.values(groupBy(byVisit, (mails) => `${mails[0].clientId} ${mails.at(-1)?.createdAt}`)).map(
-    (together) => inOrder(together.flat()) as StuckMail,
-  ),
-);
+export const selectStuckMail = createSelector([selectStuckBySubject], (bySubject) => {
+  const sentAs = (mails: StuckMail): string =>
+    mails[0].appointmentId ? `${mails[0].clientId} ${mails.at(-1)?.createdAt}` : subjectOf(mails[0]);
+  return Object.values(groupBy(bySubject, sentAs)).map((together) => inOrder(together.flat()) as StuckMail);
+});
 
 /** Whether asking for a mail would send one. That works also in a practice that mails nobody unasked. */
 export function selectCanMailNow(state: RootState, appointment: Appointment, now: number): boolean {

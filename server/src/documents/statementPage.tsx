@@ -1,0 +1,89 @@
+import { dateOfDayNumber } from '@wellness/core';
+import type { VNode } from 'preact';
+import { linkedText } from './linkedText';
+import { Described, Facts, printable } from './printable';
+import type { Account, Statement } from './statement';
+import type { SteppedScope } from './statementEntries';
+import { describeEntry, NO_ENTRIES, wordBalance, wordStatement, type StatementWords } from './statementWords';
+import { wordMoney, wordShortDate } from './words';
+
+const ROWS_PER_STEP = 400;
+
+/** Some of an account's entries. The first part has its opening balance, and the last its totals. */
+function AccountPart({ account, start }: { account: Account; start: number }): VNode {
+  const { currency, entries } = account;
+  const amount = (minor: number): VNode => <td className="amount">{wordMoney(minor, currency)}</td>;
+  const unlessZero = (minor: number): VNode => (minor === 0 ? <td /> : amount(minor));
+  const balance = (minor: number): VNode => <td className="amount">{wordBalance(minor, currency)}</td>;
+  return (
+    <table>
+      <thead>
+        <tr>
+          <th>Date</th>
+          <th className="wide">Description</th>
+          <th className="amount">Charged</th>
+          <th className="amount">Paid</th>
+          <th className="amount">Balance</th>
+        </tr>
+      </thead>
+      <tbody>
+        {start === 0 && (
+          <tr>
+            <td colSpan={4}>Opening balance</td>
+            {balance(account.openingMinor)}
+          </tr>
+        )}
+        {entries.slice(start, start + ROWS_PER_STEP).map((entry, index) => (
+          <tr key={index}>
+            <td className="date">{wordShortDate(dateOfDayNumber(entry.day))}</td>
+            <Described {...describeEntry(entry)} />
+            {unlessZero(entry.chargedMinor)}
+            {unlessZero(entry.paidMinor)}
+            {balance(entry.balanceMinor)}
+          </tr>
+        ))}
+        {start + ROWS_PER_STEP >= entries.length && (
+          <tr className="total">
+            <td colSpan={2}>Totals and closing balance</td>
+            {amount(account.chargedMinor)}
+            {amount(account.paidMinor)}
+            {balance(account.closingMinor)}
+          </tr>
+        )}
+      </tbody>
+    </table>
+  );
+}
+
+function Summary({ statement, words }: { statement: Statement; words: StatementWords }): VNode {
+  return (
+    <>
+      <Facts
+        facts={[
+          ['Client', statement.client.fullName],
+          ['Balance', <strong key="standing">{words.standing}</strong>],
+          ['How to pay', words.howToPay && linkedText(words.howToPay)],
+        ]}
+      />
+      {statement.accounts.length === 0 && <p>{NO_ENTRIES}</p>}
+    </>
+  );
+}
+
+async function* partsOf(
+  { heavy }: SteppedScope,
+  statement: Statement,
+  words: StatementWords,
+): AsyncIterable<VNode> {
+  yield <Summary statement={statement} words={words} />;
+  for (const account of statement.accounts) {
+    if (statement.accounts.length > 1) yield <h2>In {account.currency}</h2>;
+    for (let start = 0; start === 0 || start < account.entries.length; start += ROWS_PER_STEP)
+      yield await heavy(async () => <AccountPart account={account} start={start} />);
+  }
+}
+
+export function statementPage(scope: SteppedScope, statement: Statement): AsyncIterable<string> {
+  const words = wordStatement(statement);
+  return printable(words, partsOf(scope, statement, words));
+}

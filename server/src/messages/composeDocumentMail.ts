@@ -1,0 +1,99 @@
+import { dateOfDayNumber } from '@wellness/core';
+import type { PractitionerRow } from '../base/database/practitioners';
+import type { Mail } from '../base/transports/mailer';
+import { clients, type ClientRow } from '../clients/clients';
+import { issuerLines } from '../documents/printable';
+import { wordReceipt } from '../documents/receiptWords';
+import type { Account, Statement } from '../documents/statement';
+import {
+  describeEntry,
+  NO_ENTRIES,
+  wordBalance,
+  wordStanding,
+  wordStatement,
+} from '../documents/statementWords';
+import { wordMoney, wordShortDate, type AmountLine } from '../documents/words';
+import type { PaymentRow } from '../money/payments';
+import { paymentSettingsOf, type Issuer } from '../money/paymentSettings';
+import { renderMail, senderOf, type MailContent } from './MailLayout';
+
+/** A mail before it is addressed. It is the document itself, since many mail servers refuse a page as an attachment. */
+export type DocumentMail = Omit<Mail, 'to'>;
+
+function documentMail(
+  practitioner: PractitionerRow,
+  issuer: Issuer,
+  content: Omit<MailContent, 'sender' | 'footer'>,
+): DocumentMail {
+  const footer = [
+    { text: [issuer.name, ...issuerLines(issuer)].join('\n') },
+    {
+      text: `${practitioner.displayName} sent you this. If you have a question, or it is not for you, reply to this email.`,
+    },
+  ];
+  return { ...renderMail({ ...content, sender: issuer.name, footer }), ...senderOf(practitioner) };
+}
+
+/** What is still owed is no part of the receipt, which never changes, so only the mail says it. */
+export function composeReceiptMail(
+  practitioner: PractitionerRow,
+  client: ClientRow,
+  payment: PaymentRow,
+): DocumentMail {
+  const { title, issuer, warning, facts, lines } = wordReceipt(payment);
+  const debts = clients.recordOf(client).balances.filter(({ owedMinor }) => owedMinor > 0);
+  const owes = debts.length > 0;
+  return documentMail(practitioner, issuer, {
+    words: {
+      headline: title,
+      subject: `${title} from ${issuer.name}`,
+      paragraphs: [warning ?? '', owes ? `On your account, ${wordStanding(debts)}.` : ''].filter(Boolean),
+      details: facts.map(([label, text]) => ({ label, text })),
+    },
+    tables: [{ lines }],
+    howToPay: owes ? paymentSettingsOf(practitioner).instructions : null,
+  });
+}
+
+/** A phone's width has room for one column of amounts: what each entry adds to the balance. */
+function linesOf({ currency, entries, ...sums }: Account): AmountLine[] {
+  return [
+    { text: 'Opening balance', amount: wordBalance(sums.openingMinor, currency) },
+    ...entries.map((entry) => {
+      const { text, detail } = describeEntry(entry);
+      const owedMinor = entry.chargedMinor - entry.paidMinor;
+      return {
+        text: `${wordShortDate(dateOfDayNumber(entry.day))}: ${text}`,
+        detail,
+        amount: owedMinor === 0 ? '' : wordMoney(owedMinor, currency),
+      };
+    }),
+    {
+      text: 'Closing balance',
+      detail: `${wordMoney(sums.chargedMinor, currency)} charged, ${wordMoney(sums.paidMinor, currency)} paid`,
+      amount: wordBalance(sums.closingMinor, currency),
+      isTotal: true,
+    },
+  ];
+}
+
+export function composeStatementMail(statement: Statement): DocumentMail {
+  const { practitioner, client, accounts } = statement;
+  const { subtitle, issuer, standing, howToPay } = wordStatement(statement);
+  return documentMail(practitioner, issuer, {
+    words: {
+      headline: 'Your statement',
+      subject: `Your statement from ${issuer.name}`,
+      paragraphs: [standing, ...(accounts.length === 0 ? [NO_ENTRIES] : [])],
+      details: [
+        { label: 'Client', text: client.fullName },
+        { label: 'Period', text: subtitle },
+      ],
+    },
+    tables: accounts.map((account) => ({
+      heading: accounts.length > 1 ? `In ${account.currency}` : undefined,
+      lines: linesOf(account),
+    })),
+    howToPay,
+  });
+}
