@@ -47,6 +47,14 @@ export const clientRoutes = {
     errors: ['has_upcoming', 'invalid_transition'],
     removes: 'clients',
   },
+  getClientRecord: {
+    method: 'GET',
+    path: '/clients/:id/record',
+    summary: 'Fetch a client’s whole record, as a page to print',
+    params: idParams,
+    status: 200,
+    givesFile: { name: 'record.html', type: 'text/html' },
+  },
   mergeClient: {
     method: 'POST',
     path: '/clients/:id/merge',

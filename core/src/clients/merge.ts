@@ -1,4 +1,5 @@
 import type { Client } from '../schemas/client';
+import { MAX_NOTE_LENGTH } from '../schemas/progressNote';
 import { foldText } from '../text/search';
 import { isSamePhone } from './samePhone';
 
@@ -70,9 +71,16 @@ export function mergeDetails(from: MergedDetails, into: MergedDetails, country: 
   return { details: { ...texts, fullName: into.fullName, ...flags }, leftOver };
 }
 
-/** The note that keeps what is left over, if anything is. */
-export function mergeNoteOf({ leftOver }: Merge): string | undefined {
-  if (leftOver.length === 0) return undefined;
+// As much as a note holds: up to a space if there is one, and never half an emoji.
+const ONE_NOTE = new RegExp(
+  `[^]{1,${MAX_NOTE_LENGTH}}(?=\\s|$)|[^]{1,${MAX_NOTE_LENGTH}}(?![\\udc00-\\udfff])`,
+  'g',
+);
+
+/** The notes that keep what is left over. Only very long preferences need more than one. */
+export function mergeNotesOf({ leftOver }: Merge): string[] {
+  if (leftOver.length === 0) return [];
   const lines = leftOver.map(({ field, value }) => `${CLIENT_LABELS[field]}: ${value}`);
-  return ['Kept from a second record, which was merged into this one:', ...lines].join('\n');
+  const text = ['Kept from a second record, which was merged into this one:', ...lines].join('\n');
+  return (text.match(ONE_NOTE) ?? []).map((body) => body.trim()).filter(Boolean);
 }

@@ -2,7 +2,7 @@ import type { Activity } from '@wellness/core';
 import type { Write } from '../base/runtime/writePractice';
 import { clients } from '../clients/clients';
 import { followInLedger } from '../money/charges';
-import { detachNotes } from '../records/notes';
+import { detachNotes, redateNotes } from '../records/notes';
 import type { AppointmentChange, AppointmentEvent } from '../schedule/appointments';
 import { recordActivity } from './activity';
 import type { ClientMailRow } from './clientMails';
@@ -36,6 +36,7 @@ async function followAppointment(write: Write, event: AppointmentEvent): Promise
     await revokeLinksOf(write, appointmentId);
     await detachNotes(write, before);
   }
+  if (before && before.startsAt !== startsAt) await redateNotes(write, appointment);
   if (kind === 'completed' || change === 'no_show') return [];
   await skipRemindersOfArranged(write, event);
   if (write.actor === 'client' && !followsFirst) await queueAlert(write, kind, appointment);

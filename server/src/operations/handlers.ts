@@ -30,8 +30,9 @@ export const operationHandlers = {
   // Here and not with the notes, whose floor knows nothing of backups.
   async deleteNote(call) {
     const { context, practitionerId, params } = call;
-    await writePractice(call, (write) => deleteNote(write, call.params.id));
-    await settleErasure(context, { resource: 'progressNotes', id: params.id, practitionerId });
+    const at = context.now();
+    await writePractice(call, (write) => deleteNote(write, params.id, at));
+    await settleErasure(context, { resource: 'progressNotes', id: params.id, practitionerId, at });
   },
 
   async deleteAccount(call) {

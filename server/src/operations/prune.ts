@@ -16,6 +16,7 @@ function unreadRows(now: number): [keyof Tables, Expression<SqlBool>][] {
     ['rateLimits', sql`"resetsAt" <= ${now}`],
     ['passwordResets', sql`"expiresAt" <= ${now}`],
     ['emailCodes', sql`"expiresAt" <= ${now}`],
+    ['formLinks', sql`"expiresAt" <= ${now}`],
     ['endedSignIns', sql`"createdAt" <= ${now - REFRESH_LIFETIME_MS}`],
     ['tokens', sql`"createdAt" <= ${now - REFRESH_LIFETIME_MS}`],
     ['sessions', sql`not exists (select 1 from tokens where "sessionId" = sessions.id)`],

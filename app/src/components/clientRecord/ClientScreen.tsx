@@ -1,7 +1,10 @@
+import type { Client } from '@wellness/core';
 import type { ReactNode } from 'react';
+import { selectRemainingClient } from '../../redux/clients/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import type { ScreenProps } from '../../types/navigation';
-import { formatDate } from '../../utils/format/dates';
+import { ArchiveButton } from '../clients/ArchiveButton';
+import { ClientAlert } from '../clients/ClientAlert';
 import { ContactButtons } from '../clients/ContactButtons';
 import { OnlineButton } from '../forms/OnlineButton';
 import { MissingScreen, StackScreen } from '../frame/screens';
@@ -12,53 +15,74 @@ import { UnfinishedNotes } from '../notes/UnfinishedNotes';
 import { Card } from '../ui/Card';
 import { Detail } from '../ui/Detail';
 import { Column } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
-import { ClientAppointments } from './ClientAppointments';
+import { ClientAppointments, NextVisit } from './ClientAppointments';
+import { ContactDetails } from './ClientDetails';
+import { describeAttendance } from './describeAttendance';
+import { MoreActions } from './MoreActions';
+
+function Heading({ client }: { client: Client }): ReactNode {
+  return (
+    <Column gap="xxs">
+      <Text variant="display">{client.fullName}</Text>
+      <Text variant="small" color="muted">
+        {describeAttendance(client)}
+      </Text>
+    </Column>
+  );
+}
 
 export function ClientScreen({ navigation, route }: ScreenProps<'Client'>): ReactNode {
-  const { id } = route.params;
-  const client = useAppSelector((state) => state.records.clients[id]);
+  const client = useAppSelector((state) => selectRemainingClient(state, route.params.id));
   if (!client)
     return (
       <MissingScreen noun="client">
         <UnfinishedNotes />
       </MissingScreen>
     );
-  const { fullName, phone, email, birthDate, preferences } = client;
+  const { id, archived, preferences } = client;
   return (
     <StackScreen
       title="Client"
       actions={
-        <OnlineButton
-          label="Edit"
-          variant="plain"
-          onPress={() => navigation.navigate('EditClient', { id })}
-        />
+        <>
+          <OnlineButton
+            label="Edit"
+            variant="plain"
+            onPress={() => navigation.navigate('EditClient', { id })}
+          />
+          <MoreActions client={client} />
+        </>
       }
     >
       <Column>
-        <Text variant="display">{fullName}</Text>
+        <Heading client={client} />
+        <Notice
+          tone="neutral"
+          icon="archive"
+          message={archived && 'Archived. They return to your lists when they are booked again.'}
+        >
+          <ArchiveButton client={client} label="Bring back now" />
+        </Notice>
+        <ClientAlert client={client} />
+        <NextVisit clientId={id} />
         <OnlineButton
           label="Book"
           icon="calendar"
           onPress={() => navigation.navigate('NewAppointment', { clientId: id })}
         />
         <ContactButtons client={client} />
-        {(phone ?? email ?? birthDate ?? preferences) && (
+        {!!preferences && (
           <Card>
             <Detail label="Preferences" value={preferences} />
-            <Detail label="Phone" value={phone} />
-            <Detail
-              label={client.messages ? 'Email' : 'Email (gets no emails about appointments)'}
-              value={email}
-            />
-            <Detail label="Date of birth" value={birthDate && formatDate(birthDate)} />
           </Card>
         )}
       </Column>
       <ClientMoneyRow client={client} />
       <ClientForms client={client} />
-      <NotesTimeline client={client} />
+      <NotesTimeline key={id} client={client} />
+      <ContactDetails client={client} />
       <ClientAppointments clientId={id} />
     </StackScreen>
   );

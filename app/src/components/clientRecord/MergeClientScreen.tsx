@@ -1,6 +1,73 @@
-import type { ReactNode } from 'react';
-import { StackScreen } from '../frame/screens';
+import type { Client } from '@wellness/core';
+import { useMemo, type ReactNode } from 'react';
+import {
+  selectClientsByName,
+  selectLikelyDuplicate,
+  selectRemainingClient,
+} from '../../redux/clients/selectors';
+import { useAppSelector } from '../../redux/hooks';
+import type { ScreenProps } from '../../types/navigation';
+import { ClientRow } from '../clients/ClientRow';
+import { NobodyMatches } from '../clients/ClientsScreen';
+import { clientValuesOf } from '../clients/useClientForm';
+import { useClientSearch } from '../clients/useClientSearch';
+import { useLeaveGuard } from '../frame/LeaveGuard';
+import { MissingScreen, StackScreen } from '../frame/screens';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { LongList } from '../ui/LongList';
+import { SearchBox } from '../ui/SearchBox';
+import { MergePreview } from './MergePreview';
 
-export function MergeClientScreen(): ReactNode {
-  return <StackScreen title="MergeClient" />;
+function ChooseOther({ client, onChosen }: { client: Client; onChosen: (id: string) => void }): ReactNode {
+  const clients = useAppSelector(selectClientsByName);
+  const likely = useAppSelector((state) =>
+    selectLikelyDuplicate(state, { ...clientValuesOf(client), id: client.id }),
+  );
+  const likelyFirst = useMemo(
+    () => (likely ? [likely, ...clients.filter((each) => each !== likely)] : clients),
+    [likely, clients],
+  );
+  const { found, box } = useClientSearch(likelyFirst);
+  return (
+    <StackScreen
+      title="Merge clients"
+      subtitle={`Which is the other record of ${client.fullName}?`}
+      ownScroll
+      toolbar={<SearchBox {...box} />}
+    >
+      <LongList
+        items={found.filter(({ id }) => id !== client.id)}
+        keyOf={({ id }) => id}
+        view={box.value}
+        renderItem={(other) => <ClientRow client={other} onPress={() => onChosen(other.id)} />}
+        empty={<NobodyMatches />}
+      />
+    </StackScreen>
+  );
+}
+
+export function MergeClientScreen({ navigation, route }: ScreenProps<'MergeClient'>): ReactNode {
+  const { leave } = useLeaveGuard();
+  const client = useAppSelector((state) => selectRemainingClient(state, route.params.id));
+  const other = useAppSelector((state) => selectRemainingClient(state, route.params.intoId ?? ''));
+  const open = ({ id }: Client): void => leave(() => navigation.popTo('Client', { id }));
+  if (!client) return <MissingScreen noun="client" />;
+  if (!other) return <ChooseOther client={client} onChosen={(intoId) => navigation.setParams({ intoId })} />;
+  if (other !== client)
+    return (
+      <MergePreview
+        pair={[other, client]}
+        onMerged={open}
+        onChooseAnother={() => navigation.setParams({ intoId: undefined })}
+      />
+    );
+  // On another device, or here by a try whose answer was lost.
+  return (
+    <StackScreen title="Merge clients">
+      <EmptyState icon="check" title="Merged" message={`These two are now one client, ${client.fullName}.`}>
+        <Button label="Open client" onPress={() => open(client)} />
+      </EmptyState>
+    </StackScreen>
+  );
 }

@@ -1,22 +1,21 @@
 import type { Client } from '@wellness/core';
-import type { ReactNode } from 'react';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { countUnsentNotes } from '../../redux/notes/selectors';
-import { deleteClient } from '../../redux/notes/thunks';
+import { useState, type ReactNode } from 'react';
+import { selectRemainingClient } from '../../redux/clients/selectors';
+import { useAppSelector } from '../../redux/hooks';
 import type { ScreenProps } from '../../types/navigation';
-import { formatCount } from '../../utils/format/amounts';
 import { FormScreen } from '../forms/FormScreen';
-import { RemoveButton } from '../forms/RemoveButton';
 import { useLeaveGuard } from '../frame/LeaveGuard';
-import { MissingScreen } from '../frame/screens';
+import { MissingScreen, StackScreen } from '../frame/screens';
 import { Button } from '../ui/Button';
-import { Column, Row } from '../ui/Layout';
+import { ClearableDateField } from '../ui/ClearableDateField';
+import { EmptyState } from '../ui/EmptyState';
+import { Column } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
-import { PickerField } from '../ui/PickerField';
 import { TextField } from '../ui/TextField';
 import { Toggle } from '../ui/Toggle';
 import { ContactFields } from './ContactFields';
-import { useClientForm } from './useClientForm';
+import { DeleteClientButton } from './DeleteClientButton';
+import { useClientForm, type ClientForm } from './useClientForm';
 
 interface Props {
   client?: Client;
@@ -24,9 +23,38 @@ interface Props {
   children?: ReactNode;
 }
 
+/** Folded away for a new client, who needs only a name. */
+function FurtherFields({ form, shown }: { form: ClientForm; shown: boolean }): ReactNode {
+  const [wanted, setWanted] = useState(shown);
+  if (!wanted)
+    return (
+      <Button
+        label="Alert, address, emergency contact"
+        icon="plus"
+        variant="plain"
+        onPress={() => setWanted(true)}
+      />
+    );
+  return (
+    <>
+      <TextField
+        label="Alert"
+        hint="An allergy, a pregnancy. It stands out on each of their appointments."
+        {...form.text('alert')}
+      />
+      <TextField label="Address" multiline autoComplete="off" {...form.text('address')} />
+      <TextField
+        label="Emergency contact"
+        hint="A name and a phone number."
+        autoComplete="off"
+        {...form.text('emergencyContact')}
+      />
+    </>
+  );
+}
+
 function ClientEditor({ client, onSaved, children }: Props): ReactNode {
   const form = useClientForm(client, { onSaved });
-  const { birthDate } = form.values;
   return (
     <FormScreen title={client ? 'Edit client' : 'New client'} form={form} submitLabel="Save">
       <Column gap="lg">
@@ -50,30 +78,19 @@ function ClientEditor({ client, onSaved, children }: Props): ReactNode {
             onChange={(messages) => form.set({ messages })}
           />
         )}
-        <Row style={{ alignItems: 'flex-end' }}>
-          <PickerField
-            grow
-            mode="date"
-            label="Date of birth"
-            error={form.errorOf('birthDate')}
-            value={birthDate}
-            onChange={(date) => form.set({ birthDate: date })}
-          />
-          {birthDate !== '' && (
-            <Button
-              label="Clear"
-              fullLabel="Clear date of birth"
-              variant="plain"
-              onPress={() => form.set({ birthDate: '' })}
-            />
-          )}
-        </Row>
+        <ClearableDateField
+          label="Date of birth"
+          error={form.errorOf('birthDate')}
+          value={form.values.birthDate}
+          onChange={(birthDate) => form.set({ birthDate })}
+        />
         <TextField
           label="Preferences"
           multiline
-          hint="Pressure, allergies, things to avoid. Only you see this."
+          hint="Pressure, music, things to avoid. Never in an email or on a booking page."
           {...form.text('preferences')}
         />
+        <FurtherFields form={form} shown={!!client} />
       </Column>
       {children}
     </FormScreen>
@@ -85,24 +102,26 @@ export function NewClientScreen({ navigation }: ScreenProps<'NewClient'>): React
   return <ClientEditor onSaved={({ id }) => leave(() => navigation.replace('Client', { id }))} />;
 }
 
-export function EditClientScreen({ navigation, route }: ScreenProps<'EditClient'>): ReactNode {
-  const dispatch = useAppDispatch();
-  const unsent = useAppSelector((state) => countUnsentNotes(state, route.params.id));
-  const client = useAppSelector((state) => state.records.clients[route.params.id]);
+function MergedAway({ client }: { client: Client }): ReactNode {
+  return (
+    <StackScreen title="Edit client">
+      <EmptyState
+        icon="git-merge"
+        title="Merged"
+        message={`This client has been merged into ${client.fullName}. Go back, and make your changes there.`}
+      />
+    </StackScreen>
+  );
+}
+
+export function EditClientScreen({ route }: ScreenProps<'EditClient'>): ReactNode {
+  const client = useAppSelector((state) => selectRemainingClient(state, route.params.id));
   if (!client) return <MissingScreen noun="client" />;
-  const message = [
-    `This erases their details and ${formatCount(client.noteCount + unsent, 'note')}, and cannot be undone.`,
-    'Their past appointments stay, as “Deleted client”, without your notes on them, their own notes or reasons for cancelling.',
-    'Their links to bookings stop working.',
-  ].join(' ');
+  // What was typed is about the record as it was, so it is not saved over the one that took it in.
+  if (client.id !== route.params.id) return <MergedAway client={client} />;
   return (
     <ClientEditor client={client}>
-      <RemoveButton
-        label="Delete client"
-        question={{ title: `Delete ${client.fullName}?`, message }}
-        remove={() => dispatch(deleteClient(client.id))}
-        onRemoved={() => navigation.popToTop()}
-      />
+      <DeleteClientButton client={client} />
     </ClientEditor>
   );
 }

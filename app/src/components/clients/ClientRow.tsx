@@ -6,6 +6,7 @@ import { formatRelativeDay } from '../../utils/format/dates';
 import { usePracticeClock } from '../calendar/usePracticeClock';
 import { Avatar } from '../ui/Badges';
 import { ListRow } from '../ui/ListRow';
+import { ClientAlertLine } from './ClientAlert';
 
 interface Props {
   client: Client;
@@ -19,7 +20,10 @@ export function ClientRow({ client, detail, ...row }: Props): ReactNode {
     <ListRow
       leading={<Avatar name={client.fullName} />}
       title={client.fullName}
-      detail={detail ?? client.phone ?? client.email}
+      detail={[client.archived && 'Archived', detail ?? client.phone ?? client.email]
+        .filter(Boolean)
+        .join(' · ')}
+      extra={<ClientAlertLine client={client} />}
       {...row}
     />
   );

@@ -1,7 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { selectClientsByLastVisit, selectClientsByName } from '../../redux/clients/selectors';
+import {
+  selectArchivedClients,
+  selectClientsByLastVisit,
+  selectClientsByName,
+} from '../../redux/clients/selectors';
 import { useAppSelector } from '../../redux/hooks';
+import { OnlineButton } from '../forms/OnlineButton';
 import { AddButton } from '../frame/AddButton';
 import { TabScreen } from '../frame/screens';
 import { EmptyState } from '../ui/EmptyState';
@@ -15,12 +20,58 @@ const ORDERS = [
   { value: 'name', label: 'By name' },
   { value: 'lastVisit', label: 'By last visit' },
 ] as const;
+const WITH_ARCHIVE = [...ORDERS, { value: 'archived', label: 'Archived' }] as const;
+
+const LISTS = {
+  name: selectClientsByName,
+  lastVisit: selectClientsByLastVisit,
+  archived: selectArchivedClients,
+};
+
+export function NobodyMatches(): ReactNode {
+  return (
+    <EmptyState
+      icon="search"
+      title="Nobody matches"
+      message="Try part of the name, the last digits of the phone, or the start of the email."
+    />
+  );
+}
+
+function NoClients({ hasArchived }: { hasArchived: boolean }): ReactNode {
+  const navigation = useNavigation();
+  if (hasArchived)
+    return (
+      <EmptyState
+        icon="archive"
+        title="Everyone is archived"
+        message="They return when they are booked again."
+      />
+    );
+  return (
+    <EmptyState
+      icon="users"
+      title="No clients yet"
+      message="Add them with the + button, or as you book their first visit."
+    >
+      <OnlineButton
+        label="Import from a file"
+        icon="upload"
+        variant="soft"
+        onPress={() => navigation.navigate('Import')}
+      />
+    </EmptyState>
+  );
+}
 
 export function ClientsScreen(): ReactNode {
   const navigation = useNavigation();
-  const [order, setOrder] = useState<'name' | 'lastVisit'>('name');
-  const clients = useAppSelector(order === 'name' ? selectClientsByName : selectClientsByLastVisit);
+  const [chosen, setChosen] = useState<keyof typeof LISTS>('name');
+  const hasArchived = useAppSelector((state) => selectArchivedClients(state).length > 0);
+  const order = chosen === 'archived' && !hasArchived ? 'name' : chosen;
+  const clients = useAppSelector(LISTS[order]);
   const { found, box } = useClientSearch(clients);
+  const hasAny = clients.length > 0 || hasArchived;
   const Row = order === 'name' ? ClientRow : LastVisitRow;
   return (
     <TabScreen
@@ -28,10 +79,15 @@ export function ClientsScreen(): ReactNode {
       ownScroll
       actions={<AddButton label="New client" onPress={() => navigation.navigate('NewClient')} />}
       toolbar={
-        clients.length > 0 && (
+        hasAny && (
           <>
             <SearchBox {...box} />
-            <Segments label="Order" options={ORDERS} value={order} onChange={setOrder} />
+            <Segments
+              label="Order"
+              options={hasArchived ? WITH_ARCHIVE : ORDERS}
+              value={order}
+              onChange={setChosen}
+            />
           </>
         )
       }
@@ -43,21 +99,7 @@ export function ClientsScreen(): ReactNode {
         renderItem={(client) => (
           <Row client={client} onPress={() => navigation.navigate('Client', { id: client.id })} />
         )}
-        empty={
-          clients.length > 0 ? (
-            <EmptyState
-              icon="search"
-              title="Nobody matches"
-              message="Try part of the name, the last digits of the phone, or the start of the email."
-            />
-          ) : (
-            <EmptyState
-              icon="users"
-              title="No clients yet"
-              message="Add them with the + button, or as you book their first visit."
-            />
-          )
-        }
+        empty={hasAny && box.value !== '' ? <NobodyMatches /> : <NoClients hasArchived={hasArchived} />}
       />
     </TabScreen>
   );

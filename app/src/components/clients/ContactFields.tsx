@@ -24,7 +24,10 @@ export function ContactFields({ form, isNew }: { form: ClientForm; isNew: boolea
       <Notice
         tone="warning"
         icon="users"
-        message={twin && `${twin.fullName} has the same name, phone or email. Saving adds a separate client.`}
+        message={
+          twin &&
+          `${twin.fullName}${twin.archived ? ' (archived)' : ''} has the same name, phone or email. Saving adds a separate client.`
+        }
       />
     </Column>
   );

@@ -1,24 +1,25 @@
-import { birthDateFault, clientFields, type Client, type FieldErrors } from '@wellness/core';
+import {
+  birthDateFault,
+  CLIENT_LABELS,
+  clientFields,
+  type Client,
+  type ClientDetail,
+  type FieldErrors,
+} from '@wellness/core';
+import mapValues from 'lodash/mapValues';
 import { useApi } from '../../redux/hooks';
 import { formatDate } from '../../utils/format/dates';
 import { usePracticeClock } from '../calendar/usePracticeClock';
 import { useRecordForm, type RecordForm } from '../forms/useRecordForm';
 
-type ClientValues = Record<'fullName' | 'phone' | 'email' | 'birthDate' | 'preferences', string> & {
+type ClientValues = Record<ClientDetail, string> & {
   messages: boolean;
 };
 export type ClientForm = RecordForm<ClientValues>;
 
 export function clientValuesOf(client: Client | undefined): ClientValues {
-  const { fullName = '', phone, email, birthDate, preferences, messages = true } = client ?? {};
-  return {
-    fullName,
-    phone: phone ?? '',
-    email: email ?? '',
-    birthDate: birthDate ?? '',
-    preferences: preferences ?? '',
-    messages,
-  };
+  const texts = mapValues(CLIENT_LABELS, (_, field) => client?.[field as ClientDetail] ?? '');
+  return { ...texts, messages: client?.messages ?? true };
 }
 
 export function useClientForm(

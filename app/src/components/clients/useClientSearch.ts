@@ -1,6 +1,6 @@
 import type { Client } from '@wellness/core';
 import { useDeferredValue, useState } from 'react';
-import { searchClients } from '../../redux/clients/selectors';
+import { searchClients, selectArchivedClients } from '../../redux/clients/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { selectCountry } from '../../redux/practice/selectors';
 
@@ -14,8 +14,9 @@ interface ClientSearch {
 export function useClientSearch(clients: readonly Client[]): ClientSearch {
   const [query, setQuery] = useState('');
   const country = useAppSelector(selectCountry);
+  const archived = useAppSelector(selectArchivedClients);
   return {
-    found: searchClients(clients, useDeferredValue(query), country),
+    found: searchClients(clients, archived, useDeferredValue(query), country),
     box: { label: 'Search by name or phone', value: query, onChangeText: setQuery },
   };
 }

@@ -7,17 +7,52 @@ import type { RootState } from '../state';
 
 const keyOf = weakMapMemoize((client: Client) => searchKeyOf(client.fullName, client.phone));
 
-export const selectClientsByName = createSelector([(state: RootState) => state.records.clients], (clients) =>
-  sortedBy(Object.values(clients), (client) => keyOf(client).name),
+export const selectAllClients = createSelector([(state: RootState) => state.records.clients], (clients) =>
+  Object.values(clients),
 );
 
+const byName = (isArchived: boolean) =>
+  createSelector([selectAllClients], (clients) =>
+    sortedBy(
+      clients.filter(({ archived }) => !!archived === isArchived),
+      (client) => keyOf(client).name,
+    ),
+  );
+
+/** Without those who are archived. */
+export const selectClientsByName = byName(false);
+export const selectArchivedClients = byName(true);
+
+/** The archived are searched only when nobody else matches, so that one who comes back is not added twice. */
 export const searchClients = lruMemoize(
-  (clients: readonly Client[], query: string, country: string | null): readonly Client[] => {
+  (
+    clients: readonly Client[],
+    archived: readonly Client[],
+    query: string,
+    country: string | null,
+  ): readonly Client[] => {
     if (query.trim() === '') return clients;
     const matches = searchMatcher(query, country);
-    return clients.filter((client) => matches(keyOf(client), client.email));
+    const isMatch = (client: Client): boolean => matches(keyOf(client), client.email);
+    const found = clients.filter(isMatch);
+    return found.length > 0 ? found : archived.filter(isMatch);
   },
 );
+
+const selectRemainingIds = createSelector(
+  [selectAllClients],
+  (clients) =>
+    new Map(clients.flatMap(({ id, mergedIds }) => mergedIds.map((former) => [former, id] as const))),
+);
+
+/** The id under which a client is kept now. It is their own unless they were merged into another. */
+export function selectRemainingClientId(state: RootState, id: string): string {
+  return state.records.clients[id] ? id : (selectRemainingIds(state).get(id) ?? id);
+}
+
+export function selectRemainingClient(state: RootState, id: string): Client | undefined {
+  return state.records.clients[selectRemainingClientId(state, id)];
+}
 
 /** Latest visit first. Those without one follow, by name. */
 export const selectClientsByLastVisit = createSelector([selectClientsByName], (clients) =>
@@ -40,9 +75,8 @@ export function selectLikelyDuplicate(
   const { name, phone } = searchKeyOf(typed.fullName, typed.phone);
   const email = canonicalEmail(typed.email);
   const isSamePhone = samePhoneAs(phone, selectCountry(state));
-  return selectClientsByName(state).find(
-    (client) =>
-      client.id !== typed.id &&
-      (keyOf(client).name === name || client.email === email || isSamePhone(keyOf(client).phone)),
-  );
+  const isAlike = (client: Client): boolean =>
+    client.id !== typed.id &&
+    (keyOf(client).name === name || client.email === email || isSamePhone(keyOf(client).phone));
+  return selectClientsByName(state).find(isAlike) ?? selectArchivedClients(state).find(isAlike);
 }

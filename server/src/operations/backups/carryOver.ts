@@ -6,6 +6,7 @@ import { revokeLinksOf, revokeMailedLinks } from '../../messages/links';
 import { appointments } from '../../schedule/appointments';
 import { eraseAccountsAgain, eraseRecordsAgain } from './eraseAgain';
 import { erasuresIn, type Erasure } from './erasedRecords';
+import { hasTable } from './hasTable';
 
 interface Step<Row> {
   /** Ends the sentence "The replaced file could not be read for …". */
@@ -65,6 +66,39 @@ const STEPS = [
         await db.updateTable('clients').set({ email, messages }).where('id', '=', id).execute();
         if (email !== older.email) await revokeMailedLinks({ db, practitionerId }, id);
       }
+    },
+  }),
+  // Two who were merged after the backup come back apart. What the merge kept or revoked holds for each.
+  step({
+    what: 'merged clients’ opt-outs and links',
+    read: async (replaced) =>
+      (await hasTable(replaced, 'clientMerges'))
+        ? replaced
+            .selectFrom('clientMerges')
+            .innerJoin('clients', 'clients.id', 'clientMerges.clientId')
+            .select(['formerId', 'clients.practitionerId', 'clients.email', 'messages'])
+            .execute()
+        : [],
+    async apply({ db }, rows) {
+      for (const { formerId, practitionerId, email, messages } of rows) {
+        const former = await clients.find({ db, practitionerId }, formerId);
+        if (!former) continue;
+        if (!messages) await db.updateTable('clients').set({ messages }).where('id', '=', formerId).execute();
+        if (email !== former.email) await revokeMailedLinks({ db, practitionerId }, formerId);
+      }
+    },
+  }),
+  step({
+    what: 'receipt numbers',
+    read: (replaced) => replaced.selectFrom('practitioners').selectAll().execute(),
+    async apply({ db }, rows) {
+      for (const { id, lastReceiptNumber = 0 } of rows)
+        await db
+          .updateTable('practitioners')
+          .set({ lastReceiptNumber })
+          .where('id', '=', id)
+          .where('lastReceiptNumber', '<', lastReceiptNumber)
+          .execute();
     },
   }),
   step({

@@ -22,8 +22,8 @@ const ERASERS = {
   clients: { table: clients, erase: cancelAndErase },
   progressNotes: {
     table: notes,
-    erase: (context: Context, { practitionerId, id }: Erasure) =>
-      writePractice({ context, practitionerId }, (write) => deleteNote(write, id)),
+    erase: (context: Context, { practitionerId, id, at }: Erasure) =>
+      writePractice({ context, practitionerId }, (write) => deleteNote(write, id, at)),
   },
 };
 

@@ -16,28 +16,27 @@ export interface Erasure {
   resource: (typeof ERASABLE)[number];
   id: string;
   practitionerId: string;
+  /** For a note, since the printed record says when it was deleted. */
+  at?: number;
 }
 
 const ROWS_PER_STEP = 1000;
 
 // A line of ids per erasure. It lives beside the backups, since a restore needs it even when the database is gone.
 const listIn = (backups: string): string => join(backups, 'erased-records.txt');
-const lineOf = ({ resource, id, practitionerId }: Erasure): string => `${resource} ${id} ${practitionerId}`;
-const WHOLE_LINE = new RegExp(`^(${ERASABLE.join('|')}) \\S+ \\S{36}$`);
-
-async function linesIn(backups: string): Promise<Set<string>> {
-  const lines = new Set<string>();
-  if (existsSync(listIn(backups)))
-    for await (const line of (await open(listIn(backups))).readLines())
-      if (WHOLE_LINE.test(line)) lines.add(line);
-  return lines;
-}
+const keyOf = ({ resource, id, practitionerId }: Erasure): string => `${resource} ${id} ${practitionerId}`;
+const lineOf = (erasure: Erasure): string => [keyOf(erasure), erasure.at].filter(Boolean).join(' ');
+const WHOLE_LINE = new RegExp(`^(${ERASABLE.join('|')}) (\\S+) (\\S{36})(?: (\\d{13})| \\d*)?$`);
 
 export async function listedErasures(backups: string): Promise<Erasure[]> {
-  return [...(await linesIn(backups))].map((line) => {
-    const [resource, id, practitionerId] = line.split(' ');
-    return { resource, id, practitionerId } as Erasure;
-  });
+  const erasures = new Map<string, Erasure>();
+  if (!existsSync(listIn(backups))) return [];
+  for await (const line of (await open(listIn(backups))).readLines()) {
+    const [whole, resource, id, practitionerId, at] = WHOLE_LINE.exec(line) ?? [];
+    const erasure = { resource, id, practitionerId, ...(at && { at: Number(at) }) } as Erasure;
+    if (whole) erasures.set(keyOf(erasure), erasure);
+  }
+  return [...erasures.values()];
 }
 
 async function addToList(settings: Settings, erasures: Erasure[]): Promise<void> {
@@ -58,12 +57,15 @@ export async function* erasuresIn(db: Database): AsyncGenerator<Erasure[]> {
     .selectFrom('clientMerges')
     .select('formerId')
     .where(sql<boolean>`"formerId" = deletions.id`);
+  const noteDeletedAt = sql<number>`(select "deletedAt" from "deletedNotes" where id = deletions.id)`;
+  const knowsTimes = await hasTable(db, 'deletedNotes');
   const knowsMerges = await hasTable(db, 'clientMerges');
   for (const resource of ERASABLE) {
     for (let after: string | undefined = ''; after !== undefined;) {
       const rows: Omit<Erasure, 'resource'>[] = await db
         .selectFrom('deletions')
         .select(['id', 'practitionerId'])
+        .$if(resource === 'progressNotes' && knowsTimes, (all) => all.select(noteDeletedAt.as('at')))
         .where('resource', '=', resource)
         .where('id', '>', after)
         .$if(resource === 'clients' && knowsMerges, (all) =>
@@ -72,7 +74,7 @@ export async function* erasuresIn(db: Database): AsyncGenerator<Erasure[]> {
         .orderBy('id')
         .limit(ROWS_PER_STEP)
         .execute();
-      yield rows.map((row) => ({ ...row, resource }));
+      yield rows.map((row) => ({ ...row, resource, at: row.at ?? undefined }));
       after = rows[ROWS_PER_STEP - 1]?.id;
     }
   }
@@ -84,9 +86,9 @@ export async function settleAllErasures(
   stopping: AbortSignal,
 ): Promise<void> {
   await emptyJournal(db);
-  const listed = await linesIn(await backupFolder(settings));
+  const listed = new Set((await listedErasures(await backupFolder(settings))).map(keyOf));
   for await (const batch of erasuresIn(db)) {
-    const missing = batch.filter((erasure) => !listed.has(lineOf(erasure)));
+    const missing = batch.filter((erasure) => !listed.has(keyOf(erasure)));
     await heavyWork.step('erasures', () => addToList(settings, missing));
     stopping.throwIfAborted();
   }

@@ -1,4 +1,4 @@
-import { countryOfTimeZone, mergeDetails, mergeNoteOf, type Parsed } from '@wellness/core';
+import { countryOfTimeZone, mergeDetails, mergeNotesOf, type Parsed } from '@wellness/core';
 import { sql } from 'kysely';
 import type { Scope } from '../../base/database/tables';
 import { invalid, Refusal } from '../../base/refusal';
@@ -15,7 +15,7 @@ import { notes } from '../../records/notes';
 import { moveSomeRows } from './moveRows';
 
 // A device needs them only for what it was showing or writing when the merge was made.
-const MERGED_IDS_TOLD = 20;
+const MERGED_IDS_TOLD = 100;
 
 type Request = Parsed<'mergeClient', 'body'> & { id: string };
 
@@ -28,8 +28,8 @@ export async function alreadyMerged(scope: Scope, { clientId }: MergeRow): Promi
 async function takeDetails(write: Write, from: ClientRow, into: ClientRow): Promise<ClientRow> {
   const country = countryOfTimeZone(write.practitioner.timeZone);
   const merge = mergeDetails(clients.recordOf(from), clients.recordOf(into), country);
-  const body = mergeNoteOf(merge);
-  if (body) await notes.insert(write, { clientId: into.id, body, createdAt: write.now });
+  for (const [index, body] of mergeNotesOf(merge).entries())
+    await notes.insert(write, { clientId: into.id, body, createdAt: write.now - index });
   return clients.revise(write, into, merge.details);
 }
 

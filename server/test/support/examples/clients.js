@@ -1,8 +1,11 @@
-export async function furnish({ api, mark }) {
+export async function furnish({ api, mark, client }) {
   const add = (fullName, preferences) => api.createClient({ fullName: `${mark} ${fullName}`, preferences });
   const [twin, kept] = [await add('Jo', 'Quiet'), await add('Joanne', 'Warm')];
   return {
-    examples: { mergeClient: { id: twin.id, intoId: kept.id, version: 1, intoVersion: 1 } },
+    examples: {
+      getClientRecord: { id: client.id },
+      mergeClient: { id: twin.id, intoId: kept.id, version: 1, intoVersion: 1 },
+    },
     takenIds: {},
   };
 }
