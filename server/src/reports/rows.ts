@@ -22,7 +22,7 @@ export async function* paymentsMatching(
   filter: Partial<DayRange> & PaymentFilter,
   after?: Position,
 ): AsyncGenerator<PaymentRow[]> {
-  for await (const rows of batchesOf(call, payments.select(call), 'paidDay', dayNumbersOf(filter), { after }))
+  for await (const rows of batchesOf(call, payments.select(call), 'paidDay', dayNumbersOf(filter), after))
     yield rows.filter((payment) => passes(payment, filter));
 }
 
@@ -33,7 +33,7 @@ export async function* visitsMatching(
   after?: Position,
 ): AsyncGenerator<AppointmentRow[]> {
   const span = instantsOf(range, timeZone);
-  for await (const rows of batchesOf(call, appointments.select(call), 'startsAt', span, { after }))
+  for await (const rows of batchesOf(call, appointments.select(call), 'startsAt', span, after))
     yield rows.filter(
       ({ status }) => !sought || (sought === 'booked' ? status !== 'cancelled' : status === sought),
     );

@@ -8,16 +8,21 @@ import {
   periodsOf,
   subtractIntervals,
   workingRanges,
+  type AppointmentStatus,
   type DayRange,
-  type Interval,
   type VisitTotals,
 } from '@wellness/core';
+import { sql, type RawBuilder } from 'kysely';
 import type { PractitionerRow } from '../base/database/practitioners';
 import type { SignedInCall } from '../base/http/handler';
 import { workingHoursOf } from '../practice/weeklyHours';
-import { batchesOf, instantsOf } from './batches';
+import { instantsOf, sumOf, totalInSlices } from './batches';
 
-const size = 2500;
+const countOf = (status: AppointmentStatus): RawBuilder<number> =>
+  sql`count(*) filter (where status = ${status})`;
+
+const msBooked = (condition = sql`true`): RawBuilder<number> =>
+  sumOf(sql`case when status <> 'cancelled' and ${condition} then "endsAt" - "startsAt" end`);
 
 async function openMsOf(call: SignedInCall, practitioner: PractitionerRow, range: DayRange): Promise<number> {
   let ms = 0;
@@ -30,17 +35,6 @@ async function openMsOf(call: SignedInCall, practitioner: PractitionerRow, range
         for (const { start, end } of subtractIntervals(open, holes)) ms += end - start;
       }
     });
-  return ms;
-}
-
-async function classMsOf(call: SignedInCall, span: Interval): Promise<number> {
-  const query = call.db
-    .selectFrom('classes')
-    .select(['id', 'startsAt', 'endsAt', 'status'])
-    .where('practitionerId', '=', call.practitionerId);
-  let ms = 0;
-  for await (const rows of batchesOf(call, query, 'startsAt', span, { size }))
-    for (const { status, startsAt, endsAt } of rows) if (status !== 'cancelled') ms += endsAt - startsAt;
   return ms;
 }
 
@@ -73,18 +67,26 @@ export async function visitTotalsOf(
   };
   const span = instantsOf(days, timeZone);
 
-  const query = call.db
-    .selectFrom('appointments')
-    .select(['id', 'startsAt', 'endsAt', 'status', 'classId'])
-    .where('practitionerId', '=', call.practitionerId);
-  let bookedMs = await classMsOf(call, span);
-  for await (const rows of batchesOf(call, query, 'startsAt', span, { size }))
-    for (const { status, classId, startsAt, endsAt } of rows) {
-      if (status === 'completed') totals.completed++;
-      if (status === 'no_show') totals.noShows++;
-      if (status === 'cancelled') totals.cancelled++;
-      else if (!classId) bookedMs += endsAt - startsAt;
-    }
+  let bookedMs = 0;
+  await totalInSlices(call, 'appointments', 'startsAt', span, async (isInSlice) => {
+    const slice = await call.db
+      .selectFrom('appointments')
+      .select([
+        countOf('completed').as('completed'),
+        countOf('no_show').as('noShows'),
+        countOf('cancelled').as('cancelled'),
+        // A class takes its time once, however many attend.
+        msBooked(sql`"classId" is null`).as('ms'),
+      ])
+      .where(isInSlice)
+      .executeTakeFirstOrThrow();
+    for (const count of ['completed', 'noShows', 'cancelled'] as const) totals[count] += slice[count];
+    bookedMs += slice.ms;
+  });
+  await totalInSlices(call, 'classes', 'startsAt', span, async (isInSlice) => {
+    const slice = call.db.selectFrom('classes').select(msBooked().as('ms')).where(isInSlice);
+    bookedMs += (await slice.executeTakeFirstOrThrow()).ms;
+  });
   return {
     ...totals,
     bookedMinutes: Math.round(bookedMs / MINUTE_MS),
