@@ -92,6 +92,7 @@ export class SampleLedger {
       item: visit.serviceName,
       visitOn: dateAt(visit.startsAt, TIME_ZONE),
       durationMin: lengthOf(visit).durationMin,
+      feeFor: visit.status === 'no_show' ? visit.status : null,
       ...fields,
     });
   }
@@ -113,7 +114,7 @@ export class SampleLedger {
     this.enter(
       pack,
       { amountMinor: pack.priceMinor, method, at: endsAt },
-      { packId: pack.id, item: pack.name ?? '' },
+      { packId: pack.id, packVisits: pack.visits, item: pack.name ?? '' },
     );
     return pack;
   }

@@ -1,5 +1,6 @@
 import {
   appointmentsCsvQuery,
+  balancesCsvQuery,
   csvQuery,
   incomeQuery,
   incomeReport,
@@ -62,5 +63,10 @@ export const reportRoutes = {
     ...csvFile('payments'),
     summary: 'Download payments as a spreadsheet, by the day paid',
     query: paymentsCsvQuery,
+  },
+  exportBalances: {
+    ...csvFile('balances'),
+    summary: 'Download who owes what, and who is in credit, as a spreadsheet',
+    query: balancesCsvQuery,
   },
 } as const satisfies RouteTable;

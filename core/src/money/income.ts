@@ -1,3 +1,5 @@
+import type { Appointment } from '../schemas/appointment';
+import type { PaymentFilter, VisitFilter } from '../schemas/income';
 import type { Payment } from '../schemas/payment';
 import { addDays, addMonths, dayNumberOf, startOfMonth, type LocalDate } from '../time/calendar';
 
@@ -20,6 +22,35 @@ export const AMOUNT_IN: Record<
   tax: ({ taxMinor }) => taxMinor,
   refunds: ({ amountMinor }) => Math.max(0, -amountMinor),
 };
+
+/** A payment as a device or the database holds it. */
+type Entry = Pick<
+  Payment,
+  'amountMinor' | 'tipMinor' | 'taxMinor' | 'currency' | 'method' | 'item' | 'packId'
+> & { voidedAt: unknown };
+
+export function paymentPasses(
+  payment: Entry,
+  { part, currency, method, service, pack }: PaymentFilter,
+): boolean {
+  return (
+    (!part || (payment.voidedAt === null && AMOUNT_IN[part](payment) !== 0)) &&
+    (!currency || payment.currency === currency) &&
+    (!method || payment.method === method) &&
+    (!service || (!payment.packId && payment.item === service)) &&
+    (!pack || (!!payment.packId && payment.item === pack))
+  );
+}
+
+export function visitPasses(visit: Pick<Appointment, 'status'>, { status }: VisitFilter): boolean {
+  return status === 'booked' ? visit.status !== 'cancelled' : !status || visit.status === status;
+}
+
+/** The tax year that holds a date. `firstDay` is MM-DD. */
+export function taxYearOf(date: LocalDate, firstDay: string): DayRange {
+  const year = Number(date.slice(0, 4)) - (date.slice(5) < firstDay ? 1 : 0);
+  return { from: `${year}-${firstDay}`, to: addDays(`${year + 1}-${firstDay}`, -1) };
+}
 
 export const lengthInDays = ({ from, to }: DayRange): number => dayNumberOf(to) - dayNumberOf(from) + 1;
 

@@ -41,12 +41,14 @@ export type VisitFilter = z.infer<typeof visitFilter>;
 export const reportPaymentsQuery = days.extend({ ...paymentFilter.shape, ...pageQuery.shape }).check(inOrder);
 export const reportVisitsQuery = days.extend({ ...visitFilter.shape, ...pageQuery.shape }).check(inOrder);
 
-const file = days.partial().extend({
+export const balancesCsvQuery = z.object({
   separator: z
     .enum(['comma', 'semicolon'], 'Choose comma or semicolon.')
     .optional()
     .describe('`semicolon` also writes decimal commas, as Excel expects where those are used.'),
 });
+
+const file = days.partial().extend(balancesCsvQuery.shape);
 
 export const csvQuery = file.check(inOrder);
 export type CsvQuery = z.infer<typeof csvQuery>;

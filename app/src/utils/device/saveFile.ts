@@ -4,7 +4,12 @@ import { shareAsync } from 'expo-sharing';
 let shared: File | undefined;
 
 /** Hands a file to the share sheet, from which it can be saved or sent. */
-export async function saveFile(name: string, mimeType: string, content: string): Promise<void> {
+export async function saveFile(
+  name: string,
+  mimeType: string,
+  content: string | Uint8Array<ArrayBuffer>,
+): Promise<void> {
+  forgetSavedFile();
   shared = new File(Paths.cache, name);
   shared.write(content);
   await shareAsync(shared.uri, { mimeType });

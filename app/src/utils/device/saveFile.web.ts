@@ -1,6 +1,10 @@
 let url = '';
 
-export async function saveFile(name: string, mimeType: string, content: string): Promise<void> {
+export async function saveFile(
+  name: string,
+  mimeType: string,
+  content: string | Uint8Array<ArrayBuffer>,
+): Promise<void> {
   forgetSavedFile();
   url = URL.createObjectURL(new Blob([content], { type: mimeType }));
   Object.assign(document.createElement('a'), { href: url, download: name }).click();

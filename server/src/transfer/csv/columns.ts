@@ -3,8 +3,11 @@ import {
   dateOfDayNumber,
   MINUTE_MS,
   offsetAt,
+  stateMeasures,
   timeOfMinutes,
+  writtenText,
   type AppointmentStatus,
+  type Balance,
   type PaymentMethod,
 } from '@wellness/core';
 import type { ClientRow } from '../../clients/clients';
@@ -12,6 +15,7 @@ import type { PackRow } from '../../money/packs';
 import type { PaymentRow } from '../../money/payments';
 
 import type { NoteRow } from '../../records/notes';
+import { measuresOf } from '../../records/storedMeasures';
 import type { AppointmentRow } from '../../schedule/appointments';
 import type { ClassRow } from '../../schedule/classes';
 import { lengthOf } from '../../schedule/visitTimes';
@@ -102,11 +106,28 @@ export const noteColumns = (timeZone: string): Columns<NoteLine> => ({
   Time: ({ note }) => clockAt(note.createdAt, timeZone),
   'UTC offset': ({ note }) => offsetText(note.createdAt, timeZone),
   Client: ({ client }) => client?.fullName ?? DELETED_CLIENT,
-  Note: ({ note }) => note.body,
+  Note: ({ note }) => writtenText({ body: note.body, measures: measuresOf(note) }),
+  Measures: ({ note }) => stateMeasures(measuresOf(note)),
   'Visit date': ({ visit }) => visit && dateAt(visit.startsAt, timeZone),
   Service: ({ visit }) => visit?.serviceName,
+  Corrected: ({ note }) => dateOrNull(note.editedAt, timeZone),
   'Client ID': ({ note }) => note.clientId,
 });
+
+export interface BalanceLine {
+  client: ClientRow;
+  balance: Balance;
+}
+
+export const balanceColumns: Columns<BalanceLine> = {
+  Client: ({ client }) => client.fullName,
+  Phone: ({ client }) => client.phone,
+  Email: ({ client }) => client.email,
+  Currency: ({ balance }) => balance.currency,
+  Owes: ({ balance }) => amount(Math.max(0, balance.owedMinor), balance),
+  'In credit': ({ balance }) => amount(Math.max(0, -balance.owedMinor), balance),
+  'Client ID': ({ client }) => client.id,
+};
 
 function kindOf({ voidedAt, amountMinor, tipMinor }: PaymentRow): string {
   if (voidedAt !== null) return 'Void';
@@ -125,6 +146,7 @@ export const paymentColumns = (timeZone: string): Columns<PaymentRow> => ({
   Service: (payment) => (payment.packId ? null : payment.item),
   Pack: (payment) => payment.packId && payment.item,
   'Visit date': (payment) => payment.visitOn,
+  'Fee for': ({ feeFor }) => feeFor && STATUSES[feeFor],
   Method: (payment) => METHODS[payment.method],
   Currency: (payment) => payment.currency,
   Amount: standing('amountMinor'),

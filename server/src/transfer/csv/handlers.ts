@@ -1,6 +1,5 @@
 import { getPractitioner } from '../../accounts/practitioners';
-import type { Tables } from '../../base/database/tables';
-import { untyped } from '../../base/database/tables';
+import { untyped, type Tables } from '../../base/database/tables';
 import type { Handlers, SignedInCall } from '../../base/http/handler';
 import { countAttempt } from '../../base/limits/rateLimits';
 import { clients } from '../../clients/clients';
@@ -10,9 +9,11 @@ import { paymentsMatching, visitsMatching } from '../../reports/rows';
 import type { AppointmentRow } from '../../schedule/appointments';
 import {
   appointmentColumns,
+  balanceColumns,
   clientColumns,
   noteColumns,
   paymentColumns,
+  type BalanceLine,
   type NoteLine,
   type VisitLine,
 } from './columns';
@@ -72,6 +73,11 @@ async function* noteLines(call: SignedInCall, batches: AsyncIterable<NoteRow[]>)
   }
 }
 
+async function* balanceLines(call: SignedInCall): AsyncGenerator<BalanceLine[]> {
+  for await (const rows of batchesOf(call, clients.select(call), 'createdAt', instantsOf({}, 'UTC')))
+    yield rows.flatMap((client) => clients.recordOf(client).balances.map((balance) => ({ client, balance })));
+}
+
 export const csvHandlers = {
   async exportClients(call) {
     const timeZone = await startExport(call);
@@ -94,5 +100,10 @@ export const csvHandlers = {
   async exportPayments(call) {
     const timeZone = await startExport(call);
     return csvFile(paymentColumns(timeZone), paymentsMatching(call, call.query), call.query);
+  },
+
+  async exportBalances(call) {
+    await startExport(call);
+    return csvFile(balanceColumns, balanceLines(call), call.query);
   },
 } satisfies Partial<Handlers>;

@@ -19,6 +19,7 @@ export async function furnish({ api, mark }) {
       exportClients: file,
       exportAppointments: { ...file, status: 'booked' },
       exportNotes: file,
+      exportBalances: { separator: 'semicolon' },
       exportPayments: { ...file, ...payments },
     },
     takenIds: {},

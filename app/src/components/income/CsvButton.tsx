@@ -1,0 +1,50 @@
+import { BYTE_ORDER_MARK, routes, type CsvQuery, type RouteArguments } from '@wellness/core';
+import trimStart from 'lodash/trimStart';
+import { useEffect, type ReactNode } from 'react';
+import { useApi } from '../../redux/hooks';
+import { deviceLocale } from '../../utils/device/locale';
+import { forgetSavedFile, saveFile } from '../../utils/device/saveFile';
+import { ActionButton } from '../forms/ActionButton';
+
+export type CsvRoute = `export${'Clients' | 'Appointments' | 'Notes' | 'Payments' | 'Balances'}`;
+
+interface Props<Route extends CsvRoute> {
+  route: Route;
+  query: RouteArguments<Route> & CsvQuery;
+  label?: string;
+  fullLabel?: string;
+  disabled?: boolean;
+}
+
+/** Where numbers have a decimal comma, Excel splits a file's rows at semicolons. */
+const localSeparator = (): CsvQuery['separator'] =>
+  new Intl.NumberFormat(deviceLocale.languageTag).format(0.5).includes(',') ? 'semicolon' : 'comma';
+
+export function CsvButton<Route extends CsvRoute>({
+  route,
+  query,
+  disabled,
+  ...labels
+}: Props<Route>): ReactNode {
+  const api = useApi();
+  useEffect(() => forgetSavedFile, []);
+  const download = async (): Promise<void> => {
+    const text = await api<CsvRoute>(route, { ...query, separator: localSeparator() });
+    const { name, type } = routes[route].givesFile;
+    const dated = query.from ? name.replace('.', `-${query.from}-to-${query.to}.`) : name;
+    // An HTTP client may drop the mark, and so may a phone's conversion of text, which bytes avoid.
+    const content = BYTE_ORDER_MARK + trimStart(text, BYTE_ORDER_MARK);
+    await saveFile(dated, type, new TextEncoder().encode(content));
+  };
+  return (
+    <ActionButton
+      onlyReads
+      label="Download as CSV"
+      icon="download"
+      variant="soft"
+      action={download}
+      {...labels}
+      {...(disabled && { disabled })}
+    />
+  );
+}
