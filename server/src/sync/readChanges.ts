@@ -30,7 +30,14 @@ async function readPage(reading: Reading, cursor: string | undefined, now: numbe
   for (let size = 0, source; (source = SOURCES[progress.kind][progress.source]);) {
     if (size >= PAGE_CHARACTERS)
       return { ...page, cursor: cursorWithin(practitioner, progress), hasMore: true };
-    const read = await source({ ...reading, latestStamps }, progress, page);
+    const { table } = source;
+    if (latestStamps && table in latestStamps && (latestStamps[table] ?? -1) < progress.from) {
+      if (table !== 'deletions') page.changes[table] ??= [];
+      progress.after = undefined;
+      progress.source++;
+      continue;
+    }
+    const read = await source.read(reading, progress, page);
     size += read.size;
     progress.after = read.next;
     if (!read.next) progress.source++;

@@ -28,11 +28,16 @@ export async function latestStampsOf({ db, practitionerId }: Reading): Promise<L
 }
 
 /** Reads one batch into a page. Gives what it cost, in characters, and where to continue. */
-export type Source = (
-  reading: Reading & { latestStamps?: LatestStamps },
+type Read = (
+  reading: Reading,
   progress: Progress,
   page: RecordChanges,
 ) => Promise<{ size: number; next?: Position }>;
+
+export interface Source {
+  table: Resource | 'deletions';
+  read: Read;
+}
 
 const CHARACTERS_PER_FIELD = 20;
 // What walking a batch of clients counts for, so that a page is bounded even if it finds nothing.
@@ -52,35 +57,31 @@ function add(page: RecordChanges, resource: Resource, records: object[]): number
 }
 
 function recordsFrom(resource: Resource, read: ReadBatch<object>, start: 'from' | 'beginning'): Source {
-  return async (reading, { from, after }, page) => {
-    const { items, next } = await read(
-      reading,
-      after ?? (start === 'from' ? { time: from, id: '' } : LIST_START),
-    );
-    return { size: add(page, resource, items), next };
+  return {
+    table: resource,
+    async read(reading, { from, after }, page) {
+      const first = start === 'from' ? { time: from, id: '' } : LIST_START;
+      const { items, next } = await read(reading, after ?? first);
+      return { size: add(page, resource, items), next };
+    },
   };
 }
 
 function latestOfEachClient(table: AnySyncedTable, kept: Dated): Source {
-  return async (reading, { from, after = LIST_START }, page) => {
-    const { items, next } = await readOldLatest(reading, table, kept, from, after);
-    return { size: CHARACTERS_PER_WALK + add(page, table.name, items), next };
+  return {
+    table: table.name,
+    async read(reading, { from, after = LIST_START }, page) {
+      const { items, next } = await readOldLatest(reading, table, kept, from, after);
+      return { size: CHARACTERS_PER_WALK + add(page, table.name, items), next };
+    },
   };
 }
 
-const deletedIds: Source = async (reading, { from, after }, page) => {
+const readDeletedIds: Read = async (reading, { from, after }, page) => {
   const { items, next } = await deletionsAfter(reading, after ?? { time: from, id: '' });
   for (const { resource, id } of items) (page.deleted[resource] ??= []).push(id);
   return { size: sizeOf(items), next };
 };
-
-function unlessUnchanged(table: Resource | 'deletions', source: Source): Source {
-  return async (reading, progress, page) => {
-    const latest = reading.latestStamps?.[table];
-    if (latest !== null && (latest ?? Infinity) >= progress.from) return source(reading, progress, page);
-    return { size: table === 'deletions' ? 0 : add(page, table, []) };
-  };
-}
 
 function snapshotSources(resource: Resource): Source[] {
   const { kept } = RECORDS[resource];
@@ -95,9 +96,7 @@ function snapshotSources(resource: Resource): Source[] {
 export const SOURCES: Record<Progress['kind'], Source[]> = {
   snapshot: SYNCED_RESOURCES.flatMap(snapshotSources),
   delta: [
-    ...SYNCED_RESOURCES.map((resource) =>
-      unlessUnchanged(resource, recordsFrom(resource, SYNCED[resource].readChanged, 'from')),
-    ),
-    unlessUnchanged('deletions', deletedIds),
+    ...SYNCED_RESOURCES.map((resource) => recordsFrom(resource, SYNCED[resource].readChanged, 'from')),
+    { table: 'deletions', read: readDeletedIds },
   ],
 };

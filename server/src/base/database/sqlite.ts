@@ -27,6 +27,31 @@ class TransactionalDialect extends SqliteDialect {
   }
 }
 
+/** The driver builds a row's object one property at a time, which takes twice as long as copying an empty one. */
+function withQuickRows(statement: Sqlite.Statement): SqliteStatement {
+  if (!statement.reader) return statement;
+  const names = statement.columns().map(({ name }) => name);
+  // Through JSON, since V8 keeps an object that grew key by key as a slow dictionary.
+  const empty = JSON.parse(JSON.stringify(Object.fromEntries(names.map((name) => [name, null])))) as object;
+  const rowOf = (values: unknown): object => {
+    const row: Record<string, unknown> = { ...empty };
+    names.forEach((name, index) => {
+      const value = (values as unknown[])[index];
+      if (value !== null) row[name] = value;
+    });
+    return row;
+  };
+  statement.raw();
+  return {
+    reader: true,
+    all: (parameters) => statement.all(parameters).map(rowOf),
+    run: (parameters) => statement.run(parameters),
+    *iterate(parameters) {
+      for (const values of statement.iterate(parameters)) yield rowOf(values);
+    },
+  };
+}
+
 export function sqliteDialect(file: string): Dialect {
   // SQLite gives its journal files the permissions of this one.
   closeSync(openSync(file, 'a', 0o600));
@@ -42,11 +67,14 @@ export function sqliteDialect(file: string): Dialect {
   const prepare = (text: string): SqliteStatement => {
     // On a full disk SQLite has already rolled back, and a second rollback would hide the real error.
     if (text === 'rollback' && !connection.inTransaction) return prepare('select 1');
+    // A prepared `select *` would go on naming the columns that its table had.
+    if (text.startsWith('alter ')) statements.clear();
     let statement = statements.get(text);
     if (!statement) {
       if (statements.size >= MAX_CACHED_STATEMENTS) statements.clear();
       // A deferred transaction fails, instead of waiting, when another process has written since it began.
-      statements.set(text, (statement = connection.prepare(text === 'begin' ? 'begin immediate' : text)));
+      statement = withQuickRows(connection.prepare(text === 'begin' ? 'begin immediate' : text));
+      statements.set(text, statement);
     }
     return statement;
   };

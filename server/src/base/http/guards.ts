@@ -1,7 +1,7 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { MINUTE_MS } from '@wellness/core';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import { MAX_REQUESTS_PER_MINUTE } from '../limits/sizes';
 import { visitorOf } from '../limits/visitorOf';
 import { rateLimited } from '../refusal';
@@ -24,11 +24,15 @@ const CONTENT_POLICY = {
 };
 
 export async function addGuards(server: FastifyInstance, { rateLimits }: Settings): Promise<void> {
-  await server.register(helmet, {
+  // Not Fastify's plugin for it, which works the headers out again for each request.
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
     // The operator's other subdomains are not this server's to decide for.
     strictTransportSecurity: { includeSubDomains: false },
   });
+  server.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   if (!rateLimits) return;
   await server.register(rateLimit, {
     max: MAX_REQUESTS_PER_MINUTE,
