@@ -4,6 +4,7 @@ import { instant, pageQuery, paragraphs, recordId, stamped, version } from './fi
 
 export * from '../notes/measures';
 export * from '../notes/noteContent';
+export * from '../notes/progress';
 
 export const EMPTY_NOTE = 'Write a note first.';
 export const MAX_NOTE_LENGTH = 4000;

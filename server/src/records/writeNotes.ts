@@ -10,6 +10,7 @@ import {
 import { invalid, Refusal } from '../base/refusal';
 import type { Write } from '../base/runtime/writePractice';
 import { clients } from '../clients/clients';
+import { mergedInto } from '../clients/merges';
 import { appointments } from '../schedule/appointments';
 import { MAX_REVISIONS_PER_NOTE, noteRevisions, revisionsOf } from './noteRevisions';
 import { notes, type NoteRow } from './notes';
@@ -18,11 +19,12 @@ import { storedMeasures } from './storedMeasures';
 type NewNote = Omit<Parsed<'createNote', 'body'>, 'measures'> & { measures?: Measure[] };
 
 export async function addNote(write: Write, note: NewNote): Promise<NoteRow> {
-  const client = await clients.referencedBy('clientId', write, note.clientId);
+  // It may have waited on a device while its client was merged into another.
+  const client = await clients.referencedBy('clientId', write, await mergedInto(write, note.clientId));
   const visit = note.appointmentId
     ? await appointments.referencedBy('appointmentId', write, note.appointmentId)
     : undefined;
-  if (visit && visit.clientId !== client.id)
+  if (visit && (!visit.clientId || (await mergedInto(write, visit.clientId)) !== client.id))
     throw invalid({ appointmentId: 'This appointment is another client’s.' });
   await clients.update(write, client, { noteCount: client.noteCount + 1 });
   const { body, measures } = noteContentOf(note.body, note.measures);
@@ -41,9 +43,9 @@ export async function addNote(write: Write, note: NewNote): Promise<NoteRow> {
 /** A caller may send back a body that only stated the measures of some version. That is not text of its own. */
 function correctedContent(
   patch: Parsed<'updateNote', 'body'>,
-  current: Required<NoteContent>,
+  current: NoteContent,
   earlier: NoteContent[],
-): Required<NoteContent> {
+): NoteContent {
   const { body = current.body, measures = current.measures } = patch;
   const versions = patch.body !== undefined && patch.measures ? [current, ...earlier] : [current];
   const onlyStates = versions.some((version) => version.body === body && writtenText(version) === '');
