@@ -1,39 +1,54 @@
-import type { ProgressNote } from '@wellness/core';
+import type { NoteContent, ProgressNote } from '@wellness/core';
 
 /** A note that is safe on the device, and not yet known to be on the server. */
-export interface QueuedNote {
+export interface QueuedNote extends NoteContent {
   id: string;
   clientId: string;
   /** Kept so that the note can be shown even if the client is deleted meanwhile. */
   clientName: string;
   appointmentId?: string;
-  body: string;
+  visitAt?: string | null;
   createdAt: string;
   /** Why the server refused it. */
   refusal?: string;
-  /** Set if the text was corrected while an earlier one may already have reached the server. */
+  /** Set if it was corrected while an earlier version may already have reached the server. */
   corrected?: {
-    earlierBodies: string[];
-    /** If another device has changed or deleted the note by then, the corrected text is stored under this id. */
+    earlier: NoteContent[];
+    /** If another device has changed or deleted the note by then, the correction is stored under this id. */
     spareId: string;
   };
 }
 
+export type AnyNote = ProgressNote | QueuedNote;
+
+/** A measure as it stands in its fields. One without a value is left out of the note. */
+export interface TypedMeasure {
+  name: string;
+  unit: string;
+  value: string;
+  /** Its name and unit are being typed too. */
+  isNew?: boolean;
+}
+
+/** A note as it stands in its fields. */
+export interface TypedNote {
+  body: string;
+  measures: TypedMeasure[];
+}
+
 /** A note that is still being typed. There is one per client. */
-export interface NoteDraft {
+export interface NoteDraft extends TypedNote {
   clientId: string;
   /** Absent in a draft from 0.2.0. */
   clientName?: string;
-  body: string;
   typedAt: string;
 }
 
 /** A correction that is still being typed. There is one per note. */
-export interface Correction {
+export interface Correction extends TypedNote {
   /** As it was when the correction began. */
-  note: ProgressNote | QueuedNote;
+  note: AnyNote;
   clientName: string;
-  body: string;
 }
 
 export interface UnsentNotes {

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ProgressNote } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { useAppSelector, useOffline } from '../../redux/hooks';
 import { isQueued } from '../../redux/notes/selectors';
-import type { QueuedNote } from '../../types/notes';
+import type { AnyNote } from '../../types/notes';
 import { Button, IconButton } from '../ui/Button';
 
-export function EditNoteButton({ note }: { note: ProgressNote | QueuedNote }): ReactNode {
+export function EditNoteButton({ note }: { note: AnyNote }): ReactNode {
   const navigation = useNavigation();
   const offline = useOffline();
   const unfinished = useAppSelector((state) => !!state.corrections[note.id]);

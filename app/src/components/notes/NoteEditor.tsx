@@ -1,27 +1,29 @@
-import { noteFields, type ProgressNote } from '@wellness/core';
+import { sameContent, stateMeasures, type ProgressNote } from '@wellness/core';
 import noop from 'lodash/noop';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { selectRemainingClientId } from '../../redux/clients/remainingClient';
 import { useApi, useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { isQueued, selectQueuedNotes } from '../../redux/notes/selectors';
 import { correctQueuedNote, loadUnsentNotes, queueNote, typeCorrection } from '../../redux/notes/thunks';
 import type { ApiFailure } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
-import type { Correction, QueuedNote } from '../../types/notes';
+import type { AnyNote, QueuedNote, TypedNote } from '../../types/notes';
 import { newId } from '../../utils/device/newId';
+import { BLANK_NOTE, typedNoteOf, typedNoteSchema } from '../../utils/notes/typedNote';
+import { differences, holds } from '../../utils/recordSaver';
 import { FormScreen } from '../forms/FormScreen';
 import { RemoveButton } from '../forms/RemoveButton';
 import { useForm, type Form } from '../forms/useForm';
 import { useRecordForm } from '../forms/useRecordForm';
 import { useLeaveGuard } from '../frame/LeaveGuard';
 import { MissingScreen, StackScreen } from '../frame/screens';
-import { TextField } from '../ui/TextField';
-
-type NoteForm = Form<{ body: string }>;
+import { Text } from '../ui/Text';
+import { NoteFields } from './NoteFields';
 
 interface Props<Note> {
   note: Note;
-  /** What was typed before the app was last closed. */
-  resumed?: { body: string };
+  /** What was changed before the app was last closed. */
+  resumed?: Partial<TypedNote>;
 }
 
 /** Each keystroke is also kept on the device, so that closing the app loses nothing. */
@@ -29,12 +31,12 @@ function CorrectionScreen({
   note,
   form,
   children,
-}: PropsWithChildren<{ note: Correction['note']; form: NoteForm }>): ReactNode {
+}: PropsWithChildren<{ note: AnyNote; form: Form<TypedNote> }>): ReactNode {
   const dispatch = useAppDispatch();
-  const field = form.text('body');
-  const type = (text: string): void => {
-    field.onChangeText(text);
-    dispatch(typeCorrection(note, text));
+  const clientId = useAppSelector((state) => selectRemainingClientId(state, note.clientId));
+  const type = (changes: Partial<TypedNote>): void => {
+    form.set(changes);
+    dispatch(typeCorrection(note, { ...form.values, ...changes }));
   };
   return (
     <FormScreen
@@ -44,7 +46,15 @@ function CorrectionScreen({
       worksOffline={isQueued(note)}
       onDiscard={() => dispatch(typeCorrection(note))}
     >
-      <TextField label="Note" required multiline numberOfLines={12} {...field} onChangeText={type} />
+      <NoteFields
+        label="Note"
+        hint={form.text('body').hint}
+        clientId={clientId}
+        corrects={note}
+        typed={form.values}
+        errorOf={form.errorOf}
+        onChange={type}
+      />
       {children}
     </FormScreen>
   );
@@ -61,18 +71,22 @@ function SavedNoteEditor({ note, resumed }: Props<ProgressNote>): ReactNode {
     subject: 'This note',
     record: note,
     resumed,
-    valuesOf: (stored) => ({ body: stored?.body ?? '' }),
-    schema: noteFields,
-    update: ({ id, version, body }, changes) =>
-      api('updateNote', { id, version, body, ...changes }).catch(async (failure: ApiFailure) => {
+    valuesOf: (stored) => (stored ? typedNoteOf(stored) : BLANK_NOTE),
+    schema: typedNoteSchema,
+    update: ({ id, version }, _, content) =>
+      api('updateNote', { id, version, ...content }).catch(async (failure: ApiFailure) => {
         if (failure.code !== 'not_found') throw failure;
         // Another device deleted it meanwhile. What was typed here is kept, as a new note.
-        const kept = { ...note, ...changes, id: spareId };
+        const kept = { ...note, ...content, id: spareId, editedAt: null };
         await dispatch(
           queueNote({ ...kept, appointmentId: note.appointmentId ?? undefined, clientName: 'a client' }),
         );
         return kept;
       }),
+    describe: ({ measures }, before) =>
+      before && holds(before, { measures })
+        ? undefined
+        : stateMeasures(measures).replaceAll('\n', ', ') || 'it has no measures',
     onSaved() {
       endCorrection();
       leave();
@@ -80,9 +94,16 @@ function SavedNoteEditor({ note, resumed }: Props<ProgressNote>): ReactNode {
   });
   return (
     <CorrectionScreen note={note} form={form}>
+      <Text variant="small" color="muted">
+        A corrected note is marked “Edited”, and what it said before is kept.
+      </Text>
       <RemoveButton
         label="Delete note"
-        question={{ title: 'Delete this note?', message: 'This cannot be undone.' }}
+        question={{
+          title: 'Delete this note?',
+          message:
+            'Its measures and earlier versions go too. The record says only that a note was deleted, and when. This cannot be undone.',
+        }}
         remove={() => api('deleteNote', { id: note.id }).then(endCorrection)}
       />
     </CorrectionScreen>
@@ -93,15 +114,15 @@ function QueuedNoteEditor({ note, resumed }: Props<QueuedNote>): ReactNode {
   const dispatch = useAppDispatch();
   const { leave } = useLeaveGuard();
   const form = useForm({
-    initial: resumed ?? { body: note.body },
-    schema: noteFields,
-    async submit({ body }) {
-      if (body !== note.body) await dispatch(correctQueuedNote(note, body));
+    initial: { ...typedNoteOf(note), ...resumed },
+    schema: typedNoteSchema,
+    async submit(content) {
+      if (!sameContent(content, note)) await dispatch(correctQueuedNote(note, content));
       dispatch(typeCorrection(note));
       leave();
     },
   });
-  return <CorrectionScreen note={note} form={{ ...form, dirty: form.values.body !== note.body }} />;
+  return <CorrectionScreen note={note} form={{ ...form, dirty: !holds(typedNoteOf(note), form.values) }} />;
 }
 
 export function EditNoteScreen({
@@ -125,9 +146,15 @@ export function EditNoteScreen({
   );
 
   // As it was when opened, so that its sending or deletion meanwhile does not take the form away.
-  const [opened, setOpened] = useState<Props<Correction['note']>>();
+  const [opened, setOpened] = useState<Props<AnyNote>>();
   const found = correction
-    ? { note: correction.note, resumed: { body: correction.body } }
+    ? {
+        note: correction.note,
+        resumed: differences(
+          { body: correction.body, measures: correction.measures },
+          typedNoteOf(correction.note),
+        ),
+      }
     : current && { note: current };
   if (loaded && found && !opened) setOpened(found);
   if (!opened) return loaded ? <MissingScreen noun="note" /> : <StackScreen title="Edit note" />;

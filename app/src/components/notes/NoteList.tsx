@@ -1,21 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ProgressNote } from '@wellness/core';
 import type { ReactNode } from 'react';
-import { useAppSelector } from '../../redux/hooks';
-import { isQueued, selectNotesOfClient, selectQueuedNotes } from '../../redux/notes/selectors';
-import type { QueuedNote } from '../../types/notes';
+import { isQueued } from '../../redux/notes/selectors';
+import type { AnyNote } from '../../types/notes';
+import { Button } from '../ui/Button';
 import { GrowingList } from '../ui/GrowingList';
+import { Row } from '../ui/Layout';
 import { EditNoteButton } from './EditNoteButton';
 import { NoteRow } from './NoteRow';
 import { QueuedNoteRow } from './QueuedNoteRow';
 
-/** A client's notes, newest first. One that is waiting to be sent stands in for the server's copy of it. */
-export function useNotesOf(clientId: string): (ProgressNote | QueuedNote)[] {
-  const notes = useAppSelector((state) => selectNotesOfClient(state, clientId));
-  const queued = useAppSelector(selectQueuedNotes).filter((note) => note.clientId === clientId);
-  return [...queued, ...notes.filter(({ id }) => !queued.some((note) => note.id === id))];
+function SavedNoteRow({ note }: { note: ProgressNote }): ReactNode {
+  const navigation = useNavigation();
+  const aside = (
+    <Row gap="xxs">
+      {note.editedAt && (
+        <Button
+          label="Edited"
+          fullLabel="Edited: show earlier versions"
+          variant="plain"
+          onPress={() => navigation.navigate('NoteHistory', { id: note.id })}
+        />
+      )}
+      <EditNoteButton note={note} />
+    </Row>
+  );
+  return <NoteRow note={note} aside={aside} />;
 }
 
-export function NoteList({ notes }: { notes: (ProgressNote | QueuedNote)[] }): ReactNode {
+export function NoteList({ notes }: { notes: AnyNote[] }): ReactNode {
   return (
     <GrowingList
       items={notes}
@@ -23,7 +36,7 @@ export function NoteList({ notes }: { notes: (ProgressNote | QueuedNote)[] }): R
         isQueued(note) ? (
           <QueuedNoteRow key={note.id} note={note} />
         ) : (
-          <NoteRow key={note.id} note={note} aside={<EditNoteButton note={note} />} />
+          <SavedNoteRow key={note.id} note={note} />
         )
       }
     />

@@ -1,19 +1,46 @@
 import type { Client } from '@wellness/core';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useAppSelector } from '../../redux/hooks';
+import { selectNotesOf } from '../../redux/notes/selectors';
 import { HistoryNotice } from '../frame/HistoryNotice';
+import { IconButton } from '../ui/Button';
 import { Section } from '../ui/Card';
+import { MeasureCharts } from './MeasureCharts';
 import { NoteComposer } from './NoteComposer';
-import { NoteList, useNotesOf } from './NoteList';
+import { NoteList } from './NoteList';
+import { NoteSearch } from './NoteSearch';
 import { useOlderNotes } from './useOlderNotes';
 
 export function NotesTimeline({ client }: { client: Client }): ReactNode {
-  const notes = useNotesOf(client.id);
-  const history = useOlderNotes(client);
+  const notes = useAppSelector((state) => selectNotesOf(state, client.id));
+  const history = useOlderNotes(client.id);
+  const [searching, setSearching] = useState(false);
+  const canSearch = searching || Math.max(notes.length, client.noteCount) > 1;
   return (
-    <Section title="Progress notes">
-      <NoteComposer clientId={client.id} />
-      <NoteList notes={notes} />
-      <HistoryNotice status={history} noun="notes" />
-    </Section>
+    <>
+      <MeasureCharts clientId={client.id} history={history} />
+      <Section
+        title="Progress notes"
+        action={
+          canSearch && (
+            <IconButton
+              label={searching ? 'Close search' : 'Search notes'}
+              icon={searching ? 'x' : 'search'}
+              onPress={() => setSearching(!searching)}
+            />
+          )
+        }
+      >
+        {searching ? (
+          <NoteSearch notes={notes} complete={history === 'complete'} />
+        ) : (
+          <>
+            <NoteComposer clientId={client.id} />
+            <NoteList notes={notes} />
+          </>
+        )}
+        <HistoryNotice status={history} noun="notes" />
+      </Section>
+    </>
   );
 }

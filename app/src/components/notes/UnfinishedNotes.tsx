@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
 import { selectCorrections, selectQueuedNotes } from '../../redux/notes/selectors';
+import { salvage } from '../../utils/notes/typedNote';
 import { RowGroup, Section } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { EditNoteButton } from './EditNoteButton';
@@ -18,8 +19,8 @@ export function UnfinishedNotes(): ReactNode {
         {refused.map((note) => (
           <QueuedNoteRow key={note.id} note={note} />
         ))}
-        {corrections.map(({ note, clientName, body }) => (
-          <NoteRow key={note.id} note={{ ...note, body }} aside={<EditNoteButton note={note} />}>
+        {corrections.map(({ note, clientName, ...typed }) => (
+          <NoteRow key={note.id} note={{ ...note, ...salvage(typed) }} aside={<EditNoteButton note={note} />}>
             <Text variant="small" color="muted">
               Your correction to a note on {clientName}
             </Text>

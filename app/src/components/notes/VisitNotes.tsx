@@ -1,21 +1,23 @@
 import { isOpen, syncWindowStart, type Appointment, type Client } from '@wellness/core';
 import partition from 'lodash/partition';
 import type { ReactNode } from 'react';
+import { useAppSelector } from '../../redux/hooks';
+import { selectNotesOf } from '../../redux/notes/selectors';
 import { HistoryNotice } from '../frame/HistoryNotice';
 import { Section } from '../ui/Card';
 import { useNow } from '../ui/useNow';
 import { NoteComposer } from './NoteComposer';
-import { NoteList, useNotesOf } from './NoteList';
+import { NoteList } from './NoteList';
 import { useOlderNotes } from './useOlderNotes';
 
 /** A visit's own notes. One that is still to come also shows the client's latest other note, to prepare with. */
 export function VisitNotes({ client, appointment }: { client: Client; appointment: Appointment }): ReactNode {
   const now = useNow();
   const [own, [latest]] = partition(
-    useNotesOf(client.id),
+    useAppSelector((state) => selectNotesOf(state, client.id)),
     ({ appointmentId }) => appointmentId === appointment.id,
   );
-  const history = useOlderNotes(client, Date.parse(appointment.startsAt) < syncWindowStart(now));
+  const history = useOlderNotes(client.id, Date.parse(appointment.startsAt) < syncWindowStart(now));
   return (
     <>
       {latest && isOpen(appointment.status) && (

@@ -1,11 +1,18 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { ProgressNote } from '@wellness/core';
-import type { QueuedNote } from '../../types/notes';
+import { measureSeriesOf, sameContent, type NoteContent } from '@wellness/core';
+import { shallowEqual } from 'react-redux';
+import type { AnyNote, QueuedNote, TypedNote } from '../../types/notes';
+import { hasContent, salvage } from '../../utils/notes/typedNote';
 import { sortedBy } from '../../utils/sortedBy';
+import { selectRemainingClientId } from '../clients/remainingClient';
 import type { RootState } from '../state';
 
+export const isQueued = (note: AnyNote): note is QueuedNote => 'clientName' in note;
+
+const SAME_ITEMS = { memoizeOptions: { resultEqualityCheck: shallowEqual } };
+
 /** Newest first. */
-export const selectNotesOfClient = createSelector(
+export const selectSavedNotesOf = createSelector(
   [(state: RootState) => state.records.progressNotes, (_: RootState, clientId: string) => clientId],
   (notes, clientId) =>
     sortedBy(
@@ -13,6 +20,7 @@ export const selectNotesOfClient = createSelector(
       ({ createdAt, id }) => createdAt + id,
       'desc',
     ),
+  SAME_ITEMS,
 );
 
 /** Newest first. A note whose copy has come back from the server no longer counts, unless it has been corrected since. */
@@ -20,28 +28,72 @@ export const selectQueuedNotes = createSelector(
   [(state: RootState) => state.unsent.queue, (state: RootState) => state.records.progressNotes],
   (queue, notes) =>
     sortedBy(
-      queue.filter(({ id, body, corrected }) => !notes[id] || (corrected && notes[id].body !== body)),
+      queue.filter((note) => {
+        const saved = notes[note.id];
+        return !saved || (note.corrected && !sameContent(saved, note));
+      }),
       ({ createdAt }) => createdAt,
       'desc',
     ),
 );
 
+/** With those that were written about a client who has since been merged into this one. */
+const selectQueuedNotesOf = createSelector(
+  [selectQueuedNotes, (state: RootState) => state, (_: RootState, clientId: string) => clientId],
+  (queue, state, clientId) =>
+    queue.filter((note) => selectRemainingClientId(state, note.clientId) === clientId),
+  SAME_ITEMS,
+);
+
+/** A client's notes, newest first. One that is waiting to be sent stands in for the server's copy of it. */
+export const selectNotesOf = createSelector(
+  [selectQueuedNotesOf, selectSavedNotesOf],
+  (queued, saved): AnyNote[] => [
+    ...queued,
+    ...saved.filter(({ id }) => !queued.some((note) => note.id === id)),
+  ],
+);
+
+export const selectMeasureSeries = createSelector([selectNotesOf], (notes) =>
+  measureSeriesOf(notes.filter((note) => !(isQueued(note) && note.refusal))),
+);
+
+const draftIn = ({ drafts, draftMeasures }: RootState['unsent'], clientId: string): TypedNote => ({
+  body: drafts[clientId] ?? '',
+  measures: draftMeasures[clientId] ?? [],
+});
+
+export const selectDraft = createSelector(
+  [(state: RootState) => state.unsent, (_: RootState, clientId: string) => clientId],
+  draftIn,
+);
+
+export const selectHasDraft = (state: RootState, clientId: string): boolean =>
+  hasContent(selectDraft(state, clientId));
+
 export const selectCorrections = createSelector([(state: RootState) => state.corrections], (corrections) =>
   Object.values(corrections).filter((correction) => correction !== null),
 );
 
-/** Every text that only this device has: queued, half written, or half corrected. */
+/** Every note that only this device has: queued, half written, or half corrected. */
 export const selectUnsentTexts = createSelector(
-  [selectQueuedNotes, (state: RootState) => state.unsent.drafts, selectCorrections],
-  (queue, drafts, corrections): { clientId: string; body: string; createdAt?: string }[] => [
-    ...queue.map(({ clientId, body, createdAt }) => ({ clientId, body, createdAt })),
-    ...Object.entries(drafts).flatMap(([clientId, body]) => (body.trim() ? { clientId, body } : [])),
-    ...corrections.map(({ note: { clientId, createdAt }, body }) => ({ clientId, body, createdAt })),
+  [selectQueuedNotes, (state: RootState) => state.unsent, selectCorrections],
+  (queue, unsent, corrections): (NoteContent & { clientId: string; createdAt?: string })[] => [
+    ...queue.map(({ clientId, body, measures, createdAt }) => ({ clientId, body, measures, createdAt })),
+    ...Object.keys(unsent.drafts).flatMap((clientId) => {
+      const draft = draftIn(unsent, clientId);
+      return hasContent(draft) ? { clientId, ...salvage(draft) } : [];
+    }),
+    ...corrections.map(({ note: { clientId, createdAt }, ...typed }) => ({
+      clientId,
+      ...salvage(typed),
+      createdAt,
+    })),
   ],
 );
 
 export function countUnsentNotes(state: RootState, clientId?: string): number {
-  return selectUnsentTexts(state).filter((text) => !clientId || text.clientId === clientId).length;
+  return selectUnsentTexts(state).filter(
+    (text) => !clientId || selectRemainingClientId(state, text.clientId) === clientId,
+  ).length;
 }
-
-export const isQueued = (note: ProgressNote | QueuedNote): note is QueuedNote => 'clientName' in note;

@@ -1,4 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import { sameContent } from '@wellness/core';
 import noop from 'lodash/noop';
 import type { ApiFailure } from '../../types/api';
 import type { QueuedNote } from '../../types/notes';
@@ -9,26 +10,32 @@ import { signedIn } from '../session/slice';
 import type { Thunk } from '../state';
 import { foregroundChanged } from '../sync/connection';
 import { synced } from '../sync/records';
+import { keepTextsOfDeletedClients, moveDraftsOfMergedClients } from './goneClients';
 import { noteQueued } from './slice';
-import { keepTextsOfDeletedClients, loadUnsentNotes, settleNote } from './thunks';
+import { loadUnsentNotes, settleNote } from './thunks';
 
 const PAUSE_AFTER_FAILURE_MS = 2000;
 const FINAL_REFUSALS: ApiFailure['code'][] = ['invalid', 'malformed', 'too_large'];
 
-/** Resolves once the server has the note's text. Its id makes doing this twice harmless. */
+/** Resolves once the server has what the note says. Its id makes doing this twice harmless. */
 function deliver(note: QueuedNote): Thunk {
   return async (dispatch) => {
-    const { id, clientId, appointmentId, body, createdAt, corrected } = note;
+    const { id, clientId, appointmentId, body, measures, createdAt, corrected } = note;
     const stored = await dispatch(
-      callApi('createNote', { id, clientId, appointmentId, body, createdAt }),
+      callApi('createNote', { id, clientId, appointmentId, body, measures, createdAt }),
     ).catch(
       // A refused id means that an earlier try arrived, and that the note has been deleted since.
       (failure: ApiFailure) => (failure.fields?.id ? undefined : Promise.reject(failure)),
     );
-    if (!corrected || stored?.body === body) return;
-    if (stored && corrected.earlierBodies.includes(stored.body))
-      await dispatch(callApi('updateNote', { id, version: stored.version, body }));
-    else await dispatch(deliver({ ...note, id: corrected.spareId, corrected: undefined }));
+    if (!corrected || (stored && sameContent(stored, note))) return;
+    if (stored && corrected.earlier.some((earlier) => sameContent(earlier, stored))) {
+      await dispatch(callApi('updateNote', { id, version: stored.version, body, measures }));
+      return;
+    }
+    // Another device has changed it. If it did so after an earlier try of this correction arrived, all is in.
+    const revisions = stored ? (await dispatch(callApi('listNoteRevisions', { id }))).items : [];
+    if (!revisions.some((revision) => sameContent(revision, note)))
+      await dispatch(deliver({ ...note, id: corrected.spareId, corrected: undefined }));
   };
 }
 
@@ -49,6 +56,7 @@ function sendAll(justSynced: boolean): Thunk {
   return async (dispatch, getState) => {
     // Storage may hold notes from another tab, or some that an earlier read missed.
     await dispatch(loadUnsentNotes());
+    dispatch(moveDraftsOfMergedClients());
     // Otherwise a client may be missing only because another tab has just added them.
     if (justSynced) await dispatch(keepTextsOfDeletedClients());
     const { session, unsent } = getState();
@@ -68,6 +76,8 @@ export function sendQueuedNotes(startListening: StartListening): void {
     async effect(action, { dispatch, getState, condition }) {
       wanted = true;
       if (!noteQueued.match(action)) justSynced = synced.match(action);
+      // At once, since sending may be held up by a slow reply.
+      if (synced.match(action)) dispatch(moveDraftsOfMergedClients());
       if (running) return;
       running = true;
       while (wanted && getState().session.status === 'signedIn') {

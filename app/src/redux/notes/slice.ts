@@ -1,16 +1,18 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { sameContent } from '@wellness/core';
 import isEqual from 'lodash/isEqual';
-import type { Correction, NoteDraft, QueuedNote, UnsentNotes } from '../../types/notes';
+import type { Correction, NoteDraft, QueuedNote, TypedMeasure, UnsentNotes } from '../../types/notes';
 import { signedOut } from '../session/slice';
 
 interface UnsentState {
   /** A copy of what the device has stored. */
   queue: QueuedNote[];
-  /** By client. */
+  /** The text of each client's draft, and its measures. */
   drafts: Record<string, string>;
+  draftMeasures: Record<string, TypedMeasure[]>;
 }
 
-const initialState: UnsentState = { queue: [], drafts: {} };
+const initialState: UnsentState = { queue: [], drafts: {}, draftMeasures: {} };
 
 export const unsentSlice = createSlice({
   name: 'unsent',
@@ -19,10 +21,14 @@ export const unsentSlice = createSlice({
     unsentNotesLoaded(state, { payload }: PayloadAction<UnsentNotes>) {
       if (!isEqual(state.queue, payload.queue)) state.queue = payload.queue;
       // What has been typed here since is newer than what is stored.
-      for (const { clientId, body } of payload.drafts) state.drafts[clientId] ??= body;
+      for (const { clientId, body, measures } of payload.drafts) {
+        state.drafts[clientId] ??= body;
+        state.draftMeasures[clientId] ??= measures;
+      }
     },
     draftTyped(state, { payload }: PayloadAction<NoteDraft>) {
       state.drafts[payload.clientId] = payload.body;
+      state.draftMeasures[payload.clientId] = payload.measures;
     },
     noteQueued(state, { payload }: PayloadAction<QueuedNote>) {
       state.queue = [...state.queue.filter(({ id }) => id !== payload.id), payload];
@@ -32,12 +38,13 @@ export const unsentSlice = createSlice({
       { payload: { note, refusal } }: PayloadAction<{ note: QueuedNote; refusal?: string }>,
     ) {
       state.queue = state.queue.flatMap((each) =>
-        each.id !== note.id || each.body !== note.body ? each : refusal ? { ...each, refusal } : [],
+        each.id !== note.id || !sameContent(each, note) ? each : refusal ? { ...each, refusal } : [],
       );
     },
     clientForgotten(state, { payload }: PayloadAction<string>) {
       state.queue = state.queue.filter(({ clientId }) => clientId !== payload);
       delete state.drafts[payload];
+      delete state.draftMeasures[payload];
     },
   },
   extraReducers: (builder) => builder.addCase(signedOut, () => initialState),

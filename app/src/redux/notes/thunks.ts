@@ -1,10 +1,13 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { isoOf, noteFields } from '@wellness/core';
+import { isoOf, noteContentOf, sameContent, type Measure, type NoteContent } from '@wellness/core';
+import isEqual from 'lodash/isEqual';
 import noop from 'lodash/noop';
-import type { Correction, NoteDraft, QueuedNote } from '../../types/notes';
+import type { AnyNote, NoteDraft, QueuedNote, TypedMeasure, TypedNote } from '../../types/notes';
+import { BLANK_NOTE, hasContent, salvage, typedNoteOf, typedNoteSchema } from '../../utils/notes/typedNote';
 import { callApi } from '../api';
+import { selectRemainingClientId } from '../clients/remainingClient';
 import type { RootState, Thunk } from '../state';
-import { countUnsentNotes, selectUnsentTexts } from './selectors';
+import { selectDraft } from './selectors';
 import {
   clientForgotten,
   correctionTyped,
@@ -27,15 +30,14 @@ function withNoteStorage(
   };
 }
 
-/** A typed text as a note would hold it. */
-const cleanBody = (typed = ''): string => noteFields.safeParse({ body: typed }).data?.body ?? typed;
-
 /** A draft is left over if the app died just after queueing it. */
-function isLeftOver(draft: NoteDraft, queue: QueuedNote[], { records }: RootState): boolean {
-  const typed = cleanBody(draft.body);
-  return [...queue, ...Object.values(records.progressNotes)].some(
-    ({ clientId, body, createdAt }) =>
-      clientId === draft.clientId && body === typed && createdAt >= draft.typedAt,
+function isLeftOver(draft: NoteDraft, queue: QueuedNote[], state: RootState): boolean {
+  const content = salvage(draft);
+  return [...queue, ...Object.values(state.records.progressNotes)].some(
+    (note) =>
+      note.createdAt >= draft.typedAt &&
+      sameContent(note, content) &&
+      selectRemainingClientId(state, note.clientId) === selectRemainingClientId(state, draft.clientId),
   );
 }
 
@@ -43,7 +45,7 @@ export function loadUnsentNotes(): Thunk {
   return withNoteStorage(async (storage, owner, state) => {
     const { queue, drafts, corrections } = await storage.read(owner);
     const leftOver = drafts.filter((draft) => isLeftOver(draft, queue, state()));
-    for (const draft of leftOver) storage.putDraft(owner, { ...draft, body: '' }).catch(noop);
+    for (const draft of leftOver) storage.putDraft(owner, { ...draft, ...BLANK_NOTE }).catch(noop);
     return unsentNotesLoaded({
       queue,
       corrections,
@@ -68,100 +70,100 @@ export function settleNote(note: QueuedNote, refusal?: string): Thunk {
   );
 }
 
-export function typeDraft(clientId: string, body: string): Thunk<void> {
-  return (dispatch, getState, { noteStorage }) => {
+/** Shows a draft at once, and resolves when it is stored too. */
+export function setDraft(clientId: string, { body, measures }: TypedNote): Thunk {
+  return async (dispatch, getState, { noteStorage }) => {
     const { session, records } = getState();
-    const draft = {
-      clientId,
-      clientName: records.clients[clientId]?.fullName,
-      body,
-      typedAt: isoOf(Date.now()),
-    };
+    const clientName = records.clients[clientId]?.fullName;
+    const draft = { clientId, clientName, body, measures, typedAt: isoOf(Date.now()) };
     dispatch(draftTyped(draft));
-    // The text is still on the screen, and the next keystroke tries again.
-    if (session.practitionerId) noteStorage.putDraft(session.practitionerId, draft).catch(noop);
+    if (session.practitionerId) await noteStorage.putDraft(session.practitionerId, draft);
   };
 }
 
-/** Without a body, or with the note's own, the correction ends. */
-export function typeCorrection(note: Correction['note'], body = note.body): Thunk<void> {
+/** Left out, the draft's measures stay. */
+export function typeDraft(clientId: string, body: string, measures?: TypedMeasure[]): Thunk<void> {
+  return (dispatch, getState) => {
+    const typed = { body, measures: measures ?? selectDraft(getState(), clientId).measures };
+    // The text is still on the screen, and the next keystroke tries again.
+    dispatch(setDraft(clientId, typed)).catch(noop);
+  };
+}
+
+/** With nothing typed, or with what the note already says, the correction ends. */
+export function typeCorrection(note: AnyNote, typed?: TypedNote): Thunk<void> {
   return (dispatch, getState, { noteStorage }) => {
     const { session, records, corrections } = getState();
     const clientName = records.clients[note.clientId]?.fullName ?? corrections[note.id]?.clientName ?? '';
-    const correction = body === note.body ? undefined : { note, clientName, body };
+    const correction =
+      typed && !isEqual(typed, typedNoteOf(note)) ? { note, clientName, ...typed } : undefined;
     dispatch(correctionTyped({ noteId: note.id, correction }));
     if (session.practitionerId)
       noteStorage.putCorrection(session.practitionerId, note.id, correction).catch(noop);
   };
 }
 
+type About = Pick<QueuedNote, 'clientId' | 'appointmentId'>;
+
 /** Every new note takes this way, online too. Rejects, leaving the draft, if the device could not store it. */
-export function writeNote(note: Pick<QueuedNote, 'clientId' | 'appointmentId' | 'body'>): Thunk {
+export function writeNote({
+  clientId,
+  appointmentId,
+  body,
+  measures,
+}: About & { body: string; measures?: Measure[] }): Thunk {
   return async (dispatch, getState, { newId }) => {
-    const { records, unsent } = getState();
-    const clientName = records.clients[note.clientId]?.fullName ?? '';
-    const draft = unsent.drafts[note.clientId];
-    await dispatch(queueNote({ ...note, id: newId(), clientName, createdAt: isoOf(Date.now()) }));
-    // The text may have come from elsewhere than the draft, and the user may have typed on meanwhile.
-    if (cleanBody(draft) === note.body && getState().unsent.drafts[note.clientId] === draft)
-      dispatch(typeDraft(note.clientId, ''));
+    const { clients, appointments } = getState().records;
+    const content = noteContentOf(body, measures);
+    const draft = selectDraft(getState(), clientId);
+    await dispatch(
+      queueNote({
+        ...content,
+        id: newId(),
+        clientId,
+        clientName: clients[clientId]?.fullName ?? '',
+        appointmentId,
+        visitAt: appointments[appointmentId ?? '']?.startsAt,
+        createdAt: isoOf(Date.now()),
+      }),
+    );
+    // The note may have come from elsewhere than the draft, and the user may have typed on meanwhile.
+    if (sameContent(salvage(draft), content) && isEqual(selectDraft(getState(), clientId), draft))
+      dispatch(typeDraft(clientId, '', []));
+  };
+}
+
+/** Queues a client's draft, unless it is blank. Rejects, leaving it, if it is not valid or could not be stored. */
+export function writeDraft(about: About): Thunk {
+  return async (dispatch, getState) => {
+    const draft = selectDraft(getState(), about.clientId);
+    if (!hasContent(draft)) return;
+    const { data, error } = typedNoteSchema.safeParse(draft);
+    if (!data) throw new Error(`Check the note. ${error.issues[0]?.message}`);
+    await dispatch(writeNote({ ...about, ...data }));
   };
 }
 
 /** Works whether or not the note has been sent since it was opened. */
-export function correctQueuedNote(note: QueuedNote, body: string): Thunk {
+export function correctQueuedNote(note: QueuedNote, content: NoteContent): Thunk {
   return (dispatch, _, { newId }) => {
-    const earlierBodies = [...(note.corrected?.earlierBodies ?? []), note.body];
+    const earlier = [...(note.corrected?.earlier ?? []), { body: note.body, measures: note.measures }];
     return dispatch(
-      queueNote({ ...note, body, refusal: undefined, corrected: { earlierBodies, spareId: newId() } }),
+      queueNote({ ...note, ...content, refusal: undefined, corrected: { earlier, spareId: newId() } }),
     );
-  };
-}
-
-/** What is being typed about a client whom another device has deleted becomes a refused note, which stays in view. */
-export function keepTextsOfDeletedClients(): Thunk {
-  return async (dispatch, getState, { noteStorage, newId }) => {
-    const { session, records } = getState();
-    if (
-      !session.practitionerId ||
-      selectUnsentTexts(getState()).every(({ clientId }) => records.clients[clientId])
-    )
-      return;
-    const { drafts, corrections } = await noteStorage.read(session.practitionerId);
-    const keep = async (
-      { clientId, clientName = 'a client', body }: Omit<NoteDraft, 'typedAt'>,
-      end: Thunk<void>,
-    ): Promise<void> => {
-      // Checked again, since a deletion on this very device takes the texts with it.
-      if (records.clients[clientId] || countUnsentNotes(getState(), clientId) === 0) return;
-      const refusal = 'The client was deleted while you were writing it.';
-      await dispatch(
-        queueNote({
-          id: newId(),
-          clientId,
-          clientName,
-          body: cleanBody(body),
-          createdAt: isoOf(Date.now()),
-          refusal,
-        }),
-      );
-      dispatch(end);
-    };
-    for (const draft of drafts.filter(({ body }) => body.trim()))
-      await keep(draft, typeDraft(draft.clientId, ''));
-    for (const { note, ...typed } of corrections)
-      await keep({ ...typed, clientId: note.clientId }, typeCorrection(note));
   };
 }
 
 /** Deletes a client, and with them what this device has not yet sent about them. */
 export function deleteClient(id: string): Thunk {
   return async (dispatch, getState, { noteStorage }) => {
-    const owner = getState().session.practitionerId ?? '';
+    const { session, records } = getState();
+    const theirIds = [id, ...(records.clients[id]?.mergedIds ?? [])];
     await dispatch(callApi('deleteClient', { id }));
-    dispatch(clientForgotten(id));
-    await noteStorage.clear(owner, id);
+    const forget = (): void => theirIds.forEach((each) => dispatch(clientForgotten(each)));
+    forget();
+    for (const each of theirIds) await noteStorage.clear(session.practitionerId ?? '', each);
     // A read that was under way may have put them back.
-    dispatch(clientForgotten(id));
+    forget();
   };
 }

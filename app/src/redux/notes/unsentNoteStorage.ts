@@ -1,11 +1,8 @@
-import attempt from 'lodash/attempt';
+import { sameContent } from '@wellness/core';
 import type { DeviceStorage } from '../../types/device';
 import type { Correction, NoteDraft, QueuedNote, UnsentNotes } from '../../types/notes';
 import { createTurns } from '../../utils/inTurn';
-
-const FORMAT = 1;
-
-type Entry = { note?: QueuedNote; draft?: NoteDraft; correction?: Correction };
+import { entryText, parseEntry, type Entry } from './storedEntries';
 
 const ownerPrefix = (owner: string): string => `unsent.${owner}.`;
 const keyOf = (owner: string, kind: keyof Entry, id: string): string => `${ownerPrefix(owner)}${kind}.${id}`;
@@ -23,17 +20,13 @@ export class UnsentNoteStorage {
     return (await this.storage.keys()).filter((key) => key.startsWith(ownerPrefix(owner)));
   }
 
-  /** An entry that cannot be understood reads as empty, and is left where it is. */
+  /** An entry that cannot be understood is left where it is. */
   private async entriesAt(keys: string[]): Promise<Entry[]> {
-    return (await this.storage.read(keys))
-      .map((text) => attempt(() => JSON.parse(text ?? '')) as Entry & { format?: number })
-      .map((entry) => (entry.format === FORMAT ? entry : {}));
+    return (await this.storage.read(keys)).map(parseEntry);
   }
 
   private store(key: string, entry: Entry | undefined): Promise<void> {
-    return entry
-      ? this.storage.write([[key, JSON.stringify({ format: FORMAT, ...entry })]])
-      : this.storage.remove([key]);
+    return entry ? this.storage.write([[key, entryText(entry)]]) : this.storage.remove([key]);
   }
 
   read(owner: string): Promise<UnsentNotes> {
@@ -52,18 +45,20 @@ export class UnsentNoteStorage {
   }
 
   /** Removes a note, or marks it as refused, unless it has been corrected or removed since it was read. */
-  settleNote(owner: string, { id, body }: QueuedNote, refusal?: string): Promise<void> {
-    const key = keyOf(owner, 'note', id);
+  settleNote(owner: string, settled: QueuedNote, refusal?: string): Promise<void> {
+    const key = keyOf(owner, 'note', settled.id);
     return this.inTurn(async () => {
       const note = (await this.entriesAt([key]))[0]?.note;
-      if (note?.body === body) await this.store(key, refusal ? { note: { ...note, refusal } } : undefined);
+      if (note && sameContent(note, settled))
+        await this.store(key, refusal ? { note: { ...note, refusal } } : undefined);
     });
   }
 
   /** An empty draft is removed. */
   putDraft(owner: string, draft: NoteDraft): Promise<void> {
+    const isEmpty = draft.body === '' && draft.measures.length === 0;
     return this.inTurn(() =>
-      this.store(keyOf(owner, 'draft', draft.clientId), draft.body ? { draft } : undefined),
+      this.store(keyOf(owner, 'draft', draft.clientId), isEmpty ? undefined : { draft }),
     );
   }
 

@@ -1,0 +1,40 @@
+import { writtenText } from '@wellness/core';
+import type { ReactNode } from 'react';
+import { useAppSelector } from '../../redux/hooks';
+import { selectTemplates } from '../../redux/notes/choices';
+import { selectNotesOf } from '../../redux/notes/selectors';
+import type { TypedNote } from '../../types/notes';
+import { blankMeasure } from '../../utils/notes/typedNote';
+import { Text } from '../ui/Text';
+import { Choices } from './Choices';
+
+/** What a note can start from: the client's last one, or a template. */
+export function StartChoices({
+  clientId,
+  onChoose,
+}: {
+  clientId: string;
+  onChoose: (start: TypedNote) => void;
+}): ReactNode {
+  const last = useAppSelector((state) => selectNotesOf(state, clientId)[0]);
+  const templates = useAppSelector(selectTemplates).filter(({ hidden }) => !hidden);
+  // Stored text is trimmed, which takes away the space after a heading.
+  const choices = templates.map(({ name, body }) => ({
+    label: name,
+    choose: () => onChoose({ body: body.replace(/:$/gm, ': '), measures: [] }),
+  }));
+  // Its values are left out, or an old one could pass for today's.
+  if (last)
+    choices.unshift({
+      label: 'Start from the last note',
+      choose: () => onChoose({ body: writtenText(last), measures: last.measures.map(blankMeasure) }),
+    });
+  return (
+    <>
+      <Choices label="Templates" choices={choices} />
+      <Text variant="small" color="muted">
+        Add or change templates in Settings.
+      </Text>
+    </>
+  );
+}
