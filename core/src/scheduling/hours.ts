@@ -27,6 +27,28 @@ export interface WorkingHours {
   /** A service's own hours, which narrow both. */
   serviceHours?: readonly HoursRule[] | null;
   timeOff: readonly Interval[];
+  /** From outside calendars. The rules treat it as time off, and only messages tell the two apart. */
+  busy?: readonly Interval[];
+}
+
+/** The time off and the busy time that touch a span. */
+export function awayDuring({ timeOff, busy = [] }: WorkingHours, span: Interval): Interval[] {
+  const touches = (away: Interval): boolean => intersects(away, span);
+  return timeOff.filter(touches).concat(busy.filter(touches));
+}
+
+/** The same dates in another zone, if an interval is whole days in its own. */
+export function wholeDaysIn(interval: Interval, ownZone: string, otherZone: string): Interval | undefined {
+  const midnightsIn = (zone: string): Interval => ({
+    start: instantOfWallClock(dayNumberAt(interval.start, ownZone) * DAY_MS, zone),
+    end: instantOfWallClock(dayNumberAt(interval.end, ownZone) * DAY_MS, zone),
+  });
+  const { start, end } = midnightsIn(ownZone);
+  return start === interval.start && end === interval.end ? midnightsIn(otherZone) : undefined;
+}
+
+export function isBusyDuring({ busy = [] }: WorkingHours, span: Interval): boolean {
+  return busy.some((time) => intersects(time, span));
 }
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
@@ -81,11 +103,11 @@ export function workingRanges(
   return ranges;
 }
 
-/** Whether a visit lies inside one working range and misses time off. Its buffer need not. */
+/** Whether a visit lies inside one working range, and misses time off and busy time. Its buffer need not. */
 export function isWithinHours(visit: Interval, hours: WorkingHours): boolean {
   const ranges = workingRanges(hours, dayNumberAt(visit.start, hours.timeZone), 1);
   return (
     ranges.some((range) => range.start <= visit.start && visit.end <= range.end) &&
-    !hours.timeOff.some((off) => intersects(off, visit))
+    awayDuring(hours, visit).length === 0
   );
 }

@@ -40,6 +40,17 @@ export function subtractIntervals(whole: Interval, holes: readonly Interval[]): 
   return start < whole.end ? [...rest, { start, end: whole.end }] : rest;
 }
 
+/** Tells whether an interval touches any of `merged`, which are sorted and disjoint. */
+export function touchesAny(merged: readonly Interval[], { start, end }: Interval): boolean {
+  let [low, high] = [0, merged.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((merged[middle] as Interval).end <= start) low = middle + 1;
+    else high = middle;
+  }
+  return (merged[low]?.start ?? Infinity) < end;
+}
+
 export function intervalOf({ startsAt, endsAt }: { startsAt: string; endsAt: string }): Interval {
   return { start: Date.parse(startsAt), end: Date.parse(endsAt) };
 }

@@ -1,5 +1,5 @@
 import { MINUTE_MS, dayNumberOf, type LocalDate } from '../time/calendar';
-import { workingRanges, type WorkingHours } from './hours';
+import { awayDuring, workingRanges, type WorkingHours } from './hours';
 import { mergeIntervals, type Interval } from './intervals';
 import type { VisitLength } from './overlap';
 
@@ -26,16 +26,18 @@ function startsRunningInto(obstacles: readonly Interval[], length: number): Inte
 export function freeSlots(query: SlotQuery): number[] {
   const duration = query.service.durationMin * MINUTE_MS;
   const step = (query.stepMin ?? SLOT_STEP_MIN) * MINUTE_MS;
+  const ranges = workingRanges(query, dayNumberOf(query.date), query.days);
+  const away = awayDuring(query, { start: ranges[0]?.start ?? 0, end: ranges.at(-1)?.end ?? 0 });
   const blocked = mergeIntervals([
     { start: -Infinity, end: query.notBefore },
     ...startsRunningInto(query.held, duration + query.service.bufferMin * MINUTE_MS),
-    ...startsRunningInto(query.timeOff, duration),
+    ...startsRunningInto(away, duration),
   ]);
 
   const slots: number[] = [];
   let next = 0;
   let block = blocked[next];
-  for (const range of workingRanges(query, dayNumberOf(query.date), query.days)) {
+  for (const range of ranges) {
     for (let start = range.start; start + duration <= range.end; start += step) {
       while (block && block.end <= start) block = blocked[++next];
       if (!block || start < block.start) slots.push(start);

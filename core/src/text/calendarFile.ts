@@ -70,11 +70,37 @@ function entryOf(event: CalendarEvent, method: ICalCalendarMethod): ICalEventDat
   };
 }
 
+const PRODUCT = '//Wellness Practitioner Scheduling//EN';
+const FILE_END = 'END:VCALENDAR';
+
+/** An .ics file to subscribe to, a piece for each batch of events. */
+export async function* calendarFeed(
+  name: string,
+  refreshS: number,
+  batches: AsyncIterable<CalendarEvent[]>,
+): AsyncGenerator<string> {
+  const method = ICalCalendarMethod.PUBLISH;
+  const withoutEnd = (events: CalendarEvent[]): string =>
+    ical({
+      prodId: PRODUCT,
+      method,
+      name,
+      ttl: refreshS,
+      events: events.map((event) => entryOf(event, method)),
+    })
+      .toString()
+      .slice(0, -FILE_END.length);
+  const head = withoutEnd([]);
+  yield head;
+  for await (const events of batches) if (events.length > 0) yield withoutEnd(events).slice(head.length);
+  yield `${FILE_END}\r\n`;
+}
+
 /** An .ics file. A later version of the same appointment replaces the earlier one in a calendar. */
 export function calendarFile(...events: CalendarEvent[]): string {
   const method = calendarMethodOf(events);
   return ical({
-    prodId: '//Wellness Practitioner Scheduling//EN',
+    prodId: PRODUCT,
     method,
     events: events.map((event) => entryOf(event, method)),
   }).toString();

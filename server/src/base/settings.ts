@@ -10,6 +10,19 @@ const oneOf = <const Words extends readonly string[]>(words: Words) =>
     .pipe(z.enum(words, `must be ${words.join(' or ')}`));
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http or https address' });
 
+const hostList = z
+  .string()
+  .transform((list) =>
+    list
+      .toLowerCase()
+      .split(/[\s,]+/)
+      .filter(Boolean),
+  )
+  .refine(
+    (hosts) => hosts.every((host) => /^([\w.-]+|\[[\da-f:]+\])(:\d+)?$/.test(host)),
+    'must be host names with commas between them, such as cloud.example.org',
+  );
+
 const environment = z
   .object({
     HOST: z.string().default('127.0.0.1'),
@@ -27,6 +40,7 @@ const environment = z
     MAIL_FROM: z.string().includes('@', 'must hold an email address').optional(),
     FCM_CREDENTIALS: z.string().optional(),
     FCM_URL: webAddress.default('https://fcm.googleapis.com'),
+    CALENDAR_HOSTS: hostList.default([]),
     TRUST_PROXY: onOrOff.optional(),
     REGISTRATION: oneOf(['open', 'closed']).default('open'),
     RATE_LIMITS: onOrOff.default(true),
@@ -55,6 +69,7 @@ const environment = z
     mailFrom: env.MAIL_FROM ?? 'Wellness <wellness@localhost>',
     fcmCredentials: env.FCM_CREDENTIALS,
     fcmUrl: env.FCM_URL.replace(/\/$/, ''),
+    calendarHosts: env.CALENDAR_HOSTS,
     trustProxy: env.TRUST_PROXY ?? false,
     registrationOpen: env.REGISTRATION === 'open',
     rateLimits: env.RATE_LIMITS,

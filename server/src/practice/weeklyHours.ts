@@ -6,13 +6,15 @@ import {
   type Parsed,
   type WorkingHours,
 } from '@wellness/core';
+import { sql } from 'kysely';
 import { updatePractitioner } from '../accounts/practitioners';
 import type { PractitionerRow } from '../base/database/practitioners';
+import { precompiled } from '../base/database/precompiled';
 import type { Database } from '../base/database/tables';
 import { requireVersion } from '../base/refusal';
 import type { Write } from '../base/runtime/writePractice';
+import { timesIn } from '../calendars/busyTimes';
 import { dateHours, dateHoursBetween } from './dateHours';
-import { timeOffDuring } from './timeOff';
 
 export function availabilityOf(row: PractitionerRow): Availability {
   return {
@@ -36,7 +38,19 @@ export function replaceWeeklyHours(
   });
 }
 
-/** The weekly hours, with the dates' own hours and the time off that touches a span. */
+/** Rows of time off, and rows of busy times, which have `edges`. One query, so that calendars cost a booking none. */
+const selectAway = precompiled((db, args: Interval & { practitionerId: string }) => {
+  const touching = (table: 'timeOff' | 'busyTimes', edges: string) =>
+    db
+      .selectFrom(table)
+      .select(['startsAt as start', 'endsAt as end', sql.raw<string | null>(edges).as('edges')])
+      .where('practitionerId', '=', args.practitionerId)
+      .where('endsAt', '>', args.start)
+      .where('startsAt', '<', args.end);
+  return touching('timeOff', 'null').unionAll(touching('busyTimes', 'edges'));
+});
+
+/** The weekly hours, with the dates' own hours, and the time off and busy time around a span. */
 export async function workingHoursOf(
   db: Database,
   practitioner: PractitionerRow,
@@ -44,10 +58,12 @@ export async function workingHoursOf(
 ): Promise<WorkingHours> {
   const { id: practitionerId, timeZone } = practitioner;
   const days = { first: dayNumberAt(span.start, timeZone), last: dayNumberAt(span.end, timeZone) };
+  const away = await selectAway(db, { practitionerId, ...span });
   return {
     timeZone,
     rules: availabilityOf(practitioner).rules,
     dateHours: (await dateHoursBetween(db, { practitionerId, ...days })).map(dateHours.recordOf),
-    timeOff: await timeOffDuring(db, { practitionerId, ...span }),
+    timeOff: away.filter(({ edges }) => edges === null),
+    busy: away.flatMap(({ edges }) => (edges === null ? [] : timesIn({ edges }))),
   };
 }

@@ -1,5 +1,6 @@
 import {
   heldInterval,
+  isBusyDuring,
   isWithinHours,
   visitInterval,
   type LocalDate,
@@ -39,6 +40,8 @@ export async function claimTime(write: Write, claim: Claim): Promise<Times> {
   const hours = claim.hours ?? (await workingHoursOf(write.db, write.practitioner, visit));
   if (isWithinHours(visit, { ...hours, serviceHours: serviceHoursOf(service) }))
     return timesAt(start, length);
+  if (isBusyDuring(hours, visit))
+    throw new Refusal('outside_availability', 'You are busy at this time in another calendar.');
   throw new Refusal(
     'outside_availability',
     isWithinHours(visit, hours)

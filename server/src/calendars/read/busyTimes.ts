@@ -24,7 +24,7 @@ export interface BusyTimesRead {
 
 export type FileProblem = 'not_a_calendar' | 'cut_short' | 'too_many_events';
 
-const UUID = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/;
+const LEADING_UUID = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/;
 // Outlook wraps the UID of an event that it did not make: "vCal-Uid", a version, and the UID, in hexadecimal.
 const WRAPPED_UID = /7643616c2d55696401000000([\da-f]{72})/;
 
@@ -32,7 +32,7 @@ function idCarriedBy(event: Component): string | undefined {
   const uid = event.text('UID').toLowerCase();
   const wrapped = WRAPPED_UID.exec(uid)?.[1];
   const unwrapped = wrapped ? Buffer.from(wrapped, 'hex').toString() : uid;
-  return [idInCalendarNotes(event.text('DESCRIPTION')), unwrapped].find((id) => id && UUID.test(id));
+  return idInCalendarNotes(event.text('DESCRIPTION')) ?? LEADING_UUID.exec(unwrapped)?.[0];
 }
 
 /** The events that share a UID are one series. An event without one, or a list of busy periods, is on its own. */
