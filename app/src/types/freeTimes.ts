@@ -1,6 +1,7 @@
 import type { GroupClass, LocalDate, VisitLength } from '@wellness/core';
 
-export type TimeProblem = 'taken' | 'full' | 'noClass' | 'completed' | 'timeOff' | 'outsideHours' | 'past';
+export type TimeProblem =
+  'taken' | 'full' | 'noClass' | 'completed' | 'busy' | 'timeOff' | 'outsideHours' | 'past';
 
 export type ClassWithRoom = GroupClass & { placesLeft: number };
 

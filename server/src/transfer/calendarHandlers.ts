@@ -6,6 +6,7 @@ import {
   isoOf,
   requestFor,
 } from '@wellness/core';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { getPractitioner } from '../accounts/practitioners';
 import type { Handlers, SignedInCall } from '../base/http/handler';
 import { countAttempt } from '../base/limits/rateLimits';
@@ -25,14 +26,26 @@ import {
 import { refreshCalendar } from '../calendars/refresh';
 import { feedEvents } from './feed/feedEvents';
 
-/** Counts a reading, and gives the signal that ends it when its caller has gone. */
-async function beginReading(call: SignedInCall): Promise<AbortSignal> {
-  await countAttempt(call.context, 'calendarReadsByAccount', call.practitionerId);
-  // A download takes memory, so it counts among the large requests.
-  call.onClose(call.context.heavyWork.admit(call.practitionerId));
+const readingsOfPractice = new Map<string, LimitFunction>();
+
+/** A download takes memory, so a practice has only two at a time. It ends when its caller has gone. */
+async function onDemand<Result>(
+  call: SignedInCall,
+  read: (gone: AbortSignal) => Promise<Result>,
+): Promise<Result> {
+  const { context, practitionerId } = call;
+  await countAttempt(context, 'calendarReadsByAccount', practitionerId);
   const gone = new AbortController();
   call.onClose(() => gone.abort(new Refusal('unavailable', 'The caller has hung up.')));
-  return gone.signal;
+  const inTurn = readingsOfPractice.get(practitionerId) ?? pLimit(2);
+  readingsOfPractice.set(practitionerId, inTurn);
+  return inTurn(async () => {
+    try {
+      return await read(gone.signal);
+    } finally {
+      if (inTurn.activeCount + inTurn.pendingCount === 1) readingsOfPractice.delete(practitionerId);
+    }
+  });
 }
 
 export const calendarHandlers = {
@@ -41,11 +54,11 @@ export const calendarHandlers = {
     return { items: rows.map(calendars.recordOf) };
   },
 
-  createCalendar: async (call) => addCalendar(call, call.body, await beginReading(call)),
+  createCalendar: (call) => onDemand(call, (gone) => addCalendar(call, call.body, gone)),
 
   async refreshCalendar(call) {
     const calendar = await calendars.get(call, call.params.id);
-    return calendars.recordOf(await refreshCalendar(call, calendar, await beginReading(call)));
+    return calendars.recordOf(await onDemand(call, (gone) => refreshCalendar(call, calendar, gone)));
   },
 
   dismissCalendarWarnings: (call) =>

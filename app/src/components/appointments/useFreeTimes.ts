@@ -1,9 +1,12 @@
 import {
+  awayDuring,
   dateAt,
   freeSlots,
   heldInterval,
   intersects,
+  isBusyDuring,
   isWithinHours,
+  LONGEST_HOLD_MS,
   spanOfDays,
   visitInterval,
   type VisitLength,
@@ -36,6 +39,7 @@ export function useFreeTimes(length: VisitLength, own: Own, serviceId?: string):
     const [wanted, visit] = [heldInterval(start, length), visitInterval(start, length)];
     const clashes = held.filter((taken) => intersects(taken, wanted));
     if (clashes.length > 0) return clashes.every(({ completed }) => completed) ? 'completed' : 'taken';
+    if (isBusyDuring(hours, visit)) return 'busy';
     if (hours.timeOff.some((off) => intersects(off, visit))) return 'timeOff';
     if (!isWithinHours(visit, hours)) return 'outsideHours';
     return start < now ? 'past' : undefined;
@@ -58,7 +62,8 @@ export function useFreeTimes(length: VisitLength, own: Own, serviceId?: string):
       const date = dateAt(tapped, hours.timeZone);
       const steps = freeSlots({ ...hours, date, days: 1, service: length, held: [], notBefore: 0 });
       // A gap that is just long enough may start between two steps.
-      const gapStarts = [...held, ...hours.timeOff].map(({ end }) => end);
+      const away = awayDuring(hours, { start: tapped - LONGEST_HOLD_MS, end: tapped });
+      const gapStarts = [...held, ...away].map(({ end }) => end);
       return [tapped, ...steps, ...gapStarts]
         .filter((start) => start <= tapped && tapped < heldInterval(start, length).end)
         .sort((a, b) => b - a)

@@ -18,7 +18,7 @@ import { formatFullDay, formatTimeRange, formatWeekday } from '../../utils/forma
 import { formatRanges } from '../../utils/format/hours';
 import { AppointmentRow } from '../appointments/AppointmentRow';
 import { DayFields } from '../calendar/HoursFields';
-import { TimeOffNotices } from '../calendar/TimeOffNotices';
+import { AwayNotices } from '../calendar/AwayNotices';
 import { ActionButton } from '../forms/ActionButton';
 import { FormScreen } from '../forms/FormScreen';
 import { useLeaveGuard } from '../frame/LeaveGuard';
@@ -76,7 +76,7 @@ export function DateHoursEditor({ date }: { date: LocalDate }): ReactNode {
           <Text variant="title">{formatFullDay(date)}</Text>
           <Text color="muted">{usually}</Text>
         </Column>
-        <TimeOffNotices date={date} />
+        <AwayNotices date={date} />
         <RowGroup>
           <DayFields alone form={form} weekday={weekday} />
         </RowGroup>

@@ -24,7 +24,7 @@ import { Notice } from '../ui/Notice';
 import { PickerField } from '../ui/PickerField';
 import { Text } from '../ui/Text';
 import { DatePager } from './DatePager';
-import { TimeOffNotices } from './TimeOffNotices';
+import { AwayNotices } from './AwayNotices';
 import { usePracticeClock } from './usePracticeClock';
 import { WeekStrip } from './WeekStrip';
 
@@ -151,7 +151,7 @@ export function SlotChooser(props: Props): ReactNode {
         describe={(day) => week[day] && formatCount(week[day].length, 'free time')}
         onChange={chooseDate}
       />
-      <TimeOffNotices date={date} />
+      <AwayNotices date={date} />
       <Notice
         tone="info"
         icon="info"

@@ -19,7 +19,7 @@ import { formatLongDay } from '../../utils/format/dates';
 import { nameTimeOff } from '../../utils/schedule/timeOffDays';
 import { STATUS_LOOK } from '../appointments/statusLook';
 import { DayButton, DayMark } from '../calendar/DayButton';
-import { TimeOffNotices } from '../calendar/TimeOffNotices';
+import { AwayNotices } from '../calendar/AwayNotices';
 import { EntryRow } from '../classes/EntryRow';
 import { RowGroup, Section } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -81,7 +81,7 @@ export function MonthView({
         ))}
       </View>
       <Section title={formatLongDay(date)}>
-        <TimeOffNotices date={date} />
+        <AwayNotices date={date} />
         {chosenDay ? (
           <RowGroup>
             {chosenDay.map((entry, index) => (

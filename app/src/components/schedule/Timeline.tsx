@@ -1,5 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { addDays, minutesAt, type Interval, type LocalDate } from '@wellness/core';
+import {
+  addDays,
+  dayNumberOf,
+  isBusyDuring,
+  minutesAt,
+  workingRanges,
+  type Interval,
+  type LocalDate,
+} from '@wellness/core';
 import range from 'lodash/range';
 import type { ReactNode } from 'react';
 import { useEffect, useRef, useState } from 'react';
@@ -14,11 +22,11 @@ import { nameTimeOff } from '../../utils/schedule/timeOffDays';
 import { usePracticeClock } from '../calendar/usePracticeClock';
 import { Text } from '../ui/Text';
 import { space, themedStyles } from '../ui/theme';
+import { AwayBand } from './AwayBand';
 import { CancelledVisits } from './CancelledVisits';
 import { DayActions } from './DayActions';
 import { EntryBlock } from './EntryBlock';
 import { FreeTime } from './FreeTime';
-import { TimeOffBand } from './TimeOffBand';
 import { GUTTER_WIDTH, placeOnTimeline } from './timelineScale';
 
 /** A column for each date, with blocks as tall as their duration and unavailable time greyed. */
@@ -47,9 +55,13 @@ export function Timeline({ dates }: { dates: LocalDate[] }): ReactNode {
 
   const onlyDate = dates.length === 1 && dates[0];
   const isEmpty = days.every(({ blocks }) => blocks.length === 0);
+  const isBusy = dates.some((date) =>
+    workingRanges(hours, dayNumberOf(date), 1).some((working) => isBusyDuring(hours, working)),
+  );
   const whyClosed =
     days.every(({ open }) => open.length === 0) &&
-    (nameTimeOff(dates.flatMap((date) => timeOffOn(date))) ?? (isEmpty && 'No working hours'));
+    (nameTimeOff(dates.flatMap((date) => timeOffOn(date))) ??
+      (isBusy ? 'Busy in another calendar' : isEmpty && 'No working hours'));
 
   const nowInView = nowMinute >= visible.start && nowMinute <= visible.end;
   const scroller = useRef<ScrollView>(null);
@@ -99,7 +111,7 @@ export function Timeline({ dates }: { dates: LocalDate[] }): ReactNode {
             {days.map(({ date, away, free, blocks }, column) => (
               <View key={column} style={[styles.day, column > 0 && styles.nextDay]}>
                 {away.map((band, index) => (
-                  <TimeOffBand key={index} band={band} visible={visible} narrow={days.length > 1} />
+                  <AwayBand key={index} band={band} visible={visible} narrow={days.length > 1} />
                 ))}
                 {date === today && nowInView && (
                   <View style={[styles.nowLine, topOf(nowMinute)]}>

@@ -4,6 +4,7 @@ import { countryOfTimeZone, intervalOf, isoOf, spanOfDays, weekStartOf } from '@
 import keyBy from 'lodash/keyBy';
 import memoize from 'lodash/memoize';
 import { sortedBy } from '../../utils/sortedBy';
+import { selectBusy } from '../outsideCalendars/selectors';
 import type { RootState } from '../state';
 
 const NO_RULES: HoursRule[] = [];
@@ -61,11 +62,12 @@ export const selectTimeOffOn = createSelector(
 );
 
 export const selectWorkingHours = createSelector(
-  [selectTimeZone, selectWeeklyHours, selectDateHours, selectTimeOff],
-  (timeZone, rules, dateHours, timeOff): WorkingHours => ({
+  [selectTimeZone, selectWeeklyHours, selectDateHours, selectTimeOff, selectBusy],
+  (timeZone, rules, dateHours, timeOff, busy): WorkingHours => ({
     timeZone,
     rules,
     dateHours,
     timeOff: timeOff.map(intervalOf),
+    busy,
   }),
 );

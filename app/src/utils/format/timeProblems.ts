@@ -8,6 +8,7 @@ export const TIME_PROBLEMS: Record<TimeProblem, { mark: string; warning: string;
   full: { mark: 'Full', warning: 'This class is full.', refused: true },
   noClass: { mark: 'No class', warning: 'There is no such class at this time.', refused: true },
   completed: { mark: 'Completed visit', warning: 'This time overlaps a completed visit.' },
+  busy: { mark: 'Busy', warning: 'You are busy at this time in another calendar.' },
   timeOff: { mark: 'Time off', warning: OUTSIDE },
   outsideHours: { mark: 'Outside hours', warning: OUTSIDE },
   past: { mark: 'In the past', warning: 'This time is in the past.' },

@@ -1,7 +1,10 @@
 import {
+  awayDuring,
+  commonIntervals,
   DAY_MINUTES,
   dayNumberOf,
   heldInterval,
+  intersects,
   intervalOf,
   minutesAt,
   SLOT_STEP_MIN,
@@ -31,7 +34,8 @@ export interface DayLayout {
   open: Interval[];
   /** Open time that no visit or buffer holds, where it is tall enough to tap. */
   free: Interval[];
-  away: (Interval & { timeOff: TimeOff })[];
+  /** Time off, and without `timeOff` the busy time of outside calendars. */
+  away: (Interval & { timeOff?: TimeOff })[];
   blocks: Block[];
 }
 
@@ -48,6 +52,14 @@ function assignLanes(blocks: Block[]): void {
   }
 }
 
+/** The busy time within a day's span. */
+export function busyOn(day: Interval, busy: readonly Interval[] = []): Interval[] {
+  return commonIntervals(
+    busy.filter((time) => intersects(time, day)),
+    [day],
+  );
+}
+
 /** `entries` may include the previous day's. Cancelled ones take no room, since their time is free again. */
 export function layOutDay(
   date: LocalDate,
@@ -60,9 +72,10 @@ export function layOutDay(
     instant <= day.start ? 0 : instant >= day.end ? DAY_MINUTES : minutesAt(instant, hours.timeZone);
   const inMinutes = ({ start, end }: Interval): Interval => ({ start: minuteOf(start), end: minuteOf(end) });
 
-  const open = workingRanges(hours, dayNumberOf(date), 1).flatMap((range) =>
-    subtractIntervals(range, hours.timeOff),
-  );
+  const away = awayDuring(hours, day);
+  const open = workingRanges(hours, dayNumberOf(date), 1).flatMap((range) => subtractIntervals(range, away));
+  // Time off is drawn whole, so that two labels never lie on each other.
+  const busy = busyOn(day, hours.busy).flatMap((time) => subtractIntervals(time, timeOff.map(intervalOf)));
   const visits = entries.filter(({ status }) => status !== 'cancelled');
   const held = visits.map((visit) => heldInterval(Date.parse(visit.startsAt), visit));
 
@@ -83,14 +96,24 @@ export function layOutDay(
       .flatMap((range) => subtractIntervals(range, held))
       .map(inMinutes)
       .filter(({ start, end }) => end - start > SLOT_STEP_MIN),
-    away: timeOff.map((each) => ({ ...inMinutes(intervalOf(each)), timeOff: each })),
+    away: [
+      ...timeOff.map((each) => ({ ...inMinutes(intervalOf(each)), timeOff: each })),
+      ...busy.map(inMinutes),
+    ],
     blocks,
   };
 }
 
 /** The whole hours to draw: the usual working day, stretched to hold everything on these days. */
 export function visibleMinutes(days: readonly DayLayout[]): Interval {
-  const used = days.flatMap(({ open, blocks }) => [...open, ...blocks]);
+  // What runs through midnight would only stretch the day to its full length.
+  const isBusyWithinDay = ({ start, end, timeOff }: DayLayout['away'][number]): boolean =>
+    !timeOff && start > 0 && end < DAY_MINUTES;
+  const used = days.flatMap(({ open, blocks, away }) => [
+    ...open,
+    ...blocks,
+    ...away.filter(isBusyWithinDay),
+  ]);
   const first = Math.min(9 * 60, ...used.map(({ start }) => start));
   const last = Math.max(17 * 60, ...used.map(({ end }) => end));
   return {

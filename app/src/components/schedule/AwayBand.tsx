@@ -14,8 +14,10 @@ interface Props {
   narrow: boolean;
 }
 
-export function TimeOffBand({ band, visible, narrow }: Props): ReactNode {
+/** Time off, or an outside calendar's busy time. */
+export function AwayBand({ band, visible, narrow }: Props): ReactNode {
   const styles = useStyles();
+  const { timeOff } = band;
   const shown = { start: Math.max(band.start, visible.start), end: Math.min(band.end, visible.end) };
   if (shown.start >= shown.end) return null;
   return (
@@ -27,7 +29,7 @@ export function TimeOffBand({ band, visible, narrow }: Props): ReactNode {
         ellipsizeMode={narrow ? 'clip' : 'tail'}
         maxFontSizeMultiplier={narrow ? 1 : 1.2}
       >
-        {(narrow && band.timeOff.reason) || nameTimeOff([band.timeOff])}
+        {timeOff ? (narrow && timeOff.reason) || nameTimeOff([timeOff]) : 'Busy'}
       </Text>
     </View>
   );

@@ -1,0 +1,37 @@
+import { isoOf, spanOfDays, type Interval, type LocalDate } from '@wellness/core';
+import type { ReactNode } from 'react';
+import { useAppSelector } from '../../redux/hooks';
+import { selectBusy } from '../../redux/outsideCalendars/selectors';
+import { selectTimeOffOn, selectTimeZone } from '../../redux/practice/selectors';
+import { formatTimeRange } from '../../utils/format/dates';
+import { busyOn } from '../../utils/schedule/dayLayout';
+import { describeTimeOff, nameTimeOff } from '../../utils/schedule/timeOffDays';
+import { Notice } from '../ui/Notice';
+
+/** Names each time off that touches a date and says how long it lasts, and lists the date's busy times. */
+export function AwayNotices({ date }: { date: LocalDate }): ReactNode {
+  const timeZone = useAppSelector(selectTimeZone);
+  const day = spanOfDays(date, 1, timeZone);
+  const busy = busyOn(day, useAppSelector(selectBusy));
+  const describeBusy = ({ start, end }: Interval): string =>
+    start === day.start && end === day.end
+      ? 'All day'
+      : formatTimeRange({ startsAt: isoOf(start), endsAt: isoOf(end) }, timeZone);
+  return (
+    <>
+      {useAppSelector(selectTimeOffOn)(date).map((timeOff) => (
+        <Notice
+          key={timeOff.id}
+          tone="neutral"
+          icon="sun"
+          message={`${nameTimeOff([timeOff])} · ${describeTimeOff(timeOff, timeZone)}`}
+        />
+      ))}
+      <Notice
+        tone="neutral"
+        icon="calendar"
+        message={busy.length > 0 && `Busy · ${busy.map(describeBusy).join(', ')}`}
+      />
+    </>
+  );
+}

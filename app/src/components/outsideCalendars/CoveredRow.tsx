@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { OutsideCalendar } from '@wellness/core';
+import type { ReactNode } from 'react';
+import { selectClientName } from '../../redux/appointments/selectors';
+import { useApi, useAppSelector } from '../../redux/hooks';
+import type { CoveredBooking } from '../../redux/outsideCalendars/needs';
+import { formatMoment } from '../../utils/format/dates';
+import { usePracticeClock } from '../calendar/usePracticeClock';
+import { ActionButton } from '../forms/ActionButton';
+import { OnlineButton } from '../forms/OnlineButton';
+import { ActionRow } from '../ui/ActionRow';
+import { IconDisc } from '../ui/Badges';
+
+/** A booking that an event in an outside calendar has come to cover. */
+export function CoveredRow({
+  calendar,
+  booking,
+}: {
+  calendar: OutsideCalendar;
+  booking: CoveredBooking;
+}): ReactNode {
+  const api = useApi();
+  const navigation = useNavigation();
+  const { today, timeZone } = usePracticeClock();
+  const isVisit = 'clientId' in booking;
+  const name = useAppSelector((state) =>
+    isVisit ? selectClientName(state, booking.clientId) : booking.serviceName,
+  );
+  const { id } = booking;
+  return (
+    <ActionRow
+      leading={<IconDisc icon="alert-circle" tone="warning" />}
+      title={`Clash: ${name}`}
+      detail={`${formatMoment(Date.parse(booking.startsAt), timeZone, today)} · You are busy then in ${calendar.name}`}
+      onPress={() => navigation.navigate(isVisit ? 'Appointment' : 'Class', { id })}
+    >
+      <ActionButton
+        label="Keep it"
+        fullLabel={`Keep it: ${name}`}
+        variant="plain"
+        action={() => api('dismissCalendarWarnings', { id: calendar.id, bookings: [id] })}
+      />
+      <OnlineButton
+        label="Move"
+        fullLabel={`Move: ${name}`}
+        variant="soft"
+        onPress={() => navigation.navigate(isVisit ? 'EditAppointment' : 'EditClass', { id })}
+      />
+    </ActionRow>
+  );
+}
