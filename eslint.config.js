@@ -20,9 +20,9 @@ function inOrder(root, names) {
 const SERVER_FLOORS = [
   'base',
   'accounts',
+  'calendars',
   'practice',
   'clients',
-  'calendars',
   'schedule',
   'records',
   'intake',

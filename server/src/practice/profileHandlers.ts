@@ -4,6 +4,7 @@ import type { PractitionerRow } from '../base/database/practitioners';
 import type { Handlers } from '../base/http/handler';
 import { invalid, requireVersion } from '../base/refusal';
 import { writePractice, type Write } from '../base/runtime/writePractice';
+import { moveCalendarsToZone } from '../calendars/zoneChange';
 import { profileOf } from './profile';
 import { keepFaceValues } from './services';
 import { claimSlug, newSlug } from './slug';
@@ -21,7 +22,10 @@ async function updateProfile(
     throw invalid({
       noticeHours: 'This notice leaves no time to book. Shorten it, or let clients book further ahead.',
     });
-  if (timeZone && timeZone !== practitioner.timeZone) await keepWholeDays(write, timeZone);
+  if (timeZone && timeZone !== practitioner.timeZone) {
+ await keepWholeDays(write, timeZone);
+ await moveCalendarsToZone(write, timeZone);
+}
   if (currency) await keepFaceValues(write, currency);
   if (bookingSlug) await claimSlug(write, bookingSlug);
   return updatePractitioner(write, {

@@ -1,6 +1,5 @@
-import { dateAt, instantOf, isoOf, type Interval } from '@wellness/core';
+import { isoOf, wholeDaysIn } from '@wellness/core';
 import { initially, integer, nullable, text } from '../base/database/columns';
-import { precompiled } from '../base/database/precompiled';
 import type { Write } from '../base/runtime/writePractice';
 import { SyncedTable, type SyncedRow } from '../base/synced/syncedTable';
 
@@ -36,24 +35,8 @@ export const timeOff = new SyncedTable({
 
 /** Before a change of zone: whole days off stay the same dates. Part of a day keeps its moment, as appointments do. */
 export async function keepWholeDays(write: Write, timeZone: string): Promise<void> {
-  const before = write.practitioner.timeZone;
-  const startOfItsDay = (instant: number, zone: string): number =>
-    instantOf(dateAt(instant, before), 0, zone);
   for (const row of await timeOff.select(write).execute()) {
-    if (![row.startsAt, row.endsAt].every((edge) => edge === startOfItsDay(edge, before))) continue;
-    const moved = {
-      startsAt: startOfItsDay(row.startsAt, timeZone),
-      endsAt: startOfItsDay(row.endsAt, timeZone),
-    };
-    await timeOff.revise(write, row, moved);
+    const moved = wholeDaysIn({ start: row.startsAt, end: row.endsAt }, write.practitioner.timeZone, timeZone);
+    if (moved) await timeOff.revise(write, row, { startsAt: moved.start, endsAt: moved.end });
   }
 }
-
-export const timeOffDuring = precompiled((db, args: Interval & { practitionerId: string }) =>
-  db
-    .selectFrom('timeOff')
-    .select(['startsAt as start', 'endsAt as end'])
-    .where('practitionerId', '=', args.practitionerId)
-    .where('endsAt', '>', args.start)
-    .where('startsAt', '<', args.end),
-);

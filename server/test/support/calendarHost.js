@@ -30,11 +30,16 @@ export async function startCalendarHost() {
     if (typeof answer === 'function') answer(request, response);
     else response.writeHead(answer === undefined ? 404 : 200).end(answer);
   });
+  let connections = 0;
+  server.on('connection', () => connections++);
   await once(server.listen(0, '127.0.0.1').unref(), 'listening');
   const { port } = server.address();
   return {
     port,
     requests,
+    get connections() {
+      return connections;
+    },
     /** Serves a file, or answers with a function, at a path. Gives its address. */
     serve(path, answer) {
       answers.set(path, answer);

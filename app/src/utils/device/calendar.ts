@@ -1,11 +1,11 @@
-import type { CalendarEvent } from '@wellness/core';
+import { calendarNotesOf, type CalendarEvent } from '@wellness/core';
 // The same function in the package's main entry only throws.
 import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 
 /** Opens the calendar's own editor. Android never says whether the event was saved, so neither does the app. */
 export async function addToCalendar(
-  { title, notes, location, startsAt, endsAt }: CalendarEvent,
+  { id, title, notes, location, startsAt, endsAt }: CalendarEvent,
   timeZone: string,
 ): Promise<void> {
   const needsPermission = Platform.OS === 'ios' && parseInt(String(Platform.Version), 10) < 17;
@@ -14,7 +14,7 @@ export async function addToCalendar(
   }
   await createEventInCalendarAsync({
     title,
-    notes: notes ?? undefined,
+    notes: calendarNotesOf({ id, notes }),
     location: location ?? undefined,
     startDate: startsAt,
     endDate: endsAt,

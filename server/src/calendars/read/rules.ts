@@ -20,6 +20,8 @@ const PERIODS: Record<string, number | undefined> = {
   WEEKLY: 7 * DAY_MS,
 };
 
+const listOf = (part: unknown): number[] => [part].flat() as number[];
+
 /** A start just before `from` that gives the same repeats, so that an old rule need not be walked from its beginning. */
 function laterStart({ freq = '', interval = 1, count }: Rule, start: number, from: number): number {
   const period = (PERIODS[freq] ?? 0) * interval;
@@ -29,9 +31,51 @@ function laterStart({ freq = '', interval = 1, count }: Rule, start: number, fro
 
 /** In a year without it, ical.js turns 29 February into 1 March. */
 function isOverflow(rule: Rule, first: ICAL.Time, { day }: ICAL.Time): boolean {
-  if (rule.freq !== 'YEARLY' || rule.byday || rule.byyearday || rule.byweekno) return false;
-  const days = [rule.bymonthday ?? first.day].flat() as number[];
-  return days.every((wanted) => wanted > 0 && wanted !== day);
+  if (rule.freq !== 'YEARLY' || rule.byday || rule.byyearday) return false;
+  return listOf(rule.bymonthday ?? first.day).every((wanted) => wanted > 0 && wanted !== day);
+}
+
+/** ical.js gets BYWEEKNO wrong, so it is asked for every such weekday, and the weeks are picked here. */
+function* repeatsOf({ byweekno, ...rule }: Rule, first: ICAL.Time): Generator<ICAL.Time> {
+  if (byweekno) rule.byday ??= ICAL.Recur.numericDayToIcalDay(first.dayOfWeek());
+  const recur = ICAL.Recur.fromData(rule as never);
+  const repeats = recur.iterator(first);
+  for (let next = repeats.next(); next; next = repeats.next()) {
+    const isInWeek = !byweekno || listOf(byweekno).includes(next.weekNumber(recur.wkst));
+    if (isInWeek && !isOverflow(rule, first, next)) yield next;
+  }
+}
+
+const wallOf = ({ year, month, day, hour, minute, second }: ICAL.Time): number =>
+  Date.UTC(year, month - 1, day, hour, minute, second);
+
+const PERIOD_NAMES: Record<string, ((time: ICAL.Time, rule: Rule) => unknown) | undefined> = {
+  WEEKLY: (time, { wkst = ICAL.Time.MONDAY }) => time.startOfWeek(wkst as never).toString(),
+  MONTHLY: ({ year, month }) => `${year}-${month}`,
+  YEARLY: ({ year }) => year,
+};
+
+/**
+ * ical.js heeds BYSETPOS only among the weekdays of a month. Outlook also uses it for "the 30th, or else the
+ * month's last day", so there the positions are picked here.
+ */
+function* wallsOf(rule: Rule, first: ICAL.Time): Generator<number> {
+  const { bysetpos, ...unpicked } = rule;
+  const periodOf = PERIOD_NAMES[rule.freq ?? ''];
+  if (!bysetpos || !periodOf || (rule.byday && !rule.bymonthday && rule.freq !== 'WEEKLY')) {
+    for (const time of repeatsOf(rule, first)) yield wallOf(time);
+    return;
+  }
+  const isPicked = (_: number, index: number, { length }: number[]): boolean =>
+    listOf(bysetpos).some((position) => position === index + 1 || position === index - length);
+  let [period, walls]: [unknown, number[]] = [undefined, []];
+  for (const time of repeatsOf(unpicked, first)) {
+    if (periodOf(time, rule) !== period) {
+      yield* walls.filter(isPicked);
+      [period, walls] = [periodOf(time, rule), []];
+    }
+    walls.push(wallOf(time));
+  }
 }
 
 /** UNTIL is an instant if it is in UTC, and otherwise on the event's own clocks. A date includes its whole day. */
@@ -50,13 +94,9 @@ export function* startsByRule(rule: Rule, start: Time, walls: Interval, zones: Z
   if (last < walls.start - DAY_MS || start.wall > walls.end) return;
 
   const first = icalTimeOf(laterStart(rule, start.wall, walls.start));
-  const repeats = ICAL.Recur.fromData(pattern as never).iterator(first);
   let left = count > 0 ? count : Infinity;
-  for (let next = repeats.next(); next && left > 0; next = repeats.next()) {
-    const wall = Date.UTC(next.year, next.month - 1, next.day, next.hour, next.minute, next.second);
-    if (wall > walls.end) return;
-    if (isOverflow(rule, first, next)) continue;
-    left--;
+  for (const wall of wallsOf(pattern, first)) {
+    if (wall > walls.end || left-- === 0) return;
     if (wall < walls.start) continue;
     if (start.zone(wall) > last) return;
     yield { ...start, wall };
