@@ -46,7 +46,9 @@ test('a redirect to another scheme, or without end, is refused', async () => {
 test('the size limit counts unpacked bytes', async () => {
   const host = await hostForTest();
   const packed = gzipSync(Buffer.alloc(MAX_CALENDAR_MB * 1024 * 1024 + 1));
-  const url = host.serve('/a.ics', (_, response) => response.writeHead(200, { 'content-encoding': 'gzip' }).end(packed));
+  const url = host.serve('/a.ics', (_, response) =>
+    response.writeHead(200, { 'content-encoding': 'gzip' }).end(packed),
+  );
   expect(await fetched(url, NAMED)).toBe('too_large');
 });
 
@@ -54,7 +56,9 @@ test('an answer that never ends is given up', async () => {
   const host = await hostForTest();
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
   onTestFinished(() => vi.useRealTimers());
-  const url = host.serve('/a.ics', (_, response) => response.write('BEGIN:', () => vi.advanceTimersByTime(20_000)));
+  const url = host.serve('/a.ics', (_, response) =>
+    response.write('BEGIN:', () => vi.advanceTimersByTime(20_000)),
+  );
   expect(await fetched(url, NAMED)).toBe('too_slow');
 });
 
@@ -63,7 +67,8 @@ test('by default the API adds no private calendar, and says why', async () => {
   const reasonFor = async (url) => (await api.createCalendar({ url })).fields.url;
   expect(await reasonFor(publish())).toMatch(/does not start with https/);
   expect(await reasonFor(publish().replace('http://', ''))).toMatch(/private network/);
-  for (const text of ['my calendar', 'data:text/calendar,x', 'https://']) expect(await reasonFor(text)).toMatch(/Paste/);
+  for (const text of ['my calendar', 'data:text/calendar,x', 'https://'])
+    expect(await reasonFor(text)).toMatch(/Paste/);
   expect(host.connections).toBe(0);
   expect((await api.listCalendars()).items).toEqual([]);
 });

@@ -2,7 +2,7 @@ import { DAY_MS, isoOf } from '@wellness/core';
 import ICAL from 'ical.js';
 import { expect, test } from 'vitest';
 import { addSamplePractice, SAMPLE_PASSWORD } from '../../scripts/sample/samplePractice';
-import { newPractice, PASSWORD } from './support/apiClient';
+import { newPractice } from './support/apiClient';
 import { startWithHost } from './support/calendarPractice';
 import { everyRow, monday } from './support/testServer';
 
@@ -11,7 +11,15 @@ function eventsIn(text) {
   return new ICAL.Component(ICAL.parse(text)).getAllSubcomponents('vevent').map((component) => {
     const { uid, summary, sequence, startDate, endDate, location } = new ICAL.Event(component);
     const [startsAt, endsAt] = [startDate, endDate].map((time) => time.toJSDate().toISOString());
-    return { uid, summary, sequence, startsAt, endsAt, location, status: component.getFirstPropertyValue('status') };
+    return {
+      uid,
+      summary,
+      sequence,
+      startsAt,
+      endsAt,
+      location,
+      status: component.getFirstPropertyValue('status'),
+    };
   });
 }
 
@@ -24,7 +32,12 @@ async function startWithFeed(server) {
 }
 
 async function addClass({ api }, startsAt) {
-  const yoga = await api.createService({ name: 'Yoga; gentle, slow', durationMin: 75, priceMinor: 0, capacity: 8 });
+  const yoga = await api.createService({
+    name: 'Yoga; gentle, slow',
+    durationMin: 75,
+    priceMinor: 0,
+    capacity: 8,
+  });
   return api.createClass({ serviceId: yoga.id, startsAt });
 }
 
@@ -33,7 +46,11 @@ test('the feed holds visits and classes from 90 days back, and no cancelled visi
   const { api, book, bookOnline, events, url } = practice;
   const daysAgo = (days) => isoOf(Date.parse(monday('10:00')) - days * DAY_MS);
   const [, old] = [await book(daysAgo(91)), await book(daysAgo(89))];
-  await api.setAppointmentStatus({ ...(await book(monday('09:00'))), status: 'cancelled', cancelledBy: 'client' });
+  await api.setAppointmentStatus({
+    ...(await book(monday('09:00'))),
+    status: 'cancelled',
+    cancelledBy: 'client',
+  });
   const request = await bookOnline(monday('12:00'));
   const group = await addClass(practice, monday('14:00'));
   await book(monday('14:00'), { serviceId: group.serviceId });
@@ -48,7 +65,11 @@ test('the feed holds visits and classes from 90 days back, and no cancelled visi
 test('a move keeps every UID, and raises the SEQUENCE of that event alone', async () => {
   const practice = await startWithFeed();
   const { api, book, events } = practice;
-  const [, visit, group] = [await book(monday('09:00')), await book(monday('11:00')), await addClass(practice, monday('14:00'))];
+  const [, visit, group] = [
+    await book(monday('09:00')),
+    await book(monday('11:00')),
+    await addClass(practice, monday('14:00')),
+  ];
   const before = await events();
   await api.updateAppointment({ id: visit.id, version: 1, startsAt: monday('12:00') });
   await api.updateClass({ id: group.id, version: 1, startsAt: monday('15:00') });
@@ -71,10 +92,12 @@ test('it names a client only if that is chosen, and never holds a note or a priv
 test('the address is stored and logged nowhere, and ends when replaced, revoked or the account is closed', async () => {
   const lines = [];
   const logStream = { write: (line) => lines.push(line) };
-  const { api, url, db } = await startWithFeed({ env: { LOG_LEVEL: 'debug' }, logStream });
+  const { api, email, url, db } = await startWithFeed({ env: { LOG_LEVEL: 'debug' }, logStream });
   const statusOf = async (address) => (await fetch(address)).status;
   expect(await statusOf(url)).toBe(200);
-  expect(JSON.stringify([await everyRow(db), await api.getCalendarFeed(), lines])).not.toContain(url.split('/').at(-2));
+  expect(JSON.stringify([await everyRow(db), await api.getCalendarFeed(), lines])).not.toContain(
+    url.split('/').at(-2),
+  );
 
   const second = await api.createCalendarFeed();
   expect([await statusOf(url), await statusOf(second.url)]).toEqual([404, 200]);
@@ -82,7 +105,7 @@ test('the address is stored and logged nowhere, and ends when replaced, revoked 
   expect(await statusOf(second.url)).toBe(404);
   expect(await api.getCalendarFeed()).toEqual({ createdAt: null, namesClients: false });
   const third = await api.createCalendarFeed();
-  await api.deleteAccount({ password: PASSWORD });
+  await api.deleteAccount({ email });
   expect(await statusOf(third.url)).toBe(404);
 });
 
@@ -110,7 +133,10 @@ test('a feed of many batches holds each booking once', async () => {
   const practitionerId = await addSamplePractice(db, 'large@example.com', 'feed', clock.now, size);
   const api = anonymous.as(await anonymous.login({ email: 'large@example.com', password: SAMPLE_PASSWORD }));
   const expected = (await everyRow(db)).appointments.filter(
-    (row) => row.practitionerId === practitionerId && row.status !== 'cancelled' && row.startsAt >= clock.now - 90 * DAY_MS,
+    (row) =>
+      row.practitionerId === practitionerId &&
+      row.status !== 'cancelled' &&
+      row.startsAt >= clock.now - 90 * DAY_MS,
   );
   expect(expected.length).toBeGreaterThan(400);
   const uids = (await events((await api.createCalendarFeed()).url)).map(({ uid }) => uid);

@@ -17,10 +17,13 @@ function after(minutes, { clock, server }) {
   return refreshDueCalendars(server.context, NEVER);
 }
 
-const signInAgain = async ({ anonymous, email }) => anonymous.as(await anonymous.login({ email, password: PASSWORD }));
+const signInAgain = async ({ anonymous, email }) =>
+  anonymous.as(await anonymous.login({ email, password: PASSWORD }));
 
 test('busy time removes slots for the practitioner, for clients and for moves, and every slot left saves', async () => {
-  const { api, anonymous, add, slug, service, book, bookOnline } = await startWithHost({ service: { bookableOnline: true, bufferMin: 15 } });
+  const { api, anonymous, add, slug, service, book, bookOnline } = await startWithHost({
+    service: { bookableOnline: true, bufferMin: 15 },
+  });
   const { manageToken } = await bookOnline('2030-06-11T09:00:00Z');
   await add(DENTIST, event('12:10', '16:00'));
   const day = { serviceId: service.id, date: '2030-06-10' };
@@ -45,9 +48,19 @@ test('the practitioner is warned, and can book a visit, a series or a class over
   for (const save of [
     (fields) => book(monday('10:00'), fields),
     (fields) => api.createClass({ serviceId: yoga.id, startsAt: monday('12:00'), ...fields }),
-    (fields) => api.createSeries({ clientId: client.id, serviceId: service.id, startsAt: monday('14:00'), repeat, ...fields }),
+    (fields) =>
+      api.createSeries({
+        clientId: client.id,
+        serviceId: service.id,
+        startsAt: monday('14:00'),
+        repeat,
+        ...fields,
+      }),
   ]) {
-    expect(await save()).toMatchObject({ code: 'outside_availability', message: expect.stringContaining('another calendar') });
+    expect(await save()).toMatchObject({
+      code: 'outside_availability',
+      message: expect.stringContaining('another calendar'),
+    });
     expect((await save({ overrideAvailability: true })).id).toBeDefined();
   }
 });
@@ -60,7 +73,14 @@ test('no title is kept, and the address reaches no device, export or log', async
   host.serve('/secret-path.ics', (request) => request.destroy());
   const failed = await api.refreshCalendar(calendar);
   expect(JSON.stringify(await everyRow(db))).not.toMatch(/Dentist|Molar/);
-  const shown = [calendar, failed, await api.listCalendars(), await api.syncPages(), await api.exportAccount(), lines];
+  const shown = [
+    calendar,
+    failed,
+    await api.listCalendars(),
+    await api.syncPages(),
+    await api.exportAccount(),
+    lines,
+  ];
   expect(lines.length).toBeGreaterThan(0);
   expect(JSON.stringify(shown)).not.toContain('secret-path');
 });
@@ -109,10 +129,16 @@ test('a host that hangs holds up neither another practice nor shutdown, and stop
   host.serve('/other.ics', icsOf(DENTIST));
   clock.now += 15 * MINUTE_MS;
   const round = server.jobs.runAll();
-  await vi.waitFor(async () => expect(await db.selectFrom('busyTimes').select('id').execute()).toHaveLength(2), 15_000);
+  await vi.waitFor(
+    async () => expect(await db.selectFrom('busyTimes').select('id').execute()).toHaveLength(2),
+    15_000,
+  );
   await server.jobs.stop();
   await round;
-  expect(await db.selectFrom('calendars').select('problem').execute()).toEqual([{ problem: null }, { problem: null }]);
+  expect(await db.selectFrom('calendars').select('problem').execute()).toEqual([
+    { problem: null },
+    { problem: null },
+  ]);
 });
 
 test.each([
@@ -158,7 +184,11 @@ test('a booking that a new event covers is named until dismissed, and one booked
   const { api, add, publish, book } = await startWithHost();
   const calendar = await add(DENTIST);
   await book(monday('10:00'), { overrideAvailability: true });
-  const [touching, covered, cancelled] = [await book(monday('12:00')), await book(monday('13:30')), await book(monday('14:30'))];
+  const [touching, covered, cancelled] = [
+    await book(monday('12:00')),
+    await book(monday('13:30')),
+    await book(monday('14:30')),
+  ];
   await api.setAppointmentStatus({ ...cancelled, status: 'cancelled', cancelledBy: 'client' });
   const yoga = await api.createService({ name: 'Yoga', durationMin: 60, priceMinor: 0, capacity: 8 });
   const group = await api.createClass({ serviceId: yoga.id, startsAt: monday('16:00') });
@@ -221,7 +251,10 @@ test('five calendars merge, a sixth or a repeated one is refused, and a removed 
   expect(await api.createCalendar({ url: urlOf(10), id: first.id })).toMatchObject({ stamp: first.stamp });
   expect((await api.createCalendar({ url: ` ${urlOf(10)}\n` })).fields.url).toMatch(/already added/);
   for (const hour of [11, 12, 13]) await api.createCalendar({ url: urlOf(hour) });
-  const both = await Promise.all([api.createCalendar({ url: urlOf(14) }), api.createCalendar({ url: `${urlOf(14)}#2` })]);
+  const both = await Promise.all([
+    api.createCalendar({ url: urlOf(14) }),
+    api.createCalendar({ url: `${urlOf(14)}#2` }),
+  ]);
   expect(both.map(({ code }) => code).sort()).toEqual(['too_large', undefined]);
   expect(await busy()).toEqual([span('10:00', '15:30')]);
 
@@ -233,7 +266,7 @@ test('five calendars merge, a sixth or a repeated one is refused, and a removed 
 test('a closed account’s calendars are read no more', async () => {
   const practice = await startWithHost();
   await practice.add(DENTIST);
-  await practice.api.deleteAccount({ password: PASSWORD });
+  await practice.api.deleteAccount({ email: practice.email });
   await after(15, practice);
   expect(practice.host.requests).toHaveLength(1);
 });

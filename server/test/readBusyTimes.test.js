@@ -37,7 +37,9 @@ describe('zones', () => {
 
   test('the file’s definition counts only for a name that is not known', () => {
     const observance = (kind, start, from, to, rule) =>
-      `BEGIN:${kind} DTSTART:${start} TZOFFSETFROM:${from} TZOFFSETTO:${to} RRULE:FREQ=YEARLY;${rule} END:${kind}`.split(' ');
+      `BEGIN:${kind} DTSTART:${start} TZOFFSETFROM:${from} TZOFFSETTO:${to} RRULE:FREQ=YEARLY;${rule} END:${kind}`.split(
+        ' ',
+      );
     const startsUnder = (name) =>
       startsIn(
         withLines(
@@ -68,26 +70,40 @@ describe('zones', () => {
   );
 
   test('a flight starts in one zone and ends in another', () => {
-    const flight = ['DTSTART;TZID=Europe/London:20300520T100000', 'DTEND;TZID=America/New_York:20300520T130000'];
+    const flight = [
+      'DTSTART;TZID=Europe/London:20300520T100000',
+      'DTEND;TZID=America/New_York:20300520T130000',
+    ];
     expect(busyIn(icsOf(flight))).toEqual(['05-20 09:00 to 05-20 17:00']);
   });
 });
 
 describe('repeats', () => {
-  const WEEKLY = ['UID:a', 'DTSTART;TZID=America/New_York:20300305T100000', HOUR, 'RRULE:FREQ=WEEKLY;COUNT=4'];
+  const WEEKLY = [
+    'UID:a',
+    'DTSTART;TZID=America/New_York:20300305T100000',
+    HOUR,
+    'RRULE:FREQ=WEEKLY;COUNT=4',
+  ];
   const second = (...lines) => ['UID:a', 'RECURRENCE-ID:20300312T140000Z', ...lines];
 
   test('keep their time on the clock when it changes', () => {
     expect(startsIn(icsOf(WEEKLY))).toEqual(['03-05 15:00', '03-12 14:00', '03-19 14:00', '03-26 14:00']);
   });
 
-  test.each(['EXDATE:20300312T140000Z', 'EXDATE:20300312T100000', 'EXDATE;VALUE=DATE:20300312'])('leave out %s', (line) => {
-    expect(startsIn(icsOf([...WEEKLY, line]))).toEqual(['03-05 15:00', '03-19 14:00', '03-26 14:00']);
-  });
+  test.each(['EXDATE:20300312T140000Z', 'EXDATE:20300312T100000', 'EXDATE;VALUE=DATE:20300312'])(
+    'leave out %s',
+    (line) => {
+      expect(startsIn(icsOf([...WEEKLY, line]))).toEqual(['03-05 15:00', '03-19 14:00', '03-26 14:00']);
+    },
+  );
 
   test('have one moved, cancelled or freed, wherever in the file that is said', () => {
     const others = ['03-05 15:00', '03-19 14:00', '03-26 14:00'];
-    expect(startsIn(icsOf(second('DTSTART:20300401T080000Z', HOUR), WEEKLY))).toEqual([...others, '04-01 08:00']);
+    expect(startsIn(icsOf(second('DTSTART:20300401T080000Z', HOUR), WEEKLY))).toEqual([
+      ...others,
+      '04-01 08:00',
+    ]);
     expect(startsIn(icsOf(WEEKLY, second('STATUS:CANCELLED')))).toEqual(others);
     const free = [...WEEKLY, 'TRANSP:TRANSPARENT'];
     expect(startsIn(icsOf(free, second('DTSTART:20300312T140000Z', HOUR)))).toEqual(['03-12 14:00']);
@@ -108,18 +124,30 @@ describe('repeats', () => {
   });
 
   test('an invitation to one occurrence counts without its series, and the latest version wins', () => {
-    const versions = [second('SEQUENCE:2', ...AT_NINE), second('SEQUENCE:1', 'DTSTART:20300312T140000Z', HOUR)];
+    const versions = [
+      second('SEQUENCE:2', ...AT_NINE),
+      second('SEQUENCE:1', 'DTSTART:20300312T140000Z', HOUR),
+    ];
     expect(startsIn(icsOf(...versions))).toEqual(['05-20 09:00']);
   });
 
-  test.each(['20300307T230000Z', '20300307T180000', '20300307'])('end with UNTIL=%s, in their own zone', (until) => {
-    const daily = ['DTSTART;TZID=America/New_York:20300306T180000', HOUR, `RRULE:FREQ=DAILY;UNTIL=${until}`];
-    expect(startsIn(icsOf(daily))).toEqual(['03-06 23:00', '03-07 23:00']);
-  });
+  test.each(['20300307T230000Z', '20300307T180000', '20300307'])(
+    'end with UNTIL=%s, in their own zone',
+    (until) => {
+      const daily = [
+        'DTSTART;TZID=America/New_York:20300306T180000',
+        HOUR,
+        `RRULE:FREQ=DAILY;UNTIL=${until}`,
+      ];
+      expect(startsIn(icsOf(daily))).toEqual(['03-06 23:00', '03-07 23:00']);
+    },
+  );
 
   test('29 February comes only in a leap year', () => {
     const file = icsOf(['DTSTART;VALUE=DATE:20240229', 'RRULE:FREQ=YEARLY;COUNT=3']);
-    expect(startsIn(file, { span: { ...YEAR_2030, end: Date.parse('2037-01-01') } })).toEqual(['02-29 00:00']);
+    expect(startsIn(file, { span: { ...YEAR_2030, end: Date.parse('2037-01-01') } })).toEqual([
+      '02-29 00:00',
+    ]);
   });
 
   test.each([
@@ -148,10 +176,12 @@ describe('repeats', () => {
   });
 });
 
-test.each(['TRANSP:TRANSPARENT', 'transp:transparent', 'STATUS:CANCELLED', 'X-MICROSOFT-CDO-BUSYSTATUS:FREE'])(
-  'an event with %s is free',
-  (line) => expect(busyIn(icsOf([...AT_NINE, line]))).toEqual([]),
-);
+test.each([
+  'TRANSP:TRANSPARENT',
+  'transp:transparent',
+  'STATUS:CANCELLED',
+  'X-MICROSOFT-CDO-BUSYSTATUS:FREE',
+])('an event with %s is free', (line) => expect(busyIn(icsOf([...AT_NINE, line]))).toEqual([]));
 
 test('a tentative event is busy, and an alarm’s own length is not the event’s', () => {
   const alarm = ['BEGIN:VALARM', 'DURATION:PT5H', 'END:VALARM'];
@@ -159,8 +189,13 @@ test('a tentative event is busy, and an alarm’s own length is not the event’
 });
 
 test('a list of busy periods is read, less its free ones', () => {
-  const periods = ['FREEBUSY:20300520T090000Z/20300520T100000Z', 'FREEBUSY;FBTYPE=FREE:20300521T090000Z/PT1H'];
-  expect(startsIn(withLines(icsOf(), 'BEGIN:VFREEBUSY', ...periods, 'END:VFREEBUSY'))).toEqual(['05-20 09:00']);
+  const periods = [
+    'FREEBUSY:20300520T090000Z/20300520T100000Z',
+    'FREEBUSY;FBTYPE=FREE:20300521T090000Z/PT1H',
+  ];
+  expect(startsIn(withLines(icsOf(), 'BEGIN:VFREEBUSY', ...periods, 'END:VFREEBUSY'))).toEqual([
+    '05-20 09:00',
+  ]);
 });
 
 test.each([
@@ -197,6 +232,10 @@ test.each([
 test('an id is found in a UID, in Outlook’s wrapping of one, and in the notes of a copy made on a phone', () => {
   const id = crypto.randomUUID();
   const wrapped = `040000008200E00074C5B7101A82E008${Buffer.from(`vCal-Uid\x01\0\0\0${id}\0`).toString('hex')}`;
-  for (const line of [`UID:${id.toUpperCase()}`, `UID:${wrapped}`, `DESCRIPTION:Bring a towel\\n\\nBooking ref. ${id}`])
+  for (const line of [
+    `UID:${id.toUpperCase()}`,
+    `UID:${wrapped}`,
+    `DESCRIPTION:Bring a towel\\n\\nBooking ref. ${id}`,
+  ])
     expect(read(icsOf([...AT_NINE, line]))).toMatchObject({ busy: [], withIds: [{ id }] });
 });

@@ -23,9 +23,9 @@ async function updateProfile(
       noticeHours: 'This notice leaves no time to book. Shorten it, or let clients book further ahead.',
     });
   if (timeZone && timeZone !== practitioner.timeZone) {
- await keepWholeDays(write, timeZone);
- await moveCalendarsToZone(write, timeZone);
-}
+    await keepWholeDays(write, timeZone);
+    await moveCalendarsToZone(write, timeZone);
+  }
   if (currency) await keepFaceValues(write, currency);
   if (bookingSlug) await claimSlug(write, bookingSlug);
   return updatePractitioner(write, {

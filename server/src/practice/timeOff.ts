@@ -36,7 +36,11 @@ export const timeOff = new SyncedTable({
 /** Before a change of zone: whole days off stay the same dates. Part of a day keeps its moment, as appointments do. */
 export async function keepWholeDays(write: Write, timeZone: string): Promise<void> {
   for (const row of await timeOff.select(write).execute()) {
-    const moved = wholeDaysIn({ start: row.startsAt, end: row.endsAt }, write.practitioner.timeZone, timeZone);
+    const moved = wholeDaysIn(
+      { start: row.startsAt, end: row.endsAt },
+      write.practitioner.timeZone,
+      timeZone,
+    );
     if (moved) await timeOff.revise(write, row, { startsAt: moved.start, endsAt: moved.end });
   }
 }
