@@ -42,11 +42,11 @@ test('a statement lists a period’s charges, packs, payments, refunds and voids
     ['Opening balance', '£50.00'],
     ['1 May 2030', 'Spring Pack of 5 visits', '£300.00', '', '£350.00'],
     ['1 May 2030', 'Payment, receipt 2 Card · Spring · Tip of £5.00, not counted', '', '£300.00', '£50.00'],
-    ['2 May 2030', 'Deep tissue Visit on 2 May 2030, 60 min · Uses a visit of Spring', '', '', '£50.00'],
-    ['9 May 2030', 'Deep tissue Fee for a missed visit on 9 May 2030, 60 min', '£20.00', '', '£70.00'],
+    ['2 May 2030', 'Deep tissue Visit, 60 min · Uses a visit of Spring', '', '', '£50.00'],
+    ['9 May 2030', 'Deep tissue Fee for a missed visit, 60 min', '£20.00', '', '£70.00'],
     ['10 May 2030', 'Void: receipt 3 Payment of £20.00, not counted', '', '', '£70.00'],
     ['31 May 2030', 'Charge lowered Spring · 4 visits returned', '−£240.00', '', '£170.00 credit'],
-    ['31 May 2030', 'Refund, receipt 4 Bank transfer · Spring', '', '−£240.00', '£70.00'],
+    ['31 May 2030', 'Refund, receipt 4 Transfer · Spring', '', '−£240.00', '£70.00'],
     ['Totals and closing balance', '£80.00', '£60.00', '£70.00'],
   ]);
   expect(textOf(page)).toMatch(/^Statement 1 May 2030 to 31 May 2030 Calm Hands .* Client Zoë Álvarez/);

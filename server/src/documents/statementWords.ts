@@ -22,8 +22,8 @@ const described = (text: string, ...details: (string | false | null | undefined)
   detail: details.filter(Boolean).join(' · '),
 });
 
-const wordPaidFor = ({ item, visitOn }: PaymentRow): string =>
-  visitOn ? `${item}, ${wordShortDate(visitOn)}` : item;
+const wordPaidFor = ({ item, visitOn, paidDay }: PaymentRow): string =>
+  visitOn && visitOn !== dateOfDayNumber(paidDay) ? `${item}, ${wordShortDate(visitOn)}` : item;
 
 function describePayment(payment: PaymentRow): Description {
   const { receiptNumber, amountMinor, tipMinor, currency, method } = payment;
@@ -39,11 +39,12 @@ function describePayment(payment: PaymentRow): Description {
   return described(`${name}, receipt ${receiptNumber}`, how, wordPaidFor(payment), tip);
 }
 
-function describeVisit({ visit, visitDay, pack }: Entry & { kind: 'visit' }): Description {
+function describeVisit({ visit, visitDay, day, pack }: Entry & { kind: 'visit' }): Description {
   const what = FEE_NAMES[visit.status] ?? (visit.status === 'completed' ? 'Visit' : 'Booking');
+  const when = visitDay === day ? '' : ` on ${wordShortDate(dateOfDayNumber(visitDay))}`;
   return described(
     visit.serviceName,
-    `${what} on ${wordShortDate(dateOfDayNumber(visitDay))}, ${(visit.endsAt - visit.startsAt) / MINUTE_MS} min`,
+    `${what}${when}, ${(visit.endsAt - visit.startsAt) / MINUTE_MS} min`,
     pack && `Uses a visit of ${pack.name}`,
   );
 }
@@ -69,7 +70,7 @@ export function describeEntry(entry: Entry): Description {
   }
 }
 
-export function wordPeriod({ from, to }: StatementPeriod): string {
+function wordPeriod({ from, to }: StatementPeriod): string {
   return from ? `${wordDate(from)} to ${wordDate(to)}` : `Up to ${wordDate(to)}`;
 }
 
@@ -78,7 +79,7 @@ export function wordBalance(minor: number, currency: string): string {
 }
 
 /** Such as "£50.00 is owed, and €10.00 is in credit." */
-export function wordStanding(balances: Balance[]): string {
+function wordStanding(balances: Balance[]): string {
   const open = balances
     .filter(({ owedMinor }) => owedMinor !== 0)
     .map(

@@ -1,6 +1,6 @@
 // For paper: no ground, and nothing that is told by colour alone. The page's size is the printer's.
 export const STYLES = `
-@page{margin:16mm}
+@page{margin:16mm;@bottom-right{content:'Page ' counter(page) ' of ' counter(pages);color:#586360;font:8pt sans-serif}}
 *{box-sizing:border-box}
 body{margin:0;background:#fff;color:#1e2b29;font:10.5pt/1.45 -apple-system,'Segoe UI',Roboto,sans-serif;overflow-wrap:anywhere}
 @media screen{body{max-width:760px;margin:0 auto;padding:24px 16px}}
@@ -9,6 +9,9 @@ h1{font:22pt/1.15 Georgia,serif}
 h2{margin:20pt 0 6pt;font:14pt/1.25 Georgia,serif}
 h3{margin:12pt 0 2pt;font-size:10.5pt}
 p{margin:0 0 6pt;white-space:pre-wrap;orphans:2;widows:2}
+td p{margin:0}
+h3 small{font-weight:400}
+blockquote{margin:0 0 6pt;padding-left:10pt;border-left:2pt solid #cfc8b8}
 a{color:#0f5c57}
 header{display:flex;flex-wrap:wrap;justify-content:space-between;gap:8pt 24pt;margin-bottom:16pt;padding-bottom:10pt;border-bottom:2pt solid #0f5c57}
 header>*{flex:1 1 170pt;min-width:0}

@@ -32,7 +32,7 @@ export const wordVisitCount = (count: number): string => `${count} ${count === 1
 export const METHOD_NAMES: Record<PaymentMethod, string> = {
   cash: 'Cash',
   card: 'Card',
-  transfer: 'Bank transfer',
+  transfer: 'Transfer',
   other: 'Other',
 };
 

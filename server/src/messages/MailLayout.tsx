@@ -18,6 +18,8 @@ export interface MailContent {
   /** The practitioner's payment instructions, for a mail about what is owed. */
   howToPay?: string | null;
   tables?: AmountTable[];
+  /** Follows the tables, with the instructions, so that it is not taken for one of their amounts. */
+  stillOwed?: string;
   action?: { label: string; href: string };
   /** Small print. A line with a link ends in it. */
   footer: { text: string; link?: { label: string; href: string } }[];
@@ -35,10 +37,50 @@ const [GROUND, SURFACE, LINE, INK, MUTED, ACCENT] = [
 const TEXT = { margin: '0 0 16px', overflowWrap: 'anywhere', wordBreak: 'break-word' };
 
 const LABEL = { color: MUTED, fontSize: '14px', fontWeight: 600 };
-const HOW_TO_PAY = 'How to pay';
+const [HOW_TO_PAY, STILL_OWED] = ['How to pay', 'Still owed on your account'];
 
 const lines = (text: string, show = (line: string): ComponentChildren => line): ComponentChildren =>
   text.split('\n').map((each, index) => [index > 0 && <br key={index} />, show(each)]);
+
+function Details({ details, howToPay }: Pick<VisitWords, 'details'> & Pick<MailContent, 'howToPay'>): VNode {
+  return (
+    <div
+      style={{
+        margin: '0 0 20px',
+        padding: '16px 16px 0',
+        background: SURFACE,
+        border: `1px solid ${LINE}`,
+        borderRadius: '16px',
+      }}
+    >
+      {details.map(({ label, text, href, link }) => (
+        <p key={label} style={TEXT}>
+          <span style={LABEL}>{label}</span>
+          <br />
+          {href ? (
+            <a href={href} style={{ color: ACCENT }}>
+              {text}
+            </a>
+          ) : (
+            lines(text)
+          )}
+          {link && (
+            <a href={link.href} style={{ display: 'block', color: ACCENT }}>
+              {link.label}
+            </a>
+          )}
+        </p>
+      ))}
+      {howToPay && (
+        <p style={TEXT}>
+          <span style={LABEL}>{HOW_TO_PAY}</span>
+          <br />
+          {lines(howToPay, (line) => linkedText(line, { color: ACCENT }))}
+        </p>
+      )}
+    </div>
+  );
+}
 
 function Amounts({ heading, lines: rows }: AmountTable): VNode {
   return (
@@ -66,7 +108,7 @@ function Amounts({ heading, lines: rows }: AmountTable): VNode {
   );
 }
 
-function MailLayout({ sender, words, howToPay, tables, action, footer }: MailContent): VNode {
+function MailLayout({ sender, words, howToPay, tables, stillOwed, action, footer }: MailContent): VNode {
   return (
     <html lang="en">
       <head>
@@ -90,44 +132,11 @@ function MailLayout({ sender, words, howToPay, tables, action, footer }: MailCon
               {lines(paragraph)}
             </p>
           ))}
-          <div
-            style={{
-              margin: '0 0 20px',
-              padding: '16px 16px 0',
-              background: SURFACE,
-              border: `1px solid ${LINE}`,
-              borderRadius: '16px',
-            }}
-          >
-            {words.details.map(({ label, text, href, link }) => (
-              <p key={label} style={TEXT}>
-                <span style={LABEL}>{label}</span>
-                <br />
-                {href ? (
-                  <a href={href} style={{ color: ACCENT }}>
-                    {text}
-                  </a>
-                ) : (
-                  lines(text)
-                )}
-                {link && (
-                  <a href={link.href} style={{ display: 'block', color: ACCENT }}>
-                    {link.label}
-                  </a>
-                )}
-              </p>
-            ))}
-            {howToPay && (
-              <p style={TEXT}>
-                <span style={LABEL}>{HOW_TO_PAY}</span>
-                <br />
-                {lines(howToPay, (line) => linkedText(line, { color: ACCENT }))}
-              </p>
-            )}
-          </div>
+          <Details details={words.details} howToPay={stillOwed ? null : howToPay} />
           {tables?.map((table, index) => (
             <Amounts key={index} {...table} />
           ))}
+          {stillOwed && <Details details={[{ label: STILL_OWED, text: stillOwed }]} howToPay={howToPay} />}
           {action && (
             <p style={{ margin: '0 0 24px' }}>
               <a
@@ -178,13 +187,14 @@ function plainTableOf({ heading, lines: rows }: AmountTable): string {
 
 /** The same content as HTML and as text. */
 export function renderMail(content: MailContent): Pick<Mail, 'subject' | 'html' | 'text'> {
-  const { words, howToPay, tables = [], action, footer } = content;
+  const { words, howToPay, tables = [], stillOwed, action, footer } = content;
   const linked = (link?: { label: string; href: string }): string =>
     link ? `${link.label}:\n${link.href}` : '';
   const parts = [
     plainTextOf(words),
-    howToPay && `${HOW_TO_PAY}:\n${howToPay}`,
     ...tables.map(plainTableOf),
+    stillOwed && `${STILL_OWED}: ${stillOwed}`,
+    howToPay && `${HOW_TO_PAY}:\n${howToPay}`,
     linked(action),
     ...footer.map(({ text, link }) => `${text} ${linked(link)}`.trim()),
   ];

@@ -5,13 +5,7 @@ import { clients, type ClientRow } from '../clients/clients';
 import { issuerLines } from '../documents/printable';
 import { wordReceipt } from '../documents/receiptWords';
 import type { Account, Statement } from '../documents/statement';
-import {
-  describeEntry,
-  NO_ENTRIES,
-  wordBalance,
-  wordStanding,
-  wordStatement,
-} from '../documents/statementWords';
+import { describeEntry, NO_ENTRIES, wordBalance, wordStatement } from '../documents/statementWords';
 import { wordMoney, wordShortDate, type AmountLine } from '../documents/words';
 import type { PaymentRow } from '../money/payments';
 import { paymentSettingsOf, type Issuer } from '../money/paymentSettings';
@@ -42,16 +36,18 @@ export function composeReceiptMail(
 ): DocumentMail {
   const { title, issuer, warning, facts, lines } = wordReceipt(payment);
   const debts = clients.recordOf(client).balances.filter(({ owedMinor }) => owedMinor > 0);
-  const owes = debts.length > 0;
   return documentMail(practitioner, issuer, {
     words: {
       headline: title,
       subject: `${title} from ${issuer.name}`,
-      paragraphs: [warning ?? '', owes ? `On your account, ${wordStanding(debts)}.` : ''].filter(Boolean),
+      paragraphs: warning ? [warning] : [],
       details: facts.map(([label, text]) => ({ label, text })),
     },
     tables: [{ lines }],
-    howToPay: owes ? paymentSettingsOf(practitioner).instructions : null,
+    ...(debts.length > 0 && {
+      stillOwed: debts.map(({ owedMinor, currency }) => wordMoney(owedMinor, currency)).join(' and '),
+      howToPay: paymentSettingsOf(practitioner).instructions,
+    }),
   });
 }
 
@@ -63,8 +59,8 @@ function linesOf({ currency, entries, ...sums }: Account): AmountLine[] {
       const { text, detail } = describeEntry(entry);
       const owedMinor = entry.chargedMinor - entry.paidMinor;
       return {
-        text: `${wordShortDate(dateOfDayNumber(entry.day))}: ${text}`,
-        detail,
+        text,
+        detail: `${wordShortDate(dateOfDayNumber(entry.day))} · ${detail}`,
         amount: owedMinor === 0 ? '' : wordMoney(owedMinor, currency),
       };
     }),

@@ -123,19 +123,16 @@ async function prepareDocument(write: Write, mailId: string, statement?: Stateme
   if (mail?.status !== 'waiting') return;
   // A merge has come between reading the statement and now.
   if (statement && statement.client.id !== mail.clientId) return new Deferral(0);
-  const source = statement ?? (await payments.get(write, mail.paymentId ?? ''));
-  const isVoidedSince = 'voidedAt' in source && source.voidedAt !== null && source.stamp > mail.sequence;
-  if (isVoidedSince)
+  const payment = mail.paymentId ? await payments.get(write, mail.paymentId) : undefined;
+  // It was voided after the mail was asked for.
+  if (payment?.voidedAt && payment.stamp > mail.sequence)
     return void (await clientMails.update(write, mail, { status: 'skipped', reason: 'outdated' }));
   const recipient = await admit(write, mail, [mail.id]);
   if (!recipient || recipient instanceof Deferral) return recipient;
-  const { client, to } = recipient;
-  return {
-    to,
-    ...('voidedAt' in source
-      ? composeReceiptMail(write.practitioner, client, source)
-      : composeStatementMail(source)),
-  };
+  const document = payment
+    ? composeReceiptMail(write.practitioner, recipient.client, payment)
+    : composeStatementMail(statement as Statement);
+  return { ...document, to: recipient.to };
 }
 
 /** Decides under the practice's lock, so that the address, the links and the facts are all of one moment. */

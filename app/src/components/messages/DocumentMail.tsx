@@ -1,7 +1,8 @@
-import { useRef, type ReactNode } from 'react';
-import { useAppDispatch, useAppSelector, useAppStore } from '../../redux/hooks';
+import type { Client } from '@wellness/core';
+import { useState, type ReactNode } from 'react';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectWhyNoDocument } from '../../redux/messages/reach';
-import { selectMailsWith, type MailedDocument } from '../../redux/messages/selectors';
+import { selectMailsWith, subjectOf, type MailedDocument } from '../../redux/messages/selectors';
 import { mailDocument } from '../../redux/messages/thunks';
 import { selectMustConfirmEmail } from '../../redux/server/selectors';
 import { newId } from '../../utils/device/newId';
@@ -9,21 +10,15 @@ import { ActionButton } from '../forms/ActionButton';
 import { Text } from '../ui/Text';
 import { WHY_NO_MAIL } from './mailWords';
 
-/** Absent while that document waits, and where no mail can be sent. Give it a key of its own for each document. */
-export function SendDocumentButton({ document }: { document: MailedDocument }): ReactNode {
+interface Props {
+  document: MailedDocument;
+}
+
+function SendOnce({ document, client, label }: Props & { client: Client; label: string }): ReactNode {
   const dispatch = useAppDispatch();
-  const store = useAppStore();
-  const id = useRef<string>(undefined);
-  const client = useAppSelector((state) => state.records.clients[document.clientId]);
-  const why = useAppSelector((state) => selectWhyNoDocument(state, document.clientId));
-  const mails = useAppSelector((state) => selectMailsWith(state, document));
-  if (!client || why || mails.some(({ status }) => status === 'waiting')) return null;
+  // Every try sends the same id, so a lost reply cannot double the mail.
+  const [id] = useState(newId);
   const despiteOptOut = !client.messages;
-  const send = (): Promise<unknown> => {
-    // A try that got no answer is repeated under its id, until the log shows that it arrived.
-    if (!id.current || store.getState().records.clientMails[id.current]) id.current = newId();
-    return dispatch(mailDocument(document, { id: id.current, despiteOptOut }));
-  };
   const question = {
     title: 'Send it although their emails are off?',
     message: `Emails to ${client.fullName} are turned off. Send this one only if they have asked for it, and ${client.email} is their address.`,
@@ -32,11 +27,28 @@ export function SendDocumentButton({ document }: { document: MailedDocument }): 
   };
   return (
     <ActionButton
-      label={mails.length > 0 ? 'Send again' : 'Send by email'}
+      label={label}
       icon="send"
       variant="soft"
       question={despiteOptOut ? question : undefined}
-      action={send}
+      action={() => dispatch(mailDocument(document, { id, despiteOptOut }))}
+    />
+  );
+}
+
+/** Absent while that document waits, and where no mail can be sent. */
+export function SendDocumentButton({ document }: Props): ReactNode {
+  const client = useAppSelector((state) => state.records.clients[document.clientId]);
+  const why = useAppSelector((state) => selectWhyNoDocument(state, document.clientId));
+  const mails = useAppSelector((state) => selectMailsWith(state, document));
+  if (!client || why || mails.some(({ status }) => status === 'waiting')) return null;
+  return (
+    <SendOnce
+      // Once the log shows that a try arrived, the next is a new mail.
+      key={`${subjectOf(document)} ${mails.length}`}
+      document={document}
+      client={client}
+      label={mails.length > 0 ? 'Send again' : 'Send by email'}
     />
   );
 }

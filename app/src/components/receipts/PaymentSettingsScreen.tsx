@@ -50,7 +50,7 @@ function SettingsForm({ settings, ownName }: { settings: PaymentSettings; ownNam
     <FormScreen title="Receipts and tax" form={form} submitLabel="Save">
       <Section title="On receipts">
         <Text variant="small" color="muted">
-          Beside the phone and contact email of your profile. Earlier receipts stay as they were issued.
+          Receipts also show your profile’s phone and contact email. Those already issued do not change.
         </Text>
         <Column gap="lg">
           <TextField

@@ -46,7 +46,7 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactNode 
     <StackScreen title="Statement">
       <Column gap="xs">
         <Text variant="display">{client.fullName}</Text>
-        <Text color="muted">{describeBalances(client.balances) || 'Owes nothing'}</Text>
+        <Text color="muted">{describeBalances(client.balances) || 'Nothing owed'}</Text>
       </Column>
       <Section title="Period">
         <Chips

@@ -10,7 +10,7 @@ const NO_MAILS: ClientMail[] = [];
 export type MailedDocument = Pick<ClientMail, 'clientId' | 'paymentId' | 'period'>;
 
 /** The same for all mail about one appointment, with one receipt, or with one statement. */
-const subjectOf = ({
+export const subjectOf = ({
   appointmentId,
   paymentId,
   clientId,

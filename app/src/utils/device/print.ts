@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
@@ -19,11 +19,8 @@ export async function printPage(html: string): Promise<void> {
 export const sharePdf: ((name: string, html: string) => Promise<void>) | null = async (name, html) => {
   const { uri } = await printToFileAsync({ html, margins });
   forgetPrinted();
-  shared = new File(uri);
-  // A file of that name is left behind if the app was ended while it was shared.
-  const named = new File(shared.parentDirectory, `${name}.pdf`);
-  if (named.exists) named.delete();
-  shared.rename(named.name);
+  shared = new File(Paths.cache, `${name}.pdf`);
+  await new File(uri).move(shared, { overwrite: true });
   await shareAsync(shared.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
 };
 
