@@ -4,6 +4,8 @@ import './src/utils/zodWithoutEval';
 import { registerRootComponent } from 'expo';
 import { App } from './App';
 import { handlePushInBackground } from './src/utils/device/push';
+import { updates } from './src/utils/device/updates';
 
 handlePushInBackground();
+updates.start();
 registerRootComponent(App);

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { buildIfStale, ROOT } from './buildIfStale';
 import { NOTICES_INPUTS, writeNotices } from './buildNotices';
+import { buildServiceWorker } from './buildServiceWorker';
 
 const INPUTS = [
   'src',
@@ -12,6 +13,7 @@ const INPUTS = [
   'public',
   'App.tsx',
   'index.ts',
+  'serviceWorker.ts',
   'app.config.ts',
   'babel.config.js',
   'metro.config.js',
@@ -47,7 +49,8 @@ function precompress(folder: string): void {
 }
 
 export function buildWeb(): Promise<void> {
-  return buildIfStale('web', [...INPUTS, ...NOTICES_INPUTS, 'scripts/buildWeb.ts'], async (folder) => {
+  const scripts = ['scripts/buildWeb.ts', 'scripts/buildServiceWorker.ts'];
+  return buildIfStale('web', [...INPUTS, ...NOTICES_INPUTS, ...scripts], async (folder) => {
     console.error('Building the web app. The first build takes about a minute.');
     const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
     const options = ['--platform', 'web', '--output-dir', folder, '--source-maps'];
@@ -58,7 +61,8 @@ export function buildWeb(): Promise<void> {
     });
     // Expo also exits with 0 when it is interrupted.
     if (!existsSync(join(folder, 'index.html'))) throw new Error('The web build did not finish.');
-    writeNotices(folder, takeSourceMaps(folder));
+    const sources = takeSourceMaps(folder);
+    writeNotices(folder, [...sources, ...(await buildServiceWorker(folder))]);
     precompress(folder);
   });
 }

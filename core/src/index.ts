@@ -59,6 +59,7 @@ export * from './text/calendarFile';
 export * from './text/digits';
 export * from './text/phones';
 export * from './text/search';
+export * from './text/splitNumber';
 export * from './text/tidy';
 export * from './time/calendar';
 export * from './time/countries';

@@ -42,7 +42,9 @@ export function userOf(page) {
 
 /** A phone-sized browser whose zone, unless given, is far from the practice's. */
 export async function openDevice(browser, { now, ...options }) {
-  const context = await browser.newContext({ ...PHONE, timezoneId: 'America/Los_Angeles', ...options });
+  // Tests that hold or lose requests could not see those that pass through the app's service worker.
+  const usual = { ...PHONE, timezoneId: 'America/Los_Angeles', serviceWorkers: 'block' };
+  const context = await browser.newContext({ ...usual, ...options });
   context.setDefaultTimeout(30_000);
   if (now) await context.clock.setSystemTime(now);
   return context;

@@ -39,6 +39,14 @@ export interface Push {
   watch(listeners: PushListeners): StopWatching;
 }
 
+/** A newer build of the web app, which is fetched in the background and waits to be started. */
+export interface Updates {
+  start(): void;
+  watch(listener: () => void): StopWatching;
+  isReady(): boolean;
+  apply(): void;
+}
+
 /** What the store needs from the device that it runs on. */
 export interface Device {
   apiUrl: string;

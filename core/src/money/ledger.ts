@@ -1,5 +1,6 @@
 import type { Appointment } from '../schemas/appointment';
 import type { Pack } from '../schemas/pack';
+import type { Payment } from '../schemas/payment';
 import type { LocalDate } from '../time/calendar';
 
 /** Negative is credit. A visit without a charge is not owed, so history never becomes debt. */
@@ -16,6 +17,10 @@ export function owedForPack({
   opening,
 }: Pick<Pack, 'priceMinor' | 'paidMinor' | 'opening'>): number {
   return opening ? 0 : priceMinor - paidMinor;
+}
+
+export function isRefund({ amountMinor, tipMinor }: Pick<Payment, 'amountMinor' | 'tipMinor'>): boolean {
+  return amountMinor + tipMinor < 0;
 }
 
 export function hasExpired({ expiresOn }: Pick<Pack, 'expiresOn'>, date: LocalDate): boolean {

@@ -1,4 +1,12 @@
-import { dateAt, dayNumberOf, formatPrice, includedTax, shareOf, type Parsed } from '@wellness/core';
+import {
+  dateAt,
+  dayNumberOf,
+  formatPrice,
+  includedTax,
+  isRefund,
+  shareOf,
+  type Parsed,
+} from '@wellness/core';
 import { precompiled } from '../base/database/precompiled';
 import { invalid, Refusal } from '../base/refusal';
 import type { Write } from '../base/runtime/writePractice';
@@ -79,7 +87,11 @@ export async function recordPayment(write: Write, request: Request): Promise<Pay
   if (paidOn > today)
     throw invalid({ paidOn: 'This day is still to come. Record a payment once it is made.' });
   const payable = await payableOf(write, request);
-  const terms = await (amountMinor + tipMinor < 0 ? refundTerms : paymentTerms)(write, payable, request);
+  const terms = await (isRefund({ amountMinor, tipMinor }) ? refundTerms : paymentTerms)(
+    write,
+    payable,
+    request,
+  );
   const { clientId } = payable.facts;
   const [taken] = await takeReceiptNumber(write.db, write);
   const payment = await payments.insert(

@@ -14,6 +14,7 @@ import { LeaveGuardProvider } from '../frame/LeaveGuard';
 import { OnboardingScreen } from '../onboarding/OnboardingScreen';
 import { useColors } from '../ui/theme';
 import { linking } from './linking';
+import { WithSidebar } from './Sidebar';
 import { StartingScreen } from './StartingScreen';
 import { Tabs } from './Tabs';
 import { WORKING_SCREENS } from './workingScreens';
@@ -55,7 +56,11 @@ export function Root(): ReactNode {
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } };
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenLayout={guardedScreen} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        layout={(props) => <WithSidebar {...props} />}
+        screenLayout={guardedScreen}
+        screenOptions={{ headerShown: false }}
+      >
         {SCREENS[stage]}
         <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
       </Stack.Navigator>

@@ -3,24 +3,18 @@ import type { ReactNode } from 'react';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import type { TabParams } from '../../types/navigation';
-import { Icon, type IconName } from '../ui/Icon';
+import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { radius, readableColumn, space, themedStyles } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
-
-const ICONS: Record<keyof TabParams, IconName> = {
-  Dashboard: 'sun',
-  Schedule: 'calendar',
-  Clients: 'users',
-  Services: 'layers',
-  Settings: 'sliders',
-};
+import { useWindowFits } from '../ui/useWindowFits';
+import { TAB_ICONS } from './tabIcons';
 
 // Drawn just after the first screen, so that even the first switch to them is quick.
 const HEAVY_TABS = ['Schedule', 'Clients'];
 const PRELOAD_GAP_MS = 400;
 
-// The stock bar clips its labels in a browser and stretches across a wide window.
+// The stock bar clips its labels in a browser.
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   useEffect(() => {
@@ -29,6 +23,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     );
     return () => timers.forEach(clearTimeout);
   }, [navigation]);
+  if (useWindowFits('sidebar')) return null;
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
@@ -44,7 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               style={styles.tab}
             >
               <View style={[styles.icon, selected && styles.selected]}>
-                <Icon name={ICONS[name as keyof TabParams]} color={color} />
+                <Icon name={TAB_ICONS[name as keyof TabParams]} color={color} />
               </View>
               <Text variant="caption" color={color} numberOfLines={1} allowFontScaling={false}>
                 {name}

@@ -20,6 +20,8 @@ export interface ScreenLayout {
   footer?: ReactNode;
   /** The content is a list or grid that scrolls by itself. */
   ownScroll?: boolean;
+  /** With `ownScroll`, it takes a wide window's whole width. */
+  fullWidth?: boolean;
   aboveTabBar?: boolean;
 }
 
@@ -28,6 +30,7 @@ export function Screen(props: PropsWithChildren<ScreenLayout>): ReactNode {
   const { title, subtitle, onBack, actions, banner, toolbar, footer, ownScroll, aboveTabBar, children } =
     props;
   const styles = useStyles();
+  const width = props.fullWidth && styles.fullWidth;
   const { top, left, right, bottom } = useSafeAreaInsets();
   const safeArea = {
     paddingTop: top,
@@ -39,7 +42,7 @@ export function Screen(props: PropsWithChildren<ScreenLayout>): ReactNode {
     <View style={[styles.screen, safeArea]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {banner}
-        <Column gap="sm" style={styles.header}>
+        <Column gap="sm" style={[styles.header, width]}>
           <Row gap="xs">
             {onBack && (
               <View style={styles.back}>
@@ -68,7 +71,7 @@ export function Screen(props: PropsWithChildren<ScreenLayout>): ReactNode {
           {toolbar}
         </Column>
         {ownScroll ? (
-          <View style={[styles.fill, readableColumn]}>{children}</View>
+          <View style={[styles.fill, readableColumn, width]}>{children}</View>
         ) : (
           <RevealingScroll keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
@@ -89,6 +92,7 @@ export function Screen(props: PropsWithChildren<ScreenLayout>): ReactNode {
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
   fill: { flex: 1 },
+  fullWidth: { maxWidth: '100%' },
   header: { ...readableColumn, paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.sm },
   back: { marginLeft: -space.md },
   content: {

@@ -84,6 +84,8 @@ export function formatMoment(instant: number, timeZone: string, today: LocalDate
 export const formatShortMonth = dateFormat({ month: 'short', year: 'numeric' });
 export const formatDayAndMonth = dateFormat({ day: 'numeric', month: 'short' });
 
+export const formatDayAndLongMonth = dateFormat({ day: 'numeric', month: 'long' });
+
 export function formatAgo(instant: number, now: number): string {
   const minutes = Math.floor((now - instant) / MINUTE_MS);
   if (minutes < 60) return minutes < 1 ? 'just now' : `${minutes} min ago`;

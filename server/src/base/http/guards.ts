@@ -16,6 +16,7 @@ const CONTENT_POLICY = {
   connectSrc: [SELF],
   fontSrc: [SELF],
   imgSrc: [SELF],
+  manifestSrc: [SELF],
   // React Native for Web writes its styles into the page at run time.
   styleSrc: [SELF, "'unsafe-inline'"],
   baseUri: [NONE],

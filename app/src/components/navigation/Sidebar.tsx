@@ -1,0 +1,90 @@
+import {
+  CommonActions,
+  type NavigationHelpers,
+  type NavigationState,
+  type ParamListBase,
+} from '@react-navigation/native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppSelector } from '../../redux/hooks';
+import { selectPractitioner } from '../../redux/practice/selectors';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { MIN_TARGET, radius, space, themedStyles } from '../ui/theme';
+import { Touchable } from '../ui/Touchable';
+import { useWindowFits } from '../ui/useWindowFits';
+import { TAB_ICONS } from './tabIcons';
+
+interface Props {
+  state: NavigationState;
+  navigation: NavigationHelpers<ParamListBase>;
+}
+
+function Sidebar({ state, navigation }: Props): ReactNode {
+  const styles = useStyles();
+  const { top, left } = useSafeAreaInsets();
+  const name = useAppSelector((all) => selectPractitioner(all)?.displayName);
+  const tabs = state.routes[0]?.state;
+  const current = tabs?.routes[tabs.index ?? 0]?.name ?? 'Dashboard';
+  const open = (screen: string): void => {
+    const params = tabs?.routes.find((route) => route.name === screen)?.params;
+    navigation.dispatch(CommonActions.navigate('Tabs', { screen, params }, { pop: true }));
+  };
+  return (
+    <View style={[styles.sidebar, { paddingTop: top + space.lg, marginLeft: left }]}>
+      <Text variant="title" numberOfLines={2} maxFontSizeMultiplier={1} style={styles.name}>
+        {name}
+      </Text>
+      <View role="tablist" aria-orientation="vertical" style={styles.tabs}>
+        {Object.entries(TAB_ICONS).map(([tab, icon]) => {
+          const selected = tab === current;
+          const color = selected ? 'accent' : 'muted';
+          return (
+            <Touchable
+              key={tab}
+              role="tab"
+              aria-selected={selected}
+              onPress={() => open(tab)}
+              style={[styles.tab, selected && styles.selected]}
+            >
+              <Icon name={icon} color={color} />
+              <Text variant="strong" color={color} maxFontSizeMultiplier={1.3}>
+                {tab}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+/** In a wide window the tabs stand beside every screen. The screens keep their place in the tree, so turning a tablet loses nothing typed. */
+export function WithSidebar({ children, ...props }: PropsWithChildren<Props>): ReactNode {
+  const styles = useStyles();
+  const isShown = useWindowFits('sidebar') && props.state.routes[0]?.name === 'Tabs';
+  return (
+    <View style={styles.window}>
+      {isShown && <Sidebar {...props} />}
+      <View style={styles.screens}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  window: { flex: 1, flexDirection: 'row', backgroundColor: colors.surface },
+  screens: { flex: 1 },
+  sidebar: { width: 196, gap: space.lg, padding: space.md, borderRightWidth: 1, borderColor: colors.line },
+  name: { paddingHorizontal: space.md },
+  tabs: { gap: space.xs },
+  tab: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: MIN_TARGET,
+    paddingHorizontal: space.md,
+    borderRadius: radius.md,
+  },
+  selected: { backgroundColor: colors.accentSoft },
+}));
