@@ -3,6 +3,7 @@ import type { ViewStyle } from 'react-native';
 
 export interface SheetPanelProps {
   backdrop: ReactNode;
+  footer: ReactNode;
   style: ViewStyle;
   onClose: () => void;
 }

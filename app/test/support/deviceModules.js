@@ -66,7 +66,13 @@ jest.mock('@gorhom/bottom-sheet', () => {
   const { ScrollView, TextInput, View } = require('react-native');
   return {
     __esModule: true,
-    default: View,
+    default: ({ children, footerComponent: Footer }) => (
+      <View>
+        {children}
+        {Footer && <Footer />}
+      </View>
+    ),
+    BottomSheetFooter: View,
     BottomSheetScrollView: ScrollView,
     BottomSheetTextInput: TextInput,
   };

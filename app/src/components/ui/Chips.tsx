@@ -1,18 +1,29 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { RadioGroup, type ChoiceProps } from './RadioGroup';
 import { Text } from './Text';
 import { MIN_TARGET, radius, space, themedStyles } from './theme';
 
-export function Chips<Value extends string | number>(props: ChoiceProps<Value>): ReactNode {
+interface Props<Value> extends ChoiceProps<Value> {
+  /** The chips then fill their rows evenly, with fewer to a row where their text needs the room. */
+  perRow?: number;
+}
+
+export function Chips<Value extends string | number>({ perRow, ...props }: Props<Value>): ReactNode {
+  const styles = useStyles();
+  const even = perRow && ({ flexGrow: 1, minWidth: `${90 / perRow}%`, paddingHorizontal: space.xs } as const);
   return (
-    <RadioGroup {...props} styles={useStyles()}>
+    <RadioGroup
+      {...props}
+      styles={even ? { ...styles, option: StyleSheet.flatten<ViewStyle>([styles.option, even]) } : styles}
+    >
       {({ label, detail }, chosen) => (
         <>
-          <Text variant="label" color={chosen ? 'onAccent' : 'text'} centered={!detail}>
+          <Text variant="label" color={chosen ? 'onAccent' : 'text'} centered={!detail || !!perRow}>
             {label}
           </Text>
           {!!detail && (
-            <Text variant="small" color={chosen ? 'onAccent' : 'muted'}>
+            <Text variant="small" color={chosen ? 'onAccent' : 'muted'} centered={!!perRow}>
               {detail}
             </Text>
           )}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { ConfirmProvider } from './Confirm';
-import { Row } from './Layout';
+import { Column, Row } from './Layout';
 import { Modal } from './Modal';
 import { SheetPanel } from './SheetPanel';
 import { Text } from './Text';
@@ -13,13 +13,15 @@ interface Props {
   title: string;
   open: boolean;
   onClose: () => void;
+  /** Stays in view while the rest scrolls. */
+  footer?: ReactNode;
 }
 
 /**
  * Mounted only while open: the library's modal sheet stops presenting for good after a stray `dismiss()`.
  * Keep a form's state in the parent, so that closing the sheet loses nothing.
  */
-export function Sheet({ title, open, onClose, children }: PropsWithChildren<Props>): ReactNode {
+export function Sheet({ title, open, onClose, footer, children }: PropsWithChildren<Props>): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   if (!open) return null;
@@ -28,6 +30,15 @@ export function Sheet({ title, open, onClose, children }: PropsWithChildren<Prop
       <SheetPanel
         style={styles.sheet}
         onClose={onClose}
+        footer={
+          !!footer && (
+            <View style={styles.footerEdge}>
+              <Column gap="sm" style={[styles.footer, { paddingBottom: bottom + space.md }]}>
+                {footer}
+              </Column>
+            </View>
+          )
+        }
         backdrop={
           <View
             aria-hidden
@@ -37,7 +48,7 @@ export function Sheet({ title, open, onClose, children }: PropsWithChildren<Prop
           />
         }
       >
-        <View style={[styles.content, { paddingBottom: bottom + space.xl }]}>
+        <View style={[styles.content, !footer && { paddingBottom: bottom + space.xl }]}>
           <Row style={styles.heading}>
             <Text variant="title" role="heading">
               {title}
@@ -56,5 +67,7 @@ const useStyles = themedStyles((colors) => ({
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   sheet: { backgroundColor: colors.ground, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
   content: { ...readableColumn, gap: space.lg, padding: space.lg },
+  footerEdge: { borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.ground },
+  footer: { ...readableColumn, paddingHorizontal: space.lg, paddingTop: space.md },
   heading: { justifyContent: 'space-between' },
 }));
