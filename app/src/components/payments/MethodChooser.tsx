@@ -16,7 +16,7 @@ interface Props {
 export function MethodChooser({ error, ...choice }: Props): ReactNode {
   return (
     <Field label={choice.label} error={error}>
-      <Chips {...choice} options={METHODS} />
+      <Chips {...choice} options={METHODS} perRow={4} />
     </Field>
   );
 }

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { dateAt, isOpen, SLOT_BLOCKING_STATUSES, type LocalDate } from '@wellness/core';
+import { dateAt, isOpen, SLOT_BLOCKING_STATUSES, type Appointment, type LocalDate } from '@wellness/core';
 import { isClassEntry, type DayEntry } from '../../utils/schedule/classEntries';
 import { asItStands, type ScheduleEntry } from '../../utils/schedule/waitingMoves';
 import { sortedBy } from '../../utils/sortedBy';
@@ -52,6 +52,14 @@ export const selectAppointmentsOfClient = createSelector(
   [selectAppointmentsInOrder, (_: RootState, clientId: string) => clientId],
   (appointments, clientId) => appointments.filter((appointment) => appointment.clientId === clientId),
 );
+
+/** The client's last completed visit before this one, for the same service if this device has one. */
+export function selectVisitBefore(state: RootState, visit: Appointment): Appointment | undefined {
+  const earlier = selectAppointmentsOfClient(state, visit.clientId ?? '').filter(
+    ({ status, startsAt }) => status === 'completed' && startsAt < visit.startsAt,
+  );
+  return earlier.findLast(({ serviceId }) => serviceId === visit.serviceId) ?? earlier.at(-1);
+}
 
 export function selectClientName(state: RootState, clientId: string | null): string {
   return state.records.clients[clientId ?? '']?.fullName ?? 'Deleted client';

@@ -8,33 +8,36 @@ import {
   type PaymentMethod,
 } from '@wellness/core';
 import groupBy from 'lodash/groupBy';
-import { isRefund } from '../../utils/format/payments';
 import type { VisitAccount } from '../../utils/payments/visitAccount';
 import { sortedBy } from '../../utils/sortedBy';
 import { selectTimeZone } from '../practice/selectors';
 import type { RootState } from '../state';
 
-const NONE: never[] = [];
+const selectPayments = createSelector([(state: RootState) => state.records.payments], Object.values<Payment>);
 
-const selectPaymentsInOrder = createSelector([(state: RootState) => state.records.payments], (payments) =>
-  Object.values(payments).sort((a, b) => a.receiptNumber - b.receiptNumber),
-);
-
-const selectPaymentsByItem = createSelector([selectPaymentsInOrder], (payments) =>
+const selectPaymentsByItem = createSelector([selectPayments], (payments) =>
   groupBy(payments, ({ appointmentId, packId }) => appointmentId ?? packId),
 );
 
 /** The payments and refunds of a visit or a pack that this device holds, voided ones too. Oldest first. */
-export function selectPaymentsFor(state: RootState, id: string): Payment[] {
-  return selectPaymentsByItem(state)[id] ?? NONE;
-}
+export const selectPaymentsFor = createSelector(
+  [(state: RootState, id: string) => selectPaymentsByItem(state)[id]],
+  (payments = []) => [...payments].sort((a, b) => a.receiptNumber - b.receiptNumber),
+);
 
-export const standsAsPaid = (payment: Payment): boolean => !payment.voidedAt && !isRefund(payment);
+/** A tip says little of how someone pays. */
+export const standsAsPaid = ({ voidedAt, amountMinor }: Payment): boolean => !voidedAt && amountMinor > 0;
+
+const selectLatestByClient = createSelector([selectPayments], (payments) => {
+  const latest = new Map<string | null, Payment>();
+  for (const payment of payments.filter(standsAsPaid))
+    if (payment.receiptNumber > (latest.get(payment.clientId)?.receiptNumber ?? 0))
+      latest.set(payment.clientId, payment);
+  return latest;
+});
 
 export function selectLatestMethod(state: RootState, clientId: string | null): PaymentMethod | undefined {
-  return selectPaymentsInOrder(state).findLast(
-    (payment) => payment.clientId === clientId && standsAsPaid(payment),
-  )?.method;
+  return selectLatestByClient(state).get(clientId)?.method;
 }
 
 /** The one that expires first comes first, and then the oldest. */

@@ -1,0 +1,50 @@
+import { chargeInput, type Appointment } from '@wellness/core';
+import { useState, type ReactNode } from 'react';
+import { useApi } from '../../redux/hooks';
+import { formatMoney } from '../../utils/format/amounts';
+import { hasCharge, NO_CHARGE } from '../../utils/payments/charges';
+import { OnlineButton } from '../forms/OnlineButton';
+import { SubmitButton } from '../forms/SubmitButton';
+import { useForm } from '../forms/useForm';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { ChargeFields } from './ChargeFields';
+import { useChargeChoice } from './useChargeChoice';
+
+/** For a discount, a fee, a debt without a payment, or another pack. */
+export function ChargeButton({ visit }: { visit: Appointment }): ReactNode {
+  const api = useApi();
+  const [open, setOpen] = useState(false);
+  const { id, version, serviceName, priceMinor, currency } = visit;
+  const isUncharged = hasCharge(visit, NO_CHARGE);
+  const { charge, errors, fields, reset } = useChargeChoice(visit, isUncharged ? { kind: 'amount' } : {});
+  const form = useForm({
+    initial: {},
+    schema: chargeInput,
+    toRequest: () => ({ ...charge, version }),
+    check: () => errors,
+    submit: (request) => api('setCharge', { id, ...request }).then(() => setOpen(false)),
+    onFailure: () => setOpen(true),
+  });
+  const label = isUncharged ? 'Add a charge' : 'Change charge';
+  return (
+    <>
+      <OnlineButton
+        label={label}
+        variant="plain"
+        onPress={() => {
+          reset();
+          form.reset();
+          setOpen(true);
+        }}
+      />
+      <Sheet title={label} open={open} onClose={() => setOpen(false)}>
+        <Text color="muted">
+          {serviceName} is priced at {formatMoney(priceMinor, currency)}. Charge less to give a discount.
+        </Text>
+        <ChargeFields {...fields} noun="Charge" />
+        <SubmitButton form={form} label="Save charge" />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import type { Appointment } from '@wellness/core';
+import type { ReactNode } from 'react';
+import {
+  describeCancelling,
+  describeCharging,
+  readCharge,
+  type ChargeChoice,
+} from '../../utils/payments/charges';
+import type { VisitAccount } from '../../utils/payments/visitAccount';
+import { Chips } from '../ui/Chips';
+import { Field } from '../ui/Field';
+import { Notice } from '../ui/Notice';
+import type { Option } from '../ui/RadioGroup';
+import { AmountField } from './AmountField';
+import { ExpiredPack, PackChooser } from './PackChooser';
+
+interface Props {
+  account: VisitAccount;
+  /** What the amount is called. */
+  noun: 'Fee' | 'Charge';
+  value: ChargeChoice;
+  onChange: (changes: Partial<ChargeChoice>) => void;
+  error: string | undefined;
+}
+
+/** Chooses between no charge, an amount and a pack's visit, and says what follows. */
+export function ChargeFields({ account, noun, value, onChange, error }: Props): ReactNode {
+  const { kind, amount, packId } = value;
+  const read = readCharge(value, account);
+  const kinds: Option<ChargeChoice['kind']>[] = [
+    { value: 'none', label: 'Nothing' },
+    { value: 'amount', label: noun === 'Fee' ? 'A fee' : 'An amount' },
+    ...(account.packs.length > 0 ? [{ value: 'pack', label: 'A pack’s visit' } as const] : []),
+  ];
+  return (
+    <>
+      <Field label="What is charged?" error={kind === 'pack' ? error : undefined}>
+        <Chips
+          label="What is charged?"
+          options={kinds}
+          value={kind}
+          onChange={(chosen) => onChange({ kind: chosen })}
+        />
+        <ExpiredPack account={account} />
+      </Field>
+      {kind === 'amount' && (
+        <AmountField
+          label={noun}
+          currency={account.visit.currency}
+          value={amount}
+          error={error}
+          onChangeText={(typed) => onChange({ amount: typed })}
+        />
+      )}
+      {kind === 'pack' && (
+        <PackChooser account={account} value={packId} onChange={(chosen) => onChange({ packId: chosen })} />
+      )}
+      <Notice tone="neutral" icon="info" message={!read.error && describeCharging(account, read.charge)} />
+    </>
+  );
+}
+
+/** Says what cancelling does to charges, packs and prepayments, if the visits have any. */
+export function CancellingNotice({ visits }: { visits: Appointment[] }): ReactNode {
+  return <Notice tone="neutral" icon="info" message={describeCancelling(visits)} />;
+}

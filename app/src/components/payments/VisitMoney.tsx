@@ -1,0 +1,154 @@
+import { useNavigation } from '@react-navigation/native';
+import { isOpen, syncWindowStart, type Appointment, type Client } from '@wellness/core';
+import sumBy from 'lodash/sumBy';
+import { useState, type ReactNode } from 'react';
+import { useApi, useAppSelector } from '../../redux/hooks';
+import { selectPaymentsFor } from '../../redux/payments/selectors';
+import { selectRecordsMoney } from '../../redux/payments/usual';
+import { useHistory } from '../../redux/sync/history';
+import { formatMoney } from '../../utils/format/amounts';
+import { describeBalances } from '../../utils/format/balances';
+import { describeVisitsLeft } from '../../utils/format/packs';
+import { nameOfPack } from '../../utils/format/payments';
+import { hasMoney, NO_CHARGE } from '../../utils/payments/charges';
+import { standingOf } from '../../utils/payments/standing';
+import type { VisitAccount } from '../../utils/payments/visitAccount';
+import { usePracticeClock } from '../calendar/usePracticeClock';
+import { ActionButton } from '../forms/ActionButton';
+import { OnlineButton } from '../forms/OnlineButton';
+import { HistoryNotice } from '../frame/HistoryNotice';
+import { ActionRow } from '../ui/ActionRow';
+import { IconDisc, Pill } from '../ui/Badges';
+import { Button } from '../ui/Button';
+import { RowGroup, Section } from '../ui/Card';
+import { Row } from '../ui/Layout';
+import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+import { ChargeButton } from './ChargeButton';
+import { ExpiredPack } from './PackChooser';
+import { PaymentRow } from './PaymentRow';
+import { PaymentSheet } from './PaymentSheet';
+import { useAccount } from './useAccount';
+
+export function StandingPill({ visit }: { visit: Appointment }): ReactNode {
+  const standing = standingOf(useAccount(visit));
+  if (!standing) return null;
+  return <Pill label={standing.label} icon="credit-card" tone={standing.isOwed ? 'warning' : 'neutral'} />;
+}
+
+/** On a visit that is still to come: what the client owes or has in credit, unless that is all this visit's own. */
+export function ClientBalance({ visit, client }: { visit: Appointment; client: Client }): ReactNode {
+  const navigation = useNavigation();
+  const { otherOwedMinor } = useAccount(visit);
+  const { id, balances } = client;
+  const hasMore = balances.some(({ currency }) => currency !== visit.currency || otherOwedMinor !== 0);
+  if (!isOpen(visit.status) || !hasMore) return null;
+  return (
+    <RowGroup>
+      <ListRow
+        leading={
+          <IconDisc
+            icon="credit-card"
+            tone={balances.some(({ owedMinor }) => owedMinor > 0) ? 'warning' : 'accent'}
+          />
+        }
+        title={describeBalances(balances)}
+        detail="Over all their visits and packs"
+        onPress={() => navigation.navigate('ClientMoney', { id })}
+      />
+    </RowGroup>
+  );
+}
+
+/** The pack that the visit uses, or else the one that it would. */
+function PackRow({ account: { visit, packs } }: { account: VisitAccount }): ReactNode {
+  const api = useApi();
+  const { today } = usePracticeClock();
+  const { id, version, packId } = visit;
+  const [pack] = packs;
+  if (!pack) return null;
+  return (
+    <ActionRow
+      title={packId ? `Paid from “${nameOfPack(pack)}”` : nameOfPack(pack)}
+      detail={describeVisitsLeft(pack, today)}
+      beside={
+        <ActionButton
+          label={packId ? 'Undo' : 'Use'}
+          fullLabel={packId ? 'Undo the use of the pack' : 'Use the pack'}
+          variant="soft"
+          action={() => api('setCharge', { id, version, ...NO_CHARGE, packId: packId ? null : pack.id })}
+        />
+      }
+    />
+  );
+}
+
+function ChargeRow({ account }: { account: VisitAccount }): ReactNode {
+  const { chargeMinor, paidMinor, priceMinor, currency, status } = account.visit;
+  const money = (minor: number): string => formatMoney(minor, currency);
+  const isFee = chargeMinor !== null && (status === 'cancelled' || status === 'no_show');
+  const details = [
+    !isFee && chargeMinor !== null && chargeMinor < priceMinor && `${money(priceMinor - chargeMinor)} off`,
+    paidMinor > 0 && paidMinor !== chargeMinor && `${money(paidMinor)} paid`,
+    standingOf(account)?.label,
+  ];
+  return (
+    <ListRow
+      title={isFee ? 'Fee' : 'Charge'}
+      detail={[...new Set(details)].filter(Boolean).join(' · ')}
+      trailing={<Text variant="strong">{chargeMinor === null ? 'None' : money(chargeMinor)}</Text>}
+    />
+  );
+}
+
+/** A visit's charge, pack and payments. For whoever records no money it is one button. */
+export function VisitMoney({ visit }: { visit: Appointment }): ReactNode {
+  const { now } = usePracticeClock();
+  const account = useAccount(visit);
+  const { id, status, chargeMinor, paidMinor, packId } = visit;
+  const payments = useAppSelector((state) => selectPaymentsFor(state, id));
+  const standing = payments.filter(({ voidedAt }) => !voidedAt);
+  const mayLackSome =
+    Date.parse(visit.startsAt) < syncWindowStart(now) || sumBy(standing, 'amountMinor') !== paidMinor;
+  const recordsMoney = useAppSelector(selectRecordsMoney) || hasMoney(visit);
+  const history = useHistory('listPayments', recordsMoney && mayLackSome && { appointmentId: id });
+  const [asked, setAsked] = useState(false);
+  const [paying, setPaying] = useState(false);
+  const [refunding, setRefunding] = useState(false);
+  const takesPayment = status !== 'cancelled' || chargeMinor !== null;
+  if (!recordsMoney && !asked)
+    return <Button label="Payment" icon="credit-card" variant="plain" onPress={() => setAsked(true)} />;
+
+  const hasChargeRow = chargeMinor !== null || paidMinor > 0;
+  const hasPackRow = !!packId || (account.packs.length > 0 && paidMinor === 0 && status !== 'cancelled');
+  return (
+    <Section title="Payment">
+      {(hasChargeRow || hasPackRow || payments.length > 0) && (
+        <RowGroup>
+          {hasChargeRow && <ChargeRow account={account} />}
+          {hasPackRow && <PackRow account={account} />}
+          {payments.map((payment) => (
+            <PaymentRow key={payment.id} payment={payment} titledBy="method" />
+          ))}
+        </RowGroup>
+      )}
+      {!hasMoney(visit) && <ExpiredPack account={account} />}
+      <HistoryNotice status={history} noun="payments" />
+      <Row wrap gap="sm">
+        {takesPayment && (
+          <OnlineButton
+            label={packId ? 'Record a tip' : 'Record payment'}
+            variant={!hasMoney(visit) || standingOf(account)?.isOwed ? 'soft' : 'plain'}
+            onPress={() => setPaying(true)}
+          />
+        )}
+        <ChargeButton visit={visit} />
+        {(paidMinor > 0 || sumBy(standing, 'tipMinor') > 0) && (
+          <OnlineButton label="Refund" variant="plain" onPress={() => setRefunding(true)} />
+        )}
+      </Row>
+      <PaymentSheet item={visit} open={paying} setOpen={setPaying} />
+      <PaymentSheet item={visit} refund open={refunding} setOpen={setRefunding} />
+    </Section>
+  );
+}

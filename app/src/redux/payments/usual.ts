@@ -1,0 +1,46 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { Appointment } from '@wellness/core';
+import isEmpty from 'lodash/isEmpty';
+import { hasMoney } from '../../utils/payments/charges';
+import type { How } from '../../utils/payments/settlement';
+import { costOf, dueOf, type VisitAccount } from '../../utils/payments/visitAccount';
+import { selectVisitBefore } from '../appointments/selectors';
+import type { RootState } from '../state';
+import { selectLatestMethod, selectPaymentsFor, standsAsPaid } from './selectors';
+
+function selectHowItWasPaid(state: RootState, visit: Appointment): How | undefined {
+  if (!hasMoney(visit)) return 'nothing';
+  const first = selectPaymentsFor(state, visit.id).find(standsAsPaid);
+  if (first) return first.visitOn && first.paidOn > first.visitOn ? 'owes' : first.method;
+  // A pack, credit or a free visit says nothing of how they pay otherwise.
+  return undefined;
+}
+
+/** What is already settled comes first, then a pack, and then whatever the client did last time. */
+export function selectUsualHow(state: RootState, account: VisitAccount): How {
+  const { visit, packs } = account;
+  if (visit.packId || (packs.length > 0 && !hasMoney(visit) && visit.priceMinor > 0)) return 'pack';
+  if (visit.paidMinor >= costOf(visit)) return 'nothing';
+  if (dueOf(account) === 0) return 'owes';
+  const before = selectVisitBefore(state, visit);
+  const leftOwing = before && account.otherOwedMinor > 0 && before.paidMinor === 0 && !!before.chargeMinor;
+  const usual = leftOwing
+    ? 'owes'
+    : ((before && selectHowItWasPaid(state, before)) ??
+      selectLatestMethod(state, visit.clientId) ??
+      'nothing');
+  return usual === 'nothing' && hasMoney(visit) ? 'owes' : usual;
+}
+
+export const selectRecordsMoney = createSelector(
+  [(state: RootState) => state.records.payments, (state: RootState) => state.records.packs],
+  (payments, packs) => !isEmpty(payments) || !isEmpty(packs),
+);
+
+const selectPaidServiceIds = createSelector(
+  [(state: RootState) => state.records.appointments],
+  (visits) => new Set(Object.values(visits).flatMap((visit) => (hasMoney(visit) ? visit.serviceId : []))),
+);
+
+export const selectTakesPaymentFor = (state: RootState, serviceId: string): boolean =>
+  selectPaidServiceIds(state).has(serviceId);
