@@ -21,7 +21,7 @@ test('a visit can be completed only once it has started (acceptance 5)', async (
   clock.now = Date.parse(monday('07:30'));
   await user.page.clock.fastForward('30:00');
   await user.tap('Mark completed');
-  await user.tap('Yes, completed');
+  await user.tap('Complete visit');
   await user.tap('Book again');
   await user.tap('Another time');
   expect(await user.control('radio', /Deep tissue/).isChecked()).toBe(true);

@@ -11,7 +11,7 @@ test('visits of the last two weeks wait to be marked, and a new practice is poin
   await book('2030-05-26T09:00:00Z');
   const { id } = await book('2030-05-28T09:00:00Z');
   await user.tap(/^Complete: Zoë Álvarez, Tue 28 May/);
-  await user.tap('Yes, completed');
+  await user.tap('Complete visit');
   await user.seesNo('Needs you');
   expect((await api.getAppointment({ id })).status).toBe('completed');
 

@@ -47,7 +47,7 @@ test('a past visit is completed and noted, and its client called and edited', as
   await book(londonTime(dayFromNow(-1), '10:00'));
   await tap(/Booked: Zoë/);
   await tap('Mark completed');
-  await tap('Yes, completed');
+  await tap('Complete visit');
   await type('New note', 'Shoulder easier');
   await tap('Add note');
   await control('button', 'Edit note');

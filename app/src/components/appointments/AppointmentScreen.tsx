@@ -16,6 +16,7 @@ import { VisitForms } from '../intake/VisitForms';
 import { VisitMessages } from '../messages/VisitMessages';
 import { UnfinishedNotes } from '../notes/UnfinishedNotes';
 import { VisitNotes } from '../notes/VisitNotes';
+import { ClientBalance, StandingPill, VisitMoney } from '../payments/VisitMoney';
 import { describeService } from '../services/describeService';
 import { Pill } from '../ui/Badges';
 import { Card } from '../ui/Card';
@@ -37,6 +38,7 @@ import { useReadAlertsOf } from './useReadAlertsOf';
 import { VisitPlace } from './VisitPlace';
 import { VisitTime } from './VisitTime';
 import { WithAppointment } from './WithAppointment';
+import { WrapUpProvider } from './WrapUpProvider';
 
 function AppointmentDetail({ appointment }: { appointment: Appointment }): ReactNode {
   const navigation = useNavigation();
@@ -73,6 +75,7 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }): React
             <StatusPill status={status} />
             {appointment.lateCancellation && <Pill label="Late cancellation" icon="clock" tone="warning" />}
             {appointment.source === 'platform' && <Pill label="Booked online" icon="globe" tone="neutral" />}
+            <StandingPill visit={appointment} />
           </Row>
           {client ? (
             <Touchable onPress={() => navigation.navigate('Client', { id: client.id })}>
@@ -93,6 +96,7 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }): React
         </Column>
         <ClientAlert client={client} />
         <StatusActions appointment={appointment} />
+        {client && <ClientBalance visit={appointment} client={client} />}
         {!!appointment.classId && <SeatLink classId={appointment.classId} serviceName={serviceName} />}
         {client && <ContactButtons client={client} />}
         {client && !!appointment.bookedPhone && (
@@ -114,6 +118,7 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }): React
           <Detail label="Special instructions" value={instructions} />
         </Card>
       </Column>
+      <VisitMoney visit={appointment} />
       <VisitForms appointment={appointment} />
       <VisitMessages appointment={appointment} />
       {client ? <VisitNotes client={client} appointment={appointment} /> : <UnfinishedNotes />}
@@ -137,7 +142,11 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }): React
 export function AppointmentScreen({ route }: ScreenProps<'Appointment'>): ReactNode {
   return (
     <WithAppointment id={route.params.id}>
-      {(appointment) => <AppointmentDetail key={appointment.id} appointment={appointment} />}
+      {(appointment) => (
+        <WrapUpProvider key={appointment.id}>
+          <AppointmentDetail appointment={appointment} />
+        </WrapUpProvider>
+      )}
     </WithAppointment>
   );
 }

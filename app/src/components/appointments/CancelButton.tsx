@@ -1,17 +1,17 @@
 import { cutoffOf, statusInput, type Appointment, type Party } from '@wellness/core';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { selectLaterInSeries } from '../../redux/regulars/selectors';
 import { shallowEqual } from 'react-redux';
-import { useApi, useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { useAppSelector } from '../../redux/hooks';
 import { selectPractitioner } from '../../redux/practice/selectors';
-import { latestRecord } from '../../redux/sync/catchUp';
-import type { ApiFailure } from '../../types/api';
 import { formatCount } from '../../utils/format/amounts';
 import { asCancelled, asItStands } from '../../utils/schedule/waitingMoves';
 import { OnlineButton } from '../forms/OnlineButton';
 import { SubmitButton } from '../forms/SubmitButton';
 import { useForm } from '../forms/useForm';
 import { WhoIsTold } from '../messages/WhoIsTold';
+import { CancellingNotice, ChargeFields } from '../payments/ChargeFields';
+import { useChargeChoice } from '../payments/useChargeChoice';
 import { Chips } from '../ui/Chips';
 import { Field } from '../ui/Field';
 import type { Option } from '../ui/RadioGroup';
@@ -21,6 +21,7 @@ import { TextField } from '../ui/TextField';
 import { Toggle } from '../ui/Toggle';
 import { useNow } from '../ui/useNow';
 import { useDescribeAppointment } from './useDescribeAppointment';
+import { useStatusSheet } from './useStatusSheet';
 
 const PARTIES: Option<Party>[] = [
   { value: 'client', label: 'The client' },
@@ -28,26 +29,17 @@ const PARTIES: Option<Party>[] = [
 ];
 
 export function CancelButton({ appointment }: { appointment: Appointment }): ReactNode {
-  const api = useApi();
-  const [open, setOpen] = useState(false);
   const describe = useDescribeAppointment();
-  // The sheet acts on the appointment that the user was looking at, not on what another device makes of it.
-  const [shown, setShown] = useState(appointment);
-  const dispatch = useAppDispatch();
+  const { shown, open, setOpen, start, change } = useStatusSheet(appointment);
+  const fee = useChargeChoice(appointment, { kind: 'none' });
   const standing = asItStands(open ? shown : appointment);
   const declining = standing.status === 'requested';
   const cancelCutoffHours = useAppSelector((state) => selectPractitioner(state)?.cancelCutoffHours ?? 0);
   const now = useNow();
   const later = useAppSelector((state) => selectLaterInSeries(state, appointment, now), shallowEqual);
   const insideCutoff = now >= cutoffOf(Date.parse(standing.startsAt), { cancelCutoffHours });
-  const afterRefusal = async (failure: ApiFailure): Promise<void> => {
-    const latest =
-      failure.code === 'version_conflict' && (await dispatch(latestRecord('appointments', shown.id)));
-    if (!latest) throw failure;
-    if (latest.status === 'cancelled') return;
-    setShown(latest);
-    throw new Error(`${failure.message}. Check it above before you go on.`);
-  };
+  const isLate = ({ cancelledBy, late = insideCutoff }: { cancelledBy: Party; late?: boolean }): boolean =>
+    cancelledBy === 'client' && late;
   const form = useForm({
     initial: {
       cancelledBy: 'practitioner' as Party,
@@ -57,14 +49,16 @@ export function CancelButton({ appointment }: { appointment: Appointment }): Rea
       scope: 'this' as 'this' | 'following',
     },
     schema: statusInput,
-    toRequest: ({ late = insideCutoff, ...values }) => ({
+    toRequest: (values) => ({
       ...values,
+      ...(isLate(values) && fee.charge),
       scope: later.length > 0 ? values.scope : undefined,
-      lateCancellation: values.cancelledBy === 'client' && late,
+      lateCancellation: isLate(values),
       status: 'cancelled',
       version: shown.version,
     }),
-    submit: (change) => api('setAppointmentStatus', { id: shown.id, ...change }).catch(afterRefusal),
+    check: (values) => (isLate(values) ? fee.errors : {}),
+    submit: change,
     onFailure: () => setOpen(true),
   });
   const following = form.values.scope === 'following' ? later : [];
@@ -82,9 +76,8 @@ export function CancelButton({ appointment }: { appointment: Appointment }): Rea
         icon="x"
         variant="danger"
         onPress={() => {
-          setShown(appointment);
           form.set({ scope: 'this' });
-          setOpen(true);
+          start();
         }}
       />
       <Sheet
@@ -130,6 +123,8 @@ export function CancelButton({ appointment }: { appointment: Appointment }): Rea
             onChange={(late) => form.set({ late })}
           />
         )}
+        {isLate(form.values) && <ChargeFields {...fee.fields} noun="Fee" />}
+        <CancellingNotice visits={isLate(form.values) ? following : [appointment, ...following]} />
         <TextField
           label="Reason"
           hint={`Only you see the reason. This frees ${frees}, and cannot be undone.`}

@@ -13,6 +13,7 @@ import { OnlineButton } from '../forms/OnlineButton';
 import { SubmitButton } from '../forms/SubmitButton';
 import { useForm } from '../forms/useForm';
 import { WhoIsTold } from '../messages/WhoIsTold';
+import { CancellingNotice } from '../payments/ChargeFields';
 import { Chips } from '../ui/Chips';
 import type { Option } from '../ui/RadioGroup';
 import { Sheet } from '../ui/Sheet';
@@ -72,6 +73,7 @@ export function CancelClassButton({ entry, onTry }: Props): ReactNode {
             onChange={(scope) => form.set({ scope })}
           />
         )}
+        <CancellingNotice visits={visits} />
         {visits.length > 0 && (
           <TextField
             label="Message"

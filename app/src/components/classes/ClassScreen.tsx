@@ -4,6 +4,7 @@ import xor from 'lodash/xor';
 import { useState, type ReactNode } from 'react';
 import { selectCancelledSeats, selectClassEntry } from '../../redux/classes/selectors';
 import { useAppSelector } from '../../redux/hooks';
+import { selectTakesPaymentFor } from '../../redux/payments/usual';
 import { selectPlaceOf } from '../../redux/places/selectors';
 import { useHistory } from '../../redux/sync/history';
 import type { ScreenProps } from '../../types/navigation';
@@ -21,6 +22,7 @@ import { OnlineButton } from '../forms/OnlineButton';
 import { HistoryNotice } from '../frame/HistoryNotice';
 import { MissingScreen, StackScreen } from '../frame/screens';
 import { Pill } from '../ui/Badges';
+import { Button } from '../ui/Button';
 import { Card, RowGroup, Section } from '../ui/Card';
 import { EmptyState, Loading } from '../ui/EmptyState';
 import { GrowingList } from '../ui/GrowingList';
@@ -63,7 +65,7 @@ function ClassHeading({ entry }: { entry: ClassEntry }): ReactNode {
 
 function Register({ entry }: { entry: ClassEntry }): ReactNode {
   const navigation = useNavigation();
-  const { now } = usePracticeClock();
+  const { now, today, timeZone } = usePracticeClock();
   const { id, seats, status, startsAt } = entry;
   const start = Date.parse(startsAt);
   const history = useHistory(
@@ -75,6 +77,10 @@ function Register({ entry }: { entry: ClassEntry }): ReactNode {
   const [absentIds, setAbsentIds] = useState<string[]>([]);
   const [message, setMessage] = useState('');
   const cancelled = useCancelledHere();
+  // From its own day on, a class that is usually paid for opens ready for that.
+  const isUsuallyPaid = useAppSelector((state) => selectTakesPaymentFor(state, entry.serviceId));
+  const [takingPayments = isUsuallyPaid && dateAt(start, timeZone) <= today, setTakingPayments] =
+    useState<boolean>();
   const byName = (some: Appointment[]): Appointment[] =>
     sortedBy(some, (seat) => foldText(clients[seat.clientId ?? '']?.fullName ?? '') + seat.id);
   const isOn = status !== 'cancelled';
@@ -97,7 +103,18 @@ function Register({ entry }: { entry: ClassEntry }): ReactNode {
       <ClassHeading entry={entry} />
       <HistoryNotice status={history} noun="registers" />
       {isOn && hasSeats && (
-        <Section title={`${describeSeats(entry)} booked`}>
+        <Section
+          title={`${describeSeats(entry)} booked`}
+          action={
+            seats.length > 0 && (
+              <Button
+                label={takingPayments ? 'Hide payments' : 'Take payments'}
+                variant="plain"
+                onPress={() => setTakingPayments(!takingPayments)}
+              />
+            )
+          }
+        >
           {seats.length > 0 ? (
             <RowGroup>
               {byName(seats).map((seat) => (
@@ -105,6 +122,7 @@ function Register({ entry }: { entry: ClassEntry }): ReactNode {
                   key={seat.id}
                   seat={seat}
                   classId={id}
+                  takingPayments={takingPayments}
                   absence={
                     marking
                       ? {

@@ -6,6 +6,7 @@ import { useAppointmentNames } from '../appointments/useAppointmentNames';
 import { SubmitButton } from '../forms/SubmitButton';
 import { useForm } from '../forms/useForm';
 import { WhoIsTold } from '../messages/WhoIsTold';
+import { CancellingNotice } from '../payments/ChargeFields';
 import { IconButton } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
@@ -36,6 +37,7 @@ export function RemoveSeatButton({ seat }: { seat: Appointment }): ReactNode {
           This cancels the place of {clientName}, on this date only. To record that they cancelled it
           themselves, open their appointment instead.
         </Text>
+        <CancellingNotice visits={[seat]} />
         <WhoIsTold
           visits={[asCancelled(seat)]}
           notify={form.values.notifyClient}

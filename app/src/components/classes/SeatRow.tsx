@@ -1,11 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Appointment } from '@wellness/core';
 import type { ReactNode } from 'react';
+import { useAppSelector } from '../../redux/hooks';
+import { formatMoney } from '../../utils/format/amounts';
+import { describeBalance } from '../../utils/format/balances';
 import { formatMoment } from '../../utils/format/dates';
+import { standingOf } from '../../utils/payments/standing';
+import { dueOf, type VisitAccount } from '../../utils/payments/visitAccount';
 import { RequestActions } from '../appointments/RequestActions';
 import { STATUS_LOOK } from '../appointments/statusLook';
 import { useAppointmentNames } from '../appointments/useAppointmentNames';
 import { usePracticeClock } from '../calendar/usePracticeClock';
+import { ClientAlert } from '../clients/ClientAlert';
+import { useAccount } from '../payments/useAccount';
 import { ActionRow } from '../ui/ActionRow';
 import { IconDisc } from '../ui/Badges';
 import { Column, Row } from '../ui/Layout';
@@ -13,15 +20,30 @@ import { Text } from '../ui/Text';
 import { MIN_TARGET, radius, space, themedStyles } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import { RemoveSeatButton } from './RemoveSeatButton';
+import { SeatPayment } from './SeatPayment';
 
 interface Props {
   seat: Appointment;
   classId: string;
   /** Given once the class has started. Nothing is saved until the register is marked. */
   absence?: { absent: boolean; toggle: () => void };
+  takingPayments?: boolean;
 }
 
-export function SeatRow({ seat, classId, absence }: Props): ReactNode {
+/** What a teacher at the door needs to know before taking anything. */
+function describeAtTheDoor(account: VisitAccount): (string | false)[] {
+  const { visit, packs, otherOwedMinor } = account;
+  const { currency } = visit;
+  const isNew = !standingOf(account);
+  return [
+    isNew && dueOf(account) > 0 && `${formatMoney(dueOf(account), currency)} to pay`,
+    isNew && !!packs[0] && `Pack has ${packs[0].visitsLeft} left`,
+    (isNew ? otherOwedMinor !== 0 : otherOwedMinor > 0) &&
+      `${describeBalance({ currency, owedMinor: otherOwedMinor })} from before`,
+  ];
+}
+
+export function SeatRow({ seat, classId, absence, takingPayments }: Props): ReactNode {
   const navigation = useNavigation();
   const styles = useStyles();
   const { today, timeZone } = usePracticeClock();
@@ -36,11 +58,22 @@ export function SeatRow({ seat, classId, absence }: Props): ReactNode {
     return seat.status === 'completed' ? 'Attended' : label;
   };
   const isConfirmed = seat.status === 'confirmed';
+  const isRequest = seat.status === 'requested';
+  const client = useAppSelector((state) => state.records.clients[seat.clientId ?? '']);
+  const account = useAccount(seat);
+  const takesPayment = takingPayments && !!client && !isRequest;
+  const showsAlert = !!client?.alert && seat.status !== 'cancelled';
+  const details = [
+    // Beside the money, the usual status would only take up room.
+    isConfirmed && absence?.absent ? 'To be marked a no-show' : !(isConfirmed && takesPayment) && describe(),
+    standingOf(account)?.label,
+    ...(takesPayment ? describeAtTheDoor(account) : []),
+  ];
   return (
     <ActionRow
       leading={!(isConfirmed && absence) && <IconDisc icon={icon} tone={tone} />}
       title={clientName}
-      detail={isConfirmed && absence?.absent ? 'To be marked a no-show' : describe()}
+      detail={details.filter(Boolean).join(' · ')}
       onPress={() => navigation.navigate('Appointment', { id: seat.id })}
       beside={
         isConfirmed && (
@@ -63,9 +96,11 @@ export function SeatRow({ seat, classId, absence }: Props): ReactNode {
         )
       }
     >
-      {seat.status === 'requested' && (
-        <Column grow>
-          <RequestActions appointment={seat} />
+      {(showsAlert || isRequest || takesPayment) && (
+        <Column grow gap="sm">
+          {showsAlert && <ClientAlert client={client} />}
+          {isRequest && <RequestActions appointment={seat} />}
+          {takesPayment && <SeatPayment account={account} clientName={clientName} />}
         </Column>
       )}
     </ActionRow>

@@ -13,6 +13,7 @@ import { formatLongDay } from '../../utils/format/dates';
 import { countEntries } from '../../utils/schedule/classEntries';
 import { ActivityRow } from '../alerts/ActivityRow';
 import { PermissionNotice } from '../alerts/PermissionNotice';
+import { WrapUpProvider } from '../appointments/WrapUpProvider';
 import { usePracticeClock } from '../calendar/usePracticeClock';
 import { EntryRow } from '../classes/EntryRow';
 import { AddButton } from '../frame/AddButton';
@@ -68,7 +69,9 @@ export function DashboardScreen(): ReactNode {
       <PermissionNotice />
       {next && <NextAppointmentCard entry={next} />}
       <UnfinishedNotes />
-      <NeedsYou />
+      <WrapUpProvider>
+        <NeedsYou />
+      </WrapUpProvider>
       <TodaysAppointments />
       <TomorrowsTexts />
       <MoneyRow />

@@ -16,6 +16,7 @@ import {
   type Service,
 } from '@wellness/core';
 import minBy from 'lodash/minBy';
+import { selectAppointmentsOfClient, selectVisitBefore } from '../appointments/selectors';
 import { selectHolds, selectHoursOfService } from '../freeTimes/selectors';
 import { selectWorkingHours } from '../practice/selectors';
 import type { RootState } from '../state';
@@ -87,9 +88,8 @@ export function selectBookAgainOffers(state: RootState, visit: Appointment, now:
   let weeksGone = 0;
   while (instantOf(dateAfter(weeksGone + 1), minutes, timeZone) <= now) weeksGone++;
   const freeAround = service.capacity ? freeClassesOf(state, visit, now) : freeTimesOf(state, service, now);
-  const theirs = Object.values(state.records.appointments).filter(
-    ({ clientId, serviceId, status }) =>
-      clientId === visit.clientId && serviceId === service.id && isOpen(status),
+  const theirs = selectAppointmentsOfClient(state, visit.clientId ?? '').filter(
+    ({ serviceId, status }) => serviceId === service.id && isOpen(status),
   );
   return WEEKS.map((weeks) => {
     const date = dateAfter(weeksGone + weeks);
@@ -108,4 +108,27 @@ export function selectBookAgainOffers(state: RootState, visit: Appointment, now:
       booked: theirs.find(({ startsAt }) => daysOff(Date.parse(startsAt)) === 0),
     };
   });
+}
+
+export function selectNextVisit(state: RootState, visit: Appointment, now: number): Appointment | undefined {
+  return selectAppointmentsOfClient(state, visit.clientId ?? '').find(
+    ({ status, startsAt }) => isOpen(status) && Date.parse(startsAt) > now,
+  );
+}
+
+/**
+ * The weeks after which a client is usually booked again: this visit was itself booked that way, once the one before
+ * it had begun. Whoever books for themselves, is in a series or has a visit to come is left alone.
+ */
+export function selectUsualWeeks(state: RootState, visit: Appointment, now: number): number | undefined {
+  const before = selectVisitBefore(state, visit);
+  if (!before || before.serviceId !== visit.serviceId || visit.updatedAt < before.startsAt) return undefined;
+  if (visit.source !== 'practitioner' || visit.seriesId || selectNextVisit(state, visit, now))
+    return undefined;
+  const { timeZone } = selectWorkingHours(state);
+  const [then, start] = [Date.parse(before.startsAt), Date.parse(visit.startsAt)];
+  return WEEKS.find(
+    (weeks) =>
+      instantOf(addDays(dateAt(then, timeZone), 7 * weeks), minutesAt(then, timeZone), timeZone) === start,
+  );
 }

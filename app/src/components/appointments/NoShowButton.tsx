@@ -1,0 +1,47 @@
+import { statusInput, type Appointment } from '@wellness/core';
+import type { ReactNode } from 'react';
+import { hasCharge } from '../../utils/payments/charges';
+import { OnlineButton } from '../forms/OnlineButton';
+import { SubmitButton } from '../forms/SubmitButton';
+import { useForm } from '../forms/useForm';
+import { ChargeFields } from '../payments/ChargeFields';
+import { useChargeChoice } from '../payments/useChargeChoice';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { useDescribeAppointment } from './useDescribeAppointment';
+import { useStatusSheet } from './useStatusSheet';
+
+export function NoShowButton({ appointment }: { appointment: Appointment }): ReactNode {
+  const describe = useDescribeAppointment();
+  const { shown, open, setOpen, start, change } = useStatusSheet(appointment);
+  const { charge, errors, fields } = useChargeChoice(appointment);
+  const form = useForm({
+    initial: {},
+    schema: statusInput,
+    toRequest: () => ({
+      ...(!hasCharge(appointment, charge) && charge),
+      status: 'no_show',
+      version: shown.version,
+    }),
+    check: () => errors,
+    submit: change,
+    onFailure: () => setOpen(true),
+  });
+  return (
+    <>
+      <OnlineButton
+        grow
+        label="No-show"
+        fullLabel="Mark no-show"
+        icon="user-x"
+        variant="soft"
+        onPress={start}
+      />
+      <Sheet title="Mark as a no-show?" open={open} onClose={() => setOpen(false)}>
+        <Text color="muted">{describe(shown)}. This cannot be changed afterwards.</Text>
+        {!!appointment.clientId && <ChargeFields {...fields} noun="Fee" />}
+        <SubmitButton form={form} label="Yes, a no-show" destructive />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { dateAt, isoOf, type Appointment } from '@wellness/core';
+import type { ReactNode } from 'react';
+import { useAppSelector } from '../../redux/hooks';
+import type { ClientsVisit } from '../../redux/messages/reach';
+import { selectNextVisit } from '../../redux/regulars/bookAgain';
+import { formatCount } from '../../utils/format/amounts';
+import { formatDayAndMonth, formatMoment } from '../../utils/format/dates';
+import { timesFrom } from '../../utils/schedule/waitingMoves';
+import { usePracticeClock } from '../calendar/usePracticeClock';
+import { WhoIsTold } from '../messages/WhoIsTold';
+import { Chips } from '../ui/Chips';
+import { Field } from '../ui/Field';
+import { Notice } from '../ui/Notice';
+import { NOT_NOW, type Rebooking } from './useRebooking';
+
+/** The next visit, as its client would hear of it. */
+export function asRebooked(visit: Appointment, start: number): ClientsVisit {
+  return { ...visit, ...timesFrom(isoOf(start), visit), status: 'confirmed', source: 'practitioner' };
+}
+
+export function RebookFields({ visit, rebooking }: { visit: Appointment; rebooking: Rebooking }): ReactNode {
+  const { now, today, timeZone } = usePracticeClock();
+  const { offers, start: chosen, insteadOf } = rebooking;
+  const next = useAppSelector((state) => selectNextVisit(state, visit, now));
+  if (offers.length === 0) return null;
+  const moment = (instant: number): string => formatMoment(instant, timeZone, today);
+  const day = (instant: number): string => formatDayAndMonth(dateAt(instant, timeZone));
+  const open = offers.filter(({ booked }) => !booked);
+  const options = open.flatMap(({ wanted, weeksLater, start }) =>
+    start === undefined
+      ? []
+      : {
+          value: start,
+          label: weeksLater ? formatCount(weeksLater, 'week') : day(wanted),
+          detail: start !== wanted ? 'Not free' : weeksLater ? day(wanted) : undefined,
+        },
+  );
+  const hints = [
+    next && `Their next visit is booked: ${moment(Date.parse(next.startsAt))}.`,
+    ...open.map(({ wanted, start }) => start === undefined && `Nothing is free around ${day(wanted)}.`),
+  ];
+  return (
+    <>
+      <Field label="Same time again?" hint={hints.filter(Boolean).join(' ')} error={rebooking.error}>
+        {(options.length > 0 || chosen !== NOT_NOW) && (
+          <Chips
+            label="Same time again?"
+            perRow={4}
+            options={[...options, { value: NOT_NOW, label: 'Not now' }]}
+            value={chosen}
+            onChange={rebooking.choose}
+          />
+        )}
+      </Field>
+      <Notice
+        tone="warning"
+        icon="clock"
+        message={
+          !!insteadOf && `${moment(insteadOf)} is not free. This books the nearest time: ${moment(chosen)}.`
+        }
+      />
+      {rebooking.request && !rebooking.error && (
+        <WhoIsTold
+          visits={[asRebooked(visit, chosen)]}
+          notify={rebooking.notifyClient}
+          onChange={rebooking.setNotifyClient}
+        />
+      )}
+    </>
+  );
+}

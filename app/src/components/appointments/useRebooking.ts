@@ -1,0 +1,55 @@
+import type { Appointment } from '@wellness/core';
+import isEqual from 'lodash/isEqual';
+import { useState } from 'react';
+import type { WrapUp } from '../../redux/appointments/wrapUp';
+import { useAppSelector } from '../../redux/hooks';
+import { selectBookAgainOffers, selectUsualWeeks, type Offer } from '../../redux/regulars/bookAgain';
+import { newId } from '../../utils/device/newId';
+import { useNow } from '../ui/useNow';
+
+export const NOT_NOW = 0;
+
+export interface Rebooking {
+  offers: Offer[];
+  /** The start that is chosen. It is a time and not an offer, so that it never moves unseen. */
+  start: number;
+  /** The visit's own time, where that is not free and the nearest one is chosen. */
+  insteadOf: number | undefined;
+  choose: (start: number) => void;
+  notifyClient: boolean;
+  setNotifyClient: (notify: boolean) => void;
+  error: string | undefined;
+  request: WrapUp['booking'];
+  /** Set once the server is known to have it, even if its reply was lost. */
+  booked: Appointment | undefined;
+}
+
+export function useRebooking(visit: Appointment): Rebooking {
+  const now = useNow();
+  const [id] = useState(() => newId());
+  const [chosen, choose] = useState<number>();
+  const [notifyClient, setNotifyClient] = useState(true);
+  const booked = useAppSelector((state) => state.records.appointments[id]);
+  const offers = useAppSelector(
+    (state) => (visit.clientId ? selectBookAgainOffers(state, visit, now) : []),
+    isEqual,
+  );
+  const weeks = useAppSelector((state) => selectUsualWeeks(state, visit, now));
+  const usual = offers.find((offer) => weeks && offer.weeksLater === weeks && offer.start === offer.wanted);
+  // Another device may have made this very booking.
+  const isMade = offers.some((offer) => offer.booked && Date.parse(offer.booked.startsAt) === chosen);
+  const start = isMade ? NOT_NOW : (chosen ?? usual?.start ?? NOT_NOW);
+  const offer = offers.find((each) => each.start === start && !each.booked);
+  const isWanted = start !== NOT_NOW && !booked;
+  return {
+    offers,
+    start,
+    insteadOf: offer?.wanted === start ? undefined : offer?.wanted,
+    choose,
+    notifyClient,
+    setNotifyClient,
+    error: isWanted && !offer ? 'The time that you chose is no longer free. Choose again.' : undefined,
+    request: isWanted ? { id, start, notifyClient } : undefined,
+    booked,
+  };
+}
