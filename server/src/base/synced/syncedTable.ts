@@ -21,6 +21,9 @@ import { batchOf, READ_BATCH, type Batch, type ReadBatch, type SyncedRecord } fr
 
 const OWNED = { id: text(), practitionerId: text(), stamp: integer() };
 
+// Hidden from the planner, or SQLite walks all the practice's rows instead of looking up a long list of ids.
+const OWNER_UNINDEXED = sql`"practitionerId" || ''`;
+
 /** A row that belongs to one practitioner and is synced to their devices. */
 export type SyncedRow<Of extends Columns> = RowOf<typeof OWNED> & RowOf<Of>;
 
@@ -184,7 +187,7 @@ export class SyncedTable<R extends Resource, Of extends Columns> implements Tabl
     const rows = await untyped(write.db)
       .updateTable<string>(this.name)
       .set({ ...values, stamp: write.stamp })
-      .where('practitionerId', '=', write.practitionerId)
+      .where(OWNER_UNINDEXED, '=', write.practitionerId)
       .where('id', 'in', ids)
       .returningAll()
       .execute();
@@ -200,7 +203,7 @@ export class SyncedTable<R extends Resource, Of extends Columns> implements Tabl
   async removeAll(write: Write, ids: string[]): Promise<void> {
     await untyped(write.db)
       .deleteFrom<string>(this.name)
-      .where('practitionerId', '=', write.practitionerId)
+      .where(OWNER_UNINDEXED, '=', write.practitionerId)
       .where('id', 'in', ids)
       .execute();
     await adjustCount(write, this.name, -ids.length);
