@@ -3,22 +3,42 @@ import type { ReactNode } from 'react';
 import { selectUnreadAlerts } from '../../redux/alerts/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { selectPractitioner } from '../../redux/practice/selectors';
+import type { Screens } from '../../types/navigation';
 import { describeTimeZone } from '../../utils/format/regions';
 import { DownloadDataButton } from '../account/DownloadDataButton';
 import { SignOutButton } from '../account/SignOutButton';
 import { TabScreen } from '../frame/screens';
 import { Avatar, IconDisc } from '../ui/Badges';
 import { RowGroup, Section } from '../ui/Card';
+import type { IconName } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
+import type { Tone } from '../ui/theme';
+
+interface LinkProps {
+  to: { [Name in keyof Screens]: undefined extends Screens[Name] ? Name : never }[keyof Screens];
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  detail?: string;
+}
+
+function Link({ to, icon, tone, ...words }: LinkProps): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      {...words}
+      leading={<IconDisc icon={icon} tone={tone} />}
+      onPress={() => navigation.navigate(to as never)}
+    />
+  );
+}
 
 export function SettingsScreen(): ReactNode {
   const navigation = useNavigation();
-
   const practitioner = useAppSelector(selectPractitioner);
   const unread = useAppSelector((state) => selectUnreadAlerts(state).length);
   if (!practitioner) return null;
   const { displayName, email, timeZone, currency, messageClients } = practitioner;
-  const editProfile = (): void => navigation.navigate('Profile');
   return (
     <TabScreen title="Settings">
       <RowGroup>
@@ -26,115 +46,61 @@ export function SettingsScreen(): ReactNode {
           leading={<Avatar name={displayName} />}
           title={displayName}
           detail="Your profile"
-          onPress={editProfile}
+          onPress={() => navigation.navigate('Profile')}
         />
-        <ListRow
-          leading={<IconDisc icon="globe" />}
+        <Link
+          to="Profile"
+          icon="globe"
           title="Time zone and currency"
           detail={`${describeTimeZone(timeZone)} · ${currency}`}
-          onPress={editProfile}
         />
-      </RowGroup>
-      <RowGroup>
-        <ListRow
-          leading={<IconDisc icon="link" />}
-          title="Online booking"
-          detail="Your link for clients"
-          onPress={() => navigation.navigate('OnlineBooking')}
-        />
-        <ListRow
-          leading={<IconDisc icon="map-pin" />}
-          title="Places"
-          detail="Addresses and video links"
-          onPress={() => navigation.navigate('Places')}
-        />
-        <ListRow
-          leading={<IconDisc icon="send" />}
-          title="Emails to clients"
-          detail={messageClients ? 'Confirmations and reminders' : 'Only for online bookings'}
-          onPress={() => navigation.navigate('ClientMessages')}
-        />
-        <ListRow
-          leading={<IconDisc icon="bell" />}
+        <Link
+          to="Notifications"
+          icon="bell"
           title="Notifications"
           detail={unread > 0 ? `${unread} unread` : 'Alerts and reminders'}
-          onPress={() => navigation.navigate('Notifications')}
         />
       </RowGroup>
       <Section title="Availability">
         <RowGroup>
-          <ListRow
-            leading={<IconDisc icon="clock" />}
-            title="Weekly hours"
-            onPress={() => navigation.navigate('WeeklyHours')}
+          <Link to="WeeklyHours" icon="clock" title="Weekly hours" />
+          <Link to="TimeOff" icon="umbrella" title="Time off" />
+          <Link to="Calendars" icon="calendar" title="Other calendars" detail="Google, Apple or Outlook" />
+        </RowGroup>
+      </Section>
+      <Section title="What clients see">
+        <RowGroup>
+          <Link to="OnlineBooking" icon="link" title="Online booking" detail="Your link for clients" />
+          <Link to="Places" icon="map-pin" title="Places" detail="Addresses and video links" />
+          <Link
+            to="ClientMessages"
+            icon="send"
+            title="Emails to clients"
+            detail={messageClients ? 'Confirmations and reminders' : 'Only for online bookings'}
           />
-          <ListRow
-            leading={<IconDisc icon="umbrella" />}
-            title="Time off"
-            onPress={() => navigation.navigate('TimeOff')}
-          />
-          <ListRow
-            leading={<IconDisc icon="calendar" />}
-            title="Other calendars"
-            detail="Google, Apple or Outlook"
-            onPress={() => navigation.navigate('Calendars')}
+          <Link to="Forms" icon="clipboard" title="Forms" detail="Intake and consent" />
+          <Link
+            to="PaymentSettings"
+            icon="credit-card"
+            title="Receipts and tax"
+            detail="And how clients can pay"
           />
         </RowGroup>
       </Section>
-      <Section title="Records">
+      <Section title="Your records">
         <RowGroup>
-          <ListRow
-            leading={<IconDisc icon="credit-card" />}
-            title="Receipts and tax"
-            detail="And how clients can pay"
-            onPress={() => navigation.navigate('PaymentSettings')}
-          />
-          <ListRow
-            leading={<IconDisc icon="clipboard" />}
-            title="Forms"
-            detail="Intake and consent"
-            onPress={() => navigation.navigate('Forms')}
-          />
-          <ListRow
-            leading={<IconDisc icon="file-text" />}
-            title="Note templates"
-            detail="A start for each note"
-            onPress={() => navigation.navigate('NoteTemplates')}
-          />
-          <ListRow
-            leading={<IconDisc icon="upload" />}
-            title="Import"
-            detail="Clients and appointments from a file"
-            onPress={() => navigation.navigate('Import')}
-          />
-          <ListRow
-            leading={<IconDisc icon="download" />}
-            title="Export"
-            detail="Spreadsheets of your records"
-            onPress={() => navigation.navigate('Export')}
-          />
+          <Link to="NoteTemplates" icon="file-text" title="Note templates" detail="A start for each note" />
+          <Link to="Import" icon="upload" title="Import" detail="Clients and appointments from a file" />
+          <Link to="Export" icon="download" title="Export" detail="Spreadsheets of your records" />
         </RowGroup>
+        <DownloadDataButton />
       </Section>
       <Section title="Account">
         <RowGroup>
-          <ListRow
-            leading={<IconDisc icon="mail" />}
-            title="Email"
-            detail={email}
-            onPress={() => navigation.navigate('Email')}
-          />
-          <ListRow
-            leading={<IconDisc icon="lock" />}
-            title="Change password"
-            onPress={() => navigation.navigate('ChangePassword')}
-          />
-          <ListRow
-            leading={<IconDisc icon="trash-2" tone="danger" />}
-            title="Delete my account"
-            onPress={() => navigation.navigate('DeleteAccount')}
-          />
+          <Link to="Email" icon="mail" title="Email" detail={email} />
+          <Link to="ChangePassword" icon="lock" title="Change password" />
+          <Link to="DeleteAccount" icon="trash-2" tone="danger" title="Delete my account" />
         </RowGroup>
-        <DownloadDataButton />
         <SignOutButton />
       </Section>
     </TabScreen>
