@@ -80,8 +80,11 @@ test.each([
 ])('deleted clients and notes stay deleted when %s', async (_, damage) => {
   const practice = await start();
   const { api, client, settings, clock, email, book, stop } = practice;
-  const former = await addFormerClient(practice, 'Quillon');
-  const upcoming = await book(monday('15:00'), { clientId: former.clientId, practitionerNote: 'Quillon' });
+  const former = await addFormerClient(practice, 'Quillon', practice.anonymous);
+  const upcoming = await book('2030-06-20T09:00:00Z', {
+    clientId: former.clientId,
+    practitionerNote: 'Quillon',
+  });
   const write = (body, id) => ({ id, clientId: client.id, body });
   const [kept, deleted] = [await api.createNote(write('Kept')), await api.createNote(write('Sciatica'))];
   const backup = await backUp(settings, clock.now);
@@ -90,9 +93,9 @@ test.each([
   await api.setAppointmentStatus({ id: upcoming.id, version: 1, status: 'cancelled' });
   await api.deleteClient({ id: former.clientId });
   await stop();
-  expect(readFileSync(erasedList(settings), 'utf8')).toMatch(/^(\n\w+ [\da-f-]{36} [\da-f-]{36})+$/);
+  expect(readFileSync(erasedList(settings), 'utf8')).toMatch(/^(\n\w+ [\da-f-]{36} [\da-f-]{36}( \d+)?)+$/);
   damage(settings);
-  await restore(settings, clock.now, backup);
+  await restore(settings, clock.now + DAY_MS, backup);
 
   expect(readFileSync(liveFile(settings), 'latin1')).not.toMatch(/Quillon|Sciatica/i);
   const after = await restart(settings);
@@ -105,6 +108,59 @@ test.each([
   expect((await again.createNote(write('Sent again', newer.id))).fields).toHaveProperty('id');
   expect((await again.listNotes({ clientId: client.id })).items).toMatchObject([{ id: kept.id }]);
   expect((await again.getClient(client)).noteCount).toBe(1);
+  expect((await again.getClientRecord(client)).text).toContain('A note was deleted on 10 June 2030.');
+});
+
+/** Backs up two records of one person, each with a note, and then merges them. */
+async function mergeAfterBackup() {
+  const practice = await start();
+  const { api, book, newMail, settings, clock } = practice;
+  const jo = await api.createClient({ fullName: 'Jo Quillon', email: 'jo@example.com' });
+  const joanne = await api.createClient({ fullName: 'Joanne Quillon', email: 'joanne@example.com' });
+  for (const { id } of [jo, joanne]) await api.createNote({ clientId: id, body: 'Quillon’s knee' });
+  const visit = await book(monday('15:00'), { clientId: jo.id });
+  const mailed = linkIn((await newMail()).find(({ to }) => to.text === jo.email));
+  const backup = await backUp(settings, clock.now + 1);
+  await api.updateClient({ id: jo.id, messages: false });
+  await api.mergeClient({ id: jo.id, intoId: joanne.id });
+  await practice.server.jobs.runAll();
+  return { ...practice, jo, joanne, visit, mailed, backup };
+}
+
+test('a merge is no erasure: both come back, with the opt-out and without the revoked link', async () => {
+  const { jo, joanne, mailed, backup, settings, clock, email, stop } = await mergeAfterBackup();
+  await stop();
+  await restore(settings, clock.now, backup);
+  const { anonymous } = await restart(settings);
+  const again = anonymous.as(await anonymous.login({ email, password: PASSWORD }));
+  for (const client of [jo, joanne])
+    expect(await again.getClient(client)).toMatchObject({ noteCount: 1, messages: false });
+  expect((await anonymous.getBooking(mailed)).status).toBe(404);
+});
+
+test.each([
+  ['the database', liveFile],
+  ['the list of erasures', erasedList],
+])('deleting a merged client erases both from an older backup, without %s', async (_, lost) => {
+  const { api, joanne, visit, backup, settings, clock, stop } = await mergeAfterBackup();
+  await api.setAppointmentStatus({ id: visit.id, version: 1, status: 'cancelled' });
+  expect(await api.deleteClient(joanne)).toEqual({ status: 204 });
+  await stop();
+  rmSync(lost(settings));
+  await restore(settings, clock.now, backup);
+  expect(readFileSync(liveFile(settings), 'latin1')).not.toMatch(/Quillon/);
+});
+
+test('no receipt number is given twice', async () => {
+  const { api, book, settings, clock, email, stop } = await start();
+  const payment = { appointmentId: (await book(monday('10:00'))).id, amountMinor: 1000, method: 'cash' };
+  const backup = await backUp(settings, clock.now);
+  const lost = await api.createPayment(payment);
+  await stop();
+  await restore(settings, clock.now, backup);
+  const { anonymous } = await restart(settings);
+  const again = anonymous.as(await anonymous.login({ email, password: PASSWORD }));
+  expect((await again.createPayment(payment)).receiptNumber).toBe(lost.receiptNumber + 1);
 });
 
 test('a copy of the backups folder carries the erasures to a new machine', async () => {
@@ -136,10 +192,13 @@ test.each(Object.keys(routes).filter((name) => routes[name].method !== 'GET'))(
   async (name) => {
     const { server, anonymous, settings } = await startServer();
     const { api, examples } = await furnishPractice(anonymous, 'Mine');
+    const countListed = async () => {
+      await server.jobs.runAll();
+      return (await listedErasures(join(settings.dataDir, 'backups'))).length;
+    };
+    const before = await countListed();
     await api[name](examples[name]);
-    await server.jobs.runAll();
-    const listed = await listedErasures(join(settings.dataDir, 'backups'));
-    expect(listed.length > 0).toBe(['deleteClient', 'deleteNote'].includes(name));
+    expect((await countListed()) > before).toBe(['deleteClient', 'deleteNote'].includes(name));
   },
 );
 
@@ -166,7 +225,7 @@ test('what was lost is listed by practitioner in a private file, which expires',
   await api.setAppointmentStatus({ id: cancelled.id, version: 1, status: 'cancelled' });
   await bookOnline(monday('16:00'));
   await api.createNote({ clientId: client.id, body: 'Sciatica' });
-  await api.deleteClient({ id: (await addFormerClient(practice, 'Quillon')).clientId });
+  await api.deleteClient({ id: (await addFormerClient(practice, 'Quillon', anonymous)).clientId });
   const newcomer = await newPractice(anonymous);
   await stop();
 

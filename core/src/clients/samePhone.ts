@@ -1,8 +1,13 @@
-import { phonePartsOf, samePhoneAs } from '../text/phones';
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { phonePartsOf } from '../text/phones';
 
-/** Whether two numbers, as they were typed in `country`, ring the same phone. */
+function inFull(phone: string, country: string | null): string {
+  const { number = phone, extension = '' } = phonePartsOf(phone) ?? {};
+  const home = country && isSupportedCountry(country) ? country : undefined;
+  return `${parsePhoneNumberFromString(number, home)?.number ?? number} ${extension}`;
+}
+
+/** Whether two numbers, as they were typed in `country`, surely ring the same phone. A search is more lenient. */
 export function isSamePhone(one: string, other: string, country: string | null): boolean {
-  const [a, b] = [phonePartsOf(one), phonePartsOf(other)];
-  if (!a || !b || a.extension !== b.extension) return one === other;
-  return samePhoneAs(a.number, country)(b.number) && samePhoneAs(b.number, country)(a.number);
+  return inFull(one, country) === inFull(other, country);
 }
