@@ -15,8 +15,7 @@ export function DuplicateNeedRow({ need: { newer, older } }: { need: DuplicateNe
     <ActionRow
       leading={<IconDisc icon="users" tone="info" />}
       title={`Same person? ${newer.fullName}`}
-      detail={`Booked online as a new client, but may be your client ${older.fullName}.`}
-      onPress={compare}
+      detail={`Booked online as a new client, but may be ${older.fullName}, whom you have already.`}
     >
       <ActionButton
         label="Not the same"

@@ -17,6 +17,7 @@ import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { LongList } from '../ui/LongList';
 import { SearchBox } from '../ui/SearchBox';
+import { Text } from '../ui/Text';
 import { MergePreview } from './MergePreview';
 
 function ChooseOther({ client, onChosen }: { client: Client; onChosen: (id: string) => void }): ReactNode {
@@ -32,9 +33,13 @@ function ChooseOther({ client, onChosen }: { client: Client; onChosen: (id: stri
   return (
     <StackScreen
       title="Merge clients"
-      subtitle={`Which is the other record of ${client.fullName}?`}
       ownScroll
-      toolbar={<SearchBox {...box} />}
+      toolbar={
+        <>
+          <Text>Which is the other record of {client.fullName}?</Text>
+          <SearchBox {...box} />
+        </>
+      }
     >
       <LongList
         items={found.filter(({ id }) => id !== client.id)}

@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { selectAppointmentsOfClient } from '../../redux/appointments/selectors';
 import { useApi, useAppSelector } from '../../redux/hooks';
 import { selectCountry } from '../../redux/practice/selectors';
-import type { RootState } from '../../redux/state';
 import { formatCount } from '../../utils/format/amounts';
 import { formatMoment } from '../../utils/format/dates';
 import { usePracticeClock } from '../calendar/usePracticeClock';
@@ -26,7 +25,7 @@ interface Props {
 
 function SharedClassNotice({ pair }: Pick<Props, 'pair'>): ReactNode {
   const { today, timeZone } = usePracticeClock();
-  const shared = useAppSelector((state: RootState) => {
+  const shared = useAppSelector((state) => {
     const [first = [], second = []] = pair.map(({ id }) =>
       selectAppointmentsOfClient(state, id).filter(({ classId, status }) => classId && isOpen(status)),
     );
@@ -40,6 +39,29 @@ function SharedClassNotice({ pair }: Pick<Props, 'pair'>): ReactNode {
       icon="users"
       message={`Both have a place in ${shared.serviceName}, ${when}. Both places stay until you remove one.`}
     />
+  );
+}
+
+function EmailNotices({ from, into }: { from: Client; into: Client }): ReactNode {
+  const [giver, other] = into.email ? [into, from] : [from, into];
+  if (!giver.email || giver.email === other.email) return null;
+  // Mail to a record's address tells of its visits and money, and anyone can book under a client's name.
+  const isUnproven = giver.platformClientId && giver.visitCount === 0;
+  return (
+    <>
+      <Notice
+        tone="warning"
+        message={
+          isUnproven &&
+          `${giver.email} was typed online, and becomes their email. Make sure that it is theirs.`
+        }
+      />
+      <Notice
+        tone="info"
+        icon="info"
+        message={other.email && `Links that were emailed to ${other.email} will stop working.`}
+      />
+    </>
   );
 }
 
@@ -96,15 +118,7 @@ export function MergePreview({ pair, onMerged, onChooseAnother }: Props): ReactN
           <FieldDetail field="preferences" value={details.preferences} />
           <ContactLines details={details} />
         </Card>
-        <Notice
-          tone="info"
-          icon="info"
-          message={
-            from.email &&
-            from.email !== details.email &&
-            `Emails go to ${details.email}. Links that were emailed to ${from.email} will stop working.`
-          }
-        />
+        <EmailNotices from={from} into={into} />
       </Section>
       {leftOver.length > 0 && (
         <Section title="Kept in a note">
