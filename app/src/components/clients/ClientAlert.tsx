@@ -13,13 +13,13 @@ export function ClientAlert({ client }: Props): ReactNode {
   return <Notice message={client?.alert} tone="danger" icon="alert-triangle" />;
 }
 
-/** For a row of a list. A screen reader reads it with the row, and is not interrupted by each. */
-export function ClientAlertLine({ client }: Props): ReactNode {
+/** For inside a row or a button. A screen reader reads it with that, and is not interrupted by each. */
+export function ClientAlertLine({ client, inFull }: Props & { inFull?: boolean }): ReactNode {
   if (!client?.alert) return null;
   return (
     <Row gap="xs">
       <Icon name="alert-triangle" color="danger" size={14} label="Alert" />
-      <Text variant="label" color="danger" numberOfLines={2}>
+      <Text variant="label" color="danger" numberOfLines={inFull ? undefined : 2}>
         {client.alert}
       </Text>
     </Row>

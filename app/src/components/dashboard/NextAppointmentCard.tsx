@@ -7,7 +7,7 @@ import { formatRelativeDay, formatTimeRange } from '../../utils/format/dates';
 import { describeSeats, isClassEntry, type DayEntry } from '../../utils/schedule/classEntries';
 import { usePracticeClock } from '../calendar/usePracticeClock';
 import { useEntryTitle } from '../classes/useEntryTitle';
-import { ClientAlert } from '../clients/ClientAlert';
+import { ClientAlertLine } from '../clients/ClientAlert';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
@@ -63,7 +63,11 @@ export function NextAppointmentCard({ entry }: { entry: DayEntry }): ReactNode {
         </Column>
         <Icon name="chevron-right" color="onAccent" size={24} />
       </Row>
-      <ClientAlert client={{ alert }} />
+      {alert !== '' && (
+        <Column style={styles.alert}>
+          <ClientAlertLine client={{ alert }} inFull />
+        </Column>
+      )}
     </Touchable>
   );
 }
@@ -76,4 +80,5 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.lg,
     backgroundColor: colors.accent,
   },
+  alert: { padding: space.md, borderRadius: radius.md, backgroundColor: colors.dangerSoft },
 }));
