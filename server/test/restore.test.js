@@ -151,6 +151,22 @@ test.each([
   expect(readFileSync(liveFile(settings), 'latin1')).not.toMatch(/Quillon/);
 });
 
+test.each([
+  ['readable', () => {}, 200],
+  ['missing', (settings) => rmSync(liveFile(settings)), 404],
+])('a calendar feed’s old address stays revoked when the database is %s', async (_, damage, statusOfNew) => {
+  const { api, settings, clock, stop } = await start();
+  const revoked = await api.createCalendarFeed();
+  const backup = await backUp(settings, clock.now);
+  const current = await api.createCalendarFeed();
+  await stop();
+  damage(settings);
+  expect((await restore(settings, clock.now, backup)).includes('feeds have ended')).toBe(statusOfNew === 404);
+  const { server } = await restart(settings);
+  const statusOf = async ({ url }) => (await server.inject(new URL(url).pathname)).statusCode;
+  expect([await statusOf(revoked), await statusOf(current)]).toEqual([404, statusOfNew]);
+});
+
 test('no receipt number is given twice', async () => {
   const { api, book, settings, clock, email, stop } = await start();
   const payment = { appointmentId: (await book(monday('10:00'))).id, amountMinor: 1000, method: 'cash' };

@@ -26,10 +26,10 @@ function namesAreAlike(one: string, other: string): boolean {
 
 /** A like name with the same email or phone, or the same name with neither to tell them apart. */
 export function mayBeSamePerson(a: Person, b: Person, country: string | null): boolean {
+  if (!namesAreAlike(a.fullName, b.fullName)) return false;
   const matches = [
     ...(a.email && b.email ? [a.email === b.email] : []),
     ...(a.phone && b.phone ? [isSamePhone(a.phone, b.phone, country)] : []),
   ];
-  if (matches.length === 0) return foldText(a.fullName) === foldText(b.fullName);
-  return matches.includes(true) && namesAreAlike(a.fullName, b.fullName);
+  return matches.length === 0 ? foldText(a.fullName) === foldText(b.fullName) : matches.includes(true);
 }

@@ -102,6 +102,20 @@ const STEPS = [
     },
   }),
   step({
+    what: 'calendar feeds',
+    read: async (replaced) =>
+      (await hasTable(replaced, 'calendarFeeds'))
+        ? replaced.selectFrom('calendarFeeds').selectAll().execute()
+        : [],
+    async apply({ db }, feeds) {
+      const accounts = new Set(
+        (await db.selectFrom('practitioners').select('id').execute()).map(({ id }) => id),
+      );
+      for (const feed of feeds.filter(({ practitionerId }) => accounts.has(practitionerId)))
+        await db.insertInto('calendarFeeds').values(feed).execute();
+    },
+  }),
+  step({
     what: 'revoked links',
     read: (replaced) =>
       replaced

@@ -8,7 +8,7 @@ import type { Settings } from '../../base/settings';
 import { backupFolder, datedFile } from './backupFiles';
 import { carryOver } from './carryOver';
 import { findLosses, type Losses } from './lostBookings';
-import { scrub } from './scrub';
+import { FEEDS_ENDED, scrub } from './scrub';
 import { syncToDisk, verifiedCopy } from './verifiedCopy';
 
 const stagedFileOf = (settings: Settings): string => `${sqliteFileOf(settings)}.restoring`;
@@ -78,6 +78,7 @@ async function replaceDatabase(settings: Settings, now: number, backup: string):
     existsSync(live) && (await keepReplaced(settings, now)),
     unread.length > 0 &&
       `The replaced file could not be read for ${unread.join(', ')}. Deletions were taken from the lists beside the backups.`,
+    unread.includes('calendar feeds') && FEEDS_ENDED,
     await reportLosses(settings, now, losses),
   ];
   // A journal left behind by the old file would be replayed into the new one.

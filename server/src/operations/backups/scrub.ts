@@ -10,6 +10,9 @@ import { eraseAccountsAgain, eraseRecordsAgain } from './eraseAgain';
 import { markedAccounts } from './erasedAccounts';
 import { listedErasures } from './erasedRecords';
 
+export const FEEDS_ENDED =
+  'Calendar feeds have ended. Whoever had one must make a new address and subscribe again.';
+
 /** Lets restored data be changed by the server's own operations, with nobody listening and nothing sent. */
 function contextFor(db: Database, settings: Settings, now: number): Context {
   return {
@@ -56,6 +59,8 @@ export async function scrub(db: Database, { settings, now, backupFolders, amend 
     await eraseAccountsAgain(restored, await markedAccounts(folder));
     await eraseRecordsAgain(restored, await listedErasures(folder));
   }
+  // Any of these addresses may have been revoked since. `amend` puts back those that it knows to be current.
+  await db.deleteFrom('calendarFeeds').execute();
   await amend?.(restored);
   await endSignInsAndMessages(db, now);
 }

@@ -17,8 +17,6 @@ import { dayAt, wordDay } from './recordDates';
 import { VisitsTable } from './VisitsTable';
 
 const ALL_TIME = { start: Number.MIN_SAFE_INTEGER, end: Number.MAX_SAFE_INTEGER };
-// Notes and forms can be long.
-const TEXTS_PER_STEP = { size: 50 };
 const LISTED: ClientDetail[] = ['phone', 'email', 'address', 'emergencyContact', 'preferences'];
 
 /** The client is known to be the caller's, so the queries go by the client's own indexes. */
@@ -79,7 +77,7 @@ async function* visitParts({ call, clientId, timeZone }: Reading): Parts {
 
 async function* noteParts({ call, clientId, timeZone }: Reading): Parts {
   const theirs = call.db.selectFrom('progressNotes').selectAll().where('clientId', '=', clientId);
-  for await (const batch of batchesOf(call, theirs, 'createdAt', ALL_TIME, TEXTS_PER_STEP))
+  for await (const batch of batchesOf(call, theirs, 'createdAt', ALL_TIME))
     for (const note of batch) {
       const revisions = note.editedAt === null ? [] : await call.heavy(() => revisionsOf(call.db, note));
       yield (
@@ -100,7 +98,7 @@ async function* deletedNoteParts({ call, clientId, timeZone }: Reading): Parts {
 
 async function* formParts({ call, clientId, timeZone }: Reading): Parts {
   const theirs = call.db.selectFrom('formResponses').selectAll().where('clientId', '=', clientId);
-  for await (const batch of batchesOf(call, theirs, 'createdAt', ALL_TIME, TEXTS_PER_STEP))
+  for await (const batch of batchesOf(call, theirs, 'createdAt', ALL_TIME))
     for (const response of batch)
       yield <FormAnswers response={formResponses.recordOf(response)} timeZone={timeZone} />;
 }
