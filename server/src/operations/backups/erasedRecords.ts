@@ -51,26 +51,27 @@ export async function settleErasure({ db, settings }: Context, ...erasures: Eras
   await Promise.allSettled([addToList(settings, erasures), emptyJournal(db)]);
 }
 
-/** What a database has erased, in batches. A client who was merged away counts once the one who remained is erased. */
+/** Deletions that are no erasures, by the table that tells. A merge is forgotten once the remaining client is erased. */
+const NOT_ERASURES = {
+  clientMerges: sql`"formerId" = deletions.id and deletions.resource = 'clients'`,
+  undoStamps: sql`"practitionerId" = deletions."practitionerId" and stamp = deletions.stamp`,
+};
+
+/** What a database has erased, in batches. */
 export async function* erasuresIn(db: Database): AsyncGenerator<Erasure[]> {
-  const merged = db
-    .selectFrom('clientMerges')
-    .select('formerId')
-    .where(sql<boolean>`"formerId" = deletions.id`);
-  const noteDeletedAt = sql<number>`(select "deletedAt" from "deletedNotes" where id = deletions.id)`;
-  const knowsTimes = await hasTable(db, 'deletedNotes');
-  const knowsMerges = await hasTable(db, 'clientMerges');
+  let erased = db.selectFrom('deletions').select(['id', 'practitionerId']);
+  for (const [table, condition] of Object.entries(NOT_ERASURES))
+    if (await hasTable(db, table))
+      erased = erased.where(sql<boolean>`not exists (select 1 from ${sql.table(table)} where ${condition})`);
+  const deletedAt = (await hasTable(db, 'deletedNotes'))
+    ? sql<number | null>`(select "deletedAt" from "deletedNotes" where id = deletions.id)`
+    : sql<null>`null`;
   for (const resource of ERASABLE) {
     for (let after: string | undefined = ''; after !== undefined;) {
-      const rows: Omit<Erasure, 'resource'>[] = await db
-        .selectFrom('deletions')
-        .select(['id', 'practitionerId'])
-        .$if(resource === 'progressNotes' && knowsTimes, (all) => all.select(noteDeletedAt.as('at')))
+      const rows: { id: string; practitionerId: string; at: number | null }[] = await erased
+        .select(deletedAt.as('at'))
         .where('resource', '=', resource)
         .where('id', '>', after)
-        .$if(resource === 'clients' && knowsMerges, (all) =>
-          all.where(({ not, exists }) => not(exists(merged))),
-        )
         .orderBy('id')
         .limit(ROWS_PER_STEP)
         .execute();
