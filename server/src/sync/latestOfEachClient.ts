@@ -1,7 +1,7 @@
 import type { Columns } from '../base/database/columns';
 import { rowsAfter, type Position } from '../base/database/paging';
 import { untyped } from '../base/database/tables';
-import { batchOf, READ_BATCH, type Batch, type Reading } from '../base/synced/syncedRecord';
+import { READ_BATCH, type Batch, type Reading } from '../base/synced/syncedRecord';
 import type { SyncedRow } from '../base/synced/syncedTable';
 import type { AnySyncedTable } from './syncedRecords';
 
@@ -10,35 +10,58 @@ export interface Dated {
   per?: string;
 }
 
-/** Each client's latest record, where it is from before the window. It walks the clients, so a batch is bounded. */
-export async function readOldLatest(
+/** A client, and one of their latest records if they have any. */
+interface Found extends Position {
+  latestId: string | null;
+}
+
+/** For a batch of clients, in order. With `per`, a client comes once for each value of that column. */
+function findLatest(
   reading: Reading,
-  table: AnySyncedTable,
-  { datedBy }: Dated,
-  windowStart: number,
+  table: string,
+  { datedBy, per }: Dated,
   after: Position,
-): Promise<Batch<object>> {
+): Promise<Found[]> {
   const db = untyped(reading.db);
+  const ofPractice = db
+    .selectFrom('clients')
+    .select(['id', 'createdAt'])
+    .where('practitionerId', '=', reading.practitionerId);
+  const batch = db.selectFrom(rowsAfter(ofPractice, 'createdAt', after, READ_BATCH).as('client'));
   const latest = db
-    .selectFrom(`${table.name} as latest`)
+    .selectFrom(`${table} as latest`)
     .select('latest.id')
-    .whereRef('latest.clientId', '=', 'clients.id')
+    .whereRef('latest.clientId', '=', db.dynamic.ref('client.id'))
+    .$if(!!per, (query) => query.whereRef(`latest.${per}`, '=', db.dynamic.ref(`theirs.${per}`)))
     .orderBy(`latest.${datedBy}`, 'desc')
     .orderBy('latest.id', 'desc')
     .limit(1);
-  const ofPractice = db
-    .selectFrom('clients')
-    .select(['id', 'createdAt', latest.as('latestId')])
-    .where('practitionerId', '=', reading.practitionerId);
-  const { items, next } = batchOf(
-    await rowsAfter(ofPractice, 'createdAt', after, READ_BATCH).execute(),
-    (last) => ({ time: Number(last.createdAt), id: String(last.id) }),
-  );
-  const ids = items.flatMap(({ latestId }) => latestId ?? []);
+  return batch
+    .select(['client.id', 'client.createdAt as time', latest.as('latestId')])
+    .$if(!!per, (query) => query.leftJoin(`${table} as theirs`, 'theirs.clientId', 'client.id').distinct())
+    .orderBy('time')
+    .orderBy('client.id')
+    .$castTo<Found>()
+    .execute();
+}
+
+/** Each client's latest records, where they are from before the window. It walks the clients, so a batch is bounded. */
+export async function readOldLatest(
+  reading: Reading,
+  table: AnySyncedTable,
+  kept: Dated,
+  windowStart: number,
+  after: Position,
+): Promise<Batch<object>> {
+  const found = await findLatest(reading, table.name, kept, after);
+  // A full batch ends with all the records of one client.
+  const last = found[READ_BATCH - 1];
+  const taken = found.filter(({ id }, index) => index < READ_BATCH || id === last?.id);
+  const ids = taken.flatMap(({ latestId }) => latestId ?? []);
   const rows =
     ids.length > 0
-      ? await db.selectFrom<string>(table.name).selectAll().where('id', 'in', ids).execute()
+      ? await untyped(reading.db).selectFrom<string>(table.name).selectAll().where('id', 'in', ids).execute()
       : [];
-  const old = (rows as SyncedRow<Columns>[]).filter((row) => Number(row[datedBy]) < windowStart);
-  return { items: old.map(table.recordOf), next };
+  const old = (rows as SyncedRow<Columns>[]).filter((row) => Number(row[kept.datedBy]) < windowStart);
+  return { items: old.map(table.recordOf), next: last && { time: Number(last.time), id: last.id } };
 }
