@@ -2,6 +2,8 @@ import {
   calendarFile,
   calendarMethodOf,
   cutoffOf,
+  formatPrice,
+  owedForVisit,
   wordMoment,
   wordVisits,
   type CalendarEvent,
@@ -12,10 +14,11 @@ import type { Mail } from '../base/transports/mailer';
 import type { ClientRow } from '../clients/clients';
 import { formPathOf } from '../intake/formLinks';
 import type { AskedForm } from '../intake/formsToAsk';
+import { paymentSettingsOf } from '../money/paymentSettings';
 import { isOnline } from '../practice/services';
 import { calendarEventOf, canChangeByLink, clockOf, openSlugOf, type LoadedBooking } from './bookingView';
 import type { CurrentNews } from './currentNews';
-import { renderMail, type MailContent } from './MailLayout';
+import { renderMail, senderOf, type MailContent } from './MailLayout';
 
 export interface MailedVisit extends CurrentNews {
   booking: LoadedBooking;
@@ -26,7 +29,7 @@ interface Envelope {
   client: ClientRow;
   to: string;
   message: string | null;
-  forms?: AskedForm[];
+  forms: AskedForm[];
   publicUrl: string;
   now: number;
 }
@@ -76,6 +79,25 @@ function calendarEntryOf({ booking, visit, now, to }: Parts, link: string, reply
   };
 }
 
+/** What the visits that are off still cost. One that has gone to another client says nothing of that one's money. */
+function cancellationCostOf(all: Parts[], { locale }: Clock): { sentences: string[]; owes: boolean } {
+  const owed = new Map<string, number>();
+  let fromPacks = 0;
+  for (const { booking, client } of all) {
+    const { status, clientId, currency, packId } = booking.appointment;
+    if (status !== 'cancelled' || clientId !== client.id) continue;
+    const owedMinor = owedForVisit(booking.appointment);
+    if (owedMinor > 0) owed.set(currency, (owed.get(currency) ?? 0) + owedMinor);
+    if (packId) fromPacks++;
+  }
+  const sentences = [...owed].map(
+    ([currency, minor]) => `${formatPrice(minor, currency, locale)} is owed as a cancellation fee.`,
+  );
+  if (fromPacks > 0)
+    sentences.push(`This uses ${fromPacks === 1 ? 'one visit' : `${fromPacks} visits`} of your pack.`);
+  return { sentences, owes: owed.size > 0 };
+}
+
 function linkLabelOf({ booking, now }: Parts): string {
   if (!canChangeByLink(booking, now)) return 'View your booking';
   return isOnline(booking.service) ? 'View, move or cancel' : 'View or cancel';
@@ -104,7 +126,7 @@ export function composeVisitMail(envelope: Envelope, visits: [MailedVisit, ...Ma
 
   const words = wordVisits([tellingOf(first), ...all.slice(1).map(tellingOf)], all.map(actionOf));
   words.details.unshift(
-    ...(envelope.forms ?? []).map(({ name, formToken }) => ({
+    ...envelope.forms.map(({ name, formToken }) => ({
       label: 'Before your visit',
       text: `Please fill in “${name}”.`,
       link: { label: 'Fill in the form', href: publicUrl + formPathOf(formToken) },
@@ -114,12 +136,15 @@ export function composeVisitMail(envelope: Envelope, visits: [MailedVisit, ...Ma
   if (!client.platformClientId) words.details.unshift({ label: 'For', text: client.fullName });
   if (isOn && service.instructions) words.details.push({ label: 'Good to know', text: service.instructions });
   const stop = { label: 'Stop these emails', href: `${linkOf(first)}/emails` };
-  const replyTo = practitioner.contactEmail ?? practitioner.erasureNoticeTo ?? practitioner.email;
+  const cost = cancellationCostOf(all, clock);
+  words.paragraphs.push(...cost.sentences);
+  const { senderName, replyTo } = senderOf(practitioner);
   const events = all.map((parts) => calendarEntryOf(parts, linkOf(parts), replyTo));
   return {
     ...renderMail({
       sender: practitioner.displayName,
       words,
+      howToPay: cost.owes ? paymentSettingsOf(practitioner).instructions : null,
       action: isOn ? (isOnlyVisit ? actionOf(first) : undefined) : rebookingOf(first, isOwn),
       footer: [
         ...smallPrintOf(first, clock, isOnlyVisit).map((text) => ({ text })),
@@ -132,7 +157,7 @@ export function composeVisitMail(envelope: Envelope, visits: [MailedVisit, ...Ma
       ],
     }),
     to,
-    senderName: practitioner.displayName,
+    senderName,
     replyTo,
     headers: { 'List-Unsubscribe': `<${stop.href}>`, 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' },
     icalEvent: {
