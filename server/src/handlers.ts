@@ -11,6 +11,7 @@ import { backupHealth } from './operations/backups/backupHealth';
 import { clientRecordHandlers } from './operations/clientRecordHandlers';
 import { operationHandlers } from './operations/handlers';
 import { portalHandlers } from './portal/handlers';
+import { formHandlers } from './intake/formHandlers';
 import { intakeHandlers } from './portal/intakeHandlers';
 import { emailHandlers } from './practice/emailHandlers';
 import { placeHandlers } from './practice/placeHandlers';
@@ -48,6 +49,7 @@ export const handlers: Handlers = {
   ...documentHandlers,
   ...reportHandlers,
   ...csvHandlers,
+  ...formHandlers,
   ...intakeHandlers,
   ...importHandlers,
   ...calendarHandlers,

@@ -137,6 +137,12 @@ export function wordAnswer(answer: Answer, wordDay: DateWording): string {
   return `${value} of ${SCALE_TOP}${ends && ` (${ends})`}`;
 }
 
+/** The rest of a list that was ticked from, without which "None of these" says nothing. */
+export function wordUnticked({ kind, choices = [], values }: Answer): string | null {
+  const unticked = kind === 'anyOf' ? choices.filter((choice) => !values.includes(choice)) : [];
+  return unticked.length > 0 ? `Not ticked: ${unticked.join(' · ')}` : null;
+}
+
 export function wordSignature({ name, date, guardian }: Signature, wordDay: DateWording): string {
   return `Signed by ${name}${guardian ? ', as parent or guardian,' : ''} on ${wordDay(date)}`;
 }

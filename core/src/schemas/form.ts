@@ -57,8 +57,8 @@ const questionInput = z
       flagged: flag.optional(),
       choices: z
         .array(line(100), 'List the choices.')
-        .max(MAX_CHOICES, `Give at most ${MAX_CHOICES} choices.`)
-        .optional(),
+        .optional()
+        .describe(`From 2 to ${MAX_CHOICES}. Blank ones are left out.`),
       low: line(40).optional(),
       high: line(40).optional(),
     },
@@ -74,6 +74,7 @@ const questionInput = z
     if (!hasChoices(kind)) return question;
     question.choices = choices.filter(Boolean);
     if (question.choices.length < 2) complain('choices', 'Give at least two choices.');
+    if (question.choices.length > MAX_CHOICES) complain('choices', `Give at most ${MAX_CHOICES} choices.`);
     if (!isDistinct(question.choices.map((choice) => choice.toLowerCase())))
       complain('choices', 'Two choices are the same.');
     return question;

@@ -51,13 +51,17 @@ async function addResponse(write: Write, formToken: string, sent: AnswersInput):
   const checked = checkAnswers(wording.questions, sent, dateAt(now, practitioner.timeZone));
   if ('errors' in checked) throw invalid(checked.errors);
 
-  const sentHash = hashToken(`${formToken} ${JSON.stringify(checked)}`);
-  if (sentHash === link.lastSentHash) return;
+  // A repeat is dropped only while what it repeats is still the client's latest response.
+  const hashAt = (time: number): string => hashToken(JSON.stringify([formToken, time, checked]));
+  const last = (await lastAnsweredAt(db, link)) ?? 0;
+  if (hashAt(last) === link.lastSentHash) return;
   if (link.responses >= MAX_RESPONSES_PER_LINK)
     throw new Refusal(
       'invalid_transition',
       `This link has been used ${MAX_RESPONSES_PER_LINK} times. Ask the practice for a new one.`,
     );
+  // The latest response is found by its time, so no two share one.
+  const createdAt = Math.max(now, last + 1);
   await formResponses.insert(write, {
     clientId: link.clientId,
     formId: form.id,
@@ -65,11 +69,11 @@ async function addResponse(write: Write, formToken: string, sent: AnswersInput):
     intro: wording.intro,
     answers: JSON.stringify(checked.answers),
     signature: checked.signature && JSON.stringify(checked.signature),
-    createdAt: now,
+    createdAt,
   });
   await db
     .updateTable('formLinks')
-    .set({ responses: link.responses + 1, lastSentHash: sentHash })
+    .set({ responses: link.responses + 1, lastSentHash: hashAt(createdAt) })
     .where('tokenHash', '=', link.tokenHash)
     .execute();
 }

@@ -1,10 +1,7 @@
 import type { Handlers } from '../base/http/handler';
-import { formHandlers } from '../intake/formHandlers';
 import { answerForm, openForm } from './answerForm';
 
 export const intakeHandlers = {
-  ...formHandlers,
-
   getPublicForm: async ({ context, params }) => (await openForm(context, params.formToken)).form,
 
   answerForm: ({ context, params, body, ip }) => answerForm(context, params.formToken, body, ip),

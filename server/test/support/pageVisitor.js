@@ -19,7 +19,7 @@ const encode = (fields) =>
 function inputsOf(html) {
   const sent = {};
   for (const { name, value = '', type, checked } of elementsOf(html, 'input'))
-    if (type !== 'checkbox' || checked !== undefined)
+    if (!['checkbox', 'radio'].includes(type) || checked !== undefined)
       sent[name] = name in sent ? [sent[name], value].flat() : value;
   return Object.entries(sent);
 }

@@ -5,6 +5,7 @@ import { notFound } from '../../base/refusal';
 import type { Context } from '../../base/runtime/context';
 import { addBookingPages } from './bookingPages';
 import { addEmailPages } from './emailPages';
+import { addFormPages } from './formPages';
 import { addManagePages } from './managePages';
 import { addMovePages } from './movePages';
 import { Page } from './Page';
@@ -30,6 +31,7 @@ export async function mountPages(pages: FastifyInstance, context: Context): Prom
   addManagePages(pages, context);
   addSeveralBookingsPage(pages, context);
   addMovePages(pages, context);
+  addFormPages(pages, context);
   await pages.register(async (scope) => addEmailPages(scope, context));
   pages.get('/*', async () => {
     throw notFound('page');

@@ -66,6 +66,17 @@ input,textarea,select{width:100%;min-height:48px;padding:12px;border:1px solid v
 .class:disabled,.class:has(:disabled){border:1px dashed var(--outline);background:none;color:var(--muted);cursor:auto}.class:disabled>.left,:disabled~.left{color:inherit!important}
 .onward{display:grid;position:sticky;bottom:0;margin:-8px 0;padding:8px 0;background:var(--ground)}
 .own{min-height:44px;font-size:.9rem}
+.question{display:grid;gap:8px;padding:16px 0 4px;border-top:1px solid var(--line)}
+.question legend{font-size:1rem;letter-spacing:0;text-transform:none;color:inherit}.consent legend{font-weight:400}
+.question>div:empty{display:none}fieldset>div>p:last-child{margin-bottom:8px}
+.faulty{padding-left:12px;border-left:4px solid var(--danger)}.faulty .error{font-weight:600}.signature{gap:12px}
+.faults a{display:block;overflow:hidden;font-weight:600;line-height:44px;text-overflow:ellipsis;white-space:nowrap}
+.options{display:grid;gap:8px}.paired{grid-template-columns:1fr 1fr}
+.option{display:flex;gap:12px;align-items:center;min-height:48px;padding:8px 12px;border:1px solid var(--line);border-radius:12px;background:var(--surface);font-weight:400;cursor:pointer}
+.option input{flex:none;width:24px;height:24px;min-height:0;accent-color:var(--accent)}
+.option:has(:checked){border-color:var(--accent);background:var(--soft)}
+.scale{grid-template-columns:repeat(auto-fill,minmax(max(2.75rem,14%),1fr));gap:4px}.scale .option{flex-direction:column-reverse;gap:2px;padding:6px 0 10px}
+.option.blank{min-height:44px;border-color:#0000;background:none;color:var(--muted)}fieldset:not(:has(:checked)) .blank{display:none}
 [aria-invalid]{border-color:var(--danger)}
 @media(max-width:30rem){.next{grid-auto-rows:auto;margin-bottom:-8px;grid-template-columns:repeat(auto-fill,minmax(min(4.8rem,100%),1fr))}.next>a{grid-column:1/-1;min-height:44px}}
 @media(min-width:30.01rem){.next{grid-template-columns:repeat(4,1fr)}dl>div{display:grid;grid-template-columns:8.5rem 1fr;align-items:baseline}}

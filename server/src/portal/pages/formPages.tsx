@@ -1,0 +1,63 @@
+import { answersInput, formLinkParams, type AnswersInput, type PublicForm } from '@wellness/core';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { refusalFor } from '../../base/http/sendError';
+import { visitorOf } from '../../base/limits/visitorOf';
+import type { Refusal } from '../../base/refusal';
+import type { Context } from '../../base/runtime/context';
+import { formPathOf } from '../../intake/formLinks';
+import { answerForm, openForm } from '../answerForm';
+import { fieldOf, FormPage, FormSentPage, type ShownForm } from './FormPage';
+import { paramsOf, sendPage, textFields, type SentFields } from './pageRequests';
+import { visitorClockOf } from './visitorClock';
+
+// A browser sends up to nine bytes a character, and answers that are too long must come back to be shortened.
+const ROOMY = { bodyLimit: 1024 * 1024, config: { sizeLimit: 'A form’s answers may be at most 1 MB.' } };
+
+const tokenOf = (request: FastifyRequest): string => paramsOf(formLinkParams, request).formToken;
+
+function answersIn(typed: SentFields, { questions }: PublicForm): Omit<AnswersInput, 'version'> {
+  const text = textFields(typed);
+  return {
+    answers: Object.fromEntries(questions.map((question) => [question.id, typed[fieldOf(question)]])),
+    signature: {
+      name: text['signature.name'],
+      date: text['signature.date'],
+      guardian: !!text['signature.guardian'],
+    },
+  };
+}
+
+/** A tick given to other words is no consent to these. */
+function withoutConsents(typed: SentFields, { questions }: PublicForm): SentFields {
+  const consents = questions.filter(({ kind }) => kind === 'consent').map(fieldOf);
+  return Object.fromEntries(Object.entries(typed).filter(([name]) => !consents.includes(name)));
+}
+
+export function addFormPages(pages: FastifyInstance, context: Context): void {
+  async function show(request: FastifyRequest, version?: number): Promise<ShownForm> {
+    const opened = await openForm(context, tokenOf(request), version);
+    const clock = visitorClockOf(request, opened.practitioner.timeZone);
+    return { ...opened, clock, path: formPathOf(tokenOf(request)), now: context.now() };
+  }
+
+  pages.get('/f/:formToken', async (request, reply) => {
+    const shown = await show(request);
+    const sentAt = !textFields(request.query).again && shown.form.answeredAt;
+    return sendPage(reply, sentAt ? <FormSentPage {...shown} sentAt={sentAt} /> : <FormPage {...shown} />);
+  });
+
+  pages.post('/f/:formToken', ROOMY, async (request, reply) => {
+    const typed: SentFields = { ...(request.body as object) };
+    const version = answersInput.shape.version.safeParse(Number(textFields(typed).version)).data ?? 0;
+    const shown = await show(request, version);
+    try {
+      const sent = { version, ...answersIn(typed, shown.form) };
+      await answerForm(context, tokenOf(request), sent, visitorOf(request.ip));
+      return reply.redirect(shown.path, 303);
+    } catch (error) {
+      const kept = shown.form.version === version ? typed : withoutConsents(typed, shown.form);
+      const refusal = refusalFor(error as Refusal, request);
+      return sendPage(reply, <FormPage {...shown} typed={kept} refusal={refusal} />, refusal);
+    }
+  });
+}
