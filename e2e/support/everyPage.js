@@ -1,7 +1,25 @@
+import { STARTER_FORMS } from '@wellness/core';
 import { everyDay, newPractice } from '../../server/test/support/apiClient';
+import { LONG_CONSENT } from '../../server/test/support/forms';
 import { monday } from '../../server/test/support/testServer';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley de la Cruz';
+
+async function furnishFormPages(api, anonymous) {
+  const { id: clientId } = await api.createClient({ fullName: LONG_NAME });
+  const consent = { id: 'long', kind: 'consent', label: LONG_CONSENT };
+  const linkTo = async (...questions) => {
+    const { id: formId } = await api.createForm({ ...STARTER_FORMS.massage, questions });
+    return (await api.createFormLink({ clientId, formId })).formToken;
+  };
+  const [open, sent] = [await linkTo(...STARTER_FORMS.massage.questions, consent), await linkTo(consent)];
+  await anonymous.answerForm({ formToken: sent, version: 1, answers: {} });
+  return [
+    ['form', `/book/f/${open}`],
+    ['form with faults', `/book/f/${open}`, ['Send']],
+    ['form sent', `/book/f/${sent}`],
+  ];
+}
 
 /** Adds a full practice with long names and an empty one, and lists the clients' pages as [name, path, ...buttons to press]. */
 export async function furnishEveryPage({ anonymous, newMail }) {
@@ -109,6 +127,7 @@ export async function furnishEveryPage({ anonymous, newMail }) {
     ['cancel', `${manage(confirmed)}/cancel`],
     ['stop emails', emails],
     ['emails stopped', emails, ['Stop these emails']],
+    ...(await furnishFormPages(api, anonymous)),
     ['not found', '/book/nobody'],
   ].map(([name, ...rest]) => [`page: ${name}`, ...rest]);
 }

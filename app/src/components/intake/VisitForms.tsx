@@ -1,6 +1,81 @@
-import type { Appointment } from '@wellness/core';
+import { useNavigation } from '@react-navigation/native';
+import type { Appointment, FormResponse } from '@wellness/core';
+import uniqBy from 'lodash/uniqBy';
 import type { ReactNode } from 'react';
+import { useAppSelector } from '../../redux/hooks';
+import { partByFlag, selectMissingForm, selectResponsesOf } from '../../redux/intake/selectors';
+import { formatCount } from '../../utils/format/amounts';
+import { Pill } from '../ui/Badges';
+import { Button } from '../ui/Button';
+import { Card, Section } from '../ui/Card';
+import { Column, Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { useNow } from '../ui/useNow';
+import { Answers, FlaggedAnswers, isAnswered } from './Answers';
+import { SendForm } from './SendForm';
+import { useSentOn } from './useSentOn';
 
-export function VisitForms(_props: { appointment: Appointment }): ReactNode {
-  return null;
+/** Where few are flagged, the first of the others make up this number. */
+const AT_LEAST_SHOWN = 3;
+
+function ResponseCard({ response }: { response: FormResponse }): ReactNode {
+  const navigation = useNavigation();
+  const sentOn = useSentOn();
+  const { id, formId, formName, answers, read } = response;
+  const form = useAppSelector((state) => state.records.forms[formId]);
+  const [flagged, others] = partByFlag(response, form);
+  const room = Math.max(0, AT_LEAST_SHOWN - flagged.filter(isAnswered).length);
+  const label = answers.length > 1 ? `All ${formatCount(answers.length, 'answer')}` : 'Open';
+  return (
+    <Card>
+      <Row>
+        <Column grow gap="xxs">
+          <Text variant="strong">{formName}</Text>
+          <Text variant="small" color="muted">
+            Filled in on {sentOn(response)}
+          </Text>
+        </Column>
+        {!read && <Pill label="New" tone="info" />}
+      </Row>
+      <FlaggedAnswers brief answers={flagged} />
+      <Answers brief answers={others.filter(isAnswered).slice(0, room)} />
+      <Button
+        label={label}
+        fullLabel={`${label}: ${formName}`}
+        variant="plain"
+        onPress={() => navigation.navigate('FormResponse', { id })}
+      />
+    </Card>
+  );
+}
+
+/** The client's latest answers to every form, since an allergy matters whichever service asked about it. */
+export function VisitForms({ appointment }: { appointment: Appointment }): ReactNode {
+  const now = useNow();
+  const client = useAppSelector((state) => state.records.clients[appointment.clientId ?? '']);
+  const missing = useAppSelector((state) => selectMissingForm(state, appointment, now));
+  const responses = useAppSelector((state) => selectResponsesOf(state, appointment.clientId));
+  const latest = uniqBy(responses, 'formId');
+  if (!client || (!missing && latest.length === 0)) return null;
+  const hasLapsed = latest.some(({ formId }) => formId === missing?.id);
+  return (
+    <Section title="Forms">
+      {missing && (
+        <Card>
+          <Column gap="xs">
+            <Row>
+              <Pill label="Form missing" icon="alert-circle" tone="warning" />
+            </Row>
+            <Text>
+              “{missing.name}” {hasLapsed ? 'is due again after a year' : 'has not been filled in'}.
+            </Text>
+          </Column>
+          <SendForm client={client} form={missing} />
+        </Card>
+      )}
+      {latest.map((response) => (
+        <ResponseCard key={response.id} response={response} />
+      ))}
+    </Section>
+  );
 }

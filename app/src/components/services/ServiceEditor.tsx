@@ -15,6 +15,7 @@ import { Column } from '../ui/Layout';
 import { TextField } from '../ui/TextField';
 import { Toggle } from '../ui/Toggle';
 import { RetireService } from './RetireService';
+import { ServiceFormFields } from './ServiceFormFields';
 import { ServiceKindFields } from './ServiceKindFields';
 
 const PLACES = /places?|people|persons?/i;
@@ -25,6 +26,10 @@ function ServiceEditor({ service }: { service?: Service }): ReactNode {
   const { leave } = useLeaveGuard();
   const [wasClass] = useState(!!service?.capacity);
   const currency = useAppSelector(selectCurrency);
+  const taxName = useAppSelector(({ records }) => {
+    const [settings] = Object.values(records.paymentSettings);
+    return settings?.taxRate ? (settings.taxName ?? 'tax') : undefined;
+  });
   const usualPlaceId = useAppSelector(
     (state) => selectActiveServices(state).find(({ placeId }) => placeId)?.placeId ?? '',
   );
@@ -41,6 +46,9 @@ function ServiceEditor({ service }: { service?: Service }): ReactNode {
       instructions: stored?.instructions ?? '',
       placeId: stored ? (stored.placeId ?? '') : usualPlaceId,
       bookableOnline: stored?.bookableOnline ?? false,
+      taxed: stored?.taxed ?? true,
+      formId: stored?.formId ?? '',
+      formYearly: stored?.formYearly ?? false,
       capacity: stored?.capacity ? String(stored.capacity) : null,
       hours: stored?.hours ?? null,
     }),
@@ -54,6 +62,7 @@ function ServiceEditor({ service }: { service?: Service }): ReactNode {
         durationMin: typedNumber(values.durationMin, MINUTES),
         bufferMin: typedNumber(values.bufferMin, MINUTES),
         placeId: values.placeId || null,
+        formId: values.formId || null,
         capacity: values.capacity === null ? null : typedNumber(values.capacity, PLACES),
         hours: values.capacity === null ? values.hours : null,
       };
@@ -93,6 +102,14 @@ function ServiceEditor({ service }: { service?: Service }): ReactNode {
           hint={service && 'Booked appointments keep their price and length.'}
           {...form.text('priceMinor')}
         />
+        {!!taxName && (
+          <Toggle
+            label={`Price includes ${taxName}`}
+            hint="Turn it off for a service that is exempt."
+            value={form.values.taxed}
+            onChange={(taxed) => form.set({ taxed })}
+          />
+        )}
         <TextField
           label="Buffer (minutes)"
           inputMode="numeric"
@@ -112,6 +129,7 @@ function ServiceEditor({ service }: { service?: Service }): ReactNode {
           placeId={form.values.placeId}
           onChange={(placeId) => form.set({ placeId })}
         />
+        <ServiceFormFields form={form} />
         <Toggle
           label="Bookable online"
           hint="Clients can see and book it on your booking page."

@@ -1,7 +1,9 @@
-import type { RootState } from '../state';
+import { createSelector } from '@reduxjs/toolkit';
+import type { FormResponse } from '@wellness/core';
+import { selectResponses } from './selectors';
 
-export type FormNeed = { kind: 'form'; key: string };
+export type FormNeed = { kind: 'form'; key: string; response: FormResponse };
 
-const NONE: FormNeed[] = [];
-
-export const selectFormNeeds = (_state: RootState, _now: number): FormNeed[] => NONE;
+export const selectFormNeeds = createSelector([selectResponses], (responses): FormNeed[] =>
+  responses.filter(({ read }) => !read).map((response) => ({ kind: 'form', key: response.id, response })),
+);

@@ -1,0 +1,143 @@
+import { hasChoices, SCALE_TOP, type Question } from '@wellness/core';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { IconDisc } from '../ui/Badges';
+import { Button, IconButton } from '../ui/Button';
+import { RowGroup } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Column, Row } from '../ui/Layout';
+import { ListRow } from '../ui/ListRow';
+import { useRevealed } from '../ui/RevealingScroll';
+import { TextField } from '../ui/TextField';
+import { space } from '../ui/theme';
+import { Toggle } from '../ui/Toggle';
+import { KIND_LOOK } from './questionKinds';
+
+interface Props {
+  question: Question;
+  /** Counts from 1. */
+  position: number;
+  count: number;
+  open: boolean;
+  errorOf: (field: string) => string | undefined;
+  onToggle: () => void;
+  onChange: (changes: Partial<Question>) => void;
+  onMove: (step: 1 | -1) => void;
+  onRemove: () => void;
+}
+
+const CHARACTERS_PER_LINE = 30;
+
+/** A browser's field does not grow with its text. */
+const linesFor = (text: string): number =>
+  text.split('\n').reduce((lines, line) => lines + Math.ceil((line.length + 1) / CHARACTERS_PER_LINE), 1);
+
+function WordingFields({ question, errorOf, onChange }: Props): ReactNode {
+  const { kind, label, choices = [] } = question;
+  const bound = (field: 'label' | 'low' | 'high') => ({
+    value: question[field] ?? '',
+    error: errorOf(field),
+    onChangeText: (text: string) => onChange({ [field]: text }),
+  });
+  // It may open under the footer, or rise out of view as another question closes. A fault reveals itself first.
+  const fields = useRevealed('opened');
+  return (
+    <Column ref={fields} collapsable={false}>
+      <TextField
+        label={kind === 'consent' ? 'What they agree to' : 'Question'}
+        required
+        multiline
+        numberOfLines={linesFor(label)}
+        autoFocus={!label}
+        {...bound('label')}
+      />
+      {hasChoices(kind) && (
+        <TextField
+          label="Choices"
+          required
+          multiline
+          numberOfLines={linesFor(choices.join('\n'))}
+          hint="One on each line."
+          value={choices.join('\n')}
+          error={errorOf('choices')}
+          onChangeText={(text) => onChange({ choices: text.split('\n') })}
+        />
+      )}
+      {kind === 'scale' && (
+        <>
+          <TextField label="0 means" {...bound('low')} />
+          <TextField label={`${SCALE_TOP} means`} {...bound('high')} />
+        </>
+      )}
+    </Column>
+  );
+}
+
+function QuestionButtons({ position, count, onMove, onRemove, onToggle }: Props): ReactNode {
+  // They stay in view as the question moves.
+  const [moves, setMoves] = useState(0);
+  const buttons = useRevealed(moves > 0 && `move ${moves}`);
+  const move = (step: 1 | -1): void => {
+    setMoves(moves + 1);
+    onMove(step);
+  };
+  return (
+    <Row ref={buttons} collapsable={false} wrap gap="sm">
+      <IconButton
+        label="Move up"
+        icon="arrow-up"
+        variant="soft"
+        disabled={position === 1}
+        onPress={() => move(-1)}
+      />
+      <IconButton
+        label="Move down"
+        icon="arrow-down"
+        variant="soft"
+        disabled={position === count}
+        onPress={() => move(1)}
+      />
+      <IconButton label="Remove question" icon="trash-2" variant="danger" onPress={onRemove} />
+      <Column grow />
+      <Button label="Done" variant="plain" onPress={onToggle} />
+    </Row>
+  );
+}
+
+/** A question in the builder: one row, which opens into its fields. */
+export function QuestionCard(props: Props): ReactNode {
+  const { question, position, count, open, onToggle, onChange } = props;
+  const { kind, label, required, flagged } = question;
+  const look = KIND_LOOK[kind];
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<IconDisc icon={look.icon} tone={flagged ? 'warning' : 'accent'} size={32} />}
+        title={open || !label.trim() ? `Question ${position} of ${count}` : label}
+        detail={[look.label, required && 'Required', flagged && 'Flagged'].filter(Boolean).join(' · ')}
+        trailing={<Icon name={open ? 'chevron-up' : 'chevron-down'} />}
+        onPress={onToggle}
+      />
+      {open && (
+        <Column style={styles.fields}>
+          <WordingFields {...props} />
+          <Toggle
+            label="Required"
+            hint={kind === 'consent' ? 'The form cannot be sent without agreeing.' : undefined}
+            value={required}
+            onChange={(on) => onChange({ required: on })}
+          />
+          <Toggle
+            label="Flagged"
+            hint="You see its answer first. The client is not told."
+            value={flagged}
+            onChange={(on) => onChange({ flagged: on })}
+          />
+          <QuestionButtons {...props} />
+        </Column>
+      )}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({ fields: { padding: space.lg } });

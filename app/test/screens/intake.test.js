@@ -1,0 +1,67 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Linking, Share } from 'react-native';
+import { withForm } from '../../../server/test/support/forms';
+import {
+  anonymous,
+  choose,
+  dayFromNow,
+  londonTime,
+  sees,
+  startWorking,
+  tab,
+  tap,
+  type,
+} from '../support/phone';
+
+const linkIn = (text) => ({ formToken: /\/book\/f\/([\w-]+)/.exec(text)[1] });
+
+test('a form is built, and a service asks for it every year', async () => {
+  const { api } = await startWorking();
+  await tab('Settings');
+  await tap(/^Forms/);
+  await tap('Start a blank form');
+  await type('Name', 'Check-in');
+  await tap('Add a question');
+  await tap(/^Several choices/);
+  await type('Question', 'Where does it hurt?');
+  await type('Choices', 'Neck\nBack');
+  await tap('Flagged', 'switch');
+  await tap('Save');
+  await sees('1 question · No service asks for it');
+  const [form] = (await api.listForms()).items;
+  expect(form.questions).toMatchObject([{ kind: 'anyOf', choices: ['Neck', 'Back'], flagged: true }]);
+
+  await tap('Back');
+  await tab('Services');
+  await tap(/Deep tissue/);
+  await choose('Check-in');
+  await tap('Ask every year', 'switch');
+  await tap('Save');
+  await waitFor(async () =>
+    expect((await api.listServices()).items).toMatchObject([{ formId: form.id, formYearly: true }]),
+  );
+});
+
+test('a missing form is texted or shared from the appointment, and its answers are read there', async () => {
+  const { book, answer, responses } = await withForm({ ...(await startWorking()), anonymous });
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+  await book(londonTime(dayFromNow(3), '10:00'));
+  await tap(/Booked: Zoë/);
+  await sees('Form missing');
+  await tap('Text link');
+  await waitFor(() => expect(Linking.openURL).toHaveBeenCalled());
+  const texted = linkIn(decodeURIComponent(Linking.openURL.mock.lastCall[0]));
+  expect((await anonymous.getPublicForm(texted)).fullName).toBe('Zoë Álvarez');
+
+  await tap('QR code');
+  await tap('Share link');
+  await waitFor(() => expect(share).toHaveBeenCalled());
+  await answer(linkIn(share.mock.lastCall[0].message));
+  await sees('Answers received');
+  await tap('Back');
+  await sees('Almond oil');
+  expect(screen.queryByText('Form missing')).toBeNull();
+  await tap(/^All 13 answers/);
+  await sees(/^Signed by Inês Signer/);
+  await waitFor(async () => expect(await responses()).toMatchObject([{ read: true }]));
+});

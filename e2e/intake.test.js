@@ -1,0 +1,168 @@
+import { expect } from 'vitest';
+import { LONG_CONSENT, valuesOf, withForm } from '../server/test/support/forms';
+import { test } from './support/browserTest';
+import { addressOpenedBy, startMailed } from './support/mailedProduct';
+
+const FRIDAY = '2030-06-14T09:00:00Z';
+const SMALL_WITHOUT_SCRIPT = { javaScriptEnabled: false, viewport: { width: 320, height: 568 } };
+
+const pathIn = (text) => /\/book\/f\/[\w-]+/.exec(text)[0];
+const tick = ({ page }, question, answer) =>
+  page.getByRole('group', { name: question }).getByLabel(answer, { exact: true }).check();
+
+test('a starter form goes out with a booking, is filled in without script, and is read', async ({
+  startWorking,
+}) => {
+  const { user, api, book, newMail, open } = await startMailed(startWorking);
+  await user.tab('Settings');
+  await user.tap(/^Forms/);
+  await user.tap('Start from “Massage intake”');
+  await user.tap('Deep tissue', 'switch');
+  await user.tap('Save');
+  await user.sees('13 questions · Deep tissue');
+  const visit = await book(FRIDAY);
+  await user.page.goto(`/appointments/${visit.id}`);
+  await user.sees('Form missing');
+
+  const client = await open({ path: pathIn((await newMail())[0].text), ...SMALL_WITHOUT_SCRIPT });
+  await client.type('Date of birth', '3/4/1990');
+  await client.type('What would you like help with? (required)', 'Sciatica');
+  await tick(client, /^How much does it hurt/, '7');
+  await tick(client, /^Do any of these/, 'Diabetes');
+  await tick(client, /^Are you pregnant/, 'Yes');
+  await tick(client, /^What pressure/, 'Firm');
+  await tick(client, /^What pressure/, 'Leave blank');
+  await tick(client, /^I agree to massage/, 'I agree');
+  await client.type('Your full name', 'Zoë Álvarez');
+  await client.tap('Send');
+  await client.sees('This could be 4 March 1990 or 3 April 1990');
+  await client.type('Date of birth', '3 april 90');
+  await tick(client, /^My answers are true/, 'I agree');
+  await client.tap('Send');
+  await client.sees('Thank you');
+  const [response] = (await api.listFormResponses()).items;
+  expect(['born', 'pain', 'pregnant', 'pressure'].map((id) => valuesOf(response, id))).toEqual([
+    ['1990-04-03'],
+    ['7'],
+    ['yes'],
+    [],
+  ]);
+
+  await user.seesNo('Form missing');
+  await user.sees('Diabetes');
+  await user.page.goto('/');
+  await user.tap(/^New form: Zoë Álvarez/);
+  await user.sees('Signed by Zoë Álvarez on 10 Jun 2030');
+  const top = async (words) => (await user.page.getByText(words).last().boundingBox()).y;
+  expect(await top('Diabetes')).toBeLessThan(await top('Sciatica'));
+  await user.tap('Back');
+  await user.seesNo('Needs you');
+});
+
+test('Back after sending shows the next person no answers, and a long consent fits 320 px', async ({
+  startWorking,
+}) => {
+  const { api, client, open } = await startWorking();
+  const questions = [
+    { id: 'reason', kind: 'text', label: 'Why?' },
+    { id: 'consent', kind: 'consent', label: LONG_CONSENT },
+  ];
+  const { id: formId } = await api.createForm({ name: 'Consent', questions });
+  const { url } = await api.createFormLink({ clientId: client.id, formId });
+  const visitor = await open({ path: pathIn(url), viewport: SMALL_WITHOUT_SCRIPT.viewport });
+  const { page } = visitor;
+  expect(LONG_CONSENT).toHaveLength(300);
+  expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
+  await visitor.type('Why?', 'Sciatica');
+  await visitor.control('button', 'Send').dblclick();
+  await visitor.sees('Thank you');
+  await page.goBack();
+  expect(await page.locator('textarea').count()).toBe(0);
+  expect((await api.listFormResponses()).items).toHaveLength(1);
+});
+
+test('a client without a visit is texted a form, or scans it, and the code gives way to the answers', async ({
+  startWorking,
+}) => {
+  const { user, client, answer } = await withForm(await startWorking());
+  await user.page.goto(`/clients/${client.id}`);
+  await user.tap('Send a form');
+  expect(await addressOpenedBy(user, 'Text link')).toMatch(
+    /^sms:\+12025550143\?&body=Maya Okafor asks you to fill in “Massage intake”: http.*\/book\/f\/[\w-]{43}$/,
+  );
+  await user.tap('QR code');
+  await user.control('img', 'QR code for Massage intake').waitFor();
+  const formToken = (await user.page.getByText(/\/book\/f\//).innerText()).split('/').at(-1);
+  await answer({ formToken });
+  await user.tap('Read them');
+  await user.sees('Almond oil');
+  await answer({ formToken }, { allergies: 'Walnut oil' });
+  await user.tap('Show the newest');
+  await user.sees('Walnut oil');
+});
+
+test('a form is built from nothing, and another device’s edit is kept beside it', async ({
+  startWorking,
+}) => {
+  const { user, api } = await startWorking();
+  await user.page.goto('/settings/forms');
+  await user.tap('Start a blank form');
+  await user.type('Name', 'Check-in');
+  const add = async (kind, label, field = 'Question') => {
+    await user.tap('Add a question');
+    await user.tap(kind);
+    await user.type(field, label);
+  };
+  await add(/^One choice/, 'Which side?');
+  await user.type('Choices', 'Left');
+  await add(/^Consent/, 'I agree to cupping.', 'What they agree to');
+  await user.tap('Move up');
+  await user.tap('Done');
+  await user.tap('Save');
+  await user.sees('Give at least two choices.');
+  await user.type('Choices', 'Left\n\nRight\n');
+  await user.tap('Flagged', 'switch');
+  await user.tap('Save');
+  await user.tap(/^Check-in/);
+  const [form] = (await api.listForms()).items;
+  expect(form.questions).toMatchObject([
+    { kind: 'consent', required: true },
+    { label: 'Which side?', choices: ['Left', 'Right'], flagged: true },
+  ]);
+
+  await user.tap(/^Which side/);
+  await user.type('Question', 'Which side hurts?');
+  const added = { id: 'since', kind: 'date', label: 'Since when?' };
+  await api.updateForm({ id: form.id, questions: [form.questions[1], added] });
+  await user.tap('Save');
+  await user.sees('This form changed elsewhere');
+  await user.tap('Save');
+  await user.sees('2 questions');
+  expect((await api.listForms()).items[0].questions.map(({ label }) => label)).toEqual([
+    'Which side hurts?',
+    'Since when?',
+  ]);
+});
+
+test('a practice sees nothing of forms or tax until it has them', async ({ startWorking }) => {
+  const { user, api, book, client, service } = await startWorking();
+  const visit = await book(FRIDAY);
+  for (const [path, words] of [
+    [`/appointments/${visit.id}`, 'Cancel appointment'],
+    [`/clients/${client.id}`, 'Progress notes'],
+    [`/services/${service.id}`, 'Bookable online'],
+  ]) {
+    await user.page.goto(path);
+    await user.sees(words);
+    expect(await user.page.getByText(/\bforms?\b|Price includes/i).count()).toBe(0);
+  }
+  const form = await api.createForm({ name: 'Check-in', questions: [{ id: 'a', kind: 'text', label: '?' }] });
+  await api.updatePaymentSettings({ taxName: 'VAT', taxRate: 20 });
+  await user.tap('Price includes VAT', 'switch');
+  await user.choose('Check-in');
+  await user.tap('Ask every year', 'switch');
+  await user.tap('Save');
+  await expect
+    .poll(async () => (await api.listServices()).items)
+    .toMatchObject([{ formId: form.id, formYearly: true, taxed: false }]);
+});
