@@ -155,6 +155,7 @@ describe('repeats', () => {
     ['20300131', 'FREQ=MONTHLY;COUNT=3;BYDAY=MO,TU,WE,TH,FR;BYSETPOS=-1', ['01-31', '02-28', '03-29']],
     ['20300131', 'FREQ=MONTHLY;COUNT=3', ['01-31', '03-31', '05-31']],
     ['20290514', 'FREQ=YEARLY;BYWEEKNO=20;BYDAY=MO', ['05-13']],
+    ['20300130', 'FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=30', ['01-30']],
   ])('from %s, %s', (date, rule, days) => {
     const file = icsOf([`DTSTART:${date}T090000Z`, HOUR, `RRULE:${rule}`]);
     expect(startsIn(file)).toEqual(days.map((day) => `${day} 09:00`));

@@ -49,6 +49,11 @@ function Status({ calendar }: Props): ReactNode {
           `The time of ${formatCount(brokenEvents, 'event')} cannot be understood, so it is not blocked.`
         }
       />
+      <Notice
+        tone="success"
+        icon="check"
+        message={!problem && 'Connected. Clients cannot book its busy times.'}
+      />
       <Card>
         <Detail label="From" value={host} />
         <Detail label="Checked" value={`Every ${CALENDAR_REFRESH_MIN} minutes`} />

@@ -27,12 +27,21 @@ export function useCalendarFeed(): FeedControl {
     api('getCalendarFeed', {}).then(learn, (error: Error) => setFailure(error.message));
   const loadIfOnline = useEffectEvent(() => void (offline || load()));
   useEffect(() => loadIfOnline(), [offline]);
+  // A call whose reply was lost may still have ended the address that is on show.
+  const reloadAndThrow = async (error: Error): Promise<never> => {
+    await load();
+    throw error;
+  };
   return {
     feed,
     failure,
     load,
-    create: () => api('createCalendarFeed', { namesClients: feed?.namesClients }).then(learn),
-    nameClients: (namesClients) => api('updateCalendarFeed', { namesClients }).then(learn),
-    revoke: () => api('deleteCalendarFeed', {}).then(() => learn({ createdAt: null, namesClients: false })),
+    create: () => api('createCalendarFeed', { namesClients: feed?.namesClients }).then(learn, reloadAndThrow),
+    nameClients: (namesClients) => api('updateCalendarFeed', { namesClients }).then(learn, reloadAndThrow),
+    revoke: () =>
+      api('deleteCalendarFeed', {}).then(
+        () => learn({ createdAt: null, namesClients: false }),
+        reloadAndThrow,
+      ),
   };
 }

@@ -36,11 +36,12 @@ function isOverflow(rule: Rule, first: ICAL.Time, { day }: ICAL.Time): boolean {
 }
 
 /** ical.js gets BYWEEKNO wrong, so it is asked for every such weekday, and the weeks are picked here. */
-function* repeatsOf({ byweekno, ...rule }: Rule, first: ICAL.Time): Generator<ICAL.Time> {
+function* repeatsOf({ byweekno, ...rule }: Rule, first: ICAL.Time, lastYear: number): Generator<ICAL.Time> {
+  if (listOf(byweekno).some((week) => week < 0)) throw new RangeError('Weeks are counted from the start.');
   if (byweekno) rule.byday ??= ICAL.Recur.numericDayToIcalDay(first.dayOfWeek());
   const recur = ICAL.Recur.fromData(rule as never);
   const repeats = recur.iterator(first);
-  for (let next = repeats.next(); next; next = repeats.next()) {
+  for (let next = repeats.next(); next && next.year <= lastYear; next = repeats.next()) {
     const isInWeek = !byweekno || listOf(byweekno).includes(next.weekNumber(recur.wkst));
     if (isInWeek && !isOverflow(rule, first, next)) yield next;
   }
@@ -59,23 +60,24 @@ const PERIOD_NAMES: Record<string, ((time: ICAL.Time, rule: Rule) => unknown) | 
  * ical.js heeds BYSETPOS only among the weekdays of a month. Outlook also uses it for "the 30th, or else the
  * month's last day", so there the positions are picked here.
  */
-function* wallsOf(rule: Rule, first: ICAL.Time): Generator<number> {
+function* wallsOf(rule: Rule, first: ICAL.Time, lastYear: number): Generator<number> {
   const { bysetpos, ...unpicked } = rule;
   const periodOf = PERIOD_NAMES[rule.freq ?? ''];
   if (!bysetpos || !periodOf || (rule.byday && !rule.bymonthday && rule.freq !== 'WEEKLY')) {
-    for (const time of repeatsOf(rule, first)) yield wallOf(time);
+    for (const time of repeatsOf(rule, first, lastYear)) yield wallOf(time);
     return;
   }
   const isPicked = (_: number, index: number, { length }: number[]): boolean =>
     listOf(bysetpos).some((position) => position === index + 1 || position === index - length);
   let [period, walls]: [unknown, number[]] = [undefined, []];
-  for (const time of repeatsOf(unpicked, first)) {
+  for (const time of repeatsOf(unpicked, first, lastYear)) {
     if (periodOf(time, rule) !== period) {
       yield* walls.filter(isPicked);
       [period, walls] = [periodOf(time, rule), []];
     }
     walls.push(wallOf(time));
   }
+  yield* walls.filter(isPicked);
 }
 
 /** UNTIL is an instant if it is in UTC, and otherwise on the event's own clocks. A date includes its whole day. */
@@ -95,7 +97,7 @@ export function* startsByRule(rule: Rule, start: Time, walls: Interval, zones: Z
 
   const first = icalTimeOf(laterStart(rule, start.wall, walls.start));
   let left = count > 0 ? count : Infinity;
-  for (const wall of wallsOf(pattern, first)) {
+  for (const wall of wallsOf(pattern, first, icalTimeOf(walls.end).year + 1)) {
     if (wall > walls.end || left-- === 0) return;
     if (wall < walls.start) continue;
     if (start.zone(wall) > last) return;
