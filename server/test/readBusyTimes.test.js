@@ -143,6 +143,22 @@ describe('repeats', () => {
     },
   );
 
+  test.each(['20300307T000000Z', '20300307T235959Z', '20300306T230000Z', '20300307T080000Z'])(
+    'whole days end with UNTIL=%s on the 7th, east and west',
+    (until) => {
+      const file = icsOf(['DTSTART;VALUE=DATE:20300306', `RRULE:FREQ=DAILY;UNTIL=${until}`]);
+      expect(busyIn(file, { timeZone: 'Europe/Berlin' })).toEqual(['03-05 23:00 to 03-07 23:00']);
+      expect(busyIn(file, { timeZone: 'America/Los_Angeles' })).toEqual(['03-06 08:00 to 03-08 08:00']);
+    },
+  );
+
+  test('an override is dropped once a later version of its series has deleted that occurrence', () => {
+    const moved = second('SEQUENCE:1', ...AT_NINE);
+    const deleted = [...WEEKLY, 'EXDATE:20300312T140000Z'];
+    expect(startsIn(icsOf(moved, [...deleted, 'SEQUENCE:1']))).toContain('05-20 09:00');
+    expect(startsIn(icsOf(moved, [...deleted, 'SEQUENCE:2']))).not.toContain('05-20 09:00');
+  });
+
   test('29 February comes only in a leap year', () => {
     const file = icsOf(['DTSTART;VALUE=DATE:20240229', 'RRULE:FREQ=YEARLY;COUNT=3']);
     expect(startsIn(file, { span: { ...YEAR_2030, end: Date.parse('2037-01-01') } })).toEqual([

@@ -14,7 +14,7 @@ module.exports = async () => {
     ['--import', 'tsx', require.resolve('../../../server/src/main.ts')],
     {
       cwd: join(__dirname, '../../..'),
-      env: { PORT: '0', DATA_DIR: dataDir, RATE_LIMITS: 'off', ...fcm.env },
+      env: { PORT: '0', DATA_DIR: dataDir, RATE_LIMITS: 'off', CALENDAR_HOSTS: '127.0.0.1', ...fcm.env },
       stdio: ['ignore', 'pipe', 'inherit'],
     },
   );

@@ -1,5 +1,6 @@
 import { CALENDAR_PROBLEMS, mergeIntervals, type CalendarProblem, type Interval } from '@wellness/core';
-import { hash } from 'node:crypto';
+import { createHash } from 'node:crypto';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { getPractitioner } from '../accounts/practitioners';
 import { untyped, type Scope } from '../base/database/tables';
 import { Refusal } from '../base/refusal';
@@ -11,6 +12,7 @@ import { download } from './download';
 /** About a dozen separate busy times a day. It bounds what is stored and synced. */
 export const MAX_BUSY_TIMES = 10_000;
 const READER_LIMITS = { heapMb: 192, timeMs: 10_000, tooLarge: CALENDAR_PROBLEMS.too_many_events };
+const BYTES_PER_STEP = 500_000;
 const IDS_PER_QUERY = 500;
 
 export interface TimesRead {
@@ -44,9 +46,15 @@ async function ownAmong({ db, practitionerId }: Scope, ids: string[]): Promise<S
   return own;
 }
 
-/** Google writes the time of the fetch into every event. */
-function digestOf(bytes: Buffer, ...terms: unknown[]): string {
-  return hash('sha256', JSON.stringify(terms) + bytes.toString('latin1').replace(/^DTSTAMP:.*/gm, ''));
+/** It leaves out DTSTAMP, in which Google gives the time of the fetch. Other work goes on between its steps. */
+async function digestOf(bytes: Buffer, ...terms: unknown[]): Promise<string> {
+  const digest = createHash('sha256').update(JSON.stringify(terms));
+  for (let start = 0; start < bytes.length; await nextTurn()) {
+    const end = bytes.indexOf('\n', start + BYTES_PER_STEP) + 1 || bytes.length;
+    digest.update(bytes.toString('latin1', start, end).replace(/^DTSTAMP:.*/gm, ''), 'latin1');
+    start = end;
+  }
+  return digest.digest('base64url');
 }
 
 function asTooManyEvents(error: unknown): { problem: CalendarProblem } {
@@ -66,7 +74,7 @@ export async function readCalendar(
   const { timeZone } = await getPractitioner(reader);
 
   const outcomeOf = async (bytes: Buffer): Promise<Reading['outcome']> => {
-    const digest = digestOf(bytes, span, timeZone);
+    const digest = await digestOf(bytes, span, timeZone);
     if (digest === lastDigest) return { sameAsBefore: true };
     const limits = { ...READER_LIMITS, owner: practitionerId };
     const read = await runReader(context, 'busyTimes', limits, { bytes, span, timeZone }).catch(

@@ -2,6 +2,8 @@ import { DAY_MS, type Interval } from '@wellness/core';
 import type { Component } from './components';
 import { startsByRule, type Rule } from './rules';
 import {
+  dayMeantBy,
+  dayOf,
   instantOfTime,
   intervalFrom,
   lengthBetween,
@@ -40,16 +42,13 @@ function timingOf(event: Component, zones: Zones): Timing {
   return { start, length: lengthOfEvent(event, start, zones) };
 }
 
-const dayOf = ({ wall }: Time): number => Math.floor(wall / DAY_MS) * DAY_MS;
-
 /** Tells whether one of `named` is an occurrence of the series that begins at `first`. A date names its whole day. */
 function matcherOf(named: Time[], first: Time): (occurrence: Time) => boolean {
-  const instants = new Set(named.filter(({ isDate }) => !isDate).map(instantOfTime));
-  // A time names a whole day by that day's first instant, or else by the date that it is written with.
-  const isMidnightBefore = (time: Time): boolean => first.zone(dayOf(time) + DAY_MS) === instantOfTime(time);
+  const isDay = ({ isDate }: Time): boolean => isDate || first.isDate;
   const days = new Set(
-    named.filter((time) => time.isDate || (first.isDate && !isMidnightBefore(time))).map(dayOf),
+    named.filter(isDay).map((time) => (time.isDate ? time.wall : dayMeantBy(time, first.zone))),
   );
+  const instants = new Set(named.filter((time) => !isDay(time)).map(instantOfTime));
   return (occurrence) => days.has(dayOf(occurrence)) || instants.has(instantOfTime(occurrence));
 }
 

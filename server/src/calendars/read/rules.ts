@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, type Interval } from '@wellness/core';
 import ICAL from 'ical.js';
-import { instantOfTime, timeOf, type Time, type Zones } from './times';
+import { dayMeantBy, instantOfTime, timeOf, type Time, type Zones } from './times';
 import { icalTimeOf } from './zones';
 
 /** A repeat rule in jCal's form. */
@@ -84,8 +84,7 @@ function* wallsOf(rule: Rule, first: ICAL.Time, lastYear: number): Generator<num
 function lastInstantOf(until: string, start: Time, zones: Zones): number {
   const last = timeOf(until, start.zone, zones);
   if (last.isDate) return start.zone(last.wall + DAY_MS) - 1;
-  // For whole days, programs write either midnight UTC or the UTC time of their own midnight.
-  return start.isDate ? Math.max(instantOfTime(last), start.zone(last.wall)) : instantOfTime(last);
+  return start.isDate ? start.zone(dayMeantBy(last, start.zone)) : instantOfTime(last);
 }
 
 /** The starts that a rule gives within `walls`, a span of readings on the event's clocks. */

@@ -1,4 +1,4 @@
-import { DAY_MS, type Interval } from '@wellness/core';
+import { DAY_MS, MINUTE_MS, type Interval } from '@wellness/core';
 import ICAL from 'ical.js';
 import type { Component } from './components';
 import { UTC, type Zone } from './zones';
@@ -24,6 +24,20 @@ export interface Length {
 }
 
 export const instantOfTime = ({ wall, zone }: Time): number => zone(wall);
+
+/** The midnight that begins a time's day, on its own clocks. */
+export const dayOf = ({ wall }: Time): number => Math.floor(wall / DAY_MS) * DAY_MS;
+
+/**
+ * The day that a time stands for in a series of whole days. Outlook writes its owner's midnight in UTC, which east
+ * of Greenwich falls on the day before. Other programs write the day's own first or last second.
+ */
+export function dayMeantBy(time: Time, ofDates: Zone): number {
+  const nextDay = dayOf(time) + DAY_MS;
+  const ahead = nextDay - time.wall;
+  const isEasternMidnight = time.zone === UTC && ahead < DAY_MS / 2 && ahead % (15 * MINUTE_MS) === 0;
+  return isEasternMidnight || ofDates(nextDay) === instantOfTime(time) ? nextDay : dayOf(time);
+}
 
 /** `value` is in jCal's form. Throws if it is no real date. */
 export function timeOf(value: unknown, zone: Zone, zones: Zones): Time {
