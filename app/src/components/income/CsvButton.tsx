@@ -1,5 +1,5 @@
 import { BYTE_ORDER_MARK, routes, type CsvQuery, type RouteArguments } from '@wellness/core';
-import trimStart from 'lodash/trimStart';
+
 import { useEffect, type ReactNode } from 'react';
 import { useApi } from '../../redux/hooks';
 import { deviceLocale } from '../../utils/device/locale';
@@ -33,7 +33,7 @@ export function CsvButton<Route extends CsvRoute>({
     const { name, type } = routes[route].givesFile;
     const dated = query.from ? name.replace('.', `-${query.from}-to-${query.to}.`) : name;
     // An HTTP client may drop the mark, and so may a phone's conversion of text, which bytes avoid.
-    const content = BYTE_ORDER_MARK + trimStart(text, BYTE_ORDER_MARK);
+    const content = text.startsWith(BYTE_ORDER_MARK) ? text : BYTE_ORDER_MARK + text;
     await saveFile(dated, type, new TextEncoder().encode(content));
   };
   return (

@@ -7,7 +7,7 @@ import { formatDayAndMonth, formatShortMonth, formatShortWeekday } from '../../u
 import { formatDayRange } from '../../utils/format/ranges';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
-import { radius, space, themedStyles } from '../ui/theme';
+import { space, themedStyles } from '../ui/theme';
 
 type Bar = Income['byPeriod'][number];
 
@@ -50,17 +50,20 @@ interface Props {
   children: (chosen: Bar) => ReactNode;
 }
 
-/** To a screen reader it is one picture, since a bar is too narrow to be a control. Its figures are listed apart. */
+/**
+ * To a screen reader it is one picture, since a bar is too narrow to be a control. Its figures are listed apart.
+ * At least one bar must be other than zero.
+ */
 export function IncomeChart({ income: { byPeriod: bars, currency }, range, children }: Props): ReactNode {
   const styles = useStyles();
   const [tapped, setTapped] = useState<LocalDate>();
   const highest = maxBy(bars, 'receivedMinor');
-  if (!highest || bars.length < 2) return null;
+  if (!highest) return null;
   const chosen = bars.find(({ from }) => from === tapped) ?? highest;
   const top = Math.max(0, highest.receivedMinor);
   const bottom = Math.min(0, ...bars.map(({ receivedMinor }) => receivedMinor));
-  const scale = HEIGHT / (top - bottom || 1);
-  const baseline = top > 0 || bottom < 0 ? top * scale : HEIGHT;
+  const scale = HEIGHT / (top - bottom);
+  const baseline = top * scale;
   const summary = `Chart of income by ${periodUnitOf(range)}. Highest: ${formatDayRange(highest)}, ${formatMoney(highest.receivedMinor, currency)}.`;
   return (
     <View>
@@ -74,7 +77,7 @@ export function IncomeChart({ income: { byPeriod: bars, currency }, range, child
                 key={bar.from}
                 tabIndex={-1}
                 onPress={() => setTapped(bar.from)}
-                style={[styles.slot, bar === chosen && styles.chosen]}
+                style={[styles.slot, bar !== chosen && styles.faded]}
               >
                 <View
                   style={
@@ -99,11 +102,7 @@ const useStyles = themedStyles((colors) => ({
   plot: { flexDirection: 'row', height: HEIGHT },
   baseline: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: colors.outline },
   slot: { flex: 1, alignItems: 'center' },
-  chosen: {
-    backgroundColor: colors.accentSoft,
-    borderTopLeftRadius: radius.sm,
-    borderTopRightRadius: radius.sm,
-  },
+  faded: { opacity: 0.6 },
   bar: { width: '64%', maxWidth: 32 },
   gain: { backgroundColor: colors.accent, borderTopLeftRadius: 3, borderTopRightRadius: 3 },
   loss: { backgroundColor: colors.danger, borderBottomLeftRadius: 3, borderBottomRightRadius: 3 },

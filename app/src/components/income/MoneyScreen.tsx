@@ -15,10 +15,11 @@ import { Chips } from '../ui/Chips';
 import { EmptyState, Loading } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
+import { useNow } from '../ui/useNow';
 import { BalancesRow } from './BalancesScreen';
 import { IncomeSections } from './IncomeSections';
 import { PeriodChooser } from './PeriodChooser';
-import { faultOfRange } from './RangeFields';
+import { faultOfRange, RangeFields } from './RangeFields';
 import { usePeriod } from './usePeriod';
 import { VisitSection } from './VisitSection';
 
@@ -82,9 +83,10 @@ function Trouble({ totalled, trouble }: ReportState): ReactNode {
 export function MoneyScreen(props: ScreenProps<'Money'>): ReactNode {
   const period = usePeriod(props);
   const range = faultOfRange(period.range) ? undefined : period.range;
-  const state = useIncomeReport(range);
+  const state = useIncomeReport(range, useNow());
   return (
     <StackScreen title="Money" toolbar={<PeriodChooser {...period} />}>
+      {period.kind === 'range' && <RangeFields range={period.range} onChange={period.setRange} />}
       <BalancesRow />
       {range && <Trouble {...state} />}
       {range && state.totalled && <Figures report={state.totalled.report} range={range} />}

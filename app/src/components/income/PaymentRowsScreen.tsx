@@ -27,20 +27,16 @@ import { formatTotals } from './totals';
 
 const PART_NAMES = { received: 'Received', tips: 'Tips', tax: 'Tax', refunds: 'Refunds' };
 
-/** Shows the part that is being added up, with the payment's amount beside it. */
+/** Shows only the part of a payment that is being added up. */
 function PartRow({ payment, part }: { payment: Payment; part: PaymentPart }): ReactNode {
   const navigation = useNavigation();
   const { today } = usePracticeClock();
-  const { id, clientName, paidOn, item, amountMinor, currency } = payment;
-  const details = [
-    formatRelativeDay(paidOn, today),
-    item,
-    part !== 'refunds' && formatMoney(amountMinor, currency),
-  ];
+  const { id, clientName, paidOn, item, method, currency } = payment;
+
   return (
     <FigureRow
       title={clientName ?? 'Deleted client'}
-      detail={details.filter(Boolean).join(' · ')}
+      detail={[formatRelativeDay(paidOn, today), item, METHOD_NAMES[method]].join(' · ')}
       figure={formatMoney(AMOUNT_IN[part](payment), currency)}
       onPress={() => navigation.navigate('Payment', { id })}
     />

@@ -5,17 +5,15 @@ import { IconButton } from '../ui/Button';
 import { Column, Row } from '../ui/Layout';
 import { Segments } from '../ui/Segments';
 import { Text } from '../ui/Text';
-import { RangeFields } from './RangeFields';
+
 import { PERIOD_KINDS, type Period } from './usePeriod';
 
-export function PeriodChooser({ kind, range, setKind, setRange, step }: Period): ReactNode {
+export function PeriodChooser({ kind, range, setKind, step }: Period): ReactNode {
   const { today } = usePracticeClock();
   return (
     <Column gap="xs">
       <Segments label="Period" options={PERIOD_KINDS} value={kind} onChange={setKind} />
-      {kind === 'range' ? (
-        <RangeFields range={range} onChange={setRange} />
-      ) : (
+      {kind !== 'range' && (
         <Row gap="xs">
           <IconButton label={`Previous ${kind}`} icon="chevron-left" onPress={() => step(-1)} />
           <Column grow>

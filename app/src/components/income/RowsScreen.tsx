@@ -43,9 +43,7 @@ export function RowsScreen<Row extends { id: string }>(props: Props<Row>): React
           items={rows}
           keyOf={({ id }) => id}
           renderItem={renderRow}
-          empty={
-            <EmptyState icon="inbox" title={`No such ${noun}`} message="Go back to choose other days." />
-          }
+          empty={<EmptyState icon="inbox" title="Nothing to list" message="Go back to choose other days." />}
         />
       )}
     </StackScreen>

@@ -37,22 +37,26 @@ export function usePeriod({ navigation, route: { params = {} } }: ScreenProps<'M
   const weekStart = useAppSelector(selectWeekStart);
   const taxYearStart = useAppSelector(selectTaxYearStart);
   const kind = PERIOD_KINDS.find(({ value }) => value === params.period)?.value ?? 'month';
-  const date = localDate.safeParse(params.date).data ?? today;
-  const [week, month] = [startOfWeek(date, weekStart), startOfMonth(date)];
-  const range = {
-    week: { from: week, to: addDays(week, 6) },
-    month: { from: month, to: addDays(addMonths(month, 1), -1) },
-    year: taxYearOf(date, taxYearStart),
-    range: { from: params.from ?? month, to: params.to ?? today },
-  }[kind];
-  // A period is named by its last day so far, so that a longer one then narrows to its latest week or month.
-  const goTo = (day: LocalDate): void => navigation.setParams({ date: day < today ? day : undefined });
+  const rangeAround = (date: LocalDate): DayRange => {
+    const [week, month] = [startOfWeek(date, weekStart), startOfMonth(date)];
+    return {
+      week: { from: week, to: addDays(week, 6) },
+      month: { from: month, to: addDays(addMonths(month, 1), -1) },
+      year: taxYearOf(date, taxYearStart),
+      range: { from: params.from ?? month, to: params.to ?? today },
+    }[kind];
+  };
+  const range = rangeAround(localDate.safeParse(params.date).data ?? today);
   return {
     kind,
     range,
     setKind: (period) =>
       navigation.setParams({ period, ...(period === 'range' ? range : { from: undefined, to: undefined }) }),
     setRange: (typed) => navigation.setParams(typed),
-    step: (direction) => goTo(direction < 0 ? addDays(range.from, -1) : addDays(range.to, 1)),
+    step(direction) {
+      // The date is the period's last so far, so that a year narrows to its latest month or week.
+      const date = direction < 0 ? addDays(range.from, -1) : rangeAround(addDays(range.to, 1)).to;
+      navigation.setParams({ date: date < today ? date : undefined });
+    },
   };
 }

@@ -1,12 +1,13 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import type { DayRange, IncomeReport } from '@wellness/core';
+import { dateAt, type DayRange, type IncomeReport } from '@wellness/core';
 import { useEffect } from 'react';
 import { api } from '../api';
 import { useAppSelector, useOffline } from '../hooks';
+import { selectTimeZone } from '../practice/selectors';
 import type { RootState } from '../state';
 
 const KEPT_SECONDS = 3600;
-const RETRY_MS = 3000;
+const RETRY_MS = 1000;
 
 interface Totalled {
   report: IncomeReport;
@@ -35,14 +36,17 @@ export interface ReportState {
   trouble?: 'offline' | 'failed';
 }
 
-/** The server's totals, asked for again whenever sync has brought a change since. */
-export function useIncomeReport(range: DayRange | undefined): ReportState {
+/** The server's totals, asked for again whenever sync has brought a change or another day has begun. */
+export function useIncomeReport(range: DayRange | undefined, now: number): ReportState {
   const offline = useOffline();
   const cursor = useAppSelector(({ records }) => records.cursor);
   const { currentData, error, isFetching, refetch } = useIncomeQuery(range ?? skipToken);
+  const timeZone = useAppSelector(selectTimeZone);
   const failed = !!error;
-  const isDue =
-    !!range && !offline && !isFetching && (failed || (!!currentData && currentData.cursor !== cursor));
+  const isStale =
+    !!currentData &&
+    (currentData.cursor !== cursor || dateAt(currentData.at, timeZone) < dateAt(now, timeZone));
+  const isDue = !!range && !offline && !isFetching && (failed || isStale);
   useEffect(() => {
     if (!isDue) return undefined;
     const timer = setTimeout(refetch, failed ? RETRY_MS : 0);
