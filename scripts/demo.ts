@@ -16,8 +16,8 @@ process.once('exit', () => rmSync(DATA_DIR, { recursive: true, force: true }));
 const settings = readSettings({ DATA_DIR, HOST: process.env.HOST, PORT: process.env.PORT ?? '4001' });
 const db = await openDatabase(settings);
 await addSamplePractice(db, EMAIL, 'demo', Date.now(), {
-  clients: 36,
-  appointments: 380,
+  clients: 140,
+  appointments: 2100,
   daysAhead: 14,
   showcase: true,
 });

@@ -7,6 +7,7 @@ import { addGuards } from './base/http/guards';
 import { loggerOptions, logRequests, type LogStream } from './base/http/logging';
 import { mountApi } from './base/http/mountApi';
 import { sendError } from './base/http/sendError';
+import { limitUploads, SLOWEST_UPLOAD_MS } from './base/http/uploads';
 import { serveWebApp } from './base/http/webApp';
 import { MAX_BODY_KB } from './base/limits/sizes';
 import { ChangeFeed } from './base/runtime/changeFeed';
@@ -26,7 +27,6 @@ export interface ServerParts extends Pick<Context, 'db' | 'now' | 'settings' | '
   logStream?: LogStream;
 }
 
-const SLOWEST_REQUEST_MS = 30_000;
 const SHUTDOWN_GRACE_MS = 3000;
 
 export async function createServer({
@@ -38,7 +38,7 @@ export async function createServer({
   const { settings, db } = parts;
   const server = Fastify({
     bodyLimit: MAX_BODY_KB * 1024,
-    requestTimeout: SLOWEST_REQUEST_MS,
+    requestTimeout: SLOWEST_UPLOAD_MS,
     // Only the proxy's own entry in X-Forwarded-For is believed. A visitor can write the ones before it.
     trustProxy: settings.trustProxy && ((_address, hop) => hop === 0),
     logger: loggerOptions(settings, logStream),
@@ -73,6 +73,7 @@ export async function createServer({
 
   server.setErrorHandler(sendError);
   await addGuards(server, settings);
+  limitUploads(server);
   await server.register(compress, { threshold: 4096, globalDecompression: false });
   await server.register((api) => mountApi(api, context, { routes, handlers, authenticate }), {
     prefix: '/api',

@@ -1,10 +1,11 @@
-import { parentPort, workerData } from 'node:worker_threads';
+import { parentPort } from 'node:worker_threads';
 import { Refusal } from './base/refusal';
 import type { ReaderJob, ReaderOutcome } from './base/runtime/readerPool';
 
 // The entry of dist/reader.js. Each reader is loaded only when it is asked for, with its libraries.
 const READERS = {
   busyTimes: async () => (await import('./calendars/read/busyTimes')).readBusyTimes,
+  importFile: async () => (await import('./transfer/import/read/readImportFile')).readImportFile,
 };
 
 type Loaded = { [Name in keyof typeof READERS]: Awaited<ReturnType<(typeof READERS)[Name]>> };
@@ -24,4 +25,7 @@ async function outcomeOf({ name, args }: ReaderJob): Promise<ReaderOutcome> {
   }
 }
 
-parentPort?.postMessage(await outcomeOf(workerData));
+parentPort?.on(
+  'message',
+  (job: ReaderJob) => void outcomeOf(job).then((outcome) => parentPort?.postMessage(outcome)),
+);

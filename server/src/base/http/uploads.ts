@@ -1,0 +1,42 @@
+import { MINUTE_MS } from '@wellness/core';
+import type { FastifyInstance } from 'fastify';
+import { finished } from 'node:stream';
+import { MAX_BODY_KB } from '../limits/sizes';
+import { rateLimited } from '../refusal';
+
+export const SLOWEST_UPLOAD_MS = 10 * MINUTE_MS;
+const SLOWEST_REQUEST_MS = 30_000;
+
+// A file is held in memory while it arrives.
+const MAX_UPLOADING_BYTES = 512 * 2 ** 20;
+const MAX_UPLOADS_PER_SIGN_IN = 3;
+
+/** Node has one time limit for receiving any request. That is set for files, and this holds the rest to less. */
+export function limitUploads(server: FastifyInstance): void {
+  server.server.headersTimeout = SLOWEST_REQUEST_MS;
+  const uploads = new Set<{ sender?: string; bytes: number }>();
+
+  server.addHook('onRequest', (request, reply, done) => {
+    const { raw, headers } = request;
+    const declared = headers['transfer-encoding'] ? Infinity : Number(headers['content-length'] ?? 0);
+    if (declared === 0) return done();
+    const { config, bodyLimit = 0 } = declared > MAX_BODY_KB * 1024 ? request.routeOptions : {};
+
+    const timer = setTimeout(() => {
+      if (!raw.complete && (!config?.sizeLimit || reply.sent)) raw.socket.destroy();
+    }, SLOWEST_REQUEST_MS).unref();
+    raw.once('close', () => clearTimeout(timer));
+    if (!config?.sizeLimit) return done();
+
+    const upload = { sender: headers.authorization, bytes: Math.min(declared, bodyLimit) };
+    const others = [...uploads];
+    if (
+      others.filter(({ sender }) => sender === upload.sender).length >= MAX_UPLOADS_PER_SIGN_IN ||
+      others.reduce((sum, { bytes }) => sum + bytes, upload.bytes) > MAX_UPLOADING_BYTES
+    )
+      return done(rateLimited(MINUTE_MS, 'Too many files are being sent.'));
+    uploads.add(upload);
+    finished(reply.raw, () => uploads.delete(upload));
+    done();
+  });
+}

@@ -1,0 +1,174 @@
+import {
+  ALL_STAFF,
+  foldText,
+  isCurrency,
+  isOpen,
+  MAX_BUFFER_MIN,
+  MAX_CAPACITY,
+  MAX_DURATION_MIN,
+  MINUTE_MS,
+  type AppointmentStatus,
+  type ColumnMeaning,
+} from '@wellness/core';
+import type { Person, VisitEntry } from '../entries';
+import { People, PERSON_COLUMNS, readPerson } from './people';
+import { labelled, type RowReader } from './rowReader';
+import { cutTo, isBlank, isYes, oneLine, priceIn, remembered, statusIn, storable } from './values';
+import { VisitTimes, type VisitTime } from './visitTimes';
+
+const UNNAMED_SERVICE = 'Appointment';
+const LONGEST = { name: 80, note: 2000, clientNote: 2000, cancelReason: 500 };
+
+class VisitReader {
+  private readonly times: VisitTimes;
+  private readonly people = new People<Person>();
+  private readonly personColumns: number[];
+  /** By their cells, since a client has many rows and checking those is slow. */
+  private readonly known = new Map<string, Person | undefined>();
+  private readonly fold = remembered(foldText);
+  private readonly nameIn = remembered((cell) => cutTo(LONGEST.name, oneLine(cell)));
+  private readonly priceIn = remembered((cell) => priceIn(cell.slice(3), cell.slice(0, 3)));
+
+  constructor(private readonly reader: RowReader) {
+    this.times = new VisitTimes(reader);
+    this.personColumns = PERSON_COLUMNS.flatMap((meaning) => reader.columnsOf(meaning));
+  }
+
+  read(): VisitEntry | undefined {
+    const { reader } = this;
+    const staff = this.fold(reader.text('staff'));
+    const { staff: chosen = ALL_STAFF } = reader.request;
+    if (staff && chosen !== ALL_STAFF && staff !== this.fold(chosen))
+      return reader.skip('This is another staff member’s.', reader.text('staff'));
+    const person = this.personOfRow();
+    if (person === undefined) return reader.skip('This row names no client.', reader.cells.find(Boolean));
+    const skip = (reason: string) => reader.skip(reason, person?.fullName, reader.joined('start', ' '));
+    const time = this.times.read();
+    if (typeof time === 'string') return skip(time);
+    if ((time.durationMin ?? 0) > MAX_DURATION_MIN)
+      return skip(`It lasts over ${MAX_DURATION_MIN / 60} hours.`);
+    if (statusIn(reader.text('status')) === 'waitlisted') return skip('It is only on a waiting list.');
+
+    const notes = reader.notes();
+    const keep = (meaning: ColumnMeaning, reason: string): undefined => {
+      const [cell] = reader.all(meaning);
+      if (!cell || isBlank(cell.text)) return;
+      notes.push(labelled(cell));
+      reader.warn(reason, person?.fullName, cell.text);
+    };
+    const typedCurrency = reader.text('currency').toUpperCase();
+    const currency = typedCurrency && isCurrency(typedCurrency) ? typedCurrency : reader.request.currency;
+    const priceMinor =
+      this.priceIn(currency + reader.text('price')) ??
+      keep('price', 'This price cannot be read, so it is kept in the note and the service’s is used.');
+    if (time.durationMin === undefined)
+      keep('duration', 'This length cannot be read, so it is kept in the note and the service’s is used.');
+    if (!statusIn(reader.text('status')))
+      keep('status', 'This status is not known, so it is kept in the note.');
+    const status = this.statusOfRow(time);
+    const isCancelled = status === 'cancelled';
+    let overflow: string | undefined;
+    const fitting = (field: keyof typeof LONGEST, text: string): string | null => {
+      if (text.length <= LONGEST[field]) return text || null;
+      overflow = overflow ? `${overflow}\n${text}` : text;
+      reader.warn(
+        'This text is too long for a visit, so all of it is kept in a note on the client.',
+        person?.fullName,
+      );
+      return cutTo(LONGEST[field], text);
+    };
+    return {
+      row: reader.row,
+      person,
+      serviceName: this.nameIn(reader.text('service')) || UNNAMED_SERVICE,
+      start: time.start,
+      nextStart: Infinity,
+      status,
+      durationMin: time.durationMin,
+      bufferMin: this.numberUpTo('buffer', MAX_BUFFER_MIN),
+      priceMinor,
+      currency,
+      capacity: this.numberUpTo('capacity', MAX_CAPACITY) || undefined,
+      staff,
+      place: this.nameIn(reader.text('place')) || null,
+      note: fitting('note', notes.join('\n')),
+      clientNote: fitting('clientNote', storable(reader.text('clientNote'))),
+      cancelledBy: isCancelled ? this.cancellerOfRow(person) : null,
+      cancelReason: isCancelled ? fitting('cancelReason', storable(reader.text('cancelReason'))) : null,
+      lateCancellation: isCancelled && /\blate\b/.test(this.fold(reader.text('status'))),
+      overflow,
+      warnings: reader.takeWarnings(),
+    };
+  }
+
+  private personOfRow(): Person | null | undefined {
+    const { reader } = this;
+    if (
+      reader.traits.isOwnExport &&
+      !reader.text('clientRef') &&
+      /^deleted client$/i.test(reader.text('name'))
+    )
+      return null;
+    const key = this.personColumns.map((index) => reader.cells[index]).join('\0');
+    if (!this.known.has(key)) {
+      const person = readPerson(reader);
+      this.known.set(key, person && this.people.add(person));
+    }
+    return this.known.get(key);
+  }
+
+  private numberUpTo(meaning: ColumnMeaning, most: number): number | undefined {
+    const number = parseInt(this.reader.text(meaning));
+    return number >= 0 ? Math.min(number, most) : undefined;
+  }
+
+  private statusOfRow({ start, durationMin = 0 }: VisitTime): AppointmentStatus {
+    const { reader } = this;
+    const { now } = reader.request;
+    const marks = reader.all('cancelled').filter(({ text }) => isYes(text));
+    let written = statusIn(reader.text('status'));
+    if (isYes(reader.text('noShow')) || marks.some(({ text }) => statusIn(text) === 'no_show'))
+      written = 'no_show';
+    else if (marks.length > 0 && written !== 'no_show' && written !== 'completed') written = 'cancelled';
+
+    if (written === 'cancelled') return written;
+    const said = written === 'waitlisted' || written === null ? 'confirmed' : written;
+    if (start > now) return isOpen(said) ? said : said === 'no_show' ? 'cancelled' : 'confirmed';
+    // Other products leave a visit "confirmed" for ever. Here that means that it is still to be marked.
+    const isOver = start + durationMin * MINUTE_MS <= now;
+    return isOpen(said) && isOver && !reader.traits.isOwnExport ? 'completed' : said;
+  }
+
+  private cancellerOfRow(person: Person | null): VisitEntry['cancelledBy'] {
+    const said = this.fold(`${this.reader.text('cancelledBy')} ${this.reader.text('status')}`);
+    const isClient =
+      /client|customer|patient|buyer/.test(said) || (person && said.includes(this.fold(person.fullName)));
+    if (isClient) return 'client';
+    return this.reader.text('cancelledBy') || /seller|business|staff/.test(said) ? 'practitioner' : null;
+  }
+}
+
+export function readVisits(reader: RowReader): { entries: VisitEntry[]; repeats: number } {
+  const visits = new VisitReader(reader);
+  const entries: VisitEntry[] = [];
+  const seen = new Set<string>();
+  let repeats = 0;
+  reader.eachRow(() => {
+    const entry = visits.read();
+    if (!entry) return;
+    const { start, person, serviceName, status, row } = entry;
+    // This product's export repeats no row, so two alike are two visits.
+    const ref = reader.traits.isOwnExport ? row : reader.text('visitRef');
+    const key = [
+      start / MINUTE_MS,
+      person?.row,
+      serviceName.toLowerCase(),
+      status === 'cancelled',
+      ref,
+    ].join();
+    if (seen.has(key)) repeats++;
+    else entries.push(entry);
+    seen.add(key);
+  });
+  return { entries, repeats };
+}
