@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, type Measure } from '@wellness/core';
+import type { ClientRow } from '../../server/src/clients/clients';
 import { noteRevisions } from '../../server/src/records/noteRevisions';
 import { notes, type NoteRow } from '../../server/src/records/notes';
 import { storedMeasures } from '../../server/src/records/storedMeasures';
@@ -24,10 +25,9 @@ function correct(sample: Sample, note: NoteRow, before: Partial<NoteRow>): void 
   Object.assign(note, { version: 2, editedAt: replacedAt });
 }
 
-function noteOn(sample: Sample, { id, clientId, startsAt, endsAt }: AppointmentRow): NoteRow {
+function noteOn(sample: Sample, client: ClientRow, { id, startsAt, endsAt }: AppointmentRow): NoteRow {
   const written = sample.progressNotes.find(({ appointmentId }) => appointmentId === id);
-  const client = sample.clients.find((each) => each.id === clientId);
-  if (written || !client) return written as NoteRow;
+  if (written) return written;
   const fields = { clientId: client.id, appointmentId: id, visitAt: startsAt, body: '', createdAt: endsAt };
   const note = { ...sample.owned(), ...notes.wholeRow(fields) };
   sample.progressNotes.push(note);
@@ -37,16 +37,17 @@ function noteOn(sample: Sample, { id, clientId, startsAt, endsAt }: AppointmentR
 
 /** Gives the client who has come most often a falling pain score, a late write-up and a correction. */
 function addCourse(sample: Sample): void {
-  const visitsOf = new Map<string | null, AppointmentRow[]>();
-  for (const visit of sample.appointments)
-    if (visit.status === 'completed' && !visit.classId)
-      visitsOf.set(visit.clientId, [...(visitsOf.get(visit.clientId) ?? []), visit]);
-  const [most = []] = [...visitsOf.values()].sort((a, b) => b.length - a.length);
-  const visits = most.sort((a, b) => a.startsAt - b.startsAt).slice(-COURSE.length);
+  const completed = sample.appointments
+    .filter(({ status, classId }) => status === 'completed' && !classId)
+    .sort((a, b) => a.startsAt - b.startsAt);
+  const visitsOf = ({ id }: ClientRow): AppointmentRow[] =>
+    completed.filter(({ clientId }) => clientId === id);
+  const client = sample.clients.reduce((a, b) => (visitsOf(b).length > visitsOf(a).length ? b : a));
+  const visits = visitsOf(client).slice(-COURSE.length);
   for (const [index, step] of COURSE.entries()) {
     const visit = visits[index];
     if (!visit) return;
-    const note = noteOn(sample, visit);
+    const note = noteOn(sample, client, visit);
     note.body = step.text;
     note.measures = storedMeasures([
       pain(step.pain),

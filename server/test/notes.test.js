@@ -1,5 +1,6 @@
 import { isoOf, MINUTE_MS } from '@wellness/core';
 import { describe, expect, test } from 'vitest';
+import { eraseRecordsAgain } from '../src/operations/backups/eraseAgain';
 import { newPractice } from './support/apiClient';
 import { everyRow, monday, startPractice } from './support/testServer';
 
@@ -117,6 +118,19 @@ describe('corrections', () => {
     expect((await api.exportAccount()).deletedNotes).toEqual([
       { id, stamp: expect.any(Number), clientId: client.id, deletedAt: isoOf(clock.now) },
     ]);
+  });
+
+  test('a restore erases a corrected note again, as of when it was deleted', async () => {
+    const { api, server, clock, practitioner, id, correct } = await startWithNote({ body: 'Left' });
+    await correct({ body: 'Right' });
+    const erasure = { resource: 'progressNotes', id, practitionerId: practitioner.id, at: clock.now };
+    clock.now += MINUTE_MS;
+    await eraseRecordsAgain(server.context, [erasure, erasure]);
+    expect(await api.exportAccount()).toMatchObject({
+      progressNotes: [],
+      noteRevisions: [],
+      deletedNotes: [{ id, deletedAt: isoOf(erasure.at) }],
+    });
   });
 });
 

@@ -14,8 +14,8 @@ export interface QueuedNote extends NoteContent {
   /** Set if it was corrected while an earlier version may already have reached the server. */
   corrected?: {
     earlier: NoteContent[];
-    /** If another device has changed or deleted the note by then, the correction is stored under this id. */
-    spareId: string;
+    /** If another device has changed or deleted the note by then, the correction goes to the next of these ids. */
+    spareIds: string[];
   };
 }
 

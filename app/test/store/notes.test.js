@@ -81,6 +81,21 @@ test('a correction that arrived unanswered, and was then corrected elsewhere, is
   expect([await bodies(practice), device.state.unsent.queue]).toEqual([['Right hip'], []]);
 });
 
+test('a correction that became a note of its own is corrected there', async () => {
+  const practice = await startDevice();
+  const { device, api, client } = practice;
+  device.signal = false;
+  await settle(device.dispatch(writeNote({ clientId: client.id, body: 'Left knee' })));
+  await settle(device.dispatch(correctQueuedNote(device.state.unsent.queue[0], RIGHT_KNEE)));
+  const [opened] = device.state.unsent.queue;
+  await api.createNote({ id: opened.id, clientId: client.id, body: 'Changed elsewhere' });
+  device.signal = true;
+  await pass(15_000, 20);
+  await settle(device.dispatch(correctQueuedNote(opened, noteContentOf('Right hip'))));
+  await pass(1000, 10);
+  expect(await bodies(practice)).toEqual(['Changed elsewhere', 'Right hip']);
+});
+
 test('a draft’s measures outlive a restart, and go through the queue with their decimal commas', async () => {
   const { device, api, client } = await startDevice();
   const weight = (value) => ({ name: 'Weight', unit: 'kg', value });

@@ -30,9 +30,13 @@ export function measureSeriesOf(notes: readonly MeasuredNote[]): MeasureSeries[]
     .map((note) => ({ note, order: timeOfNote(note) + note.createdAt + note.id }))
     .sort((a, b) => (a.order < b.order ? 1 : -1));
   const byKey = new Map<string, MeasureSeries>();
+  // Years of notes repeat a few spellings, and making a key is most of the work.
+  const keyOfSpelling = new Map<string, string>();
   for (const { note } of newestFirst)
     for (const { name, unit, value } of note.measures) {
-      const key = measureKey({ name, unit });
+      const spelling = `${name}\n${unit ?? ''}`;
+      const key = keyOfSpelling.get(spelling) ?? measureKey({ name, unit });
+      keyOfSpelling.set(spelling, key);
       const point = { noteId: note.id, value, at: timeOfNote(note) };
       const series = byKey.get(key) ?? { key, name, unit, points: [], first: point, last: point };
       series.points.push(point);

@@ -15,4 +15,3 @@ export type NoteRevision = z.infer<typeof noteRevisionRecord>;
 
 /** All that is left of a deleted note. It has the note's id. */
 export const deletedNoteRecord = stamped.extend({ clientId: z.guid(), deletedAt: z.iso.datetime() });
-export type DeletedNote = z.infer<typeof deletedNoteRecord>;

@@ -81,8 +81,8 @@ async function updateNotesOfVisit(write: Write, id: string, changes: Partial<Not
   for (const note of attached) await notes.update(write, note, changes);
 }
 
-/** For an appointment that is removed or given to another client. The notes stay with whom they are about. */
-export function detachNotes(write: Write, { id }: Pick<AppointmentRow, 'id'>): Promise<void> {
+/** For an appointment that was given to another client. The notes stay with the client whom they are about. */
+export function detachNotes(write: Write, { id }: AppointmentRow): Promise<void> {
   return updateNotesOfVisit(write, id, { appointmentId: null, visitAt: null });
 }
 

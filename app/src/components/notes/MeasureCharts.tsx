@@ -24,7 +24,7 @@ function MeasureChart({ series, complete }: { series: MeasureSeries; complete: b
   const dateOf = ({ at }: MeasurePoint): string => formatDate(dateAt(Date.parse(at), timeZone));
   const hasLine = points.length > 1;
   // With older notes missing, the first that is here may not be the first.
-  const since = complete ? `the first, ${formatValue(first.value, unit)}` : dateOf(first);
+  const since = complete ? `the first (${formatValue(first.value, unit)})` : dateOf(first);
   return (
     <Column gap="xs" style={[styles.chart, hasLine && styles.aboveButton]}>
       <Row style={styles.heading}>
@@ -68,7 +68,7 @@ export function MeasureCharts({
     <Section title="Measures">
       <GrowingList
         items={series}
-        first={2}
+        first={4}
         renderItem={(each) => <MeasureChart key={each.key} series={each} complete={history === 'complete'} />}
       />
       <HistoryNotice status={history} noun="measures" />

@@ -40,7 +40,7 @@ export function MeasureField({ measure, last, autoFocus, errorOf, onChange, onRe
     hint: last && `Last: ${formatValue(last.value, unit)} (${dayOf(last.at)})`,
   };
   return (
-    <Row gap="xs" style={styles.top}>
+    <Row gap="xs" style={[styles.top, styles.apart]}>
       <Column grow gap="sm">
         {isNew ? (
           <>
@@ -76,4 +76,8 @@ export function MeasureField({ measure, last, autoFocus, errorOf, onChange, onRe
   );
 }
 
-const styles = StyleSheet.create({ top: { alignItems: 'flex-start' }, belowLabel: { marginTop: space.xl } });
+const styles = StyleSheet.create({
+  top: { alignItems: 'flex-start' },
+  apart: { marginTop: space.xs },
+  belowLabel: { marginTop: space.xl },
+});

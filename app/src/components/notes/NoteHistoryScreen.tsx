@@ -1,7 +1,9 @@
 import type { ProgressNote } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { useAppSelector, useOffline } from '../../redux/hooks';
+import { useHistory } from '../../redux/sync/history';
 import type { ScreenProps } from '../../types/navigation';
+import { HistoryNotice } from '../frame/HistoryNotice';
 import { MissingScreen, StackScreen } from '../frame/screens';
 import { Button } from '../ui/Button';
 import { RowGroup, Section } from '../ui/Card';
@@ -42,8 +44,16 @@ function EarlierVersions({ note }: { note: ProgressNote }): ReactNode {
 }
 
 export function NoteHistoryScreen({ route }: ScreenProps<'NoteHistory'>): ReactNode {
-  const note = useAppSelector((state) => state.records.progressNotes[route.params.id]);
-  if (!note) return <MissingScreen noun="note" />;
+  const { id } = route.params;
+  const note = useAppSelector((state) => state.records.progressNotes[id]);
+  const history = useHistory('getNote', !note && { id });
+  if (!note && history === 'complete') return <MissingScreen noun="note" />;
+  if (!note)
+    return (
+      <StackScreen title="Note history">
+        <HistoryNotice status={history} noun="notes" />
+      </StackScreen>
+    );
   const { body, measures, editedAt, createdAt } = note;
   return (
     <StackScreen title="Note history">

@@ -28,10 +28,11 @@ function SavedNoteRow({ note }: { note: ProgressNote }): ReactNode {
   return <NoteRow note={note} aside={aside} />;
 }
 
-export function NoteList({ notes }: { notes: AnyNote[] }): ReactNode {
+export function NoteList({ notes, first }: { notes: AnyNote[]; first?: number }): ReactNode {
   return (
     <GrowingList
       items={notes}
+      first={first}
       renderItem={(note) =>
         isQueued(note) ? (
           <QueuedNoteRow key={note.id} note={note} />

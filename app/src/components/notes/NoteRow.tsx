@@ -1,13 +1,12 @@
-import { timeOfNote, writtenText, type NoteContent } from '@wellness/core';
+import { timeOfNote, type NoteContent } from '@wellness/core';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatMoment } from '../../utils/format/dates';
-import { formatValue } from '../../utils/format/measures';
 import { usePracticeClock } from '../calendar/usePracticeClock';
-import { Pill } from '../ui/Badges';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { MIN_TARGET, space } from '../ui/theme';
+import { NoteBody } from './NoteBody';
 import { useDayOf } from './useDayOf';
 
 interface Props {
@@ -23,11 +22,10 @@ export function NoteRow({ note, aside, dimmed, children }: PropsWithChildren<Pro
   const written = formatMoment(Date.parse(note.createdAt), timeZone, today);
   const visitDay = dayOf(timeOfNote(note));
   const isLate = visitDay !== dayOf(note.createdAt);
-  const text = writtenText(note);
   return (
     <Column gap="xxs" style={styles.note}>
       <Row gap="xs" style={styles.heading}>
-        <Column grow gap="xxs" style={styles.dates}>
+        <Column grow gap="xxs" style={isLate && styles.twoDates}>
           <Text variant="label" color="muted">
             {isLate ? `Visit: ${visitDay}` : written}
           </Text>
@@ -39,24 +37,7 @@ export function NoteRow({ note, aside, dimmed, children }: PropsWithChildren<Pro
         </Column>
         {aside}
       </Row>
-      <Column gap="sm">
-        {text !== '' && (
-          <Text selectable color={dimmed ? 'muted' : 'text'}>
-            {text}
-          </Text>
-        )}
-        {note.measures.length > 0 && (
-          <Row wrap gap="xs">
-            {note.measures.map(({ name, value, unit }, index) => (
-              <Pill
-                key={index}
-                label={`${name}: ${formatValue(value, unit)}`}
-                tone={dimmed ? 'neutral' : 'accent'}
-              />
-            ))}
-          </Row>
-        )}
-      </Column>
+      <NoteBody note={note} dimmed={dimmed} />
       {children}
     </Column>
   );
@@ -65,5 +46,5 @@ export function NoteRow({ note, aside, dimmed, children }: PropsWithChildren<Pro
 const styles = StyleSheet.create({
   note: { paddingHorizontal: space.lg, paddingBottom: space.lg },
   heading: { minHeight: MIN_TARGET },
-  dates: { paddingVertical: space.sm },
+  twoDates: { paddingTop: space.md, paddingBottom: space.sm },
 });

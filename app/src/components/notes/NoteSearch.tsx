@@ -4,6 +4,7 @@ import { formatCount } from '../../utils/format/amounts';
 import { searchNotes } from '../../utils/notes/searchNotes';
 import { SearchBox } from '../ui/SearchBox';
 import { Text } from '../ui/Text';
+import { SearchedContext } from './NoteBody';
 import { NoteList } from './NoteList';
 
 export function NoteSearch({ notes, complete }: { notes: AnyNote[]; complete: boolean }): ReactNode {
@@ -18,7 +19,9 @@ export function NoteSearch({ notes, complete }: { notes: AnyNote[]; complete: bo
           Found in {found.length || 'none'} of {searched}
         </Text>
       )}
-      <NoteList notes={found} />
+      <SearchedContext value={query}>
+        <NoteList notes={found} />
+      </SearchedContext>
     </>
   );
 }

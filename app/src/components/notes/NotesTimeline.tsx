@@ -18,7 +18,6 @@ export function NotesTimeline({ client }: { client: Client }): ReactNode {
   const canSearch = searching || Math.max(notes.length, client.noteCount) > 1;
   return (
     <>
-      <MeasureCharts clientId={client.id} history={history} />
       <Section
         title="Progress notes"
         action={
@@ -36,11 +35,12 @@ export function NotesTimeline({ client }: { client: Client }): ReactNode {
         ) : (
           <>
             <NoteComposer clientId={client.id} />
-            <NoteList notes={notes} />
+            <NoteList notes={notes} first={3} />
           </>
         )}
         <HistoryNotice status={history} noun="notes" />
       </Section>
+      <MeasureCharts clientId={client.id} history={history} />
     </>
   );
 }

@@ -34,8 +34,9 @@ function deliver(note: QueuedNote): Thunk {
     }
     // Another device has changed it. If it did so after an earlier try of this correction arrived, all is in.
     const revisions = stored ? (await dispatch(callApi('listNoteRevisions', { id }))).items : [];
-    if (!revisions.some((revision) => sameContent(revision, note)))
-      await dispatch(deliver({ ...note, id: corrected.spareId, corrected: undefined }));
+    const [spareId, ...spareIds] = corrected.spareIds;
+    if (spareId && !revisions.some((revision) => sameContent(revision, note)))
+      await dispatch(deliver({ ...note, id: spareId, corrected: { ...corrected, spareIds } }));
   };
 }
 

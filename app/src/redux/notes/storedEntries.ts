@@ -10,7 +10,7 @@ const WITHOUT_MEASURES = { measures: [] };
 function noteOfFormat1<Note extends object>(note: Note): Note {
   const { corrected } = note as { corrected?: { earlierBodies: string[]; spareId: string } };
   const earlier = corrected?.earlierBodies.map((body) => ({ body, ...WITHOUT_MEASURES }));
-  return { ...note, ...WITHOUT_MEASURES, corrected: corrected && { earlier, spareId: corrected.spareId } };
+  return { ...note, ...WITHOUT_MEASURES, corrected: corrected && { earlier, spareIds: [corrected.spareId] } };
 }
 
 /** Format 1 knew no measures. */

@@ -148,9 +148,8 @@ export function writeDraft(about: About): Thunk {
 export function correctQueuedNote(note: QueuedNote, content: NoteContent): Thunk {
   return (dispatch, _, { newId }) => {
     const earlier = [...(note.corrected?.earlier ?? []), { body: note.body, measures: note.measures }];
-    return dispatch(
-      queueNote({ ...note, ...content, refusal: undefined, corrected: { earlier, spareId: newId() } }),
-    );
+    const spareIds = [...(note.corrected?.spareIds ?? []), newId()];
+    return dispatch(queueNote({ ...note, ...content, refusal: undefined, corrected: { earlier, spareIds } }));
   };
 }
 
