@@ -12,6 +12,8 @@ export class SimulatedNotes {
   replaced = new Set();
   bodiesOfNote = new Map();
   deletedIds = new Set();
+  /** The running apps whose editor is still saving, and so cannot begin another correction. */
+  saving = new Set();
 
   constructor(random) {
     this.random = random;
@@ -42,7 +44,7 @@ export class SimulatedNotes {
   correctWith(send, note, step) {
     const content = this.contentAt(step);
     this.remember(note.id, note, content);
-    send(content).then(() => this.acknowledged.push({ clientId: note.clientId, ...content }), noop);
+    return send(content).then(() => this.acknowledged.push({ clientId: note.clientId, ...content }), noop);
   }
 
   correct(device, note, step) {
@@ -55,8 +57,13 @@ export class SimulatedNotes {
   }
 
   correctQueued(device, note, step) {
+    const { store } = device;
+    if (this.saving.has(store)) return;
+    this.saving.add(store);
     this.replaced.add(note.body);
-    this.correctWith((content) => device.dispatch(correctQueuedNote(note, content)), note, step);
+    this.correctWith((content) => store.dispatch(correctQueuedNote(note, content)), note, step).then(() =>
+      this.saving.delete(store),
+    );
   }
 
   delete(device, note) {
