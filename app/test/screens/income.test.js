@@ -1,6 +1,6 @@
+import { waitFor } from '@testing-library/react-native';
 import { files } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { waitFor } from '@testing-library/react-native';
 import { takingsOf } from '../../../server/test/support/takings';
 import {
   choose,
@@ -32,12 +32,13 @@ test('Money follows a payment, and shares the rows behind a figure', async () =>
   await tap(/Income, balances and visits/);
   await choose('Range');
   await pick(/^First day/, `${day}T12:00`);
-  await control('button', /Received.*£40.00/);
+  await control('button', '£40.00');
   await control('img', /Chart of income by month/);
   await sees('£25.00 owed to you');
 
   await pay(past, day, 2500, { method: 'card' });
-  await tap(/Received.*£65.00/);
+  await control('button', '£65.00');
+  await tap('Received');
   await sees('£65.00 · 2 receipts');
   const { text } = await shared('Download as CSV');
   expect(text).toMatch(/^\uFEFFDate,Receipt/);

@@ -6,17 +6,20 @@ import { paymentMethod } from './payment';
 export * from '../money/income';
 export * from '../text/spreadsheetCells';
 
-const inOrder = z.refine<{ from?: string; to?: string }>(({ from, to }) => !from || !to || from <= to, {
-  path: ['to'],
-  error: 'The last day is before the first.',
-});
+export const daysInOrder = z.refine<{ from?: string | null; to?: string }>(
+  ({ from, to }) => !from || !to || from <= to,
+  {
+    path: ['to'],
+    error: 'The last day is before the first.',
+  },
+);
 
 const days = z.object({
   from: localDate.describe('The first day, in the practice’s zone.'),
   to: localDate.describe('Included.'),
 });
 
-export const incomeQuery = days.check(inOrder);
+export const incomeQuery = days.check(daysInOrder);
 
 const paymentFilter = z.object({
   part: z
@@ -38,8 +41,10 @@ const visitFilter = z.object({
 });
 export type VisitFilter = z.infer<typeof visitFilter>;
 
-export const reportPaymentsQuery = days.extend({ ...paymentFilter.shape, ...pageQuery.shape }).check(inOrder);
-export const reportVisitsQuery = days.extend({ ...visitFilter.shape, ...pageQuery.shape }).check(inOrder);
+export const reportPaymentsQuery = days
+  .extend({ ...paymentFilter.shape, ...pageQuery.shape })
+  .check(daysInOrder);
+export const reportVisitsQuery = days.extend({ ...visitFilter.shape, ...pageQuery.shape }).check(daysInOrder);
 
 export const balancesCsvQuery = z.object({
   separator: z
@@ -50,10 +55,10 @@ export const balancesCsvQuery = z.object({
 
 const file = days.partial().extend(balancesCsvQuery.shape);
 
-export const csvQuery = file.check(inOrder);
+export const csvQuery = file.check(daysInOrder);
 export type CsvQuery = z.infer<typeof csvQuery>;
-export const paymentsCsvQuery = file.extend(paymentFilter.shape).check(inOrder);
-export const appointmentsCsvQuery = file.extend(visitFilter.shape).check(inOrder);
+export const paymentsCsvQuery = file.extend(paymentFilter.shape).check(daysInOrder);
+export const appointmentsCsvQuery = file.extend(visitFilter.shape).check(daysInOrder);
 
 const receivedMinor = z.int().describe('With its tax, less refunds, and without tips.');
 const byName = z.array(z.object({ name: z.string(), receivedMinor }));

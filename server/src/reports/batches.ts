@@ -21,7 +21,7 @@ export function instantsOf({ from, to }: Partial<DayRange>, timeZone: string): I
 
 /** The rows whose `column` lies within a span, in order. Each batch is one step of heavy work. */
 export async function* batchesOf<Schema, Name extends keyof Schema, Row extends { id: string }>(
-  { heavy }: SignedInCall,
+  { heavy }: Pick<SignedInCall, 'heavy'>,
   query: SelectQueryBuilder<Schema, Name, Row>,
   column: keyof Row & string,
   { start, end }: Interval,

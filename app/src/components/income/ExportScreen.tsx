@@ -1,5 +1,6 @@
 import type { DayRange } from '@wellness/core';
 import { useState, type ReactNode } from 'react';
+import { faultOfRange, RangeFields } from '../calendar/RangeFields';
 import { usePracticeClock } from '../calendar/usePracticeClock';
 import { StackScreen } from '../frame/screens';
 import { Card } from '../ui/Card';
@@ -7,7 +8,6 @@ import { Column } from '../ui/Layout';
 import { Segments } from '../ui/Segments';
 import { Text } from '../ui/Text';
 import { CsvButton } from './CsvButton';
-import { faultOfRange, RangeFields } from './RangeFields';
 
 const FILES = [
   {

@@ -7,6 +7,7 @@ import { selectRecordsMoney } from '../../redux/income/selectors';
 import type { ScreenProps } from '../../types/navigation';
 import { formatMoney } from '../../utils/format/amounts';
 import { formatMoment } from '../../utils/format/dates';
+import { faultOfRange, RangeFields } from '../calendar/RangeFields';
 import { usePracticeClock } from '../calendar/usePracticeClock';
 import { StackScreen } from '../frame/screens';
 import { Button } from '../ui/Button';
@@ -19,7 +20,6 @@ import { useNow } from '../ui/useNow';
 import { BalancesRow } from './BalancesScreen';
 import { IncomeSections } from './IncomeSections';
 import { PeriodChooser } from './PeriodChooser';
-import { faultOfRange, RangeFields } from './RangeFields';
 import { usePeriod } from './usePeriod';
 import { VisitSection } from './VisitSection';
 
