@@ -74,6 +74,7 @@ test('a no-show is charged a fee, which the next visit shows', async ({ startWor
   await user.tap('Yes, a no-show');
   await user.sees('Enter the amount as a number');
   await user.type('Fee (GBP)', '32,50');
+  await user.seesNo('Check the marked fields');
   await loseReply(user, `/appointments/${visit.id}/status`);
   await user.tap('Yes, a no-show');
   await user.sees('Owes £32.50');
@@ -99,6 +100,12 @@ test('cancelling says what becomes of a prepayment, and a late one can cost a fe
   await user.tap('Yes, cancel it');
   await user.sees('£45.00 in credit');
   expect((await api.getBalance(client)).items).toEqual([{ currency: 'GBP', owedMinor: -4500 }]);
+
+  const owing = await book(monday('10:00'));
+  await api.setCharge({ id: owing.id, version: owing.version, chargeMinor: 4500 });
+  await user.sees('Paid, and credit used');
+  await user.tap('Refund');
+  await user.sees('That credit counts against £45.00 owed for other visits or packs.');
 
   const pack = await sellPack(product);
   const { id, version } = await book('2030-06-11T13:00:00.000Z');

@@ -294,3 +294,25 @@ test.for([
     expect(await balance()).toEqual([]);
   },
 );
+
+test('Back waits for the save, and stays to show a part that failed', async ({ startWorking }) => {
+  const { user, payments } = await withVisit(await startWorking(NOON));
+  await user.page.goto('/schedule');
+  await user.tap(/Zoë Álvarez/);
+  await user.tap('Mark completed');
+  await user.choose('Cash');
+  await user.tap('Add a second method');
+  await user.type('Second amount (GBP)', '25');
+  const release = await holdCall(user, '/payments');
+  await user.tap('Complete visit');
+  await user.sees('The visit is completed.');
+  await user.tap('Close');
+  await user.tap('Back');
+  await release(BUSY);
+  await user.sees('The payment: The server is busy.');
+  await finish(user, 'Save the rest');
+  expect(await payments()).toMatchObject([
+    { amountMinor: 4000, method: 'cash' },
+    { amountMinor: 2500, method: 'card' },
+  ]);
+});

@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
 import { formatMoment, formatTimeRange } from '../../utils/format/dates';
+import { standingOf } from '../../utils/payments/standing';
 import type { ScheduleEntry } from '../../utils/schedule/waitingMoves';
 import { usePracticeClock } from '../calendar/usePracticeClock';
+import { useAccount } from '../payments/useAccount';
 import { IconDisc } from '../ui/Badges';
 import { ListRow } from '../ui/ListRow';
 import { STATUS_LOOK } from './statusLook';
@@ -20,6 +22,7 @@ export function AppointmentRow({ appointment, withDate, withoutClient }: Props):
   const { today, timeZone } = usePracticeClock();
   const { clientName, serviceName } = useAppointmentNames(appointment);
   const seriesLength = useAppSelector(({ records }) => records.series[appointment.seriesId ?? '']?.length);
+  const money = standingOf(useAccount(appointment));
   const { label, icon, tone } = STATUS_LOOK[appointment.status];
   const moment = (instant: string): string => formatMoment(Date.parse(instant), timeZone, today);
   const time = withDate ? moment(appointment.startsAt) : formatTimeRange(appointment, timeZone);
@@ -30,6 +33,7 @@ export function AppointmentRow({ appointment, withDate, withoutClient }: Props):
     withoutClient && seriesLength && `${appointment.seriesPosition} of ${seriesLength}`,
     missed && label,
     appointment.lateCancellation && 'Late',
+    money?.isOwed && money.label,
     appointment.movingTo && `Asks to move to ${moment(appointment.movingTo)}`,
     appointment.movedFrom && `Asks to move from ${moment(appointment.movedFrom)}`,
   ].filter((part): part is string => !!part);

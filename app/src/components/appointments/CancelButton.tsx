@@ -5,13 +5,14 @@ import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../redux/hooks';
 import { selectPractitioner } from '../../redux/practice/selectors';
 import { formatCount } from '../../utils/format/amounts';
+import { chosenCharge, type ChargeChoice } from '../../utils/payments/charges';
 import { asCancelled, asItStands } from '../../utils/schedule/waitingMoves';
 import { OnlineButton } from '../forms/OnlineButton';
 import { SubmitButton } from '../forms/SubmitButton';
 import { useForm } from '../forms/useForm';
 import { WhoIsTold } from '../messages/WhoIsTold';
 import { CancellingNotice, ChargeFields } from '../payments/ChargeFields';
-import { useChargeChoice } from '../payments/useChargeChoice';
+import { useAccount } from '../payments/useAccount';
 import { Chips } from '../ui/Chips';
 import { Field } from '../ui/Field';
 import type { Option } from '../ui/RadioGroup';
@@ -31,7 +32,7 @@ const PARTIES: Option<Party>[] = [
 export function CancelButton({ appointment }: { appointment: Appointment }): ReactNode {
   const describe = useDescribeAppointment();
   const { shown, open, setOpen, start, change } = useStatusSheet(appointment);
-  const fee = useChargeChoice(appointment, { kind: 'none' });
+  const account = useAccount(appointment);
   const standing = asItStands(open ? shown : appointment);
   const declining = standing.status === 'requested';
   const cancelCutoffHours = useAppSelector((state) => selectPractitioner(state)?.cancelCutoffHours ?? 0);
@@ -45,19 +46,20 @@ export function CancelButton({ appointment }: { appointment: Appointment }): Rea
       cancelledBy: 'practitioner' as Party,
       cancelReason: '',
       late: undefined as boolean | undefined,
+      charge: { kind: 'none' } as Partial<ChargeChoice>,
       notifyClient: true,
       scope: 'this' as 'this' | 'following',
     },
     schema: statusInput,
     toRequest: (values) => ({
       ...values,
-      ...(isLate(values) && fee.charge),
+      ...(isLate(values) && chosenCharge(values.charge, account).charge),
       scope: later.length > 0 ? values.scope : undefined,
       lateCancellation: isLate(values),
       status: 'cancelled',
       version: shown.version,
     }),
-    check: (values) => (isLate(values) ? fee.errors : {}),
+    check: (values) => (isLate(values) ? chosenCharge(values.charge, account).errors : {}),
     submit: change,
     onFailure: () => setOpen(true),
   });
@@ -123,7 +125,7 @@ export function CancelButton({ appointment }: { appointment: Appointment }): Rea
             onChange={(late) => form.set({ late })}
           />
         )}
-        {isLate(form.values) && <ChargeFields {...fee.fields} noun="Fee" />}
+        {isLate(form.values) && <ChargeFields account={account} form={form} noun="Fee" />}
         <CancellingNotice visits={isLate(form.values) ? following : [appointment, ...following]} />
         <TextField
           label="Reason"

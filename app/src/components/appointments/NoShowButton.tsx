@@ -1,11 +1,11 @@
 import { statusInput, type Appointment } from '@wellness/core';
 import type { ReactNode } from 'react';
-import { hasCharge } from '../../utils/payments/charges';
+import { chosenCharge, hasCharge, type ChargeChoice } from '../../utils/payments/charges';
 import { OnlineButton } from '../forms/OnlineButton';
 import { SubmitButton } from '../forms/SubmitButton';
 import { useForm } from '../forms/useForm';
 import { ChargeFields } from '../payments/ChargeFields';
-import { useChargeChoice } from '../payments/useChargeChoice';
+import { useAccount } from '../payments/useAccount';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { useDescribeAppointment } from './useDescribeAppointment';
@@ -14,16 +14,15 @@ import { useStatusSheet } from './useStatusSheet';
 export function NoShowButton({ appointment }: { appointment: Appointment }): ReactNode {
   const describe = useDescribeAppointment();
   const { shown, open, setOpen, start, change } = useStatusSheet(appointment);
-  const { charge, errors, fields } = useChargeChoice(appointment);
+  const account = useAccount(appointment);
   const form = useForm({
-    initial: {},
+    initial: { charge: {} as Partial<ChargeChoice> },
     schema: statusInput,
-    toRequest: () => ({
-      ...(!hasCharge(appointment, charge) && charge),
-      status: 'no_show',
-      version: shown.version,
-    }),
-    check: () => errors,
+    toRequest(values) {
+      const { charge } = chosenCharge(values.charge, account);
+      return { ...(!hasCharge(appointment, charge) && charge), status: 'no_show', version: shown.version };
+    },
+    check: ({ charge }) => chosenCharge(charge, account).errors,
     submit: change,
     onFailure: () => setOpen(true),
   });
@@ -39,7 +38,7 @@ export function NoShowButton({ appointment }: { appointment: Appointment }): Rea
       />
       <Sheet title="Mark as a no-show?" open={open} onClose={() => setOpen(false)}>
         <Text color="muted">{describe(shown)}. This cannot be changed afterwards.</Text>
-        {!!appointment.clientId && <ChargeFields {...fields} noun="Fee" />}
+        {!!appointment.clientId && <ChargeFields account={account} form={form} noun="Fee" />}
         <SubmitButton form={form} label="Yes, a no-show" destructive />
       </Sheet>
     </>

@@ -2,12 +2,14 @@ import { dateAt, isoOf, type Appointment } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
 import type { ClientsVisit } from '../../redux/messages/reach';
+import { selectCurrency } from '../../redux/practice/selectors';
 import { selectNextVisit } from '../../redux/regulars/bookAgain';
 import { formatCount } from '../../utils/format/amounts';
 import { formatDayAndMonth, formatMoment } from '../../utils/format/dates';
 import { timesFrom } from '../../utils/schedule/waitingMoves';
 import { usePracticeClock } from '../calendar/usePracticeClock';
 import { WhoIsTold } from '../messages/WhoIsTold';
+import { describeService } from '../services/describeService';
 import { Chips } from '../ui/Chips';
 import { Field } from '../ui/Field';
 import { Notice } from '../ui/Notice';
@@ -22,7 +24,10 @@ export function RebookFields({ visit, rebooking }: { visit: Appointment; rebooki
   const { now, today, timeZone } = usePracticeClock();
   const { offers, start: chosen, insteadOf } = rebooking;
   const next = useAppSelector((state) => selectNextVisit(state, visit, now));
-  if (offers.length === 0) return null;
+  const service = useAppSelector((state) => state.records.services[visit.serviceId]);
+  const currency = useAppSelector(selectCurrency);
+  if (!service || offers.length === 0) return null;
+  const terms = describeService(service, currency);
   const moment = (instant: number): string => formatMoment(instant, timeZone, today);
   const day = (instant: number): string => formatDayAndMonth(dateAt(instant, timeZone));
   const open = offers.filter(({ booked }) => !booked);
@@ -36,6 +41,9 @@ export function RebookFields({ visit, rebooking }: { visit: Appointment; rebooki
         },
   );
   const hints = [
+    chosen !== NOT_NOW &&
+      terms !== describeService(visit, visit.currency) &&
+      `Unlike this visit, it has the service’s own length and price: ${terms}.`,
     next && `Their next visit is booked: ${moment(Date.parse(next.startsAt))}.`,
     ...open.map(({ wanted, start }) => start === undefined && `Nothing is free around ${day(wanted)}.`),
   ];

@@ -1,4 +1,4 @@
-import { intersects, intervalOf, type Appointment } from '@wellness/core';
+import { intersects, intervalOf, isBusyDuring, type Appointment } from '@wellness/core';
 import { useState, type ReactNode } from 'react';
 import { useApi, useAppSelector } from '../../redux/hooks';
 import { selectWorkingHours } from '../../redux/practice/selectors';
@@ -22,20 +22,18 @@ export function RequestActions({ appointment }: { appointment: Appointment }): R
   const now = useNow();
   const [notify, setNotify] = useState(true);
   const { id, version, startsAt, movedFrom } = appointment;
-  const inTimeOff = useAppSelector(selectWorkingHours).timeOff.some((away) =>
-    intersects(away, intervalOf(appointment)),
-  );
+  const hours = useAppSelector(selectWorkingHours);
+  const asked = intervalOf(appointment);
+  const away = hours.timeOff.some((off) => intersects(off, asked))
+    ? 'The time asked for is in your time off.'
+    : isBusyDuring(hours, asked) && 'You are busy at this time in another calendar.';
   const hasPassed = [startsAt, movedFrom].some((time) => time && Date.parse(time) <= now);
   const passed = movedFrom
     ? 'This was not answered in time, so the old time stands.'
     : 'This request’s time has passed.';
   return (
     <Column gap="sm">
-      <Notice
-        tone="warning"
-        icon="clock"
-        message={hasPassed ? passed : inTimeOff && 'The time asked for is in your time off.'}
-      />
+      <Notice tone="warning" icon="clock" message={hasPassed ? passed : away} />
       {(!hasPassed || !!movedFrom) && (
         <WhoIsTold
           visits={[hasPassed ? asItStands(appointment) : appointment]}

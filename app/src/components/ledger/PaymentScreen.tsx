@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { dateAt, type Payment } from '@wellness/core';
+import { dateAt, isRefund, type Payment } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { useApi, useAppSelector } from '../../redux/hooks';
 import { useHistory } from '../../redux/sync/history';
 import type { ScreenProps } from '../../types/navigation';
 import { formatMoney } from '../../utils/format/amounts';
 import { formatDate } from '../../utils/format/dates';
-import { describePayment, isRefund, METHOD_NAMES } from '../../utils/format/payments';
+import { describePayment, METHOD_NAMES } from '../../utils/format/payments';
 import { usePracticeClock } from '../calendar/usePracticeClock';
 import { ActionButton } from '../forms/ActionButton';
 import { HistoryNotice } from '../frame/HistoryNotice';

@@ -2,14 +2,14 @@ import { chargeInput, type Appointment } from '@wellness/core';
 import { useState, type ReactNode } from 'react';
 import { useApi } from '../../redux/hooks';
 import { formatMoney } from '../../utils/format/amounts';
-import { hasCharge, NO_CHARGE } from '../../utils/payments/charges';
+import { chosenCharge, hasCharge, NO_CHARGE, type ChargeChoice } from '../../utils/payments/charges';
 import { OnlineButton } from '../forms/OnlineButton';
 import { SubmitButton } from '../forms/SubmitButton';
 import { useForm } from '../forms/useForm';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { ChargeFields } from './ChargeFields';
-import { useChargeChoice } from './useChargeChoice';
+import { useAccount } from './useAccount';
 
 /** For a discount, a fee, a debt without a payment, or another pack. */
 export function ChargeButton({ visit }: { visit: Appointment }): ReactNode {
@@ -17,12 +17,13 @@ export function ChargeButton({ visit }: { visit: Appointment }): ReactNode {
   const [open, setOpen] = useState(false);
   const { id, version, serviceName, priceMinor, currency } = visit;
   const isUncharged = hasCharge(visit, NO_CHARGE);
-  const { charge, errors, fields, reset } = useChargeChoice(visit, isUncharged ? { kind: 'amount' } : {});
+  const account = useAccount(visit);
+  const initial: { charge: Partial<ChargeChoice> } = { charge: isUncharged ? { kind: 'amount' } : {} };
   const form = useForm({
-    initial: {},
+    initial,
     schema: chargeInput,
-    toRequest: () => ({ ...charge, version }),
-    check: () => errors,
+    toRequest: ({ charge }) => ({ ...chosenCharge(charge, account).charge, version }),
+    check: ({ charge }) => chosenCharge(charge, account).errors,
     submit: (request) => api('setCharge', { id, ...request }).then(() => setOpen(false)),
     onFailure: () => setOpen(true),
   });
@@ -33,8 +34,7 @@ export function ChargeButton({ visit }: { visit: Appointment }): ReactNode {
         label={label}
         variant="plain"
         onPress={() => {
-          reset();
-          form.reset();
+          form.reset(initial);
           setOpen(true);
         }}
       />
@@ -42,7 +42,7 @@ export function ChargeButton({ visit }: { visit: Appointment }): ReactNode {
         <Text color="muted">
           {serviceName} is priced at {formatMoney(priceMinor, currency)}. Charge less to give a discount.
         </Text>
-        <ChargeFields {...fields} noun="Charge" />
+        <ChargeFields account={account} form={form} noun="Charge" />
         <SubmitButton form={form} label="Save charge" />
       </Sheet>
     </>

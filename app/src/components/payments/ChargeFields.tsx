@@ -1,12 +1,14 @@
 import type { Appointment } from '@wellness/core';
 import type { ReactNode } from 'react';
 import {
+  chargeChoiceOf,
   describeCancelling,
   describeCharging,
   readCharge,
   type ChargeChoice,
 } from '../../utils/payments/charges';
 import type { VisitAccount } from '../../utils/payments/visitAccount';
+import type { Form } from '../forms/useForm';
 import { Chips } from '../ui/Chips';
 import { Field } from '../ui/Field';
 import { Notice } from '../ui/Notice';
@@ -18,13 +20,15 @@ interface Props {
   account: VisitAccount;
   /** What the amount is called. */
   noun: 'Fee' | 'Charge';
-  value: ChargeChoice;
-  onChange: (changes: Partial<ChargeChoice>) => void;
-  error: string | undefined;
+  form: Pick<Form<{ charge: Partial<ChargeChoice> }>, 'values' | 'set' | 'errorOf'>;
 }
 
 /** Chooses between no charge, an amount and a pack's visit, and says what follows. */
-export function ChargeFields({ account, noun, value, onChange, error }: Props): ReactNode {
+export function ChargeFields({ account, noun, form }: Props): ReactNode {
+  const value = chargeChoiceOf(account.visit, form.values.charge);
+  const onChange = (changes: Partial<ChargeChoice>): void =>
+    form.set({ charge: { ...form.values.charge, ...changes } });
+  const error = form.errorOf('charge');
   const { kind, amount, packId } = value;
   const read = readCharge(value, account);
   const kinds: Option<ChargeChoice['kind']>[] = [
@@ -39,7 +43,7 @@ export function ChargeFields({ account, noun, value, onChange, error }: Props): 
           label="What is charged?"
           options={kinds}
           value={kind}
-          onChange={(chosen) => onChange({ kind: chosen })}
+          onChange={(chosen) => onChange({ kind: chosen, packId: undefined })}
         />
         <ExpiredPack account={account} />
       </Field>

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Payment } from '@wellness/core';
+import { isRefund, type Payment } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { formatMoney } from '../../utils/format/amounts';
 import { formatRelativeDay } from '../../utils/format/dates';
-import { isRefund, METHOD_NAMES } from '../../utils/format/payments';
+import { METHOD_NAMES } from '../../utils/format/payments';
 import { usePracticeClock } from '../calendar/usePracticeClock';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';

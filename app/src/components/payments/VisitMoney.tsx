@@ -95,7 +95,7 @@ function ChargeRow({ account }: { account: VisitAccount }): ReactNode {
   return (
     <ListRow
       title={isFee ? 'Fee' : 'Charge'}
-      detail={[...new Set(details)].filter(Boolean).join(' · ')}
+      detail={details.filter(Boolean).join(' · ')}
       trailing={<Text variant="strong">{chargeMinor === null ? 'None' : money(chargeMinor)}</Text>}
     />
   );

@@ -6,6 +6,7 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import {
   selectAccountOf,
   selectLatestMethod,
+  selectOwedBesides,
   selectPaymentsFor,
   standsAsPaid,
 } from '../../redux/payments/selectors';
@@ -71,6 +72,7 @@ export function usePaymentForm(
     if (isPack(item)) return Math.max(0, owedForPack(item));
     return onlyTip ? 0 : dueOf(selectAccountOf(state, item));
   });
+  const otherOwed = useAppSelector((state) => selectOwedBesides(state, item));
   const tips = sumBy(entries, ({ voidedAt, tipMinor }) => (voidedAt ? 0 : tipMinor));
 
   const read = (touched: Touched) => {
@@ -128,7 +130,7 @@ export function usePaymentForm(
 
   const { shown, amountMinor, visits, errors } = read(form.values);
   const describe = (): string =>
-    refund ? describeRefund(item, amountMinor, visits) : describeRest(due, amountMinor, currency);
+    refund ? describeRefund(item, amountMinor, visits, otherOwed) : describeRest(due, amountMinor, currency);
   return {
     ...form,
     shown,

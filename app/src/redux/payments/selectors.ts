@@ -1,13 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
-import {
-  dateAt,
-  owedForVisit,
-  packUseFault,
-  type Appointment,
-  type Payment,
-  type PaymentMethod,
-} from '@wellness/core';
+import { dateAt, packUseFault, type Appointment, type Payment, type PaymentMethod } from '@wellness/core';
 import groupBy from 'lodash/groupBy';
+import { owedFor, type Payable } from '../../utils/payments/payable';
 import type { VisitAccount } from '../../utils/payments/visitAccount';
 import { sortedBy } from '../../utils/sortedBy';
 import { selectTimeZone } from '../practice/selectors';
@@ -48,18 +42,23 @@ const selectPacksByClient = createSelector([(state: RootState) => state.records.
   ),
 );
 
+/** What the client owes apart from this visit or pack, in its currency. Negative is credit. */
+export function selectOwedBesides({ records }: RootState, item: Payable): number {
+  const client = records.clients[item.clientId ?? ''];
+  if (!client) return 0;
+  return (client.balances.find(({ currency }) => currency === item.currency)?.owedMinor ?? 0) - owedFor(item);
+}
+
 /** Compare results with `isEqual`. */
 export function selectAccountOf(state: RootState, visit: Appointment): VisitAccount {
-  const { clientId, currency } = visit;
-  const balance = state.records.clients[clientId ?? '']?.balances.find((each) => each.currency === currency);
   const use = { ...visit, date: dateAt(Date.parse(visit.startsAt), selectTimeZone(state)) };
   const inUse = state.records.packs[visit.packId ?? ''];
-  const others = (selectPacksByClient(state)[clientId ?? ''] ?? []).filter(
+  const others = (selectPacksByClient(state)[visit.clientId ?? ''] ?? []).filter(
     (pack) => pack !== inUse && pack.visitsLeft > 0 && !packUseFault({ ...pack, expiresOn: null }, use),
   );
   return {
     visit,
-    otherOwedMinor: clientId ? (balance?.owedMinor ?? 0) - owedForVisit(visit) : 0,
+    otherOwedMinor: selectOwedBesides(state, visit),
     packs: [...(inUse ? [inUse] : []), ...others.filter((pack) => !packUseFault(pack, use))],
     expiredPacks: others.filter((pack) => packUseFault(pack, use)),
   };

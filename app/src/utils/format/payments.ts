@@ -23,6 +23,4 @@ export function describePayment(
   return `${amount} ${METHOD_PHRASES[method]}${tipMinor === 0 ? '' : `, with a tip of ${tip}`}`;
 }
 
-export const isRefund = ({ amountMinor, tipMinor }: Payment): boolean => amountMinor + tipMinor < 0;
-
 export const nameOfPack = ({ name }: Pick<Pack, 'name'>): string => name ?? 'Pack';

@@ -1,4 +1,4 @@
-import { owedForVisit, priceText, type Appointment, type Pack } from '@wellness/core';
+import { owedForVisit, priceText, type Appointment, type FieldErrors, type Pack } from '@wellness/core';
 import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
 import { formatCount, formatMoney } from '../format/amounts';
@@ -23,7 +23,7 @@ export interface ChargeChoice {
   packId?: string;
 }
 
-/** The choice that leaves the visit as it is, with what the user has touched on top. */
+/** What the user has not touched leaves the visit as it is. */
 export function chargeChoiceOf(visit: Appointment, touched: Partial<ChargeChoice>): ChargeChoice {
   return {
     kind: visit.packId ? 'pack' : visit.chargeMinor === null ? 'none' : 'amount',
@@ -50,6 +50,15 @@ export function readCharge(
     charge: { chargeMinor: minor, packId: null },
     error: amount.trim() === '' ? 'Enter an amount.' : error,
   };
+}
+
+/** For a form that holds only what was touched. */
+export function chosenCharge(
+  touched: Partial<ChargeChoice>,
+  account: VisitAccount,
+): { charge: Charge; errors: FieldErrors } {
+  const { charge, error } = readCharge(chargeChoiceOf(account.visit, touched), account);
+  return { charge, errors: error ? { charge: error } : {} };
 }
 
 /** What follows from giving a visit this charge, and taking `handedMinor` for it. Empty if nothing does. */

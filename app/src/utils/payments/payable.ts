@@ -13,7 +13,7 @@ export type Payable = Appointment | Pack;
 
 export const isPack = (item: Payable): item is Pack => 'visitsLeft' in item;
 
-const owedFor = (item: Payable): number => (isPack(item) ? owedForPack(item) : owedForVisit(item));
+export const owedFor = (item: Payable): number => (isPack(item) ? owedForPack(item) : owedForVisit(item));
 
 /** For a pack, what has been paid towards its unused visits. For a visit, its credit, or else all that was paid. */
 export function offeredRefund(item: Payable): number {
@@ -29,12 +29,20 @@ const loweredBy = (item: Payable, refundMinor: number): number =>
 export const visitsTakenOff = (pack: Pack, refundMinor: number): number =>
   visitsPaidBack(pack, loweredBy(pack, refundMinor));
 
-export function describeRefund(item: Payable, refundMinor: number, visitsReturned: number): string {
+export function describeRefund(
+  item: Payable,
+  refundMinor: number,
+  visitsReturned: number,
+  otherOwedMinor: number,
+): string {
   const money = (minor: number): string => formatMoney(minor, item.currency);
   const [owed, lowered] = [owedFor(item), loweredBy(item, refundMinor)];
   const [noun, before] = isPack(item) ? ['price', item.priceMinor] : ['charge', item.chargeMinor ?? 0];
   return [
     lowered < refundMinor && `It returns ${money(refundMinor - lowered)} of credit.`,
+    lowered < refundMinor &&
+      otherOwedMinor > 0 &&
+      `That credit counts against ${money(otherOwedMinor)} owed for other visits or packs.`,
     lowered > 0 && `It lowers the ${noun} to ${money(before - lowered)}.`,
     isPack(item) &&
       `It takes ${formatCount(visitsReturned, 'visit')} off the pack, leaving ${item.visitsLeft - visitsReturned}.`,

@@ -22,6 +22,7 @@ export function standingOf(account: VisitAccount): Standing | undefined {
     if (owed > 0) return visit.paidMinor > 0 ? 'Rest paid from credit' : 'Paid from credit';
     if (visit.packId) return packs[0] ? `Pack · ${packs[0].visitsLeft} left` : 'Pack';
     if (credit > 0) return describeBalance({ currency, owedMinor: -credit });
+    if (owed < 0) return visit.chargeMinor ? 'Paid, and credit used' : 'Credit used';
     return visit.paidMinor > 0 ? `Paid ${formatMoney(visit.paidMinor, currency)}` : 'No charge';
   };
   return { label: label(), isOwed: due > 0 };
