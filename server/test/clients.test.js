@@ -1,9 +1,11 @@
+import { copyFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { writePractice } from '../src/base/runtime/writePractice';
 import { recountClients } from '../src/clients/totals';
 import { ONLINE } from './support/apiClient';
 import { addLongHistory } from './support/longHistory';
-import { monday, startPractice } from './support/testServer';
+import { everyRow, monday, SQLITE, startPractice, startServer, temporaryFolder } from './support/testServer';
 
 const textOf = (page) =>
   page.text
@@ -30,6 +32,17 @@ test('the counts follow each outcome, and agree with counting anew', async () =>
     recountClients(write, [client.id]),
   );
   expect(await api.getClient(client)).toMatchObject(totals);
+});
+
+test('visits that were stored before there were counts are counted', async () => {
+  const DATA_DIR = temporaryFolder();
+  copyFileSync(join(import.meta.dirname, 'fixtures/0.2.0.sqlite'), join(DATA_DIR, 'practice.sqlite'));
+  const { clients, appointments } = await everyRow((await startServer({ env: { DATA_DIR, ...SQLITE } })).db);
+  const countOf = (id, status) =>
+    appointments.filter((each) => each.clientId === id && each.status === status).length;
+  expect(clients.some(({ visitCount }) => visitCount > 0)).toBe(true);
+  for (const { id, visitCount, noShowCount } of clients)
+    expect([visitCount, noShowCount]).toEqual([countOf(id, 'completed'), countOf(id, 'no_show')]);
 });
 
 test('an archived client returns when booked in any way, and by nothing else', async () => {

@@ -93,7 +93,7 @@ export function MergePreview({ pair, onMerged, onChooseAnother }: Props): ReactN
         action={
           <Button
             label="Change"
-            fullLabel="Choose another client"
+            fullLabel="Change the other client"
             variant="plain"
             onPress={onChooseAnother}
           />
