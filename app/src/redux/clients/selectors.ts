@@ -4,6 +4,7 @@ import { sortedBy } from '../../utils/sortedBy';
 import { selectOpenAppointments } from '../appointments/selectors';
 import { selectCountry } from '../practice/selectors';
 import type { RootState } from '../state';
+import { selectRemainingClientId } from './remainingClient';
 
 const keyOf = weakMapMemoize((client: Client) => searchKeyOf(client.fullName, client.phone));
 
@@ -38,17 +39,6 @@ export const searchClients = lruMemoize(
     return found.length > 0 ? found : archived.filter(isMatch);
   },
 );
-
-const selectRemainingIds = createSelector(
-  [selectAllClients],
-  (clients) =>
-    new Map(clients.flatMap(({ id, mergedIds }) => mergedIds.map((former) => [former, id] as const))),
-);
-
-/** The id under which a client is kept now. It is their own unless they were merged into another. */
-export function selectRemainingClientId(state: RootState, id: string): string {
-  return state.records.clients[id] ? id : (selectRemainingIds(state).get(id) ?? id);
-}
 
 export function selectRemainingClient(state: RootState, id: string): Client | undefined {
   return state.records.clients[selectRemainingClientId(state, id)];
