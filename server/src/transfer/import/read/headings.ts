@@ -27,7 +27,7 @@ const HEADINGS: Record<Exclude<ColumnMeaning, 'ignore'>, string> = {
   email: `email emailaddress mail emailid emailadresse mailadresse emailadres adresseemail adressemail courriel correo
     correoelectronico epost sahkoposti почта メール メールアドレス 邮箱 이메일 ? contact`,
   birthDate: `datebirth dob birthdate birthday bday born birth geburtsdatum geburtstag geb gebdatum datenaissance
-    naissance anniversaire fechanacimiento nacimiento cumpleanos datanascita datanascimento nascimento aniversario
+    naissance nele neele anniversaire fechanacimiento nacimiento cumpleanos datanascita datanascimento nascimento aniversario
     geboortedatum fodelsedatum fodselsdato dataurodzenia датарождения 生年月日 生日 생년월일`,
   clientRef:
     'clientid customerid patientid patientguid patientnumber clientnumber customernumber kundennummer',

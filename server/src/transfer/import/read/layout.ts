@@ -34,7 +34,7 @@ const isEmail = (cell: string): boolean => /\S@\S+\.\S/.test(cell.slice(0, 300))
 const isPhone = (cell: string): boolean =>
   /^\W*\d(?:[\s()./-]*\d){6,14}(?!\d)/.test(cell) && !(/\D/.test(cell) && hasDate(momentIn(cell)));
 const isWords = (cell: string): boolean => /\p{L}/u.test(cell) && !/[@\d]/.test(cell);
-const isMoment = (cell: string): boolean => /\d\D+\d|[ap]m/i.test(cell) && momentIn(cell) !== null;
+const isMoment = (cell: string): boolean => /\d\D+\d|\d ?[ap]\.?m\b/i.test(cell) && momentIn(cell) !== null;
 
 const FITS: Partial<Record<ColumnMeaning, (cell: string) => boolean>> = {
   name: isWords,
@@ -60,8 +60,8 @@ const JOINED: ColumnMeaning[] = [
 ];
 
 const widthOf = ({ cells }: Line): number => cells.filter(Boolean).length;
-const holdsData = ({ cells }: Line): boolean =>
-  cells.some((cell) => isEmail(cell) || isPhone(cell) || isMoment(cell));
+const dataCellsIn = ({ cells }: Line): number =>
+  cells.filter((cell) => isEmail(cell) || isPhone(cell) || isMoment(cell)).length;
 
 interface Candidate {
   sheet: Sheet;
@@ -86,18 +86,22 @@ function candidateOf(sheet: Sheet, { kind, headerRow }: ImportChoices): Candidat
   for (const line of best.lines.slice(0, ROWS_ABOVE_HEADINGS)) {
     const isChosen = line.row === headerRow;
     // A lone word above a table is its title.
-    if (headerRow === undefined ? (isWide && widthOf(line) < 2) || holdsData(line) : !isChosen) continue;
+    if (headerRow === undefined ? isWide && widthOf(line) < 2 : !isChosen) continue;
     const meanings = new Set(line.cells.map((cell) => guessesFor(cell, kind)[0]?.meaning).filter(Boolean));
-    if (isChosen || meanings.size > best.score) Object.assign(best, { header: line, score: meanings.size });
+    // A row of data can hold such words too, as "Mobile" before a number.
+    const score = meanings.size - 2 * dataCellsIn(line);
+    if (isChosen || score > best.score) Object.assign(best, { header: line, score: Math.max(1, score) });
   }
   return best;
 }
 
-/** Keeps the best column that gives a day, the best that gives a time, and any that gives a span of time. */
+/** Keeps the best column of days, the best of times, and any that gives a span of time. */
 function keepOneMoment(columns: Column[]): Column[] {
   const moments = (column: Column) => column.samples.map(momentIn);
   const withDate = columns.find((column) => moments(column).some(hasDate));
-  const withTime = columns.find((column) => moments(column).some((moment) => moment?.minutes));
+  const withTime =
+    columns.find((column) => moments(column).some((moment) => moment?.minutes && !hasDate(moment))) ??
+    columns.find((column) => moments(column).some((moment) => moment?.minutes));
   const withSpan = columns.find((column) => moments(column).some((moment) => moment?.endMinutes));
   const kept = columns.filter((column) => [withDate, withTime, withSpan].includes(column));
   return withDate && withTime ? kept : columns;
@@ -158,7 +162,7 @@ export function findLayout(sheets: Sheet[], choices: ImportChoices): Layout {
   if (!best || !top) throw unreadable('This file is empty.');
 
   const isCertain = !!best.header || choices.headerRow !== undefined;
-  const header = isCertain ? best.header : [top].find((line) => !holdsData(line));
+  const header = isCertain ? best.header : [top].find((line) => dataCellsIn(line) === 0);
   const headerRow = header?.row ?? choices.headerRow ?? 0;
   const body = best.lines.filter(({ row }) => row > headerRow);
   const width = Math.max(...[header ?? top, ...body].map(({ cells }) => cells.findLastIndex(Boolean) + 1));

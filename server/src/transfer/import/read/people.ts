@@ -14,7 +14,7 @@ import { cutTo, isBlank, oneLine } from './values';
 
 const LONGEST_NAME = 100;
 const SEVERAL_PHONES =
-  /\s*(?::::|[;|\n]|,(?=\D*(?:\d\D*){7})|\s(?:or|oder|ou|o|\/)\s|(?<=\d{4})\/(?=\D*(?:\d\D*){9}))\s*/;
+  /\s*(?::::|[;|\n]|(?<=\d{4}\D*),(?=\D*(?:\d\D*){7})|, (?=\D*(?:\d\D*){7})|\s(?:or|oder|ou|o|\/)\s|(?<=\d{4})\/(?=\D*(?:\d\D*){9}))\s*/;
 const SEVERAL_EMAILS = /\s*(?::::|[;,|\n])\s*|\s(?:or|\/)\s/;
 const SUM_OF_A_REPORT =
   /^(?:(?:grand|sub) ?)?(?:totals?|summe|gesamt)\b[\d\W]*(?:clients|customers)?[\d\W]*$/i;
@@ -37,7 +37,7 @@ export const PERSON_COLUMNS: ColumnMeaning[] = [
 function writtenNameOf(reader: RowReader): string {
   const part = (meaning: ColumnMeaning): string => {
     const text = oneLine(reader.joined(meaning, ' '));
-    return /^[-–—.?]*$/.test(text) ? '' : text;
+    return /[\p{L}\p{N}\p{So}]/u.test(text) ? text : '';
   };
   const [whole, first, middle, last] = [
     part('name'),
@@ -69,7 +69,7 @@ function phoneIn(text: string, reader: RowReader): string | undefined {
   const written = isNumber ? phoneFromNumber(text, countryOfTimeZone(request.timeZone)) : text;
   // A date, or a long number that a spreadsheet has shortened to 2.03E+09.
   if (/^\d{4}-\d\d-\d\d$|\de\+\d/i.test(written)) return undefined;
-  const unlabelled = written.replace(/^\p{L}[\p{L} .]*:? ?|\(?\p{L}+\)?$|(?<=^\d+)\.0$/gu, '');
+  const unlabelled = written.replace(/^\d{1,3}(,\d{3})+$/, (grouped) => grouped.replace(/,/g, '')).replace(/^\p{L}[\p{L} .]*:? ?|\(?\p{L}+\)?$|(?<=^\d+)\.0$/gu, '');
   return phoneField.safeParse(written).data ?? phoneField.safeParse(unlabelled).data;
 }
 
@@ -140,7 +140,7 @@ export function readPerson(reader: RowReader): Person | undefined {
   const email = firstOf('email', reader.all('email'), emailIn, findings);
   const written = writtenNameOf(reader);
   const name = written || oneLine(reader.text('company')) || email || phone;
-  if (!name || (!phone && !email && !reader.traits.isOwnExport && SUM_OF_A_REPORT.test(name)))
+  if (!name || (!email && !reader.traits.isOwnExport && SUM_OF_A_REPORT.test(name)))
     return undefined;
   const birthDate = birthDateOf(reader, findings);
   const fullName = cutTo(LONGEST_NAME, name);

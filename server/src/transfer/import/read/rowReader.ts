@@ -86,8 +86,8 @@ export class RowReader {
   /** The text of the note columns, and of cells beyond the last heading, where a stray separator has put them. */
   notes(): string[] {
     const { columns, headerRow } = this.layout;
-    const isPlain = ({ heading }: Cell): boolean =>
-      !heading || /^(notes?|comments?|memo)\b/i.test(heading.replace('_', ' '));
+    // "Notes" or "Memo" says nothing, but "Injuries" does.
+    const isPlain = ({ index }: Cell): boolean => columns[index]!.rank >= 0 && columns[index]!.rank < Infinity;
     const named = this.all('note').map((cell) => (isPlain(cell) ? cell.text : labelled(cell)));
     const lastHeading = headerRow > 0 ? columns.findLastIndex(({ heading }) => heading) : Infinity;
     const strays = this.cells.filter(

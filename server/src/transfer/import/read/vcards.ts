@@ -22,8 +22,8 @@ function unfolded(card: string): string[] {
     const continues: boolean = isBroken || /^[ \t]/.test(line);
     const isQuoted: boolean = isBroken || (!continues && QUOTED.test(line));
     const text = continues && !isBroken ? line.slice(1) : line;
-    isBroken = isQuoted && line.endsWith('=');
-    const piece = isBroken ? text.slice(0, -1) : text;
+    isBroken = isQuoted && line.trimEnd().endsWith('=');
+    const piece = isBroken ? text.trimEnd().slice(0, -1) : text;
     if (continues && properties.length > 0) properties[properties.length - 1] += piece;
     else if (piece) properties.push(piece);
   }
