@@ -38,6 +38,7 @@ export async function startServer({ env, now = MONDAY_MORNING, ...parts } = {}) 
     DATA_DIR: temporaryFolder(),
     RATE_LIMITS: 'off',
     PUBLIC_URL: 'http://practice.test',
+    CALENDAR_HOSTS: '127.0.0.1',
     ...env,
   });
   const db = await openLiveDatabase(settings, clock.now);

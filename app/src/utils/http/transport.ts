@@ -7,12 +7,21 @@ import {
   type RouteReply,
   type RouteSpec,
 } from '@wellness/core';
-import axios from 'axios';
+import axios, { type AxiosProgressEvent } from 'axios';
 import attempt from 'lodash/attempt';
 import * as z from 'zod';
 import type { ApiFailure, ApiResult } from '../../types/api';
 
 const TIMEOUT_MS = 10_000;
+
+/** How long the server may work before it answers, for the routes that wait on a calendar's host or a large file. */
+const SLOW_ROUTES: Partial<Record<RouteName, number>> = {
+  createCalendar: 30_000,
+  refreshCalendar: 30_000,
+  previewImport: 300_000,
+  createImport: 600_000,
+  undoImport: 600_000,
+};
 
 export const UNREACHABLE: ApiFailure = { code: 'unreachable', message: 'No connection' };
 
@@ -28,6 +37,8 @@ export interface SendOptions {
   signal?: AbortSignal;
   /** How long the server may hold the request, on top of the usual timeout. */
   holdMs?: number;
+  /** Told how much of a file has left the device, from 0 to 1. */
+  onSent?: (share: number) => void;
 }
 
 export type Transport = <Name extends RouteName>(
@@ -38,20 +49,28 @@ export type Transport = <Name extends RouteName>(
 
 export function createTransport(baseURL: string): Transport {
   const http = axios.create({ baseURL, validateStatus: null });
-  return async (name, routeArguments, { accessToken, signal, holdMs = 0 } = {}) => {
+  return async (name, routeArguments, options = {}) => {
+    const { accessToken, signal, holdMs = SLOW_ROUTES[name] ?? 0, onSent } = options;
     const { givesFile }: RouteSpec = routes[name];
     const { method, url, query, body, file } = requestFor(name, routeArguments);
     const headers = {
       ...(accessToken && { authorization: `Bearer ${accessToken}` }),
       ...(file && { 'content-type': 'application/octet-stream' }),
+      // axios would otherwise label an empty body as a form.
+      ...(!file && !body && { 'content-type': false }),
     };
     // Only silence times out: a large reply on a weak signal may take longer, as long as it keeps coming.
     const request = new AbortController();
     const abort = (): void => request.abort();
     let silence = setTimeout(abort, TIMEOUT_MS + holdMs);
-    const onProgress = (): void => {
+    const allowSilence = (ms: number): void => {
       clearTimeout(silence);
-      silence = setTimeout(abort, TIMEOUT_MS);
+      silence = setTimeout(abort, ms);
+    };
+    const onUpload = ({ progress = 0 }: AxiosProgressEvent): void => {
+      // The system's buffers take a file in bursts, and the server's work begins only after its last byte.
+      allowSilence(progress < 1 ? 3 * TIMEOUT_MS : TIMEOUT_MS + holdMs);
+      onSent?.(progress);
     };
     signal?.addEventListener('abort', abort);
     // Platforms name network faults differently, so any missing response counts as unreachable.
@@ -64,8 +83,8 @@ export function createTransport(baseURL: string): Transport {
         responseType: givesFile ? 'text' : undefined,
         headers,
         signal: request.signal,
-        onDownloadProgress: onProgress,
-        onUploadProgress: file && onProgress,
+        onDownloadProgress: () => allowSilence(TIMEOUT_MS),
+        onUploadProgress: file && onUpload,
       })
       .catch(() => null);
     clearTimeout(silence);

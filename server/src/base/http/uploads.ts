@@ -19,7 +19,8 @@ export function limitUploads(server: FastifyInstance): void {
   server.addHook('onRequest', (request, reply, done) => {
     const { raw, headers } = request;
     const declared = headers['transfer-encoding'] ? Infinity : Number(headers['content-length'] ?? 0);
-    if (declared === 0) return done();
+    // A request that a test has injected came over no socket, and has no `complete`.
+    if (declared === 0 || raw.complete !== false) return done();
     const { config, bodyLimit = 0 } = declared > MAX_BODY_KB * 1024 ? request.routeOptions : {};
 
     const timer = setTimeout(() => {

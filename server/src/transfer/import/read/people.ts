@@ -69,7 +69,9 @@ function phoneIn(text: string, reader: RowReader): string | undefined {
   const written = isNumber ? phoneFromNumber(text, countryOfTimeZone(request.timeZone)) : text;
   // A date, or a long number that a spreadsheet has shortened to 2.03E+09.
   if (/^\d{4}-\d\d-\d\d$|\de\+\d/i.test(written)) return undefined;
-  const unlabelled = written.replace(/^\d{1,3}(,\d{3})+$/, (grouped) => grouped.replace(/,/g, '')).replace(/^\p{L}[\p{L} .]*:? ?|\(?\p{L}+\)?$|(?<=^\d+)\.0$/gu, '');
+  const unlabelled = written
+    .replace(/^\d{1,3}(,\d{3})+$/, (grouped) => grouped.replace(/,/g, ''))
+    .replace(/^\p{L}[\p{L} .]*:? ?|\(?\p{L}+\)?$|(?<=^\d+)\.0$/gu, '');
   return phoneField.safeParse(written).data ?? phoneField.safeParse(unlabelled).data;
 }
 
@@ -140,8 +142,7 @@ export function readPerson(reader: RowReader): Person | undefined {
   const email = firstOf('email', reader.all('email'), emailIn, findings);
   const written = writtenNameOf(reader);
   const name = written || oneLine(reader.text('company')) || email || phone;
-  if (!name || (!email && !reader.traits.isOwnExport && SUM_OF_A_REPORT.test(name)))
-    return undefined;
+  if (!name || (!email && !reader.traits.isOwnExport && SUM_OF_A_REPORT.test(name))) return undefined;
   const birthDate = birthDateOf(reader, findings);
   const fullName = cutTo(LONGEST_NAME, name);
   if (!written) reader.warn('This row has no name, so another of its cells stands in.', fullName);

@@ -87,7 +87,8 @@ export class RowReader {
   notes(): string[] {
     const { columns, headerRow } = this.layout;
     // "Notes" or "Memo" says nothing, but "Injuries" does.
-    const isPlain = ({ index }: Cell): boolean => columns[index]!.rank >= 0 && columns[index]!.rank < Infinity;
+    const isPlain = ({ index }: Cell): boolean =>
+      columns[index]!.rank >= 0 && columns[index]!.rank < Infinity;
     const named = this.all('note').map((cell) => (isPlain(cell) ? cell.text : labelled(cell)));
     const lastHeading = headerRow > 0 ? columns.findLastIndex(({ heading }) => heading) : Infinity;
     const strays = this.cells.filter(
