@@ -30,8 +30,8 @@ test('details and a tax typed with a decimal comma reach the next printed receip
   await user.sees('Enter a rate above 0');
   await user.type('Tax rate (%)', ' 9,975 % ');
   await user.tap(/^Tax year starts on/);
-  await user.type('Search', '6 apr');
-  await user.tap('6 Apr');
+  await user.type('Search', '6 april');
+  await user.tap('6 April');
   // Another device saves meanwhile.
   await api.updatePaymentSettings({ taxNumber: '1234 TQ' });
   await user.tap('Save');
@@ -102,7 +102,7 @@ test('a statement is printed and mailed for the period chosen', async ({ startWo
 
   await user.choose('Other dates');
   await user.type('First day', '2030-06-20');
-  await user.sees('The last day cannot be before the first');
+  await user.sees('The last day is before the first');
   await user.seesNo(PRINT);
   await user.type('First day', '2030-06-01');
   await user.sees('Once you have confirmed your own email');

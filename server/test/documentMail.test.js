@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@wellness/core';
 import { expect, test } from 'vitest';
-import { startWithJo } from './support/clientMail';
+import { FRIDAY, startWithJo, TUESDAY } from './support/clientMail';
 import { PAYMENT_SETTINGS } from './support/documents';
 import { codeIn } from './support/mailedPractice';
 import { everyRow, startPractice } from './support/testServer';
@@ -64,6 +64,17 @@ test('mail about what is owed says how to pay, as things stand when it leaves', 
   const [settled] = await mailAt();
   expect(settled.text).toContain('nothing is owed');
   expect(settled.text).not.toContain('Sort code');
+});
+
+test('a cancellation says how to pay only if it leaves a fee owed', async () => {
+  const { bookJo, mark, mailAt } = await startWithPayment();
+  const [free, charged] = [await bookJo(TUESDAY), await bookJo(FRIDAY)];
+  await mailAt();
+  await mark(free, 'cancelled');
+  await mark(charged, 'cancelled', { cancelledBy: 'client', chargeMinor: 2000 });
+  const [withoutFee, withFee] = await mailAt();
+  expect(withoutFee.text).not.toMatch(/owed|Sort code/);
+  expect(withFee.text).toMatch(/£20.00 is owed.*How to pay:\nSort code/s);
 });
 
 test('a repeated request sends one mail, while it waits and after it has left', async () => {

@@ -1,16 +1,8 @@
-import { dateOfDayNumber } from '@wellness/core';
+import { dateOfDayNumber, isRefund } from '@wellness/core';
 import type { PaymentRow } from '../money/payments';
 import type { Issuer } from '../money/paymentSettings';
 import type { Letterhead } from './printable';
-import {
-  FEE_NAMES,
-  isRefund,
-  METHOD_NAMES,
-  wordDate,
-  wordMoney,
-  wordVisitCount,
-  type AmountLine,
-} from './words';
+import { FEE_NAMES, METHOD_NAMES, wordDate, wordMoney, wordVisitCount, type AmountLine } from './words';
 
 export interface ReceiptWords extends Letterhead {
   warning: string | null;

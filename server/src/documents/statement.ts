@@ -2,14 +2,14 @@ import {
   dateAt,
   dayNumberAt,
   dayNumberOf,
-  PERIOD_ORDER,
+  statementQuery,
   type LocalDate,
   type StatementPeriod,
 } from '@wellness/core';
 import { getPractitioner } from '../accounts/practitioners';
 import type { PractitionerRow } from '../base/database/practitioners';
 import type { Scope } from '../base/database/tables';
-import { invalid, Refusal } from '../base/refusal';
+import { parseOrRefuse, Refusal } from '../base/refusal';
 import { clients, type ClientRow } from '../clients/clients';
 import { readEntries, type Entry, type SteppedScope } from './statementEntries';
 
@@ -115,7 +115,8 @@ export async function readStatement(scope: SteppedScope, request: Request): Prom
     const practitioner = await getPractitioner(scope);
     const today = dateAt(now, practitioner.timeZone);
     const period = { from, to: request.to ?? today };
-    if (from && from > period.to) throw invalid({ to: PERIOD_ORDER });
+    // Only now is the last day known.
+    parseOrRefuse(statementQuery, period);
     const accounts = await readAccounts(scope, request, period, practitioner.timeZone);
     if (await changedSince(scope, clientId, practitioner.changeCounter)) continue;
     return { practitioner, client: await clients.get(scope, clientId), period, today, accounts };

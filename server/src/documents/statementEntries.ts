@@ -1,13 +1,14 @@
 import { dayNumberAt } from '@wellness/core';
 import type { SelectQueryBuilder } from 'kysely';
-import { LIST_START, rowsAfter } from '../base/database/paging';
+import { LIST_END, LIST_START } from '../base/database/paging';
 import type { Scope } from '../base/database/tables';
 import type { SignedInCall } from '../base/http/handler';
 import type { PackRow } from '../money/packs';
 import type { PaymentRow } from '../money/payments';
+import { batchesOf } from '../reports/batches';
 import type { AppointmentRow } from '../schedule/appointments';
 
-const STEP_ROWS = 500;
+const ALL_TIME = { start: LIST_START.time, end: LIST_END.time };
 
 const VISIT_COLUMNS = [
   'id',
@@ -21,10 +22,29 @@ const VISIT_COLUMNS = [
 ] as const;
 type Visit = Pick<AppointmentRow, (typeof VISIT_COLUMNS)[number]>;
 
+const PAYMENT_COLUMNS = [
+  'id',
+  'receiptNumber',
+  'appointmentId',
+  'packId',
+  'item',
+  'visitOn',
+  'amountMinor',
+  'tipMinor',
+  'currency',
+  'method',
+  'paidDay',
+  'loweredMinor',
+  'visitsReturned',
+  'voidedAt',
+  'createdAt',
+] as const;
+export type ListedPayment = Pick<PaymentRow, (typeof PAYMENT_COLUMNS)[number]>;
+
 type Subject =
   | { kind: 'pack'; pack: PackRow; visits: number }
   | { kind: 'visit'; visit: Visit; visitDay: number; pack?: PackRow }
-  | { kind: 'payment' | 'lowering'; payment: PaymentRow };
+  | { kind: 'payment' | 'lowering'; payment: ListedPayment };
 
 /** One line of a statement. A day's lines go by `rank`, and then by `position`. */
 export type Entry = Subject & {
@@ -47,18 +67,12 @@ interface Dealings {
 const NO_DEALINGS: Dealings = { firstDay: Infinity, loweredMinor: 0, visitsReturned: 0 };
 
 async function forEachRow<Schema, Name extends keyof Schema, Row extends { id: string }>(
-  { heavy }: SteppedScope,
+  scope: SteppedScope,
   query: SelectQueryBuilder<Schema, Name, Row>,
   column: keyof Row & string,
   take: (row: Row) => void,
 ): Promise<void> {
-  for (let after = LIST_START; ;) {
-    const rows = (await heavy(() => rowsAfter(query, column, after, STEP_ROWS).execute())) as Row[];
-    rows.forEach(take);
-    const last = rows[STEP_ROWS - 1];
-    if (!last) return;
-    after = { time: Number(last[column]), id: last.id };
-  }
+  for await (const rows of batchesOf(scope, query, column, ALL_TIME)) rows.forEach(take);
 }
 
 /**
@@ -76,7 +90,7 @@ export async function readEntries(
   const packs = new Map<string | null, PackRow>();
   const dealingsOf = (key: string): Dealings => dealings.get(key) ?? NO_DEALINGS;
 
-  const ownPayments = db.selectFrom('payments').selectAll().where('clientId', '=', clientId);
+  const ownPayments = db.selectFrom('payments').select(PAYMENT_COLUMNS).where('clientId', '=', clientId);
   await forEachRow(scope, ownPayments, 'createdAt', (payment) => {
     const { amountMinor, loweredMinor, visitsReturned } =
       payment.voidedAt === null ? payment : { ...NO_DEALINGS, amountMinor: 0 };

@@ -1,12 +1,10 @@
-import { dateOfDayNumber, MINUTE_MS, type Balance, type StatementPeriod } from '@wellness/core';
-import type { PaymentRow } from '../money/payments';
+import { dateOfDayNumber, isRefund, MINUTE_MS, type Balance, type StatementPeriod } from '@wellness/core';
 import { issuerOf, paymentSettingsOf } from '../money/paymentSettings';
 import type { Letterhead } from './printable';
 import type { Statement } from './statement';
-import type { Entry } from './statementEntries';
+import type { Entry, ListedPayment } from './statementEntries';
 import {
   FEE_NAMES,
-  isRefund,
   METHOD_NAMES,
   wordDate,
   wordMoney,
@@ -22,10 +20,10 @@ const described = (text: string, ...details: (string | false | null | undefined)
   detail: details.filter(Boolean).join(' · '),
 });
 
-const wordPaidFor = ({ item, visitOn, paidDay }: PaymentRow): string =>
+const wordPaidFor = ({ item, visitOn, paidDay }: ListedPayment): string =>
   visitOn && visitOn !== dateOfDayNumber(paidDay) ? `${item}, ${wordShortDate(visitOn)}` : item;
 
-function describePayment(payment: PaymentRow): Description {
+function describePayment(payment: ListedPayment): Description {
   const { receiptNumber, amountMinor, tipMinor, currency, method } = payment;
   const name = isRefund(payment) ? 'Refund' : 'Payment';
   const how = method !== 'other' && METHOD_NAMES[method];

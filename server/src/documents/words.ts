@@ -42,9 +42,6 @@ export const FEE_NAMES: Partial<Record<string, string>> = {
   cancelled: 'Fee for a cancelled visit',
 };
 
-export const isRefund = ({ amountMinor, tipMinor }: { amountMinor: number; tipMinor: number }): boolean =>
-  amountMinor + tipMinor < 0;
-
 /** A line of a document, before it is laid out for paper or for a mail. */
 export interface AmountLine {
   text: string;

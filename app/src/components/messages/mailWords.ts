@@ -1,6 +1,7 @@
 import type { ClientMail, StatementPeriod } from '@wellness/core';
 import type { WhyNoMail } from '../../redux/messages/reach';
 import { formatDate } from '../../utils/format/dates';
+import { formatDayRange } from '../../utils/format/ranges';
 import { withFallback } from '../../utils/withFallback';
 import type { IconName } from '../ui/Icon';
 import type { Tone } from '../ui/theme';
@@ -62,7 +63,7 @@ export function explainOutcome({ status, reason }: ClientMail): string | undefin
 }
 
 export function describePeriod({ from, to }: StatementPeriod): string {
-  return from ? `${formatDate(from)} – ${formatDate(to)}` : `Up to ${formatDate(to)}`;
+  return from ? formatDayRange({ from, to }) : `Up to ${formatDate(to)}`;
 }
 
 export function mailLookOf({ status }: ClientMail): { icon: IconName; tone: Tone } {

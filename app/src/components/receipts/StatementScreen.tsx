@@ -1,16 +1,16 @@
-import { fieldErrorsOf, statementQuery, type StatementPeriod } from '@wellness/core';
+import type { StatementPeriod } from '@wellness/core';
 import { useState, type ReactNode } from 'react';
 import { useApi, useAppSelector } from '../../redux/hooks';
 import { selectMailedStatements } from '../../redux/messages/selectors';
 import type { ScreenProps } from '../../types/navigation';
 import { describeBalances } from '../../utils/format/balances';
+import { faultOfRange, RangeFields } from '../calendar/RangeFields';
 import { usePracticeClock } from '../calendar/usePracticeClock';
 import { MissingScreen, StackScreen } from '../frame/screens';
 import { describePeriod } from '../messages/mailWords';
 import { Section } from '../ui/Card';
 import { Chips } from '../ui/Chips';
-import { Column, Row } from '../ui/Layout';
-import { PickerField } from '../ui/PickerField';
+import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { DocumentActions } from './DocumentActions';
 import { PERIODS, type PeriodName } from './statementPeriods';
@@ -29,19 +29,7 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactNode 
 
   const isNamed = typeof chosen === 'string';
   const period = isNamed ? PERIODS[chosen](today) : chosen;
-  const dates = { from: period.from ?? period.to, to: period.to };
-  const { error } = statementQuery.safeParse(period);
-  const errors = error && fieldErrorsOf(error);
-  const picker = (field: 'from' | 'to', label: string): ReactNode => (
-    <PickerField
-      grow
-      mode="date"
-      label={label}
-      value={dates[field]}
-      error={errors?.[field]}
-      onChange={(date) => setChosen({ ...dates, [field]: date })}
-    />
-  );
+  const range = { from: period.from ?? period.to, to: period.to };
   return (
     <StackScreen title="Statement">
       <Column gap="xs">
@@ -53,18 +41,15 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactNode 
           label="Period"
           options={OPTIONS}
           value={isNamed ? chosen : OTHER}
-          onChange={(name) => setChosen(name === OTHER ? dates : (name as PeriodName))}
+          onChange={(name) => setChosen(name === OTHER ? range : (name as PeriodName))}
         />
         {isNamed ? (
           <Text color="muted">{describePeriod(period)}</Text>
         ) : (
-          <Row wrap>
-            {picker('from', 'First day')}
-            {picker('to', 'Last day')}
-          </Row>
+          <RangeFields range={range} onChange={setChosen} />
         )}
       </Section>
-      {!error && (
+      {!faultOfRange(range) && (
         <DocumentActions
           key={`${period.from} ${period.to}`}
           fileName={`Statement ${period.to}`}

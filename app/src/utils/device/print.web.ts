@@ -9,7 +9,8 @@ export async function printPage(html: string): Promise<void> {
   // Not `display: none`, which some browsers print as a blank page.
   own.style.cssText = 'position:fixed;width:0;height:0;border:0';
   await new Promise((loaded) => {
-    own.onload = loaded;
+    // Until its load event is over, a browser would put the printing off.
+    own.onload = () => setTimeout(loaded);
     document.body.append(own);
   });
   // Chromium names the PDF after the outer page.

@@ -1,6 +1,6 @@
 import { plainText, splitNumber } from '@wellness/core';
 import { deviceLocale } from '../device/locale';
-import { formatDayAndMonth } from './dates';
+import { formatDayAndLongMonth } from './dates';
 
 /** A rate as people type it. None gives null, and anything unreadable NaN. No rate has thousands. */
 export function typedPercent(typed: string): number | null {
@@ -16,4 +16,4 @@ export function percentText(rate: number | null | undefined): string {
 }
 
 /** Takes MM-DD. */
-export const formatDayOfYear = (day: string): string => formatDayAndMonth(`2001-${day}`);
+export const formatDayOfYear = (day: string): string => formatDayAndLongMonth(`2001-${day}`);
