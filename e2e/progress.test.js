@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import { monday } from '../server/test/support/testServer';
 import { test } from './support/browserTest';
 import { loseReply } from './support/network';
 
@@ -127,7 +128,7 @@ test('a correction of the text keeps another device’s correction of a measure'
   await expect.poll(() => api.getNote(note)).toMatchObject({ body: 'Right knee', measures: [pain(5)] });
 });
 
-test('an old note’s history opens from its address', async ({ startWorking }) => {
+test('an old note and its history open from their addresses', async ({ startWorking }) => {
   const { api, client, signedIn, email } = await startWorking();
   const { id } = await api.createNote({
     clientId: client.id,
@@ -139,6 +140,21 @@ test('an old note’s history opens from its address', async ({ startWorking }) 
   const user = await signedIn(email);
   await user.page.goto(`/notes/${id}/history`);
   await user.sees('Left');
+  await user.page.goto(`/notes/${id}`);
+  expect(await user.field('Note').inputValue()).toBe('Right');
+});
+
+test('a measure taken while completing a visit becomes that visit’s note', async ({ startWorking }) => {
+  const { user, api, client, book } = await startWorking();
+  const { id } = await book(monday('06:00'), { overrideAvailability: true });
+  await user.page.goto(`/appointments/${id}`);
+  await user.tap('Mark completed');
+  await user.field('Note').click();
+  await user.tap('Add a measure');
+  await user.tap('Pain (0–10)');
+  await user.type('Pain (0–10)', '3');
+  await user.tap('Complete visit');
+  await expect.poll(() => notesOf(api, client)).toMatchObject([{ appointmentId: id, body: 'Pain: 3/10' }]);
 });
 
 test('a preset is edited although another device edits it too, and a template is added', async ({

@@ -50,6 +50,7 @@ test('a measure is the same in any case or spacing, and another in another unit'
   const key = (name, unit) => measureKey({ name, unit });
   expect(key(' left KNEE  flexión', 'º')).toBe(key('Left knee flexion', '°'));
   expect(key('Systolic', 'mm hg')).toBe(key('systolic', 'mmHg'));
+  expect(key('Pain', '0 – 10')).toBe(key('Pain', '/10'));
   expect(key('Steps', '')).toBe(key('Steps', null));
   const others = [['Run 1.5 km'], ['Run 15 km'], ['Reach'], ['Reach', "'"], ['Reach', 'cm'], ['Reach cm']];
   expect(new Set(others.map((kind) => key(...kind))).size).toBe(others.length);
@@ -61,8 +62,12 @@ test('the wording by which a stored note of measures alone is recognised stays a
     { name: 'Weight', value: 72.5, unit: 'kg' },
     { name: 'Extension', value: -5, unit: '°' },
     { name: 'Steps', value: 9000, unit: null },
+    { name: 'Stress', value: 4, unit: '0–10' },
+    { name: 'Mood', value: 3, unit: '1–5' },
   ];
-  expect(stateMeasures(measures)).toBe('Pain: 6/10\nWeight: 72.5 kg\nExtension: -5°\nSteps: 9000');
+  expect(stateMeasures(measures)).toBe(
+    'Pain: 6/10\nWeight: 72.5 kg\nExtension: -5°\nSteps: 9000\nStress: 4/10\nMood: 3 (1–5)',
+  );
 });
 
 test('each unit is a line of its own, on which a late write-up has its visit’s place', () => {

@@ -25,17 +25,20 @@ function spellingOf(text: string | null | undefined): string {
     .replace(/[\u2010-\u2015]/g, '-');
 }
 
-/** Equal for the same measure in the same unit, whatever their case, accents or spacing. */
-export const measureKey = ({ name, unit }: MeasureKind): string => `${spellingOf(name)} ${spellingOf(unit)}`;
+const unitKey = (unit: MeasureKind['unit']): string => spellingOf(unit).replace(/^0-(?=\d+$)/, '/');
 
-/** The top of a scale, whose unit is written like "/10". */
+/** Equal for the same measure in the same unit, whatever their case, accents or spacing. */
+export const measureKey = ({ name, unit }: MeasureKind): string => `${spellingOf(name)} ${unitKey(unit)}`;
+
+/** The top of a scale, whose unit is written like "/10" or "0–10". */
 export function scaleTopOf(unit: MeasureKind['unit']): number | undefined {
-  return Number(/^\/(\d+)$/.exec(spellingOf(unit))?.[1]) || undefined;
+  // Most units have no digit, and search asks this of every measure.
+  return (unit && /\p{Nd}/u.test(unit) && Number(/^\/(\d+)$/.exec(unitKey(unit))?.[1])) || undefined;
 }
 
 export const measureKindFields = z.object({
   name: requiredLine(60, 'Name the measure.'),
-  unit: clearable(line(20)).describe('A unit like "/10" is a scale from 0 to that number.'),
+  unit: clearable(line(20)).describe('A unit like "/10" or "0-10" is a scale from 0 to that number.'),
 });
 
 const measureInput = measureKindFields
@@ -72,7 +75,7 @@ export function parseMeasureValue(
 ): { value: number } | { error: string } {
   const [, sign, digits = '', rest] = /^([+−–-]?)([\d.,'’٬\s]*)(.*)$/.exec(plainText(typed)) ?? [];
   const parts = splitNumber(digits);
-  if (!parts || (rest && spellingOf(rest) !== spellingOf(unit))) return { error: NOT_A_NUMBER };
+  if (!parts || (rest && unitKey(rest) !== unitKey(unit))) return { error: NOT_A_NUMBER };
   const { whole, fraction, ambiguous } = parts;
   if (ambiguous)
     return {
@@ -87,9 +90,13 @@ export function measureValueText(value: number): string {
   return 'error' in parseMeasureValue(text) ? `${text}0` : text;
 }
 
-/** "72.5 kg", "6/10" or "110°". */
+/** "72.5 kg", "6/10", "110°" or "3 (1–5)". */
 export function withUnit(number: number | string, unit: MeasureKind['unit']): string {
-  return unit ? `${number}${/^([/%]|°$)/.test(unit) ? '' : ' '}${unit}` : String(number);
+  if (!unit) return String(number);
+  const top = scaleTopOf(unit);
+  if (top) return `${number}/${top}`;
+  if (/^\d/.test(unit)) return `${number} (${unit})`;
+  return `${number}${/^([/%]|°$)/.test(unit) ? '' : ' '}${unit}`;
 }
 
 /** One line for each measure. Stored notes are recognised by this wording, so it must not change. */

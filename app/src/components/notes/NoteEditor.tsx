@@ -5,6 +5,7 @@ import { selectRemainingClientId } from '../../redux/clients/remainingClient';
 import { useApi, useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { isQueued, selectQueuedNotes } from '../../redux/notes/selectors';
 import { correctQueuedNote, loadUnsentNotes, queueNote, typeCorrection } from '../../redux/notes/thunks';
+import { useHistory } from '../../redux/sync/history';
 import type { ApiFailure } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
 import type { AnyNote, QueuedNote, TypedNote } from '../../types/notes';
@@ -16,8 +17,8 @@ import { RemoveButton } from '../forms/RemoveButton';
 import { useForm, type Form } from '../forms/useForm';
 import { useRecordForm } from '../forms/useRecordForm';
 import { useLeaveGuard } from '../frame/LeaveGuard';
-import { MissingScreen, StackScreen } from '../frame/screens';
 import { Text } from '../ui/Text';
+import { AbsentNote } from './AbsentNote';
 import { NoteFields } from './NoteFields';
 
 interface Props<Note> {
@@ -157,7 +158,8 @@ export function EditNoteScreen({
       }
     : current && { note: current };
   if (loaded && found && !opened) setOpened(found);
-  if (!opened) return loaded ? <MissingScreen noun="note" /> : <StackScreen title="Edit note" />;
+  const history = useHistory('getNote', loaded && !found && !opened && { id });
+  if (!opened) return <AbsentNote title="Edit note" history={loaded ? history : 'loading'} />;
   const { note, resumed } = opened;
   return isQueued(note) ? (
     <QueuedNoteEditor note={note} resumed={resumed} />

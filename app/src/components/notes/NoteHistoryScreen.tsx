@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useAppSelector, useOffline } from '../../redux/hooks';
 import { useHistory } from '../../redux/sync/history';
 import type { ScreenProps } from '../../types/navigation';
-import { HistoryNotice } from '../frame/HistoryNotice';
-import { MissingScreen, StackScreen } from '../frame/screens';
+import { StackScreen } from '../frame/screens';
 import { Button } from '../ui/Button';
 import { RowGroup, Section } from '../ui/Card';
 import { GrowingList } from '../ui/GrowingList';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
+import { AbsentNote } from './AbsentNote';
 import { NoteRow } from './NoteRow';
 import { useRevisions } from './useRevisions';
 
@@ -47,13 +47,7 @@ export function NoteHistoryScreen({ route }: ScreenProps<'NoteHistory'>): ReactN
   const { id } = route.params;
   const note = useAppSelector((state) => state.records.progressNotes[id]);
   const history = useHistory('getNote', !note && { id });
-  if (!note && history === 'complete') return <MissingScreen noun="note" />;
-  if (!note)
-    return (
-      <StackScreen title="Note history">
-        <HistoryNotice status={history} noun="notes" />
-      </StackScreen>
-    );
+  if (!note) return <AbsentNote title="Note history" history={history} />;
   const { body, measures, editedAt, createdAt } = note;
   return (
     <StackScreen title="Note history">
