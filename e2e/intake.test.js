@@ -1,5 +1,7 @@
+import { DAY_MS, isoOf } from '@wellness/core';
 import { expect } from 'vitest';
-import { LONG_CONSENT, valuesOf, withForm } from '../server/test/support/forms';
+import { newPractice } from '../server/test/support/apiClient';
+import { LONG_CONSENT, withForm } from '../server/test/support/forms';
 import { test } from './support/browserTest';
 import { addressOpenedBy, startMailed } from './support/mailedProduct';
 
@@ -41,11 +43,11 @@ test('a starter form goes out with a booking, is filled in without script, and i
   await client.tap('Send');
   await client.sees('Thank you');
   const [response] = (await api.listFormResponses()).items;
-  expect(['born', 'pain', 'pregnant', 'pressure'].map((id) => valuesOf(response, id))).toEqual([
+  expect(['born', 'pain', 'pregnant', 'pressure'].map((id) => response.answers[id])).toEqual([
     ['1990-04-03'],
     ['7'],
     ['yes'],
-    [],
+    undefined,
   ]);
 
   await user.seesNo('Form missing');
@@ -142,6 +144,34 @@ test('a form is built from nothing, and another device’s edit is kept beside i
     'Which side hurts?',
     'Since when?',
   ]);
+});
+
+test('answers from over a year ago are read offline, and a yearly form is missing again', async ({
+  startProduct,
+}) => {
+  const product = await startProduct();
+  const practice = await withForm({ ...product, ...(await newPractice(product.anonymous)) });
+  const { api, service, form, book, email, clock, newLink, answer } = practice;
+  await answer(await newLink(), { allergies: 'Walnut oil' });
+  await answer(await newLink());
+  await api.updateForm({ id: form.id, questions: form.questions.filter(({ id }) => id !== 'pregnant') });
+  await api.updateService({ id: service.id, formYearly: true });
+  await book(isoOf(Date.parse(FRIDAY) + 400 * DAY_MS));
+  clock.now += 400 * DAY_MS;
+
+  const user = await product.signedIn(email);
+  await user.sees('New form: Zoë Álvarez');
+  await user.page.context().setOffline(true);
+  await user.tap(/Next.*Zoë/);
+  await user.sees('is due again after a year');
+  await user.tap(/^All 13 answers/);
+  await user.sees('Are you pregnant, or could you be?');
+  await user.sees('Almond oil');
+  await user.tap(/Zoë Álvarez/);
+  await user.sees('Older answers are not saved on this device');
+  await user.page.context().setOffline(false);
+  await user.tap(/Earlier answers/);
+  await user.sees('Walnut oil');
 });
 
 test('a practice sees nothing of forms or tax until it has them', async ({ startWorking }) => {

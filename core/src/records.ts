@@ -6,7 +6,7 @@ import { availabilityRecord, dateHoursRecord } from './schemas/availability';
 import { busyTimesRecord, calendarRecord } from './schemas/calendar';
 import { clientRecord } from './schemas/client';
 import { clientMailRecord } from './schemas/clientMail';
-import { formRecord, formResponseRecord } from './schemas/form';
+import { formRecord, formResponseRecord, formWordingRecord } from './schemas/form';
 import { classRecord } from './schemas/groupClass';
 import { importRecord } from './schemas/imports';
 import { deletedNoteRecord, noteRevisionRecord } from './schemas/noteHistory';
@@ -60,6 +60,7 @@ export const RECORDS = {
   deletedNotes: declared({ schema: deletedNoteRecord, kept: 'nothing' }),
   noteTemplates: declared({ schema: noteTemplateRecord, kept: 'all' }),
   forms: declared({ schema: formRecord, kept: 'all' }),
+  formWordings: declared({ schema: formWordingRecord, kept: 'all' }),
   formResponses: declared({
     schema: formResponseRecord,
     kept: { datedBy: 'createdAt', andLatestOfEachClient: true, per: 'formId' },

@@ -4,6 +4,7 @@ import {
   DAY_MS,
   fieldErrorsOf,
   formFields,
+  inWording,
   isFormDue,
   PRACTICE_TYPES,
   readingsOfDate,
@@ -88,7 +89,10 @@ function answer(kind, sent, fields) {
   const signature = { name: 'Jo', date: TODAY };
   const given = sent === undefined ? {} : { constructor: sent };
   const { answers, errors } = checkAnswers([question], { answers: given, signature }, TODAY);
-  return errors?.['answers.constructor'] ?? wordAnswer(answers[0], (date) => date);
+  return (
+    errors?.['answers.constructor'] ??
+    wordAnswer(inWording({ answers }, { questions: [question] }).answers[0], (date) => date)
+  );
 }
 
 test.each([

@@ -40,6 +40,8 @@ export function addForms(sample: Sample, showcase: boolean): void {
     ...forms.wholeRow({ name, intro, questions: JSON.stringify(questions) }),
   };
   sample.rowsOf('forms').push(form);
+  const wording = { ...form, ...sample.owned(), formId: form.id };
+  sample.rowsOf('formWordings').push(wording);
   const asking = sample.services.filter((service) => ASKING_SERVICES.includes(service.name));
   for (const service of asking) service.formId = form.id;
 
@@ -62,8 +64,7 @@ export function addForms(sample: Sample, showcase: boolean): void {
       ...formResponses.wholeRow({
         clientId: client.id,
         formId: form.id,
-        formName: name,
-        intro,
+        wordingId: wording.id,
         answers: JSON.stringify(checked.answers),
         signature: JSON.stringify(checked.signature),
         read: !leavesOneUnread,

@@ -100,7 +100,12 @@ test('an insert stores a field that earlier inserts left out', async () => {
 });
 
 /** Where the route that adds one does not answer with it. */
-const CREATED_BY = { noteRevisions: 'updateNote', formResponses: 'answerForm', busyTimes: 'createCalendar' };
+const CREATED_BY = {
+  noteRevisions: 'updateNote',
+  formWordings: 'updateForm',
+  formResponses: 'answerForm',
+  busyTimes: 'createCalendar',
+};
 
 test.each(
   SYNCED_TABLES.filter(({ limit }) => !limit.dropsOldest).map(({ name, limit }) => [name, limit.rows]),

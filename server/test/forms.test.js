@@ -21,7 +21,7 @@ async function start(options) {
 }
 
 test('a response keeps the wording that its client saw, when the question goes and when the form does', async () => {
-  const { api, form, service, newLink, answer, responses, works } = await start();
+  const { api, db, form, service, newLink, answer, responses, works } = await start();
   const link = await newLink();
   expect(await answer(link)).toEqual({ status: 204 });
   const [response] = await responses();
@@ -32,21 +32,23 @@ test('a response keeps the wording that its client saw, when the question goes a
   });
   const questions = form.questions.filter(({ id }) => id !== 'pregnant');
   await api.updateForm({ id: form.id, name: 'Shorter', questions });
+  for (let edit = 0; edit < 25; edit++) await api.updateForm({ id: form.id, intro: `Edit ${edit}` });
+  expect((await everyRow(db)).formWordings).toHaveLength(1 + 21);
   await api.deleteForm(form);
+  expect((await everyRow(db)).formWordings).toMatchObject([{ id: response.wordingId }]);
   expect(await responses()).toEqual([response]);
   expect((await api.listServices()).items).toMatchObject([{ id: service.id, formId: null }]);
   expect(await works(link)).toBe(false);
 });
 
 test('answers to a form that was edited meanwhile are taken under the wording that was shown', async () => {
-  const { api, form, newLink, answer, responses, wait } = await start();
+  const { api, form, newLink, answer, responses } = await start();
   const link = await newLink();
   await api.updateForm({ id: form.id, ...STARTER_FORMS.yoga });
   await answer(link);
   expect(await responses()).toMatchObject([{ formName: 'Massage intake', answers: form.questions }]);
 
   // A link cannot sign words that were replaced before it was made.
-  await wait(1);
   expect((await answer(await newLink())).code).toBe('version_conflict');
   expect((await answer(link, {}, { version: 3 })).code).toBe('version_conflict');
 });
@@ -163,12 +165,13 @@ test('a snapshot holds each client’s latest response to each form, however old
   const practitionerId = await addSamplePractice(db, email, 'forms', clock.now, size);
   const api = anonymous.as(await anonymous.login({ email, password: SAMPLE_PASSWORD }));
   const formIds = Array.from({ length: 3 }, () => crypto.randomUUID());
+  const [{ id: wordingId }] = (await everyRow(db)).formWordings;
   const latest = [];
   // Clients have from none to three forms, so that batches end inside a client's records.
   for (const [index, { id: clientId }] of (await api.listClients()).items.entries()) {
     const rows = formIds.slice(0, index % 4).flatMap((formId) =>
       [400, 800].map((days) => ({
-        ...formResponses.wholeRow({ clientId, formId, formName: 'Old', answers: '[]' }),
+        ...formResponses.wholeRow({ clientId, formId, wordingId, answers: '{}' }),
         ...{ id: crypto.randomUUID(), practitionerId, stamp: 1, createdAt: clock.now - days * DAY_MS },
       })),
     );

@@ -46,6 +46,14 @@ export const formRoutes = {
     status: 204,
     removes: 'forms',
   },
+  getFormWording: {
+    method: 'GET',
+    path: '/form-wordings/:id',
+    summary: 'Fetch a form as it was worded when a response was given',
+    params: idParams,
+    status: 200,
+    ...givesRecord('formWordings'),
+  },
   listFormResponses: {
     method: 'GET',
     path: '/form-responses',

@@ -1,7 +1,7 @@
 import { PLAIN_LOCALE, wordDate } from '../messages/clock';
 import type { FieldErrors } from '../schemas/errors';
 import { line, paragraphs } from '../schemas/fields';
-import type { Answer, AnswersInput, Question, QuestionKind, Signature } from '../schemas/form';
+import type { AnswersInput, FormResponse, Question, QuestionKind, Signature } from '../schemas/form';
 import { plainText, tidyText } from '../text/tidy';
 import { readingsOfDate } from '../text/typedDate';
 import { dayNumberOf, type LocalDate } from '../time/calendar';
@@ -95,54 +95,28 @@ function readSignature(
   return { name: data, date: signedOn ?? today, guardian };
 }
 
-export const isAgreed = ({ kind, values }: Answer): boolean => kind === 'consent' && values[0] === 'yes';
-
-/** What was sent, under the wording of the questions, or every fault in it. */
+/** What was sent, as a response stores it, or every fault in it. */
 export function checkAnswers(
   questions: Question[],
   sent: Pick<AnswersInput, 'answers' | 'signature'>,
   today: LocalDate,
-): { answers: Answer[]; signature: Signature | null } | { errors: FieldErrors } {
+): Pick<FormResponse, 'answers' | 'signature'> | { errors: FieldErrors } {
   const errors: FieldErrors = {};
+  const answers = new Map<string, string[]>();
   const unclaimed = new Map(Object.entries(sent.answers));
-  const answers = questions.map((question) => {
+  for (const question of questions) {
     const reading = readAnswer(question, unclaimed.get(question.id), today);
     unclaimed.delete(question.id);
     if ('error' in reading) errors[`answers.${question.id}`] = reading.error;
-    return { ...question, values: 'values' in reading ? reading.values : [] };
-  });
+    else if (reading.values.length > 0) answers.set(question.id, reading.values);
+  }
   if (unclaimed.size > 0) errors.answers = 'One answer is to a question that this form does not have.';
-  if (answers.flatMap(({ values }) => values).join('').length > MAX_RESPONSE_LENGTH)
+  if ([...answers.values()].flat().join('').length > MAX_RESPONSE_LENGTH)
     errors.answers = 'The answers come to more than 15,000 characters. Shorten the longest.';
-  const mustSign = answers.some(
-    (answer) => isAgreed(answer) || (answer.kind === 'consent' && answer.required),
+  const mustSign = questions.some(
+    ({ id, kind, required }) => kind === 'consent' && (required || answers.get(id)?.[0] === 'yes'),
   );
   const isSigned = mustSign || !!tidyText(sent.signature?.name ?? '');
   const signature = isSigned ? readSignature(sent.signature ?? {}, today, errors) : null;
-  return Object.keys(errors).length > 0 ? { errors } : { answers, signature };
-}
-
-type DateWording = (date: LocalDate) => string;
-
-/** An answer as the app and the printed record show it, under its `label`. */
-export function wordAnswer(answer: Answer, wordDay: DateWording): string {
-  const { kind, values, low, high } = answer;
-  const [value] = values;
-  if (kind === 'consent') return isAgreed(answer) ? 'Agreed' : 'Not agreed';
-  if (value === undefined) return kind === 'anyOf' ? 'None ticked' : 'Not answered';
-  if (kind === 'yesNo') return value === 'yes' ? 'Yes' : 'No';
-  if (kind === 'date') return wordDay(value);
-  if (kind !== 'scale') return values.join('\n');
-  const ends = [low && `0: ${low}`, high && `${SCALE_TOP}: ${high}`].filter(Boolean).join(', ');
-  return `${value} of ${SCALE_TOP}${ends && ` (${ends})`}`;
-}
-
-/** The rest of a list that was ticked from, without which "None of these" says nothing. */
-export function wordUnticked({ kind, choices = [], values }: Answer): string | null {
-  const unticked = kind === 'anyOf' ? choices.filter((choice) => !values.includes(choice)) : [];
-  return unticked.length > 0 ? `Not ticked: ${unticked.join(' · ')}` : null;
-}
-
-export function wordSignature({ name, date, guardian }: Signature, wordDay: DateWording): string {
-  return `Signed by ${name}${guardian ? ', as parent or guardian,' : ''} on ${wordDay(date)}`;
+  return Object.keys(errors).length > 0 ? { errors } : { answers: Object.fromEntries(answers), signature };
 }

@@ -1,4 +1,4 @@
-import type { FormWording, Question, QuestionKind } from '../schemas/form';
+import type { FormContent, Question, QuestionKind } from '../schemas/form';
 import type { PracticeType } from '../schemas/practitioner';
 
 function ask(kind: QuestionKind, id: string, label: string, rest?: Partial<Question>): Question {
@@ -35,14 +35,14 @@ const RECORDS = ask(
 
 const INTRO = 'This takes about five minutes, and helps to make your visit safe and useful.';
 
-const form = (name: string, ...questions: Question[]): FormWording => ({
+const form = (name: string, ...questions: Question[]): FormContent => ({
   name,
   intro: INTRO,
   questions: [BIRTH_DATE, EMERGENCY, ...questions, RECORDS],
 });
 
 /** A first form for each type of practice, to edit. */
-export const STARTER_FORMS: Record<PracticeType, FormWording> = {
+export const STARTER_FORMS: Record<PracticeType, FormContent> = {
   massage: form(
     'Massage intake',
     ask('text', 'reason', 'What would you like help with?', REQUIRED),

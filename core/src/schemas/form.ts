@@ -14,6 +14,7 @@ import {
 export * from '../forms/answers';
 export * from '../forms/due';
 export * from '../forms/starterForms';
+export * from '../forms/wordedResponse';
 export * from '../text/typedDate';
 
 export const QUESTION_KINDS = ['text', 'yesNo', 'oneOf', 'anyOf', 'scale', 'date', 'consent'] as const;
@@ -111,14 +112,11 @@ export const formRecord = stamped.extend({
 });
 export type IntakeForm = z.infer<typeof formRecord>;
 /** All that a client reads of a form, and what is flagged in it. */
-export type FormWording = Pick<IntakeForm, 'name' | 'intro' | 'questions'>;
+export type FormContent = Pick<IntakeForm, 'name' | 'intro' | 'questions'>;
 
-const answerRecord = questionRecord.extend({
-  values: z
-    .array(z.string())
-    .describe('Empty if left blank. Else the text, the choices, `yes` or `no`, a number, or YYYY-MM-DD.'),
-});
-export type Answer = z.infer<typeof answerRecord>;
+/** One version of a form. It never changes, and stays for as long as a response names it. */
+export const formWordingRecord = formRecord.extend({ formId: z.guid() });
+export type FormWording = z.infer<typeof formWordingRecord>;
 
 const signatureRecord = z.object({
   name: z.string(),
@@ -127,13 +125,16 @@ const signatureRecord = z.object({
 });
 export type Signature = z.infer<typeof signatureRecord>;
 
-/** It holds the wording that the client saw, and never changes but for being read. */
+/** It never changes, but for being read. */
 export const formResponseRecord = stamped.extend({
   clientId: z.guid(),
   formId: z.guid().describe('The form may have been deleted since.'),
-  formName: z.string(),
-  intro: z.string().nullable(),
-  answers: z.array(answerRecord),
+  wordingId: z.guid().describe('The form as the client saw it.'),
+  answers: z
+    .record(z.string(), z.array(z.string()))
+    .describe(
+      'By question id, unless left blank: the text, the choices, `yes` or `no`, a number, or a date.',
+    ),
   signature: signatureRecord.nullable(),
   read: z.boolean(),
   createdAt: z.iso.datetime(),

@@ -5,21 +5,18 @@ import { LIST_ROWS, listPage } from '../base/http/listPage';
 import { invalid } from '../base/refusal';
 import { writePractice } from '../base/runtime/writePractice';
 import { clients } from '../clients/clients';
+import { addForm, changeForm, deleteForm } from './formChanges';
 import { formPathOf, issueFormLink } from './formLinks';
 import { formResponses } from './formResponses';
-import { changeForm, deleteForm, forms } from './forms';
+import { forms, formWordings } from './forms';
 
 export const formHandlers = {
   listForms: async (call) => ({
     items: (await forms.select(call).orderBy('stamp').execute()).map(forms.recordOf),
   }),
 
-  createForm: ({ body, ...call }) =>
-    writePractice(call, (write) =>
-      forms.createOnce(write, body.id, () =>
-        forms.insert(write, { ...body, questions: JSON.stringify(body.questions) }, body.id),
-      ),
-    ),
+  createForm: (call) =>
+    writePractice(call, (write) => forms.createOnce(write, call.body.id, () => addForm(write, call.body))),
 
   updateForm: (call) =>
     writePractice(call, async (write) => {
@@ -28,6 +25,8 @@ export const formHandlers = {
     }),
 
   deleteForm: (call) => writePractice(call, (write) => deleteForm(write, call.params.id)),
+
+  getFormWording: async (call) => formWordings.recordOf(await formWordings.get(call, call.params.id)),
 
   async listFormResponses(call) {
     const { clientId, cursor } = call.query;
@@ -51,9 +50,9 @@ export const formHandlers = {
     writePractice({ ...call, quietly: true }, async (write) => {
       const { clientId, formId, channel = 'inPerson' } = call.body;
       const client = await clients.referencedBy('clientId', write, clientId);
-      await forms.referencedBy('formId', write, formId);
+      const form = await forms.referencedBy('formId', write, formId);
       if (channel === 'text' && !client.phone) throw invalid({ channel: 'This client has no phone number.' });
-      const { formToken, expiresAt } = await issueFormLink(write, { client, formId, channel });
+      const { formToken, expiresAt } = await issueFormLink(write, { client, form, channel });
       return {
         url: call.context.publicUrl() + formPathOf(formToken),
         formToken,

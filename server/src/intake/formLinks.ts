@@ -5,7 +5,7 @@ import { Refusal } from '../base/refusal';
 import type { Write } from '../base/runtime/writePractice';
 import { hashToken, newToken } from '../base/secrets';
 import { clients, type ClientRow } from '../clients/clients';
-import { forms, type FormRow } from './forms';
+import { forms, formWordings, type FormRow, type WordingRow } from './forms';
 
 const LIFETIME_MS = 30 * DAY_MS;
 /** For one client, form and channel. A further link ends the oldest. */
@@ -18,6 +18,8 @@ const columns = {
   practitionerId: text(),
   clientId: text(),
   formId: text(),
+  /** As it was when the link was made. */
+  formVersion: integer(),
   channel: text<Channel>(),
   /** Of the email or phone that it went to. */
   addressHash: nullable(text()),
@@ -55,7 +57,7 @@ export const formPathOf = (formToken: string): string => `/book/f/${formToken}`;
 
 interface LinkRequest {
   client: ClientRow;
-  formId: string;
+  form: FormRow;
   channel: Channel;
   /** The start of the visit that it is for. It lasts beyond that. */
   neededAt?: number;
@@ -63,11 +65,11 @@ interface LinkRequest {
 
 export async function issueFormLink(
   { db, practitionerId, stamp, now }: Write,
-  { client, formId, channel, neededAt = now }: LinkRequest,
+  { client, form, channel, neededAt = now }: LinkRequest,
 ): Promise<{ formToken: string; expiresAt: number }> {
   const formToken = newToken();
   const expiresAt = neededAt + LIFETIME_MS;
-  const key = { clientId: client.id, formId, channel };
+  const key = { clientId: client.id, formId: form.id, channel };
   const earlier = await db
     .selectFrom('formLinks')
     .select(['tokenHash', 'sequence'])
@@ -82,6 +84,7 @@ export async function issueFormLink(
       practitionerId,
       tokenHash: hashToken(formToken),
       addressHash: addressHashOf(formToken, channel, client),
+      formVersion: form.version,
       responses: 0,
       sequence: stamp,
       createdAt: now,
@@ -89,6 +92,17 @@ export async function issueFormLink(
     })
     .execute();
   return { formToken, expiresAt };
+}
+
+/** A version of a link's form, if it is still kept and the link can have shown it. */
+export async function wordingShownBy(
+  db: Database,
+  { practitionerId, formId, formVersion }: FormLinkRow,
+  version: number,
+): Promise<WordingRow | undefined> {
+  if (version < formVersion) return undefined;
+  const ofForm = formWordings.select({ db, practitionerId }).where('formId', '=', formId);
+  return ofForm.where('version', '=', version).executeTakeFirst();
 }
 
 export interface FollowedLink {

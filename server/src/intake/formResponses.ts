@@ -1,13 +1,13 @@
-import { isoOf, type Answer, type Signature } from '@wellness/core';
+import { inWording, isoOf, type FormResponse, type Signature, type WordedResponse } from '@wellness/core';
 import { flagColumn, integer, nullable, text } from '../base/database/columns';
-import type { Database } from '../base/database/tables';
+import type { Database, Scope } from '../base/database/tables';
 import { SyncedTable, type SyncedRow } from '../base/synced/syncedTable';
+import { formWordings } from './forms';
 
 const columns = {
   clientId: text(),
   formId: text(),
-  formName: text(),
-  intro: nullable(text()),
+  wordingId: text(),
   /** JSON, as is the signature. */
   answers: text(),
   signature: nullable(text()),
@@ -34,14 +34,18 @@ export const formResponses = new SyncedTable({
     stamp: row.stamp,
     clientId: row.clientId,
     formId: row.formId,
-    formName: row.formName,
-    intro: row.intro,
-    answers: JSON.parse(row.answers) as Answer[],
+    wordingId: row.wordingId,
+    answers: JSON.parse(row.answers) as FormResponse['answers'],
     signature: row.signature === null ? null : (JSON.parse(row.signature) as Signature),
     read: !!row.read,
     createdAt: isoOf(row.createdAt),
   }),
 });
+
+export async function wordedResponse(scope: Scope, row: FormResponseRow): Promise<WordedResponse> {
+  const wording = await formWordings.get(scope, row.wordingId);
+  return inWording(formResponses.recordOf(row), formWordings.recordOf(wording));
+}
 
 export async function lastAnsweredAt(
   db: Database,

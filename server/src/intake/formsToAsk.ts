@@ -27,8 +27,9 @@ export async function formsToAsk(
     if (!answeredAt.has(formId))
       answeredAt.set(formId, await lastAnsweredAt(write.db, { clientId: client.id, formId }));
     if (!isFormDue(answeredAt.get(formId), { yearly: !!formYearly, startsAt }, write.now)) continue;
-    const { formToken } = await issueFormLink(write, { client, formId, channel: 'mail', neededAt: startsAt });
-    asked.set(formId, { name: (await forms.get(write, formId)).name, formToken });
+    const form = await forms.get(write, formId);
+    const { formToken } = await issueFormLink(write, { client, form, channel: 'mail', neededAt: startsAt });
+    asked.set(formId, { name: form.name, formToken });
   }
   return [...asked.values()];
 }

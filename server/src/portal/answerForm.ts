@@ -6,9 +6,9 @@ import { invalid, Refusal } from '../base/refusal';
 import type { Context } from '../base/runtime/context';
 import { writePractice, type Write } from '../base/runtime/writePractice';
 import { hashToken } from '../base/secrets';
-import { followFormLink, linkHasEnded, type FollowedLink } from '../intake/formLinks';
+import { followFormLink, linkHasEnded, wordingShownBy, type FollowedLink } from '../intake/formLinks';
 import { formResponses, lastAnsweredAt } from '../intake/formResponses';
-import { findWording, wordingOf } from '../intake/forms';
+import { forms, formWordings } from '../intake/forms';
 
 const MAX_RESPONSES_PER_LINK = 5;
 
@@ -30,12 +30,12 @@ export interface OpenedForm {
 /** The form in the version that was shown, if that can still be answered, and else as it is now. */
 export async function openForm(context: Context, formToken: string, shown?: number): Promise<OpenedForm> {
   const { link, client, form, practitioner } = await follow(context, formToken);
-  const asShown = shown ? await findWording(context.db, form, shown, link.createdAt) : undefined;
+  const asShown = shown ? await wordingShownBy(context.db, link, shown) : undefined;
   const last = await lastAnsweredAt(context.db, link);
   return {
     practitioner,
     form: {
-      ...(asShown ?? wordingOf(form)),
+      ...forms.recordOf(asShown ?? form),
       displayName: practitioner.displayName,
       fullName: client.fullName,
       answeredAt: isoOrNull(last !== undefined && last >= link.createdAt ? last : null),
@@ -45,14 +45,15 @@ export async function openForm(context: Context, formToken: string, shown?: numb
 
 async function addResponse(write: Write, formToken: string, sent: AnswersInput): Promise<void> {
   const { db, now, practitioner } = write;
-  const { link, form } = await followFormLink(db, formToken, now);
-  const wording = await findWording(db, form, sent.version, link.createdAt);
+  const { link } = await followFormLink(db, formToken, now);
+  const wording = await wordingShownBy(db, link, sent.version);
   if (!wording) throw new Refusal('version_conflict', 'This form has changed since it was opened.');
-  const checked = checkAnswers(wording.questions, sent, dateAt(now, practitioner.timeZone));
+  const { questions } = formWordings.recordOf(wording);
+  const checked = checkAnswers(questions, sent, dateAt(now, practitioner.timeZone));
   if ('errors' in checked) throw invalid(checked.errors);
 
   // A repeat is dropped only while what it repeats is still the client's latest response.
-  const hashAt = (time: number): string => hashToken(JSON.stringify([formToken, time, checked]));
+  const hashAt = (time: number): string => hashToken(JSON.stringify([formToken, time, wording.id, checked]));
   const last = (await lastAnsweredAt(db, link)) ?? 0;
   if (hashAt(last) === link.lastSentHash) return;
   if (link.responses >= MAX_RESPONSES_PER_LINK)
@@ -64,9 +65,8 @@ async function addResponse(write: Write, formToken: string, sent: AnswersInput):
   const createdAt = Math.max(now, last + 1);
   await formResponses.insert(write, {
     clientId: link.clientId,
-    formId: form.id,
-    formName: wording.name,
-    intro: wording.intro,
+    formId: link.formId,
+    wordingId: wording.id,
     answers: JSON.stringify(checked.answers),
     signature: checked.signature && JSON.stringify(checked.signature),
     createdAt,

@@ -7,7 +7,7 @@ import { calendars } from '../calendars/calendars';
 import { clients } from '../clients/clients';
 import { imports } from '../imported/imports';
 import { formResponses } from '../intake/formResponses';
-import { forms } from '../intake/forms';
+import { forms, formWordings } from '../intake/forms';
 import { activity } from '../messages/activity';
 import { clientMails } from '../messages/clientMails';
 import { prefsOf } from '../messages/notificationPrefs';
@@ -39,6 +39,7 @@ export const SYNCED: { [R in Resource]: SyncedRecord<R> } = {
   busyTimes,
   noteTemplates,
   forms,
+  formWordings,
   timeOff,
   dateHours,
   places,

@@ -1,4 +1,4 @@
-import { dateAt, STARTER_FORMS } from '@wellness/core';
+import { dateAt, inWording, STARTER_FORMS } from '@wellness/core';
 
 /** 300 characters, with a word that is wider than a small phone. */
 export const LONG_CONSENT =
@@ -33,7 +33,10 @@ export async function withForm(practice) {
         signature: { name: 'Inês Signer', date: dateAt(clock?.now ?? Date.now(), 'Europe/London') },
         ...fields,
       }),
-    responses: async () => (await api.listFormResponses()).items,
+    async responses() {
+      const worded = async (each) => inWording(each, await api.getFormWording({ id: each.wordingId }));
+      return Promise.all((await api.listFormResponses()).items.map(worded));
+    },
   };
 }
 

@@ -2,7 +2,7 @@ import {
   formFields,
   PRACTICE_TYPES,
   STARTER_FORMS,
-  type FormWording,
+  type FormContent,
   type IntakeForm,
   type Service,
 } from '@wellness/core';
@@ -62,7 +62,7 @@ function AskingServices({
   );
 }
 
-function FormEditor({ stored, starter }: { stored?: IntakeForm; starter?: FormWording }): ReactNode {
+function FormEditor({ stored, starter }: { stored?: IntakeForm; starter?: FormContent }): ReactNode {
   const api = useApi();
   const { leave } = useLeaveGuard();
   const services = useAppSelector(selectActiveServices);

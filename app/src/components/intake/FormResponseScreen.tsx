@@ -1,11 +1,11 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { wordSignature, type FormResponse } from '@wellness/core';
+import { wordSignature, type WordedResponse } from '@wellness/core';
 import noop from 'lodash/noop';
 import { useEffect, type ReactNode } from 'react';
 import { callApi } from '../../redux/api';
 import { selectClientName } from '../../redux/appointments/selectors';
 import { useAppDispatch, useAppSelector, useOffline } from '../../redux/hooks';
-import { partByFlag, selectLatestResponse } from '../../redux/intake/selectors';
+import { partByFlag, selectLatestResponse, selectResponse } from '../../redux/intake/selectors';
 import { useHistory } from '../../redux/sync/history';
 import type { ScreenProps } from '../../types/navigation';
 import { formatDate } from '../../utils/format/dates';
@@ -21,7 +21,7 @@ import { Notice } from '../ui/Notice';
 import { Answers, FlaggedAnswers } from './Answers';
 import { useSentOn } from './useSentOn';
 
-function useMarkRead({ id, read }: FormResponse): void {
+function useMarkRead({ id, read }: WordedResponse): void {
   const dispatch = useAppDispatch();
   const looking = useIsFocused();
   const offline = useOffline();
@@ -30,7 +30,7 @@ function useMarkRead({ id, read }: FormResponse): void {
   }, [id, read, looking, offline, dispatch]);
 }
 
-function ResponseDetail({ response }: { response: FormResponse }): ReactNode {
+function ResponseDetail({ response }: { response: WordedResponse }): ReactNode {
   const navigation = useNavigation();
   const sentOn = useSentOn();
   const { clientId, formId, formName, intro, signature } = response;
@@ -80,7 +80,7 @@ function ResponseDetail({ response }: { response: FormResponse }): ReactNode {
 
 export function FormResponseScreen({ route }: ScreenProps<'FormResponse'>): ReactNode {
   const { id } = route.params;
-  const response = useAppSelector((state) => state.records.formResponses[id]);
+  const response = useAppSelector((state) => selectResponse(state, id));
   const status = useHistory('getFormResponse', !response && { id });
   if (response) return <ResponseDetail key={id} response={response} />;
   if (status === 'complete') return <MissingScreen noun="response" />;

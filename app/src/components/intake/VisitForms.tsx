@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Appointment, FormResponse } from '@wellness/core';
+import type { Appointment, WordedResponse } from '@wellness/core';
 import uniqBy from 'lodash/uniqBy';
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
@@ -18,7 +18,7 @@ import { useSentOn } from './useSentOn';
 /** Where few are flagged, the first of the others make up this number. */
 const AT_LEAST_SHOWN = 3;
 
-function ResponseCard({ response }: { response: FormResponse }): ReactNode {
+function ResponseCard({ response }: { response: WordedResponse }): ReactNode {
   const navigation = useNavigation();
   const sentOn = useSentOn();
   const { id, formId, formName, answers, read } = response;

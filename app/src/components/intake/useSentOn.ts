@@ -1,9 +1,9 @@
-import { dateAt, type FormResponse } from '@wellness/core';
+import { dateAt, type WordedResponse } from '@wellness/core';
 import { useAppSelector } from '../../redux/hooks';
 import { selectTimeZone } from '../../redux/practice/selectors';
 import { formatDate } from '../../utils/format/dates';
 
-export function useSentOn(): (response: FormResponse) => string {
+export function useSentOn(): (response: WordedResponse) => string {
   const timeZone = useAppSelector(selectTimeZone);
   return ({ createdAt }) => formatDate(dateAt(Date.parse(createdAt), timeZone));
 }

@@ -1,9 +1,17 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { FormResponse } from '@wellness/core';
-import { selectResponses } from './selectors';
+import type { WordedResponse } from '@wellness/core';
+import { selectResponseTable, selectWordingTable, wordedNewestFirst } from './selectors';
 
-export type FormNeed = { kind: 'form'; key: string; response: FormResponse };
+export type FormNeed = { kind: 'form'; key: string; response: WordedResponse };
 
-export const selectFormNeeds = createSelector([selectResponses], (responses): FormNeed[] =>
-  responses.filter(({ read }) => !read).map((response) => ({ kind: 'form', key: response.id, response })),
+export const selectFormNeeds = createSelector(
+  [selectResponseTable, selectWordingTable],
+  (responses, wordings): FormNeed[] => {
+    const unread = Object.values(responses).filter(({ read }) => !read);
+    return wordedNewestFirst(unread, wordings).map((response) => ({
+      kind: 'form',
+      key: response.id,
+      response,
+    }));
+  },
 );

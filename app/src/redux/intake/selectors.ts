@@ -1,44 +1,60 @@
 import { createSelector } from '@reduxjs/toolkit';
 import {
   foldText,
+  inWording,
   isFormDue,
   isOpen,
   type Answer,
   type Appointment,
   type FormResponse,
   type IntakeForm,
+  type WordedResponse,
 } from '@wellness/core';
-import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
 import { sortedBy } from '../../utils/sortedBy';
 import type { RootState } from '../state';
-
-const NONE: FormResponse[] = [];
+import type { Table } from '../sync/records';
 
 export const selectForms = createSelector([(state: RootState) => state.records.forms], (forms) =>
   sortedBy(Object.values(forms), ({ name }) => foldText(name)),
 );
 
+export const selectResponseTable = (state: RootState): Table<'formResponses'> => state.records.formResponses;
+export const selectWordingTable = (state: RootState): Table<'formWordings'> => state.records.formWordings;
+
+/** One that was fetched before its wording was synced is left out until then. */
+export function wordedNewestFirst(
+  responses: FormResponse[],
+  wordings: Table<'formWordings'>,
+): WordedResponse[] {
+  return sortedBy(responses, ({ createdAt, id }) => createdAt + id)
+    .reverse()
+    .flatMap((response) => {
+      const wording = wordings[response.wordingId];
+      return wording ? inWording(response, wording) : [];
+    });
+}
+
 /** Newest first. */
-export const selectResponses = createSelector(
-  [(state: RootState) => state.records.formResponses],
-  (responses) => sortedBy(Object.values(responses), ({ createdAt, id }) => createdAt + id).reverse(),
+export const selectResponsesOf = createSelector(
+  [selectResponseTable, selectWordingTable, (_: RootState, clientId: string | null) => clientId],
+  (responses, wordings, clientId) =>
+    wordedNewestFirst(
+      Object.values(responses).filter((response) => response.clientId === clientId),
+      wordings,
+    ),
 );
 
-const selectResponsesByClient = createSelector([selectResponses], (responses) =>
-  groupBy(responses, 'clientId'),
-);
-
-/** Newest first. */
-export function selectResponsesOf(state: RootState, clientId: string | null): FormResponse[] {
-  return selectResponsesByClient(state)[clientId ?? ''] ?? NONE;
+export function selectResponse(state: RootState, id: string): WordedResponse | undefined {
+  const clientId = state.records.formResponses[id]?.clientId ?? null;
+  return selectResponsesOf(state, clientId).find((response) => response.id === id);
 }
 
 export function selectLatestResponse(
   state: RootState,
   clientId: string | null,
   formId: string,
-): FormResponse | undefined {
+): WordedResponse | undefined {
   return selectResponsesOf(state, clientId).find((response) => response.formId === formId);
 }
 
@@ -54,7 +70,7 @@ export function selectMissingForm(state: RootState, visit: Appointment, now: num
 }
 
 /** The flagged answers and the rest. A question that is flagged today counts in earlier responses too. */
-export function partByFlag({ answers }: FormResponse, form: IntakeForm | undefined): [Answer[], Answer[]] {
+export function partByFlag({ answers }: WordedResponse, form: IntakeForm | undefined): [Answer[], Answer[]] {
   const flags = new Map(form?.questions.map(({ id, flagged }) => [id, flagged]));
   return partition(answers, ({ id, flagged }) => flags.get(id) ?? flagged);
 }

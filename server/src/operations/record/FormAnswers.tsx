@@ -1,8 +1,8 @@
-import { wordAnswer, wordSignature, type FormResponse } from '@wellness/core';
+import { wordAnswer, wordSignature, wordUnticked, type WordedResponse } from '@wellness/core';
 import type { VNode } from 'preact';
 import { momentAt, wordDay } from './recordDates';
 
-export function FormAnswers({ response, timeZone }: { response: FormResponse; timeZone: string }): VNode {
+export function FormAnswers({ response, timeZone }: { response: WordedResponse; timeZone: string }): VNode {
   const { formName, intro, answers, signature, createdAt } = response;
   return (
     <article>
@@ -16,6 +16,7 @@ export function FormAnswers({ response, timeZone }: { response: FormResponse; ti
           <span className="muted">{answer.label}</span>
           <br />
           {wordAnswer(answer, wordDay)}
+          {wordUnticked(answer) && <small className="muted">{`\n${wordUnticked(answer)}`}</small>}
         </p>
       ))}
       {signature && (

@@ -4,7 +4,7 @@ import { getPractitioner } from '../../accounts/practitioners';
 import type { SignedInCall } from '../../base/http/handler';
 import { clients, type ClientRow } from '../../clients/clients';
 import { Facts, printable } from '../../documents/printable';
-import { formResponses } from '../../intake/formResponses';
+import { wordedResponse } from '../../intake/formResponses';
 import { issuerOf } from '../../money/paymentSettings';
 import { noteRevisions, revisionsOf } from '../../records/noteRevisions';
 import { notes } from '../../records/notes';
@@ -100,7 +100,7 @@ async function* formParts({ call, clientId, timeZone }: Reading): Parts {
   const theirs = call.db.selectFrom('formResponses').selectAll().where('clientId', '=', clientId);
   for await (const batch of batchesOf(call, theirs, 'createdAt', ALL_TIME))
     for (const response of batch)
-      yield <FormAnswers response={formResponses.recordOf(response)} timeZone={timeZone} />;
+      yield <FormAnswers response={await wordedResponse(call, response)} timeZone={timeZone} />;
 }
 
 const SECTIONS = {

@@ -33,6 +33,7 @@ export async function furnish({ api, anonymous, mark, client }) {
       updateForm: { id: form.id, version, ...fields },
       deleteForm: { id: form.id },
       listFormResponses: { clientId, cursor: '' },
+      getFormWording: { id: response.wordingId },
       getFormResponse: { id: response.id },
       markFormResponseRead: { id: response.id },
       createFormLink: { clientId, formId: form.id, channel: 'inPerson' },
