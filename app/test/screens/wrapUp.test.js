@@ -51,7 +51,7 @@ test('a no-show uses a pack’s visit, and a register takes cash', async () => {
   });
   const { startsAt } = await api.createClass({ serviceId, startsAt: londonTime(dayFromNow(-1), '14:00') });
   await book(startsAt, { serviceId });
-  await tap(/^Yoga.*not marked yet/);
+  await tap(/1 client not marked yet/);
   await tap('Take payments');
   await tap('Cash: Zoë Álvarez');
   await control('button', /^Undo “Cash”/);

@@ -42,7 +42,8 @@ export function WrapUpProvider({ children }: PropsWithChildren): ReactNode {
           // What was chosen for one client must not be written for another.
           key={`${visit.id} ${visit.clientId}`}
           visit={visit}
-          open={visit.id === shownId}
+          open={openIds.includes(visit.id)}
+          waiting={visit.id !== shownId}
           setOpen={(open) => setOpen(visit.id, open)}
           onFinished={() => finish(visit.id)}
         />

@@ -1,5 +1,5 @@
 import type { Appointment } from '@wellness/core';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import type { Part } from '../../redux/appointments/wrapUp';
 import { useAppSelector, useOffline } from '../../redux/hooks';
 import { selectWhyNoMail } from '../../redux/messages/reach';
@@ -104,12 +104,14 @@ function Footer({ visit, wrapUp, onDone }: PartsProps & { onDone: () => void }):
 interface Props {
   visit: Appointment;
   open: boolean;
+  /** It is open, behind another visit's sheet. */
+  waiting: boolean;
   /** It also opens itself, to say what failed after it was closed. */
   setOpen: (open: boolean) => void;
   onFinished: () => void;
 }
 
-export function WrapUpSheet({ visit, open, setOpen, onFinished }: Props): ReactNode {
+export function WrapUpSheet({ visit, open, waiting, setOpen, onFinished }: Props): ReactNode {
   const describe = useDescribeAppointment();
   const { today, timeZone } = usePracticeClock();
   const { clientName, serviceName } = useAppointmentNames(visit);
@@ -117,9 +119,12 @@ export function WrapUpSheet({ visit, open, setOpen, onFinished }: Props): ReactN
   const { payment, rebooking, done, isResumed, busy } = wrapUp;
   const isOff = visit.status !== 'confirmed' && !done.status;
   const close = (): void => setOpen(false);
+  // No button can open it again.
+  const isAbandoned = !open && !busy && visit.status !== 'confirmed';
+  useEffect(() => void (isAbandoned && onFinished()), [isAbandoned, onFinished]);
   if (isOff)
     return (
-      <Sheet title="Finish this visit" open={open} onClose={close}>
+      <Sheet title="Finish this visit" open={open && !waiting} onClose={close}>
         <Notice tone="warning" message={`This changed on another device: ${describe(visit)}.`} />
         <Button label="Done" onPress={onFinished} />
       </Sheet>
@@ -127,7 +132,7 @@ export function WrapUpSheet({ visit, open, setOpen, onFinished }: Props): ReactN
   return (
     <Sheet
       title="Finish this visit"
-      open={open}
+      open={open && !waiting}
       onClose={close}
       footer={<Footer visit={visit} wrapUp={wrapUp} onDone={onFinished} />}
     >

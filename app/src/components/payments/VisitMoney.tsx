@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { isOpen, syncWindowStart, type Appointment, type Client } from '@wellness/core';
 import sumBy from 'lodash/sumBy';
 import { useState, type ReactNode } from 'react';
@@ -18,12 +17,13 @@ import { ActionButton } from '../forms/ActionButton';
 import { OnlineButton } from '../forms/OnlineButton';
 import { HistoryNotice } from '../frame/HistoryNotice';
 import { ActionRow } from '../ui/ActionRow';
-import { IconDisc, Pill } from '../ui/Badges';
+import { Pill } from '../ui/Badges';
 import { Button } from '../ui/Button';
 import { RowGroup, Section } from '../ui/Card';
 import { Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
+import { BalanceRow } from './BalanceRow';
 import { ChargeButton } from './ChargeButton';
 import { ExpiredPack } from './PackChooser';
 import { PaymentRow } from './PaymentRow';
@@ -38,25 +38,12 @@ export function StandingPill({ visit }: { visit: Appointment }): ReactNode {
 
 /** On a visit that is still to come: what the client owes or has in credit, unless that is all this visit's own. */
 export function ClientBalance({ visit, client }: { visit: Appointment; client: Client }): ReactNode {
-  const navigation = useNavigation();
   const { otherOwedMinor } = useAccount(visit);
-  const { id, balances } = client;
+  const { balances } = client;
   const hasMore = balances.some(({ currency }) => currency !== visit.currency || otherOwedMinor !== 0);
   if (!isOpen(visit.status) || !hasMore) return null;
   return (
-    <RowGroup>
-      <ListRow
-        leading={
-          <IconDisc
-            icon="credit-card"
-            tone={balances.some(({ owedMinor }) => owedMinor > 0) ? 'warning' : 'accent'}
-          />
-        }
-        title={describeBalances(balances)}
-        detail="Over all their visits and packs"
-        onPress={() => navigation.navigate('ClientMoney', { id })}
-      />
-    </RowGroup>
+    <BalanceRow client={client} title={describeBalances(balances)} detail="Over all their visits and packs" />
   );
 }
 
