@@ -23,6 +23,7 @@ export function PaymentRow({ payment, titledBy = 'item' }: Props): ReactNode {
   const details = [
     voidedAt && 'Void',
     isRefund(payment) && 'Refund',
+    payment.feeFor && 'Fee',
     formatRelativeDay(paidOn, today),
     ...others,
     tipMinor !== 0 && `Tip ${formatMoney(tipMinor, currency)}`,
