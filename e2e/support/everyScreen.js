@@ -41,7 +41,7 @@ export async function furnishEveryScreen({ api, book, bookOnline, client, servic
     ['week', '/schedule', ['Week', 'radio']],
     ['month', '/schedule', ['Month', 'radio']],
     ['started visit', `/appointments/${started.id}`],
-    ['dialog', `/appointments/${started.id}`, ['Mark completed']],
+    ['dialog', `/notes/${note.id}`, ['Delete note']],
     ['request', `/appointments/${request.id}`],
     ['cancel sheet', `/appointments/${coming.id}`, ['Cancel appointment']],
     ['new appointment', '/appointments/new', ['Save']],

@@ -34,7 +34,7 @@ async function addLongNotes({ db, clock, practitioner, client }, count) {
   await db.insertInto('progressNotes').values(rows).execute();
 }
 
-test('a snapshot comes in pages that hold the window and each client’s latest note, once each', async () => {
+test('a snapshot comes in pages that hold the window and each client’s latest records, once each', async () => {
   const { api, clock } = await startLargePractice();
   const pages = await api.syncPages();
   expect(pages.length).toBeGreaterThan(2);
@@ -43,15 +43,20 @@ test('a snapshot comes in pages that hold the window and each client’s latest 
 
   const all = await api.exportAccount();
   const recent = (time) => Date.parse(time) >= clock.now - 90 * DAY_MS;
-  const latest = new Map(all.progressNotes.map((note) => [note.clientId, note]));
+  const recentOrLatest = (records, keyOf = ({ clientId }) => clientId) => {
+    const latest = new Map(records.map((record) => [keyOf(record), record]));
+    return records.filter((record) => recent(record.createdAt) || latest.get(keyOf(record)) === record);
+  };
   const expected = {
     ...all,
     appointments: all.appointments.filter(({ startsAt }) => recent(startsAt)),
     clientMails: all.clientMails.filter(({ startsAt }) => recent(startsAt)),
     activity: all.activity.filter(({ at }) => recent(at)),
-    progressNotes: all.progressNotes.filter(
-      (note) => recent(note.createdAt) || latest.get(note.clientId) === note,
-    ),
+    progressNotes: recentOrLatest(all.progressNotes),
+    payments: recentOrLatest(all.payments),
+    formResponses: recentOrLatest(all.formResponses, ({ clientId, formId }) => clientId + formId),
+    noteRevisions: [],
+    deletedNotes: [],
   };
   for (const resource of RESOURCES) {
     const ids = pages.flatMap(({ changes }) => changes[resource] ?? []).map(({ id }) => id);

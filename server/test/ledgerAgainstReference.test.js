@@ -1,4 +1,4 @@
-import { addDays, formatPrice, HOUR_MS, isoOf, PAYMENT_METHODS } from '@wellness/core';
+import { addDays, formatPrice, HOUR_MS, isoOf, PAYMENT_METHODS, PLAIN_LOCALE } from '@wellness/core';
 import pick from 'lodash/pick';
 import { expect, test } from 'vitest';
 import { Random } from '../../scripts/sample/random';
@@ -173,13 +173,13 @@ test.each(SEEDS)('balances, packs, receipts and reports agree with the reference
   );
   for (const { id, amountMinor, tipMinor, currency } of payments)
     expect((await api.getReceipt({ id })).text).toContain(
-      formatPrice(Math.abs(amountMinor + tipMinor), currency, 'en-GB'),
+      formatPrice(Math.abs(amountMinor + tipMinor), currency, PLAIN_LOCALE),
     );
   for (const [from, to] of [
     [dayOf(400), dayOf(0)],
     [dayOf(20), dayOf(7)],
   ]) {
-    const { items } = await api.getIncomeReport({ from, to });
+    const { items } = await api.getIncome({ from, to });
     const totals = items.map((item) => pick(item, 'currency', 'receivedMinor', 'tipsMinor', 'taxMinor'));
     const isSomething = (total) => total.receivedMinor || total.tipsMinor || total.taxMinor;
     expect(totals.filter(isSomething).sort((a, b) => a.currency.localeCompare(b.currency))).toEqual(
