@@ -1,30 +1,46 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../ui/Icon';
-import { Row } from '../ui/Layout';
-import { ListRow } from '../ui/ListRow';
+import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
+import { space } from '../ui/theme';
+import { Touchable } from '../ui/Touchable';
 
 interface Props {
   title: string;
-  detail?: string | null;
+  detail?: string;
   figure: string;
   onPress: () => void;
 }
 
-/** A figure that opens the rows behind it. */
-export function FigureRow({ figure, ...row }: Props): ReactNode {
+/** A figure that opens the rows behind it. A long one moves under its title, so that no number is broken. */
+export function FigureRow({ title, detail, figure, onPress }: Props): ReactNode {
   return (
-    <ListRow
-      {...row}
-      trailing={
-        <Row gap="xs" style={styles.figure}>
-          <Text variant="strong">{figure}</Text>
-          <Icon name="chevron-right" />
-        </Row>
-      }
-    />
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      <Row grow wrap gap="xs">
+        <Column gap="xxs" style={styles.words}>
+          <Text variant="strong">{title}</Text>
+          {!!detail && (
+            <Text variant="small" color="muted">
+              {detail}
+            </Text>
+          )}
+        </Column>
+        <Text variant="strong">{figure}</Text>
+      </Row>
+      <Icon name="chevron-right" />
+    </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ figure: { maxWidth: '60%' } });
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: 56,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  words: { flexGrow: 1, flexBasis: '50%', paddingRight: space.sm },
+});

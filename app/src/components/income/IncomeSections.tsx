@@ -17,6 +17,9 @@ import { Touchable } from '../ui/Touchable';
 import { FigureRow } from './FigureRow';
 import { IncomeChart } from './IncomeChart';
 
+/** In characters, on the narrowest phone. */
+const LONGEST_LARGE_TOTAL = 12;
+
 interface Figure {
   title: string;
   detail?: string;
@@ -73,6 +76,7 @@ export function IncomeSections({ income, range }: { income: Income; range: DayRa
   };
   const periods = income.byPeriod.filter(({ receivedMinor }) => receivedMinor !== 0).map(figureOfPeriod);
   const apart = figuresApart(income);
+  const total = formatMoney(income.receivedMinor, currency);
   return (
     <>
       <Column>
@@ -83,7 +87,7 @@ export function IncomeSections({ income, range }: { income: Income; range: DayRa
                 <Text variant="label" color="muted">
                   Received
                 </Text>
-                <Text variant="display">{formatMoney(income.receivedMinor, currency)}</Text>
+                <Text variant={total.length > LONGEST_LARGE_TOTAL ? 'title' : 'display'}>{total}</Text>
               </Column>
               <Icon name="chevron-right" />
             </Row>

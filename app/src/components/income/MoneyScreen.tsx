@@ -40,10 +40,17 @@ function NothingReceived(): ReactNode {
   );
 }
 
-function Figures({ report: { items, visits }, range }: { report: IncomeReport; range: DayRange }): ReactNode {
+interface FiguresProps {
+  report: IncomeReport;
+  range: DayRange;
+  currency?: string;
+  setCurrency: (currency: string) => void;
+}
+
+function Figures({ report: { items, visits }, range, currency, setCurrency }: FiguresProps): ReactNode {
   const navigation = useNavigation();
   const recordsMoney = useAppSelector(selectRecordsMoney);
-  const [currency, setCurrency] = useState<string>();
+
   const income = items.find((each) => each.currency === currency) ?? items[0];
   const options = items.map((each) => ({
     value: each.currency,
@@ -82,6 +89,7 @@ function Trouble({ totalled, trouble }: ReportState): ReactNode {
 
 export function MoneyScreen(props: ScreenProps<'Money'>): ReactNode {
   const period = usePeriod(props);
+  const [currency, setCurrency] = useState<string>();
   const range = faultOfRange(period.range) ? undefined : period.range;
   const state = useIncomeReport(range, useNow());
   return (
@@ -89,7 +97,9 @@ export function MoneyScreen(props: ScreenProps<'Money'>): ReactNode {
       {period.kind === 'range' && <RangeFields range={period.range} onChange={period.setRange} />}
       <BalancesRow />
       {range && <Trouble {...state} />}
-      {range && state.totalled && <Figures report={state.totalled.report} range={range} />}
+      {range && state.totalled && (
+        <Figures report={state.totalled.report} range={range} currency={currency} setCurrency={setCurrency} />
+      )}
       {period.kind === 'year' && (
         <Button
           label="Change when the tax year starts"
