@@ -112,6 +112,20 @@ test('a changed event syncs only its own four weeks', async () => {
   expect((await api.refreshCalendar(calendar)).changes.busyTimes).toHaveLength(1);
 });
 
+test('a slow reading does not undo one that began after it', async () => {
+  const { api, add, publish, host, clock, busy } = await startWithHost();
+  const calendar = await add();
+  const asked = new Promise((resolve) => host.serve('/secret-path.ics', (_, response) => resolve(response)));
+  const slow = api.refreshCalendar(calendar);
+  const response = await asked;
+  clock.now += 1000;
+  publish(DENTIST);
+  await api.refreshCalendar(calendar);
+  response.end(icsOf(event('13:00', '14:00')));
+  await slow;
+  expect(await busy()).toEqual([span('10:00', '11:00')]);
+});
+
 test('two processes read a due calendar once between them', async () => {
   const practice = await startWithHost();
   await practice.add(DENTIST);

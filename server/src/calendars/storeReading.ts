@@ -47,8 +47,9 @@ export async function applyReading(
   calendar: CalendarRow,
   reading: Reading,
 ): Promise<CalendarRow> {
-  // Two readings can be under way at once, and the one that began later is the truer.
-  if (calendar.readAt > reading.startedAt) return calendar;
+  // Two readings can be under way at once, and the one that began later is the truer. One that seems to lie in the
+  // future means only that the clock was set back.
+  if (reading.startedAt < calendar.readAt && calendar.readAt <= write.now) return calendar;
   const before = await stateOf(write, calendar);
   const { times, ...state } = stateAfter(before, reading);
   await replaceTimes(write, calendar.id, times);
