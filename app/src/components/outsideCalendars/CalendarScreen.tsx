@@ -50,7 +50,7 @@ function Status({ calendar }: Props): ReactNode {
         }
       />
       <Notice
-        tone="success"
+        tone="accent"
         icon="check"
         message={!problem && 'Connected. Clients cannot book its busy times.'}
       />
