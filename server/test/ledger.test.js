@@ -226,3 +226,11 @@ test('a payment counts on the practice’s day, which cannot be still to come', 
     await amounts({ from: '2030-06-01' }),
   ]).toEqual([[200, 100], [200], [100]]);
 });
+
+test('two devices that saw the same sum record it once, and the first can try again', async () => {
+  const { book, pay, owed } = await startLedger();
+  const visit = await book(monday('10:00'));
+  const { id } = await pay(visit, 6500, { paidBefore: 0 });
+  expect((await pay(visit, 6500, { paidBefore: 0 })).code).toBe('version_conflict');
+  expect([(await pay(visit, 6500, { id, paidBefore: 0 })).id, await owed()]).toEqual([id, []]);
+});

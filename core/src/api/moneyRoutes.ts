@@ -26,6 +26,7 @@ export const moneyRoutes = {
     body: paymentInput,
     status: 201,
     ...givesWritten('payments'),
+    errors: ['version_conflict'],
   },
   listPayments: {
     method: 'GET',

@@ -18,6 +18,11 @@ export const paymentInput = z
     tipMinor: signedAmount.optional().describe('Negative in a refund.'),
     method: paymentMethod,
     paidOn: localDate.optional().describe('Left out, it is today in the practice’s zone.'),
+    paidBefore: signedAmount
+      .optional()
+      .describe(
+        'The `paidMinor` that the caller saw. It keeps two devices from each recording the same money.',
+      ),
     visitsReturned: wholeNumber(0, 1000, 'visits')
       .optional()
       .describe('The unused visits that a refund takes off a pack. Left out, as many as it pays for.'),

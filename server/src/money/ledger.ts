@@ -8,7 +8,7 @@ import {
   type Parsed,
 } from '@wellness/core';
 import { precompiled } from '../base/database/precompiled';
-import { invalid, Refusal } from '../base/refusal';
+import { invalid, Refusal, requireVersion } from '../base/refusal';
 import type { Write } from '../base/runtime/writePractice';
 import { clients } from '../clients/clients';
 import { refreshBalance } from './balances';
@@ -87,6 +87,7 @@ export async function recordPayment(write: Write, request: Request): Promise<Pay
   if (paidOn > today)
     throw invalid({ paidOn: 'This day is still to come. Record a payment once it is made.' });
   const payable = await payableOf(write, request);
+  requireVersion(request.paidBefore, payable.paidMinor, 'What has been paid');
   const terms = await (isRefund({ amountMinor, tipMinor }) ? refundTerms : paymentTerms)(
     write,
     payable,

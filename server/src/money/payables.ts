@@ -24,6 +24,7 @@ export interface Payable {
     'clientId' | 'currency' | 'item' | 'visitOn' | 'durationMin' | 'feeFor' | 'packVisits'
   >;
   taxed: boolean;
+  paidMinor: number;
   creditMinor: number;
   /** Why it takes no money but a tip, if it does not. */
   closedBecause: string | null;
@@ -47,6 +48,7 @@ async function payableVisit(write: Write, id: string): Promise<Payable> {
       packVisits: null,
     },
     taxed: !!(await services.get(write, visit.serviceId)).taxed,
+    paidMinor,
     creditMinor: Math.max(0, paidMinor - (chargeMinor ?? 0)),
     closedBecause: visit.packId && 'This visit is paid from a pack. Only a tip can be added.',
     visitsToReturn: () => 0,
@@ -76,6 +78,7 @@ async function payablePack(write: Write, id: string): Promise<Payable> {
       packVisits: pack.visits,
     },
     taxed: pack.taxed,
+    paidMinor: pack.paidMinor,
     creditMinor: Math.max(0, -owedForPack(pack)),
     closedBecause: pack.opening ? 'This pack was sold before, so its price is not paid here.' : null,
     visitsToReturn(loweredMinor, chosen = visitsPaidBack(pack, loweredMinor)) {
