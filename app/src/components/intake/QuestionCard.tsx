@@ -8,6 +8,7 @@ import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { useRevealed } from '../ui/RevealingScroll';
+import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 import { space } from '../ui/theme';
 import { Toggle } from '../ui/Toggle';
@@ -74,7 +75,7 @@ function WordingFields({ question, errorOf, onChange }: Props): ReactNode {
 }
 
 function QuestionButtons({ position, count, onMove, onRemove, onToggle }: Props): ReactNode {
-  // They stay in view as the question moves.
+  // They stay in view as the question moves, so its position is shown among them.
   const [moves, setMoves] = useState(0);
   const buttons = useRevealed(moves > 0 && `move ${moves}`);
   const move = (step: 1 | -1): void => {
@@ -98,7 +99,11 @@ function QuestionButtons({ position, count, onMove, onRemove, onToggle }: Props)
         onPress={() => move(1)}
       />
       <IconButton label="Remove question" icon="trash-2" variant="danger" onPress={onRemove} />
-      <Column grow />
+      <Column grow>
+        <Text variant="small" color="muted" centered aria-live="polite">
+          {position} of {count}
+        </Text>
+      </Column>
       <Button label="Done" variant="plain" onPress={onToggle} />
     </Row>
   );
