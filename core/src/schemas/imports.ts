@@ -109,6 +109,7 @@ const counts = {
   skippedCount: z.int(),
   warningCount: z.int(),
   clientsAdded: z.int(),
+  clientsFilled: z.int().describe('Clients of an earlier import who got details that they lacked.'),
   servicesAdded: z.int(),
   classesAdded: z.int(),
   upcoming: z.int().describe('Visits added that are still to come.'),

@@ -1,5 +1,5 @@
 import type { Resource } from '@wellness/core';
-import { CompiledQuery, sql } from 'kysely';
+import { CompiledQuery } from 'kysely';
 import type { Columns, NewRow } from '../../base/database/columns';
 import { isPostgres } from '../../base/database/postgres';
 import { Refusal } from '../../base/refusal';
@@ -9,22 +9,38 @@ import type { SyncedTable } from '../../base/synced/syncedTable';
 import { clients, type ClientRow } from '../../clients/clients';
 import { SYNCED_TABLES, type AnySyncedTable } from '../../sync/syncedRecords';
 
-type Row = Record<string, unknown>;
+const OWNED = ['id', 'practitionerId', 'stamp'];
+
+interface Row {
+  id: string;
+  stamp?: number;
+  fields: Record<string, unknown>;
+}
 
 async function insertAll(write: Write, table: AnySyncedTable, rows: Row[]): Promise<void> {
-  const { db, practitionerId, stamp } = write;
+  const { db, practitionerId } = write;
   const { name, limit } = table;
-  for (const row of rows) Object.assign(row, { practitionerId, stamp: row.stamp ?? stamp });
+  const declared = Object.entries(table.columns).filter(([column]) => !OWNED.includes(column));
+  const columns = [...OWNED, ...declared.map(([column]) => column)];
+  // Lists and one statement, since making objects or a long statement takes longer than the database's work.
+  const lists = rows.map(({ id, stamp = write.stamp, fields }) => {
+    const values: unknown[] = [id, practitionerId, stamp];
+    for (const [column, { initial }] of declared) {
+      const value = fields[column] ?? initial;
+      values.push(typeof value === 'boolean' ? Number(value) : value);
+    }
+    return values;
+  });
+  const into = `insert into "${name}" ("${columns.join('", "')}")`;
   if (isPostgres(db)) {
-    const given = sql`json_populate_recordset(null::${sql.table(name)}, ${JSON.stringify(rows)}::json)`;
-    await sql`insert into ${sql.table(name)} select * from ${given}`.execute(db);
+    const cells = columns.map(
+      (column, index) => `(list->>${index})::${table.columns[column]?.type === 'text' ? 'text' : 'bigint'}`,
+    );
+    const insert = `${into} select ${cells.join()} from jsonb_array_elements($1::jsonb) as list`;
+    await db.executeQuery(CompiledQuery.raw(insert, [JSON.stringify(lists)]));
   } else {
-    // One prepared statement, since building a long one takes longer than SQLite's work.
-    const columns = Object.keys(table.columns);
-    const insert = `insert into "${name}" ("${columns.join('", "')}") values (${columns.map(() => '?').join()})`;
-    const query = CompiledQuery.raw(insert);
-    for (const row of rows)
-      await db.executeQuery({ ...query, parameters: columns.map((column) => row[column]) });
+    const query = CompiledQuery.raw(`${into} values (${columns.map(() => '?').join()})`);
+    for (const parameters of lists) await db.executeQuery({ ...query, parameters });
   }
   if ((await adjustCount(write, name, rows.length)) > limit.rows)
     throw new Refusal(
@@ -48,7 +64,7 @@ export class Additions {
     stamp?: 0,
   ): void {
     const rows = this.rows.get(table.name) ?? [];
-    rows.push(Object.assign(table.wholeRow(fields), { id, stamp }));
+    rows.push({ id, stamp, fields });
     this.rows.set(table.name, rows);
   }
 

@@ -86,7 +86,7 @@ export class ClientWriter {
       const note = await unlessNoted(scope, client, person.notes.join('\n'));
       if (!note && Object.keys(changes).length === 0) continue;
       if (client.version > 1 || !this.importedPrefixes.has(ImportedIds.prefixOf(id))) {
-        const reason = 'This client is already here, and was left as they are. The file has more about them.';
+        const reason = 'This client is already here, and stays as they are. The file has more about them.';
         run.warn(remarkOn(person.row, reason, person.fullName));
         continue;
       }
@@ -95,13 +95,7 @@ export class ClientWriter {
         run.warn(...person.warnings);
       }
       additions.change(client, changes, run.ids.ofRow(person.row));
-      run.warn(
-        remarkOn(
-          person.row,
-          'This client was already here. Their missing details were added.',
-          person.fullName,
-        ),
-      );
+      run.counts.clientsFilled++;
     }
   }
 }

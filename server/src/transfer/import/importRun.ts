@@ -17,7 +17,7 @@ const NOTE_PART = new RegExp(
 
 type Counts = Pick<
   Import,
-  'added' | 'existing' | 'clientsAdded' | 'servicesAdded' | 'classesAdded' | 'upcoming'
+  'added' | 'existing' | 'clientsAdded' | 'clientsFilled' | 'servicesAdded' | 'classesAdded' | 'upcoming'
 >;
 
 export const notePartsOf = (text: string): string[] =>
@@ -45,6 +45,7 @@ export class ImportRun {
       added: 0,
       existing: reading.repeats,
       clientsAdded: 0,
+      clientsFilled: 0,
       servicesAdded: 0,
       classesAdded: 0,
       upcoming: 0,

@@ -4,7 +4,7 @@ import { groupBy } from '../groupBy';
 import { addRemarks, remarkOn } from '../remarks';
 import { remembered } from './values';
 
-const ROWS_PER_BATCH = 400;
+const ROWS_PER_BATCH = 250;
 /** What is stored within a batch's span is read in one step. */
 const LONGEST_SPAN_MS = 92 * DAY_MS;
 const MOST_AT_ONE_START = 3 * MAX_CAPACITY;

@@ -1,4 +1,4 @@
-import { foldText, MINUTE_MS, plainText, type DateOrder, type LocalDate } from '@wellness/core';
+import { dateOfDayNumber, DAY_MS, foldText, MINUTE_MS, plainText, type DateOrder, type LocalDate } from '@wellness/core';
 
 /** What one cell says of a date and a time. */
 export interface Moment {
@@ -163,7 +163,7 @@ export const hasDate = (moment: Moment | null | undefined): moment is Moment => 
 function dateOf(year: number, month: number, day: number): LocalDate | null {
   const date = new Date(Date.UTC(year, month - 1, day));
   const exists = year >= 1000 && date.getUTCMonth() === month - 1 && date.getUTCDate() === day;
-  return exists ? date.toISOString().slice(0, 10) : null;
+  return exists ? dateOfDayNumber(date.getTime() / DAY_MS) : null;
 }
 
 /** What a date says of its file's order: `either` if it is two dates, and null if it says nothing. */

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { changesAnything } from '../../redux/imports/selectors';
+import { formatCount } from '../../utils/format/amounts';
+import { mayHaveHappened } from '../../utils/http/failures';
+import { OnlineButton } from '../forms/OnlineButton';
+import { StackScreen } from '../frame/screens';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { ImportOutcome } from './ImportOutcome';
+import { SendingProgress } from './ImportProgress';
+import { NOUNS } from './importWords';
+import { EncodingField, ReadingChoices } from './ReadingChoices';
+import { PreviewRows } from './PreviewRows';
+import { Question } from './Question';
+import { RowAccount } from './RowAccount';
+import { useFileImport, type ChosenFile } from './useFileImport';
+
+/** A chosen file, from its preview to the result. An import that has begun goes on if the screen is left. */
+export function FileScreen({ file, onClose }: { file: ChosenFile; onClose: () => void }): ReactNode {
+  const navigation = useNavigation();
+  const flow = useFileImport(file);
+  const { preview, record, report, sent, importing, failure, wasImport, choices, choose } = flow;
+  const frame = { title: `Import ${file.kind}`, subtitle: file.name, onBack: onClose };
+
+  if (record && record.state !== 'failed')
+    return (
+      <StackScreen
+        {...frame}
+        footer={
+          record.state !== 'running' && (
+            <>
+              <Button label="Done" onPress={navigation.goBack} />
+              <Button label="Import another file" variant="plain" onPress={onClose} />
+            </>
+          )
+        }
+      >
+        <ImportOutcome record={record} remarks={report} awaitsReply={importing} />
+      </StackScreen>
+    );
+  if (importing || (!preview && !failure))
+    return (
+      <StackScreen {...frame}>
+        <SendingProgress sent={sent ?? 0} />
+      </StackScreen>
+    );
+
+  const isLoading = sent !== undefined;
+  const isRead = preview && !preview.question && !isLoading && (!failure || wasImport);
+  const isUncertain = failure && wasImport && mayHaveHappened(failure) && !record;
+  const canAdd = isRead && changesAnything(preview);
+  const label = preview?.added ? `Import ${formatCount(preview.added, NOUNS[file.kind])}` : 'Add the missing details';
+  return (
+    <StackScreen
+      {...frame}
+      footer={
+        canAdd ? (
+          <OnlineButton label={label} onPress={flow.start} />
+        ) : (
+          <Button label="Choose another file" variant="soft" onPress={onClose} />
+        )
+      }
+    >
+      <Notice
+        urgent
+        message={
+          isUncertain ? `${failure.message}, so the import may or may not have begun. Trying again adds nothing twice.` : failure?.message
+        }
+      >
+        {failure && !wasImport && !failure.fields && failure.code !== 'too_large' && (
+          <Button label="Try again" variant="soft" onPress={() => choose({})} />
+        )}
+      </Notice>
+      {isLoading && <SendingProgress sent={sent} />}
+      {preview?.question && !isLoading && <Question preview={preview} onChoose={choose} />}
+      {isRead && (
+        <RowAccount kind={file.kind} counts={preview} remarks={preview} isPreview>
+          <PreviewRows rows={preview.rows} />
+        </RowAccount>
+      )}
+      {preview ? (
+        <ReadingChoices kind={file.kind} preview={preview} choices={choices} busy={isLoading} onChoose={choose} />
+      ) : (
+        /encoding/.test(failure?.message ?? '') && <EncodingField value={choices.encoding ?? ''} onChoose={choose} />
+      )}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,90 @@
+import type { ColumnMeaning, Import, ImportKind, ImportPreview } from '@wellness/core';
+import { formatCount } from '../../utils/format/amounts';
+
+export const NOUNS: Record<ImportKind, string> = { clients: 'client', appointments: 'appointment' };
+
+export const MEANING_NAMES: Record<ColumnMeaning, string> = {
+  ignore: 'Not imported',
+  name: 'Full name',
+  firstName: 'First name',
+  middleName: 'Middle name',
+  lastName: 'Last name',
+  company: 'Name, if there is no other',
+  mobile: 'Mobile phone',
+  phone: 'Phone',
+  email: 'Email',
+  birthDate: 'Date of birth',
+  clientRef: 'Client number, to tell namesakes apart',
+  note: 'Note',
+  address: 'Address',
+  emergencyContact: 'Emergency contact',
+  alert: 'Alert',
+  preferences: 'Preferences',
+  messages: 'Gets emails',
+  noMessages: 'Wants no emails',
+  archived: 'Archived',
+  active: 'Active',
+  start: 'Date or start time',
+  end: 'End',
+  duration: 'Length',
+  service: 'Service',
+  status: 'Status',
+  price: 'Price',
+  staff: 'Staff member',
+  place: 'Place',
+  timeZone: 'Time zone',
+  currency: 'Currency',
+  buffer: 'Buffer in minutes',
+  capacity: 'Class capacity',
+  clientNote: 'Client’s message',
+  cancelled: 'Cancelled',
+  noShow: 'No-show',
+  cancelledBy: 'Cancelled by',
+  cancelReason: 'Reason for cancelling',
+  visitRef: 'Booking number, to tell repeats apart',
+};
+
+export const ENCODINGS = [
+  { value: 'UTF-8', label: 'Unicode (UTF-8)' },
+  { value: 'UTF-16', label: 'Unicode (UTF-16)' },
+  { value: 'windows-1252', label: 'Western European (Windows)' },
+  { value: 'macintosh', label: 'Western European (Mac)' },
+  { value: 'windows-1250', label: 'Central European' },
+  { value: 'windows-1257', label: 'Baltic' },
+  { value: 'windows-1251', label: 'Cyrillic' },
+  { value: 'windows-1253', label: 'Greek' },
+  { value: 'windows-1254', label: 'Turkish' },
+  { value: 'windows-1255', label: 'Hebrew' },
+  { value: 'windows-1256', label: 'Arabic' },
+  { value: 'windows-874', label: 'Thai' },
+  { value: 'windows-1258', label: 'Vietnamese' },
+  { value: 'Shift_JIS', label: 'Japanese' },
+  { value: 'EUC-KR', label: 'Korean' },
+  { value: 'GB18030', label: 'Simplified Chinese' },
+  { value: 'Big5', label: 'Traditional Chinese' },
+];
+
+/** What the three totals of a file do not say. */
+export function describeExtras(kind: ImportKind, counts: Import | ImportPreview): string | null {
+  const { added, existing, clientsAdded, clientsFilled, servicesAdded, classesAdded } = counts;
+  const parts = [
+    kind === 'appointments' && clientsAdded > 0 && formatCount(clientsAdded, 'new client'),
+    servicesAdded > 0 && formatCount(servicesAdded, 'new service'),
+    classesAdded > 0 && `${classesAdded} ${classesAdded === 1 ? 'class' : 'classes'}`,
+    clientsFilled > 0 && `missing details for ${formatCount(clientsFilled, 'client')}`,
+  ].filter(Boolean);
+  if (parts.length === 0) return added === 0 && existing > 0 ? 'This file has nothing new.' : null;
+  return `With ${[parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ')}.`;
+}
+
+export function titleOf({ kind, state, added, clientsFilled }: Import): string {
+  if (state === 'running') return `Importing ${kind}`;
+  if (state === 'failed') return `Import of ${kind}`;
+  return added > 0 ? formatCount(added, NOUNS[kind]) : `Details of ${formatCount(clientsFilled, 'client')}`;
+}
+
+export function describeUndoing({ state, kept }: Import): string | null {
+  const spared = kept > 0 ? ` Kept, since you have used ${kept === 1 ? 'it' : 'them'}: ${formatCount(kept, 'record')}.` : '';
+  if (state === 'undone') return `This import was undone.${spared}`;
+  return state === 'failed' ? `This import did not finish, and was undone.${spared}` : null;
+}
