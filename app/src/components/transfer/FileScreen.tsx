@@ -50,7 +50,9 @@ export function FileScreen({ file, onClose }: { file: ChosenFile; onClose: () =>
   const isRead = preview && !preview.question && !isLoading && (!failure || wasImport);
   const isUncertain = failure && wasImport && mayHaveHappened(failure) && !record;
   const canAdd = isRead && changesAnything(preview);
-  const label = preview?.added ? `Import ${formatCount(preview.added, NOUNS[file.kind])}` : 'Add the missing details';
+  const label = preview?.added
+    ? `Import ${formatCount(preview.added, NOUNS[file.kind])}`
+    : 'Add the missing details';
   return (
     <StackScreen
       {...frame}
@@ -65,7 +67,9 @@ export function FileScreen({ file, onClose }: { file: ChosenFile; onClose: () =>
       <Notice
         urgent
         message={
-          isUncertain ? `${failure.message}, so the import may or may not have begun. Trying again adds nothing twice.` : failure?.message
+          isUncertain
+            ? `${failure.message}, so the import may or may not have begun. Trying again adds nothing twice.`
+            : failure?.message
         }
       >
         {failure && !wasImport && !failure.fields && failure.code !== 'too_large' && (
@@ -80,9 +84,17 @@ export function FileScreen({ file, onClose }: { file: ChosenFile; onClose: () =>
         </RowAccount>
       )}
       {preview ? (
-        <ReadingChoices kind={file.kind} preview={preview} choices={choices} busy={isLoading} onChoose={choose} />
+        <ReadingChoices
+          kind={file.kind}
+          preview={preview}
+          choices={choices}
+          busy={isLoading}
+          onChoose={choose}
+        />
       ) : (
-        /encoding/.test(failure?.message ?? '') && <EncodingField value={choices.encoding ?? ''} onChoose={choose} />
+        /encoding/.test(failure?.message ?? '') && (
+          <EncodingField value={choices.encoding ?? ''} onChoose={choose} />
+        )
       )}
     </StackScreen>
   );

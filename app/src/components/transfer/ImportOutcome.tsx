@@ -22,7 +22,8 @@ export function ImportOutcome({ record, remarks, awaitsReply }: Props): ReactNod
   const offline = useOffline();
   const [fetched, setFetched] = useState<{ data?: Remarks; error?: object }>({});
   const { id, kind, state, skippedCount, warningCount } = record;
-  const lacksRemarks = state === 'done' && skippedCount + warningCount > 0 && !remarks && !fetched.data && !awaitsReply;
+  const lacksRemarks =
+    state === 'done' && skippedCount + warningCount > 0 && !remarks && !fetched.data && !awaitsReply;
   useEffect(() => {
     if (lacksRemarks) void dispatch(fetchImport(id)).then(setFetched);
   }, [dispatch, id, lacksRemarks, offline]);
@@ -41,7 +42,10 @@ export function ImportOutcome({ record, remarks, awaitsReply }: Props): ReactNod
       <RowAccount kind={kind} counts={record} remarks={remarks ?? fetched.data}>
         <ImportReminders record={record} />
       </RowAccount>
-      <Notice tone="warning" message={lacksRemarks && fetched.error && 'The single rows are listed once there is a connection.'} />
+      <Notice
+        tone="warning"
+        message={lacksRemarks && fetched.error && 'The single rows are listed once there is a connection.'}
+      />
       <UndoButton record={record} />
     </>
   );

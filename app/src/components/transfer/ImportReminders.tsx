@@ -9,18 +9,32 @@ import { Text } from '../ui/Text';
 import { useNow } from '../ui/useNow';
 
 export const REMINDER_QUESTION = 'Send reminders for imported visits?';
-export const REMINDER_ADVICE = 'Your old system may still send its own. None is sent from here until you agree.';
+export const REMINDER_ADVICE =
+  'Your old system may still send its own. None is sent from here until you agree.';
 
 /** Both answers while there is none, and afterwards the other one. */
-export function ReminderButtons({ record: { id, reminders }, grow }: { record: Import; grow?: boolean }): ReactNode {
+export function ReminderButtons({
+  record: { id, reminders },
+  grow,
+}: {
+  record: Import;
+  grow?: boolean;
+}): ReactNode {
   const call = useApi();
   const answer = (wanted: boolean) => () => call('updateImport', { id, reminders: wanted });
   return (
     <>
       {reminders !== false && (
-        <ActionButton grow={grow} label={reminders ? 'Stop reminders' : 'No reminders'} variant="plain" action={answer(false)} />
+        <ActionButton
+          grow={grow}
+          label={reminders ? 'Stop reminders' : 'No reminders'}
+          variant="plain"
+          action={answer(false)}
+        />
       )}
-      {reminders !== true && <ActionButton grow={grow} label="Send reminders" variant="soft" action={answer(true)} />}
+      {reminders !== true && (
+        <ActionButton grow={grow} label="Send reminders" variant="soft" action={answer(true)} />
+      )}
     </>
   );
 }
@@ -32,9 +46,15 @@ export function ImportReminders({ record }: { record: Import }): ReactNode {
   return (
     <Card>
       <Column gap="xxs">
-        <Text variant="strong">{reminders === null ? REMINDER_QUESTION : `Reminders are ${reminders ? 'on' : 'off'} for these visits`}</Text>
+        <Text variant="strong">
+          {reminders === null
+            ? REMINDER_QUESTION
+            : `Reminders are ${reminders ? 'on' : 'off'} for these visits`}
+        </Text>
         <Text variant="small" color="muted">
-          {reminders ? 'You and your clients are reminded as for any booking, by your settings.' : REMINDER_ADVICE}
+          {reminders
+            ? 'You and your clients are reminded as for any booking, by your settings.'
+            : REMINDER_ADVICE}
         </Text>
       </Column>
       <Row wrap gap="sm">

@@ -43,7 +43,9 @@ export function ImportScreen(): ReactNode {
 
   return (
     <StackScreen title="Import">
-      <Text color="muted">You see everything before it is saved. No client is told, and you can undo it.</Text>
+      <Text color="muted">
+        You see everything before it is saved. No client is told, and you can undo it.
+      </Text>
       {KINDS.map(({ kind, icon, title, detail }) => (
         <Card key={kind}>
           <Row>
@@ -55,7 +57,12 @@ export function ImportScreen(): ReactNode {
               </Text>
             </Column>
           </Row>
-          <ActionButton onlyReads label={`Choose a file of ${kind}`} variant="soft" action={() => choose(kind)} />
+          <ActionButton
+            onlyReads
+            label={`Choose a file of ${kind}`}
+            variant="soft"
+            action={() => choose(kind)}
+          />
         </Card>
       ))}
       <EarlierImports />

@@ -14,7 +14,11 @@ import { Text } from '../ui/Text';
 function detailOf({ phone, email, birthDate, visit }: PreviewRow, timeZone: string): string {
   if (!visit) return [phone, email, birthDate && `Born ${formatDate(birthDate)}`].filter(Boolean).join('\n');
   const start = Date.parse(visit.startsAt);
-  const terms = [visit.serviceName, formatDuration(visit.durationMin), formatMoney(visit.priceMinor, visit.currency)];
+  const terms = [
+    visit.serviceName,
+    formatDuration(visit.durationMin),
+    formatMoney(visit.priceMinor, visit.currency),
+  ];
   return `${formatDate(dateAt(start, timeZone))}, ${formatTime(start, timeZone)}\n${terms.join(' · ')}`;
 }
 

@@ -16,12 +16,20 @@ export const DATE_ORDERS: { value: DateOrder; label: string }[] = [
 /** What a date such as 03/04/1990 means in one order. */
 function readingOf(date: string, order: DateOrder): string | undefined {
   const [, first = '', second = ''] = /(\d\d?) ?[-/. ] ?(\d\d?) ?[-/. ]/.exec(date) ?? [];
-  const [day, month] = (order === 'dmy' ? [first, second] : [second, first]).map((part) => part.padStart(2, '0'));
+  const [day, month] = (order === 'dmy' ? [first, second] : [second, first]).map((part) =>
+    part.padStart(2, '0'),
+  );
   return first ? formatDayAndLongMonth(`2000-${month}-${day}`) : undefined;
 }
 
 /** The one thing about a file that only its owner can say. */
-export function Question({ preview, onChoose }: { preview: ImportPreview; onChoose: (choices: Choices) => void }): ReactNode {
+export function Question({
+  preview,
+  onChoose,
+}: {
+  preview: ImportPreview;
+  onChoose: (choices: Choices) => void;
+}): ReactNode {
   const { question, staff, ambiguousDate } = preview;
   if (question?.field === 'staff')
     return (
@@ -29,9 +37,18 @@ export function Question({ preview, onChoose }: { preview: ImportPreview; onChoo
         <Text color="muted">This file names several staff members or calendars.</Text>
         <RowGroup>
           {staff.map(({ name, rows }) => (
-            <ListRow key={name} title={name} detail={formatCount(rows, 'row')} onPress={() => onChoose({ staff: name })} />
+            <ListRow
+              key={name}
+              title={name}
+              detail={formatCount(rows, 'row')}
+              onPress={() => onChoose({ staff: name })}
+            />
           ))}
-          <ListRow title="All of them" detail="Upcoming ones that overlap are skipped" onPress={() => onChoose({ staff: ALL_STAFF })} />
+          <ListRow
+            title="All of them"
+            detail="Upcoming ones that overlap are skipped"
+            onPress={() => onChoose({ staff: ALL_STAFF })}
+          />
         </RowGroup>
       </Section>
     );
@@ -41,7 +58,12 @@ export function Question({ preview, onChoose }: { preview: ImportPreview; onChoo
         <Text color="muted">{`What does “${ambiguousDate}” mean in this file?`}</Text>
         <RowGroup>
           {DATE_ORDERS.map(({ value, label }) => (
-            <ListRow key={value} title={readingOf(ambiguousDate, value) ?? label} detail={label} onPress={() => onChoose({ dateOrder: value })} />
+            <ListRow
+              key={value}
+              title={readingOf(ambiguousDate, value) ?? label}
+              detail={label}
+              onPress={() => onChoose({ dateOrder: value })}
+            />
           ))}
         </RowGroup>
       </Section>

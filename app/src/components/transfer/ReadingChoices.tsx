@@ -1,4 +1,10 @@
-import { ALL_STAFF, COLUMN_MEANINGS, type ColumnMeaning, type ImportKind, type ImportPreview } from '@wellness/core';
+import {
+  ALL_STAFF,
+  COLUMN_MEANINGS,
+  type ColumnMeaning,
+  type ImportKind,
+  type ImportPreview,
+} from '@wellness/core';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../ui/Button';
 import { Card, Section } from '../ui/Card';
@@ -84,7 +90,11 @@ function ColumnFields({ kind, preview, busy, onChoose }: Omit<Props, 'choices'>)
           ),
       )}
       {(isChanged || question?.field === 'columns') && (
-        <Button label="Use these columns" busy={busy} onPress={() => onChoose({ columns: meanings.join() })} />
+        <Button
+          label="Use these columns"
+          busy={busy}
+          onPress={() => onChoose({ columns: meanings.join() })}
+        />
       )}
     </>
   );
@@ -105,7 +115,12 @@ export function ReadingChoices(props: Props): ReactNode {
             {`Columns not imported: ${leftOut.map(({ heading }) => heading || 'one without a heading').join(', ')}`}
           </Text>
         )}
-        <Button label="Change columns or encoding" variant="plain" icon="sliders" onPress={() => setOpened(true)} />
+        <Button
+          label="Change columns or encoding"
+          variant="plain"
+          icon="sliders"
+          onPress={() => setOpened(true)}
+        />
       </>
     );
   return (
@@ -121,12 +136,20 @@ export function ReadingChoices(props: Props): ReactNode {
         )}
         {!!encoding && <EncodingField value={encoding} onChoose={onChoose} />}
         {!!choices.dateOrder && (
-          <Select label="Dates" options={DATE_ORDERS} value={choices.dateOrder} onChange={(dateOrder) => onChoose({ dateOrder })} />
+          <Select
+            label="Dates"
+            options={DATE_ORDERS}
+            value={choices.dateOrder}
+            onChange={(dateOrder) => onChoose({ dateOrder })}
+          />
         )}
         {!!choices.staff && (
           <Select
             label="Whose appointments"
-            options={[...staff.map(({ name }) => ({ value: name, label: name })), { value: ALL_STAFF, label: 'All of them' }]}
+            options={[
+              ...staff.map(({ name }) => ({ value: name, label: name })),
+              { value: ALL_STAFF, label: 'All of them' },
+            ]}
             value={choices.staff}
             onChange={(name) => onChoose({ staff: name })}
           />

@@ -11,10 +11,20 @@ import { describeExtras } from './importWords';
 
 export type Remarks = Pick<ImportReport, 'skipped' | 'warnings'>;
 
-function RemarkList({ title, remarks, count }: { title: string; remarks: RowRemark[]; count: number }): ReactNode {
+function RemarkList({
+  title,
+  remarks,
+  count,
+}: {
+  title: string;
+  remarks: RowRemark[];
+  count: number;
+}): ReactNode {
   if (remarks.length === 0) return null;
   // The rarest reasons first, so that one clash is not lost under a colleague's thousand rows.
-  const ordered = Object.values(groupBy(remarks, 'reason')).sort((a, b) => a.length - b.length).flat();
+  const ordered = Object.values(groupBy(remarks, 'reason'))
+    .sort((a, b) => a.length - b.length)
+    .flat();
   return (
     <Section title={title}>
       <GrowingList
@@ -40,7 +50,13 @@ interface Props {
 }
 
 /** What becomes of every row of a file. The children stand between the totals and the single rows. */
-export function RowAccount({ kind, counts, remarks, isPreview, children }: PropsWithChildren<Props>): ReactNode {
+export function RowAccount({
+  kind,
+  counts,
+  remarks,
+  isPreview,
+  children,
+}: PropsWithChildren<Props>): ReactNode {
   const { added, existing, skippedCount, warningCount } = counts;
   const totals: [number, string][] = [
     [added, isPreview ? 'to add' : 'added'],

@@ -20,7 +20,8 @@ export function UndoButton({ record, short }: { record: Import; short?: boolean 
       variant={short ? 'plain' : 'danger'}
       question={{
         title: 'Undo this import?',
-        message: 'What it added is deleted. Whatever you have since edited, booked, charged or written a note on is kept. No client is told.',
+        message:
+          'What it added is deleted. Whatever you have since edited, booked, charged or written a note on is kept. No client is told.',
         yes: 'Undo import',
         destructive: true,
       }}

@@ -84,7 +84,10 @@ export function titleOf({ kind, state, added, clientsFilled }: Import): string {
 }
 
 export function describeUndoing({ state, kept }: Import): string | null {
-  const spared = kept > 0 ? ` Kept, since you have used ${kept === 1 ? 'it' : 'them'}: ${formatCount(kept, 'record')}.` : '';
+  const spared =
+    kept > 0
+      ? ` Kept, since you have used ${kept === 1 ? 'it' : 'them'}: ${formatCount(kept, 'record')}.`
+      : '';
   if (state === 'undone') return `This import was undone.${spared}`;
   return state === 'failed' ? `This import did not finish, and was undone.${spared}` : null;
 }

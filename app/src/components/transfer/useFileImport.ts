@@ -51,11 +51,13 @@ export function useFileImport({ kind, bytes: file }: ChosenFile): FileImport {
     const leaving = new AbortController();
     const { signal } = leaving;
     const onSent = (sent: number): void => setStatus((now) => (now.sent === undefined ? now : { sent }));
-    void dispatch(previewImport({ ...attempt.choices, kind, file }, { signal, onSent })).then(({ data, error }) => {
-      if (signal.aborted) return;
-      if (data) setPreview(data);
-      setStatus({ failure: error });
-    });
+    void dispatch(previewImport({ ...attempt.choices, kind, file }, { signal, onSent })).then(
+      ({ data, error }) => {
+        if (signal.aborted) return;
+        if (data) setPreview(data);
+        setStatus({ failure: error });
+      },
+    );
     return () => leaving.abort();
   }, [dispatch, attempt, kind, file]);
 
@@ -69,7 +71,8 @@ export function useFileImport({ kind, bytes: file }: ChosenFile): FileImport {
       setAttempt({ id: newId(), choices: { ...choices, ...changes } });
     },
     async start() {
-      const onSent = (sent: number): void => setStatus((now) => (now.importing ? { sent, importing: true } : now));
+      const onSent = (sent: number): void =>
+        setStatus((now) => (now.importing ? { sent, importing: true } : now));
       setStatus({ sent: 0, importing: true });
       // Naming the encoding that was shown spares the server from finding it again.
       const upload = { ...choices, encoding: preview?.encoding ?? undefined, kind, file, id };

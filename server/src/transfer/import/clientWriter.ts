@@ -2,7 +2,6 @@ import type { Scope } from '../../base/database/tables';
 import { clients, type ClientRow } from '../../clients/clients';
 import type { Additions, ClientChanges } from './additions';
 import type { ClientDetails, ClientEntry, Person } from './entries';
-import { ImportedIds } from './importedIds';
 import { notePartsOf, type ImportRun } from './importRun';
 import type { KnownClients } from './knownClients';
 import { remarkOn } from './remarks';
@@ -23,14 +22,10 @@ export const DELETED_SINCE = 'An earlier import of this file added this client, 
 
 /** Adds a file's people as clients, and their details to the clients that they turn out to be. */
 export class ClientWriter {
-  private readonly importedPrefixes: Set<string>;
-
   constructor(
     private readonly run: ImportRun,
     private readonly known: KnownClients,
-  ) {
-    this.importedPrefixes = new Set(run.earlier.map(({ idPrefix }) => idPrefix));
-  }
+  ) {}
 
   async plan(scope: Scope, entries: ClientEntry[], additions: Additions): Promise<void> {
     const existing = new Map<Described, string>();
@@ -56,7 +51,7 @@ export class ClientWriter {
 
   add(person: Described, additions: Additions): string {
     const { run } = this;
-    const id = run.ids.ofRow(person.row);
+    const id = run.ids.ofClient(person);
     const noteCount = run.addNotes(additions, person.row, person.notes.join('\n'), { clientId: id });
     additions.add(clients, id, { ...person, noteCount, createdAt: run.now });
     this.known.added(person, id);
@@ -81,11 +76,11 @@ export class ClientWriter {
     for (const [person, id] of people) {
       const client = byId.get(id);
       byId.delete(id);
-      if (!client || run.ofSameFile.some(({ ids }) => ids.ofRow(person.row) === id)) continue;
+      if (!client || run.ofSameFile.some(({ ids }) => ids.ofClient(person) === id)) continue;
       const changes = blanksFilled(client, person);
       const note = await unlessNoted(scope, client, person.notes.join('\n'));
       if (!note && Object.keys(changes).length === 0) continue;
-      if (client.version > 1 || !this.importedPrefixes.has(ImportedIds.prefixOf(id))) {
+      if (client.version > 1 || !run.wasImported(id)) {
         const reason = 'This client is already here, and stays as they are. The file has more about them.';
         run.warn(remarkOn(person.row, reason, person.fullName));
         continue;

@@ -67,6 +67,10 @@ export class ImportRun {
       this.shown.push({ ...shown(), row, outcome: typeof outcome === 'string' ? outcome : 'skipped' });
   }
 
+  wasImported(id: string): boolean {
+    return this.earlier.some(({ idPrefix }) => id.startsWith(idPrefix));
+  }
+
   warn(...warnings: RowRemark[]): void {
     addRemarks(this.reading.warnings, ...warnings);
   }

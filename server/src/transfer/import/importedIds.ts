@@ -1,10 +1,19 @@
 import { MINUTE_MS } from '@wellness/core';
 import { sql, type RawBuilder } from 'kysely';
+import { createHash } from 'node:crypto';
 import { timeOrderedId } from '../../base/synced/syncedTable';
+import type { Person } from './entries';
 
 const PREFIX_LENGTH = 24;
 
 const hex = (number: number, digits: number): string => number.toString(16).padStart(digits, '0');
+
+export const NO_MARK = '000';
+
+/** Three digits, which are enough among namesakes and say nothing of a person. */
+export function markOf(ref: string | null): string {
+  return ref ? hex(1 + (createHash('sha256').update(ref).digest().readUInt16BE() % 0xfff), 3) : NO_MARK;
+}
 
 /**
  * All that an import adds has ids with one beginning, which end in the file's row. So it needs no list of its rows:
@@ -17,10 +26,6 @@ export class ImportedIds {
     return new ImportedIds(timeOrderedId(now).slice(0, PREFIX_LENGTH));
   }
 
-  static prefixOf(id: string): string {
-    return id.slice(0, PREFIX_LENGTH);
-  }
-
   /** The start at which a visit was imported. */
   static startOf(id: string): number {
     return parseInt(id.slice(PREFIX_LENGTH, -5), 16) * MINUTE_MS;
@@ -29,6 +34,11 @@ export class ImportedIds {
   /** `part` tells apart the records that one row adds to one table. */
   ofRow(row: number, part = 0): string {
     return this.prefix + hex(row, 9) + hex(part, 3);
+  }
+
+  /** It ends in a mark of their number in the old product, by which its diary tells two namesakes apart. */
+  ofClient({ row, ref }: Pick<Person, 'row' | 'ref'>): string {
+    return this.ofRow(row).slice(0, -NO_MARK.length) + markOf(ref);
   }
 
   /** These sort by start. */

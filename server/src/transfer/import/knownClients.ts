@@ -4,6 +4,7 @@ import { wasDeleted } from '../../base/synced/deletions';
 import type { ClientRow } from '../../clients/clients';
 import { mergedInto } from '../../clients/merges';
 import type { Contact, Person } from './entries';
+import { markOf, NO_MARK } from './importedIds';
 import type { ImportRun } from './importRun';
 import { identityOf, isBare, likenessOf, Namesakes, type Identity } from './namesakes';
 import { remarkOn } from './remarks';
@@ -104,11 +105,11 @@ export class KnownClients {
 
   private async search(scope: Scope, person: Person): Promise<Known | null | undefined> {
     const { ofSameFile } = this.run;
-    const ids = [person.ref ?? '', ...ofSameFile.map((earlier) => earlier.ids.ofRow(person.row))];
+    const ids = [person.ref ?? '', ...ofSameFile.map((earlier) => earlier.ids.ofClient(person))];
     const known = ids.map((id) => this.byId.get(id)).find(Boolean) ?? this.namesakeOf(person);
     if (known) return Object.assign(known, { isTaken: true });
     for (const earlier of ofSameFile)
-      if (earlier.stands && (await wasDeleted(scope.db, 'clients', earlier.ids.ofRow(person.row))))
+      if (earlier.stands && (await wasDeleted(scope.db, 'clients', earlier.ids.ofClient(person))))
         return null;
     return undefined;
   }
@@ -116,7 +117,14 @@ export class KnownClients {
   private namesakeOf(person: Person): Known | undefined {
     const identity = identityOf(person);
     const short = withoutMiddle(identity.name);
-    const free = this.namesakes.of(identity, short).filter(({ id, isTaken }) => id && !isTaken);
+    const namesakes = this.namesakes.of(identity, short).filter(({ id, isTaken }) => id && !isTaken);
+    const mark = namesakes.length > 0 ? markOf(person.ref) : NO_MARK;
+    const isMarked = ({ id }: Known): boolean =>
+      mark !== NO_MARK && this.run.wasImported(id!) && !id!.endsWith(NO_MARK);
+    const marked = namesakes.find((each) => isMarked(each) && each.id!.endsWith(mark));
+    if (marked) return marked;
+
+    const free = namesakes.filter((each) => !(person.hasNamesake && isMarked(each)));
     const named = free.filter((each) => each.identity.name === identity.name);
     const same = named.find((each) => likenessOf(each.identity, identity) === 'same');
     if (same) return same;

@@ -1,4 +1,12 @@
-import { dateOfDayNumber, DAY_MS, foldText, MINUTE_MS, plainText, type DateOrder, type LocalDate } from '@wellness/core';
+import {
+  dateOfDayNumber,
+  DAY_MS,
+  foldText,
+  MINUTE_MS,
+  plainText,
+  type DateOrder,
+  type LocalDate,
+} from '@wellness/core';
 
 /** What one cell says of a date and a time. */
 export interface Moment {

@@ -1,0 +1,294 @@
+import iconv from 'iconv-lite';
+import { deserialize } from 'node:v8';
+import { describe, expect, test } from 'vitest';
+import { readImportFile } from '../src/transfer/import/read/readImportFile';
+import { csv, xlsx } from './support/importing';
+import { MONDAY_MORNING } from './support/testServer';
+
+async function read(kind, file, choices) {
+  const request = { kind, timeZone: 'Europe/London', currency: 'GBP', now: Date.parse(MONDAY_MORNING) };
+  const { batches, layout, skipped, ...rest } = await readImportFile(file, { ...request, ...choices });
+  return { ...rest, ...layout, entries: batches.flatMap(deserialize), skipped: skipped.listed };
+}
+
+const clientsIn = async (file, choices) => (await read('clients', file, choices)).entries;
+const quoted = (cells) => cells.map((cell) => `"${cell}"`).join();
+
+/** The one visit of a file with these columns, or why it was skipped. */
+async function visitOf(columns, choices) {
+  const row = {
+    Client: 'Ada Byrne',
+    ...(!columns.Start && !columns.Date && { Start: '2030-07-01 10:00' }),
+    ...columns,
+  };
+  const file = csv(quoted(Object.keys(row)), quoted(Object.values(row)));
+  const { entries, skipped } = await read('appointments', file, choices);
+  return entries[0] ?? skipped[0].reason;
+}
+
+describe('one list, however it was saved', () => {
+  const ROWS = [
+    ['Name', 'Mobile', 'Email', 'Date of birth'],
+    ['Chloé O’Neil', '07700 900123', 'chloe@example.com', '1971-03-25'],
+    ['Jörg Weiß', '', '', '1990-05-04'],
+  ];
+  const text = (separator, rows = ROWS) => rows.map((cells) => cells.join(separator)).join('\n');
+  const dated = (first, second) => text(';').replace('1971-03-25', first).replace('1990-05-04', second);
+
+  test.each(
+    Object.entries({
+      semicolons: text(';'),
+      tabs: text('\t'),
+      bars: text('|'),
+      'a separator line': `sep=;\n${text(';')}`,
+      quotes: ROWS.map(quoted).join('\r\n'),
+      'mixed line ends': text(',').replace('\n', '\r').replace('\n', '\r\n'),
+      'titles and empty rows': `Clients\nPrinted 4/1/2030, by Maya\n;;;\n${text(';').replace(/\n/g, '\n\n;;;\n')}`,
+      capitals: text(',')
+        .replace(/^.*/, (headings) => headings.toUpperCase())
+        .replace('chloe@', 'CHLOE@'),
+      'a sum and a repeated heading': `${text(',', [...ROWS, ROWS[0]])}\nTotal: 2,,,`,
+      'last names first': text(';').replace('Chloé O’Neil', 'O’Neil, Chloé'),
+      'days first': dated('25.3.71', '04.05.90'),
+      'months first': dated('3/25/1971', '5/4/1990'),
+      'named months': dated('25. März 1971', 'May 4th, 1990'),
+      'counted days': dated('26017', '32997'),
+      'French headings': text(';').replace(/^.*/, 'Nom;Portable;Courriel;Date de naissance'),
+      'Windows’ encoding': iconv.encode(text(';'), 'windows-1252'),
+      'UTF-16': iconv.encode(text('\t'), 'utf-16'),
+      'a workbook': xlsx(
+        { hidden: true, rows: [[...ROWS[0], 'Notes'], ['Hidden']] },
+        { name: 'About', rows: [['Read me']] },
+        {
+          name: 'List',
+          rows: [
+            ['Clients'],
+            [],
+            ROWS[0],
+            [...ROWS[1].slice(0, 3), { days: 26017 }],
+            [ROWS[2][0], null, null, { days: 32997 }],
+          ],
+        },
+      ),
+    }),
+  )('%s', async (_, file) => {
+    expect(await clientsIn(Buffer.from(file))).toMatchObject([
+      {
+        fullName: 'Chloé O’Neil',
+        phone: '07700 900123',
+        email: 'chloe@example.com',
+        birthDate: '1971-03-25',
+        notes: [],
+      },
+      { fullName: 'Jörg Weiß', phone: null, email: null, birthDate: '1990-05-04', notes: [] },
+    ]);
+  });
+});
+
+test.each([
+  ['First Name,Middle Name,Last Name', 'Ada,May,Byrne', 'Ada May Byrne'],
+  ['Name,Vorname', 'Byrne,Ada', 'Ada Byrne'],
+  ['Nombre,Apellidos', 'Ada,Byrne Ruiz', 'Ada Byrne Ruiz'],
+  ['Name,Given Name,Family Name', 'Ada Byrne,Ada,', 'Ada Byrne'],
+  ['patient_first_name,patient_preferred_name,patient_last_name', 'Ada,Addy,Byrne', 'Ada Byrne'],
+  ['Client #,Client', '12,"Byrne, Jr."', 'Byrne, Jr.'],
+  ['First Name,Company', ',Acme', 'Acme'],
+])('the name under %s', async (headings, row, fullName) => {
+  expect(await clientsIn(csv(headings, row))).toMatchObject([{ fullName }]);
+});
+
+test('the phone is the client’s own mobile, and other people’s numbers stay out', async () => {
+  const [ada] = await clientsIn(
+    csv(
+      'Name,Assistant’s Phone,Business Fax,Family Doctor Email,Email Status,Phone 1 - Label,Phone 1 - Value,Phone 2 - Label,Phone 2 - Value',
+      'Ada,020 7946 0001,020 7946 0002,dr@example.com,active,Home,020 7946 0003,Mobile,07700 900001 ::: 07700 900002',
+    ),
+  );
+  expect(ada).toMatchObject({ phone: '07700 900001', email: null });
+  expect(ada.notes).toEqual(['Other phone: 07700 900002', 'Other phone: 020 7946 0003']);
+});
+
+test('a workbook’s numeric phone gets back its first 0 or +', async () => {
+  const rows = [
+    ['Name', 'Phone'],
+    ['Ada', 7400123456],
+    ['Bo', 447400123457],
+  ];
+  expect((await clientsIn(xlsx({ rows }))).map(({ phone }) => phone)).toEqual([
+    '07400123456',
+    '+447400123457',
+  ]);
+});
+
+test.each([
+  ['Email', 'ada@', 'Email: ada@'],
+  ['Phone', '2.02555E+09', 'Phone: 2.02555E+09'],
+  ['Birthday', '--03-09', 'Birthday: 9 March'],
+  ['Birthday', '0000-03-09', 'Birthday: 9 March'],
+  ['Birthday', 'March 9', 'Birthday: 9 March'],
+  ['Birthday', '31/02/1990', 'Birthday: 31/02/1990'],
+  ['Birthday', '2031-01-01', 'Birthday: 2031-01-01'],
+  ['Birthday', '1900-01-01', 'Birthday: 1900-01-01'],
+])('%s “%s” is kept in a note, with a warning', async (heading, cell, note) => {
+  expect(await clientsIn(csv(`Name,${heading}`, `Ada,${cell}`))).toMatchObject([
+    { fullName: 'Ada', email: null, phone: null, birthDate: null, notes: [note], warnings: [{ row: 2 }] },
+  ]);
+});
+
+test('vCards are read card by card, with folded, quoted and broken lines', async () => {
+  const file = csv(
+    ...[
+      'BEGIN:VCARD',
+      'VERSION:2.1',
+      'N;CHARSET=ISO-8859-1;ENCODING=QUOTED-PRINTABLE:Wei=DF;J=',
+      '=F6rg;;Dr.;',
+    ],
+    ...[
+      'TEL;HOME:020 7946 0003',
+      'TEL;FAX:020 7946 0004',
+      'TEL;CELL:07700 900001',
+      'PHOTO;ENCODING=BASE64:AA==',
+      'END:VCARD',
+    ],
+    ...[
+      'begin:vcard',
+      'no colon here',
+      'FN:Ada',
+      '  Byrne',
+      'NOTE:one\\, two;\\nthree',
+      'BDAY;X-APPLE-OMIT-YEAR=1604:1604-03-09',
+    ],
+    ...[
+      'BEGIN:VCARD',
+      'VERSION:4.0',
+      'FN:Bo',
+      'TEL;VALUE=uri:tel:+44-7700-900002',
+      'BDAY:19800322',
+      'END:VCARD',
+    ],
+  );
+  expect(await clientsIn(file)).toMatchObject([
+    { row: 1, fullName: 'Jörg Weiß', phone: '07700 900001', notes: ['Other phone: 020 7946 0003'] },
+    { row: 2, fullName: 'Ada Byrne', birthDate: null, notes: ['one, two;\nthree', 'Birthday: 9 March'] },
+    { row: 3, fullName: 'Bo', phone: '+44-7700-900002', birthDate: '1980-03-22' },
+  ]);
+});
+
+test.each([
+  [{ Start: 'July 15, 2030 2:30 pm', End: 'July 15, 2030 4:00 pm' }],
+  [{ Start: '15 Jul 2030, 2:30pm', Duration: '1h 30min' }],
+  [{ Start: 'Monday, July 15th 2030 at 2:30 p.m.', Length: '1.5' }],
+  [{ Start: '2030-07-15 09:30:00 -0400', End: '2030-07-15 11:00:00 -0400' }],
+  [{ Start: '2030-07-15T06:30:00-07:00', End: '2030-07-15T15:00:00.000Z' }],
+  [{ Start: '07/15/2030 9:30 AM EDT', Duration: '90' }],
+  [{ Start: '2030-07-15 15:30', Timezone: 'Europe/Berlin', Duration: 'PT1H30M' }],
+  [
+    {
+      Start: '2030-07-15 09:30',
+      'Time zone': '(GMT-05:00) Eastern Time (US & Canada)',
+      Duration: '01:30:00',
+    },
+  ],
+  [{ Date: '7/15/2030 12:00:00 AM', 'Start time': '12/30/1899 2:30:00 PM', 'End time': '4:00' }],
+  [{ Date: 'Mo, 15.07.30', Uhrzeit: '14.30 Uhr', Dauer: '1,5 Std' }],
+  [{ Date: '15 juillet 2030', Heure: '14h30-16h' }],
+  [{ Date: '15-Jul-30', Time: '2:30–4 pm' }],
+  [{ Date: '2030年7月15日', Time: '午後2時30分', Duration: '90分' }],
+  [{ Date: '47679', Time: '0,604166667', 'Duration (hours)': '1,5' }],
+  [{ 'Booking date': '2030-01-02 09:05', 'Appointment date': '2030-07-15', Start: '1430', Minutes: '90' }],
+])('%j is 14:30 in London, for 90 minutes', async (columns) => {
+  expect(await visitOf(columns)).toMatchObject({
+    start: Date.parse('2030-07-15T13:30Z'),
+    durationMin: 90,
+    warnings: undefined,
+  });
+});
+
+test('a bare 2:30 is the afternoon, with a warning, unless the file has a 24-hour clock', async () => {
+  const starts = async (...times) =>
+    (await read('appointments', csv('Client,Date,Time', ...times.map((time) => `Ada,2030-01-15,${time}`))))
+      .entries;
+  expect(await starts('2:30')).toMatchObject([
+    { start: Date.parse('2030-01-15T14:30Z'), warnings: [{ row: 2 }] },
+  ]);
+  expect((await starts('5:30', '18:00'))[0].start).toBe(Date.parse('2030-01-15T05:30Z'));
+});
+
+test.each([
+  [{ Start: '2030-02-30 10:00' }, /does not exist/],
+  [{ Start: '2030-07-15' }, /no time/],
+  [{ Start: 'soon' }, /cannot be read/],
+  [{ Start: '1969-07-15 10:00' }, /year/],
+  [{ Duration: '9 hours' }, /8 hours/],
+  [{ Status: 'Wait list' }, /waiting list/],
+])('%j is skipped', async (columns, reason) => {
+  expect(await visitOf(columns)).toMatch(reason);
+});
+
+test.each([
+  [{ Status: 'New' }, 'completed', 'confirmed'],
+  [{ Status: 'Unconfirmed' }, 'completed', 'confirmed'],
+  [{ Status: 'Service Completed' }, 'completed', 'confirmed'],
+  [{ Status: 'Need Acceptance' }, 'completed', 'requested'],
+  [{ Status: 'NO-SHOW' }, 'no_show', 'cancelled'],
+  [{ Status: 'nicht erschienen' }, 'no_show', 'cancelled'],
+  [{ Status: 'cancelled_by_seller' }, 'cancelled', 'cancelled'],
+  [{ state: 'rescheduled' }, 'cancelled', 'cancelled'],
+  [{ state: 'CA' }, 'completed', 'confirmed'],
+  [{ cancelled_at: '2030-01-01 10:00' }, 'cancelled', 'cancelled'],
+  [{ Canceled: 'no' }, 'completed', 'confirmed'],
+  [{ Canceled: 'no-show' }, 'no_show', 'cancelled'],
+])('%j is %s in the past and %s in the future', async (columns, past, future) => {
+  expect(await visitOf({ ...columns, Start: '2030-05-01 10:00' })).toMatchObject({
+    status: past,
+    note: null,
+  });
+  expect(await visitOf(columns)).toMatchObject({ status: future });
+});
+
+test.each([
+  ['£1,240.00', 124_000],
+  ['1.240,50 €', 124_050],
+  ['US$85', 8500],
+  ['65,-', 6500],
+  ['450 kr', 45_000],
+  ['Free', 0],
+  ['($20.00)', undefined],
+  ['1,240', undefined],
+])('the price %s is %s', async (Price, priceMinor) => {
+  const note = priceMinor === undefined ? `Price: ${Price}` : null;
+  expect(await visitOf({ Price })).toMatchObject({ priceMinor, note });
+});
+
+test('the order of day and month is asked only if nothing in the file shows it', async () => {
+  const asks = async (...lines) =>
+    (await read('clients', csv('Name,DOB,Client since', ...lines))).question?.field;
+  expect(await asks('Ada,03/04/1990,')).toBe('dateOrder');
+  expect(await asks('Ada,03/04/1990,', 'Bo,25/03/1990,', 'Cy,03/25/1990,')).toBe('dateOrder');
+  expect(await asks('Ada,03/04/1990,', 'Bo,31/02/1990,')).toBe('dateOrder');
+  expect(await asks('Ada,03/03/1990,')).toBeUndefined();
+  expect(await asks('Ada,03/04/1990,', 'Bo,25/03/1990,')).toBeUndefined();
+  expect(await asks('Ada,03/04/1990,12/25/2020')).toBeUndefined();
+});
+
+test('a list without known headings is asked about, with a guess', async () => {
+  const file = csv('Ada Byrne,ada@example.com,07700 900001', 'Bo Chan,,');
+  const { question, headerRow, columns } = await read('clients', file);
+  expect([question.field, headerRow]).toEqual(['columns', 0]);
+  expect(columns.map(({ meaning }) => meaning)).toEqual(['name', 'email', 'phone']);
+  expect(await clientsIn(file, { columns: 'name,,ignore' })).toMatchObject([
+    { fullName: 'Ada Byrne', email: 'ada@example.com', phone: null },
+    { fullName: 'Bo Chan' },
+  ]);
+});
+
+test.each([
+  [csv('Name,Notes', 'Ada,"open', 'Bo,fine'), /row 2 is never closed/],
+  [csv(''), /empty/],
+  [Buffer.from('d0cf11e0a1b11ae1', 'hex'), /old Excel/],
+  [csv('<html><table>'), /web page/],
+  [csv('BEGIN:VCALENDAR'), /calendar/],
+  [xlsx({ rows: [['Name'], ['Ada']] }).subarray(0, 200), /damaged/],
+])('a file that cannot be read says why: %#', async (file, message) => {
+  await expect(read('clients', file)).rejects.toThrow(message);
+});
