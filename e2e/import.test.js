@@ -7,7 +7,12 @@ import { test } from './support/browserTest';
 import { chooseFile } from './support/importScreens';
 import { loseReply } from './support/network';
 
-const LIST = csv('Name,Mobile,Email,Shoe size', 'Mara Lind,07700 900001,lind@example.com,5', 'Theo Lind,,lind@,', ',,,9');
+const LIST = csv(
+  'Name,Mobile,Email,Shoe size',
+  'Mara Lind,07700 900001,lind@example.com,5',
+  'Theo Lind,,lind@,',
+  ',,,9',
+);
 
 async function openImport(startWorking, options) {
   const product = await startWorking(options);
@@ -15,14 +20,21 @@ async function openImport(startWorking, options) {
   return { ...product, ...importingInto(product.api) };
 }
 
-test('a first list takes five taps from the empty Clients screen, and accounts for every row', async ({ startWorking }) => {
+test('a first list takes five taps from the empty Clients screen, and accounts for every row', async ({
+  startWorking,
+}) => {
   const { user, api, client } = await startWorking();
   await api.deleteClient(client);
   await user.tab('Clients');
   user.taps = 0;
   await user.tap(/^Import/);
   await chooseFile(user, 'clients', LIST);
-  for (const words of ['lind@example.com', 'Row 3: Theo Lind · lind@', 'This row names nobody.', 'not imported: Shoe size'])
+  for (const words of [
+    'lind@example.com',
+    'Row 3: Theo Lind · lind@',
+    'This row names nobody.',
+    'not imported: Shoe size',
+  ])
     await user.sees(words);
   expect((await api.listClients()).items).toEqual([]);
   await user.tap('Import 2 clients');
@@ -40,7 +52,9 @@ test('a first list takes five taps from the empty Clients screen, and accounts f
   expect((await api.listClients()).items).toEqual([]);
 });
 
-test('a diary asks whose and which dates, names a clash, and leaves reminders to Needs you', async ({ startWorking }) => {
+test('a diary asks whose and which dates, names a clash, and leaves reminders to Needs you', async ({
+  startWorking,
+}) => {
   const { user, api, book, visits } = await openImport(startWorking);
   await book(monday('10:00'));
   const rows = ['Ada,10/06/2030,10:30,Maya', 'Bo,11/06/2030,10:30,Maya', 'Cy,11/06/2030,10:30,Sam'];
@@ -58,7 +72,9 @@ test('a diary asks whose and which dates, names a clash, and leaves reminders to
   expect((await api.sync()).changes.imports).toMatchObject([{ reminders: true }]);
 });
 
-test('columns and the encoding can be changed, and a file that cannot be read says why', async ({ startWorking }) => {
+test('columns and the encoding can be changed, and a file that cannot be read says why', async ({
+  startWorking,
+}) => {
   const { user, clientNamed } = await openImport(startWorking);
   await chooseFile(user, 'clients', csv('%PDF-1.7'));
   await user.sees('This is a PDF.');
@@ -77,7 +93,9 @@ test('columns and the encoding can be changed, and a file that cannot be read sa
   expect((await clientNamed('Jiří Dvořák')).notes).toBe('Bolest: záda');
 });
 
-test('a lost reply still ends in the result, and a lost upload can be tried again', async ({ startWorking }) => {
+test('a lost reply still ends in the result, and a lost upload can be tried again', async ({
+  startWorking,
+}) => {
   const { user, names } = await openImport(startWorking);
   await chooseFile(user, 'clients', LIST);
   await user.page.route('**/api/imports?*', (route) => route.abort(), { times: 1 });

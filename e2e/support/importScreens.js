@@ -2,7 +2,10 @@ import { csv } from '../../server/test/support/importing';
 
 /** Taps a button that opens the system's picker, and answers it. */
 export async function chooseFile(user, kind, buffer, name = 'export.csv') {
-  const [chooser] = await Promise.all([user.page.waitForEvent('filechooser'), user.tap(`Choose a file of ${kind}`)]);
+  const [chooser] = await Promise.all([
+    user.page.waitForEvent('filechooser'),
+    user.tap(`Choose a file of ${kind}`),
+  ]);
   user.taps++;
   await chooser.setFiles({ name, mimeType: 'text/csv', buffer });
 }

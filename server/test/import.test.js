@@ -432,7 +432,11 @@ describe('limits', () => {
     ['one endless row', () => Buffer.alloc(13_000_000, ','), /cells/],
     ['a far cell', () => xlsx({ rows: far }), /XFD1048576/],
     ['a far row', () => xlsx({ rows: "<row r='2000000000'/>" }), /too far/],
-    ['a part that unpacks to 300 MB', () => declaring(300e6, xlsx({ rows: [[randomBytes(4e5).toString('hex')]] })), /unpacks/],
+    [
+      'a part that unpacks to 300 MB',
+      () => declaring(300e6, xlsx({ rows: [[randomBytes(4e5).toString('hex')]] })),
+      /unpacks/,
+    ],
   ])('a file with %s is refused', async (_, file, message) => {
     const { importClients } = await startImporting();
     expect(await importClients(file())).toMatchObject({

@@ -39,7 +39,10 @@ test('a list and a diary are imported from the system’s picker, and one is und
   expect(mockFiles.size).toBe(0);
   await tap('Import 1 client');
   await tap('Import another file');
-  expect((await api.listClients()).items.at(-1)).toMatchObject({ fullName: 'Chloé Moreau', birthDate: '1990-04-03' });
+  expect((await api.listClients()).items.at(-1)).toMatchObject({
+    fullName: 'Chloé Moreau',
+    birthDate: '1990-04-03',
+  });
 
   await chooseFile('appointments', 'Client,Date,Time,Minutes', `Chloé Moreau,${dayFromNow(5)},10:00,45`);
   await tap('Import 1 appointment');
