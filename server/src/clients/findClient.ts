@@ -1,10 +1,15 @@
 import { foldText } from '@wellness/core';
+import { precompiled } from '../base/database/precompiled';
 import type { Scope } from '../base/database/tables';
 import { clients, type ClientRow } from './clients';
 import { findMerge, mergesInto } from './merges';
 
-async function holdersOf(scope: Scope, email: string): Promise<ClientRow[]> {
-  const holders = await clients.select(scope).where('email', '=', email).execute();
+const selectByEmail = precompiled((db, args: { practitionerId: string; email: string }) =>
+  clients.select({ db, practitionerId: args.practitionerId }).where('email', '=', args.email),
+);
+
+async function holdersOf({ db, practitionerId }: Scope, email: string): Promise<ClientRow[]> {
+  const holders = await selectByEmail(db, { practitionerId, email });
   // Sorted here: an ORDER BY would lead SQLite to walk every client by age.
   return holders.sort((a, b) => a.createdAt - b.createdAt);
 }

@@ -29,7 +29,10 @@ export interface LoadedBooking {
   typed: OnlineBookingRow | undefined;
 }
 
-export async function loadBooking(scope: Scope, appointmentId: string): Promise<LoadedBooking> {
+export async function loadBooking(
+  scope: Scope & { practitioner?: PractitionerRow },
+  appointmentId: string,
+): Promise<LoadedBooking> {
   const appointment = await appointments.get(scope, appointmentId);
   const service = await services.get(scope, appointment.serviceId);
   const placeId = appointment.placeId ?? service.placeId;
@@ -37,7 +40,7 @@ export async function loadBooking(scope: Scope, appointmentId: string): Promise<
     appointment,
     service,
     place: placeId ? places.recordOf(await places.get(scope, placeId)) : undefined,
-    practitioner: await getPractitioner(scope),
+    practitioner: scope.practitioner ?? (await getPractitioner(scope)),
     typed: await findOnlineBooking(scope.db, 'appointmentId', appointmentId),
   };
 }

@@ -1,4 +1,5 @@
 import { integer, text, type RowOf } from '../base/database/columns';
+import { precompiled } from '../base/database/precompiled';
 import { declareTable, type Scope } from '../base/database/tables';
 
 const columns = {
@@ -40,6 +41,10 @@ export async function deleteDeviceToken({ db, practitionerId }: Scope, token: st
     .execute();
 }
 
-export function devicesOf({ db, practitionerId }: Scope): Promise<DeviceTokenRow[]> {
-  return db.selectFrom('deviceTokens').selectAll().where('practitionerId', '=', practitionerId).execute();
+const selectOfPractice = precompiled((db, args: { practitionerId: string }) =>
+  db.selectFrom('deviceTokens').selectAll().where('practitionerId', '=', args.practitionerId),
+);
+
+export function devicesOf(scope: Scope): Promise<DeviceTokenRow[]> {
+  return selectOfPractice(scope.db, scope);
 }

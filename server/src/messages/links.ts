@@ -1,4 +1,5 @@
 import { integer, text, type RowOf } from '../base/database/columns';
+import { precompiledInsert } from '../base/database/precompiled';
 import { declareTable, type Database, type Scope } from '../base/database/tables';
 import { notFound } from '../base/refusal';
 import type { Write } from '../base/runtime/writePractice';
@@ -28,16 +29,15 @@ export const links = declareTable({
   whenClientIsErased: { foundBy: 'clientId', erase: 'row' },
 });
 
+const insertLink = precompiledInsert<LinkRow>(links);
+
 /** Only hashes are stored, so each mail gets a link of its own. All of a booking's links work. */
 export async function issueLink(
   { db, practitionerId, now }: Write,
   link: Pick<LinkRow, 'appointmentId' | 'clientId' | 'channel'>,
 ): Promise<string> {
   const token = newToken();
-  await db
-    .insertInto('manageTokens')
-    .values({ ...link, tokenHash: hashToken(token), practitionerId, createdAt: now })
-    .execute();
+  await insertLink(db, { ...link, tokenHash: hashToken(token), practitionerId, createdAt: now });
   return token;
 }
 

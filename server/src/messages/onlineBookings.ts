@@ -1,4 +1,5 @@
 import { integer, nullable, text, type RowOf } from '../base/database/columns';
+import { precompiled, precompiledInsert } from '../base/database/precompiled';
 import { declareTable, type Database } from '../base/database/tables';
 
 const columns = {
@@ -28,10 +29,18 @@ export const onlineBookings = declareTable({
   whenClientIsErased: { foundBy: 'appointmentId', erase: 'row' },
 });
 
-export function findOnlineBooking(
+export const insertOnlineBooking = precompiledInsert<OnlineBookingRow>(onlineBookings);
+
+const selectBy = (column: 'appointmentId' | 'requestHash') =>
+  precompiled((db, args: { value: string }) =>
+    db.selectFrom('onlineBookings').selectAll().where(column, '=', args.value),
+  );
+const SELECT_BY = { appointmentId: selectBy('appointmentId'), requestHash: selectBy('requestHash') };
+
+export async function findOnlineBooking(
   db: Database,
-  by: 'appointmentId' | 'requestHash',
+  by: keyof typeof SELECT_BY,
   value: string,
 ): Promise<OnlineBookingRow | undefined> {
-  return db.selectFrom('onlineBookings').selectAll().where(by, '=', value).executeTakeFirst();
+  return (await SELECT_BY[by](db, { value }))[0];
 }

@@ -17,7 +17,7 @@ import { findLikelyDuplicate } from '../clients/duplicates';
 import { findClient } from '../clients/findClient';
 import { loadBooking } from '../messages/bookingView';
 import { issueLink } from '../messages/links';
-import { findOnlineBooking } from '../messages/onlineBookings';
+import { findOnlineBooking, insertOnlineBooking } from '../messages/onlineBookings';
 import { isClass, type ServiceRow } from '../practice/services';
 import { getPractitionerBySlug } from '../practice/slug';
 import { appointments } from '../schedule/appointments';
@@ -90,14 +90,20 @@ async function bookAnew(write: Write, request: Request, start: number, ip: strin
     startsAt,
     clientNote,
     bookedPhone: phone,
+    // The hours have just been checked, under the same lock.
+    overrideAvailability: true,
     followsFirst: events.some(({ type }) => type === 'appointment'),
   });
   const typed = { fullName, email, timeZone: request.timeZone ?? null, locale: localeIn(request) };
   const requestHash = requestHashOf(write, request, start);
-  await db
-    .insertInto('onlineBookings')
-    .values({ ...typed, appointmentId, practitionerId, visitorHash, requestHash, createdAt: now })
-    .execute();
+  await insertOnlineBooking(db, {
+    ...typed,
+    appointmentId,
+    practitionerId,
+    visitorHash,
+    requestHash,
+    createdAt: now,
+  });
   return appointmentId;
 }
 

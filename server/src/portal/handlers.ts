@@ -2,7 +2,7 @@ import type { Handlers } from '../base/http/handler';
 import { getPractitionerBySlug } from '../practice/slug';
 import { listSlots } from '../schedule/findSlots';
 import { bookOnline } from './bookOnline';
-import { cancelByLink, moveByLink, moveSearchOf } from './manageBooking';
+import { cancelByLink, moveByLink, offeredMoves } from './manageBooking';
 import { getOnlineService, offered } from './offers';
 import { openBooking, publicBookingOf } from './openBooking';
 import { publicPracticeOf } from './publicPractice';
@@ -24,9 +24,8 @@ export const portalHandlers = {
 
   async listMoveSlots({ context: { db, now }, params, query: { date, days = 1 } }) {
     const loaded = await openBooking(db, params.manageToken);
-    if (!publicBookingOf(loaded, now()).canMove) return { items: [] };
-    const search = offered({ date, days, ...moveSearchOf(loaded) }, loaded.practitioner, now());
-    return listSlots(db, loaded.practitioner, search);
+    const search = offeredMoves(loaded, { date, days }, now());
+    return search ? listSlots(db, loaded.practitioner, search) : { items: [] };
   },
 
   moveBooking: ({ context, params, body }) => moveByLink(context, params.manageToken, body.startsAt),

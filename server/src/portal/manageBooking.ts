@@ -6,9 +6,9 @@ import type { Context } from '../base/runtime/context';
 import { writePractice, type Write } from '../base/runtime/writePractice';
 import { changeStatus } from '../schedule/changeStatus';
 import { edit } from '../schedule/editing';
-import type { SlotSearch } from '../schedule/findSlots';
+import { findSlots, type SlotSearch } from '../schedule/findSlots';
 import { lengthOf } from '../schedule/visitTimes';
-import { offeredSlots, requireOffered, type Days } from './offers';
+import { offered, requireOffered, type Days } from './offers';
 import { openBooking, publicBookingOf, type OpenedBooking } from './openBooking';
 
 async function changeAsClient(
@@ -40,13 +40,19 @@ export function moveSearchOf({
   return { service: { ...service, ...lengthOf(appointment) }, moving: appointment };
 }
 
+/** The search for times to which its client may move a booking. There is none if they may not. */
+export function offeredMoves(loaded: OpenedBooking, days: Days, now: number): SlotSearch | undefined {
+  if (!publicBookingOf(loaded, now).canMove) return undefined;
+  return offered({ ...days, ...moveSearchOf(loaded) }, loaded.practitioner, now);
+}
+
 export async function slotsToMoveTo(
   { db, now }: Context,
   loaded: OpenedBooking,
   days: Days,
 ): Promise<number[]> {
-  if (!publicBookingOf(loaded, now()).canMove) return [];
-  return offeredSlots(db, loaded.practitioner, { ...days, ...moveSearchOf(loaded) }, now());
+  const search = offeredMoves(loaded, days, now());
+  return search ? findSlots(db, loaded.practitioner, search) : [];
 }
 
 export function moveByLink(context: Context, manageToken: string, startsAt: string): Promise<PublicBooking> {

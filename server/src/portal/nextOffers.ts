@@ -1,8 +1,8 @@
 import { dateOfDayNumber, dayNumberAt, onlineBookingWindow, type VisitLength } from '@wellness/core';
 import type { PractitionerRow } from '../base/database/practitioners';
 import type { Database } from '../base/database/tables';
-import type { SoughtService } from '../schedule/findSlots';
-import { loadOfferFinder } from './offers';
+import { loadSlotFinder, type SoughtService } from '../schedule/findSlots';
+import { offered } from './offers';
 
 // Most searches end within the first week.
 const FIRST_SPAN_DAYS = 7;
@@ -42,7 +42,7 @@ export async function nextOffers(
   let day = dayNumberAt(Math.max(from, notBefore), practitioner.timeZone);
   for (let days = FIRST_SPAN_DAYS; open.length > 0 && day <= lastDay; day += days, days = SPAN_DAYS) {
     const span = { date: dateOfDayNumber(day), days };
-    const find = await loadOfferFinder(db, practitioner, span, longestBufferMin, now);
+    const find = await loadSlotFinder(db, practitioner, offered(span, practitioner, now), longestBufferMin);
     let holdWithoutRoom = Infinity;
     for (const search of open) {
       if (holdOf(search.length) >= holdWithoutRoom) continue;

@@ -1,16 +1,10 @@
 import { dateAt, heldInterval, onlineBookingWindow } from '@wellness/core';
 import type { PractitionerRow } from '../base/database/practitioners';
-import type { Database, Scope } from '../base/database/tables';
+import type { Scope } from '../base/database/tables';
 import { invalid, Refusal } from '../base/refusal';
 import type { Write } from '../base/runtime/writePractice';
 import { isClass, isOnline, services, type ServiceRow } from '../practice/services';
-import {
-  findClasses,
-  findSlots,
-  loadSlotFinder,
-  type SlotFinder,
-  type SlotSearch,
-} from '../schedule/findSlots';
+import { findClasses, findSlots, type SlotSearch } from '../schedule/findSlots';
 import { clashesWith } from '../schedule/heldTimes';
 
 export type Days = Pick<SlotSearch, 'date' | 'days'>;
@@ -28,25 +22,6 @@ export function offered<Search>(
   now: number,
 ): Search & Pick<SlotSearch, 'notBefore' | 'notAfter' | 'stepMin'> {
   return { ...search, ...onlineBookingWindow(now, practitioner), stepMin: practitioner.slotStepMin };
-}
-
-export function loadOfferFinder(
-  db: Database,
-  practitioner: PractitionerRow,
-  search: Days & Pick<SlotSearch, 'moving'>,
-  longestBufferMin: number,
-  now: number,
-): Promise<SlotFinder> {
-  return loadSlotFinder(db, practitioner, offered(search, practitioner, now), longestBufferMin);
-}
-
-export function offeredSlots(
-  db: Database,
-  practitioner: PractitionerRow,
-  search: Omit<SlotSearch, 'notBefore'>,
-  now: number,
-): Promise<number[]> {
-  return findSlots(db, practitioner, offered(search, practitioner, now));
 }
 
 /** Whether a class has room is found out as its seat is claimed. */

@@ -1,5 +1,5 @@
 import type { Compilable, CompiledQuery } from 'kysely';
-import type { Database } from './tables';
+import { untyped, type Database, type Table } from './tables';
 
 class Placeholder {
   constructor(readonly name: string | symbol) {}
@@ -27,4 +27,13 @@ export function precompiled<Arguments extends object, Row>(
     );
     return (await executor.executeQuery<Row>({ ...query, parameters })).rows;
   };
+}
+
+/** Inserts a row that has every column of the table. */
+export function precompiledInsert<Row extends object>({ name, columns }: Table): Query<Row, unknown> {
+  return precompiled((db, row: Row) =>
+    untyped(db)
+      .insertInto(name)
+      .values(Object.fromEntries(Object.keys(columns).map((column) => [column, row[column as keyof Row]]))),
+  );
 }

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@wellness/core';
 import { sql } from 'kysely';
 import { integer, nullable, text, type RowOf } from '../database/columns';
+import { precompiled } from '../database/precompiled';
 import { declareTable, type Database } from '../database/tables';
 import type { Write } from '../runtime/writePractice';
 import type { Channel, MessageKind } from './messageKind';
@@ -36,6 +37,14 @@ const BATCH = 10;
 // A claim is renewed while its delivery lasts. If the process dies, the message falls due again after this.
 export const CLAIM_MS = 2 * MINUTE_MS;
 
+const insertLast = precompiled((db, args: Omit<OutboxRow, 'position' | 'attempts'>) => {
+  const { id, practitionerId, channel, message, lane, dueAt, expiresAt } = args;
+  const position = sql<number>`(select coalesce(max(position), 0) + 1 from outbox where lane = ${lane})`;
+  return db
+    .insertInto('outbox')
+    .values({ id, practitionerId, channel, message, lane, position, attempts: 0, dueAt, expiresAt });
+});
+
 /** Call this in the transaction that causes the message, so that both happen or neither does. */
 export async function enqueue<Details extends object>(
   from: { db: Database; now: number; practitionerId?: string; wakeOutbox: () => void },
@@ -43,20 +52,15 @@ export async function enqueue<Details extends object>(
   details: Details,
   lane: string | null = null,
 ): Promise<void> {
-  await from.db
-    .insertInto('outbox')
-    .values({
-      id: crypto.randomUUID(),
-      practitionerId: from.practitionerId ?? null,
-      channel,
-      message: JSON.stringify({ kind: name, ...details }),
-      lane,
-      position: lane ? sql`(select coalesce(max(position), 0) + 1 from outbox where lane = ${lane})` : 0,
-      attempts: 0,
-      dueAt: from.now,
-      expiresAt: from.now + lifetimeMs,
-    })
-    .execute();
+  await insertLast(from.db, {
+    id: crypto.randomUUID(),
+    practitionerId: from.practitionerId ?? null,
+    channel,
+    message: JSON.stringify({ kind: name, ...details }),
+    lane,
+    dueAt: from.now,
+    expiresAt: from.now + lifetimeMs,
+  });
   from.wakeOutbox();
 }
 

@@ -51,9 +51,11 @@ export function startsIn(sent: unknown): number[] {
 
 /** Leaves out the fields that have no value. */
 export function pairsOf(fields: SentFields): { name: string; value: string }[] {
-  return Object.entries(fields).flatMap(([name, values]) =>
-    [values].flat().flatMap((value) => (value ? { name, value } : [])),
-  );
+  const pairs = [];
+  for (const [name, values = []] of Object.entries(fields))
+    for (const value of typeof values === 'string' ? [values] : values)
+      if (value) pairs.push({ name, value });
+  return pairs;
 }
 
 export function withQuery(path: string, fields: SentFields): string {

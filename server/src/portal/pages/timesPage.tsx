@@ -1,6 +1,7 @@
 import type { LocalDate } from '@wellness/core';
 import type { VNode } from 'preact';
-import { offeredSlots, type Days } from '../offers';
+import { findSlots } from '../../schedule/findSlots';
+import { offered, type Days } from '../offers';
 import type { OnlineService } from '../onlineServices';
 import { freeDayNear, loadMonth } from './monthOfSlots';
 import { ServicePage } from './ServicePage';
@@ -11,7 +12,7 @@ export async function timesPage(site: Site, service: OnlineService, wanted?: Loc
   const { db, practitioner, clock, now } = site;
   const path = `${site.path}/${service.id}`;
   const listSlots = (days: Days): Promise<number[]> =>
-    offeredSlots(db, practitioner, { ...days, service }, now);
+    findSlots(db, practitioner, offered({ ...days, service }, practitioner, now));
   const month = await loadMonth({ listSlots, practitioner, timeZone: clock.timeZone, now }, wanted);
   return (
     <ServicePage
