@@ -192,6 +192,20 @@ test('a preset is edited although another device edits it too, and a template is
   ]);
 });
 
+test('after a merge the last note is still the practitioner’s own, however old', async ({ startWorking }) => {
+  const { api, client, book, signedIn, email } = await startWorking();
+  await api.createNote({ clientId: client.id, body: 'Back then', createdAt: '2021-03-01T10:00:00Z' });
+  await api.mergeClient({ id: (await api.createClient({ fullName: 'Zo Alvarez' })).id, intoId: client.id });
+  const { id } = await book(monday('14:00'));
+  const user = await signedIn(email);
+  await user.page.goto(`/appointments/${id}`);
+  await user.sees('Back then');
+  await user.field('New note').click();
+  await user.tap('Template');
+  await user.tap('Start from the last note');
+  expect(await user.field('New note').inputValue()).toBe('Back then');
+});
+
 test('a half-written note follows its client into a merge on another device', async ({ startWorking }) => {
   const { user, api, client } = await startWorking();
   const remaining = await api.createClient({ fullName: 'Zoe Alvarez-Lind' });

@@ -57,7 +57,7 @@ export function NoteFields({
   const [open, setOpen] = useState<'templates' | 'measures'>();
   const [added, setAdded] = useState<TypedMeasure>();
   const [started, setStarted] = useState<{ before: TypedNote; after: TypedNote }>();
-  useOlderNotes(clientId, open === 'measures' || measures.length > 0);
+  useOlderNotes(clientId, !!open || measures.length > 0);
 
   const lastOf = (measure: TypedMeasure) =>
     findLast(

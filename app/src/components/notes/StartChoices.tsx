@@ -1,4 +1,4 @@
-import { writtenText } from '@wellness/core';
+import { isMergeNote, writtenText } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
 import { selectTemplates } from '../../redux/notes/choices';
@@ -16,7 +16,7 @@ export function StartChoices({
   clientId: string;
   onChoose: (start: TypedNote) => void;
 }): ReactNode {
-  const last = useAppSelector((state) => selectNotesOf(state, clientId)[0]);
+  const last = useAppSelector((state) => selectNotesOf(state, clientId).find((note) => !isMergeNote(note)));
   const templates = useAppSelector(selectTemplates).filter(({ hidden }) => !hidden);
   // Stored text is trimmed, which takes away the space after a heading.
   const choices = templates.map(({ name, body }) => ({
