@@ -2,9 +2,10 @@ import { addDays, isoOf, MINUTE_MS } from '@wellness/core';
 import { gzipSync } from 'node:zlib';
 import { describe, expect, test } from 'vitest';
 import { Random } from '../../scripts/sample/random';
-import { getPractitionerBySlug } from '../src/practice/slug';
 import { nextOffers } from '../src/portal/nextOffers';
-import { offeredSlots } from '../src/portal/offers';
+import { offered } from '../src/portal/offers';
+import { getPractitionerBySlug } from '../src/practice/slug';
+import { findSlots } from '../src/schedule/findSlots';
 import { everyDay } from './support/apiClient';
 import { visitorOf } from './support/pageVisitor';
 import { monday, startPractice } from './support/testServer';
@@ -105,11 +106,10 @@ describe('the first page', () => {
     const { items } = await api.listServices();
     const timesOf = await nextOffers(db, practitioner, items, { count: 3 }, clock.now);
     for (const service of items) {
-      const every = await offeredSlots(
+      const every = await findSlots(
         db,
         practitioner,
-        { service, date: '2030-06-10', days: 62 },
-        clock.now,
+        offered({ service, date: '2030-06-10', days: 62 }, practitioner, clock.now),
       );
       expect(timesOf(service)).toEqual(every.slice(0, 3));
     }
