@@ -1,8 +1,8 @@
-import { isMergeNote, writtenText } from '@wellness/core';
+import { writtenText } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
 import { selectTemplates } from '../../redux/notes/choices';
-import { selectNotesOf } from '../../redux/notes/selectors';
+import { selectLastNote } from '../../redux/notes/selectors';
 import type { TypedNote } from '../../types/notes';
 import { blankMeasure } from '../../utils/notes/typedNote';
 import { Text } from '../ui/Text';
@@ -16,7 +16,7 @@ export function StartChoices({
   clientId: string;
   onChoose: (start: TypedNote) => void;
 }): ReactNode {
-  const last = useAppSelector((state) => selectNotesOf(state, clientId).find((note) => !isMergeNote(note)));
+  const last = useAppSelector((state) => selectLastNote(state, clientId));
   const templates = useAppSelector(selectTemplates).filter(({ hidden }) => !hidden);
   // Stored text is trimmed, which takes away the space after a heading.
   const choices = templates.map(({ name, body }) => ({

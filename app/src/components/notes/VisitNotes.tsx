@@ -1,8 +1,7 @@
-import { isMergeNote, isOpen, syncWindowStart, type Appointment, type Client } from '@wellness/core';
-import partition from 'lodash/partition';
+import { isOpen, syncWindowStart, type Appointment, type Client } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
-import { selectNotesOf } from '../../redux/notes/selectors';
+import { selectLastNote, selectNotesOf } from '../../redux/notes/selectors';
 import { HistoryNotice } from '../frame/HistoryNotice';
 import { Section } from '../ui/Card';
 import { useNow } from '../ui/useNow';
@@ -13,18 +12,16 @@ import { useOlderNotes } from './useOlderNotes';
 /** A visit's own notes. One that is still to come also shows the client's latest other note, to prepare with. */
 export function VisitNotes({ client, appointment }: { client: Client; appointment: Appointment }): ReactNode {
   const now = useNow();
-  const [own, others] = partition(
-    useAppSelector((state) => selectNotesOf(state, client.id)),
-    ({ appointmentId }) => appointmentId === appointment.id,
-  );
-  const latest = others.find((note) => !isMergeNote(note));
-  // A merge's note may be the only one that the device keeps.
-  const lacksLatest = others.length > 0 && !latest && isOpen(appointment.status);
+  const notes = useAppSelector((state) => selectNotesOf(state, client.id));
+  const own = notes.filter(({ appointmentId }) => appointmentId === appointment.id);
+  const latest = useAppSelector((state) => selectLastNote(state, client.id, appointment.id));
+  const isToCome = isOpen(appointment.status);
   const isOld = Date.parse(appointment.startsAt) < syncWindowStart(now);
-  const history = useOlderNotes(client.id, isOld || lacksLatest);
+  // The one old note that a device keeps of a client may be a merge's.
+  const history = useOlderNotes(client.id, isOld || (isToCome && !latest));
   return (
     <>
-      {latest && isOpen(appointment.status) && (
+      {latest && isToCome && (
         <Section title="Latest progress note">
           <NoteList notes={[latest]} />
         </Section>

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { measureSeriesOf, sameContent, type NoteContent } from '@wellness/core';
+import { isMergeNote, measureSeriesOf, sameContent, type NoteContent } from '@wellness/core';
 import { shallowEqual } from 'react-redux';
 import type { AnyNote, QueuedNote, TypedNote } from '../../types/notes';
 import { hasContent, salvage } from '../../utils/notes/typedNote';
@@ -53,6 +53,13 @@ export const selectNotesOf = createSelector(
     ...saved.filter(({ id }) => !queued.some((note) => note.id === id)),
   ],
 );
+
+/** The note to prepare a visit with, or to start the next one from. The visit's own do not count. */
+export function selectLastNote(state: RootState, clientId: string, visitId?: string): AnyNote | undefined {
+  return selectNotesOf(state, clientId).find(
+    (note) => !isMergeNote(note) && !(visitId && note.appointmentId === visitId),
+  );
+}
 
 export const selectMeasureSeries = createSelector([selectNotesOf], (notes) =>
   measureSeriesOf(notes.filter((note) => !(isQueued(note) && note.refusal))),
