@@ -6,6 +6,7 @@ import { Button, IconButton } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
+import { linesFor } from '../ui/linesFor';
 import { ListRow } from '../ui/ListRow';
 import { useRevealed } from '../ui/RevealingScroll';
 import { Text } from '../ui/Text';
@@ -26,12 +27,6 @@ interface Props {
   onMove: (step: 1 | -1) => void;
   onRemove: () => void;
 }
-
-const CHARACTERS_PER_LINE = 30;
-
-/** A browser's field does not grow with its text. */
-const linesFor = (text: string): number =>
-  text.split('\n').reduce((lines, line) => lines + Math.ceil((line.length + 1) / CHARACTERS_PER_LINE), 1);
 
 function WordingFields({ question, errorOf, onChange }: Props): ReactNode {
   const { kind, label, choices = [] } = question;

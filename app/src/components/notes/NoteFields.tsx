@@ -1,9 +1,8 @@
 import { MAX_MEASURES, measureKey, timeOfNote } from '@wellness/core';
 import findLast from 'lodash/findLast';
 import isEqual from 'lodash/isEqual';
-import sumBy from 'lodash/sumBy';
 import { useState, type ReactNode } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../redux/hooks';
 import { selectMeasureSeries } from '../../redux/notes/selectors';
 import type { AnyNote, TypedMeasure, TypedNote } from '../../types/notes';
@@ -11,21 +10,12 @@ import { joinTyped } from '../../utils/notes/typedNote';
 import { Button } from '../ui/Button';
 import { FieldError } from '../ui/Field';
 import { Column, Row } from '../ui/Layout';
+import { linesFor } from '../ui/linesFor';
 import { TextField } from '../ui/TextField';
 import { MeasureChoices } from './MeasureChoices';
 import { MeasureField } from './MeasureField';
 import { StartChoices } from './StartChoices';
 import { useOlderNotes } from './useOlderNotes';
-
-const CHARACTERS_PER_LINE = 40;
-const MAX_LINES = 14;
-
-/** A phone's field grows with its text. A browser's must be told. */
-function linesFor(text: string): number | undefined {
-  if (Platform.OS !== 'web') return undefined;
-  const lines = sumBy(text.split('\n'), ({ length }) => Math.ceil((length || 1) / CHARACTERS_PER_LINE));
-  return Math.min(lines + 1, MAX_LINES);
-}
 
 interface Props {
   label: string;
