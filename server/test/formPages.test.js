@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { newPractice } from './support/apiClient';
 import { valuesOf, withForm } from './support/forms';
 import { visitorOf } from './support/pageVisitor';
 import { startPractice } from './support/testServer';
@@ -116,4 +117,14 @@ test('whatever is posted gets a page, and no fault of the server', async () => {
     expect([409, 422]).toContain(reply.statusCode);
     expect(reply.body).toContain('Not sent yet');
   }
+});
+
+test('a preview shows the questions, cannot be sent, and opens only under its own practice', async () => {
+  const { open, slug, form, anonymous } = await start();
+  const preview = await open(`/book/${slug}/forms/${form.id}`);
+  expect(preview.text).toMatch(/Massage intake For your client This is a preview.*Signature/);
+  expect(preview.html).toMatch(/<button[^>]* disabled[^>]*>Send/);
+  expect(preview.html).not.toMatch(/flag|Zoë/i);
+  const other = await newPractice(anonymous);
+  expect((await open(`/book/${other.slug}/forms/${form.id}`)).title).toBe('Nothing here');
 });

@@ -9,7 +9,8 @@ import { textFields, type SentFields } from './pageRequests';
 import { Contact } from './practiceParts';
 
 export interface ShownForm extends OpenedForm {
-  path: string;
+  /** Where its answers go. A preview has none. */
+  path?: string;
   clock: Clock;
   now: number;
 }
@@ -86,6 +87,7 @@ export function FormPage(props: ShownForm & Attempt): VNode {
       alert={refusal && alertOf(refusal)}
     >
       <Faults form={form} errors={errors} />
+      {!path && <p className="notice">This is a preview. Nothing that you fill in here is sent or kept.</p>}
       {form.answeredAt && (
         <p className="notice">Answer every question again. Nothing is carried over from last time.</p>
       )}
@@ -101,7 +103,9 @@ export function FormPage(props: ShownForm & Attempt): VNode {
           );
         })}
         {questions.some(({ kind }) => kind === 'consent') && <SignatureFields {...props} />}
-        <button className="button">Send</button>
+        <button className="button" disabled={!path}>
+          Send
+        </button>
         <p className="hint">Your answers go to {displayName}. They are never emailed or shown here again.</p>
       </form>
     </Page>

@@ -1,13 +1,15 @@
-import { answersInput, formLinkParams, type AnswersInput, type PublicForm } from '@wellness/core';
+import { answersInput, formLinkParams, idParams, type AnswersInput, type PublicForm } from '@wellness/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { refusalFor } from '../../base/http/sendError';
 import { visitorOf } from '../../base/limits/visitorOf';
 import type { Refusal } from '../../base/refusal';
 import type { Context } from '../../base/runtime/context';
 import { formPathOf } from '../../intake/formLinks';
+import { forms } from '../../intake/forms';
 import { answerForm, openForm } from '../answerForm';
 import { fieldOf, FormPage, FormSentPage, type ShownForm } from './FormPage';
 import { paramsOf, sendPage, textFields, type SentFields } from './pageRequests';
+import { openSite } from './site';
 import { visitorClockOf } from './visitorClock';
 
 // A browser sends up to nine bytes a character, and answers that are too long must come back to be shortened.
@@ -34,11 +36,23 @@ function withoutConsents(typed: SentFields, { questions }: PublicForm): SentFiel
 }
 
 export function addFormPages(pages: FastifyInstance, context: Context): void {
-  async function show(request: FastifyRequest, version?: number): Promise<ShownForm> {
+  async function show(request: FastifyRequest, version?: number): Promise<Required<ShownForm>> {
     const opened = await openForm(context, tokenOf(request), version);
     const clock = visitorClockOf(request, opened.practitioner.timeZone);
     return { ...opened, clock, path: formPathOf(tokenOf(request)), now: context.now() };
   }
+
+  // It holds the questions alone, and no public page gives away a form's id.
+  pages.get('/:slug/forms/:id', async (request, reply) => {
+    const site = await openSite(context, request);
+    const form = {
+      ...forms.recordOf(await forms.get(site, paramsOf(idParams, request).id)),
+      displayName: site.practitioner.displayName,
+      fullName: 'your client',
+      answeredAt: null,
+    };
+    return sendPage(reply, <FormPage {...site} path={undefined} form={form} />);
+  });
 
   pages.get('/f/:formToken', async (request, reply) => {
     const shown = await show(request);

@@ -53,7 +53,7 @@ small{font-size:.8rem;font-weight:400}
 .next>button{border-color:#0000;background:var(--soft)}.next small{color:inherit}
 .next>a{border:0;background:none}
 .button{padding:8px 16px;border:0;background:var(--accent);color:var(--on-accent)}
-.button.soft{background:var(--soft);color:var(--accent)}
+.button.soft{background:var(--soft);color:var(--accent)}.button:disabled{opacity:.5;cursor:auto}
 .button.danger,.alert{background:var(--danger-soft);color:var(--danger)}
 .alert,p.notice{padding:12px 16px;border-radius:12px;font-weight:600}
 .notice{border:0;background:var(--notice)}
