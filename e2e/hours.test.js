@@ -161,7 +161,7 @@ test('a seat names its class, is rebooked in one with room, and waits to be mark
   await book(june('07', '10:00'), { clientId: other.id });
   await book(june(14, '10:00'), { clientId: other.id });
   await user.sees('2 clients not marked yet');
-  await user.seesNo('· Not marked yet');
+  await user.seesNo('· Not marked');
   await user.page.goto(`/appointments/${seat.id}`);
   await user.sees('Open the class');
   await user.tap('Book again');

@@ -32,12 +32,13 @@ test('a correction outlives the app’s closing, and still notices another devic
   await user.type('Note', 'Right knee');
   await api.updateNote({ id: note.id, body: 'Left hip' });
   const reopened = await user.reopen();
+  await reopened.tap(/^1 note not saved/);
   await reopened.tap('Finish correction');
   await reopened.tap('Save');
   await reopened.sees('Saved elsewhere: “Left hip”');
   await reopened.tap('Save');
   await reopened.sees('booked this week');
-  await reopened.seesNo('Notes that were not saved');
+  await reopened.seesNo('not saved');
   expect((await api.getNote(note)).body).toBe('Right knee');
 });
 

@@ -97,6 +97,7 @@ test('a refused note stays in view with its reason, and signing out warns of it'
   await user.tap('Back');
   await api.deleteClient(client);
   await reconnect();
+  await user.tap(/^1 note not saved/);
   await user.sees('The note on Zoë Álvarez was refused. This client does not exist.');
   await user.sees('Knee much better');
 

@@ -106,7 +106,7 @@ test('a client with only a phone gets the same words as a text, which is never s
 }) => {
   const { user, api, book, slug } = await startWorking(ONLINE);
   const { id, version } = await book(tuesday('10:00'));
-  await user.sees('Remind for tomorrow');
+  await user.tap(/^Remind for tomorrow/);
   expect(await addressOpenedBy(user, 'Text Zoë Álvarez')).toMatch(
     /^sms:\+12025550143\?&body=Your visit is coming up.*11 June 2030 at 10:00/s,
   );

@@ -1,11 +1,16 @@
 import { REMINDER_CHOICES, type NotificationPrefs } from '@wellness/core';
 import type { ReactNode } from 'react';
-import { selectAlerts, selectNotificationPrefs, selectUnreadAlerts } from '../../redux/alerts/selectors';
+import {
+  selectAlerts,
+  selectLacksPermission,
+  selectNotificationPrefs,
+  selectUnreadAlerts,
+} from '../../redux/alerts/selectors';
 import { useApi, useAppSelector, useOffline } from '../../redux/hooks';
 import { ActionButton } from '../forms/ActionButton';
 import { useInstantSetting } from '../forms/useInstantSetting';
 import { StackScreen } from '../frame/screens';
-import { Card, Section } from '../ui/Card';
+import { Card, RowGroup, Section } from '../ui/Card';
 import { Chips } from '../ui/Chips';
 import { Field } from '../ui/Field';
 import { GrowingList } from '../ui/GrowingList';
@@ -13,7 +18,7 @@ import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { Toggle } from '../ui/Toggle';
 import { ActivityRow } from './ActivityRow';
-import { PermissionNotice } from './PermissionNotice';
+import { PermissionRow } from './PermissionRow';
 
 const TOGGLES = [
   ['newBooking', 'New bookings'],
@@ -67,9 +72,14 @@ export function NotificationsScreen(): ReactNode {
   const prefs = useAppSelector(selectNotificationPrefs);
   const alerts = useAppSelector(selectAlerts);
   const hasUnread = useAppSelector((state) => selectUnreadAlerts(state).length > 0);
+  const lacksPermission = useAppSelector(selectLacksPermission);
   return (
     <StackScreen title="Notifications">
-      <PermissionNotice />
+      {lacksPermission && (
+        <RowGroup>
+          <PermissionRow />
+        </RowGroup>
+      )}
       <Section
         title="Alerts"
         action={

@@ -1,20 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Appointment } from '@wellness/core';
 import type { ReactNode } from 'react';
-import { selectClientName } from '../../redux/appointments/selectors';
 import { selectNeeds, type Need } from '../../redux/attention/selectors';
 import { useApi, useAppSelector } from '../../redux/hooks';
 import { selectPractitioner } from '../../redux/practice/selectors';
-import type { EndingSeries } from '../../redux/regulars/selectors';
 import { formatCount } from '../../utils/format/amounts';
 import { formatMoment } from '../../utils/format/dates';
+import { PermissionRow } from '../alerts/PermissionRow';
 import { CompleteButton } from '../appointments/StatusActions';
 import { STATUS_LOOK } from '../appointments/statusLook';
 import { useAppointmentNames } from '../appointments/useAppointmentNames';
 import { usePracticeClock } from '../calendar/usePracticeClock';
 import { DuplicateNeedRow } from '../clientRecord/DuplicateNeedRow';
 import { ActionButton } from '../forms/ActionButton';
-import { OnlineButton } from '../forms/OnlineButton';
 import { FormNeedRow } from '../intake/FormNeedRow';
 import { MailNeedRow } from '../messages/MailNeedRow';
 import { CalendarNeedRow } from '../outsideCalendars/CalendarNeedRow';
@@ -27,8 +25,11 @@ import { GrowingList } from '../ui/GrowingList';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { useNow } from '../ui/useNow';
+import { EndingSeriesRow } from './EndingSeriesRow';
+import { TomorrowsTextsRow } from './TomorrowsTextsRow';
+import { UnsavedNotesRow } from './UnsavedNotesRow';
 
-const FIRST_SHOWN = 3;
+const FIRST_SHOWN = 4;
 
 function useMoment(): (instant: string) => string {
   const { today, timeZone } = usePracticeClock();
@@ -69,7 +70,7 @@ function UnmarkedRow({ visit }: { visit: Appointment }): ReactNode {
     <ActionRow
       leading={<IconDisc icon="clipboard" tone="neutral" />}
       title={clientName}
-      detail={`${moment(visit.startsAt)} · Not marked yet`}
+      detail={`${moment(visit.startsAt)} · Not marked`}
       onPress={() => navigation.navigate('Appointment', { id: visit.id })}
       beside={
         <CompleteButton
@@ -94,35 +95,6 @@ function RegisterRow({ classId, seats }: { classId: string; seats: Appointment[]
       detail={`${moment(startsAt)} · ${formatCount(seats.length, 'client')} not marked yet`}
       onPress={() => navigation.navigate('Class', { id: classId })}
     />
-  );
-}
-
-function SeriesEndingRow({ series: { id, version, clientId }, last }: EndingSeries): ReactNode {
-  const api = useApi();
-  const navigation = useNavigation();
-  const moment = useMoment();
-  const hasEnded = Date.parse(last.startsAt) <= useNow();
-  const name = useAppSelector((state) => (clientId ? selectClientName(state, clientId) : last.serviceName));
-  return (
-    <ActionRow
-      leading={<IconDisc icon="repeat" tone="info" />}
-      title={`${hasEnded ? 'Series ended' : 'Series ending'}: ${name}`}
-      detail={`${clientId ? `${last.serviceName} · Last visit` : 'Last class'}: ${moment(last.startsAt)}`}
-      onPress={() => navigation.navigate(clientId ? 'Appointment' : 'Class', { id: last.id })}
-    >
-      <ActionButton
-        label="Let go"
-        fullLabel={`Let go: ${name}`}
-        variant="plain"
-        action={() => api('updateSeries', { id, version, ended: true })}
-      />
-      <OnlineButton
-        label="Extend"
-        fullLabel={`Extend: ${name}`}
-        variant="soft"
-        onPress={() => navigation.navigate('ExtendSeries', { id })}
-      />
-    </ActionRow>
   );
 }
 
@@ -158,6 +130,12 @@ function AskAboutMessagesRow(): ReactNode {
 
 function rowFor(need: Need): ReactNode {
   switch (need.kind) {
+    case 'unsavedNotes':
+      return <UnsavedNotesRow key={need.key} />;
+    case 'permission':
+      return <PermissionRow key={need.key} />;
+    case 'texts':
+      return <TomorrowsTextsRow key={need.key} visits={need.visits} />;
     case 'confirmEmail':
       return <ConfirmEmailRow key={need.key} />;
     case 'askAboutMessages':
@@ -169,7 +147,7 @@ function rowFor(need: Need): ReactNode {
     case 'register':
       return <RegisterRow key={need.key} classId={need.classId} seats={need.seats} />;
     case 'seriesEnding':
-      return <SeriesEndingRow key={need.key} {...need.ending} />;
+      return <EndingSeriesRow key={need.key} endings={need.endings} />;
     case 'form':
       return <FormNeedRow key={need.key} need={need} />;
     case 'calendar':

@@ -1,18 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
-import { dateAt } from '@wellness/core';
+import { dateAt, isoOf, timeOfNote, type Appointment } from '@wellness/core';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { selectNextEntry } from '../../redux/classes/selectors';
 import { useAppSelector } from '../../redux/hooks';
+import { selectNotesOf } from '../../redux/notes/selectors';
 import { describeBalances } from '../../utils/format/balances';
 import { formatRelativeDay, formatTimeRange } from '../../utils/format/dates';
 import { describeSeats, isClassEntry, type DayEntry } from '../../utils/schedule/classEntries';
 import { usePracticeClock } from '../calendar/usePracticeClock';
 import { useEntryTitle } from '../classes/useEntryTitle';
 import { ClientAlertLine } from '../clients/ClientAlert';
+import { NoteBody } from '../notes/NoteBody';
+import { useDayOf } from '../notes/useDayOf';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { radius, space, themedStyles } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
+import { useNow } from '../ui/useNow';
+import { FoldedRow } from './FoldedRow';
 
 const MOST_ALERTS = 2;
 
@@ -28,20 +35,17 @@ function useAlert(entry: DayEntry): string {
   });
 }
 
-export function NextAppointmentCard({ entry }: { entry: DayEntry }): ReactNode {
+function Summary({ entry }: { entry: DayEntry }): ReactNode {
   const navigation = useNavigation();
   const styles = useStyles();
   const { now, today, timeZone } = usePracticeClock();
   const title = useEntryTitle(entry);
   const alert = useAlert(entry);
-  const balances = useAppSelector(({ records }) =>
-    isClassEntry(entry) ? '' : describeBalances(records.clients[entry.clientId ?? '']?.balances ?? []),
-  );
   const start = Date.parse(entry.startsAt);
   return (
     <Touchable
       onPress={() => navigation.navigate(isClassEntry(entry) ? 'Class' : 'Appointment', { id: entry.id })}
-      style={styles.card}
+      style={styles.summary}
     >
       <Row gap="sm">
         <Column grow gap="xs">
@@ -55,30 +59,68 @@ export function NextAppointmentCard({ entry }: { entry: DayEntry }): ReactNode {
             {formatTimeRange(entry, timeZone)} ·{' '}
             {isClassEntry(entry) ? describeSeats(entry) : entry.serviceName}
           </Text>
-          {balances !== '' && (
-            <Text variant="strong" color="onAccent">
-              {balances}
-            </Text>
-          )}
         </Column>
         <Icon name="chevron-right" color="onAccent" size={24} />
       </Row>
       {alert !== '' && (
-        <Column style={styles.alert}>
+        <View style={styles.alert}>
           <ClientAlertLine client={{ alert }} inFull />
-        </Column>
+        </View>
       )}
     </Touchable>
   );
 }
 
+/** What no other client should see. A device keeps each client's latest note, so it works offline. */
+function NoteAndBalance({ visit }: { visit: Appointment }): ReactNode {
+  const styles = useStyles();
+  const dayOf = useDayOf();
+  const note = useAppSelector((state) =>
+    selectNotesOf(state, visit.clientId ?? '').find(({ appointmentId }) => appointmentId !== visit.id),
+  );
+  const balance = useAppSelector(({ records }) =>
+    describeBalances(records.clients[visit.clientId ?? '']?.balances ?? []),
+  );
+  if (!note && !balance) return null;
+  return (
+    <FoldedRow title={note ? `Last note${balance && ' and balance'}` : 'Balance'}>
+      <Column gap="xs" style={styles.note}>
+        {note && (
+          <>
+            <Text variant="label" color="muted">
+              {dayOf(timeOfNote(note))}
+            </Text>
+            <NoteBody note={note} />
+          </>
+        )}
+        {!!balance && <Text variant="strong">{balance}</Text>}
+      </Column>
+    </FoldedRow>
+  );
+}
+
+export function NextAppointmentCard(): ReactNode {
+  const styles = useStyles();
+  const nowIso = isoOf(useNow());
+  const entry = useAppSelector((state) => selectNextEntry(state, nowIso));
+  if (!entry) return null;
+  return (
+    <View style={styles.card}>
+      <Summary entry={entry} />
+      {!isClassEntry(entry) && <NoteAndBalance key={entry.clientId} visit={entry} />}
+    </View>
+  );
+}
+
 const useStyles = themedStyles((colors) => ({
   card: {
-    gap: space.md,
-    padding: space.xl,
-    paddingRight: space.lg,
+    overflow: 'hidden',
     borderRadius: radius.lg,
-    backgroundColor: colors.accent,
+    borderWidth: 1,
+    borderColor: colors.accent,
+    backgroundColor: colors.surface,
   },
+  summary: { gap: space.md, padding: space.lg, backgroundColor: colors.accent },
   alert: { padding: space.md, borderRadius: radius.md, backgroundColor: colors.dangerSoft },
+  note: { paddingHorizontal: space.lg, paddingBottom: space.lg },
 }));

@@ -7,6 +7,10 @@ export function selectNotificationPrefs({ records, session }: RootState): Notifi
   return records.notificationPrefs[session.practitionerId ?? ''];
 }
 
+export function selectLacksPermission({ alerts: { permission } }: RootState): boolean {
+  return !!permission && permission !== 'granted';
+}
+
 /** What clients did to their bookings, newest first. */
 export const selectAlerts = createSelector([selectActivityNewestFirst], (activity) =>
   activity.filter(({ actor, appointmentId }) => actor === 'client' && appointmentId),

@@ -1,8 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { DAY_MS, isoOf, type Appointment, type LocalDate } from '@wellness/core';
+import { addDays, dateAt, DAY_MS, isoOf, type Appointment } from '@wellness/core';
 import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
+import { shallowEqual } from 'react-redux';
 import type { ScheduleEntry } from '../../utils/schedule/waitingMoves';
+import { selectLacksPermission } from '../alerts/selectors';
 import {
   selectAppointmentsByDay,
   selectAppointmentsInOrder,
@@ -14,114 +16,127 @@ import { selectImportNeeds, type ImportNeed } from '../imports/needs';
 import { selectFormNeeds, type FormNeed } from '../intake/needs';
 import { selectWhyNoMail } from '../messages/reach';
 import { isStuck, selectMailsOf, selectStuckMail, type StuckMail } from '../messages/selectors';
+import { selectCorrections, selectQueuedNotes } from '../notes/selectors';
 import { selectCalendarNeeds, type CalendarNeed } from '../outsideCalendars/needs';
-import { selectPractitioner } from '../practice/selectors';
+import { selectPractitioner, selectTimeZone } from '../practice/selectors';
 import { selectEndingSeries, type EndingSeries } from '../regulars/selectors';
 import { selectMustConfirmEmail } from '../server/selectors';
-import { selectActiveServices } from '../services/selectors';
 import type { RootState } from '../state';
 
 const UNMARKED_DAYS = 14;
-const FEW_APPOINTMENTS = 5;
+
+type SetupNeed = 'unsavedNotes' | 'permission' | 'confirmEmail' | 'askAboutMessages';
 
 export type Need =
   | ImportNeed
   | DuplicateNeed
   | CalendarNeed
   | FormNeed
-  | { kind: 'confirmEmail' | 'askAboutMessages'; key: string }
+  | { kind: SetupNeed; key: string }
   | { kind: 'request' | 'unmarked'; key: string; visit: ScheduleEntry }
   | { kind: 'register'; key: string; classId: string; seats: Appointment[] }
-  | { kind: 'seriesEnding'; key: string; ending: EndingSeries }
+  | { kind: 'texts'; key: string; visits: ScheduleEntry[] }
+  | { kind: 'seriesEnding'; key: string; endings: EndingSeries[] }
   | { kind: 'mail'; key: string; mails: StuckMail };
+
+const selectNow = (_: RootState, now: number): number => now;
+
+const about =
+  (kind: 'request' | 'unmarked') =>
+  (visit: ScheduleEntry): Need => ({ kind, key: visit.id, visit });
+
+export const selectUnsavedNotes = createSelector(
+  [selectQueuedNotes, selectCorrections],
+  (queued, corrections) => {
+    const refused = queued.filter(({ refusal }) => refusal);
+    return { refused, corrections, count: refused.length + corrections.length };
+  },
+);
+
+const selectSetupNeeds = createSelector(
+  [
+    (state: RootState) => selectUnsavedNotes(state).count > 0 && 'unsavedNotes',
+    (state: RootState) => selectLacksPermission(state) && 'permission',
+    (state: RootState) => selectMustConfirmEmail(state) && 'confirmEmail',
+    (state: RootState) => !!selectPractitioner(state)?.askAboutMessages && 'askAboutMessages',
+  ],
+  (...kinds): Need[] => kinds.flatMap((kind) => (kind ? { kind, key: kind } : [])),
+);
+
+const selectMailNeeds = createSelector([selectStuckMail], (stuck): Need[] =>
+  stuck
+    // The row about the unconfirmed email speaks for all the mail that it holds up.
+    .filter(([{ status, reason }]) => status !== 'waiting' || reason !== 'email_unconfirmed')
+    .map((mails) => ({ kind: 'mail', key: mails[0].id, mails })),
+);
+
+/** Tomorrow's confirmed visits of which no mail reminds the client. */
+const selectUnreminded = createSelector(
+  [(state: RootState) => state, selectNow],
+  (state, now): ScheduleEntry[] => {
+    const { messageClients, clientReminderHours } = selectPractitioner(state) ?? {};
+    const reminds = messageClients && !!clientReminderHours && !selectMustConfirmEmail(state);
+    const isReminded = (visit: ScheduleEntry): boolean => {
+      if (!reminds || selectWhyNoMail(state, visit, now)) return false;
+      const last = selectMailsOf(state, visit.id).findLast(({ clientId }) => clientId === visit.clientId);
+      return !last || !isStuck(last);
+    };
+    const tomorrow = addDays(dateAt(now, selectTimeZone(state)), 1);
+    return (selectAppointmentsByDay(state).get(tomorrow) ?? []).filter(
+      (visit) => visit.status === 'confirmed' && !isReminded(visit),
+    );
+  },
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
 
 const selectConfirmedSeats = createSelector([selectAppointmentsInOrder], (appointments) =>
   appointments.filter(({ classId, status }) => classId && status === 'confirmed'),
 );
 
+/** Classes and then visits that are over and not marked, the latest first. */
+const selectUnmarkedNeeds = createSelector(
+  [selectConfirmedVisits, selectConfirmedSeats, selectNow],
+  (confirmed, seats, now): Need[] => {
+    const [nowIso, since] = [isoOf(now), isoOf(now - UNMARKED_DAYS * DAY_MS)];
+    const isUnmarked = ({ startsAt, endsAt, movingTo }: ScheduleEntry): boolean =>
+      startsAt >= since && endsAt <= nowIso && !movingTo;
+    const registers = Object.entries(groupBy(seats.filter(isUnmarked), 'classId')).map(
+      ([classId, ofClass]): Need => ({ kind: 'register', key: classId, classId, seats: ofClass }),
+    );
+    const visits = confirmed.filter((visit) => isUnmarked(visit) && !visit.classId).map(about('unmarked'));
+    return [...registers.reverse(), ...visits.reverse()];
+  },
+);
+
 /** All that waits for the practitioner, with what clients are waiting on before what is only bookkeeping. */
 export const selectNeeds = createSelector(
   [
-    selectMustConfirmEmail,
-    (state: RootState) => selectPractitioner(state)?.askAboutMessages,
+    selectSetupNeeds,
     selectRequests,
-    selectStuckMail,
-    selectConfirmedVisits,
-    selectConfirmedSeats,
-    selectEndingSeries,
+    selectMailNeeds,
     selectCalendarNeeds,
     selectFormNeeds,
     selectImportNeeds,
+    selectUnreminded,
+    selectEndingSeries,
+    selectUnmarkedNeeds,
     selectDuplicateNeeds,
-    (_: RootState, now: number) => now,
+    selectNow,
   ],
-  (
-    mustConfirm,
-    mustAsk,
-    requests,
-    stuck,
-    confirmed,
-    seats,
-    endings,
-    calendars,
-    forms,
-    imports,
-    duplicates,
-    now,
-  ): Need[] => {
-    const [nowIso, since] = [isoOf(now), isoOf(now - UNMARKED_DAYS * DAY_MS)];
-    const about = (kind: 'request' | 'unmarked') => (visit: ScheduleEntry) => ({
-      kind,
-      key: visit.id,
-      visit,
-    });
-    const [coming, passed] = partition(requests, ({ startsAt }) => startsAt > nowIso);
-    const isUnmarked = ({ startsAt, endsAt, movingTo }: ScheduleEntry): boolean =>
-      startsAt >= since && endsAt <= nowIso && !movingTo;
-    const unmarked = confirmed.filter((visit) => isUnmarked(visit) && !visit.classId);
-    const registers = Object.entries(groupBy(seats.filter(isUnmarked), 'classId'));
-    // The row about the unconfirmed email speaks for all the mail that it holds up.
-    const ownRow = ([{ status, reason }]: StuckMail) =>
-      status !== 'waiting' || reason !== 'email_unconfirmed';
+  (setup, requests, mail, calendars, forms, imports, visits, endings, unmarked, duplicates, now): Need[] => {
+    const [coming, passed] = partition(requests, ({ startsAt }) => Date.parse(startsAt) > now);
     return [
-      ...(mustConfirm ? [{ kind: 'confirmEmail', key: 'confirmEmail' } as const] : []),
-      ...(mustAsk ? [{ kind: 'askAboutMessages', key: 'askAboutMessages' } as const] : []),
+      ...setup,
       ...coming.map(about('request')),
-      ...stuck.filter(ownRow).map((mails) => ({ kind: 'mail', key: mails[0].id, mails }) as const),
+      ...mail,
       ...calendars,
       ...forms,
       ...imports,
+      ...(visits.length > 0 ? [{ kind: 'texts', key: 'texts', visits } as const] : []),
       ...passed.reverse().map(about('request')),
-      ...endings.map((ending) => ({ kind: 'seriesEnding', key: ending.series.id, ending }) as const),
-      ...registers
-        .reverse()
-        .map(([classId, ofClass]) => ({ kind: 'register', key: classId, classId, seats: ofClass }) as const),
-      ...unmarked.reverse().map(about('unmarked')),
+      ...(endings.length > 0 ? [{ kind: 'seriesEnding', key: 'seriesEnding', endings } as const] : []),
+      ...unmarked,
       ...duplicates,
     ];
   },
 );
-
-/** A day's confirmed visits of which no mail reminds the client. */
-export function selectUnreminded(state: RootState, date: LocalDate, now: number): ScheduleEntry[] {
-  const { messageClients, clientReminderHours } = selectPractitioner(state) ?? {};
-  const reminds = messageClients && !!clientReminderHours && !selectMustConfirmEmail(state);
-  const isReminded = (visit: ScheduleEntry): boolean => {
-    if (!reminds || selectWhyNoMail(state, visit, now)) return false;
-    const last = selectMailsOf(state, visit.id).findLast(({ clientId }) => clientId === visit.clientId);
-    return !last || !isStuck(last);
-  };
-  return (selectAppointmentsByDay(state).get(date) ?? []).filter(
-    (visit) => visit.status === 'confirmed' && !isReminded(visit),
-  );
-}
-
-/** A new practice that has something to offer, and may not know that clients can book it themselves. */
-export function selectHasYetToGoOnline(state: RootState): boolean {
-  const services = selectActiveServices(state);
-  return (
-    services.length > 0 &&
-    !services.some(({ bookableOnline }) => bookableOnline) &&
-    selectAppointmentsInOrder(state).length < FEW_APPOINTMENTS
-  );
-}

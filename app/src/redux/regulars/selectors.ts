@@ -34,7 +34,7 @@ export function selectLaterInSeries(state: RootState, visit: Appointment, now: n
 }
 
 export function selectCanExtend(
-  { records }: Pick<RootState, 'records'>,
+  { records }: { records: Pick<RootState['records'], 'services' | 'clients'> },
   { of, clientId, serviceId }: Series,
 ): boolean {
   const service = records.services[serviceId];
@@ -64,15 +64,17 @@ function lastIfNear(members: Member[], now: number): Member | undefined {
 /** The series that are about to run out, or just have. The earliest end comes first. */
 export const selectEndingSeries = createSelector(
   [
-    (state: RootState) => state.records,
+    (state: RootState) => state.records.series,
+    (state: RootState) => state.records.services,
+    (state: RootState) => state.records.clients,
     selectVisitsBySeries,
     selectClassesBySeries,
     (_: RootState, now: number) => now,
   ],
-  (records, visits, classes, now): EndingSeries[] =>
+  (allSeries, services, clients, visits, classes, now): EndingSeries[] =>
     sortedBy(
-      Object.values(records.series).flatMap((series) => {
-        if (series.ended || !selectCanExtend({ records }, series)) return [];
+      Object.values(allSeries).flatMap((series) => {
+        if (series.ended || !selectCanExtend({ records: { services, clients } }, series)) return [];
         const members =
           classes[series.id] ?? visits[series.id]?.filter(({ clientId }) => clientId === series.clientId);
         const last = lastIfNear(members ?? [], now);

@@ -1,0 +1,29 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { control, dayFromNow, londonTime, sees, startWorking, tab, tap } from '../support/phone';
+
+const seesNo = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
+
+test('a new practice is shown its first steps, until it has had a visit', async () => {
+  const { book } = await startWorking();
+  await tap(/Let clients book themselves/);
+  await control('switch', 'Deep tissue');
+  await tap('Back');
+  await sees('First steps');
+  await book(londonTime(dayFromNow(-1), '10:00'));
+  await sees('Needs you');
+  await seesNo('First steps');
+});
+
+test('the last note and tomorrow’s texts unfold, and the note folds again', async () => {
+  const { api, book, client } = await startWorking();
+  await api.createNote({ clientId: client.id, body: 'Left hip is tight' });
+  await book(londonTime(dayFromNow(1), '10:00'));
+  await tap(/Remind for tomorrow/);
+  await control('button', 'Text Zoë Álvarez');
+  await seesNo('Left hip is tight');
+  await tap(/Last note/);
+  await sees('Left hip is tight');
+  await tab('Services');
+  await tab('Dashboard');
+  await control('button', /Last note.*Show/);
+});
