@@ -22,7 +22,7 @@ test('a pack is sold once after a lost reply, paid, used, and its rest refunded'
   await user.type('Price (GBP)', '300,00');
   await user.tap('Save');
   await user.sees('£300.00 · Owes £300.00');
-  await user.tap('Take payment');
+  await user.tap('Record payment');
   await user.choose('Card');
   await user.tap('Save payment');
   await user.sees('£300.00 · Nothing owed');
@@ -62,6 +62,19 @@ test('a pack that lapses says so, and an edit keeps what another device changed'
   await user.tap('Delete');
   await user.sees('Sell a pack');
   expect((await api.listPacks()).items).toEqual([]);
+});
+
+test('a debt is settled from the client’s list of visits', async ({ startWorking }) => {
+  const { user, api, client, book } = await startWorking();
+  const { id } = await book('2030-06-03T09:00:00Z');
+  await api.setCharge({ id, version: 1, chargeMinor: 3000 });
+  await user.page.goto(`/clients/${client.id}/money`);
+  await user.tap(/^Settle: Mon 3 Jun/);
+  await user.choose('Transfer');
+  await user.tap('Save payment');
+  await user.sees('Nothing owed');
+  await user.seesNo('Record a payment');
+  expect((await api.listPayments()).items).toMatchObject([{ appointmentId: id, amountMinor: 3000 }]);
 });
 
 test('voiding a payment from long ago makes it owed again on every screen', async ({ startWorking }) => {

@@ -10,7 +10,7 @@ test('a pack is sold and paid, and the payment voided', async () => {
   await type('Price (GBP)', '300');
   await pick(/^Last day/, `${dayFromNow(90)}T12:00`);
   await tap('Save');
-  await tap('Take payment');
+  await tap('Record payment');
   await choose('Cash');
   await tap('Save payment');
   await sees('£300.00 · Nothing owed');

@@ -47,10 +47,15 @@ export function RebookFields({ visit, rebooking }: { visit: Appointment; rebooki
     next && `Their next visit is booked: ${moment(Date.parse(next.startsAt))}.`,
     ...open.map(({ wanted, start }) => start === undefined && `Nothing is free around ${day(wanted)}.`),
   ];
+  const hasChoice = options.length > 0 || chosen !== NOT_NOW;
   return (
     <>
-      <Field label="Same time again?" hint={hints.filter(Boolean).join(' ')} error={rebooking.error}>
-        {(options.length > 0 || chosen !== NOT_NOW) && (
+      <Field
+        label={hasChoice ? 'Same time again?' : 'Next time'}
+        hint={hints.filter(Boolean).join(' ')}
+        error={rebooking.error}
+      >
+        {hasChoice && (
           <Chips
             label="Same time again?"
             perRow={4}

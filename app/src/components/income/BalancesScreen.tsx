@@ -11,7 +11,7 @@ import { ListRow } from '../ui/ListRow';
 import { LongList } from '../ui/LongList';
 import { Text } from '../ui/Text';
 import { CsvButton } from './CsvButton';
-import { formatTotals } from './totals';
+import { formatTotals } from '../../utils/payments/totals';
 
 /** What is owed and what is in credit, of which either may be missing. */
 function summaryOf(balances: ClientBalance[]): string[] {

@@ -23,7 +23,7 @@ import { PaymentRow } from '../payments/PaymentRow';
 import { CsvButton } from './CsvButton';
 import { FigureRow } from './FigureRow';
 import { RowsScreen } from './RowsScreen';
-import { formatTotals } from './totals';
+import { formatTotals } from '../../utils/payments/totals';
 
 const PART_NAMES = { received: 'Received', tips: 'Tips', tax: 'Tax', refunds: 'Refunds' };
 

@@ -115,8 +115,8 @@ function PackEditor({ pack, clientId }: { pack?: Pack; clientId: string }): Reac
         <EligibleServices form={form} />
         {!pack && (
           <Toggle
-            label="Paid for already"
-            hint="For what is left of a pack from before you kept packs here. It is neither owed nor income."
+            label="Sold before you used this app"
+            hint="Enter what is left of it. It is neither owed nor income."
             value={opening}
             onChange={(on) => form.set({ opening: on })}
           />

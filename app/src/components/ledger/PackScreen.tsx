@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { dateAt, owedForPack, type Pack } from '@wellness/core';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { selectAppointmentsOfClient } from '../../redux/appointments/selectors';
 import { useApi, useAppSelector } from '../../redux/hooks';
 import { selectPaymentsFor } from '../../redux/payments/selectors';
@@ -16,12 +16,12 @@ import { OnlineButton } from '../forms/OnlineButton';
 import { RemoveButton } from '../forms/RemoveButton';
 import { HistoryNotice } from '../frame/HistoryNotice';
 import { MissingScreen, StackScreen } from '../frame/screens';
+import { PaymentButton } from '../payments/PaymentButton';
 import { PaymentRow } from '../payments/PaymentRow';
-import { PaymentSheet } from '../payments/PaymentSheet';
 import { Card, RowGroup, Section } from '../ui/Card';
 import { Detail } from '../ui/Detail';
 import { GrowingList } from '../ui/GrowingList';
-import { Column, Row } from '../ui/Layout';
+import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { ClientLink } from './ClientLink';
 import { VisitRow } from './VisitRow';
@@ -30,27 +30,6 @@ function describePrice(pack: Pack): string {
   if (pack.opening) return 'Sold before, so it is neither owed nor income';
   const owedMinor = owedForPack(pack);
   return `${formatMoney(pack.priceMinor, pack.currency)} · ${owedMinor === 0 ? 'Nothing owed' : describeBalance({ ...pack, owedMinor })}`;
-}
-
-function PackActions({ pack }: { pack: Pack }): ReactNode {
-  const [paying, setPaying] = useState(false);
-  const [refunding, setRefunding] = useState(false);
-  return (
-    <>
-      {(owedForPack(pack) > 0 || pack.paidMinor > 0) && (
-        <Row wrap gap="sm">
-          {owedForPack(pack) > 0 && (
-            <OnlineButton grow label="Take payment" onPress={() => setPaying(true)} />
-          )}
-          {pack.paidMinor > 0 && (
-            <OnlineButton grow label="Refund" variant="soft" onPress={() => setRefunding(true)} />
-          )}
-        </Row>
-      )}
-      <PaymentSheet item={pack} open={paying} setOpen={setPaying} />
-      <PaymentSheet refund item={pack} open={refunding} setOpen={setRefunding} />
-    </>
-  );
 }
 
 function VisitsUsed({ packId, clientId }: { packId: string; clientId: string }): ReactNode {
@@ -93,7 +72,7 @@ function PackDetail({ pack }: { pack: Pack }): ReactNode {
           <Text variant="display">{nameOfPack(pack)}</Text>
           <Text variant="strong">{describeVisitsLeft(pack, today)}</Text>
         </Column>
-        <PackActions pack={pack} />
+        <PaymentButton item={pack} label="Record payment" offered={owedForPack(pack) > 0} />
         <RowGroup>
           <ClientLink clientId={clientId} />
         </RowGroup>
@@ -121,6 +100,7 @@ function PackDetail({ pack }: { pack: Pack }): ReactNode {
           />
         </Section>
       )}
+      <PaymentButton refund item={pack} label="Refund" variant="plain" offered={pack.paidMinor > 0} />
       {!isUsed && payments.length === 0 && history === 'complete' && (
         <RemoveButton
           label="Delete pack"

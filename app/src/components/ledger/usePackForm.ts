@@ -69,7 +69,7 @@ export function usePackForm(
       // Only after a save whose answer was lost can this differ from what is stored.
       if (opening !== undefined)
         throw new Error(
-          'An earlier try saved this pack already. To change “Paid for already”, delete it and add it again.',
+          'An earlier try saved this pack already. To change “Sold before you used this app”, delete it and add it again.',
         );
       return api('updatePack', { id, version, ...changes });
     },

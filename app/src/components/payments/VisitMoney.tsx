@@ -2,8 +2,8 @@ import { isOpen, syncWindowStart, type Appointment, type Client } from '@wellnes
 import sumBy from 'lodash/sumBy';
 import { useState, type ReactNode } from 'react';
 import { useApi, useAppSelector } from '../../redux/hooks';
+import { selectRecordsMoney } from '../../redux/income/selectors';
 import { selectPaymentsFor } from '../../redux/payments/selectors';
-import { selectRecordsMoney } from '../../redux/payments/usual';
 import { useHistory } from '../../redux/sync/history';
 import { formatMoney } from '../../utils/format/amounts';
 import { describeBalances } from '../../utils/format/balances';
@@ -14,7 +14,6 @@ import { standingOf } from '../../utils/payments/standing';
 import type { VisitAccount } from '../../utils/payments/visitAccount';
 import { usePracticeClock } from '../calendar/usePracticeClock';
 import { ActionButton } from '../forms/ActionButton';
-import { OnlineButton } from '../forms/OnlineButton';
 import { HistoryNotice } from '../frame/HistoryNotice';
 import { ActionRow } from '../ui/ActionRow';
 import { Pill } from '../ui/Badges';
@@ -26,8 +25,8 @@ import { Text } from '../ui/Text';
 import { BalanceRow } from './BalanceRow';
 import { ChargeButton } from './ChargeButton';
 import { ExpiredPack } from './PackChooser';
+import { PaymentButton } from './PaymentButton';
 import { PaymentRow } from './PaymentRow';
-import { PaymentSheet } from './PaymentSheet';
 import { useAccount } from './useAccount';
 
 export function StandingPill({ visit }: { visit: Appointment }): ReactNode {
@@ -100,8 +99,6 @@ export function VisitMoney({ visit }: { visit: Appointment }): ReactNode {
   const recordsMoney = useAppSelector(selectRecordsMoney) || hasMoney(visit);
   const history = useHistory('listPayments', recordsMoney && mayLackSome && { appointmentId: id });
   const [asked, setAsked] = useState(false);
-  const [paying, setPaying] = useState(false);
-  const [refunding, setRefunding] = useState(false);
   const takesPayment = status !== 'cancelled' || chargeMinor !== null;
   if (!recordsMoney && !asked)
     return <Button label="Payment" icon="credit-card" variant="plain" onPress={() => setAsked(true)} />;
@@ -122,20 +119,21 @@ export function VisitMoney({ visit }: { visit: Appointment }): ReactNode {
       {!hasMoney(visit) && <ExpiredPack account={account} />}
       <HistoryNotice status={history} noun="payments" />
       <Row wrap gap="sm">
-        {takesPayment && (
-          <OnlineButton
-            label={packId ? 'Record a tip' : 'Record payment'}
-            variant={!hasMoney(visit) || standingOf(account)?.isOwed ? 'soft' : 'plain'}
-            onPress={() => setPaying(true)}
-          />
-        )}
+        <PaymentButton
+          item={visit}
+          offered={takesPayment}
+          label={packId ? 'Record a tip' : 'Record payment'}
+          variant={!hasMoney(visit) || standingOf(account)?.isOwed ? 'soft' : 'plain'}
+        />
         <ChargeButton visit={visit} />
-        {(paidMinor > 0 || sumBy(standing, 'tipMinor') > 0) && (
-          <OnlineButton label="Refund" variant="plain" onPress={() => setRefunding(true)} />
-        )}
+        <PaymentButton
+          refund
+          item={visit}
+          offered={paidMinor > 0 || sumBy(standing, 'tipMinor') > 0}
+          label="Refund"
+          variant="plain"
+        />
       </Row>
-      <PaymentSheet item={visit} open={paying} setOpen={setPaying} />
-      <PaymentSheet item={visit} refund open={refunding} setOpen={setRefunding} />
     </Section>
   );
 }

@@ -20,6 +20,7 @@ import { FormScreen } from '../forms/FormScreen';
 import { MissingScreen, StackScreen } from '../frame/screens';
 import { WHY_NO_MAIL } from '../messages/mailWords';
 import { WhoIsTold } from '../messages/WhoIsTold';
+import { CancellingNotice } from '../payments/ChargeFields';
 import { Button } from '../ui/Button';
 import { Section } from '../ui/Card';
 import { GrowingList } from '../ui/GrowingList';
@@ -117,6 +118,7 @@ function CancelMany({ span, when, blocksIt = false }: Props): ReactNode {
           This cannot be undone.{blocksIt && ` ${day} becomes time off, so that nobody books it again.`}
         </Text>
       </Column>
+      <CancellingNotice visits={visits} />
       <GrowingList
         items={booked.filter(isClassEntry)}
         renderItem={(entry) => <EntryRow key={entry.id} entry={entry} withDate />}

@@ -36,14 +36,14 @@ export const selectBalances = createSelector([selectClients], (clients): ClientB
     .sort((a, b) => b.owedMinor - a.owedMinor),
 );
 
-const selectHasPayments = createSelector(
-  [(state: RootState) => state.records.payments],
-  (payments) => !isEmpty(payments),
+const selectHasPaymentsOrPacks = createSelector(
+  [(state: RootState) => state.records.payments, (state: RootState) => state.records.packs],
+  (payments, packs) => !isEmpty(payments) || !isEmpty(packs),
 );
 
 /** A device keeps each client's latest payment, however old. */
 export const selectRecordsMoney = (state: RootState): boolean =>
-  selectHasPayments(state) || selectBalances(state).length > 0;
+  selectHasPaymentsOrPacks(state) || selectBalances(state).length > 0;
 
 export const selectHasHadVisits = createSelector([selectClients], (clients) =>
   Object.values(clients).some(({ lastVisitAt }) => lastVisitAt),

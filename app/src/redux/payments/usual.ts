@@ -1,6 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { Appointment } from '@wellness/core';
-import isEmpty from 'lodash/isEmpty';
 import { hasMoney } from '../../utils/payments/charges';
 import type { How } from '../../utils/payments/settlement';
 import { costOf, dueOf, type VisitAccount } from '../../utils/payments/visitAccount';
@@ -31,11 +30,6 @@ export function selectUsualHow(state: RootState, account: VisitAccount): How {
       'nothing');
   return usual === 'nothing' && hasMoney(visit) ? 'owes' : usual;
 }
-
-export const selectRecordsMoney = createSelector(
-  [(state: RootState) => state.records.payments, (state: RootState) => state.records.packs],
-  (payments, packs) => !isEmpty(payments) || !isEmpty(packs),
-);
 
 const selectPaidServiceIds = createSelector(
   [(state: RootState) => state.records.appointments],

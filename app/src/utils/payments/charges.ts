@@ -1,8 +1,7 @@
 import { owedForVisit, priceText, type Appointment, type FieldErrors, type Pack } from '@wellness/core';
-import groupBy from 'lodash/groupBy';
-import sumBy from 'lodash/sumBy';
 import { formatCount, formatMoney } from '../format/amounts';
 import { nameOfPack } from '../format/payments';
+import { formatTotals } from './totals';
 import { typedAmount } from './typedAmount';
 import { costOf, creditTowards, dueOf, type VisitAccount } from './visitAccount';
 
@@ -92,14 +91,10 @@ export function describeCharging(account: VisitAccount, charge: Charge, handedMi
 /** What cancelling without a fee does to these visits' money. Empty if they have none. */
 export function describeCancelling(visits: Appointment[]): string {
   const total = (field: 'chargeMinor' | 'paidMinor'): string =>
-    Object.entries(
-      groupBy(
-        visits.filter((visit) => visit[field]),
-        'currency',
-      ),
-    )
-      .map(([currency, some]) => formatMoney(sumBy(some, field), currency))
-      .join(' and ');
+    formatTotals(
+      visits.filter((visit) => visit[field]),
+      (visit) => visit[field] ?? 0,
+    );
   const [charged, paid] = [total('chargeMinor'), total('paidMinor')];
   const packUses = visits.filter(({ packId }) => packId).length;
   return [

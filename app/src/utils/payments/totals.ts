@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
-import { formatMoney } from '../../utils/format/amounts';
+import { formatMoney } from '../format/amounts';
 
 /** A sum for each currency, since those are never added together. Empty if there are no rows. */
 export function formatTotals<Row extends { currency: string }>(
