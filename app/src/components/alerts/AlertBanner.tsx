@@ -18,6 +18,8 @@ import { radius, readableColumn, space, themedStyles } from '../ui/theme';
 const SHOWN_MS = 8000;
 /** More than these become one banner, which leads to the list. */
 const MAX_ALERTS = 2;
+/** Banners lie under it, so that Back and the screen's own buttons stay in reach. */
+const HEADER_HEIGHT = 64;
 
 interface CardProps {
   title: string;
@@ -80,7 +82,7 @@ export function AlertBanner(): ReactNode {
   const tooMany = alerts.length > MAX_ALERTS;
   const closeAlerts = (): void => void dispatch(bannersClosed(alerts));
   return (
-    <Column gap="xs" style={[styles.layer, { top }]}>
+    <Column gap="xs" style={[styles.layer, { top: top + HEADER_HEIGHT }]}>
       {tooMany && (
         <BannerCard
           title={`News about ${alerts.length} bookings`}

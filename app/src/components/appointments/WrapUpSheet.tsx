@@ -142,7 +142,7 @@ export function WrapUpSheet({ visit, open, waiting, setOpen, onFinished }: Props
       {isResumed || busy ? (
         <Outcome visit={visit} wrapUp={wrapUp} />
       ) : (
-        <Notice tone="warning" message={done.status && 'Another device has just completed this visit.'} />
+        <Notice tone="warning" message={done.status && 'This visit is completed already.'} />
       )}
       {/* Whatever was typed during a save would not be part of it. */}
       {!!visit.clientId && !busy && (

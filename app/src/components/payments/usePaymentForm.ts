@@ -114,6 +114,7 @@ export function usePaymentForm(
         amountMinor: signed(amountMinor),
         tipMinor: signed(tipMinor),
         method: shown.method,
+        paidBefore: item.paidMinor,
         // Today is left to the server, whose clock may not have reached this device's.
         paidOn: shown.paidOn === today ? undefined : shown.paidOn,
         visitsReturned: refund && isPack(item) ? visits : undefined,

@@ -1,18 +1,29 @@
 import type { Appointment, Payment, RouteArguments } from '@wellness/core';
+import noop from 'lodash/noop';
 import sumBy from 'lodash/sumBy';
+import type { ApiFailure } from '../../types/api';
 import { describePayment } from '../../utils/format/payments';
 import { hasCharge, type Charge } from '../../utils/payments/charges';
 import type { Settlement } from '../../utils/payments/settlement';
 import { holds } from '../../utils/recordSaver';
 import { callApi } from '../api';
 import type { RootState, Thunk } from '../state';
+import { catchUp } from '../sync/catchUp';
+
+const CHANGED_MEANWHILE =
+  'What is paid or owed has just changed, perhaps on another device. Check it before you record more.';
 
 type NewPayment = RouteArguments<'createPayment'> & { id: string };
 
 /** Safe to repeat with the same id. Rejects if an earlier try got through with other figures. */
 export function recordPayment(request: NewPayment): Thunk<Promise<Payment>> {
   return async (dispatch) => {
-    const stored = await dispatch(callApi('createPayment', request));
+    const stored = await dispatch(callApi('createPayment', request)).catch(async (failure: ApiFailure) => {
+      if (failure.code !== 'version_conflict') throw failure;
+      // The screen then shows what is paid by now.
+      await dispatch(catchUp()).catch(noop);
+      throw new Error(CHANGED_MEANWHILE);
+    });
     const { amountMinor, tipMinor = 0, method, paidOn } = request;
     if (holds(stored, { amountMinor, tipMinor, method, paidOn })) return stored;
     throw new Error(
@@ -51,14 +62,15 @@ export function settleVisit(settling: Settling): Thunk {
     if (selectIsSettled(getState(), settling) || (!charge && payments.length === 0)) return;
     if (selectRecorded(getState(), settling).length === 0) {
       const now = getState().records.appointments[visit.id] ?? visit;
-      if (now.paidMinor !== visit.paidMinor || !hasCharge(now, visit))
-        throw new Error('Another device has just changed what is paid or owed. Check it, and try again.');
+      if (now.paidMinor !== visit.paidMinor || !hasCharge(now, visit)) throw new Error(CHANGED_MEANWHILE);
       if (charge) await dispatch(setCharge(visit, charge));
     }
     for (const [index, id] of ids.entries()) {
       const payment = payments[index];
+      // Of two devices that take the same money, the one whose first payment arrives first records it all.
+      const paidBefore = index === 0 ? visit.paidMinor : undefined;
       if (payment && !getState().records.payments[id])
-        await dispatch(recordPayment({ ...payment, id, appointmentId: visit.id }));
+        await dispatch(recordPayment({ ...payment, id, appointmentId: visit.id, paidBefore }));
     }
   };
 }
