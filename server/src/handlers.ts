@@ -2,16 +2,15 @@ import { passwordHandlers } from './accounts/passwordHandlers';
 import { signInHandlers } from './accounts/signInHandlers';
 import type { Handlers } from './base/http/handler';
 import { clientHandlers } from './clients/handlers';
+import { formHandlers } from './intake/formHandlers';
 import { activityHandlers } from './messages/activityHandlers';
 import { alertHandlers } from './messages/alertHandlers';
 import { clientMailHandlers } from './messages/clientMailHandlers';
 import { documentHandlers } from './messages/documentHandlers';
 import { moneyHandlers } from './money/handlers';
 import { backupHealth } from './operations/backups/backupHealth';
-import { clientRecordHandlers } from './operations/clientRecordHandlers';
 import { operationHandlers } from './operations/handlers';
 import { portalHandlers } from './portal/handlers';
-import { formHandlers } from './intake/formHandlers';
 import { intakeHandlers } from './portal/intakeHandlers';
 import { emailHandlers } from './practice/emailHandlers';
 import { placeHandlers } from './practice/placeHandlers';
@@ -20,6 +19,7 @@ import { serviceHandlers } from './practice/serviceHandlers';
 import { timeOffHandlers } from './practice/timeOffHandlers';
 import { weeklyHoursHandlers } from './practice/weeklyHoursHandlers';
 import { noteHandlers } from './records/noteHandlers';
+import { templateHandlers } from './records/templateHandlers';
 import { reportHandlers } from './reports/handlers';
 import { classHandlers } from './schedule/classHandlers';
 import { scheduleHandlers } from './schedule/handlers';
@@ -46,20 +46,20 @@ export const handlers: Handlers = {
   ...seriesHandlers,
   ...classHandlers,
   ...noteHandlers,
-  ...documentHandlers,
-  ...reportHandlers,
-  ...csvHandlers,
+  ...templateHandlers,
   ...formHandlers,
-  ...intakeHandlers,
-  ...importHandlers,
-  ...calendarHandlers,
-  ...clientRecordHandlers,
   ...moneyHandlers,
+  ...reportHandlers,
+  ...documentHandlers,
   ...activityHandlers,
   ...alertHandlers,
   ...clientMailHandlers,
   ...portalHandlers,
+  ...intakeHandlers,
   ...syncHandlers,
   ...transferHandlers,
+  ...csvHandlers,
+  ...importHandlers,
+  ...calendarHandlers,
   ...operationHandlers,
 };

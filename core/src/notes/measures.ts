@@ -36,7 +36,7 @@ export function scaleTopOf(unit: MeasureKind['unit']): number | undefined {
   return (unit && /\p{Nd}/u.test(unit) && Number(/^\/(\d+)$/.exec(unitKey(unit))?.[1])) || undefined;
 }
 
-export const measureKindFields = z.object({
+const measureKindFields = z.object({
   name: requiredLine(60, 'Name the measure.'),
   unit: clearable(line(20)).describe('A unit like "/10" or "0-10" is a scale from 0 to that number.'),
 });

@@ -15,9 +15,6 @@ import {
   version,
 } from './fields';
 
-export * from '../clients/merge';
-export * from '../clients/samePerson';
-
 export const clientFields = z.object({
   fullName: requiredLine(100, 'Enter the client’s name.'),
   phone: clearable(phone),

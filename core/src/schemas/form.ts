@@ -11,12 +11,6 @@ import {
   version,
 } from './fields';
 
-export * from '../forms/answers';
-export * from '../forms/due';
-export * from '../forms/starterForms';
-export * from '../forms/wordedResponse';
-export * from '../text/typedDate';
-
 export const QUESTION_KINDS = ['text', 'yesNo', 'oneOf', 'anyOf', 'scale', 'date', 'consent'] as const;
 export type QuestionKind = (typeof QUESTION_KINDS)[number];
 

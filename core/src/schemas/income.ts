@@ -3,9 +3,6 @@ import { PAYMENT_PARTS } from '../money/income';
 import { localDate, pageQuery, requiredLine } from './fields';
 import { paymentMethod } from './payment';
 
-export * from '../money/income';
-export * from '../text/spreadsheetCells';
-
 export const daysInOrder = z.refine<{ from?: string | null; to?: string }>(
   ({ from, to }) => !from || !to || from <= to,
   {

@@ -1,8 +1,6 @@
 import * as z from 'zod';
 import { flag, paragraphs, recordId, requiredLine, stamped, version } from './fields';
 
-export * from '../notes/presets';
-
 const NO_TEXT = 'Write the text that a note starts with.';
 
 export const noteTemplateFields = z.object({

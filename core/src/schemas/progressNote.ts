@@ -2,10 +2,6 @@ import * as z from 'zod';
 import { measureList, measureRecord } from '../notes/measures';
 import { instant, pageQuery, paragraphs, recordId, stamped, version } from './fields';
 
-export * from '../notes/measures';
-export * from '../notes/noteContent';
-export * from '../notes/progress';
-
 export const EMPTY_NOTE = 'Write a note first.';
 export const MAX_NOTE_LENGTH = 4000;
 

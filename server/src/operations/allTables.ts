@@ -5,10 +5,10 @@ import { rateLimits } from '../base/limits/rateLimits';
 import { outbox } from '../base/outbox/store';
 import { deletions } from '../base/synced/deletions';
 import { recordCounts } from '../base/synced/recordCounts';
-import { CALENDAR_TABLES } from '../calendars/tables';
-import { MERGE_TABLES } from '../clients/tables';
+import { calendarFeeds } from '../calendars/feeds';
+import { clientMerges } from '../clients/merges';
 import { IMPORT_TABLES } from '../imported/tables';
-import { INTAKE_TABLES } from '../intake/tables';
+import { formLinks } from '../intake/formLinks';
 import { deviceTokens } from '../messages/deviceTokens';
 import { links } from '../messages/links';
 import { onlineBookings } from '../messages/onlineBookings';
@@ -28,8 +28,8 @@ export const ALL_TABLES: Table[] = [
   ...SYNCED_TABLES,
   onlineBookings,
   links,
-  ...MERGE_TABLES,
-  ...INTAKE_TABLES,
+  clientMerges,
+  formLinks,
   ...IMPORT_TABLES,
-  ...CALENDAR_TABLES,
+  calendarFeeds,
 ];

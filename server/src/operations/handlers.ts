@@ -3,6 +3,7 @@ import { endAllSessions } from '../accounts/sessions';
 import type { Handlers } from '../base/http/handler';
 import { invalid } from '../base/refusal';
 import { writePractice } from '../base/runtime/writePractice';
+import { clients } from '../clients/clients';
 import { findMerge, mergesInto } from '../clients/merges';
 import { reserveSlug } from '../practice/slug';
 import { deleteNote } from '../records/notes';
@@ -10,9 +11,14 @@ import { markClosedAccounts } from './backups/erasedAccounts';
 import { settleErasure } from './backups/erasedRecords';
 import { cancelUpcomingOfClosed } from './eraseAccounts';
 import { eraseClient } from './eraseClient';
-import { alreadyMerged } from './merge/mergeClients';
+import { alreadyMerged, mergeClients } from './merge/mergeClients';
+import { recordPage } from './record/recordPage';
 
 export const operationHandlers = {
+  getClientRecord: (call) => recordPage(call, call.params.id),
+
+  mergeClient: async (call) => clients.recordOf(await mergeClients(call, { ...call.body, ...call.params })),
+
   async deleteClient(call) {
     const { context, practitionerId, params } = call;
     // "Not found" would pass for erased, while all of it lives on under the other name.

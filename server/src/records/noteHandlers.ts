@@ -6,12 +6,9 @@ import { writePractice } from '../base/runtime/writePractice';
 import { clients } from '../clients/clients';
 import { noteRevisions, revisionsOf } from './noteRevisions';
 import { measuredNotesAfter, notes, notesBefore } from './notes';
-import { templateHandlers } from './templateHandlers';
 import { addNote, correctNote } from './writeNotes';
 
 export const noteHandlers = {
-  ...templateHandlers,
-
   async listNotes(call) {
     const { id: clientId } = await clients.referencedBy('clientId', call, call.query.clientId);
     return listPage(call, notes, 'createdAt', () =>

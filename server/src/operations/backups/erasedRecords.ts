@@ -10,7 +10,7 @@ import { backupFolder } from './backupFiles';
 import { hasTable } from './hasTable';
 
 /** The records whose deletion outlasts a restore. A record that is removed for any other reason must not be listed. */
-export const ERASABLE = ['clients', 'progressNotes'] as const;
+const ERASABLE = ['clients', 'progressNotes'] as const;
 
 export interface Erasure {
   resource: (typeof ERASABLE)[number];

@@ -1,8 +1,8 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Table } from '../../base/database/tables';
-import { MERGE_TABLES } from '../../clients/tables';
+import { clientMerges } from '../../clients/merges';
 import { filledDetails } from '../../imported/tables';
-import { INTAKE_TABLES } from '../../intake/tables';
+import { formLinks } from '../../intake/formLinks';
 import { links } from '../../messages/links';
 import { notes } from '../../records/notes';
 import { SYNCED_TABLES } from '../../sync/syncedRecords';
@@ -19,7 +19,7 @@ const REFERENCES: Record<Undone, string[]> = {
   places: ['placeId'],
 };
 
-const REFERRING: Table[] = [...SYNCED_TABLES, ...MERGE_TABLES, ...INTAKE_TABLES, links, filledDetails];
+const REFERRING: Table[] = [...SYNCED_TABLES, clientMerges, formLinks, links, filledDetails];
 
 /** An import's own notes are no sign of use until somebody edits them. */
 export const isOwnNote = (ids: ImportedIds): RawBuilder<boolean> => sql`(${ids.owns()} and version = 1)`;
