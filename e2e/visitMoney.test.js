@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 import { monday } from '../server/test/support/testServer';
 import { test } from './support/browserTest';
-import { loseReply } from './support/network';
+import { holdCall, loseReply } from './support/network';
 import { listPayments } from './support/payments';
 
 const NOON = { server: { now: monday('12:00') } };
@@ -133,6 +133,24 @@ test('an old visit fetches its payments', async ({ startWorking }) => {
   const later = await signedIn(email);
   await show(later, old);
   await later.control('button', /^Card.*14 Feb 2029/).waitFor();
+});
+
+test.for([
+  ['the payment sheet', [['Payment'], ['Record payment'], ['Cash', 'radio'], ['Save payment']]],
+  ['the wrap-up', [['Mark completed'], ['Cash', 'radio'], ['Complete visit']]],
+])('money that another device records first is not doubled by %s', async ([, taps], { startWorking }) => {
+  const { user, api, book } = await startWorking(NOON);
+  const visit = await book(monday('10:00'));
+  await show(user, visit);
+  const release = await holdCall(user, '/payments');
+  const sent = user.page.waitForRequest('**/api/payments');
+  for (const tap of taps) await user.tap(...tap);
+  await sent;
+  await api.createPayment({ appointmentId: visit.id, amountMinor: 6500, method: 'card' });
+  await release();
+  await user.sees('What is paid or owed has just changed');
+  await user.sees(/£65.00 (paid so far|is paid already)/);
+  expect(await listPayments(api, { appointmentId: visit.id })).toMatchObject([{ method: 'card' }]);
 });
 
 test('a register takes each seat’s payment in one tap, and shows alerts', async ({ startWorking }) => {

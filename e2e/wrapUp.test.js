@@ -222,7 +222,7 @@ test('money taken elsewhere while the visit is being completed is not taken agai
   await user.tap('Complete visit');
   await api.createPayment({ appointmentId: visit.id, amountMinor: 2000, method: 'card' });
   await release();
-  await user.sees('Another device has just changed what is paid');
+  await user.sees('What is paid or owed has just changed');
   await finish(user, 'Save the rest');
   expect(await payments()).toMatchObject([{ amountMinor: 2000 }, { amountMinor: 4500 }]);
 });

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { selectNextEntry } from '../../redux/classes/selectors';
 import { useAppSelector } from '../../redux/hooks';
-import { selectNotesOf } from '../../redux/notes/selectors';
+import { selectLastNote } from '../../redux/notes/selectors';
 import { describeBalances } from '../../utils/format/balances';
 import { formatRelativeDay, formatTimeRange } from '../../utils/format/dates';
 import { describeSeats, isClassEntry, type DayEntry } from '../../utils/schedule/classEntries';
@@ -75,9 +75,7 @@ function Summary({ entry }: { entry: DayEntry }): ReactNode {
 function NoteAndBalance({ visit }: { visit: Appointment }): ReactNode {
   const styles = useStyles();
   const dayOf = useDayOf();
-  const note = useAppSelector((state) =>
-    selectNotesOf(state, visit.clientId ?? '').find(({ appointmentId }) => appointmentId !== visit.id),
-  );
+  const note = useAppSelector((state) => selectLastNote(state, visit.clientId ?? '', visit.id));
   const balance = useAppSelector(({ records }) =>
     describeBalances(records.clients[visit.clientId ?? '']?.balances ?? []),
   );
