@@ -73,7 +73,9 @@ export class Sample {
     return this.tables.get(name) as Tables[Name][];
   }
 
-  service(described: (typeof words.SERVICES)[number]): ServiceRow {
+  service(
+    described: Pick<ServiceRow, 'name' | 'durationMin' | 'priceMinor'> & Partial<ServiceRow>,
+  ): ServiceRow {
     return {
       ...this.owned(),
       ...services.wholeRow({

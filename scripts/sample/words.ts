@@ -15,6 +15,7 @@ export const LAST_NAMES =
 export const SERVICES = [
   {
     name: 'Deep tissue',
+    color: 'blue' as const,
     category: 'Massage',
     durationMin: 60,
     priceMinor: 6500,
@@ -23,6 +24,7 @@ export const SERVICES = [
   },
   {
     name: 'Back and shoulders',
+    color: 'green' as const,
     category: 'Massage',
     durationMin: 30,
     priceMinor: 3800,
@@ -31,6 +33,7 @@ export const SERVICES = [
   },
   {
     name: 'Hot stones',
+    color: 'orange' as const,
     category: 'Massage',
     durationMin: 90,
     priceMinor: 9000,
@@ -39,6 +42,7 @@ export const SERVICES = [
   },
   {
     name: 'First assessment',
+    color: 'pink' as const,
     category: 'Movement',
     durationMin: 45,
     priceMinor: 5000,
@@ -49,6 +53,7 @@ export const SERVICES = [
 
 export const CLASS_SERVICE = {
   name: 'Stretch and breathe',
+  color: 'purple' as const,
   category: 'Movement',
   durationMin: 75,
   priceMinor: 1400,

@@ -22,12 +22,17 @@ export const visitDuration = wholeNumber(5, MAX_DURATION_MIN, 'minutes').multipl
 export const visitPrice = wholeNumber(0, MAX_PRICE_MINOR, 'minor units');
 export const classCapacity = wholeNumber(1, MAX_CAPACITY, 'places');
 
+export const SERVICE_COLORS = ['orange', 'gold', 'green', 'blue', 'purple', 'pink'] as const;
+export type ServiceColor = (typeof SERVICE_COLORS)[number];
+const serviceColor = z.enum(SERVICE_COLORS, `Choose one of ${SERVICE_COLORS.join(', ')}.`);
+
 export const serviceFields = z.object({
   name: requiredLine(80, 'Enter a name for the service.'),
   durationMin: visitDuration,
   priceMinor: visitPrice,
   bufferMin: wholeNumber(0, MAX_BUFFER_MIN, 'minutes').optional(),
   category: clearable(line(60)),
+  color: serviceColor.nullish().describe('Marks it in the Schedule. Clients do not see it.'),
   instructions: clearable(paragraphs(2000)),
   placeId: recordId().nullish(),
   capacity: classCapacity.nullish().describe('Makes it a class. Null is one to one.'),
@@ -48,6 +53,7 @@ export const serviceRecord = stamped.extend({
   priceMinor: z.int(),
   bufferMin: z.int(),
   category: z.string().nullable(),
+  color: serviceColor.nullable(),
   instructions: z.string().nullable(),
   placeId: z.guid().nullable(),
   capacity: z.int().nullable(),

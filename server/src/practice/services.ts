@@ -1,4 +1,4 @@
-import { isoOf, sameFaceValue, type HoursRule, type Service } from '@wellness/core';
+import { isoOf, sameFaceValue, type HoursRule, type Service, type ServiceColor } from '@wellness/core';
 import { flagColumn, initially, integer, nullable, text } from '../base/database/columns';
 import type { Scope } from '../base/database/tables';
 import { invalid } from '../base/refusal';
@@ -12,6 +12,7 @@ const columns = {
   priceMinor: integer(),
   bufferMin: initially(0, integer()),
   category: nullable(text()),
+  color: nullable(text<ServiceColor>()),
   instructions: nullable(text()),
   placeId: nullable(text()),
   capacity: nullable(integer()),
@@ -55,6 +56,7 @@ export const services = new SyncedTable({
     priceMinor: row.priceMinor,
     bufferMin: row.bufferMin,
     category: row.category,
+    color: row.color,
     instructions: row.instructions,
     placeId: row.placeId,
     capacity: row.capacity,

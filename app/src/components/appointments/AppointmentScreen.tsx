@@ -29,6 +29,7 @@ import { Touchable } from '../ui/Touchable';
 import { BookAgainButton } from './BookAgainButton';
 import { BookedPhone } from './BookedPhone';
 import { CancelButton } from './CancelButton';
+import { AcquaintancePills, Neighbours } from './RequestContext';
 import { SeatLink } from './SeatLink';
 import { SeriesDetail } from './SeriesDetail';
 import { StatusActions } from './StatusActions';
@@ -75,6 +76,7 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }): React
             <StatusPill status={status} />
             {appointment.lateCancellation && <Pill label="Late cancellation" icon="clock" tone="warning" />}
             {appointment.source === 'platform' && <Pill label="Booked online" icon="globe" tone="neutral" />}
+            {status === 'requested' && client && <AcquaintancePills client={client} />}
             <StandingPill visit={appointment} />
           </Row>
           {client ? (
@@ -95,6 +97,7 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }): React
           </Row>
         </Column>
         <ClientAlert client={client} />
+        {status === 'requested' && !appointment.classId && <Neighbours request={appointment} />}
         <StatusActions appointment={appointment} />
         {client && <ClientBalance visit={appointment} client={client} />}
         {!!appointment.classId && <SeatLink classId={appointment.classId} serviceName={serviceName} />}

@@ -18,7 +18,7 @@ import { formatCount } from '../../utils/format/amounts';
 import { formatMonth, formatShortDay, formatTime } from '../../utils/format/dates';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Chips } from '../ui/Chips';
+import { ChipGrid } from '../ui/Chips';
 import { Column } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { PickerField } from '../ui/PickerField';
@@ -133,14 +133,10 @@ export function SlotChooser(props: Props): ReactNode {
     // A time in the open picker belongs to whichever day is in view.
     if (otherTime && !classAt && time && day !== date) chooseTime(day, time);
   };
+  const stepWeek = (weeks: number): void => chooseDate(addDays(date, 7 * weeks));
   return (
     <Column gap="sm">
-      <DatePager
-        unit="week"
-        date={date}
-        onChange={chooseDate}
-        onStep={(direction) => chooseDate(addDays(date, 7 * direction))}
-      >
+      <DatePager unit="week" date={date} onChange={chooseDate} onStep={stepWeek}>
         <Text variant="strong" aria-live="polite">
           {formatMonth(date)}
         </Text>
@@ -150,6 +146,7 @@ export function SlotChooser(props: Props): ReactNode {
         today={today}
         describe={(day) => week[day] && formatCount(week[day].length, 'free time')}
         onChange={chooseDate}
+        onStep={stepWeek}
       />
       <AwayNotices date={date} />
       <Notice
@@ -166,7 +163,7 @@ export function SlotChooser(props: Props): ReactNode {
         }
       />
       {slots ? (
-        <Chips
+        <ChipGrid
           label="Free times"
           options={slots.map((slot) => ({
             value: isoOf(slot),

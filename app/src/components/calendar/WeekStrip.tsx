@@ -4,8 +4,10 @@ import { useAppSelector } from '../../redux/hooks';
 import { selectTimeOffOn, selectWeekStart } from '../../redux/practice/selectors';
 import { nameTimeOff } from '../../utils/schedule/timeOffDays';
 import { Row } from '../ui/Layout';
-import { useColors } from '../ui/theme';
-import { DayButton, DayMark } from './DayButton';
+import { DayButton, type DayMark } from './DayButton';
+import { Swipeable } from './Swipeable';
+
+const ONE_DOT: DayMark[] = [{ color: 'accent', count: 1 }];
 
 interface Props {
   date: LocalDate;
@@ -13,32 +15,34 @@ interface Props {
   /** A day that has something to say gets a mark. */
   describe: (date: LocalDate) => string | undefined;
   onChange: (date: LocalDate) => void;
+  /** A swipe asks for the week before or after. */
+  onStep: (weeks: 1 | -1) => void;
 }
 
-export function WeekStrip({ date, today, describe, onChange }: Props): ReactNode {
-  const colors = useColors();
+export function WeekStrip({ date, today, describe, onChange, onStep }: Props): ReactNode {
   const weekStart = useAppSelector(selectWeekStart);
   const timeOffOn = useAppSelector(selectTimeOffOn);
   return (
-    <Row gap="xxs" role="radiogroup" aria-label="Day">
-      {daysFrom(startOfWeek(date, weekStart), 7).map((day, column) => {
-        const description = describe(day);
-        return (
-          <DayButton
-            key={column}
-            date={day}
-            today={today}
-            withWeekday
-            selected={day === date}
-            dimmed={!description}
-            description={description}
-            timeOff={nameTimeOff(timeOffOn(day))}
-            onPress={onChange}
-          >
-            {!!description && <DayMark color={colors.accent} />}
-          </DayButton>
-        );
-      })}
-    </Row>
+    <Swipeable onStep={onStep}>
+      <Row gap="xxs" role="radiogroup" aria-label="Day">
+        {daysFrom(startOfWeek(date, weekStart), 7).map((day, column) => {
+          const description = describe(day);
+          return (
+            <DayButton
+              key={column}
+              date={day}
+              today={today}
+              withWeekday
+              selected={day === date}
+              dimmed={!description}
+              marks={description ? ONE_DOT : undefined}
+              description={description}
+              timeOff={nameTimeOff(timeOffOn(day))}
+              onPress={onChange}
+            />
+          );
+        })}
+      </Row>
+    </Swipeable>
   );
 }

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { selectCaptionOf } from '../../redux/classes/captions';
+import { useAppSelector } from '../../redux/hooks';
 import { formatMoment, formatTimeRange } from '../../utils/format/dates';
 import {
   describeSeats,
@@ -17,6 +19,7 @@ function ClassRow({ entry, withDate }: { entry: ClassEntry; withDate?: boolean }
   const navigation = useNavigation();
   const { today, timeZone } = usePracticeClock();
   const { label, icon, tone } = lookOfClass(entry);
+  const { place } = useAppSelector(selectCaptionOf)(entry);
   const cancelled = entry.status === 'cancelled';
   const time = withDate
     ? formatMoment(Date.parse(entry.startsAt), timeZone, today)
@@ -25,7 +28,7 @@ function ClassRow({ entry, withDate }: { entry: ClassEntry; withDate?: boolean }
     <ListRow
       leading={<IconDisc icon={icon} tone={tone} label={cancelled ? undefined : label} />}
       title={entry.serviceName}
-      detail={`${time} · ${cancelled ? 'Class cancelled' : describeSeats(entry)}`}
+      detail={[time, cancelled ? 'Class cancelled' : describeSeats(entry), place].filter(Boolean).join(' · ')}
       onPress={() => navigation.navigate('Class', { id: entry.id })}
     />
   );

@@ -8,6 +8,7 @@ import { formatMoment } from '../../utils/format/dates';
 import { standingOf } from '../../utils/payments/standing';
 import { dueOf, type VisitAccount } from '../../utils/payments/visitAccount';
 import { RequestActions } from '../appointments/RequestActions';
+import { useIsNewClient } from '../appointments/RequestContext';
 import { STATUS_LOOK } from '../appointments/statusLook';
 import { useAppointmentNames } from '../appointments/useAppointmentNames';
 import { usePracticeClock } from '../calendar/usePracticeClock';
@@ -63,9 +64,11 @@ export function SeatRow({ seat, classId, absence, takingPayments }: Props): Reac
   const account = useAccount(seat);
   const takesPayment = takingPayments && !!client && !isRequest;
   const showsAlert = !!client?.alert && seat.status !== 'cancelled';
+  const isNewClient = useIsNewClient(isRequest ? seat.clientId : null);
   const details = [
     // Beside the money, the usual status would only take up room.
     isConfirmed && absence?.absent ? 'To be marked a no-show' : !(isConfirmed && takesPayment) && describe(),
+    isNewClient && 'New client',
     standingOf(account)?.label,
     ...(takesPayment ? describeAtTheDoor(account) : []),
   ];

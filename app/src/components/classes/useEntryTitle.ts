@@ -1,10 +1,7 @@
-import { selectClientName } from '../../redux/appointments/selectors';
+import { selectCaptionOf } from '../../redux/classes/captions';
 import { useAppSelector } from '../../redux/hooks';
-import { isClassEntry, type DayEntry } from '../../utils/schedule/classEntries';
+import type { DayEntry } from '../../utils/schedule/classEntries';
 
-/** A visit goes by its client's name, and a class by its own. */
 export function useEntryTitle(entry: DayEntry): string {
-  return useAppSelector((state) =>
-    isClassEntry(entry) ? entry.serviceName : selectClientName(state, entry.clientId),
-  );
+  return useAppSelector((state) => selectCaptionOf(state)(entry).title);
 }

@@ -1,95 +1,80 @@
 import { isOpen } from '@wellness/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import type { Caption } from '../../redux/classes/captions';
 import { formatTimeRange } from '../../utils/format/dates';
 import { describeSeats, isClassEntry, type DayEntry } from '../../utils/schedule/classEntries';
 import type { Block } from '../../utils/schedule/dayLayout';
-import { RESERVED_LOOK, STATUS_LOOK, type Look } from '../appointments/statusLook';
-import { lookOfClass } from '../classes/classLook';
-import { useEntryTitle } from '../classes/useEntryTitle';
+import { RESERVED_LOOK, STATUS_LOOK } from '../appointments/statusLook';
+import { useServiceColors } from '../services/ServiceMark';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { radius, space, tones, useColors } from '../ui/theme';
+import { radius, space, tones, typeScale, useColors } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
+import { lookOfEntry } from './entryLook';
 import { placeOnTimeline, POINTS_PER_MINUTE } from './timelineScale';
 
 const TWO_LINE_HEIGHT = 44;
 const HALF_CLEAR = '80';
 
+/** A day has the whole width. A week's column holds a whole name in a wide window, and a first name on a phone. */
+export type Room = 'day' | 'wholeName' | 'firstName';
+
 interface Props {
   block: Block;
+  caption: Caption;
   origin: number;
   timeZone: string;
-  /** In a week's column there is room only for a first name. */
-  narrow: boolean;
+  room: Room;
   onPress: (entry: DayEntry) => void;
 }
 
-function describe(entry: DayEntry): { status: Look; about: string } {
-  if (isClassEntry(entry)) return { status: lookOfClass(entry), about: describeSeats(entry) };
-  if (entry.movingTo) return { status: RESERVED_LOOK, about: 'Reserved until you answer' };
-  return {
-    status: STATUS_LOOK[entry.status],
-    about: entry.movedFrom ? 'Asks to move here' : entry.serviceName,
-  };
+// Paging seldom changes the status at a position.
+const StatusIcon = memo(Icon);
+
+function describe(entry: DayEntry): string {
+  if (isClassEntry(entry)) return describeSeats(entry);
+  if (entry.movingTo) return 'Reserved until you answer';
+  return entry.movedFrom ? 'Asks to move here' : entry.serviceName;
 }
 
-/** A week draws about fifty of these, so it is one view, and its buffer is its shadow. */
-export function EntryBlock({ block, origin, timeZone, narrow, onPress }: Props): ReactNode {
+/** A week draws about fifty of these, so the buffer is a shadow and the service's mark a border. */
+export function EntryBlock({ block, caption, origin, timeZone, room, onPress }: Props): ReactNode {
   const { entry, lane, lanes } = block;
+  const { title, place } = caption;
   const colors = useColors();
-  const title = useEntryTitle(entry);
-  const { status, about } = describe(entry);
+  const mark = useServiceColors()[caption.color ?? ''];
+  const status = lookOfEntry(entry);
   const reserved = status === RESERVED_LOOK;
   const { ink, wash } = tones[status.tone];
   const { top, height } = placeOnTimeline(block, origin);
-  const detail = `${formatTimeRange(entry, timeZone)} · ${about}`;
+  const time = formatTimeRange(entry, timeZone);
+  const details = [time, describe(entry), place].filter(Boolean);
+  const detail = details.join(' · ');
   // A short visit's block already covers the start of its buffer.
   const covered = Math.max(0, block.end - block.start - entry.durationMin);
   const buffer = isOpen(entry.status) ? (entry.bufferMin - covered) * POINTS_PER_MINUTE : 0;
   const placed = {
     top,
     height: height - 1,
-    left: `${(100 * lane) / lanes}%`,
-    right: `${100 - (100 * (lane + 1)) / lanes}%`,
     backgroundColor: colors[reserved ? 'surface' : wash],
-    borderColor: colors[ink],
-    boxShadow: buffer > 0 ? `0 ${buffer + 3}px 0 -3px ${colors[wash]}${HALF_CLEAR}` : undefined,
-  } as const;
+    [reserved ? 'borderColor' : 'borderLeftColor']: mark ?? colors[ink],
+    ...(buffer > 0 && { boxShadow: `0 ${buffer + 3}px 0 -3px ${colors[wash]}${HALF_CLEAR}` }),
+    ...(lanes > 1 &&
+      ({ left: `${(100 * lane) / lanes}%`, right: `${100 - (100 * (lane + 1)) / lanes}%` } as const)),
+  };
+  const lines = Math.floor((height - 2 * space.xxs) / typeScale.caption.lineHeight);
+  // In a week, only what is not simply confirmed has an icon.
+  const icon = status !== STATUS_LOOK.confirmed && <StatusIcon name={status.icon} color={ink} size={12} />;
   return (
     <Touchable
-      aria-label={narrow ? `${title}, ${detail}, ${status.label}` : undefined}
+      aria-label={room === 'day' ? undefined : `${title}, ${detail}, ${status.label}`}
       onPress={() => onPress(entry)}
-      style={[styles.block, narrow ? styles.narrow : styles.wide, reserved && styles.reserved, placed]}
+      style={[styles.block, styles[room], !!mark && styles.marked, reserved && styles.reserved, placed]}
     >
-      {narrow ? (
+      {room === 'day' && (
         <>
-          <Text
-            variant="caption"
-            numberOfLines={1}
-            ellipsizeMode="clip"
-            allowFontScaling={false}
-            style={styles.firstName}
-          >
-            {title.split(' ')[0]}
-          </Text>
-          {isClassEntry(entry) && (
-            <Text
-              variant="caption"
-              color={ink}
-              numberOfLines={1}
-              ellipsizeMode="clip"
-              allowFontScaling={false}
-              style={styles.firstName}
-            >
-              {entry.seats.length}/{entry.capacity}
-            </Text>
-          )}
-          <Icon name={status.icon} color={ink} size={12} />
-        </>
-      ) : (
-        <>
-          <Icon name={status.icon} color={ink} size={13} label={status.label} />
+          <StatusIcon name={status.icon} color={ink} size={13} label={status.label} />
           <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.name}>
             {title}
           </Text>
@@ -104,6 +89,36 @@ export function EntryBlock({ block, origin, timeZone, narrow, onPress }: Props):
           </Text>
         </>
       )}
+      {room === 'wholeName' && (
+        <>
+          <Text variant="caption" numberOfLines={lines} allowFontScaling={false} style={styles.beside}>
+            {title}
+            <Text variant="caption" color={ink} style={styles.light}>
+              {['', ...details].slice(0, lines).join('\n')}
+            </Text>
+          </Text>
+          {icon}
+        </>
+      )}
+      {room === 'firstName' && (
+        <>
+          <Text
+            variant="caption"
+            numberOfLines={1}
+            ellipsizeMode="clip"
+            allowFontScaling={false}
+            style={styles.unshrunk}
+          >
+            {title.split(' ')[0]}
+          </Text>
+          {isClassEntry(entry) && (
+            <Text variant="caption" color={ink} allowFontScaling={false} style={styles.unshrunk}>
+              {entry.seats.length}/{entry.capacity}
+            </Text>
+          )}
+          {icon}
+        </>
+      )}
     </Touchable>
   );
 }
@@ -111,14 +126,15 @@ export function EntryBlock({ block, origin, timeZone, narrow, onPress }: Props):
 const styles = StyleSheet.create({
   block: {
     position: 'absolute',
+    left: 0,
+    right: 0,
     marginHorizontal: 1,
     padding: space.xxs,
     borderRadius: radius.sm,
+    borderLeftWidth: 2,
     overflow: 'hidden',
   },
-  narrow: { borderLeftWidth: 2 },
-  wide: {
-    borderLeftWidth: 3,
+  day: {
     paddingHorizontal: space.sm,
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -126,8 +142,12 @@ const styles = StyleSheet.create({
     alignContent: 'flex-start',
     columnGap: space.xs,
   },
+  wholeName: { paddingHorizontal: space.xs, flexDirection: 'row', alignItems: 'baseline' },
+  firstName: { paddingRight: 0 },
+  marked: { borderLeftWidth: 4 },
   reserved: { borderWidth: 1, borderLeftWidth: 1, borderStyle: 'dashed' },
-  firstName: { flexShrink: 0 },
+  unshrunk: { flexShrink: 0 },
+  light: { fontFamily: typeScale.small.fontFamily },
   name: { maxWidth: '80%' },
   beside: { flex: 1 },
   beneath: { width: '100%' },

@@ -1,11 +1,13 @@
 import { addDays, addMonths, daysFrom, localDate, startOfWeek, type LocalDate } from '@wellness/core';
-import { useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { countedVisits } from '../../redux/appointments/selectors';
 import { selectEntriesByDay } from '../../redux/classes/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { selectWeekStart } from '../../redux/practice/selectors';
 import type { TabProps } from '../../types/navigation';
 import { formatDayAndMonth, formatLongDay, formatShortMonth } from '../../utils/format/dates';
+import { countEntries } from '../../utils/schedule/classEntries';
 import { DatePager } from '../calendar/DatePager';
 import { usePracticeClock } from '../calendar/usePracticeClock';
 import { WeekStrip } from '../calendar/WeekStrip';
@@ -15,9 +17,9 @@ import { TabScreen } from '../frame/screens';
 import { Button } from '../ui/Button';
 import { Segments } from '../ui/Segments';
 import { space } from '../ui/theme';
-import { describeDay } from './describeDay';
-import { monthGridOf, MonthView } from './MonthView';
-import { Timeline } from './Timeline';
+import { useWindowFits } from '../ui/useWindowFits';
+import { monthGridOf } from './MonthGrid';
+import { ScheduleBody } from './ScheduleBody';
 import { GUTTER_WIDTH } from './timelineScale';
 import { useOldAppointments } from './useOldAppointments';
 
@@ -43,6 +45,7 @@ const VIEW_OPTIONS = Object.entries(VIEWS).map(([value, { label }]) => ({ value:
 
 export function ScheduleScreen({ navigation, route }: TabProps<'Schedule'>): ReactNode {
   const { today } = usePracticeClock();
+  const wide = useWindowFits('twoPanes');
   const byDay = useAppSelector(selectEntriesByDay);
   const weekStart = useAppSelector(selectWeekStart);
   const [view, setView] = useState(
@@ -57,17 +60,19 @@ export function ScheduleScreen({ navigation, route }: TabProps<'Schedule'>): Rea
     return () => clearTimeout(timer);
   }, [navigation, view, chosen]);
   const { datesOf, step, describe } = VIEWS[view];
-  const dates = datesOf(date, weekStart);
+  const dates = useMemo(() => datesOf(date, weekStart), [datesOf, date, weekStart]);
+  const page = useCallback((direction: number) => setDate(step(date, direction)), [step, date]);
   const history = useOldAppointments(date, dates[0] ?? date);
-  const openDay = (day: LocalDate): void => {
+  const openDay = useCallback((day: LocalDate): void => {
     setDate(day);
     setView('day');
-  };
+  }, []);
   return (
     <TabScreen
       title={formatShortMonth(date)}
       subtitle={describe(date, weekStart)}
       ownScroll
+      fullWidth
       actions={
         <>
           {date !== today && <Button label="Today" variant="plain" onPress={() => setDate(undefined)} />}
@@ -79,21 +84,19 @@ export function ScheduleScreen({ navigation, route }: TabProps<'Schedule'>): Rea
       }
       toolbar={
         <>
-          <DatePager
-            unit={view}
-            date={date}
-            onChange={setDate}
-            onStep={(direction) => setDate(step(date, direction))}
-          >
-            <Segments label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
+          <DatePager unit={view} date={date} onChange={setDate} onStep={page}>
+            <View style={styles.views}>
+              <Segments label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
+            </View>
           </DatePager>
-          {view !== 'month' && (
-            <View style={view === 'week' && { marginLeft: GUTTER_WIDTH - space.lg }}>
+          {(view === 'week' || (view === 'day' && !wide)) && (
+            <View style={view === 'week' && styles.overColumns}>
               <WeekStrip
                 date={date}
                 today={today}
-                describe={(day) => describeDay(byDay.get(day))}
+                describe={(day) => countEntries(countedVisits(byDay.get(day)))}
                 onChange={openDay}
+                onStep={(weeks) => setDate(VIEWS.week.step(date, weeks))}
               />
             </View>
           )}
@@ -101,11 +104,20 @@ export function ScheduleScreen({ navigation, route }: TabProps<'Schedule'>): Rea
         </>
       }
     >
-      {view === 'month' ? (
-        <MonthView date={date} today={today} onChange={setDate} />
-      ) : (
-        <Timeline dates={dates} />
-      )}
+      <ScheduleBody
+        view={view}
+        date={date}
+        dates={dates}
+        today={today}
+        wide={wide}
+        onChange={setDate}
+        onStep={page}
+      />
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  views: { maxWidth: 320 },
+  overColumns: { marginLeft: GUTTER_WIDTH - space.lg },
+});

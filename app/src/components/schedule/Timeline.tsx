@@ -1,24 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  addDays,
-  dayNumberOf,
-  isBusyDuring,
-  minutesAt,
-  workingRanges,
-  type Interval,
-  type LocalDate,
-} from '@wellness/core';
-import range from 'lodash/range';
-import type { ReactNode } from 'react';
-import { useEffect, useRef, useState } from 'react';
+import { addDays, dayNumberOf, isBusyDuring, minutesAt, workingRanges, type LocalDate } from '@wellness/core';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { selectCaptionOf } from '../../redux/classes/captions';
 import { selectEntriesByDay } from '../../redux/classes/selectors';
-import { useAppSelector } from '../../redux/hooks';
+import { useAppSelector, useOffline } from '../../redux/hooks';
 import { selectTimeOffOn, selectWorkingHours } from '../../redux/practice/selectors';
-import { formatHourMark } from '../../utils/format/dates';
 import { isClassEntry, type DayEntry } from '../../utils/schedule/classEntries';
 import { layOutDay, visibleMinutes } from '../../utils/schedule/dayLayout';
 import { nameTimeOff } from '../../utils/schedule/timeOffDays';
+import { Swipeable } from '../calendar/Swipeable';
 import { usePracticeClock } from '../calendar/usePracticeClock';
 import { Text } from '../ui/Text';
 import { space, themedStyles } from '../ui/theme';
@@ -27,18 +18,30 @@ import { CancelledVisits } from './CancelledVisits';
 import { DayActions } from './DayActions';
 import { EntryBlock } from './EntryBlock';
 import { FreeTime } from './FreeTime';
-import { GUTTER_WIDTH, placeOnTimeline } from './timelineScale';
+import { TimelineGround } from './TimelineGround';
+import { GUTTER_WIDTH, POINTS_PER_MINUTE } from './timelineScale';
 
-/** A column for each date, with blocks as tall as their duration and unavailable time greyed. */
-export function Timeline({ dates }: { dates: LocalDate[] }): ReactNode {
+interface Props {
+  dates: LocalDate[];
+  /** A week has room for whole names, and a day's actions are in the pane beside it. */
+  wide: boolean;
+  onStep: (direction: 1 | -1) => void;
+}
+
+/** A column for each date, with blocks as tall as their duration. */
+export function Timeline({ dates, wide, onStep }: Props): ReactNode {
   const styles = useStyles();
-  const { now, today, timeZone } = usePracticeClock();
   const navigation = useNavigation();
-  const openEntry = (entry: DayEntry): void =>
-    navigation.navigate(isClassEntry(entry) ? 'Class' : 'Appointment', { id: entry.id });
+  const { now, today, timeZone } = usePracticeClock();
+  const offline = useOffline();
   const hours = useAppSelector(selectWorkingHours);
   const byDay = useAppSelector(selectEntriesByDay);
   const timeOffOn = useAppSelector(selectTimeOffOn);
+  const captionOf = useAppSelector(selectCaptionOf);
+  const openEntry = (entry: DayEntry): void =>
+    navigation.navigate(isClassEntry(entry) ? 'Class' : 'Appointment', { id: entry.id });
+  const book = (date: LocalDate, time: string): void => navigation.navigate('NewAppointment', { date, time });
+
   const days = dates.map((date) =>
     layOutDay(
       date,
@@ -48,25 +51,24 @@ export function Timeline({ dates }: { dates: LocalDate[] }): ReactNode {
     ),
   );
   const visible = visibleMinutes(days);
-  const place = (minutes: Interval) => placeOnTimeline(minutes, visible.start);
-  const topOf = (minute: number) => ({ top: place({ start: minute, end: minute }).top });
-  const hourMarks = range(visible.start, visible.end, 60);
-  const nowMinute = minutesAt(now, timeZone);
-
   const onlyDate = dates.length === 1 && dates[0];
+  const room = onlyDate ? 'day' : wide ? 'wholeName' : 'firstName';
+
+  const isBusy = (date: LocalDate): boolean =>
+    workingRanges(hours, dayNumberOf(date), 1).some((working) => isBusyDuring(hours, working));
   const isEmpty = days.every(({ blocks }) => blocks.length === 0);
-  const isBusy = dates.some((date) =>
-    workingRanges(hours, dayNumberOf(date), 1).some((working) => isBusyDuring(hours, working)),
-  );
   const whyClosed =
     days.every(({ open }) => open.length === 0) &&
     (nameTimeOff(dates.flatMap((date) => timeOffOn(date))) ??
-      (isBusy ? 'Busy in another calendar' : isEmpty && 'No working hours'));
+      (dates.some(isBusy) ? 'Busy in another calendar' : isEmpty && 'No working hours'));
 
+  const nowMinute = minutesAt(now, timeZone);
   const nowInView = nowMinute >= visible.start && nowMinute <= visible.end;
+  const nowTop = (nowMinute - visible.start) * POINTS_PER_MINUTE;
   const scroller = useRef<ScrollView>(null);
+  // Today opens at the start of the hour before this one.
   const [firstOffset] = useState(
-    nowInView && dates.includes(today) ? Math.max(0, topOf(nowMinute - 120).top) : 0,
+    nowInView && dates.includes(today) ? nowTop - (60 + (nowMinute % 60)) * POINTS_PER_MINUTE : 0,
   );
   useEffect(() => {
     if (firstOffset > 0) scroller.current?.scrollTo({ y: firstOffset, animated: false });
@@ -80,87 +82,67 @@ export function Timeline({ dates }: { dates: LocalDate[] }): ReactNode {
         </Text>
       )}
       <ScrollView ref={scroller} tabIndex={0}>
-        <View style={styles.timeline}>
-          <View aria-hidden style={styles.gutter}>
-            {hourMarks.map((minute) => (
-              <Text
-                key={minute}
-                variant="caption"
-                color="muted"
-                allowFontScaling={false}
-                style={[styles.hourMark, topOf(minute)]}
-              >
-                {formatHourMark(minute)}
-              </Text>
-            ))}
-          </View>
-          <View style={[styles.days, { height: place(visible).height }]}>
-            <View style={styles.layer}>
-              {days.map(({ open }, column) => (
-                <View key={column} style={styles.day}>
-                  {open.map((minutes, index) => (
-                    <View key={index} style={[styles.open, place(minutes)]} />
-                  ))}
-                </View>
-              ))}
-              {hourMarks.map((minute) => (
-                <View key={minute} style={[styles.hourLine, topOf(minute)]} />
-              ))}
-            </View>
+        <Swipeable onStep={onStep} style={styles.timeline}>
+          <TimelineGround visible={visible} open={days.map(({ open }) => open)} />
+          <View style={styles.days}>
             {/* Keys are positions, so that paging updates the views in place. */}
             {days.map(({ date, away, free, blocks }, column) => (
               <View key={column} style={[styles.day, column > 0 && styles.nextDay]}>
                 {away.map((band, index) => (
-                  <AwayBand key={index} band={band} visible={visible} narrow={days.length > 1} />
+                  <AwayBand key={index} band={band} visible={visible} narrow={room === 'firstName'} />
                 ))}
                 {date === today && nowInView && (
-                  <View style={[styles.nowLine, topOf(nowMinute)]}>
+                  <View style={[styles.nowLine, { top: nowTop }]}>
                     <View style={styles.nowDot} />
                   </View>
                 )}
                 {free.map((minutes, index) => (
-                  <FreeTime key={index} date={date} free={minutes} origin={visible.start} />
+                  <FreeTime
+                    key={index}
+                    date={date}
+                    free={minutes}
+                    origin={visible.start}
+                    disabled={offline}
+                    onPress={book}
+                  />
                 ))}
                 {blocks.map((block, index) => (
                   <EntryBlock
                     key={index}
                     block={block}
+                    caption={captionOf(block.entry)}
                     origin={visible.start}
                     timeZone={timeZone}
-                    narrow={days.length > 1}
+                    room={room}
                     onPress={openEntry}
                   />
                 ))}
               </View>
             ))}
           </View>
-        </View>
-        {!!onlyDate && <DayActions date={onlyDate} />}
+        </Swipeable>
+        {!!onlyDate && !wide && <DayActions date={onlyDate} />}
         <CancelledVisits dates={dates} />
       </ScrollView>
     </>
   );
 }
 
-const across = { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' } as const;
-
 const useStyles = themedStyles((colors) => ({
-  timeline: { flexDirection: 'row', paddingVertical: space.md, paddingRight: space.lg },
-  gutter: { width: GUTTER_WIDTH },
-  hourMark: { position: 'absolute', right: space.sm, marginTop: -space.sm },
-  days: { flex: 1, flexDirection: 'row', backgroundColor: colors.sunken },
-  layer: { ...across, top: 0, bottom: 0, flexDirection: 'row' },
+  timeline: { marginTop: space.xs, marginBottom: space.md, marginRight: space.lg },
+  days: { position: 'absolute', top: 0, bottom: 0, left: GUTTER_WIDTH, right: 0, flexDirection: 'row' },
   day: { flex: 1 },
   nextDay: { boxShadow: `inset 1px 0 ${colors.line}` },
-  open: { ...across, backgroundColor: colors.surface },
-  hourLine: { ...across, height: 1, backgroundColor: colors.line },
-  nowDot: {
-    width: 7,
-    height: 7,
-    margin: -3,
-    borderRadius: 4,
-    backgroundColor: colors.danger,
-  },
   closed: { paddingHorizontal: space.lg, paddingBottom: space.sm },
-  nowLine: { ...across, height: 1, zIndex: 1, backgroundColor: colors.danger },
+  nowLine: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: 1,
+    zIndex: 1,
+    pointerEvents: 'none',
+    // Half clear, or it would strike out the name that it crosses.
+    backgroundColor: `${colors.danger}66`,
+  },
+  nowDot: { width: 7, height: 7, margin: -3, borderRadius: 4, backgroundColor: colors.danger },
 }));

@@ -15,6 +15,7 @@ import { Column } from '../ui/Layout';
 import { TextField } from '../ui/TextField';
 import { Toggle } from '../ui/Toggle';
 import { RetireService } from './RetireService';
+import { ServiceColorField } from './ServiceColorField';
 import { ServiceFormFields } from './ServiceFormFields';
 import { ServiceKindFields } from './ServiceKindFields';
 
@@ -40,6 +41,7 @@ function ServiceEditor({ service }: { service?: Service }): ReactNode {
     valuesOf: (stored) => ({
       name: stored?.name ?? '',
       category: stored?.category ?? '',
+      color: String(stored?.color ?? ''),
       durationMin: String(stored?.durationMin ?? 60),
       priceMinor: stored ? priceText(stored.priceMinor, currency) : '',
       bufferMin: String(stored?.bufferMin ?? 0),
@@ -61,6 +63,7 @@ function ServiceEditor({ service }: { service?: Service }): ReactNode {
         priceMinor,
         durationMin: typedNumber(values.durationMin, MINUTES),
         bufferMin: typedNumber(values.bufferMin, MINUTES),
+        color: values.color || null,
         placeId: values.placeId || null,
         formId: values.formId || null,
         capacity: values.capacity === null ? null : typedNumber(values.capacity, PLACES),
@@ -137,6 +140,7 @@ function ServiceEditor({ service }: { service?: Service }): ReactNode {
           onChange={(bookableOnline) => form.set({ bookableOnline })}
         />
         <ServiceKindFields form={form} wasClass={wasClass} />
+        <ServiceColorField form={form} />
       </Column>
       {service && <RetireService service={service} saveAs={(archived) => form.submitWith({ archived })} />}
     </FormScreen>

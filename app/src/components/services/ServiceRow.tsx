@@ -8,6 +8,7 @@ import { OnlineButton } from '../forms/OnlineButton';
 import { ActionRow } from '../ui/ActionRow';
 import { useNow } from '../ui/useNow';
 import { describeService } from './describeService';
+import { ServiceMark } from './ServiceMark';
 
 export function ServiceRow({ service }: { service: Service }): ReactNode {
   const navigation = useNavigation();
@@ -24,6 +25,7 @@ export function ServiceRow({ service }: { service: Service }): ReactNode {
   ];
   return (
     <ActionRow
+      leading={<ServiceMark color={service.color} />}
       title={name}
       detail={
         details.filter(Boolean).join(' · ') +

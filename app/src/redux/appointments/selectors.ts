@@ -1,5 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { dateAt, isOpen, SLOT_BLOCKING_STATUSES, type Appointment, type LocalDate } from '@wellness/core';
+import {
+  dateAt,
+  isOpen,
+  SLOT_BLOCKING_STATUSES,
+  type Appointment,
+  type Client,
+  type LocalDate,
+} from '@wellness/core';
 import { isClassEntry, type DayEntry } from '../../utils/schedule/classEntries';
 import { asItStands, type ScheduleEntry } from '../../utils/schedule/waitingMoves';
 import { sortedBy } from '../../utils/sortedBy';
@@ -61,8 +68,20 @@ export function selectVisitBefore(state: RootState, visit: Appointment): Appoint
   return earlier.findLast(({ serviceId }) => serviceId === visit.serviceId) ?? earlier.at(-1);
 }
 
+export const nameOfClient = (client: Client | undefined): string => client?.fullName ?? 'Deleted client';
+
 export function selectClientName(state: RootState, clientId: string | null): string {
-  return state.records.clients[clientId ?? '']?.fullName ?? 'Deleted client';
+  return nameOfClient(state.records.clients[clientId ?? '']);
+}
+
+/** The client has never been: no visit of theirs is completed, or over and waiting to be marked. */
+export function selectIsNewClient(state: RootState, clientId: string | null, nowIso: string): boolean {
+  return (
+    state.records.clients[clientId ?? '']?.visitCount === 0 &&
+    !selectAppointmentsOfClient(state, clientId ?? '').some(
+      ({ status, endsAt }) => status === 'confirmed' && endsAt <= nowIso,
+    )
+  );
 }
 
 /** A cancelled visit does not count, and a waiting move counts once, at its old time. */

@@ -23,7 +23,14 @@ const CLIENT_OF_FORMAT_1 = {
   mergedIds: [],
 };
 const NOTE_OF_FORMAT_1 = { measures: [], editedAt: null, visitAt: null };
-const SERVICE_OF_FORMAT_1 = { capacity: null, hours: null, taxed: true, formId: null, formYearly: false };
+const SERVICE_OF_FORMAT_1 = {
+  color: null,
+  capacity: null,
+  hours: null,
+  taxed: true,
+  formId: null,
+  formYearly: false,
+};
 
 // Each step gives an older format's records the fields that screens now read, until a snapshot replaces them.
 const STEPS: Record<number, (tables: Tables) => Partial<Tables>> = {

@@ -7,10 +7,15 @@ export const selectPlaces = createSelector([(state: RootState) => state.records.
   sortedBy(Object.values(places), ({ name }) => foldText(name)),
 );
 
+type Placed = Pick<Appointment, 'placeId' | 'serviceId'>;
+
 /** Where a visit is: at its own place, or else at its service's. */
-export function selectPlaceOf(
-  { records }: RootState,
-  { placeId, serviceId }: Pick<Appointment, 'placeId' | 'serviceId'>,
+export function placeOf(
+  { places, services }: Pick<RootState['records'], 'places' | 'services'>,
+  { placeId, serviceId }: Placed,
 ): Place | undefined {
-  return records.places[placeId ?? records.services[serviceId]?.placeId ?? ''];
+  return places[placeId ?? services[serviceId]?.placeId ?? ''];
 }
+
+export const selectPlaceOf = (state: RootState, visit: Placed): Place | undefined =>
+  placeOf(state.records, visit);

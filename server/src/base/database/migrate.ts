@@ -13,6 +13,7 @@ import * as forms from './migrations/0011-forms';
 import * as imports from './migrations/0012-imports';
 import * as calendars from './migrations/0013-calendars';
 import * as documents from './migrations/0014-documents';
+import * as colors from './migrations/0015-colors';
 import type { Database } from './tables';
 
 // What a released migration does never changes: stored data must open whole in every later release.
@@ -31,6 +32,7 @@ const migrations: Record<string, Migration> = {
   '0012-imports': imports,
   '0013-calendars': calendars,
   '0014-documents': documents,
+  '0015-colors': colors,
 };
 
 const migratorOf = (db: Database): Migrator =>
