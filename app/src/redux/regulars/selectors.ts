@@ -1,26 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { DAY_MS, isoOf, type Appointment, type Series } from '@wellness/core';
-import groupBy from 'lodash/groupBy';
 import { sortedBy } from '../../utils/sortedBy';
-import { laterMembers, type Member } from '../series/members';
+import { laterMembers, selectClassesBySeries, selectVisitsBySeries, type Member } from '../series/members';
 import type { RootState } from '../state';
 
 const NEAR_END_MS = 14 * DAY_MS;
-
-function bySeries<Each extends Member>(table: Readonly<Record<string, Each>>): Record<string, Each[]> {
-  const members = Object.values(table).filter(({ seriesId }) => seriesId);
-  return groupBy(
-    sortedBy(members, ({ startsAt }) => startsAt),
-    'seriesId',
-  );
-}
-
-const selectVisitsBySeries = createSelector([(state: RootState) => state.records.appointments], (all) =>
-  bySeries(all),
-);
-const selectClassesBySeries = createSelector([(state: RootState) => state.records.classes], (all) =>
-  bySeries(all),
-);
 
 /** The visits of a visit's series that its client has, in order of start. */
 export function selectOwnInSeries(state: RootState, { seriesId, clientId }: Appointment): Appointment[] {
