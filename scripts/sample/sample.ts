@@ -73,9 +73,7 @@ export class Sample {
     return this.tables.get(name) as Tables[Name][];
   }
 
-  service(
-    described: Pick<ServiceRow, 'name' | 'durationMin' | 'priceMinor'> & Partial<ServiceRow>,
-  ): ServiceRow {
+  service(described: (typeof words.SERVICES)[number] | typeof words.CLASS_SERVICE): ServiceRow {
     return {
       ...this.owned(),
       ...services.wholeRow({
