@@ -114,7 +114,7 @@ test('a long import shows its progress, and goes on when the screen is left', as
   await chooseFile(user, 'appointments', appointments);
   await user.control('button', 'Import 2500 appointments').waitFor();
 
-  // The import is held after its first batches. Its steps are those that give no result.
+  // The import is held after its first batches, which are the only steps that give no result.
   const { heavyWork } = server.context;
   const step = heavyWork.step.bind(heavyWork);
   let [steps, goOn] = [0];

@@ -103,6 +103,12 @@ describe('clients', () => {
     ]);
   });
 
+  test('somebody of a client’s name but with other details is added, with a warning', async () => {
+    const { importClients } = await startImporting();
+    const { added, warnings } = await importClients(csv('Name,Phone', 'Zoë Álvarez,07700 900001'));
+    expect([added, warnings]).toMatchObject([1, [{ row: 2, reason: expect.stringContaining('Merge') }]]);
+  });
+
   test('a list after a diary fills in its clients, but leaves alone those typed by hand', async () => {
     const { importClients, importVisits, clientNamed, api } = await startImporting();
     await importVisits(diary('Ada Byrne,2030-05-01 10:00,60,Reiki,,'));

@@ -96,7 +96,10 @@ export type ImportChoices = z.output<typeof importChoices>;
 
 export const importQuery = importChoices.extend({
   id: recordId().optional(),
-  dryRun: z.stringbool('Give true or false.').optional().describe('Gives the same reply and stores nothing.'),
+  dryRun: z
+    .stringbool({ truthy: ['true', '1', ''], error: 'Give true or false.' })
+    .optional()
+    .describe('Gives the same reply and stores nothing.'),
 });
 
 export const importPatch = z.object({

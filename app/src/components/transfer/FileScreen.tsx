@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import type { ColumnMeaning } from '@wellness/core';
+import { useState, type ReactNode } from 'react';
 import { changesAnything } from '../../redux/imports/selectors';
 import { formatCount } from '../../utils/format/amounts';
 import { mayHaveHappened } from '../../utils/http/failures';
@@ -9,18 +10,25 @@ import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { ImportOutcome } from './ImportOutcome';
 import { SendingProgress } from './ImportProgress';
-import { NOUNS } from './importWords';
+import { describeUndoing, NOUNS } from './importWords';
 import { EncodingField, ReadingChoices } from './ReadingChoices';
 import { PreviewRows } from './PreviewRows';
 import { Question } from './Question';
 import { RowAccount } from './RowAccount';
-import { useFileImport, type ChosenFile } from './useFileImport';
+import { useFileImport, type ChosenFile, type FileImport } from './useFileImport';
+
+function describeFailure({ failure, wasImport, record }: FileImport): string | null | undefined {
+  if (!failure || !wasImport || !mayHaveHappened(failure)) return failure?.message;
+  if (record) return describeUndoing(record);
+  return 'There was no answer, so the import may or may not have begun. Trying again adds nothing twice.';
+}
 
 /** A chosen file, from its preview to the result. An import that has begun goes on if the screen is left. */
 export function FileScreen({ file, onClose }: { file: ChosenFile; onClose: () => void }): ReactNode {
   const navigation = useNavigation();
   const flow = useFileImport(file);
   const { preview, record, report, sent, importing, failure, wasImport, choices, choose } = flow;
+  const [draft, setDraft] = useState<{ sheet: string | null; meanings: ColumnMeaning[] }>();
   const frame = { title: `Import ${file.kind}`, subtitle: file.name, onBack: onClose };
 
   if (record && record.state !== 'failed')
@@ -48,7 +56,10 @@ export function FileScreen({ file, onClose }: { file: ChosenFile; onClose: () =>
 
   const isLoading = sent !== undefined;
   const isRead = preview && !preview.question && !isLoading && (!failure || wasImport);
-  const isUncertain = failure && wasImport && mayHaveHappened(failure) && !record;
+  const found = preview?.columns.map(({ meaning }) => meaning) ?? [];
+  const meanings =
+    draft?.sheet === preview?.sheet && draft?.meanings.length === found.length ? draft.meanings : found;
+  const awaitsColumns = meanings.join() !== found.join() || preview?.question?.field === 'columns';
   const canAdd = isRead && changesAnything(preview);
   const label = preview?.added
     ? `Import ${formatCount(preview.added, NOUNS[file.kind])}`
@@ -57,21 +68,20 @@ export function FileScreen({ file, onClose }: { file: ChosenFile; onClose: () =>
     <StackScreen
       {...frame}
       footer={
-        canAdd ? (
+        awaitsColumns ? (
+          <OnlineButton
+            label="Use these columns"
+            busy={isLoading}
+            onPress={() => choose({ columns: meanings.join() })}
+          />
+        ) : canAdd ? (
           <OnlineButton label={label} onPress={flow.start} />
         ) : (
           <Button label="Choose another file" variant="soft" onPress={onClose} />
         )
       }
     >
-      <Notice
-        urgent
-        message={
-          isUncertain
-            ? `${failure.message}, so the import may or may not have begun. Trying again adds nothing twice.`
-            : failure?.message
-        }
-      >
+      <Notice urgent message={describeFailure(flow)}>
         {failure && !wasImport && !failure.fields && failure.code !== 'too_large' && (
           <Button label="Try again" variant="soft" onPress={() => choose({})} />
         )}
@@ -89,6 +99,8 @@ export function FileScreen({ file, onClose }: { file: ChosenFile; onClose: () =>
           preview={preview}
           choices={choices}
           busy={isLoading}
+          meanings={meanings}
+          onMeanings={(changed) => setDraft({ sheet: preview.sheet, meanings: changed })}
           onChoose={choose}
         />
       ) : (

@@ -10,7 +10,7 @@ import { useNow } from '../ui/useNow';
 
 export const REMINDER_QUESTION = 'Send reminders for imported visits?';
 export const REMINDER_ADVICE =
-  'Your old system may still send its own. None is sent from here until you agree.';
+  'Your old system may still send its own. If you agree, these clients are emailed before each visit, by your settings.';
 
 /** Both answers while there is none, and afterwards the other one. */
 export function ReminderButtons({

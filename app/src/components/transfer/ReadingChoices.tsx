@@ -57,15 +57,14 @@ interface Props {
   choices: Choices;
   busy: boolean;
   onChoose: Choose;
+  /** As changed so far. They are applied together, since each new preview sends the file again. */
+  meanings: ColumnMeaning[];
+  onMeanings: (meanings: ColumnMeaning[]) => void;
 }
 
-/** Columns are changed together, since each new preview sends the file again. */
-function ColumnFields({ kind, preview, busy, onChoose }: Omit<Props, 'choices'>): ReactNode {
-  const { columns, headerRow, firstRow, question } = preview;
-  const [changed, setChanged] = useState<Record<number, ColumnMeaning>>({});
-  const meanings = columns.map(({ meaning }, index) => changed[index] ?? meaning);
+function ColumnFields({ kind, preview, busy, onChoose, meanings, onMeanings }: Props): ReactNode {
+  const { columns, headerRow, firstRow } = preview;
   const options = COLUMN_MEANINGS[kind].map((value) => ({ value, label: MEANING_NAMES[value] }));
-  const isChanged = columns.some(({ meaning }, index) => meaning !== meanings[index]);
   return (
     <>
       {firstRow > 0 && (
@@ -85,16 +84,9 @@ function ColumnFields({ kind, preview, busy, onChoose }: Omit<Props, 'choices'>)
               hint={example ? `Such as “${example}”` : undefined}
               options={options}
               value={meanings[index] ?? meaning}
-              onChange={(value) => setChanged({ ...changed, [index]: value })}
+              onChange={(value) => onMeanings(meanings.map((each, at) => (at === index ? value : each)))}
             />
           ),
-      )}
-      {(isChanged || question?.field === 'columns') && (
-        <Button
-          label="Use these columns"
-          busy={busy}
-          onPress={() => onChoose({ columns: meanings.join() })}
-        />
       )}
     </>
   );
@@ -154,7 +146,7 @@ export function ReadingChoices(props: Props): ReactNode {
             onChange={(name) => onChoose({ staff: name })}
           />
         )}
-        <ColumnFields key={sheet} {...props} />
+        <ColumnFields {...props} />
       </Card>
     </Section>
   );

@@ -59,11 +59,12 @@ export class Catalogue {
   serviceOf({ serviceName, capacity }: VisitEntry): Service {
     const key = this.keyOf(serviceName);
     const sketch = this.sketches?.get(key);
-    const groupName = `${[...serviceName].slice(0, 36).join('')} (group)`;
-    const group = capacity && this.services.get(this.keyOf(groupName));
-    if (group) return group;
-    if (sketch && capacity && !sketch.isClass)
-      return this.planned({ ...sketch, name: groupName, isClass: true });
+    if (capacity) {
+      const name = `${[...serviceName].slice(0, 36).join('')} (group)`;
+      const group = this.services.get(this.keyOf(name));
+      if (group) return group;
+      if (sketch && !sketch.isClass) return this.planned({ ...sketch, name, isClass: true });
+    }
     return this.services.get(key) ?? this.planned(sketch ?? OTHER_SERVICES);
   }
 

@@ -54,6 +54,11 @@ export class ClientWriter {
     const id = run.ids.ofClient(person);
     const noteCount = run.addNotes(additions, person.row, person.notes.join('\n'), { clientId: id });
     additions.add(clients, id, { ...person, noteCount, createdAt: run.now });
+    if (this.known.hasStoredNamesake(person)) {
+      const reason =
+        'A client of this name has other details, so this one is separate. Merge them if they are one.';
+      run.warn(remarkOn(person.row, reason, person.fullName));
+    }
     this.known.added(person, id);
     run.counts.clientsAdded++;
     run.warn(...person.warnings);

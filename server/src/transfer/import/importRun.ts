@@ -5,10 +5,11 @@ import { notes } from '../../records/notes';
 import type { Additions } from './additions';
 import type { FileReading } from './entries';
 import { ImportedIds } from './importedIds';
-import { addRemarks, remarkOn } from './remarks';
+import { addRemarks } from './remarks';
 
 const LONGEST_NOTE = 4000;
-const MOST_NOTES_OF_A_ROW = 50;
+/** More than the reader lets through. */
+const MOST_NOTES_OF_A_ROW = 100;
 // Breaks at a space where it can.
 const NOTE_PART = new RegExp(
   `[^]{1,${LONGEST_NOTE}}$|[^]{${LONGEST_NOTE / 2},${LONGEST_NOTE - 1}}\\s|[^]{1,${LONGEST_NOTE - 1}}[\\udc00-\\udfff]?`,
@@ -83,10 +84,6 @@ export class ImportRun {
     about: { clientId: string; appointmentId?: string; visitAt?: number },
   ): number {
     const parts = notePartsOf(text);
-    if (parts.splice(MOST_NOTES_OF_A_ROW).length > 0)
-      this.warn(
-        remarkOn(row, `Its text is longer than ${MOST_NOTES_OF_A_ROW} notes, and the rest is left out.`),
-      );
     // Notes are listed newest first, so the first part gets the highest id.
     for (const [index, body] of parts.entries()) {
       const part = (about.appointmentId ? 2 : 1) * MOST_NOTES_OF_A_ROW - index;

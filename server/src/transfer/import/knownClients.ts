@@ -90,6 +90,13 @@ export class KnownClients {
     return known && known.id;
   }
 
+  /** Whether somebody who is not in the file has this person's name. */
+  hasStoredNamesake(person: Person): boolean {
+    const identity = identityOf(person);
+    const namesakes = this.namesakes.of(identity, withoutMiddle(identity.name));
+    return !person.hasNamesake && namesakes.some((each) => each.id && each.identity.name === identity.name);
+  }
+
   added(person: Person, id: ClientRow['id']): void {
     const known = { id, identity: identityOf(person), isTaken: true };
     this.byId.set(id, known);

@@ -117,6 +117,12 @@ const emptyingFilledDetails: Stage = async (write, ids) => {
   return { next: filled[ROWS_PER_STEP - 1]?.id, seen: 0, kept: 0 };
 };
 
+async function markAsUndoing({ db, practitionerId, stamp }: Write): Promise<void> {
+  const own = db.selectFrom('deletions').select('id').where('practitionerId', '=', practitionerId);
+  if (await own.where('stamp', '=', stamp).limit(1).executeTakeFirst())
+    await db.insertInto('undoStamps').values({ practitionerId, stamp }).execute();
+}
+
 const STAGES: Stage[] = [
   ...(['appointments', 'classes'] as const).map(removingUnused),
   emptyingFilledDetails,
@@ -139,7 +145,7 @@ export async function undoImport(context: Context, row: ImportRow): Promise<void
         requireServing(context);
         const progress = await stage(write, ids, after);
         [after, seen, kept] = [progress.next ?? '', seen + progress.seen, kept + progress.kept];
-        await write.db.insertInto('undoStamps').values({ practitionerId, stamp: write.stamp }).execute();
+        await markAsUndoing(write);
         await imports.update(write, row, { percent: Math.min(99, Math.floor((100 * seen) / total)) });
         return progress.next !== undefined;
       }),

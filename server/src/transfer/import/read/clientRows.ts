@@ -1,8 +1,9 @@
 import type { ColumnMeaning } from '@wellness/core';
 import type { ClientEntry } from '../entries';
-import { People, readPerson } from './people';
+import { remarkOn } from '../remarks';
+import { MOST_WARNINGS_EACH, People, readPerson } from './people';
 import { labelled, type RowReader } from './rowReader';
-import { cutTo, isBlank, isYes, oneLine, storable } from './values';
+import { cutNote, cutTo, isBlank, isYes, oneLine, storable } from './values';
 
 const TEXT_FIELDS = ['address', 'emergencyContact', 'alert', 'preferences'] as const;
 
@@ -63,9 +64,16 @@ export function readClients(reader: RowReader): { entries: ClientEntry[]; repeat
     first.messages &&= entry.messages;
     for (const field of TEXT_FIELDS) {
       const kept = (first[field] ??= entry[field]);
-      const note = `${FIELD_RULES[field].label}: ${entry[field]}`;
-      if (entry[field] && entry[field] !== kept && !first.notes.includes(note)) first.notes.push(note);
+      if (entry[field] && entry[field] !== kept)
+        first.notes.push(`${FIELD_RULES[field].label}: ${entry[field]}`);
     }
   });
+  for (const entry of entries) {
+    const note = [...new Set(entry.notes)].join('\n');
+    entry.notes = note
+      ? [cutNote(note, (reason) => entry.warnings.push(remarkOn(entry.row, reason, entry.fullName)))]
+      : [];
+    entry.warnings.splice(MOST_WARNINGS_EACH);
+  }
   return { entries, repeats };
 }

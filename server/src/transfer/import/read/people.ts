@@ -12,6 +12,7 @@ import { hasDate, momentIn } from './moments';
 import { labelled, type Cell, type RowReader } from './rowReader';
 import { cutTo, isBlank, oneLine } from './values';
 
+export const MOST_WARNINGS_EACH = 10;
 const LONGEST_NAME = 100;
 const SEVERAL_PHONES =
   /\s*(?::::|[;|\n]|(?<=\d{4}\D*),(?=\D*(?:\d\D*){7})|, (?=\D*(?:\d\D*){7})|\s(?:or|oder|ou|o|\/)\s|(?<=\d{4})\/(?=\D*(?:\d\D*){9}))\s*/;
@@ -151,7 +152,7 @@ export function readPerson(reader: RowReader): Person | undefined {
     reader.warn('This name is too long, so all of it is kept in a note.', fullName);
   }
   for (const [reason, cell] of findings.warnings) reader.warn(reason, fullName, cell);
-  const ref = reader.text('clientRef').toLowerCase() || null;
+  const ref = reader.text('clientRef').slice(0, 100).toLowerCase() || null;
   const [{ notes }, warnings = []] = [findings, reader.takeWarnings()];
   return { row: reader.row, fullName, phone, email, birthDate, ref, hasNamesake: false, notes, warnings };
 }
@@ -173,14 +174,13 @@ export class People<Each extends Person> {
       return person;
     }
     const { person: first, identity: before } = known;
-    const notes = [...person.notes];
+    const { notes, warnings } = first;
+    notes.push(...person.notes);
+    warnings.push(...person.warnings);
     if (before.email && person.email && before.email !== person.email)
       notes.push(`Other email: ${person.email}`);
     if (before.phoneEnding && person.phone && before.phoneEnding !== identity.phoneEnding)
       notes.push(`Other phone: ${person.phone}`);
-    const unheard = notes.filter((note) => !first.notes.includes(note));
-    first.notes.push(...unheard);
-    if (unheard.length > 0) first.warnings.push(...person.warnings);
     for (const field of ['phone', 'email', 'birthDate', 'ref'] as const) first[field] ??= person[field];
     known.identity = identityOf(first, first.ref);
     return first;

@@ -18,6 +18,15 @@ export function cutTo(length: number, text: string): string {
         .trim();
 }
 
+const LONGEST_NOTE_TEXT = 100_000;
+
+/** For text that is stored as notes, however many that takes. */
+export function cutNote(text: string, warn: (reason: string) => void): string {
+  if (text.length > LONGEST_NOTE_TEXT)
+    warn(`Only the first ${LONGEST_NOTE_TEXT.toLocaleString('en')} characters of its notes are kept.`);
+  return cutTo(LONGEST_NOTE_TEXT, text);
+}
+
 /** What people and exports write for "nothing". */
 export const isBlank = (cell: string): boolean =>
   /^(?:|[-–—?.]+|n\/?a|none|null|unknown|#n\/a|0+([-/.])0+\1(?:0+))$/i.test(cell);

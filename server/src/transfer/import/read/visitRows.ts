@@ -11,13 +11,13 @@ import {
   type ColumnMeaning,
 } from '@wellness/core';
 import type { Person, VisitEntry } from '../entries';
-import { People, PERSON_COLUMNS, readPerson } from './people';
+import { MOST_WARNINGS_EACH, People, PERSON_COLUMNS, readPerson } from './people';
 import { labelled, type RowReader } from './rowReader';
-import { cutTo, isBlank, isYes, oneLine, priceIn, remembered, statusIn, storable } from './values';
+import { cutNote, cutTo, isBlank, isYes, oneLine, priceIn, remembered, statusIn, storable } from './values';
 import { VisitTimes, type VisitTime } from './visitTimes';
 
 const UNNAMED_SERVICE = 'Appointment';
-const LONGEST = { name: 80, note: 2000, clientNote: 2000, cancelReason: 500 };
+const LONGEST = { name: 80, cell: 200, note: 2000, clientNote: 2000, cancelReason: 500 };
 
 class VisitReader {
   private readonly times: VisitTimes;
@@ -96,7 +96,7 @@ class VisitReader {
       cancelledBy: isCancelled ? this.cancellerOfRow(person) : null,
       cancelReason: isCancelled ? fitting('cancelReason', storable(reader.text('cancelReason'))) : null,
       lateCancellation: isCancelled && /\blate\b/.test(this.fold(reader.text('status'))),
-      overflow,
+      overflow: overflow && cutNote(overflow, (reason) => reader.warn(reason, person?.fullName)),
       warnings: reader.takeWarnings(),
     };
   }
@@ -111,8 +111,17 @@ class VisitReader {
       return null;
     const key = this.personColumns.map((index) => reader.cells[index]).join('\0');
     if (!this.known.has(key)) {
-      const person = readPerson(reader);
-      this.known.set(key, person && this.people.add(person));
+      const read = readPerson(reader);
+      const person = read && this.people.add(read);
+      // They are sent along with every batch of their visits, so what is noted of their cells must stay short.
+      if (person?.notes.length) {
+        person.notes = [...new Set(person.notes.map((note) => cutTo(LONGEST.cell, note)))].slice(
+          0,
+          MOST_WARNINGS_EACH,
+        );
+        person.warnings.splice(MOST_WARNINGS_EACH);
+      }
+      this.known.set(key, person);
     }
     return this.known.get(key);
   }
