@@ -26,9 +26,9 @@ async function bundle(entry: string, outfile: string): Promise<string[]> {
   return Object.keys(metafile.inputs);
 }
 
-const bundleReader = (): Promise<string[]> => bundle('readerThread.ts', join(DIST, 'reader.js'));
+const bundleReader = (): Promise<string[]> => bundle('readerProcess.ts', join(DIST, 'reader.js'));
 
-/** For tests, which run the server from its source. A thread cannot load that. */
+/** For tests, which run the server from its source. A reader's process cannot load that. */
 export function buildReader(): Promise<void> {
   return buildIfStale('reader.js', INPUTS, async () => void (await bundleReader()));
 }

@@ -22,7 +22,7 @@ import { mountPages } from './portal/pages/mountPages';
 export interface ServerParts extends Pick<Context, 'db' | 'now' | 'settings' | 'mailer' | 'pushSender'> {
   /** The folder with the app's web build. */
   webRoot: string;
-  /** The built `readerThread.ts`. */
+  /** The built `readerProcess.ts`. */
   readerScript: string;
   logStream?: LogStream;
 }

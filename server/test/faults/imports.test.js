@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { newPractice } from '../support/apiClient';
-import { allOf } from '../support/importing';
+import { allOf, csv, xlsx } from '../support/importing';
 import { filesOf, practiceToMove } from '../support/largeFiles';
 import { newDatabaseOn, startPostgres } from '../support/postgresCluster';
 import { spawnServer } from '../support/serverProcess';
@@ -68,4 +68,13 @@ test('a second PostgreSQL process leaves a running import alone, and its upload 
   process.kill(server.pid, 'SIGCONT');
   expect(await reply).toMatchObject({ state: 'done', added: SIZE.appointments });
   expect(await second).toMatchObject({ added: 0, existing: SIZE.appointments });
+});
+
+test('a small file that fills a reader’s heap at one stroke is refused, and the server carries on', async () => {
+  const server = await spawnServer({ DATA_DIR: temporaryFolder(), NODE_OPTIONS: '--max-old-space-size=128' });
+  onTestFinished(() => server.stop('SIGKILL'));
+  const { api } = await newPractice(server.anonymous);
+  const swelling = xlsx({ rows: [[`Ω${' '.repeat(120_000_000)}`]] });
+  expect(await api.createImport({ kind: 'clients', file: swelling })).toMatchObject({ status: 413 });
+  expect(await api.createImport({ kind: 'clients', file: csv('Name', 'Ada') })).toMatchObject({ added: 1 });
 });

@@ -1,8 +1,9 @@
-import { Worker } from 'node:worker_threads';
+import { fork, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
 import pLimit from 'p-limit';
 import { Refusal } from '../refusal';
 
-/** The functions that read users' bytes, by name. `readerThread.ts` lists them. */
+/** The functions that read users' bytes, by name. `readerProcess.ts` lists them. */
 // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- filled by module augmentation
 export interface Readers {}
 
@@ -11,10 +12,11 @@ export interface ReaderJob {
   args: unknown[];
 }
 
-export type ReaderOutcome = { result: unknown } | { refusal: Pick<Refusal, 'code' | 'message' | 'details'> };
+export type ReaderOutcome =
+  { result: unknown } | { refusal: Pick<Refusal, 'code' | 'message' | 'details'> } | { fault: unknown };
 
 export interface ReaderLimits {
-  /** Whose reading it is. One owner's readings run one after the other, so nobody takes every thread. */
+  /** Whose reading it is. One owner's readings run one after the other, so nobody takes every reader. */
   owner: string;
   heapMb: number;
   timeMs: number;
@@ -22,52 +24,61 @@ export interface ReaderLimits {
   tooLarge: string;
 }
 
-const THREADS_AT_ONCE = 2;
-/** Starting a thread costs more than reading a small file, and one reading is often followed by another. */
+const READERS_AT_ONCE = 2;
+/** Starting a process costs more than reading a small file, and one reading is often followed by another. */
 const KEPT_IDLE_MS = 10_000;
-/** A longer job leaves a large heap behind, so its thread is not kept. */
+/** A longer job leaves a large heap behind, so its process is not kept. */
 const SHORT_JOB_MS = 3000;
 
-const restarting = (): Refusal => new Refusal('unavailable', 'The server is restarting. Try again.');
+/** An operator who has limited the server's heap has a small machine, so a reader gets no more. */
+function operatorsHeapMb(): number {
+  const flags = [...process.execArgv, process.env.NODE_OPTIONS].join(' ');
+  return Number(/--max[-_]old[-_]space[-_]size=(\d+)/.exec(flags)?.[1] ?? Infinity);
+}
+
+async function stop(reader: ChildProcess): Promise<void> {
+  if (reader.kill('SIGKILL')) await once(reader, 'exit');
+}
 
 function outcomeOf(
-  worker: Worker,
+  reader: ChildProcess,
   job: ReaderJob,
   { timeMs, tooLarge }: ReaderLimits,
 ): Promise<ReaderOutcome> {
   let stopListening: () => void;
   return new Promise<ReaderOutcome>((resolve, reject) => {
     const refuse = (): void => reject(new Refusal('too_large', tooLarge));
-    const onError = (error: NodeJS.ErrnoException): void =>
-      error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? refuse() : reject(error);
-    const onExit = (): void => reject(restarting());
+    // A process that runs out of memory ends by a signal.
+    const onExit = (code: number | null): void =>
+      code === null ? refuse() : reject(new Error(`The reader ended with code ${code}.`));
     const timer = setTimeout(refuse, timeMs);
     stopListening = () => {
       clearTimeout(timer);
-      worker.off('message', resolve).off('error', onError).off('exit', onExit);
+      reader.off('message', resolve).off('exit', onExit);
     };
-    worker.on('message', resolve).on('error', onError).on('exit', onExit).postMessage(job);
+    reader.on('message', resolve).on('exit', onExit);
+    reader.send(job, (error) => error && reader.pid === undefined && reject(error));
   }).finally(() => stopListening());
 }
 
 /**
- * Runs readers in threads. A file that expands without end then costs its limits and no more, and the parsers are
- * never loaded into the server itself.
+ * Runs readers apart from the server, so a file that expands without end costs its limits and no more. They are
+ * processes, since a thread that passes its heap limit in one large allocation ends the whole program.
  */
 export class ReaderPool {
-  private readonly shared = pLimit(THREADS_AT_ONCE);
+  private readonly shared = pLimit(READERS_AT_ONCE);
   private readonly lastOfOwner = new Map<string, Promise<unknown>>();
-  private readonly threads = new Set<Worker>();
+  private readonly alive = new Set<ChildProcess>();
   /** At most one for each size of heap. */
-  private readonly idle = new Map<number, { worker: Worker; timer: NodeJS.Timeout }>();
+  private readonly idle = new Map<number, { reader: ChildProcess; timer: NodeJS.Timeout }>();
   private closed = false;
 
-  /** `script` is the built `readerThread.ts`. */
+  /** `script` is the built `readerProcess.ts`. */
   constructor(private readonly script: string) {}
 
   run(job: ReaderJob, limits: ReaderLimits): Promise<unknown> {
     const { owner } = limits;
-    const start = (): Promise<unknown> => this.shared(() => this.inThread(job, limits));
+    const start = (): Promise<unknown> => this.shared(() => this.inProcess(job, limits));
     const reading = (this.lastOfOwner.get(owner) ?? Promise.resolve()).then(start, start);
     this.lastOfOwner.set(owner, reading);
     return reading.finally(() => {
@@ -77,47 +88,56 @@ export class ReaderPool {
 
   async close(): Promise<void> {
     this.closed = true;
-    await Promise.all([...this.threads].map((worker) => worker.terminate()));
+    await Promise.all([...this.alive].map(stop));
   }
 
-  private async inThread(job: ReaderJob, limits: ReaderLimits): Promise<unknown> {
-    if (this.closed) throw restarting();
-    const { heapMb } = limits;
-    const worker = this.takeIdle(heapMb) ?? this.startThread(heapMb);
+  private requireOpen(): void {
+    if (this.closed) throw new Refusal('unavailable', 'The server is restarting. Try again.');
+  }
+
+  private async inProcess(job: ReaderJob, limits: ReaderLimits): Promise<unknown> {
+    this.requireOpen();
+    const heapMb = Math.min(limits.heapMb, operatorsHeapMb());
+    const reader = this.takeIdle(heapMb) ?? this.start(heapMb);
     const began = performance.now();
-    const outcome = await outcomeOf(worker, job, limits).catch(async (error: unknown) => {
-      await worker.terminate();
+    const outcome = await outcomeOf(reader, job, limits).catch(async (error: unknown) => {
+      await stop(reader);
+      this.requireOpen();
       throw error;
     });
-    if (performance.now() - began > SHORT_JOB_MS || this.idle.has(heapMb)) void worker.terminate();
+    if (performance.now() - began > SHORT_JOB_MS || this.idle.has(heapMb)) reader.kill('SIGKILL');
     else {
-      const timer = setTimeout(() => void this.takeIdle(heapMb)?.terminate(), KEPT_IDLE_MS).unref();
-      this.idle.set(heapMb, { worker, timer });
+      const timer = setTimeout(() => this.takeIdle(heapMb)?.kill('SIGKILL'), KEPT_IDLE_MS).unref();
+      this.idle.set(heapMb, { reader, timer });
     }
     if ('result' in outcome) return outcome.result;
+    if ('fault' in outcome) throw outcome.fault;
     const { code, message, details } = outcome.refusal;
     throw new Refusal(code, message, details);
   }
 
-  private takeIdle(heapMb: number): Worker | undefined {
-    const { worker, timer } = this.idle.get(heapMb) ?? {};
+  private takeIdle(heapMb: number): ChildProcess | undefined {
+    const { reader, timer } = this.idle.get(heapMb) ?? {};
     clearTimeout(timer);
     this.idle.delete(heapMb);
-    return worker && this.threads.has(worker) ? worker : undefined;
+    return reader?.connected ? reader : undefined;
   }
 
-  private startThread(heapMb: number): Worker {
-    const worker = new Worker(this.script, {
-      execArgv: [],
-      resourceLimits: { maxOldGenerationSizeMb: heapMb },
+  private start(heapMb: number): ChildProcess {
+    const reader = fork(this.script, {
+      execArgv: [`--max-old-space-size=${heapMb}`],
+      // It needs none of the server's settings or secrets.
+      env: {},
+      serialization: 'advanced',
+      stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
     });
-    this.threads.add(worker);
-    // Unheard, an error between two jobs would end the process.
-    return worker.on('error', () => {}).once('exit', () => this.threads.delete(worker));
+    this.alive.add(reader);
+    const forget = (): void => void this.alive.delete(reader);
+    return reader.on('error', forget).once('exit', forget);
   }
 }
 
-/** Arguments and result are copied between threads, so they are plain data. A reader's refusal arrives as one. */
+/** Arguments and result are copied between processes, so they are plain data. A reader's refusal arrives as one. */
 export function runReader<Name extends keyof Readers>(
   { readers }: { readers?: ReaderPool },
   name: Name,

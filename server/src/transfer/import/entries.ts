@@ -7,7 +7,7 @@ import type {
   RowRemark,
 } from '@wellness/core';
 
-// What the reader's thread hands to the server. Every value in it is ready to be stored.
+// What the reader's process hands to the server. Every value in it is ready to be stored.
 
 export interface ReadRequest extends ImportChoices {
   timeZone: string;

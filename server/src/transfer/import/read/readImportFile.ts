@@ -99,7 +99,7 @@ function readRows(reader: RowReader, warn: (reason: string) => void): Rows {
   return { firstRows, batches, services, repeats };
 }
 
-/** Runs in a reader's thread. It knows nothing of what the practice has stored. */
+/** Runs in a reader's process. It knows nothing of what the practice has stored. */
 export async function readImportFile(file: Uint8Array, request: ReadRequest): Promise<FileReading> {
   const { sheets, encoding } = await openFile(
     Buffer.from(file.buffer, file.byteOffset, file.length),

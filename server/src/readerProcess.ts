@@ -1,4 +1,4 @@
-import { parentPort } from 'node:worker_threads';
+import { Worker } from 'node:worker_threads';
 import { Refusal } from './base/refusal';
 import type { ReaderJob, ReaderOutcome } from './base/runtime/readerPool';
 
@@ -20,12 +20,13 @@ async function outcomeOf({ name, args }: ReaderJob): Promise<ReaderOutcome> {
     const load = (READERS as Record<string, () => Promise<(...args: never[]) => unknown>>)[name]!;
     return { result: await (await load())(...(args as never[])) };
   } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
+    if (!(error instanceof Refusal)) return { fault: error };
     return { refusal: { code: error.code, message: error.message, details: error.details } };
   }
 }
 
-parentPort?.on(
-  'message',
-  (job: ReaderJob) => void outcomeOf(job).then((outcome) => parentPort?.postMessage(outcome)),
-);
+process.on('message', (job: ReaderJob) => void outcomeOf(job).then((outcome) => process.send?.(outcome)));
+
+// A reader that is stuck would not notice that its server was killed, so a thread watches for that.
+const WATCH = `setInterval(() => process.ppid === ${process.ppid} || process.kill(process.pid, 'SIGKILL'), 1000)`;
+new Worker(WATCH, { eval: true }).unref();
