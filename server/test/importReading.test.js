@@ -105,7 +105,7 @@ test('the phone is the client’s own mobile, and other people’s numbers stay 
     ),
   );
   expect(ada).toMatchObject({ phone: '07700 900001', email: null });
-  expect(ada.notes).toEqual(['Other phone: 07700 900002', 'Other phone: 020 7946 0003']);
+  expect(ada.notes).toEqual(['Other phone: 07700 900002\nOther phone: 020 7946 0003']);
 });
 
 test('a workbook’s numeric phone gets back its first 0 or +', async () => {
@@ -169,7 +169,7 @@ test('vCards are read card by card, with folded, quoted and broken lines', async
   );
   expect(await clientsIn(file)).toMatchObject([
     { row: 1, fullName: 'Jörg Weiß', phone: '07700 900001', notes: ['Other phone: 020 7946 0003'] },
-    { row: 2, fullName: 'Ada Byrne', birthDate: null, notes: ['one, two;\nthree', 'Birthday: 9 March'] },
+    { row: 2, fullName: 'Ada Byrne', birthDate: null, notes: ['one, two;\nthree\nBirthday: 9 March'] },
     { row: 3, fullName: 'Bo', phone: '+44-7700-900002', birthDate: '1980-03-22' },
   ]);
 });
