@@ -12,6 +12,7 @@ import { packs, type PackRow } from './packs';
 import { payments } from './payments';
 
 const NO_CHARGE = { chargeMinor: null, packId: null };
+const PACK_TERMS = ['clientId', 'serviceId', 'startsAt'] as const;
 
 function useFaultOf(write: Write, pack: PackRow, visit: AppointmentRow): string | null {
   const date = dateAt(visit.startsAt, write.practitioner.timeZone);
@@ -78,8 +79,11 @@ async function chargeAfter(
   visit: AppointmentRow,
 ): Promise<Charge | undefined> {
   if (visit.status === 'cancelled') return NO_CHARGE;
-  if (visit.packId)
+  if (visit.packId) {
+    // A use stands though the pack's terms change, until the visit itself does.
+    if (PACK_TERMS.every((term) => visit[term] === before[term])) return undefined;
     return useFaultOf(write, await packs.get(write, visit.packId), visit) ? NO_CHARGE : undefined;
+  }
   if (visit.chargeMinor === null) return undefined;
   // A charge follows the price unless it was set apart from it, as a discount is.
   const follows = visit.chargeMinor === before.priceMinor || visit.currency !== before.currency;
