@@ -123,6 +123,31 @@ test('a pack serves only its client, its services and its days', async () => {
   expect((await packNow(pack)).visitsLeft).toBe(2);
 });
 
+test('a visit keeps its use of a pack whose terms were narrowed later', async () => {
+  const { api, book, sell, charge } = await startLedger();
+  const other = await api.createService({ name: 'Stones', durationMin: 60, priceMinor: 9000 });
+  const pack = await sell();
+  const { id, version } = await charge(await book('2030-06-03T09:00:00Z'), { packId: pack.id });
+  await api.updatePack({ id: pack.id, serviceIds: [other.id] });
+  expect((await api.setAppointmentStatus({ id, version, status: 'completed' })).packId).toBe(pack.id);
+  expect((await api.listPacks()).items).toMatchObject([{ visitsLeft: 4 }]);
+});
+
+test('deleting a client takes their name out of a pack’s name on receipts, and changes no other', async () => {
+  const { api, client, sell, pay } = await startLedger();
+  const names = ['Zoë’s summer pack', 'Five (ALVAREZ)', 'Five for Quillon', 'Zoetrope course'];
+  const former = await api.createClient({ fullName: 'Jo Quillon' });
+  for (const name of names)
+    await pay(await sell({ name, clientId: name.includes('Quillon') ? former.id : client.id }), 1000);
+  await api.mergeClient({ id: former.id, intoId: client.id });
+  await api.deleteClient(client);
+  const { items } = await api.listPayments();
+  expect(items.sort((a, b) => a.receiptNumber - b.receiptNumber).map(({ item }) => item)).toEqual([
+    ...['Pack', 'Pack', 'Pack'],
+    'Zoetrope course',
+  ]);
+});
+
 test('cancelling clears the charge and returns a pack’s visit, unless a fee is chosen', async () => {
   const { book, pay, sell, charge, cancel, owed, packNow } = await startLedger();
   const [prepaid, packed, late] = [

@@ -26,6 +26,9 @@ declare module '../base/database/tables' {
   }
 }
 
+/** What a pack is called once its client has been deleted. */
+export const UNNAMED_PACK = 'Pack';
+
 export const packs = new SyncedTable({
   name: 'packs',
   noun: 'pack',

@@ -4,7 +4,7 @@ import type { Write } from '../base/runtime/writePractice';
 import { services } from '../practice/services';
 import { appointments } from '../schedule/appointments';
 import { lengthOf } from '../schedule/visitTimes';
-import { packs } from './packs';
+import { packs, UNNAMED_PACK } from './packs';
 import type { PaymentRow } from './payments';
 
 /** What a payment, a refund or a void does to the thing paid for. */
@@ -71,7 +71,7 @@ async function payablePack(write: Write, id: string): Promise<Payable> {
     facts: {
       clientId,
       currency,
-      item: pack.name ?? 'Pack',
+      item: pack.name ?? UNNAMED_PACK,
       visitOn: null,
       durationMin: null,
       feeFor: null,

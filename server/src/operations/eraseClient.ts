@@ -7,6 +7,7 @@ import { writePractice, type Write } from '../base/runtime/writePractice';
 import { clients } from '../clients/clients';
 import { redirectDuplicates } from '../clients/duplicates';
 import { mergesInto } from '../clients/merges';
+import { eraseNameFromItems } from '../money/namesInItems';
 import { upcomingAppointments } from '../schedule/appointments';
 import { SYNCED_TABLES } from '../sync/syncedRecords';
 import { ALL_TABLES } from './allTables';
@@ -48,12 +49,13 @@ async function eraseFrom(write: Write, table: Table, clientId: string, limit: nu
 
 /** Says whether more is left. The client's own row goes last, so an erasure that was cut short can be repeated. */
 async function eraseSome(write: Write, clientId: string): Promise<boolean> {
-  await clients.get(write, clientId);
+  const client = await clients.get(write, clientId);
   // Or what an unfinished merge has yet to bring would be left behind.
   for (const merge of await mergesInto(write, clientId)) if (await continueMerge(write, merge)) return true;
   if ((await upcomingAppointments(write, 'clientId', clientId, 1)).length > 0)
     throw new Refusal('has_upcoming', 'This client has upcoming appointments. Cancel those first.');
   await redirectDuplicates(write, clientId);
+  await eraseNameFromItems(write, client);
   let room = ROWS_PER_STEP;
   for (const table of ALL_TABLES.toReversed()) {
     room -= await eraseFrom(write, table, clientId, room);

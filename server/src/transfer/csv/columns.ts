@@ -11,9 +11,8 @@ import {
   type PaymentMethod,
 } from '@wellness/core';
 import type { ClientRow } from '../../clients/clients';
-import type { PackRow } from '../../money/packs';
+import { UNNAMED_PACK, type PackRow } from '../../money/packs';
 import type { PaymentRow } from '../../money/payments';
-
 import type { NoteRow } from '../../records/notes';
 import { measuresOf } from '../../records/storedMeasures';
 import type { AppointmentRow } from '../../schedule/appointments';
@@ -86,7 +85,7 @@ export const appointmentColumns = (timeZone: string): Columns<VisitLine> => ({
   Currency: ({ visit }) => visit.currency,
   Charged: ({ visit }) => amount(visit.chargeMinor, visit),
   Paid: ({ visit }) => amount(visit.paidMinor || null, visit),
-  Pack: ({ pack }) => pack && (pack.name ?? 'Pack'),
+  Pack: ({ pack }) => pack && (pack.name ?? UNNAMED_PACK),
   Place: ({ place }) => place?.name,
   Notes: ({ visit }) => visit.practitionerNote,
   "Client's message": ({ visit }) => visit.clientNote,
