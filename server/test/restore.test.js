@@ -7,6 +7,7 @@ import { listedErasures } from '../src/operations/backups/erasedRecords';
 import { restore } from '../src/operations/backups/restore';
 import { newPractice, ONLINE, PASSWORD } from './support/apiClient';
 import { linkIn } from './support/clientMail';
+import { withForm } from './support/forms';
 import { addFormerClient, furnishPractice } from './support/routeExamples';
 import { everyRow, monday, SQLITE, startPractice, startServer, temporaryFolder } from './support/testServer';
 
@@ -179,6 +180,50 @@ test('no receipt number is given twice', async () => {
   expect((await again.createPayment(payment)).receiptNumber).toBe(lost.receiptNumber + 1);
 });
 
+test('lost payments and voids are listed, and lost answers counted', async () => {
+  const { api, book, newLink, answer, settings, clock, stop } = await withForm(await start());
+  const payment = { appointmentId: (await book(monday('10:00'))).id, amountMinor: 1000, method: 'cash' };
+  await api.createPayment(payment);
+  const voided = await api.createPayment(payment);
+  const backup = await backUp(settings, clock.now);
+  await api.voidPayment(voided);
+  await api.createPayment({ ...payment, amountMinor: 4500, tipMinor: 500, method: 'card' });
+  await answer(await newLink());
+  await stop();
+  expect(await restore(settings, clock.now, backup)).toContain('Practitioners to tell: 1.');
+  const file = join(settings.dataDir, 'backups', filesIn(settings, 'lost-bookings')[0]);
+  expect(readFileSync(file, 'utf8')).toContain(`payments recorded or voided 2, forms answered 1
+- Receipt 2 was void, and now counts: 2030-06-10, Zoë Álvarez, Deep tissue, cash, £10.00
+- Receipt 3 is missing: 2030-06-10, Zoë Álvarez, Deep tissue, card, £45.00, tip £5.00`);
+});
+
+test('a form’s link that a corrected phone or a merge had ended stays ended, and others still work', async () => {
+  const { api, client, newLink, settings, clock, stop } = await withForm(await start());
+  const jo = await api.createClient({
+    fullName: 'Jo Quillon',
+    email: 'jo@example.com',
+    phone: '020 7946 0001',
+  });
+  const joanne = await api.createClient({ fullName: 'Joanne Quillon', phone: '020 7946 0002' });
+  const links = [
+    await newLink({ channel: 'text' }),
+    await newLink({ channel: 'text', clientId: jo.id }),
+    await newLink({ channel: 'text', clientId: joanne.id }),
+    await newLink(),
+  ];
+  const backup = await backUp(settings, clock.now);
+  await api.updateClient({ id: client.id, phone: '020 7946 0003' });
+  await api.mergeClient({ id: jo.id, intoId: joanne.id });
+  await stop();
+  await restore(settings, clock.now, backup);
+  const { anonymous } = await restart(settings);
+  const opened = await Promise.all(links.map(anonymous.getPublicForm));
+  expect(opened.map(({ fullName, status }) => fullName ?? status)).toEqual([
+    ...[404, 404],
+    ...[joanne.fullName, client.fullName],
+  ]);
+});
+
 test('a copy of the backups folder carries the erasures to a new machine', async () => {
   const { api, client, settings, clock } = await start();
   await backUp(settings, clock.now);
@@ -254,16 +299,17 @@ test('what was lost is listed by practitioner in a private file, which expires',
   expect(text.trim().split('\n\n').sort()).toEqual(
     [
       `Maya Okafor <${email}> (Europe/London)
-Lost: bookings made or changed 3, clients added 1, notes written or changed 1
+Lost: bookings made or changed 3, clients added 1, notes written or changed 1, payments recorded or voided 1, forms answered 0
 - Was: 11:00, cancelled, Deep tissue, Zoë Álvarez, +1 (202) 555-0143
   Now: 11:00, confirmed, Deep tissue, Zoë Álvarez
 - Was: 14:00, confirmed, Deep tissue, Zoë Álvarez, +1 (202) 555-0143
   Now: 10:00, confirmed, Deep tissue, Zoë Álvarez
 - Was: 16:00, requested, Deep tissue, Mara Lind, lind@example.com
-  Now: missing`,
+  Now: missing
+- Receipt 1 is missing: 2030-06-10, Deep tissue, cash, £20.00`,
       `Maya Okafor <${newcomer.email}> (Europe/London)
 This account is newer than the backup, and must be created again.
-Lost: bookings made or changed 0, clients added 1, notes written or changed 0`,
+Lost: bookings made or changed 0, clients added 1, notes written or changed 0, payments recorded or voided 0, forms answered 0`,
     ].sort(),
   );
 
@@ -282,7 +328,9 @@ test('the files of an interrupted restore do not reach the next', async () => {
   for (const suffix of ['.part', '.part-journal'])
     appendFileSync(`${liveFile(settings)}.restoring${suffix}`, 'half');
   await stop();
-  expect(await restore(settings, clock.now, backup)).toContain('No booking, client or note was lost.');
+  expect(await restore(settings, clock.now, backup)).toContain(
+    'No booking, client, note, payment or form was lost.',
+  );
   expect(readdirSync(settings.dataDir).sort()).toEqual(['backups', 'lock', 'practice.sqlite']);
   expect((await everyRow((await restart(settings)).db)).clients).toMatchObject([
     { fullName: client.fullName },

@@ -46,9 +46,16 @@ export const formLinks = declareTable({
   whenClientIsErased: { foundBy: 'clientId', erase: 'row' },
 });
 
+export function addressFor(
+  channel: Channel,
+  { email, phone }: Pick<ClientRow, 'email' | 'phone'>,
+): string | null {
+  return { mail: email, text: phone && dialledPartsOf(phone).number, inPerson: null }[channel];
+}
+
 /** It is salted with the token, which is not stored, so the row does not give the address away. */
-function addressHashOf(token: string, channel: Channel, { email, phone }: ClientRow): string | null {
-  const address = { mail: email, text: phone && dialledPartsOf(phone).number, inPerson: null }[channel];
+function addressHashOf(token: string, channel: Channel, client: ClientRow): string | null {
+  const address = addressFor(channel, client);
   return address && hashToken(`${token} ${address}`);
 }
 
@@ -116,7 +123,7 @@ export const linkHasEnded = (): Refusal =>
 
 /**
  * A link works only while the client's record has the address that it went to, which may have been a stranger's.
- * Checking that here covers every way in which an address changes: an edit, a merge, an import or a restore.
+ * Checking that here covers every way in which an address changes: an edit, a merge or an import.
  */
 export async function followFormLink(db: Database, formToken: string, now: number): Promise<FollowedLink> {
   const link = await db

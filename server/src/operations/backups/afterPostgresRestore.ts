@@ -6,7 +6,7 @@ import { openDatabase } from '../../base/database/openDatabase';
 import type { Database } from '../../base/database/tables';
 import type { Settings } from '../../base/settings';
 import { backupFolder } from './backupFiles';
-import { FEEDS_ENDED, scrub } from './scrub';
+import { FEEDS_ENDED, RECEIPT_NUMBERS_REPEAT, scrub } from './scrub';
 
 // A database is known by the millisecond at which it was first migrated, which every dump of it keeps.
 async function markOf(db: Database, { dataDir }: Settings): Promise<string> {
@@ -36,6 +36,7 @@ export async function afterPostgresRestore(settings: Settings, now: number, forc
   );
   return [
     'The database is ready to serve. Everyone must sign in again, with the password that they had at the backup.',
+    RECEIPT_NUMBERS_REPEAT,
     FEEDS_ENDED,
     'What was saved after the backup is lost, and cannot be listed. Tell every practitioner.',
   ].join('\n');

@@ -1,7 +1,8 @@
 import { practitionersWithEmail } from '../../accounts/practitioners';
-import type { Database } from '../../base/database/tables';
+import type { Database, Tables } from '../../base/database/tables';
 import type { Context } from '../../base/runtime/context';
 import { clients } from '../../clients/clients';
+import { addressFor } from '../../intake/formLinks';
 import { revokeLinksOf, revokeMailedLinks } from '../../messages/links';
 import { appointments } from '../../schedule/appointments';
 import { eraseAccountsAgain, eraseRecordsAgain } from './eraseAgain';
@@ -11,12 +12,24 @@ import { hasTable } from './hasTable';
 interface Step<Row> {
   /** Ends the sentence "The replaced file could not be read for …". */
   what: string;
+  /** A table that it reads, which a file from an older release lacks. */
+  needs?: keyof Tables;
   /** The replaced file is read as it is: it may be damaged, or from another release. */
   read: (replaced: Database) => Promise<Row[]>;
   apply: (restored: Context, rows: Row[]) => Promise<void>;
 }
 
 const step = <Row>(declared: Step<Row>): Step<unknown> => declared as Step<unknown>;
+
+/** Each link with the address that keeps it working. */
+async function formLinksIn(db: Database): Promise<{ tokenHash: string; address: string | null }[]> {
+  const links = await db
+    .selectFrom('formLinks')
+    .innerJoin('clients', 'clients.id', 'clientId')
+    .select(['tokenHash', 'channel', 'email', 'phone'])
+    .execute();
+  return links.map((link) => ({ tokenHash: link.tokenHash, address: addressFor(link.channel, link) }));
+}
 
 /** What a restore takes from the file that it replaces, in order. */
 const STEPS = [
@@ -71,14 +84,13 @@ const STEPS = [
   // Two who were merged after the backup come back apart. What the merge kept or revoked holds for each.
   step({
     what: 'merged clients’ opt-outs and links',
-    read: async (replaced) =>
-      (await hasTable(replaced, 'clientMerges'))
-        ? replaced
-            .selectFrom('clientMerges')
-            .innerJoin('clients', 'clients.id', 'clientMerges.clientId')
-            .select(['formerId', 'clients.practitionerId', 'clients.email', 'messages'])
-            .execute()
-        : [],
+    needs: 'clientMerges',
+    read: (replaced) =>
+      replaced
+        .selectFrom('clientMerges')
+        .innerJoin('clients', 'clients.id', 'clientMerges.clientId')
+        .select(['formerId', 'clients.practitionerId', 'clients.email', 'messages'])
+        .execute(),
     async apply({ db }, rows) {
       for (const { formerId, practitionerId, email, messages } of rows) {
         const former = await clients.find({ db, practitionerId }, formerId);
@@ -86,6 +98,18 @@ const STEPS = [
         if (!messages) await db.updateTable('clients').set({ messages }).where('id', '=', formerId).execute();
         if (email !== former.email) await revokeMailedLinks({ db, practitionerId }, formerId);
       }
+    },
+  }),
+  // An old address that comes back must not bring a link back to life.
+  step({
+    what: 'links to forms',
+    needs: 'formLinks',
+    read: formLinksIn,
+    async apply({ db }, rows) {
+      const latest = new Map(rows.map(({ tokenHash, address }) => [tokenHash, address]));
+      for (const { tokenHash, address } of await formLinksIn(db))
+        if (latest.has(tokenHash) && latest.get(tokenHash) !== address)
+          await db.deleteFrom('formLinks').where('tokenHash', '=', tokenHash).execute();
     },
   }),
   step({
@@ -103,10 +127,8 @@ const STEPS = [
   }),
   step({
     what: 'calendar feeds',
-    read: async (replaced) =>
-      (await hasTable(replaced, 'calendarFeeds'))
-        ? replaced.selectFrom('calendarFeeds').selectAll().execute()
-        : [],
+    needs: 'calendarFeeds',
+    read: (replaced) => replaced.selectFrom('calendarFeeds').selectAll().execute(),
     async apply({ db }, feeds) {
       const accounts = new Set(
         (await db.selectFrom('practitioners').select('id').execute()).map(({ id }) => id),
@@ -133,13 +155,17 @@ const STEPS = [
   }),
 ];
 
+async function rowsFor({ needs, read }: Step<unknown>, replaced: Database): Promise<unknown[]> {
+  return needs && !(await hasTable(replaced, needs)) ? [] : read(replaced);
+}
+
 /** Gives what could not be read. */
 export async function carryOver(replaced: Database, restored: Context): Promise<string[]> {
   const unread = [];
-  for (const { what, read, apply } of STEPS) {
-    const rows = await read(replaced).catch(() => undefined);
-    if (rows) await apply(restored, rows);
-    else unread.push(what);
+  for (const each of STEPS) {
+    const rows = await rowsFor(each, replaced).catch(() => undefined);
+    if (rows) await each.apply(restored, rows);
+    else unread.push(each.what);
   }
   return unread;
 }

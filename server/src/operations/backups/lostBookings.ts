@@ -1,6 +1,9 @@
-import { PLAIN_LOCALE, wordMoment } from '@wellness/core';
+import { dateOfDayNumber, PLAIN_LOCALE, wordMoment } from '@wellness/core';
 import { sql } from 'kysely';
 import type { Database } from '../../base/database/tables';
+import { wordMoney } from '../../documents/words';
+import type { PaymentRow } from '../../money/payments';
+import { hasTable } from './hasTable';
 
 interface Practice {
   id: string;
@@ -31,7 +34,7 @@ const PRACTICES = sql<Practice>`
     (select count(*) from main.clients where "practitionerId" = practice.id
       and id not in (select id from restored.clients)) as "lostClients",
     (select count(*) from main."progressNotes" note left join restored."progressNotes" kept using (id)
-      where note."practitionerId" = practice.id and note.body is not kept.body) as "lostNotes"
+      where note."practitionerId" = practice.id and note.version is not kept.version) as "lostNotes"
   from main.practitioners practice where "deletionRequestedAt" is null order by email`;
 
 // An erased client's bookings drop out by the join. One that was made and cancelled since is no loss.
@@ -50,6 +53,29 @@ const bookingsOf = (practitionerId: string) => sql<LostBooking>`
       is not (kept."startsAt", kept.status, kept."clientId", kept."serviceId")
   order by was."startsAt"`;
 
+type LostPayment = PaymentRow & { isRestored: number };
+
+const paymentsOf = (practitionerId: string) => sql<LostPayment>`
+  select was.*, kept.id is not null as "isRestored"
+  from main.payments was left join restored.payments kept on kept.id = was.id
+  where was."practitionerId" = ${practitionerId} and (was."voidedAt" is null) = (kept.id is null)
+    and kept."voidedAt" is null
+  order by was."receiptNumber"`;
+
+const responsesOf = (practitionerId: string) => sql`
+  select id from main."formResponses"
+  where "practitionerId" = ${practitionerId} and id not in (select id from restored."formResponses")`;
+
+function describePayment(payment: LostPayment): string {
+  const { receiptNumber, isRestored, paidDay, clientName, item, method, tipMinor, currency } = payment;
+  const details = [
+    ...[dateOfDayNumber(paidDay), clientName, item, method, wordMoney(payment.amountMinor, currency)],
+    tipMinor && `tip ${wordMoney(tipMinor, currency)}`,
+  ];
+  const fate = isRestored ? 'was void, and now counts' : 'is missing';
+  return `- Receipt ${receiptNumber} ${fate}: ${details.filter(Boolean).join(', ')}`;
+}
+
 function describeBooking(booking: LostBooking, timeZone: string): string {
   const visit = (start: number, ...details: (string | null)[]): string =>
     [wordMoment(start, { timeZone: timeZone, locale: PLAIN_LOCALE }), ...details].filter(Boolean).join(', ');
@@ -61,13 +87,27 @@ function describeBooking(booking: LostBooking, timeZone: string): string {
   return `- Was: ${visit(startsAt, status, service, client, phone, email)}\n  Now: ${restored}`;
 }
 
-function describePractice(practice: Practice, bookings: LostBooking[]): string {
-  const { displayName, email, timeZone, isRestored, lostClients, lostNotes } = practice;
+/** Undefined if it lost nothing. */
+function describePractice(
+  { displayName, email, timeZone, isRestored, lostClients, lostNotes }: Practice,
+  bookings: LostBooking[],
+  payments: LostPayment[],
+  responses: unknown[],
+): string | undefined {
+  const counts = Object.entries({
+    'bookings made or changed': bookings.length,
+    'clients added': lostClients,
+    'notes written or changed': lostNotes,
+    'payments recorded or voided': payments.length,
+    'forms answered': responses.length,
+  });
+  if (isRestored && counts.every(([, count]) => count === 0)) return undefined;
   return [
     `${displayName} <${email}> (${timeZone})`.trim(),
     !isRestored && 'This account is newer than the backup, and must be created again.',
-    `Lost: bookings made or changed ${bookings.length}, clients added ${lostClients}, notes written or changed ${lostNotes}`,
+    `Lost: ${counts.map((count) => count.join(' ')).join(', ')}`,
     ...bookings.map((booking) => describeBooking(booking, timeZone)),
+    ...payments.map(describePayment),
   ]
     .filter(Boolean)
     .join('\n');
@@ -81,13 +121,16 @@ export interface Losses {
 
 /** Compares the file that is being replaced with the one that takes its place. */
 export async function findLosses(replaced: Database, restoredFile: string): Promise<Losses> {
+  const [hasPayments, hasForms] = [await hasTable(replaced, 'payments'), await hasTable(replaced, 'forms')];
   await sql`attach ${restoredFile} as restored`.execute(replaced);
   const losses: Losses = { bookings: 0, sections: [] };
   for (const practice of (await PRACTICES.execute(replaced)).rows) {
     const { rows: bookings } = await bookingsOf(practice.id).execute(replaced);
+    const payments = hasPayments ? (await paymentsOf(practice.id).execute(replaced)).rows : [];
+    const responses = hasForms ? (await responsesOf(practice.id).execute(replaced)).rows : [];
+    const section = describePractice(practice, bookings, payments, responses);
     losses.bookings += bookings.length;
-    if (!practice.isRestored || bookings.length + practice.lostClients + practice.lostNotes > 0)
-      losses.sections.push(describePractice(practice, bookings));
+    if (section) losses.sections.push(section);
   }
   return losses;
 }

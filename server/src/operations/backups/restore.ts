@@ -8,7 +8,7 @@ import type { Settings } from '../../base/settings';
 import { backupFolder, datedFile } from './backupFiles';
 import { carryOver } from './carryOver';
 import { findLosses, type Losses } from './lostBookings';
-import { FEEDS_ENDED, scrub } from './scrub';
+import { FEEDS_ENDED, RECEIPT_NUMBERS_REPEAT, scrub } from './scrub';
 import { syncToDisk, verifiedCopy } from './verifiedCopy';
 
 const stagedFileOf = (settings: Settings): string => `${sqliteFileOf(settings)}.restoring`;
@@ -61,7 +61,7 @@ async function keepReplaced(settings: Settings, now: number): Promise<string> {
 async function reportLosses(settings: Settings, now: number, losses?: Losses): Promise<string> {
   if (!losses)
     return 'What was saved after the backup is lost, and cannot be listed. Tell every practitioner.';
-  if (losses.sections.length === 0) return 'No booking, client or note was lost.';
+  if (losses.sections.length === 0) return 'No booking, client, note, payment or form was lost.';
   const file = await datedFile(settings, 'lostBookings', now);
   await writeFile(file, `${losses.sections.join('\n\n')}\n`, { mode: 0o600, flush: true });
   return `Bookings lost or changed back: ${losses.bookings}. Practitioners to tell: ${losses.sections.length}. What each lost is in ${file}, which names clients.`;
@@ -78,6 +78,7 @@ async function replaceDatabase(settings: Settings, now: number, backup: string):
     existsSync(live) && (await keepReplaced(settings, now)),
     unread.length > 0 &&
       `The replaced file could not be read for ${unread.join(', ')}. Deletions were taken from the lists beside the backups.`,
+    unread.includes('receipt numbers') && RECEIPT_NUMBERS_REPEAT,
     unread.includes('calendar feeds') && FEEDS_ENDED,
     await reportLosses(settings, now, losses),
   ];

@@ -10,6 +10,7 @@ import { eraseAccountsAgain, eraseRecordsAgain } from './eraseAgain';
 import { markedAccounts } from './erasedAccounts';
 import { listedErasures } from './erasedRecords';
 
+export const RECEIPT_NUMBERS_REPEAT = 'The numbers of receipts issued after the backup will be given again.';
 export const FEEDS_ENDED =
   'Calendar feeds have ended. Whoever had one must make a new address and subscribe again.';
 
