@@ -50,10 +50,19 @@ export async function startPostgres({ durable = true } = {}) {
   return { url: `postgres://wellness@127.0.0.1:${port}`, start, crash, remove };
 }
 
-export async function newDatabaseOn(clusterUrl, options = '') {
-  const name = `test_${crypto.randomUUID().replaceAll('-', '')}`;
+async function administer(clusterUrl, statement) {
   const admin = new pg.Client(`${clusterUrl}/postgres`);
   await admin.connect();
-  await admin.query(`create database ${name} ${options}`).finally(() => admin.end());
+  await admin.query(statement).finally(() => admin.end());
+}
+
+export async function newDatabaseOn(clusterUrl, options = '') {
+  const name = `test_${crypto.randomUUID().replaceAll('-', '')}`;
+  await administer(clusterUrl, `create database ${name} ${options}`);
   return `${clusterUrl}/${name}`;
+}
+
+export function dropDatabase(databaseUrl) {
+  const [, clusterUrl, name] = /^(.+)\/(\w+)$/.exec(databaseUrl);
+  return administer(clusterUrl, `drop database ${name} with (force)`);
 }

@@ -9,7 +9,7 @@ import { createMailer } from '../../src/base/transports/mailer';
 import { createServer } from '../../src/createServer';
 import { openLiveDatabase } from '../../src/operations/openLiveDatabase';
 import { apiClient, newPractice } from './apiClient';
-import { newDatabaseOn } from './postgresCluster';
+import { dropDatabase, newDatabaseOn } from './postgresCluster';
 
 /** 07:00 in London on a Monday. */
 export const MONDAY_MORNING = '2030-06-10T06:00:00.000Z';
@@ -28,10 +28,17 @@ export function temporaryFolder() {
   return folder;
 }
 
+/** It goes with its test. Removing a whole run's databases at the end takes longer than Vitest waits. */
+async function temporaryDatabase() {
+  const url = await newDatabaseOn(inject('postgres'));
+  onTestFinished(() => dropDatabase(url));
+  return url;
+}
+
 /** The whole server on a real database, with a clock that the test moves. It closes when the test ends. */
 export async function startServer({ env, now = MONDAY_MORNING, ...parts } = {}) {
   const clock = { now: Date.parse(now) };
-  const DATABASE_URL = inject('postgres') && (await newDatabaseOn(inject('postgres')));
+  const DATABASE_URL = env?.DATABASE_URL ?? (inject('postgres') && (await temporaryDatabase()));
   const settings = readSettings({
     DATABASE_URL,
     LOG_LEVEL: 'error',
