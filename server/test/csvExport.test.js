@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
+import { addLongHistory } from './support/longHistory';
 import { fillMay, rowsOfCsv, takingsOf } from './support/takings';
 import { startPractice } from './support/testServer';
 
@@ -148,6 +149,30 @@ test('a file without rows has its headings, and one of several batches has each 
     .execute();
   const ids = (await rowsOf(api.exportClients())).map((client) => client['Client ID']);
   expect([ids.length, new Set(ids).size]).toEqual([400, 400]);
+});
+
+test('an appointment that is moved or paid while the file is written is in it once', async () => {
+  const practice = await startPractice();
+  const { api, server, client, book } = practice;
+  await addLongHistory(practice, client, 250);
+  const anyTime = { overrideAvailability: true };
+  const [early, paid, late] = [
+    await book('2028-01-01T10:00:00Z', { ...anyTime, practitionerNote: 'Early' }),
+    await book('2028-01-02T10:00:00Z', { ...anyTime, practitionerNote: 'Paid' }),
+    await book('2030-07-01T10:00:00Z', { practitionerNote: 'Late' }),
+  ];
+  const { heavyWork } = server.context;
+  const step = heavyWork.step.bind(heavyWork);
+  vi.spyOn(heavyWork, 'step').mockImplementationOnce(async (...task) => {
+    const firstBatch = await step(...task);
+    await api.updateAppointment({ id: early.id, version: 1, startsAt: '2030-08-01T10:00:00Z' });
+    await api.updateAppointment({ id: late.id, version: 1, startsAt: '2027-01-01T10:00:00Z', ...anyTime });
+    await api.createPayment({ appointmentId: paid.id, amountMinor: 100, method: 'cash' });
+    return firstBatch;
+  });
+  const rows = await rowsOf(api.exportAppointments());
+  expect(rows.map(({ Notes }) => Notes).filter(Boolean)).toEqual(['Early', 'Paid', 'Late']);
+  expect(rows).toHaveLength(253);
 });
 
 test('the 61st file within an hour is refused', async () => {

@@ -72,8 +72,8 @@ export function intervalsOfEdges(edges: readonly number[]): Interval[] {
 }
 
 export const busyQuery = z
-  .object({ from: instant(), to: instant() })
-  .refine(({ from, to }) => !(Date.parse(to) < Date.parse(from)), {
+  .object({ from: instant().optional(), to: instant().optional() })
+  .refine(({ from = '', to = '' }) => !(Date.parse(to) < Date.parse(from)), {
     path: ['to'],
     error: 'Give a time after `from`.',
   });

@@ -1,21 +1,25 @@
 import { dayNumberOf, DAY_MINUTES, instantOf, type DayRange, type Interval } from '@wellness/core';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { LIST_END, LIST_START, rowsAfter, type Position } from '../base/database/paging';
-import { untyped } from '../base/database/tables';
+import { untyped, type Scope } from '../base/database/tables';
 import type { SignedInCall } from '../base/http/handler';
 import { READ_BATCH } from '../base/synced/syncedRecord';
 
 const ROWS_PER_SLICE = 3000;
 
+export const ALL_TIME: Interval = { start: LIST_START.time, end: LIST_END.time };
+
+export type SteppedScope = Scope & Pick<SignedInCall, 'heavy'>;
+
 /** A missing day leaves that side open. */
 export function dayNumbersOf({ from, to }: Partial<DayRange>): Interval {
-  return { start: from ? dayNumberOf(from) : LIST_START.time, end: to ? dayNumberOf(to) + 1 : LIST_END.time };
+  return { start: from ? dayNumberOf(from) : ALL_TIME.start, end: to ? dayNumberOf(to) + 1 : ALL_TIME.end };
 }
 
 export function instantsOf({ from, to }: Partial<DayRange>, timeZone: string): Interval {
   return {
-    start: from ? instantOf(from, 0, timeZone) : LIST_START.time,
-    end: to ? instantOf(to, DAY_MINUTES, timeZone) : LIST_END.time,
+    start: from ? instantOf(from, 0, timeZone) : ALL_TIME.start,
+    end: to ? instantOf(to, DAY_MINUTES, timeZone) : ALL_TIME.end,
   };
 }
 

@@ -1,11 +1,13 @@
+import { visitPasses } from '@wellness/core';
 import { getPractitioner } from '../accounts/practitioners';
 import { LIST_START, positionOf, type Position } from '../base/database/paging';
 import type { Handlers } from '../base/http/handler';
 import { LIST_ROWS, listPage } from '../base/http/listPage';
 import { payments } from '../money/payments';
 import { appointments } from '../schedule/appointments';
+import { batchesOf, instantsOf } from './batches';
 import { incomeOf } from './income';
-import { paymentsMatching, visitsMatching } from './rows';
+import { paymentsMatching, sifted } from './rows';
 import { visitTotalsOf } from './visitTotals';
 
 const resumedAt = (cursor?: string): Position | undefined =>
@@ -32,8 +34,15 @@ export const reportHandlers = {
   },
 
   async listReportVisits(call) {
-    const { timeZone } = await getPractitioner(call);
-    const rows = await rowsForPage(visitsMatching(call, call.query, timeZone, resumedAt(call.query.cursor)));
+    const span = instantsOf(call.query, (await getPractitioner(call)).timeZone);
+    const batches = batchesOf(
+      call,
+      appointments.select(call),
+      'startsAt',
+      span,
+      resumedAt(call.query.cursor),
+    );
+    const rows = await rowsForPage(sifted(batches, (visit) => visitPasses(visit, call.query)));
     return listPage(call, appointments, 'startsAt', async () => rows);
   },
 } satisfies Partial<Handlers>;

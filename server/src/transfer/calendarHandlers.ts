@@ -24,7 +24,7 @@ import {
   setNamesClients,
 } from '../calendars/feeds';
 import { refreshCalendar } from '../calendars/refresh';
-import { feedEvents } from './feed/feedEvents';
+import { feedEvents } from './feedEvents';
 
 const readingsOfPractice = new Map<string, LimitFunction>();
 
@@ -71,7 +71,11 @@ export const calendarHandlers = {
   async listBusy(call) {
     // The last visit that can be booked ends after the horizon.
     const horizon = call.context.now() + ((await getPractitioner(call)).horizonDays + 1) * DAY_MS;
-    const span = { start: Date.parse(call.query.from), end: Math.min(Date.parse(call.query.to), horizon) };
+    const { from, to } = call.query;
+    const span = {
+      start: from ? Date.parse(from) : 0,
+      end: to ? Math.min(Date.parse(to), horizon) : horizon,
+    };
     const busy = commonIntervals(await call.heavy(() => busyAround(call, span)), [span]);
     return { items: busy.map(({ start, end }) => ({ startsAt: isoOf(start), endsAt: isoOf(end) })) };
   },

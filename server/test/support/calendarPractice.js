@@ -22,7 +22,7 @@ export async function startWithHost({ server, ...options } = {}) {
     add: (...events) => practice.api.createCalendar({ url: publish(...events) }),
     /** As pairs of instants. */
     async busy(api = practice.api) {
-      const { items } = await api.listBusy({ from: '2030-01-01T00:00:00Z', to: '2040-01-01T00:00:00Z' });
+      const { items } = await api.listBusy();
       return items.map(({ startsAt, endsAt }) => [startsAt, endsAt]);
     },
   };

@@ -1,12 +1,14 @@
+import { visitPasses } from '@wellness/core';
 import { getPractitioner } from '../../accounts/practitioners';
 import { untyped, type Tables } from '../../base/database/tables';
 import type { Handlers, SignedInCall } from '../../base/http/handler';
 import { countAttempt } from '../../base/limits/rateLimits';
 import { clients } from '../../clients/clients';
 import { notes, type NoteRow } from '../../records/notes';
-import { batchesOf, instantsOf } from '../../reports/batches';
-import { paymentsMatching, visitsMatching } from '../../reports/rows';
-import type { AppointmentRow } from '../../schedule/appointments';
+import { ALL_TIME, batchesOf, instantsOf } from '../../reports/batches';
+import { bookingBatchesOf } from '../../reports/bookingBatches';
+import { paymentsMatching, sifted } from '../../reports/rows';
+import { appointments, type AppointmentRow } from '../../schedule/appointments';
 import {
   appointmentColumns,
   balanceColumns,
@@ -74,7 +76,7 @@ async function* noteLines(call: SignedInCall, batches: AsyncIterable<NoteRow[]>)
 }
 
 async function* balanceLines(call: SignedInCall): AsyncGenerator<BalanceLine[]> {
-  for await (const rows of batchesOf(call, clients.select(call), 'createdAt', instantsOf({}, 'UTC')))
+  for await (const rows of batchesOf(call, clients.select(call), 'createdAt', ALL_TIME))
     yield rows.flatMap((client) => clients.recordOf(client).balances.map((balance) => ({ client, balance })));
 }
 
@@ -87,7 +89,8 @@ export const csvHandlers = {
 
   async exportAppointments(call) {
     const timeZone = await startExport(call);
-    const batches = visitsMatching(call, call.query, timeZone);
+    const inRange = bookingBatchesOf(call, appointments.select(call), instantsOf(call.query, timeZone));
+    const batches = sifted(inRange, (visit) => visitPasses(visit, call.query));
     return csvFile(appointmentColumns(timeZone), visitLines(call, batches), call.query);
   },
 
