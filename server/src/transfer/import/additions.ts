@@ -9,6 +9,7 @@ import type { SyncedTable } from '../../base/synced/syncedTable';
 import { clients, type ClientRow } from '../../clients/clients';
 import { SYNCED_TABLES, type AnySyncedTable } from '../../sync/syncedRecords';
 
+const ROWS_PER_STATEMENT = 50;
 const OWNED = ['id', 'practitionerId', 'stamp'];
 
 interface Row {
@@ -22,7 +23,7 @@ async function insertAll(write: Write, table: AnySyncedTable, rows: Row[]): Prom
   const { name, limit } = table;
   const declared = Object.entries(table.columns).filter(([column]) => !OWNED.includes(column));
   const columns = [...OWNED, ...declared.map(([column]) => column)];
-  // Lists and one statement, since making objects or a long statement takes longer than the database's work.
+  // Plain lists and text, since the query builder would take longer than the database.
   const lists = rows.map(({ id, stamp = write.stamp, fields }) => {
     const values: unknown[] = [id, practitionerId, stamp];
     for (const [column, { initial }] of declared) {
@@ -39,8 +40,15 @@ async function insertAll(write: Write, table: AnySyncedTable, rows: Row[]): Prom
     const insert = `${into} select ${cells.join()} from jsonb_array_elements($1::jsonb) as list`;
     await db.executeQuery(CompiledQuery.raw(insert, [JSON.stringify(lists)]));
   } else {
-    const query = CompiledQuery.raw(`${into} values (${columns.map(() => '?').join()})`);
-    for (const parameters of lists) await db.executeQuery({ ...query, parameters });
+    const tuple = `(${columns.map(() => '?').join()})`;
+    // Only two lengths, so that both statements stay prepared.
+    for (let done = 0, count; done < lists.length; done += count) {
+      count = lists.length - done >= ROWS_PER_STATEMENT ? ROWS_PER_STATEMENT : 1;
+      const parameters = ([] as unknown[]).concat(...lists.slice(done, done + count));
+      await db.executeQuery(
+        CompiledQuery.raw(`${into} values ${Array(count).fill(tuple).join()}`, parameters),
+      );
+    }
   }
   if ((await adjustCount(write, name, rows.length)) > limit.rows)
     throw new Refusal(
