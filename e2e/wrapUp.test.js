@@ -101,6 +101,47 @@ test.for([
   },
 );
 
+test('a pack that has run out is not taken for a payment', async ({ startWorking }) => {
+  const { user, payments, balance } = await withVisit(
+    await startWorking(NOON),
+    async ({ api, book, client }) => {
+      const { id: packId } = await api.createPack({
+        clientId: client.id,
+        name: 'One',
+        visits: 1,
+        priceMinor: 6000,
+      });
+      await api.createPayment({ packId, amountMinor: 6000, method: 'card' });
+      const { id } = await book('2030-06-04T09:00:00Z');
+      const { version } = await api.setCharge({ id, version: 1, packId });
+      await api.setAppointmentStatus({ id, version, status: 'completed' });
+    },
+  );
+  await user.tap('Mark completed');
+  await user.sees('“One” is used up.');
+  await finish(user);
+  expect([await payments(), await balance()]).toEqual([[], [{ currency: 'GBP', owedMinor: 6500 }]]);
+});
+
+test('earlier debts are paid with a visit, and are not listed beside a later one', async ({
+  startWorking,
+}) => {
+  const product = await startWorking(NOON);
+  const charge = async (startsAt, chargeMinor) =>
+    product.api.setCharge({ id: (await product.book(startsAt)).id, version: 1, chargeMinor });
+  const { user, client, balance } = await withVisit(product, () => charge('2030-06-04T09:00:00Z', 3000));
+  await user.tap('Mark completed');
+  await user.choose('Cash');
+  await user.tap('Add what they owe');
+  await user.sees('£95.00 in cash. £30.00 goes towards what they owe.');
+  await finish(user);
+  expect(await balance()).toEqual([]);
+  await charge(NEXT_MONDAY, 2000);
+  await user.page.goto(`/clients/${client.id}/money`);
+  await user.control('button', /^Settle: Mon 17 Jun/).waitFor();
+  expect(await user.page.getByRole('button', { name: /^Settle/ }).count()).toBe(1);
+});
+
 test('two methods and a tip are each recorded once, though every reply is lost', async ({ startWorking }) => {
   const { user, visit, payments, starts, notes, stored } = await withVisit(await startWorking(NOON));
   await user.type('New note', 'Shoulder easier');

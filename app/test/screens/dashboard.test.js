@@ -14,6 +14,19 @@ test('a new practice is shown its first steps, until it has had a visit', async 
   await seesNo('First steps');
 });
 
+test('a debt is settled from the list of who owes what', async () => {
+  const { api, book } = await startWorking();
+  const { id } = await book(londonTime(dayFromNow(-1), '10:00'));
+  await api.setCharge({ id, version: 1, chargeMinor: 3000 });
+  await tap(/Income, balances/);
+  await tap(/owed to you/);
+  await tap(/Zoë Álvarez.*Owes/);
+  await tap(/^Settle/);
+  await tap('Cash', 'radio');
+  await tap('Save payment');
+  await sees('Nothing owed');
+});
+
 test('the last note and tomorrow’s texts unfold, and the note folds again', async () => {
   const { api, book, client } = await startWorking();
   await api.createNote({ clientId: client.id, body: 'Left hip is tight' });

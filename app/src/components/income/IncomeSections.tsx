@@ -14,7 +14,7 @@ import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { space } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
-import { FigureRow } from './FigureRow';
+import { FigureRow } from '../payments/FigureRow';
 import { IncomeChart } from './IncomeChart';
 
 /** In characters, on the narrowest phone. */
@@ -87,7 +87,12 @@ export function IncomeSections({ income, range }: { income: Income; range: DayRa
                 <Text variant="label" color="muted">
                   Received
                 </Text>
-                <Text variant={total.length > LONGEST_LARGE_TOTAL ? 'title' : 'display'}>{total}</Text>
+                <Text
+                  variant={total.length > LONGEST_LARGE_TOTAL ? 'title' : 'display'}
+                  maxFontSizeMultiplier={1.3}
+                >
+                  {total}
+                </Text>
               </Column>
               <Icon name="chevron-right" />
             </Row>

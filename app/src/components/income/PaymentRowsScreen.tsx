@@ -1,47 +1,26 @@
-import { useNavigation } from '@react-navigation/native';
 import {
   AMOUNT_IN,
   instantOf,
   reportPaymentsQuery,
   syncWindowStart,
   type DayRange,
-  type Payment,
   type PaymentFilter,
-  type PaymentPart,
 } from '@wellness/core';
 import { useMemo, type ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
 import { selectPaymentsMatching } from '../../redux/income/selectors';
 import { useHistory } from '../../redux/sync/history';
 import type { ScreenProps } from '../../types/navigation';
-import { formatCount, formatMoney } from '../../utils/format/amounts';
-import { formatRelativeDay } from '../../utils/format/dates';
+import { formatCount } from '../../utils/format/amounts';
 import { METHOD_NAMES } from '../../utils/format/payments';
 import { usePracticeClock } from '../calendar/usePracticeClock';
 import { MissingScreen } from '../frame/screens';
 import { PaymentRow } from '../payments/PaymentRow';
 import { CsvButton } from './CsvButton';
-import { FigureRow } from './FigureRow';
 import { RowsScreen } from './RowsScreen';
 import { formatTotals } from '../../utils/payments/totals';
 
 const PART_NAMES = { received: 'Received', tips: 'Tips', tax: 'Tax', refunds: 'Refunds' };
-
-/** Shows only the part of a payment that is being added up. */
-function PartRow({ payment, part }: { payment: Payment; part: PaymentPart }): ReactNode {
-  const navigation = useNavigation();
-  const { today } = usePracticeClock();
-  const { id, clientName, paidOn, item, method, currency } = payment;
-
-  return (
-    <FigureRow
-      title={clientName ?? 'Deleted client'}
-      detail={[formatRelativeDay(paidOn, today), item, METHOD_NAMES[method]].join(' · ')}
-      figure={formatMoney(AMOUNT_IN[part](payment), currency)}
-      onPress={() => navigation.navigate('Payment', { id })}
-    />
-  );
-}
 
 function PaymentRows({ filter }: { filter: DayRange & PaymentFilter }): ReactNode {
   const { now, timeZone } = usePracticeClock();
@@ -63,13 +42,7 @@ function PaymentRows({ filter }: { filter: DayRange & PaymentFilter }): ReactNod
       range={filter}
       noun="payments"
       rows={payments}
-      renderRow={(payment) =>
-        part && part !== 'received' ? (
-          <PartRow payment={payment} part={part} />
-        ) : (
-          <PaymentRow payment={payment} titledBy="client" />
-        )
-      }
+      renderRow={(payment) => <PaymentRow payment={payment} titledBy="client" part={part} />}
       total={`${total} · ${formatCount(payments.length, 'receipt')}`}
       history={history}
       download={<CsvButton route="exportPayments" query={filter} />}

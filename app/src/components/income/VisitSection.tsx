@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { formatHours } from '../../utils/format/amounts';
 import { usePracticeClock } from '../calendar/usePracticeClock';
 import { RowGroup, Section } from '../ui/Card';
-import { FigureRow } from './FigureRow';
+import { FigureRow } from '../payments/FigureRow';
 
 export const VISIT_FIGURES = {
   completed: 'Completed',

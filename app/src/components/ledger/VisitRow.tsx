@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { owedForVisit, type Appointment } from '@wellness/core';
+import type { Appointment } from '@wellness/core';
 import type { ReactNode } from 'react';
-import { describeBalance } from '../../utils/format/balances';
 import { formatMoment } from '../../utils/format/dates';
 import { standingOf } from '../../utils/payments/standing';
 import { usePracticeClock } from '../calendar/usePracticeClock';
@@ -17,22 +16,18 @@ const NOT_HELD: Partial<Record<Appointment['status'], string>> = {
 export function VisitRow({ visit }: { visit: Appointment }): ReactNode {
   const navigation = useNavigation();
   const { today, timeZone } = usePracticeClock();
-  const { id, serviceName, startsAt, status, currency } = visit;
-  const owedMinor = owedForVisit(visit);
-  const isDue = standingOf(useAccount(visit))?.isOwed;
+  const { id, serviceName, startsAt, status, packId } = visit;
+  const standing = standingOf(useAccount(visit));
   const when = formatMoment(Date.parse(startsAt), timeZone, today);
-  const details = [
-    serviceName,
-    NOT_HELD[status],
-    owedMinor !== 0 && describeBalance({ currency, owedMinor }),
-  ];
   return (
     <ActionRow
       title={when}
-      detail={details.filter(Boolean).join(' · ')}
+      detail={[serviceName, NOT_HELD[status], !packId && standing?.label].filter(Boolean).join(' · ')}
       onPress={() => navigation.navigate('Appointment', { id })}
       beside={
-        isDue && <PaymentButton item={visit} label="Settle" fullLabel={`Settle: ${when}`} variant="soft" />
+        standing?.isOwed && (
+          <PaymentButton item={visit} label="Settle" fullLabel={`Settle: ${when}`} variant="soft" />
+        )
       }
     />
   );

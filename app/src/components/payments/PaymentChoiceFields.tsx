@@ -1,7 +1,10 @@
-import { priceText } from '@wellness/core';
+import { priceText, type Pack } from '@wellness/core';
 import type { ReactNode } from 'react';
+import { useAppSelector } from '../../redux/hooks';
+import { selectUsedUpPack } from '../../redux/payments/usual';
 import { formatMoney } from '../../utils/format/amounts';
 import { describeBalance } from '../../utils/format/balances';
+import { nameOfPack } from '../../utils/format/payments';
 import { nameHow } from '../../utils/payments/howNames';
 import {
   isMethod,
@@ -30,9 +33,10 @@ interface Props {
   showErrors: boolean;
 }
 
-function describeAccount({ visit, otherOwedMinor }: VisitAccount): string {
+function describeAccount({ visit, otherOwedMinor }: VisitAccount, usedUp: Pack | undefined): string {
   const { currency, paidMinor } = visit;
   return [
+    usedUp && `“${nameOfPack(usedUp)}” is used up.`,
     paidMinor > 0 && `${formatMoney(paidMinor, currency)} is paid already.`,
     otherOwedMinor !== 0 &&
       `${describeBalance({ currency, owedMinor: otherOwedMinor })}, apart from this visit.`,
@@ -72,6 +76,7 @@ function DifferenceChooser({ account, choice, read: { shortMinor }, onChange }: 
 export function PaymentChoiceFields(props: Props): ReactNode {
   const { account, choice, read, onChange, showErrors } = props;
   const { how, secondMethod } = choice;
+  const usedUp = useAppSelector((state) => selectUsedUpPack(state, account));
   const hows: How[] = ['cash', 'card', 'transfer', 'other', 'pack', 'owes', 'nothing'];
   const isOffered = (each: How): boolean =>
     each === 'other' ? how === 'other' : each !== 'pack' || account.packs.length > 0;
@@ -87,7 +92,7 @@ export function PaymentChoiceFields(props: Props): ReactNode {
   const [canTip, hasTip] = [takesTip(choice, account), choice.tip !== undefined];
   return (
     <>
-      <Field label="How was it paid?" hint={describeAccount(account)} error={read.errors.how}>
+      <Field label="How was it paid?" hint={describeAccount(account, usedUp)} error={read.errors.how}>
         <Chips
           label="How was it paid?"
           options={hows.filter(isOffered).map((value) => ({ value, label: nameHow(value, account) }))}
@@ -131,6 +136,19 @@ export function PaymentChoiceFields(props: Props): ReactNode {
       )}
       {(isMethod(how) || (canTip && !hasTip)) && (
         <Row wrap gap="xs" style={{ marginVertical: -space.md, marginLeft: -space.sm }}>
+          {isMethod(how) && account.otherOwedMinor > 0 && choice.amount === undefined && !secondMethod && (
+            <Button
+              label="What they owe"
+              fullLabel="Add what they owe"
+              icon="plus"
+              variant="plain"
+              onPress={() =>
+                onChange({
+                  amount: priceText(dueOf(account) + account.otherOwedMinor, account.visit.currency),
+                })
+              }
+            />
+          )}
           {!hasTip && (
             <Button
               label="Tip"

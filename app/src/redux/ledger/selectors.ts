@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { owedForVisit, type Pack } from '@wellness/core';
+import takeRightWhile from 'lodash/takeRightWhile';
 import uniqBy from 'lodash/uniqBy';
 import { sortedBy } from '../../utils/sortedBy';
 import { selectAppointmentsOfClient } from '../appointments/selectors';
@@ -37,11 +38,20 @@ export const selectPaymentsOfClient = createSelector(
       .sort((a, b) => b.paidOn.localeCompare(a.paidOn) || b.receiptNumber - a.receiptNumber),
 );
 
-/** The visits behind a client's balance. Where credit and debt even out, none is listed. */
+/** The latest visits that account for a client's balance. Older debts and credit have evened each other out. */
 export const selectUnsettledVisits = createSelector(
   [selectAppointmentsOfClient, (state: RootState, id: string) => state.records.clients[id]?.balances],
-  (visits, balances) =>
-    visits.filter(
-      (visit) => owedForVisit(visit) !== 0 && balances?.some(({ currency }) => currency === visit.currency),
-    ),
+  (visits, balances = []) =>
+    balances.flatMap(({ currency, owedMinor }) => {
+      const sign = Math.sign(owedMinor);
+      let left = Math.abs(owedMinor);
+      return takeRightWhile(
+        visits.filter((visit) => visit.currency === currency && sign * owedForVisit(visit) > 0),
+        (visit) => {
+          const isNeeded = left > 0;
+          left -= sign * owedForVisit(visit);
+          return isNeeded;
+        },
+      );
+    }),
 );

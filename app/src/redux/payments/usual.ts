@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { Appointment } from '@wellness/core';
+import type { Appointment, Pack } from '@wellness/core';
 import { hasMoney } from '../../utils/payments/charges';
 import type { How } from '../../utils/payments/settlement';
 import { costOf, dueOf, type VisitAccount } from '../../utils/payments/visitAccount';
@@ -11,7 +11,9 @@ function selectHowItWasPaid(state: RootState, visit: Appointment): How | undefin
   if (!hasMoney(visit)) return 'nothing';
   const first = selectPaymentsFor(state, visit.id).find(standsAsPaid);
   if (first) return first.visitOn && first.paidOn > first.visitOn ? 'owes' : first.method;
-  // A pack, credit or a free visit says nothing of how they pay otherwise.
+  // Once a pack has run out, how it was paid for is no sign that money is handed over today.
+  if (visit.packId) return 'owes';
+  // Credit or a free visit says nothing of how they pay otherwise.
   return undefined;
 }
 
@@ -29,6 +31,12 @@ export function selectUsualHow(state: RootState, account: VisitAccount): How {
       selectLatestMethod(state, visit.clientId) ??
       'nothing');
   return usual === 'nothing' && hasMoney(visit) ? 'owes' : usual;
+}
+
+/** The pack that paid for the client's last visit, if that used it up and they have no other. */
+export function selectUsedUpPack(state: RootState, { visit, packs }: VisitAccount): Pack | undefined {
+  const pack = state.records.packs[selectVisitBefore(state, visit)?.packId ?? ''];
+  return pack?.visitsLeft === 0 && packs.length === 0 ? pack : undefined;
 }
 
 const selectPaidServiceIds = createSelector(

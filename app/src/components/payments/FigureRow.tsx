@@ -10,11 +10,12 @@ interface Props {
   title: string;
   detail?: string;
   figure: string;
+  isVoid?: boolean;
   onPress: () => void;
 }
 
-/** A figure that opens the rows behind it. A long one moves under its title, so that no number is broken. */
-export function FigureRow({ title, detail, figure, onPress }: Props): ReactNode {
+/** A figure that opens what is behind it. A long one moves under its title, so that no number is broken. */
+export function FigureRow({ title, detail, figure, isVoid, onPress }: Props): ReactNode {
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
       <Row grow wrap gap="xs">
@@ -26,7 +27,9 @@ export function FigureRow({ title, detail, figure, onPress }: Props): ReactNode 
             </Text>
           )}
         </Column>
-        <Text variant="strong">{figure}</Text>
+        <Text variant="strong" color={isVoid ? 'muted' : 'text'} style={isVoid && styles.void}>
+          {figure}
+        </Text>
       </Row>
       <Icon name="chevron-right" />
     </Touchable>
@@ -42,5 +45,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
+  void: { textDecorationLine: 'line-through' },
   words: { flexGrow: 1, flexBasis: '50%', paddingRight: space.sm },
 });
