@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
 import { erasuresIn } from '../src/operations/backups/erasedRecords';
+import { linkIn } from './support/clientMail';
 import { csv, startImporting } from './support/importing';
 import { filesOf, practiceToMove } from './support/largeFiles';
 import { copyAfter } from './support/syncedCopy';
-import { everyRow, monday } from './support/testServer';
+import { everyRow, monday, toClients } from './support/testServer';
 
 const withoutStamps = ({ clients, appointments, classes, services, progressNotes }) =>
   [clients, appointments, classes, services, progressNotes].map((records = {}) =>
@@ -90,6 +91,17 @@ test('clients whom a later diary uses go once that is undone too', async () => {
   expect(await names()).toEqual(['Ada', 'Zoë Álvarez']);
   for (const each of [diary, list]) await api.undoImport(each);
   expect(await names()).toEqual(['Zoë Álvarez']);
+});
+
+test('an email that an undo takes back ends the links that were mailed to it', async () => {
+  const { api, anonymous, book, newMail, importClients, clientNamed } = await startImporting();
+  await importClients(csv('Name', 'Ada'));
+  const wrongList = await importClients(csv('Name,Email', 'Ada,stranger@example.com'));
+  await book(monday('15:00'), { clientId: (await clientNamed('Ada')).id });
+  const link = linkIn(toClients(await newMail())[0]);
+  expect((await anonymous.getBooking(link)).status).toBe('confirmed');
+  await api.undoImport(wrongList);
+  expect([(await clientNamed('Ada')).email, (await anonymous.getBooking(link)).status]).toEqual([null, 404]);
 });
 
 test('what an undo deletes is no erasure for a restore to repeat, but a deleted client is', async () => {

@@ -106,6 +106,7 @@ const emptyingFilledDetails: Stage = async (write, ids) => {
       // Whether they want mail is theirs to say, so an opt-out stays.
       const blanks = fields.split(',').filter((field) => field && field !== 'messages');
       await clients.updateAll(write, [clientId], Object.fromEntries(blanks.map((field) => [field, null])));
+      if (blanks.includes('email')) write.events.push({ type: 'clientEmailChanged', clientId });
       await removeOwnNotes(write, ids, 'clientId', [clientId]);
     }
     await db.deleteFrom('filledDetails').where('id', '=', id).execute();
