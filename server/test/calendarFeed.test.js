@@ -44,6 +44,9 @@ async function addClass({ api }, startsAt) {
 test('the feed holds visits and classes from 90 days back, and no cancelled visit or seat', async () => {
   const practice = await startWithFeed();
   const { api, book, bookOnline, events, url } = practice;
+  expect((await fetch(url, { method: 'HEAD' })).headers.get('content-type')).toBe(
+    'text/calendar; charset=utf-8',
+  );
   const daysAgo = (days) => isoOf(Date.parse(monday('10:00')) - days * DAY_MS);
   const [, old] = [await book(daysAgo(91)), await book(daysAgo(89))];
   await api.setAppointmentStatus({
@@ -59,9 +62,6 @@ test('the feed holds visits and classes from 90 days back, and no cancelled visi
     { uid: request.id, summary: 'Request: Deep tissue', status: 'TENTATIVE' },
     { uid: group.id, summary: 'Yoga; gentle, slow', endsAt: monday('15:15') },
   ]);
-  expect((await fetch(url, { method: 'HEAD' })).headers.get('content-type')).toBe(
-    'text/calendar; charset=utf-8',
-  );
 });
 
 test('a move keeps every UID, and raises the SEQUENCE of that event alone', async () => {

@@ -34,7 +34,10 @@ describe('clients', () => {
       notes: 'No almond oil\nLikes quiet',
       noteCount: 1,
     });
-    expect(await clientNamed('Ben Hall')).toMatchObject({ email: null, notes: 'Email: ben@' });
+    expect(await clientNamed('Ben Hall')).toMatchObject({
+      email: null,
+      notes: 'Kept from an imported file:\nEmail: ben@',
+    });
   });
 
   test('a dry run and a preview say the same, and store nothing', async () => {
@@ -141,7 +144,7 @@ describe('clients', () => {
     await importClients(csv('Name,Alert', `Ada,${long}`));
     const { alert, notes, noteCount } = await clientNamed('Ada');
     expect([alert, noteCount]).toEqual([long.slice(0, 200).trim(), 5]);
-    expect(notes.replaceAll('\n', ' ')).toBe(`Alert: ${long}`);
+    expect(notes.replaceAll('\n', ' ')).toBe(`Kept from an imported file: Alert: ${long}`);
   });
 
   test('the order of dates is asked for, and the columns and the encoding can be chosen', async () => {

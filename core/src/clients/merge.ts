@@ -1,3 +1,4 @@
+import { KEPT_DETAILS_HEADINGS } from '../notes/keptDetails';
 import type { Client } from '../schemas/client';
 import { MAX_NOTE_LENGTH } from '../schemas/progressNote';
 import { foldText } from '../text/search';
@@ -77,16 +78,10 @@ const ONE_NOTE = new RegExp(
   'g',
 );
 
-// Stored notes are recognised by this wording, so it must not change.
-const NOTE_HEADING = 'Kept from a second record, which was merged into this one:';
-
-/** Such a note says nothing of how the client is, so it is not the one to prepare a visit with. */
-export const isMergeNote = ({ body }: { body: string }): boolean => body.startsWith(NOTE_HEADING);
-
 /** The notes that keep what is left over. Only very long preferences need more than one. */
 export function mergeNotesOf({ leftOver }: Merge): string[] {
   if (leftOver.length === 0) return [];
   const lines = leftOver.map(({ field, value }) => `${CLIENT_LABELS[field]}: ${value}`);
-  const text = [NOTE_HEADING, ...lines].join('\n');
+  const text = [KEPT_DETAILS_HEADINGS.merge, ...lines].join('\n');
   return (text.match(ONE_NOTE) ?? []).map((body) => body.trim()).filter(Boolean);
 }

@@ -2,19 +2,17 @@ import * as z from 'zod';
 import { APPOINTMENT_STATUSES } from '../scheduling/status';
 import { flag, line, recordId, stamped, wholeNumber } from './fields';
 
-export * from '../text/phoneFromNumber';
-
 export const MAX_IMPORT_MB = 80;
 export const MAX_IMPORT_ROWS = { clients: 100_000, appointments: 300_000 };
 export const MAX_IMPORT_COLUMNS = 500;
 /** A reply lists no more skipped rows than this, and no more warnings. Its counts are always whole. */
 export const MAX_ROWS_LISTED = 10_000;
 
-export const importKind = z.enum(['clients', 'appointments'], 'Choose clients or appointments.');
+const importKind = z.enum(['clients', 'appointments'], 'Choose clients or appointments.');
 export type ImportKind = z.infer<typeof importKind>;
 
-const PERSON_MEANINGS = [
-  'ignore',
+/** The columns that say whom a row is about. */
+export const PERSON_MEANINGS = [
   'name',
   'firstName',
   'middleName',
@@ -30,6 +28,7 @@ const PERSON_MEANINGS = [
 /** What a column can hold, in each kind of file. */
 export const COLUMN_MEANINGS = {
   clients: [
+    'ignore',
     ...PERSON_MEANINGS,
     'note',
     'address',
@@ -42,6 +41,7 @@ export const COLUMN_MEANINGS = {
     'active',
   ],
   appointments: [
+    'ignore',
     ...PERSON_MEANINGS,
     'start',
     'end',

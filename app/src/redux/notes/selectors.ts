@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { isMergeNote, measureSeriesOf, sameContent, type NoteContent } from '@wellness/core';
+import { holdsKeptDetails, measureSeriesOf, sameContent, type NoteContent } from '@wellness/core';
 import { shallowEqual } from 'react-redux';
 import type { AnyNote, QueuedNote, TypedNote } from '../../types/notes';
 import { hasContent, salvage } from '../../utils/notes/typedNote';
@@ -57,7 +57,7 @@ export const selectNotesOf = createSelector(
 /** The note to prepare a visit with, or to start the next one from. The visit's own do not count. */
 export function selectLastNote(state: RootState, clientId: string, visitId?: string): AnyNote | undefined {
   return selectNotesOf(state, clientId).find(
-    (note) => !isMergeNote(note) && !(visitId && note.appointmentId === visitId),
+    (note) => !holdsKeptDetails(note) && !(visitId && note.appointmentId === visitId),
   );
 }
 

@@ -1,3 +1,4 @@
+import { KEPT_DETAILS_HEADINGS } from '@wellness/core';
 import type { Scope } from '../../base/database/tables';
 import { clients, type ClientRow } from '../../clients/clients';
 import type { Additions, ClientChanges } from './additions';
@@ -52,7 +53,7 @@ export class ClientWriter {
   add(person: Described, additions: Additions): string {
     const { run } = this;
     const id = run.ids.ofClient(person);
-    const noteCount = run.addNotes(additions, person.row, person.notes.join('\n'), { clientId: id });
+    const noteCount = run.addNotes(additions, person.row, noteOf(person), { clientId: id });
     additions.add(clients, id, { ...person, noteCount, createdAt: run.now });
     if (this.known.hasStoredNamesake(person)) {
       const reason =
@@ -83,7 +84,7 @@ export class ClientWriter {
       byId.delete(id);
       if (!client || run.ofSameFile.some(({ ids }) => ids.ofClient(person) === id)) continue;
       const changes = blanksFilled(client, person);
-      const note = await unlessNoted(scope, client, person.notes.join('\n'));
+      const note = await unlessNoted(scope, client, noteOf(person));
       if (!note && Object.keys(changes).length === 0) continue;
       if (client.version > 1 || !run.wasImported(id)) {
         const reason = 'This client is already here, and stays as they are. The file has more about them.';
@@ -98,6 +99,11 @@ export class ClientWriter {
       run.counts.clientsFilled++;
     }
   }
+}
+
+/** Without a heading, a stray cell would pass for the client's latest progress note. */
+function noteOf({ notes, hasWrittenNote }: Person): string {
+  return (hasWrittenNote || notes.length === 0 ? notes : [KEPT_DETAILS_HEADINGS.import, ...notes]).join('\n');
 }
 
 async function unlessNoted({ db }: Scope, { id, noteCount }: ClientRow, text: string): Promise<string> {

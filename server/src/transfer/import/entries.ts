@@ -32,6 +32,8 @@ export interface Person extends Contact {
   hasNamesake: boolean;
   /** For a note: whatever fits no field. */
   notes: string[];
+  /** Set if any of those was a note in the file too. */
+  hasWrittenNote?: boolean;
   /** Told only if the person is stored, since they say where a cell was kept. */
   warnings: RowRemark[];
 }

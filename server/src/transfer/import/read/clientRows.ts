@@ -17,7 +17,9 @@ const FIELD_RULES: Record<(typeof TEXT_FIELDS)[number], { label: string; length:
 function readClient(reader: RowReader): ClientEntry | undefined {
   const person = readPerson(reader);
   if (!person) return reader.skip('This row names nobody.', reader.cells.find(Boolean));
-  person.notes.unshift(...reader.notes());
+  const written = reader.notes();
+  person.notes.unshift(...written);
+  person.hasWrittenNote = written.length > 0;
 
   const textOf = (field: (typeof TEXT_FIELDS)[number]): string | null => {
     const { label, length, lines } = FIELD_RULES[field];
@@ -61,6 +63,7 @@ export function readClients(reader: RowReader): { entries: ClientEntry[]; repeat
     const first = people.add(entry);
     if (first === entry) return void entries.push(entry);
     repeats++;
+    first.hasWrittenNote ||= entry.hasWrittenNote;
     first.messages &&= entry.messages;
     for (const field of TEXT_FIELDS) {
       const kept = (first[field] ??= entry[field]);

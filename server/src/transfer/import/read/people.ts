@@ -22,19 +22,6 @@ const SUM_OF_A_REPORT =
 // The year that Apple, Google and databases write for "none".
 const NO_YEAR = /^(?:1604|000[014])\D?(?=\d\d\D?\d\d)/;
 
-export const PERSON_COLUMNS: ColumnMeaning[] = [
-  'name',
-  'firstName',
-  'middleName',
-  'lastName',
-  'company',
-  'mobile',
-  'phone',
-  'email',
-  'birthDate',
-  'clientRef',
-];
-
 function writtenNameOf(reader: RowReader): string {
   const part = (meaning: ColumnMeaning): string => {
     const text = oneLine(reader.joined(meaning, ' '));

@@ -7,11 +7,12 @@ import {
   MAX_CAPACITY,
   MAX_DURATION_MIN,
   MINUTE_MS,
+  PERSON_MEANINGS,
   type AppointmentStatus,
   type ColumnMeaning,
 } from '@wellness/core';
 import type { Person, VisitEntry } from '../entries';
-import { MOST_WARNINGS_EACH, People, PERSON_COLUMNS, readPerson } from './people';
+import { MOST_WARNINGS_EACH, People, readPerson } from './people';
 import { labelled, type RowReader } from './rowReader';
 import { cutNote, cutTo, isBlank, isYes, oneLine, priceIn, remembered, statusIn, storable } from './values';
 import { VisitTimes, type VisitTime } from './visitTimes';
@@ -31,7 +32,7 @@ class VisitReader {
 
   constructor(private readonly reader: RowReader) {
     this.times = new VisitTimes(reader);
-    this.personColumns = PERSON_COLUMNS.flatMap((meaning) => reader.columnsOf(meaning));
+    this.personColumns = PERSON_MEANINGS.flatMap((meaning) => reader.columnsOf(meaning));
   }
 
   read(): VisitEntry | undefined {
