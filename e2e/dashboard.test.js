@@ -72,6 +72,23 @@ test('the last note and a debt show only on request, offline too, and fold again
   await user.seesNo('Left hip');
 });
 
+test('a class’s attendance is one row of Activity, which opens the class', async ({ startWorking }) => {
+  const { user, api, book } = await startWorking();
+  const yoga = await api.createService({ name: 'Yoga', durationMin: 60, priceMinor: 1400, capacity: 12 });
+  const { startsAt } = await api.createClass({ serviceId: yoga.id, startsAt: '2030-06-09T09:00:00Z' });
+  const seats = [];
+  for (const fullName of ['Ana', 'Ben'])
+    seats.push(
+      await book(startsAt, { serviceId: yoga.id, clientId: (await api.createClient({ fullName })).id }),
+    );
+  for (const { id, version } of seats) await api.setAppointmentStatus({ id, version, status: 'completed' });
+  await user.sees('Completed: Yoga');
+  await user.seesNo('Needs you');
+  expect(await buttonsOf(user, /^Completed:/).count()).toBe(1);
+  await user.tap(/^Completed: Yoga/);
+  await user.control('button', /^Ana.*Attended/).waitFor();
+});
+
 test('Activity shows three of its last twenty, beside the day in a wide window', async ({ startWorking }) => {
   const { user, api } = await startWorking({ device: { viewport: { width: 1280, height: 800 } } });
   for (let n = 1; n <= 22; n++) await api.createClient({ fullName: `Client ${n}` });

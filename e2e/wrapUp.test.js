@@ -101,6 +101,15 @@ test.for([
   },
 );
 
+test('an amount is offered with the device’s decimal comma', async ({ startWorking }) => {
+  const { user, stored } = await withVisit(await startWorking({ ...NOON, device: { locale: 'de-DE' } }));
+  await user.tap('Mark completed');
+  await user.choose('Cash');
+  expect(await user.field('Amount (GBP)').inputValue()).toBe('65,00');
+  await finish(user);
+  expect((await stored()).paidMinor).toBe(6500);
+});
+
 test('a pack that has run out is not taken for a payment', async ({ startWorking }) => {
   const { user, payments, balance } = await withVisit(
     await startWorking(NOON),

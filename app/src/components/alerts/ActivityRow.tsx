@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Activity, Appointment } from '@wellness/core';
 import type { ReactNode } from 'react';
-import { shallowEqual } from 'react-redux';
+import { registerOf } from '../../redux/activity/selectors';
 import { selectClientName } from '../../redux/appointments/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { formatAgo, formatMoment } from '../../utils/format/dates';
@@ -40,23 +40,22 @@ export function ActivityRow({ item }: { item: Activity }): ReactNode {
   const navigation = useNavigation();
   const { now, today, timeZone } = usePracticeClock();
   const clientName = useAppSelector((state) => selectClientName(state, item.clientId));
-  const { label, ...look } = useAppSelector(
-    (state) => lookOf(item, state.records.appointments[item.appointmentId ?? '']),
-    shallowEqual,
-  );
   const { appointmentId, clientId } = item;
+  const appointment = useAppSelector((state) => state.records.appointments[appointmentId ?? '']);
+  const { label, ...look } = lookOf(item, appointment);
+  const classId = registerOf(item, appointment);
   const times = [item.previousStartsAt, item.startsAt].flatMap((time) =>
     time ? formatMoment(Date.parse(time), timeZone, today) : [],
   );
-  const visit = times.length === 1 ? `${times[0]} visit` : times.join(' → ');
+  const visit = times.length === 1 ? `${times[0]} ${classId ? 'class' : 'visit'}` : times.join(' → ');
   const open = (): void =>
     appointmentId
-      ? navigation.navigate('Appointment', { id: appointmentId })
+      ? navigation.navigate(classId ? 'Class' : 'Appointment', { id: classId ?? appointmentId })
       : navigation.navigate('Client', { id: clientId ?? '' });
   return (
     <ListRow
       leading={<IconDisc {...look} />}
-      title={`${label}: ${clientName}`}
+      title={`${label}: ${classId ? appointment?.serviceName : clientName}`}
       detail={[visit, formatAgo(Date.parse(item.at), now)].filter(Boolean).join(' · ')}
       trailing={item.read ? undefined : <Pill label="New" tone="accent" />}
       onPress={(appointmentId ?? clientId) ? open : undefined}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { dateAt, isoOf, timeOfNote, type Appointment } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { selectCaptionOf } from '../../redux/classes/captions';
 import { selectNextEntry } from '../../redux/classes/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { selectLastNote } from '../../redux/notes/selectors';
@@ -9,7 +10,6 @@ import { describeBalances } from '../../utils/format/balances';
 import { formatRelativeDay, formatTimeRange } from '../../utils/format/dates';
 import { describeSeats, isClassEntry, type DayEntry } from '../../utils/schedule/classEntries';
 import { usePracticeClock } from '../calendar/usePracticeClock';
-import { useEntryTitle } from '../classes/useEntryTitle';
 import { ClientAlertLine } from '../clients/ClientAlert';
 import { NoteBody } from '../notes/NoteBody';
 import { useDayOf } from '../notes/useDayOf';
@@ -39,7 +39,7 @@ function Summary({ entry }: { entry: DayEntry }): ReactNode {
   const navigation = useNavigation();
   const styles = useStyles();
   const { now, today, timeZone } = usePracticeClock();
-  const title = useEntryTitle(entry);
+  const { title, place } = useAppSelector(selectCaptionOf)(entry);
   const alert = useAlert(entry);
   const start = Date.parse(entry.startsAt);
   return (
@@ -58,6 +58,7 @@ function Summary({ entry }: { entry: DayEntry }): ReactNode {
           <Text color="onAccent">
             {formatTimeRange(entry, timeZone)} ·{' '}
             {isClassEntry(entry) ? describeSeats(entry) : entry.serviceName}
+            {!!place && ` · ${place}`}
           </Text>
         </Column>
         <Icon name="chevron-right" color="onAccent" size={24} />

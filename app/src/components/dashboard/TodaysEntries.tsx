@@ -4,6 +4,7 @@ import sumBy from 'lodash/sumBy';
 import { memo, type ReactNode } from 'react';
 import { PixelRatio, View } from 'react-native';
 import { countedVisits } from '../../redux/appointments/selectors';
+import { selectCaptionOf } from '../../redux/classes/captions';
 import { selectEntriesByDay } from '../../redux/classes/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { selectWeekStart } from '../../redux/practice/selectors';
@@ -12,7 +13,7 @@ import { formatTime } from '../../utils/format/dates';
 import { countEntries, describeSeats, isClassEntry, type DayEntry } from '../../utils/schedule/classEntries';
 import { STATUS_LOOK } from '../appointments/statusLook';
 import { usePracticeClock } from '../calendar/usePracticeClock';
-import { useEntryTitle } from '../classes/useEntryTitle';
+import { ServiceMark } from '../services/ServiceMark';
 import { Card, RowGroup, Section } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
@@ -31,10 +32,12 @@ interface RowProps {
 
 const TodayRow = memo(function TodayRow({ entry, timeZone, isOver }: RowProps) {
   const navigation = useNavigation();
+  const { title, color, place } = useAppSelector(selectCaptionOf)(entry);
   const start = formatTime(Date.parse(entry.startsAt), timeZone);
   const status = entry.status === 'confirmed' ? undefined : STATUS_LOOK[entry.status];
   const details = [
     isClassEntry(entry) ? describeSeats(entry) : entry.serviceName,
+    place,
     !isClassEntry(entry) && entry.movingTo ? 'Asks to move' : status?.label,
   ];
   return (
@@ -49,9 +52,15 @@ const TodayRow = memo(function TodayRow({ entry, timeZone, isOver }: RowProps) {
           </Text>
         </View>
       }
-      title={useEntryTitle(entry)}
+      title={title}
       detail={details.filter(Boolean).join(' · ')}
-      trailing={!!status && <Icon name={status.icon} color={tones[status.tone].ink} />}
+      trailing={
+        status ? (
+          <Icon name={status.icon} color={tones[status.tone].ink} />
+        ) : (
+          <ServiceMark color={color ?? null} />
+        )
+      }
       onPress={() => navigation.navigate(isClassEntry(entry) ? 'Class' : 'Appointment', { id: entry.id })}
     />
   );

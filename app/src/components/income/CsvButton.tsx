@@ -1,9 +1,8 @@
 import { BYTE_ORDER_MARK, routes, type CsvQuery, type RouteArguments } from '@wellness/core';
-
 import { useEffect, type ReactNode } from 'react';
 import { useApi } from '../../redux/hooks';
-import { deviceLocale } from '../../utils/device/locale';
 import { forgetSavedFile, saveFile } from '../../utils/device/saveFile';
+import { hasDecimalComma } from '../../utils/payments/decimalMark';
 import { ActionButton } from '../forms/ActionButton';
 
 export type CsvRoute = `export${'Clients' | 'Appointments' | 'Notes' | 'Payments' | 'Balances'}`;
@@ -17,8 +16,7 @@ interface Props<Route extends CsvRoute> {
 }
 
 /** Where numbers have a decimal comma, Excel splits a file's rows at semicolons. */
-const localSeparator = (): CsvQuery['separator'] =>
-  new Intl.NumberFormat(deviceLocale.languageTag).format(0.5).includes(',') ? 'semicolon' : 'comma';
+const localSeparator = (): CsvQuery['separator'] => (hasDecimalComma() ? 'semicolon' : 'comma');
 
 export function CsvButton<Route extends CsvRoute>({
   route,

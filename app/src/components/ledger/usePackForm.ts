@@ -1,7 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { packInput, packPatch, parsePrice, priceText, type FieldErrors, type Pack } from '@wellness/core';
+import { packInput, packPatch, parsePrice, type FieldErrors, type Pack } from '@wellness/core';
 import { useApi } from '../../redux/hooks';
 import { typedNumber } from '../../utils/format/typedNumber';
+import { amountText } from '../../utils/payments/typedAmount';
 import { useRecordForm, type RecordForm } from '../forms/useRecordForm';
 import { useLeaveGuard } from '../frame/LeaveGuard';
 
@@ -21,7 +22,7 @@ export function packValuesOf(pack: Pack | undefined): PackValues {
   return {
     name: pack?.name ?? '',
     visits: pack ? String(pack.visits) : '',
-    priceMinor: pack ? priceText(pack.priceMinor, pack.currency) : '',
+    priceMinor: pack ? amountText(pack.priceMinor, pack.currency) : '',
     serviceIds: pack?.serviceIds ?? null,
     expiresOn: pack?.expiresOn ?? '',
     opening: pack?.opening ?? false,

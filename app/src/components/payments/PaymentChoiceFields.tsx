@@ -1,4 +1,4 @@
-import { priceText, type Pack } from '@wellness/core';
+import type { Pack } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
 import { selectUsedUpPack } from '../../redux/payments/usual';
@@ -14,6 +14,7 @@ import {
   type PaymentChoice,
   type ReadChoice,
 } from '../../utils/payments/settlement';
+import { amountText } from '../../utils/payments/typedAmount';
 import { dueOf, type VisitAccount } from '../../utils/payments/visitAccount';
 import { Button } from '../ui/Button';
 import { Chips } from '../ui/Chips';
@@ -59,7 +60,7 @@ function DifferenceChooser({ account, choice, read: { shortMinor }, onChange }: 
     { value: 'charged', label: isShort ? 'A discount' : 'A higher price' },
     ...(isShort || choice.secondMethod || choice.tip ? [] : [{ value: 'tip', label: 'A tip' }]),
   ];
-  const asTip = { amount: priceText(dueOf(account), currency), tip: priceText(-shortMinor, currency) };
+  const asTip = { amount: amountText(dueOf(account), currency), tip: amountText(-shortMinor, currency) };
   return (
     <Field label={label}>
       <Chips
@@ -144,7 +145,7 @@ export function PaymentChoiceFields(props: Props): ReactNode {
               variant="plain"
               onPress={() =>
                 onChange({
-                  amount: priceText(dueOf(account) + account.otherOwedMinor, account.visit.currency),
+                  amount: amountText(dueOf(account) + account.otherOwedMinor, account.visit.currency),
                 })
               }
             />

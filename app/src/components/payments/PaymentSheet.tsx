@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { formatMoney } from '../../utils/format/amounts';
 import { describePayment, nameOfPack } from '../../utils/format/payments';
 import { isPack, type Payable } from '../../utils/payments/payable';
@@ -25,7 +25,14 @@ interface Props {
 }
 
 /** Records a payment or a refund. Keep it mounted while closed: it holds the id that makes another try safe. */
-export function PaymentSheet({ item, refund = false, clientName, open, setOpen }: Props): ReactNode {
+export function PaymentSheet(props: Props): ReactNode {
+  // A register has one for each seat, and most are never opened.
+  const [wasOpened, setWasOpened] = useState(false);
+  if (props.open && !wasOpened) setWasOpened(true);
+  return wasOpened && <PaymentFormSheet {...props} />;
+}
+
+function PaymentFormSheet({ item, refund = false, clientName, open, setOpen }: Props): ReactNode {
   const form = usePaymentForm(item, refund, setOpen);
   const { currency } = item;
   const noun = refund ? 'refund' : 'payment';

@@ -101,7 +101,11 @@ export function VisitMoney({ visit }: { visit: Appointment }): ReactNode {
   const [asked, setAsked] = useState(false);
   const takesPayment = status !== 'cancelled' || chargeMinor !== null;
   if (!recordsMoney && !asked)
-    return <Button label="Payment" icon="credit-card" variant="plain" onPress={() => setAsked(true)} />;
+    return (
+      <Row>
+        <Button label="Payment" icon="plus" variant="plain" onPress={() => setAsked(true)} />
+      </Row>
+    );
 
   const hasChargeRow = chargeMinor !== null || paidMinor > 0;
   const hasPackRow = !!packId || (account.packs.length > 0 && paidMinor === 0 && status !== 'cancelled');

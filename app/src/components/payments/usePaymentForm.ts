@@ -110,7 +110,7 @@ export function usePaymentForm(
     toRequest(touched) {
       const { shown, amountMinor, tipMinor, visits } = read(touched);
       return {
-        [isPack(item) ? 'packId' : 'appointmentId']: item.id,
+        ...(isPack(item) ? { packId: item.id } : { appointmentId: item.id }),
         amountMinor: signed(amountMinor),
         tipMinor: signed(tipMinor),
         method: shown.method,

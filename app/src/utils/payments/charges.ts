@@ -1,8 +1,8 @@
-import { owedForVisit, priceText, type Appointment, type FieldErrors, type Pack } from '@wellness/core';
+import { owedForVisit, type Appointment, type FieldErrors, type Pack } from '@wellness/core';
 import { formatCount, formatMoney } from '../format/amounts';
 import { nameOfPack } from '../format/payments';
 import { formatTotals } from './totals';
-import { typedAmount } from './typedAmount';
+import { amountText, typedAmount } from './typedAmount';
 import { costOf, creditTowards, dueOf, type VisitAccount } from './visitAccount';
 
 /** What a visit costs its client: an amount, a pack's visit, or neither. */
@@ -26,7 +26,7 @@ export interface ChargeChoice {
 export function chargeChoiceOf(visit: Appointment, touched: Partial<ChargeChoice>): ChargeChoice {
   return {
     kind: visit.packId ? 'pack' : visit.chargeMinor === null ? 'none' : 'amount',
-    amount: priceText(costOf(visit), visit.currency),
+    amount: amountText(costOf(visit), visit.currency),
     ...touched,
   };
 }

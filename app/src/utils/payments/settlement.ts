@@ -1,7 +1,6 @@
 import {
   dateAt,
   PAYMENT_METHODS,
-  priceText,
   type Appointment,
   type LocalDate,
   type PaymentMethod,
@@ -11,7 +10,7 @@ import sumBy from 'lodash/sumBy';
 import { formatMoney } from '../format/amounts';
 import { describePayment } from '../format/payments';
 import { describeCharging, hasCharge, NO_CHARGE, readCharge, type Charge } from './charges';
-import { NO_AMOUNT, offeredAmount, typedAmount } from './typedAmount';
+import { amountText, NO_AMOUNT, offeredAmount, typedAmount } from './typedAmount';
 import { costOf, dueOf, type VisitAccount } from './visitAccount';
 
 export type How = PaymentMethod | 'pack' | 'owes' | 'nothing';
@@ -89,7 +88,7 @@ function textsOf(choice: PaymentChoice, account: VisitAccount): ReadChoice['text
   return {
     amount,
     secondAmount: choice.secondAmount ?? restAfter(amount),
-    charge: choice.charge ?? priceText(costOf(account.visit), currency),
+    charge: choice.charge ?? amountText(costOf(account.visit), currency),
     tip: choice.tip ?? '',
   };
 }
