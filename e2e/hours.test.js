@@ -31,7 +31,7 @@ test('a new class is offered its scheduling, and a booked service cannot become 
   await user.tap('Group class', 'switch');
   await user.tap('Save');
   await user.sees('Check the marked fields');
-  await user.type('Places', '12 people');
+  await user.type('Capacity', '12 people');
   await user.tap('Save');
   await user.sees('Class of 12');
   await user.sees('Nobody can book it until a class is scheduled');
@@ -42,7 +42,7 @@ test('a new class is offered its scheduling, and a booked service cannot become 
 
   await user.tap(/^Deep tissue/);
   await user.tap('Group class', 'switch');
-  await user.type('Places', '4');
+  await user.type('Capacity', '4');
   await user.tap('Save');
   await user.sees('has upcoming appointments, so it cannot become a class');
 });

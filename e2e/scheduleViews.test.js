@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { ONLINE } from '../server/test/support/apiClient';
+import { newPractice, ONLINE } from '../server/test/support/apiClient';
 import { monday } from '../server/test/support/testServer';
 import { test } from './support/browserTest';
 
@@ -75,6 +75,42 @@ test('a service’s colour marks its blocks, whose ground still follows the stat
   await user.choose('No colour');
   await user.tap('Save');
   await expect.poll(async () => (await api.listServices()).items[0].color).toBeNull();
+});
+
+test('a day that looks empty points to its evening', async ({ startWorking }) => {
+  const { user, book } = await startWorking();
+  await book(monday('10:00'));
+  await book(monday('20:00'), { overrideAvailability: true });
+  await book('2030-06-11T18:00:00Z', { overrideAvailability: true });
+  await user.tab('Schedule');
+  await user.choose('Week');
+  await user.tap('1 later');
+  await user.seesNo(/^\d later/);
+  await expect
+    .poll(async () => (await middleOf(user.control('button', /19:00 – 20:00/)))[1])
+    .toBeLessThan(760);
+});
+
+test('a first service is held at the only place, and its class is given an evening time at once', async ({
+  startProduct,
+}) => {
+  const { anonymous, signedIn } = await startProduct();
+  const { api, email } = await newPractice(anonymous);
+  const hall = await api.createPlace({ name: 'The hall' });
+  const user = await signedIn(email);
+  await user.tab('Services');
+  await user.tap('New service');
+  await user.type('Name', 'Yoga');
+  await user.type('Price (GBP)', '12');
+  await user.tap('Group class', 'switch');
+  await user.type('Capacity', '8');
+  await user.tap('Save');
+  await user.tap('Schedule a class: Yoga');
+  await user.type('Start time', '18:30');
+  await user.tap('Save');
+  await user.tap('Schedule anyway');
+  await user.sees('0 of 8 booked');
+  expect((await api.listClasses()).items).toMatchObject([{ startsAt: monday('18:30'), placeId: hall.id }]);
 });
 
 test('a request shows its neighbours, and whether the client is new', async ({ startWorking }) => {

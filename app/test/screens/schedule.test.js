@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ONLINE } from '../../../server/test/support/apiClient';
 import {
   choose,
@@ -33,6 +33,20 @@ test('a swipe pages the day, and a drag downwards is left to the scroll view', a
   expect(drag(block, -60, 90)).toBe(false);
   expect(drag(block, -90, 10)).toBe(true);
   await control('button', /13:00 – 14:00/);
+});
+
+test('a day that looks empty points to its evening, until that is in view', async () => {
+  const { book } = await startWorking();
+  await book(londonTime(dayFromNow(3), '20:00'), { overrideAvailability: true });
+  await tab('Schedule');
+  await pick('Go to date', `${dayFromNow(3)}T00:10`);
+  const block = await control('button', /20:00 – 21:00/);
+  const scrollTo = (y) => fireEvent.scroll(block, { nativeEvent: { contentOffset: { y } } });
+  scrollTo(0);
+  fireEvent(block, 'layout', { nativeEvent: { layout: { height: 500 } } });
+  await sees('1 later');
+  scrollTo(500);
+  await waitFor(() => expect(screen.queryByText('1 later')).toBeNull());
 });
 
 test('a service is given a colour, which marks its block', async () => {

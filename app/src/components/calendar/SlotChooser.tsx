@@ -46,6 +46,8 @@ interface Props {
   firstDate: LocalDate;
   /** The free time that was tapped in the schedule to open this editor, if any was. */
   tappedTime?: number;
+  /** The time picker is open, and comes first. Classes are often held outside the working hours. */
+  anyTime?: boolean;
   /** Leaves out the way to a time that is not on offer. */
   freeOnly?: boolean;
   /** For a seat, that way is to schedule a class. */
@@ -100,11 +102,11 @@ function NoSlots({
 }
 
 export function SlotChooser(props: Props): ReactNode {
-  const { freeTimes, firstDate, freeOnly, onScheduleClass, startsAt, onChange } = props;
+  const { freeTimes, firstDate, anyTime, freeOnly, onScheduleClass, startsAt, onChange } = props;
   const { classAt } = freeTimes;
   const { today, timeZone } = usePracticeClock();
   const weekStart = useAppSelector(selectWeekStart);
-  const [otherTime, setOtherTime] = useState(false);
+  const [otherTime, setOtherTime] = useState(!!anyTime);
   const [tapped, setTapped] = useState(props.tappedTime);
   useFitToTap(tapped, props);
 
@@ -133,6 +135,14 @@ export function SlotChooser(props: Props): ReactNode {
     // A time in the open picker belongs to whichever day is in view.
     if (otherTime && !classAt && time && day !== date) chooseTime(day, time);
   };
+  const timePicker = (
+    <PickerField
+      mode="time"
+      label="Start time"
+      value={time}
+      onChange={(chosen) => chooseTime(date, chosen)}
+    />
+  );
   const stepWeek = (weeks: number): void => chooseDate(addDays(date, 7 * weeks));
   return (
     <Column gap="sm">
@@ -162,6 +172,7 @@ export function SlotChooser(props: Props): ReactNode {
                 : `This service does not fit at ${formatTime(tappedHere, timeZone)}. Choose another time or service.`)
         }
       />
+      {anyTime && timePicker}
       {slots ? (
         <ChipGrid
           label="Free times"
@@ -174,7 +185,7 @@ export function SlotChooser(props: Props): ReactNode {
           onChange={choose}
         />
       ) : (
-        <NoSlots freeTimes={freeTimes} date={date} onDate={chooseDate} />
+        !anyTime && <NoSlots freeTimes={freeTimes} date={date} onDate={chooseDate} />
       )}
       {classAt && onScheduleClass && (
         <Button
@@ -184,13 +195,8 @@ export function SlotChooser(props: Props): ReactNode {
           onPress={() => onScheduleClass(date, wantedTime)}
         />
       )}
-      {classAt || freeOnly ? null : otherTime ? (
-        <PickerField
-          mode="time"
-          label="Start time"
-          value={time}
-          onChange={(chosen) => chooseTime(date, chosen)}
-        />
+      {classAt || freeOnly || anyTime ? null : otherTime ? (
+        timePicker
       ) : (
         <Button label="Other time" icon="clock" variant="plain" onPress={() => setOtherTime(true)} />
       )}

@@ -141,6 +141,7 @@ function ClassEditor({ groupClass, preset, date, onSaved }: Props): ReactNode {
         <FieldError error={form.errorOf('startsAt')} />
         <SlotChooser
           freeTimes={freeTimes}
+          anyTime
           firstDate={date}
           startsAt={startsAt}
           onChange={(chosen) => form.set({ startsAt: chosen })}

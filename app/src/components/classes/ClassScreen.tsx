@@ -1,5 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { dateAt, foldText, isoOf, MINUTE_MS, syncWindowStart, type Appointment } from '@wellness/core';
+import {
+  dateAt,
+  foldText,
+  isoOf,
+  MINUTE_MS,
+  syncWindowStart,
+  type Appointment,
+  type Place,
+} from '@wellness/core';
 import xor from 'lodash/xor';
 import { useState, type ReactNode } from 'react';
 import { selectCancelledSeats, selectClassEntry } from '../../redux/classes/selectors';
@@ -37,28 +45,21 @@ import { MarkAttendance } from './MarkAttendance';
 import { SeatRow } from './SeatRow';
 import { useCancelledHere } from './useCancelledHere';
 
-function ClassHeading({ entry }: { entry: ClassEntry }): ReactNode {
+function ClassHeading({ entry, place }: { entry: ClassEntry; place?: Place }): ReactNode {
   const { timeZone } = usePracticeClock();
   const series = useAppSelector((state) => state.records.series[entry.seriesId ?? '']);
-  const place = useAppSelector((state) => selectPlaceOf(state, entry));
   return (
-    <Column>
-      <Column gap="xxs">
-        <Row wrap gap="sm">
-          {entry.status !== 'confirmed' && <Pill {...lookOfClass(entry)} />}
-          {series && (
-            <Pill label={`Class ${entry.seriesPosition} of ${series.length}`} icon="repeat" tone="neutral" />
-          )}
-        </Row>
-        <Text variant="display">{entry.serviceName}</Text>
-        <Text variant="strong">{formatTimeRange(entry, timeZone)}</Text>
-        <Text color="muted">{formatFullDay(dateAt(Date.parse(entry.startsAt), timeZone))}</Text>
-      </Column>
-      {place && (
-        <Card>
-          <VisitPlace place={place} />
-        </Card>
-      )}
+    <Column gap="xxs">
+      <Row wrap gap="sm">
+        {entry.status !== 'confirmed' && <Pill {...lookOfClass(entry)} />}
+        {series && (
+          <Pill label={`Class ${entry.seriesPosition} of ${series.length}`} icon="repeat" tone="neutral" />
+        )}
+      </Row>
+      <Text variant="display">{entry.serviceName}</Text>
+      <Text variant="strong">{formatTimeRange(entry, timeZone)}</Text>
+      <Text color="muted">{formatFullDay(dateAt(Date.parse(entry.startsAt), timeZone))}</Text>
+      {place && <Text color="muted">{place.name}</Text>}
     </Column>
   );
 }
@@ -72,6 +73,12 @@ function Register({ entry }: { entry: ClassEntry }): ReactNode {
     'listAppointments',
     start < syncWindowStart(now) && { from: startsAt, to: isoOf(start + MINUTE_MS) },
   );
+  const place = useAppSelector((state) => selectPlaceOf(state, entry));
+  const placeCard = place && !!(place.address || place.directions || place.videoUrl) && (
+    <Card>
+      <VisitPlace place={place} />
+    </Card>
+  );
   const clients = useAppSelector((state) => state.records.clients);
   const cancelledSeats = useAppSelector((state) => selectCancelledSeats(state, id));
   const [absentIds, setAbsentIds] = useState<string[]>([]);
@@ -79,8 +86,8 @@ function Register({ entry }: { entry: ClassEntry }): ReactNode {
   const cancelled = useCancelledHere();
   // From its own day on, a class that is usually paid for opens ready for that.
   const isUsuallyPaid = useAppSelector((state) => selectTakesPaymentFor(state, entry.serviceId));
-  const [takingPayments = isUsuallyPaid && dateAt(start, timeZone) <= today, setTakingPayments] =
-    useState<boolean>();
+  const [chosenTaking, setTakingPayments] = useState<boolean>();
+  const takingPayments = chosenTaking ?? (isUsuallyPaid && dateAt(start, timeZone) <= today);
   const byName = (some: Appointment[]): Appointment[] =>
     sortedBy(some, (seat) => foldText(clients[seat.clientId ?? '']?.fullName ?? '') + seat.id);
   const isOn = status !== 'cancelled';
@@ -100,7 +107,9 @@ function Register({ entry }: { entry: ClassEntry }): ReactNode {
       }
       footer={marking && <MarkAttendance entry={entry} absentIds={absentIds} />}
     >
-      <ClassHeading entry={entry} />
+      <ClassHeading entry={entry} place={place} />
+      {/* A call is joined before the register is taken. An address can wait until after it. */}
+      {!!place?.videoUrl && placeCard}
       <HistoryNotice status={history} noun="registers" />
       {isOn && hasSeats && (
         <Section
@@ -160,6 +169,7 @@ function Register({ entry }: { entry: ClassEntry }): ReactNode {
           />
         </Section>
       )}
+      {!place?.videoUrl && placeCard}
       {isOn && hasSeats && !hasTakenPlace(entry) && (
         <CancelClassButton
           entry={entry}

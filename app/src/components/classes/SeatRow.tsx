@@ -32,12 +32,12 @@ interface Props {
 }
 
 /** What a teacher at the door needs to know before taking anything. */
-function describeAtTheDoor(account: VisitAccount): (string | false)[] {
+function describeAtTheDoor(account: VisitAccount, isAbsent: boolean): (string | false)[] {
   const { visit, packs, otherOwedMinor } = account;
   const { currency } = visit;
   const isNew = !standingOf(account);
   return [
-    isNew && dueOf(account) > 0 && `${formatMoney(dueOf(account), currency)} to pay`,
+    isNew && !isAbsent && dueOf(account) > 0 && `${formatMoney(dueOf(account), currency)} to pay`,
     isNew && !!packs[0] && `Pack has ${packs[0].visitsLeft} left`,
     (isNew ? otherOwedMinor !== 0 : otherOwedMinor > 0) &&
       `${describeBalance({ currency, owedMinor: otherOwedMinor })} from before`,
@@ -70,7 +70,7 @@ export function SeatRow({ seat, classId, absence, takingPayments }: Props): Reac
     isConfirmed && absence?.absent ? 'To be marked a no-show' : !(isConfirmed && takesPayment) && describe(),
     isNewClient && 'New client',
     standingOf(account)?.label,
-    ...(takesPayment ? describeAtTheDoor(account) : []),
+    ...(takesPayment ? describeAtTheDoor(account, seat.status === 'no_show' || !!absence?.absent) : []),
   ];
   return (
     <ActionRow

@@ -1,5 +1,5 @@
 import { isOpen } from '@wellness/core';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Caption } from '../../redux/classes/captions';
 import { formatTimeRange } from '../../utils/format/dates';
@@ -29,9 +29,6 @@ interface Props {
   onPress: (entry: DayEntry) => void;
 }
 
-// Paging seldom changes the status at a position.
-const StatusIcon = memo(Icon);
-
 function describe(entry: DayEntry): string {
   if (isClassEntry(entry)) return describeSeats(entry);
   if (entry.movingTo) return 'Reserved until you answer';
@@ -58,14 +55,14 @@ export function EntryBlock({ block, caption, origin, timeZone, room, onPress }: 
     top,
     height: height - 1,
     backgroundColor: colors[reserved ? 'surface' : wash],
-    [reserved ? 'borderColor' : 'borderLeftColor']: mark ?? colors[ink],
+    borderColor: mark ?? colors[ink],
     ...(buffer > 0 && { boxShadow: `0 ${buffer + 3}px 0 -3px ${colors[wash]}${HALF_CLEAR}` }),
     ...(lanes > 1 &&
       ({ left: `${(100 * lane) / lanes}%`, right: `${100 - (100 * (lane + 1)) / lanes}%` } as const)),
   };
   const lines = Math.floor((height - 2 * space.xxs) / typeScale.caption.lineHeight);
   // In a week, only what is not simply confirmed has an icon.
-  const icon = status !== STATUS_LOOK.confirmed && <StatusIcon name={status.icon} color={ink} size={12} />;
+  const icon = status !== STATUS_LOOK.confirmed && <Icon name={status.icon} color={ink} size={12} />;
   return (
     <Touchable
       aria-label={room === 'day' ? undefined : `${title}, ${detail}, ${status.label}`}
@@ -74,7 +71,7 @@ export function EntryBlock({ block, caption, origin, timeZone, room, onPress }: 
     >
       {room === 'day' && (
         <>
-          <StatusIcon name={status.icon} color={ink} size={13} label={status.label} />
+          <Icon name={status.icon} color={ink} size={13} label={status.label} />
           <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.name}>
             {title}
           </Text>

@@ -1,5 +1,5 @@
 import type { LocalDate } from '@wellness/core';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '../ui/theme';
 import { DayActions } from './DayActions';
@@ -20,9 +20,7 @@ interface Props {
   onStep: (direction: 1 | -1) => void;
 }
 
-/** Kept from drawing again when the address follows a change. */
-export const ScheduleBody = memo(function ScheduleBody(props: Props): ReactNode {
-  const { view, date, dates, today, wide, onChange, onStep } = props;
+export function ScheduleBody({ view, date, dates, today, wide, onChange, onStep }: Props): ReactNode {
   const month = <MonthGrid date={date} today={today} listed={wide && view === 'month'} onChange={onChange} />;
   return (
     <View style={styles.panes}>
@@ -50,7 +48,7 @@ export const ScheduleBody = memo(function ScheduleBody(props: Props): ReactNode 
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },

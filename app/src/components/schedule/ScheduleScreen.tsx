@@ -1,5 +1,5 @@
 import { addDays, addMonths, daysFrom, localDate, startOfWeek, type LocalDate } from '@wellness/core';
-import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { countedVisits } from '../../redux/appointments/selectors';
 import { selectEntriesByDay } from '../../redux/classes/selectors';
@@ -60,13 +60,13 @@ export function ScheduleScreen({ navigation, route }: TabProps<'Schedule'>): Rea
     return () => clearTimeout(timer);
   }, [navigation, view, chosen]);
   const { datesOf, step, describe } = VIEWS[view];
-  const dates = useMemo(() => datesOf(date, weekStart), [datesOf, date, weekStart]);
-  const page = useCallback((direction: number) => setDate(step(date, direction)), [step, date]);
+  const dates = datesOf(date, weekStart);
+  const page = (direction: number): void => setDate(step(date, direction));
   const history = useOldAppointments(date, dates[0] ?? date);
-  const openDay = useCallback((day: LocalDate): void => {
+  const openDay = (day: LocalDate): void => {
     setDate(day);
     setView('day');
-  }, []);
+  };
   return (
     <TabScreen
       title={formatShortMonth(date)}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { addDays, dayNumberOf, isBusyDuring, minutesAt, workingRanges, type LocalDate } from '@wellness/core';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { selectCaptionOf } from '../../redux/classes/captions';
 import { selectEntriesByDay } from '../../redux/classes/selectors';
 import { useAppSelector, useOffline } from '../../redux/hooks';
@@ -19,6 +19,7 @@ import { DayActions } from './DayActions';
 import { EntryBlock } from './EntryBlock';
 import { FreeTime } from './FreeTime';
 import { TimelineGround } from './TimelineGround';
+import { TimelineScroll } from './TimelineScroll';
 import { GUTTER_WIDTH, POINTS_PER_MINUTE } from './timelineScale';
 
 interface Props {
@@ -64,15 +65,8 @@ export function Timeline({ dates, wide, onStep }: Props): ReactNode {
 
   const nowMinute = minutesAt(now, timeZone);
   const nowInView = nowMinute >= visible.start && nowMinute <= visible.end;
-  const nowTop = (nowMinute - visible.start) * POINTS_PER_MINUTE;
-  const scroller = useRef<ScrollView>(null);
-  // Today opens at the start of the hour before this one.
-  const [firstOffset] = useState(
-    nowInView && dates.includes(today) ? nowTop - (60 + (nowMinute % 60)) * POINTS_PER_MINUTE : 0,
-  );
-  useEffect(() => {
-    if (firstOffset > 0) scroller.current?.scrollTo({ y: firstOffset, animated: false });
-  }, [firstOffset]);
+  const topOf = (minute: number): number => (minute - visible.start) * POINTS_PER_MINUTE;
+  const hourBefore = nowMinute - (nowMinute % 60) - 60;
 
   return (
     <>
@@ -81,7 +75,12 @@ export function Timeline({ dates, wide, onStep }: Props): ReactNode {
           {whyClosed}. You can still book with the + button.
         </Text>
       )}
-      <ScrollView ref={scroller} tabIndex={0}>
+      <TimelineScroll
+        firstOffset={nowInView && dates.includes(today) ? topOf(hourBefore) : 0}
+        days={days.map(({ blocks }) =>
+          blocks.map(({ start, end }) => ({ start: topOf(start), end: topOf(end) })),
+        )}
+      >
         <Swipeable onStep={onStep} style={styles.timeline}>
           <TimelineGround visible={visible} open={days.map(({ open }) => open)} />
           <View style={styles.days}>
@@ -92,7 +91,7 @@ export function Timeline({ dates, wide, onStep }: Props): ReactNode {
                   <AwayBand key={index} band={band} visible={visible} narrow={room === 'firstName'} />
                 ))}
                 {date === today && nowInView && (
-                  <View style={[styles.nowLine, { top: nowTop }]}>
+                  <View style={[styles.nowLine, { top: topOf(nowMinute) }]}>
                     <View style={styles.nowDot} />
                   </View>
                 )}
@@ -123,7 +122,7 @@ export function Timeline({ dates, wide, onStep }: Props): ReactNode {
         </Swipeable>
         {!!onlyDate && !wide && <DayActions date={onlyDate} />}
         <CancelledVisits dates={dates} />
-      </ScrollView>
+      </TimelineScroll>
     </>
   );
 }

@@ -3,7 +3,7 @@ import { parsePrice, priceText, serviceFields, type FieldErrors, type Service } 
 import { useState, type ReactNode } from 'react';
 import { useApi, useAppSelector } from '../../redux/hooks';
 import { selectCurrency } from '../../redux/practice/selectors';
-import { selectActiveServices } from '../../redux/services/selectors';
+import { selectUsualPlaceId } from '../../redux/services/selectors';
 import type { ScreenProps } from '../../types/navigation';
 import { MINUTES, typedNumber } from '../../utils/format/typedNumber';
 import { FormScreen } from '../forms/FormScreen';
@@ -31,9 +31,7 @@ function ServiceEditor({ service }: { service?: Service }): ReactNode {
     const [settings] = Object.values(records.paymentSettings);
     return settings?.taxRate ? (settings.taxName ?? 'tax') : undefined;
   });
-  const usualPlaceId = useAppSelector(
-    (state) => selectActiveServices(state).find(({ placeId }) => placeId)?.placeId ?? '',
-  );
+  const usualPlaceId = useAppSelector(selectUsualPlaceId);
   const form = useRecordForm({
     resource: 'services',
     subject: 'This service',

@@ -57,7 +57,7 @@ export function ServiceKindFields({ form, wasClass }: Props): ReactNode {
       />
       {capacity !== null ? (
         <TextField
-          label="Places"
+          label="Capacity"
           required
           inputMode="numeric"
           hint={
