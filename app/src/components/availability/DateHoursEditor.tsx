@@ -1,49 +1,32 @@
-import { useNavigation } from '@react-navigation/native';
 import {
   dayNumberOf,
   intervalOf,
+  isOpen,
   isWithinHours,
   weekdayOfDayNumber,
-  type Appointment,
-  type GroupClass,
   type HoursRange,
   type LocalDate,
 } from '@wellness/core';
 import { useState, type ReactNode } from 'react';
+import { selectEntriesByDay } from '../../redux/classes/selectors';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { backToWeeklyHours, selectBookedOn } from '../../redux/practice/dateHours';
+import { backToWeeklyHours } from '../../redux/practice/dateHours';
 import { selectOwnHoursOn, selectTimeZone, selectWeeklyHours } from '../../redux/practice/selectors';
 import { formatCount } from '../../utils/format/amounts';
-import { formatFullDay, formatTimeRange, formatWeekday } from '../../utils/format/dates';
+import { formatFullDay, formatWeekday } from '../../utils/format/dates';
 import { formatRanges } from '../../utils/format/hours';
-import { AppointmentRow } from '../appointments/AppointmentRow';
 import { DayFields } from '../calendar/HoursFields';
 import { AwayNotices } from '../calendar/AwayNotices';
+import { EntryRow } from '../classes/EntryRow';
 import { ActionButton } from '../forms/ActionButton';
 import { FormScreen } from '../forms/FormScreen';
 import { useLeaveGuard } from '../frame/LeaveGuard';
-import { IconDisc } from '../ui/Badges';
 import { RowGroup } from '../ui/Card';
 import { GrowingList } from '../ui/GrowingList';
 import { Column } from '../ui/Layout';
-import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { rangesOf, useDateHoursForm } from './useDateHoursForm';
-
-function BookedRow({ booked }: { booked: Appointment | GroupClass }): ReactNode {
-  const navigation = useNavigation();
-  const timeZone = useAppSelector(selectTimeZone);
-  if ('clientId' in booked) return <AppointmentRow appointment={booked} />;
-  return (
-    <ListRow
-      leading={<IconDisc icon="users" />}
-      title={booked.serviceName}
-      detail={`${formatTimeRange(booked, timeZone)} · Class`}
-      onPress={() => navigation.navigate('Class', { id: booked.id })}
-    />
-  );
-}
 
 const staysBooked = (count: number): string =>
   `${formatCount(count, 'booking')} ${count === 1 ? 'falls' : 'fall'} outside these hours. Nothing is cancelled.`;
@@ -57,7 +40,7 @@ export function DateHoursEditor({ date }: { date: LocalDate }): ReactNode {
   const own = useAppSelector((state) => selectOwnHoursOn(state, date));
   // The button outlives the record, so that a removal whose reply was lost can be finished.
   const [hadOwn] = useState(!!own);
-  const booked = useAppSelector((state) => selectBookedOn(state, date));
+  const booked = (useAppSelector(selectEntriesByDay).get(date) ?? []).filter(({ status }) => isOpen(status));
   const form = useDateHoursForm(date, own?.ranges.map((range) => ({ ...range, weekday })) ?? weekly);
 
   const outsideOf = (ranges: HoursRange[]): typeof booked =>
@@ -83,7 +66,7 @@ export function DateHoursEditor({ date }: { date: LocalDate }): ReactNode {
         <Notice tone="warning" message={outside.length > 0 && staysBooked(outside.length)} />
         <GrowingList
           items={outside}
-          renderItem={(each) => <BookedRow key={each.id + each.startsAt} booked={each} />}
+          renderItem={(each) => <EntryRow key={each.id + each.startsAt} entry={each} />}
         />
       </Column>
       {(hadOwn || !!own) && (

@@ -14,18 +14,11 @@ import { SubmitButton } from '../forms/SubmitButton';
 import { useForm } from '../forms/useForm';
 import { WhoIsTold } from '../messages/WhoIsTold';
 import { CancellingNotice } from '../payments/ChargeFields';
+import { SCOPES, type Scope } from '../repeats/ScopeChooser';
 import { Chips } from '../ui/Chips';
-import type { Option } from '../ui/RadioGroup';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
-
-type Scope = 'this' | 'following';
-
-const SCOPES: Option<Scope>[] = [
-  { value: 'this', label: 'This one' },
-  { value: 'following', label: 'This and following' },
-];
 
 interface Props {
   entry: ClassEntry;
@@ -39,14 +32,15 @@ export function CancelClassButton({ entry, onTry }: Props): ReactNode {
   const [open, setOpen] = useState(false);
   const { id, version } = entry;
   const following = useAppSelector((state) => selectFollowingClasses(state, entry, isoOf(now)), shallowEqual);
-  const inScope = (scope?: Scope): ClassEntry[] => (scope === 'following' ? [entry, ...following] : [entry]);
+  const inScope = (scope?: Scope['value']): ClassEntry[] =>
+    scope === 'following' ? [entry, ...following] : [entry];
   const afterRefusal = async (failure: ApiFailure): Promise<void> => {
     if (failure.code !== 'version_conflict') throw failure;
     if ((await dispatch(latestRecord('classes', id)))?.status !== 'cancelled')
       throw new Error('This class changed meanwhile, and is not cancelled. Check it above before you go on.');
   };
   const form = useForm({
-    initial: { scope: 'this' as Scope, message: '', notifyClient: true },
+    initial: { scope: 'this' as Scope['value'], message: '', notifyClient: true },
     schema: cancelClassInput,
     toRequest: (values) => ({ ...values, version }),
     submit(request) {

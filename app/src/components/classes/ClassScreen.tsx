@@ -28,11 +28,11 @@ import { VisitPlace } from '../appointments/VisitPlace';
 import { usePracticeClock } from '../calendar/usePracticeClock';
 import { OnlineButton } from '../forms/OnlineButton';
 import { HistoryNotice } from '../frame/HistoryNotice';
-import { MissingScreen, StackScreen } from '../frame/screens';
+import { StackScreen } from '../frame/screens';
+import { NotLoaded } from '../repeats/NotLoaded';
 import { Pill } from '../ui/Badges';
 import { Button } from '../ui/Button';
 import { Card, RowGroup, Section } from '../ui/Card';
-import { EmptyState, Loading } from '../ui/EmptyState';
 import { GrowingList } from '../ui/GrowingList';
 import { Column, Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
@@ -188,18 +188,5 @@ export function ClassScreen({ route }: ScreenProps<'Class'>): ReactNode {
   const entry = useAppSelector((state) => selectClassEntry(state, id));
   const status = useHistory('getClass', !entry && { id });
   if (entry) return <Register key={id} entry={entry} />;
-  if (status === 'complete') return <MissingScreen noun="class" />;
-  return (
-    <StackScreen title="Class">
-      {status === 'loading' ? (
-        <Loading />
-      ) : (
-        <EmptyState
-          icon="cloud-off"
-          title="Not saved on this device"
-          message="This class opens once you are online."
-        />
-      )}
-    </StackScreen>
-  );
+  return <NotLoaded title="Class" noun="class" status={status} />;
 }

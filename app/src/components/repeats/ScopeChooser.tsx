@@ -7,7 +7,7 @@ import { Segments } from '../ui/Segments';
 import { Text } from '../ui/Text';
 import { useNow } from '../ui/useNow';
 
-const SCOPES = [
+export const SCOPES = [
   { value: 'this', label: 'This one' },
   { value: 'following', label: 'This and following' },
 ] as const;
