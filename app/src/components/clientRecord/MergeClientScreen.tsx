@@ -8,7 +8,7 @@ import {
 import { useAppSelector } from '../../redux/hooks';
 import type { ScreenProps } from '../../types/navigation';
 import { ClientRow } from '../clients/ClientRow';
-import { NobodyMatches } from '../clients/ClientsScreen';
+import { NobodyMatches } from '../clients/ClientList';
 import { clientValuesOf } from '../clients/useClientForm';
 import { useClientSearch } from '../clients/useClientSearch';
 import { useLeaveGuard } from '../frame/LeaveGuard';

@@ -13,6 +13,7 @@ interface Props {
   detail?: string;
   trailing?: ReactNode;
   onPress?: () => void;
+  isOpen?: boolean;
 }
 
 export function ClientRow({ client, detail, ...row }: Props): ReactNode {
@@ -29,7 +30,7 @@ export function ClientRow({ client, detail, ...row }: Props): ReactNode {
   );
 }
 
-export function LastVisitRow({ client, onPress }: Pick<Props, 'client' | 'onPress'>): ReactNode {
+export function LastVisitRow({ client, ...row }: Omit<Props, 'detail'>): ReactNode {
   const { now, today, timeZone } = usePracticeClock();
   const unmarkedAt = useAppSelector((state) => selectUnmarkedVisitAt(state, client, isoOf(now)));
   const dayOf = (at: string): string => formatRelativeDay(dateAt(Date.parse(at), timeZone), today);
@@ -39,5 +40,5 @@ export function LastVisitRow({ client, onPress }: Pick<Props, 'client' | 'onPres
   ];
   // An unmarked visit may be older than what the device holds, so it cannot say that there was none.
   const detail = visits.filter(Boolean).join(' · ') || 'No completed visits';
-  return <ClientRow client={client} detail={detail} onPress={onPress} />;
+  return <ClientRow client={client} detail={detail} {...row} />;
 }

@@ -1,106 +1,27 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
-import {
-  selectArchivedClients,
-  selectClientsByLastVisit,
-  selectClientsByName,
-} from '../../redux/clients/selectors';
-import { useAppSelector } from '../../redux/hooks';
-import { OnlineButton } from '../forms/OnlineButton';
-import { AddButton } from '../frame/AddButton';
+import type { ReactNode } from 'react';
+import type { TabProps } from '../../types/navigation';
 import { TabScreen } from '../frame/screens';
 import { EmptyState } from '../ui/EmptyState';
-import { LongList } from '../ui/LongList';
-import { SearchBox } from '../ui/SearchBox';
-import { Segments } from '../ui/Segments';
-import { ClientRow, LastVisitRow } from './ClientRow';
-import { useClientSearch } from './useClientSearch';
+import { useWindowFits } from '../ui/useWindowFits';
+import { ClientList } from './ClientList';
 
-const ORDERS = [
-  { value: 'name', label: 'By name' },
-  { value: 'lastVisit', label: 'By last visit' },
-] as const;
-const WITH_ARCHIVE = [...ORDERS, { value: 'archived', label: 'Archived' }] as const;
-
-const LISTS = {
-  name: selectClientsByName,
-  lastVisit: selectClientsByLastVisit,
-  archived: selectArchivedClients,
-};
-
-export function NobodyMatches(): ReactNode {
-  return (
-    <EmptyState
-      icon="search"
-      title="Nobody matches"
-      message="Try part of the name, the last digits of the phone, or the start of the email."
-    />
-  );
-}
-
-function NoClients({ hasArchived }: { hasArchived: boolean }): ReactNode {
-  const navigation = useNavigation();
-  if (hasArchived)
+export function ClientsScreen({ navigation }: TabProps<'Clients'>): ReactNode {
+  // The list then stands beside this screen.
+  if (useWindowFits('twoPanes'))
     return (
-      <EmptyState
-        icon="archive"
-        title="Everyone is archived"
-        message="They return when they are booked again."
-      />
+      <TabScreen>
+        <EmptyState
+          icon="user"
+          title="No client is open"
+          message="Their visits, notes and payments show here."
+        />
+      </TabScreen>
     );
   return (
-    <EmptyState
-      icon="users"
-      title="No clients yet"
-      message="Add them with the + button, or as you book their first visit."
-    >
-      <OnlineButton
-        label="Import from a file"
-        icon="upload"
-        variant="soft"
-        onPress={() => navigation.navigate('Import')}
-      />
-    </EmptyState>
-  );
-}
-
-export function ClientsScreen(): ReactNode {
-  const navigation = useNavigation();
-  const [chosen, setChosen] = useState<keyof typeof LISTS>('name');
-  const hasArchived = useAppSelector((state) => selectArchivedClients(state).length > 0);
-  const order = chosen === 'archived' && !hasArchived ? 'name' : chosen;
-  const clients = useAppSelector(LISTS[order]);
-  const { found, box } = useClientSearch(clients);
-  const hasAny = clients.length > 0 || hasArchived;
-  const Row = order === 'name' ? ClientRow : LastVisitRow;
-  return (
-    <TabScreen
-      title="Clients"
-      ownScroll
-      actions={<AddButton label="New client" onPress={() => navigation.navigate('NewClient')} />}
-      toolbar={
-        hasAny && (
-          <>
-            <SearchBox {...box} />
-            <Segments
-              label="Order"
-              options={hasArchived ? WITH_ARCHIVE : ORDERS}
-              value={order}
-              onChange={setChosen}
-            />
-          </>
-        )
-      }
-    >
-      <LongList
-        items={found}
-        keyOf={({ id }) => id}
-        view={`${order} ${box.value}`}
-        renderItem={(client) => (
-          <Row client={client} onPress={() => navigation.navigate('Client', { id: client.id })} />
-        )}
-        empty={hasAny && box.value !== '' ? <NobodyMatches /> : <NoClients hasArchived={hasArchived} />}
-      />
-    </TabScreen>
+    <ClientList
+      Frame={TabScreen}
+      onOpen={(id) => navigation.navigate('Client', { id })}
+      onAdd={() => navigation.navigate('NewClient')}
+    />
   );
 }

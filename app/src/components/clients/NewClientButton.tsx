@@ -19,11 +19,8 @@ export function NewClientButton({ query, onCreated }: Props): ReactNode {
     onFailure: () => setOpen(true),
   });
   const start = (): void => {
-    if (!form.dirty)
-      form.reset({
-        ...clientValuesOf(undefined),
-        [looksLikePhone(query) ? 'phone' : 'fullName']: query.trim(),
-      });
+    const field = looksLikePhone(query) ? 'phone' : 'fullName';
+    if (!form.dirty) form.reset({ ...clientValuesOf(undefined), [field]: query.trim() });
     setOpen(true);
   };
   return (

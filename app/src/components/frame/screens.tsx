@@ -1,6 +1,5 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Platform, View, type ViewStyle } from 'react-native';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen, type ScreenLayout } from '../ui/Screen';
@@ -8,25 +7,19 @@ import { useWindowFits } from '../ui/useWindowFits';
 import { OfflineBanner } from './OfflineBanner';
 import { UpdateBanner } from './UpdateBanner';
 
-const HIDDEN = { contentVisibility: 'hidden' } as ViewStyle;
-
 export function TabScreen(props: PropsWithChildren<ScreenLayout>): ReactNode {
-  // A browser only covers the other tabs, which would leave their controls within the keyboard's reach.
-  const covered = !useIsFocused() && Platform.OS === 'web';
   const hasSidebar = useWindowFits('sidebar');
   return (
-    <View style={[{ flex: 1 }, covered && HIDDEN]}>
-      <Screen
-        {...props}
-        banner={
-          <>
-            <OfflineBanner />
-            <UpdateBanner />
-          </>
-        }
-        aboveTabBar={!hasSidebar}
-      />
-    </View>
+    <Screen
+      {...props}
+      banner={
+        <>
+          <OfflineBanner />
+          <UpdateBanner />
+        </>
+      }
+      aboveTabBar={!hasSidebar}
+    />
   );
 }
 

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useAppSelector } from '../../redux/hooks';
 import { selectStage } from '../../redux/session/selectors';
 import type { StackParams } from '../../types/navigation';
@@ -10,6 +11,7 @@ import { ResetPasswordScreen } from '../account/ResetPasswordScreen';
 import { SignInScreen } from '../account/SignInScreen';
 import { AlertBanner } from '../alerts/AlertBanner';
 import { FaultBoundary } from '../frame/FaultBoundary';
+import { HiddenWhenCovered } from '../frame/HiddenWhenCovered';
 import { LeaveGuardProvider } from '../frame/LeaveGuard';
 import { OnboardingScreen } from '../onboarding/OnboardingScreen';
 import { useColors } from '../ui/theme';
@@ -40,10 +42,18 @@ const SCREENS = {
   ),
 };
 
+// In a browser the stack would otherwise hide what is beneath a screen itself, in a slower way than HiddenWhenCovered.
+const OPTIONS = {
+  headerShown: false,
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+} as const;
+
 function guardedScreen({ children }: PropsWithChildren): ReactElement {
   return (
     <LeaveGuardProvider>
-      <FaultBoundary>{children}</FaultBoundary>
+      <HiddenWhenCovered>
+        <FaultBoundary>{children}</FaultBoundary>
+      </HiddenWhenCovered>
     </LeaveGuardProvider>
   );
 }
@@ -59,7 +69,7 @@ export function Root(): ReactNode {
       <Stack.Navigator
         layout={(props) => <WithSidebar {...props} />}
         screenLayout={guardedScreen}
-        screenOptions={{ headerShown: false }}
+        screenOptions={OPTIONS}
       >
         {SCREENS[stage]}
         <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />

@@ -9,11 +9,13 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppSelector } from '../../redux/hooks';
 import { selectPractitioner } from '../../redux/practice/selectors';
+import type { StackParams } from '../../types/navigation';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { MIN_TARGET, radius, space, themedStyles } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import { useWindowFits } from '../ui/useWindowFits';
+import { ClientsPane } from './ClientsPane';
 import { TAB_ICONS } from './tabIcons';
 
 interface Props {
@@ -21,12 +23,18 @@ interface Props {
   navigation: NavigationHelpers<ParamListBase>;
 }
 
+/** A client's screens belong to Clients, from whichever tab or address they were opened. */
+function currentTab({ routes: [bottom, opened] }: NavigationState): string {
+  if (opened?.name === 'Client' || opened?.name === 'NewClient') return 'Clients';
+  return bottom?.state?.routes[bottom.state.index ?? 0]?.name ?? 'Dashboard';
+}
+
 function Sidebar({ state, navigation }: Props): ReactNode {
   const styles = useStyles();
   const { top, left } = useSafeAreaInsets();
   const name = useAppSelector((all) => selectPractitioner(all)?.displayName);
   const tabs = state.routes[0]?.state;
-  const current = tabs?.routes[tabs.index ?? 0]?.name ?? 'Dashboard';
+  const current = currentTab(state);
   const open = (screen: string): void => {
     const params = tabs?.routes.find((route) => route.name === screen)?.params;
     navigation.dispatch(CommonActions.navigate('Tabs', { screen, params }, { pop: true }));
@@ -63,10 +71,21 @@ function Sidebar({ state, navigation }: Props): ReactNode {
 /** In a wide window the tabs stand beside every screen. The screens keep their place in the tree, so turning a tablet loses nothing typed. */
 export function WithSidebar({ children, ...props }: PropsWithChildren<Props>): ReactNode {
   const styles = useStyles();
-  const isShown = useWindowFits('sidebar') && props.state.routes[0]?.name === 'Tabs';
+  const { routes } = props.state;
+  const isShown = useWindowFits('sidebar') && routes[0]?.name === 'Tabs';
+  const hasPane = useWindowFits('twoPanes') && isShown;
+  const client = routes.findLast(({ name }) => name === 'Client')?.params as
+    StackParams['Client'] | undefined;
   return (
     <View style={styles.window}>
       {isShown && <Sidebar {...props} />}
+      {hasPane && (
+        <ClientsPane
+          navigation={props.navigation}
+          isShown={currentTab(props.state) === 'Clients'}
+          openId={client?.id}
+        />
+      )}
       <View style={styles.screens}>{children}</View>
     </View>
   );

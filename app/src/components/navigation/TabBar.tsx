@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useEffect } from 'react';
-import { View } from 'react-native';
 import type { TabParams } from '../../types/navigation';
+import { View } from '../ui/elements';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { radius, readableColumn, space, themedStyles } from '../ui/theme';

@@ -5,6 +5,7 @@ import { useOpenTappedAlert } from '../alerts/useOpenTappedAlert';
 import { ClientsScreen } from '../clients/ClientsScreen';
 import { DashboardScreen } from '../dashboard/DashboardScreen';
 import { FaultBoundary } from '../frame/FaultBoundary';
+import { HiddenWhenCovered } from '../frame/HiddenWhenCovered';
 import { ScheduleScreen } from '../schedule/ScheduleScreen';
 import { ServicesScreen } from '../services/ServicesScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
@@ -17,7 +18,11 @@ export function Tabs(): ReactNode {
   return (
     <Tab.Navigator
       backBehavior="history"
-      screenLayout={({ children }) => <FaultBoundary>{children}</FaultBoundary>}
+      screenLayout={({ children }) => (
+        <HiddenWhenCovered>
+          <FaultBoundary>{children}</FaultBoundary>
+        </HiddenWhenCovered>
+      )}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >

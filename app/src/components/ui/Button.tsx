@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { MIN_TARGET, radius, space, useColors, type ColorName } from './theme';
+import { MIN_TARGET, radius, space, useColors, useFills, type ColorName } from './theme';
 import { Touchable } from './Touchable';
 
 const VARIANTS = {
@@ -35,7 +35,7 @@ export function Button({
   busy,
   grow,
 }: Props): ReactNode {
-  const colors = useColors();
+  const [colors, fills] = [useColors(), useFills()];
   const { ink, fill } = VARIANTS[variant];
   return (
     <Touchable
@@ -43,7 +43,7 @@ export function Button({
       disabled={disabled || busy}
       aria-label={fullLabel}
       aria-busy={busy}
-      style={[styles.button, fill ? { backgroundColor: colors[fill] } : styles.plain, grow && styles.grow]}
+      style={[styles.button, fill ? fills[fill] : styles.plain, grow && styles.grow]}
     >
       {busy ? (
         <ActivityIndicator color={colors[ink]} aria-hidden />
@@ -64,14 +64,14 @@ export function IconButton({
   variant = 'plain',
   disabled,
 }: Props & { icon: IconName }): ReactNode {
-  const colors = useColors();
+  const fills = useFills();
   const { ink, fill } = VARIANTS[variant];
   return (
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
       disabled={disabled}
-      style={[styles.round, fill && { backgroundColor: colors[fill] }]}
+      style={[styles.round, fill && fills[fill]]}
     >
       <Icon name={icon} color={ink} size={22} />
     </Touchable>

@@ -1,5 +1,5 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View } from './elements';
 import { RequiredMark } from './Field';
 import { Column, Row } from './Layout';
 import { Text } from './Text';

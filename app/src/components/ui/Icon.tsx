@@ -1,6 +1,8 @@
 import Feather from '@expo/vector-icons/Feather';
+import memoize from 'lodash/memoize';
 import type { ReactNode } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Text } from './elements';
 import { useInks, type ColorName } from './theme';
 
 export type IconName = keyof typeof Feather.glyphMap;
@@ -21,10 +23,13 @@ export function Icon({
   // Unless it has a label it is hidden, or the glyph would become part of its control's accessible name.
   const access = label ? ({ role: 'img', 'aria-label': label } as const) : { 'aria-hidden': true };
   return (
-    <Text {...access} allowFontScaling={false} style={[styles.glyph, inks[color], { fontSize: size }]}>
+    <Text {...access} allowFontScaling={false} style={[glyphOfSize(size), inks[color]]}>
       {String.fromCodePoint(Number(Feather.glyphMap[name]))}
     </Text>
   );
 }
 
-const styles = StyleSheet.create({ glyph: { fontFamily: Object.keys(Feather.font)[0], userSelect: 'none' } });
+const fontFamily = Object.keys(Feather.font)[0];
+const glyphOfSize = memoize(
+  (fontSize: number) => StyleSheet.create({ glyph: { fontFamily, fontSize, userSelect: 'none' } }).glyph,
+);

@@ -1,9 +1,10 @@
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, type View as NativeView, type ViewProps } from 'react-native';
+import { View } from './elements';
 import { space } from './theme';
 
 interface Props extends ViewProps {
-  ref?: Ref<View>;
+  ref?: Ref<NativeView>;
   gap?: keyof typeof space;
   /** Takes the room that its siblings leave. */
   grow?: boolean;
@@ -13,8 +14,8 @@ export function Column({ gap = 'md', grow, style, ...props }: Props): ReactNode 
   return <View {...props} style={[gaps[gap], grow && styles.grow, style]} />;
 }
 
-export function Row({ wrap, style, ...props }: Props & { wrap?: boolean }): ReactNode {
-  return <Column {...props} style={[styles.row, wrap && styles.wrap, style]} />;
+export function Row({ gap = 'md', grow, wrap, style, ...props }: Props & { wrap?: boolean }): ReactNode {
+  return <View {...props} style={[gaps[gap], grow && styles.grow, styles.row, wrap && styles.wrap, style]} />;
 }
 
 const gaps = StyleSheet.create(

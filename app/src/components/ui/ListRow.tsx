@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from './elements';
 import { Icon } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
-import { space } from './theme';
+import { space, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -14,9 +14,12 @@ interface Props {
   leading?: ReactNode;
   trailing?: ReactNode;
   onPress?: () => void;
+  /** What it opens is on show beside the list. */
+  isOpen?: boolean;
 }
 
-export function ListRow({ title, detail, extra, leading, trailing, onPress }: Props): ReactNode {
+export function ListRow({ title, detail, extra, leading, trailing, onPress, isOpen }: Props): ReactNode {
+  const styles = useStyles();
   const content = (
     <>
       {leading}
@@ -35,7 +38,11 @@ export function ListRow({ title, detail, extra, leading, trailing, onPress }: Pr
     </>
   );
   return onPress ? (
-    <Touchable onPress={() => onPress()} style={styles.row}>
+    <Touchable
+      onPress={() => onPress()}
+      aria-current={isOpen || undefined}
+      style={[styles.row, isOpen && styles.open]}
+    >
       {content}
     </Touchable>
   ) : (
@@ -43,7 +50,8 @@ export function ListRow({ title, detail, extra, leading, trailing, onPress }: Pr
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
+  open: { backgroundColor: colors.sunken },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -52,4 +60,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
-});
+}));

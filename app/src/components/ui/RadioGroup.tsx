@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { View } from './elements';
 import { Touchable } from './Touchable';
 
 export interface Option<Value> {
@@ -17,7 +18,7 @@ export interface ChoiceProps<Value> {
 }
 
 interface Props<Value> extends ChoiceProps<Value> {
-  styles: Record<'group' | 'option' | 'chosen', ViewStyle>;
+  styles: Record<'group' | 'option' | 'chosen', StyleProp<ViewStyle>>;
   children: (option: Option<Value>, chosen: boolean) => ReactNode;
 }
 

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
+import { KeyboardAvoidingView, View } from './elements';
 import { Column, Row } from './Layout';
 import { RevealingScroll } from './RevealingScroll';
 import { Text } from './Text';
@@ -20,7 +20,7 @@ export interface ScreenLayout {
   footer?: ReactNode;
   /** The content is a list or grid that scrolls by itself. */
   ownScroll?: boolean;
-  /** With `ownScroll`, it takes a wide window's whole width. */
+  /** It takes a wide window's whole width. */
   fullWidth?: boolean;
   aboveTabBar?: boolean;
 }
@@ -73,7 +73,10 @@ export function Screen(props: PropsWithChildren<ScreenLayout>): ReactNode {
         {ownScroll ? (
           <View style={[styles.fill, readableColumn, width]}>{children}</View>
         ) : (
-          <RevealingScroll keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <RevealingScroll
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, width]}
+          >
             {children}
           </RevealingScroll>
         )}

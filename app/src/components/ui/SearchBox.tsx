@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
 import { IconButton } from './Button';
+import { View } from './elements';
 import { useInputStyles } from './Field';
 import { Icon } from './Icon';
 import { MIN_TARGET, space, useColors } from './theme';

@@ -3,11 +3,13 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { ConfirmProvider } from './Confirm';
+import { FixedPanel } from './FixedPanel';
 import { Column, Row } from './Layout';
 import { Modal } from './Modal';
 import { SheetPanel } from './SheetPanel';
 import { Text } from './Text';
 import { radius, readableColumn, space, themedStyles } from './theme';
+import { useWindowFits } from './useWindowFits';
 
 interface Props {
   title: string;
@@ -23,11 +25,12 @@ interface Props {
  */
 export function Sheet({ title, open, onClose, footer, children }: PropsWithChildren<Props>): ReactNode {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
+  const [Panel, bottom] = useWindowFits('twoPanes') ? [FixedPanel, 0] : [SheetPanel, insets.bottom];
   if (!open) return null;
   return (
     <Modal transparent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <SheetPanel
+      <Panel
         style={styles.sheet}
         onClose={onClose}
         footer={
@@ -58,7 +61,7 @@ export function Sheet({ title, open, onClose, footer, children }: PropsWithChild
           {/* iOS shows a dialog over a sheet only if the sheet itself presents it. */}
           <ConfirmProvider>{children}</ConfirmProvider>
         </View>
-      </SheetPanel>
+      </Panel>
     </Modal>
   );
 }

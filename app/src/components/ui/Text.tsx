@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { StyleSheet, type TextProps } from 'react-native';
+import { Text as NativeText } from './elements';
 import { typeScale, useInks, type ColorName } from './theme';
 
 interface Props extends TextProps {

@@ -1,6 +1,7 @@
 import { createContext, use, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { Field, useInputStyles, type FieldProps } from './Field';
+import { linesFor } from './linesFor';
 import { useColors } from './theme';
 
 /** A bottom sheet supplies an input of its own, so that it can rise with the keyboard. */
@@ -19,6 +20,7 @@ export function TextField({
   return (
     <Field label={label} required={required} hint={hint} error={error}>
       <Input
+        numberOfLines={input.multiline ? linesFor(input.value ?? '') : undefined}
         {...input}
         aria-label={label}
         aria-required={required}

@@ -1,29 +1,12 @@
-import type { KeyboardEvent, ReactNode } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  type GestureResponderEvent,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import type { TouchableProps } from '../../types/touchable';
 
-export function Touchable({
-  style,
-  role = 'button',
-  ...props
-}: Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> }): ReactNode {
-  // In a browser only buttons answer the space bar by themselves.
-  const onKeyDown = (event: KeyboardEvent): void => {
-    if (event.key !== ' ' || props.disabled) return;
-    event.preventDefault();
-    props.onPress?.(event as unknown as GestureResponderEvent);
-  };
+export function Touchable({ style, role = 'button', ...props }: TouchableProps): ReactNode {
   return (
     <Pressable
       role={role}
       {...props}
-      {...(role !== 'button' && { onKeyDown })}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
     />
   );

@@ -1,5 +1,7 @@
+import mapValues from 'lodash/mapValues';
+import memoize from 'lodash/memoize';
 import { createContext, use } from 'react';
-import { StyleSheet } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
 
 const light = {
   ground: '#F8F4EC',
@@ -83,17 +85,22 @@ export function useColors(): Colors {
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colors: Colors) => Styles,
 ): () => Styles {
-  const [lightStyles, darkStyles] = [StyleSheet.create(build(light)), StyleSheet.create(build(dark))];
+  const stylesFor = memoize((colors: Colors) => StyleSheet.create(build(colors)));
+  // Made at the start, so that no screen waits for its styles. The other scheme's may never be needed.
+  stylesFor(Appearance.getColorScheme() === 'dark' ? dark : light);
   return function useStyles() {
-    return useColors() === dark ? darkStyles : lightStyles;
+    return stylesFor(useColors());
   };
 }
 
+function eachColorAs<Property extends 'color' | 'backgroundColor'>(property: Property) {
+  return themedStyles(
+    (colors) =>
+      mapValues(colors, (color) => ({ [property]: color })) as Record<ColorName, Record<Property, string>>,
+  );
+}
+
 /** A text style for each colour. */
-export const useInks = themedStyles(
-  (colors) =>
-    Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])) as Record<
-      ColorName,
-      { color: string }
-    >,
-);
+export const useInks = eachColorAs('color');
+/** A background for each colour. A browser applies these much faster than a style made while drawing. */
+export const useFills = eachColorAs('backgroundColor');

@@ -38,3 +38,10 @@ export function rechunk(
     entries: packs.map(({ chunk, texts }) => [chunk.key, `[${texts.join(',')}]`]),
   };
 }
+
+export function tableOf(chunks: Chunk[]): Record<string, object> {
+  const table: Record<string, object> = {};
+  for (const { records } of chunks)
+    for (const record of records) table[(record as { id: string }).id] = record;
+  return table;
+}

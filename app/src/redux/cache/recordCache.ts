@@ -1,9 +1,8 @@
 import { DATA_MODEL, DAY_MS, RESOURCES, syncWindowStart, type Resource } from '@wellness/core';
-import keyBy from 'lodash/keyBy';
 import type { Device } from '../../types/device';
 import { createTurns } from '../../utils/inTurn';
 import { NO_RECORDS, type Records } from '../sync/records';
-import { rechunk, type Chunk } from './chunks';
+import { rechunk, tableOf, type Chunk } from './chunks';
 import { CACHE_FORMAT, migrateCache } from './migrateCache';
 import { recordsToKeep } from './prune';
 
@@ -65,13 +64,7 @@ export class RecordCache {
         manifest.model === DATA_MODEL &&
         manifest.keptFrom <= syncWindowStart(Date.now()) + DAY_MS;
       const cursor = isComplete ? manifest.cursor : null;
-      const byId = tables.map(([resource, chunks]) => [
-        resource,
-        keyBy(
-          chunks.flatMap(({ records }) => records),
-          'id',
-        ),
-      ]);
+      const byId = tables.map(([resource, chunks]) => [resource, tableOf(chunks)]);
       return { ...NO_RECORDS, ...migrateCache(Object.fromEntries(byId), manifest.format), cursor };
     });
   }
