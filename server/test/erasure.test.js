@@ -3,7 +3,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { newPractice, PASSWORD } from './support/apiClient';
-import { everyRow, monday, startPractice } from './support/testServer';
+import { furnishPractice } from './support/routeExamples';
+import { everyRow, monday, startPractice, startServer } from './support/testServer';
 
 test('the export holds history that a snapshot leaves out', async () => {
   const { api, book, client } = await startPractice();
@@ -14,6 +15,23 @@ test('the export holds history that a snapshot leaves out', async () => {
     appointments: [old],
     progressNotes: [{ body: 'In 2020' }, { body: 'In 2021' }],
   });
+});
+
+test('an account that uses every feature closes its feed and forms at once, and leaves no record', async () => {
+  const { server, anonymous, db, clock } = await startServer();
+  const { api, email, examples } = await furnishPractice(anonymous, 'Mine');
+  await api.undoImport(examples.undoImport);
+  const statuses = async () => [
+    (await anonymous.readCalendarFeed(examples.readCalendarFeed)).status,
+    (await anonymous.getPublicForm(examples.getPublicForm)).status ?? 200,
+  ];
+  expect(await statuses()).toEqual([200, 200]);
+  await api.deleteAccount({ email });
+  expect(await statuses()).toEqual([404, 404]);
+  clock.now += DAY_MS;
+  await server.jobs.runAll();
+  const filled = Object.entries(await everyRow(db)).filter(([, rows]) => rows.length > 0);
+  expect(filled.map(([table]) => table).sort()).toEqual(['endedSignIns', 'formerSlugs']);
 });
 
 test('deleting an account closes it at once, and erases every trace within a day', async () => {

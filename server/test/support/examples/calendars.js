@@ -21,5 +21,3 @@ export async function furnish({ api, mark }) {
     takenIds: { createCalendar: id },
   };
 }
-
-export async function addToFormerClient() {}

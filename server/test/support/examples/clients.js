@@ -6,7 +6,6 @@ export async function furnish({ api, mark, client }) {
       getClientRecord: { id: client.id },
       mergeClient: { id: twin.id, intoId: kept.id, version: 1, intoVersion: 1 },
     },
-    takenIds: {},
   };
 }
 

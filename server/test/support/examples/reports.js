@@ -22,6 +22,5 @@ export async function furnish({ api, mark }) {
       exportBalances: { separator: 'semicolon' },
       exportPayments: { ...file, ...payments },
     },
-    takenIds: {},
   };
 }
