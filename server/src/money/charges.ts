@@ -14,7 +14,7 @@ import { payments } from './payments';
 const NO_CHARGE = { chargeMinor: null, packId: null };
 const PACK_TERMS = ['clientId', 'serviceId', 'startsAt'] as const;
 
-function useFaultOf(write: Write, pack: PackRow, visit: AppointmentRow): string | null {
+function packFaultFor(write: Write, pack: PackRow, visit: AppointmentRow): string | null {
   const date = dateAt(visit.startsAt, write.practitioner.timeZone);
   return packUseFault(packs.recordOf(pack), { ...visit, date });
 }
@@ -41,7 +41,7 @@ export function hasCharge(visit: AppointmentRow, { chargeMinor = null, packId = 
 async function movePackUse(write: Write, visit: AppointmentRow, packId: string | null): Promise<void> {
   if (packId) {
     const pack = await packs.referencedBy('packId', write, packId);
-    const fault = useFaultOf(write, pack, visit);
+    const fault = packFaultFor(write, pack, visit);
     if (fault) throw invalid({ packId: fault });
     if (pack.used >= pack.visits) throw invalid({ packId: 'This pack has no visit left.' });
     await packs.update(write, pack, { used: pack.used + 1 });
@@ -82,7 +82,7 @@ async function chargeAfter(
   if (visit.packId) {
     // A use stands though the pack's terms change, until the visit itself does.
     if (PACK_TERMS.every((term) => visit[term] === before[term])) return undefined;
-    return useFaultOf(write, await packs.get(write, visit.packId), visit) ? NO_CHARGE : undefined;
+    return packFaultFor(write, await packs.get(write, visit.packId), visit) ? NO_CHARGE : undefined;
   }
   if (visit.chargeMinor === null) return undefined;
   // A charge follows the price unless it was set apart from it, as a discount is.
