@@ -1,5 +1,5 @@
-import { priceText } from '@wellness/core';
 import { useState, type ReactNode } from 'react';
+import { amountText } from '../../utils/payments/typedAmount';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Layout';
 import { TextField } from '../ui/TextField';
@@ -24,7 +24,7 @@ export function VisitTerms({ form, offer }: { form: AppointmentForm; offer: Offe
         inputMode="decimal"
         hint="The service itself stays as it is."
         {...form.text('priceMinor')}
-        value={form.values.priceMinor ?? priceText(offer.priceMinor, offer.currency)}
+        value={form.values.priceMinor ?? amountText(offer.priceMinor, offer.currency)}
       />
       {!offer.isClass && (
         <TextField

@@ -1,7 +1,8 @@
 import type { LocalDate } from '@wellness/core';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '../ui/Button';
+import { View } from '../ui/elements';
 import { Picker } from '../ui/Picker';
 
 interface Props {

@@ -1,9 +1,10 @@
 import type { LocalDate } from '@wellness/core';
 import { memo, type PropsWithChildren, type ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { formatDayOfMonth, formatLongDay, formatShortWeekday } from '../../utils/format/dates';
+import { View } from '../ui/elements';
 import { Text } from '../ui/Text';
-import { radius, space, themedStyles, useColors, type ColorName } from '../ui/theme';
+import { radius, space, themedStyles, useFills, type ColorName } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 
 const NUMBER_SIZE = 34;
@@ -34,10 +35,10 @@ interface Props {
 export const DayButton = memo(function DayButton(props: PropsWithChildren<Props>): ReactNode {
   const { date, today, selected, withWeekday, dimmed, marks = [], description, timeOff, children } = props;
   const styles = useStyles();
-  const colors = useColors();
+  const fills = useFills();
   const ink = date === today ? 'accent' : dimmed ? 'muted' : 'text';
   const dots = marks.map(({ color, count }, index) => (
-    <View key={index} style={[styles.mark, { backgroundColor: colors[color], width: 3 + 3 * count }]} />
+    <View key={index} style={[styles.mark, fills[color], count > 1 && { width: 3 + 3 * count }]} />
   ));
   if (timeOff) dots.push(<View key="off" style={[styles.mark, styles.hollow]} />);
   return (

@@ -1,8 +1,8 @@
 import type { Interval } from '@wellness/core';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import type { DayLayout } from '../../utils/schedule/dayLayout';
 import { nameTimeOff } from '../../utils/schedule/timeOffDays';
+import { View } from '../ui/elements';
 import { Text } from '../ui/Text';
 import { space, themedStyles } from '../ui/theme';
 import { placeOnTimeline } from './timelineScale';

@@ -1,10 +1,11 @@
 import type { LocalDate } from '@wellness/core';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { selectEntriesByDay } from '../../redux/classes/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { EntryRow } from '../classes/EntryRow';
 import { Section } from '../ui/Card';
+import { View } from '../ui/elements';
 import { GrowingList } from '../ui/GrowingList';
 import { space } from '../ui/theme';
 

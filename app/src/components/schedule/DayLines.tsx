@@ -3,17 +3,17 @@ import { StyleSheet } from 'react-native';
 import { selectCaptionOf } from '../../redux/classes/captions';
 import { useAppSelector } from '../../redux/hooks';
 import type { DayEntry } from '../../utils/schedule/classEntries';
-import { useServiceColors } from '../services/ServiceMark';
+import { useServiceEdges } from '../services/ServiceMark';
 import { Text } from '../ui/Text';
-import { space, tones, useColors } from '../ui/theme';
-import { lookOfEntry } from './entryLook';
+import { space } from '../ui/theme';
+import { lookOfEntry, useEntryGrounds } from './entryLook';
 
 const MAX_LINES = 4;
 
 /** What a day holds, in its box of a wide month. */
 export function DayLines({ entries, timeOff }: { entries: DayEntry[]; timeOff?: string }): ReactNode {
-  const colors = useColors();
-  const serviceColors = useServiceColors();
+  const grounds = useEntryGrounds();
+  const edges = useServiceEdges();
   const captionOf = useAppSelector(selectCaptionOf);
   const room = MAX_LINES - (timeOff ? 1 : 0);
   const named = entries.length > room ? entries.slice(0, room - 1) : entries;
@@ -27,11 +27,7 @@ export function DayLines({ entries, timeOff }: { entries: DayEntry[]; timeOff?: 
       )}
       {named.map((entry, index) => {
         const { title, color } = captionOf(entry);
-        const { ink, wash } = tones[lookOfEntry(entry).tone];
-        const look = {
-          backgroundColor: colors[wash],
-          borderColor: serviceColors[color ?? ''] ?? colors[ink],
-        };
+        const look = [grounds[lookOfEntry(entry).tone], edges[color ?? '']];
         return (
           <Text key={index} {...line} style={[styles.line, styles.entry, look]}>
             {title}
@@ -49,5 +45,5 @@ export function DayLines({ entries, timeOff }: { entries: DayEntry[]; timeOff?: 
 
 const styles = StyleSheet.create({
   line: { alignSelf: 'stretch', marginHorizontal: space.xxs, marginBottom: space.xxs, paddingLeft: space.xs },
-  entry: { borderLeftWidth: 3, borderRadius: 3 },
+  entry: { borderRadius: 3 },
 });

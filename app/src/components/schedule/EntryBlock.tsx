@@ -1,17 +1,16 @@
 import { isOpen } from '@wellness/core';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import type { Caption } from '../../redux/classes/captions';
 import { formatTimeRange } from '../../utils/format/dates';
 import { describeSeats, isClassEntry, type DayEntry } from '../../utils/schedule/classEntries';
 import type { Block } from '../../utils/schedule/dayLayout';
 import { RESERVED_LOOK, STATUS_LOOK } from '../appointments/statusLook';
-import { useServiceColors } from '../services/ServiceMark';
+import { useServiceEdges } from '../services/ServiceMark';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { radius, space, tones, typeScale, useColors } from '../ui/theme';
+import { radius, space, themedStyles, tones, typeScale, useColors } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
-import { lookOfEntry } from './entryLook';
+import { lookOfEntry, useEntryGrounds } from './entryLook';
 import { placeOnTimeline, POINTS_PER_MINUTE } from './timelineScale';
 
 const TWO_LINE_HEIGHT = 44;
@@ -40,9 +39,10 @@ export function EntryBlock({ block, caption, origin, timeZone, room, onPress }: 
   const { entry, lane, lanes } = block;
   const { title, place } = caption;
   const colors = useColors();
-  const mark = useServiceColors()[caption.color ?? ''];
+  const styles = useStyles();
+  const edge = useServiceEdges()[caption.color ?? ''];
   const status = lookOfEntry(entry);
-  const reserved = status === RESERVED_LOOK;
+  const ground = useEntryGrounds()[status.tone];
   const { ink, wash } = tones[status.tone];
   const { top, height } = placeOnTimeline(block, origin);
   const time = formatTimeRange(entry, timeZone);
@@ -54,8 +54,6 @@ export function EntryBlock({ block, caption, origin, timeZone, room, onPress }: 
   const placed = {
     top,
     height: height - 1,
-    backgroundColor: colors[reserved ? 'surface' : wash],
-    borderColor: mark ?? colors[ink],
     ...(buffer > 0 && { boxShadow: `0 ${buffer + 3}px 0 -3px ${colors[wash]}${HALF_CLEAR}` }),
     ...(lanes > 1 &&
       ({ left: `${(100 * lane) / lanes}%`, right: `${100 - (100 * (lane + 1)) / lanes}%` } as const)),
@@ -67,7 +65,7 @@ export function EntryBlock({ block, caption, origin, timeZone, room, onPress }: 
     <Touchable
       aria-label={room === 'day' ? undefined : `${title}, ${detail}, ${status.label}`}
       onPress={() => onPress(entry)}
-      style={[styles.block, styles[room], !!mark && styles.marked, reserved && styles.reserved, placed]}
+      style={[styles.block, styles[room], ground, status === RESERVED_LOOK && styles.reserved, edge, placed]}
     >
       {room === 'day' && (
         <>
@@ -120,7 +118,7 @@ export function EntryBlock({ block, caption, origin, timeZone, room, onPress }: 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   block: {
     position: 'absolute',
     left: 0,
@@ -128,7 +126,6 @@ const styles = StyleSheet.create({
     marginHorizontal: 1,
     padding: space.xxs,
     borderRadius: radius.sm,
-    borderLeftWidth: 2,
     overflow: 'hidden',
   },
   day: {
@@ -141,11 +138,16 @@ const styles = StyleSheet.create({
   },
   wholeName: { paddingHorizontal: space.xs, flexDirection: 'row', alignItems: 'baseline' },
   firstName: { paddingRight: 0 },
-  marked: { borderLeftWidth: 4 },
-  reserved: { borderWidth: 1, borderLeftWidth: 1, borderStyle: 'dashed' },
+  reserved: {
+    borderWidth: 1,
+    borderLeftWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.accent,
+    backgroundColor: colors.surface,
+  },
   unshrunk: { flexShrink: 0 },
   light: { fontFamily: typeScale.small.fontFamily },
   name: { maxWidth: '80%' },
   beside: { flex: 1 },
   beneath: { width: '100%' },
-});
+}));

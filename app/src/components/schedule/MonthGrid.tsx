@@ -2,7 +2,6 @@ import { addMonths, dayNumberOf, daysFrom, startOfMonth, startOfWeek, type Local
 import chunk from 'lodash/chunk';
 import countBy from 'lodash/countBy';
 import { memo, type ComponentProps, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { countedVisits } from '../../redux/appointments/selectors';
 import { selectEntriesByDay } from '../../redux/classes/selectors';
 import { useAppSelector } from '../../redux/hooks';
@@ -12,6 +11,7 @@ import { countEntries, type DayEntry } from '../../utils/schedule/classEntries';
 import { nameTimeOff } from '../../utils/schedule/timeOffDays';
 import { DayButton } from '../calendar/DayButton';
 import { Swipeable } from '../calendar/Swipeable';
+import { View } from '../ui/elements';
 import { Text } from '../ui/Text';
 import { space, themedStyles, tones, type ColorName } from '../ui/theme';
 import { DayLines } from './DayLines';

@@ -1,6 +1,7 @@
 import type { LocalDate } from '@wellness/core';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { View } from '../ui/elements';
 import { space } from '../ui/theme';
 import { DayActions } from './DayActions';
 import { DayAgenda } from './DayAgenda';

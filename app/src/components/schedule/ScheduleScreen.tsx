@@ -1,6 +1,6 @@
 import { addDays, addMonths, daysFrom, localDate, startOfWeek, type LocalDate } from '@wellness/core';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { countedVisits } from '../../redux/appointments/selectors';
 import { selectEntriesByDay } from '../../redux/classes/selectors';
 import { useAppSelector } from '../../redux/hooks';
@@ -15,6 +15,7 @@ import { AddButton } from '../frame/AddButton';
 import { HistoryNotice } from '../frame/HistoryNotice';
 import { TabScreen } from '../frame/screens';
 import { Button } from '../ui/Button';
+import { View } from '../ui/elements';
 import { Segments } from '../ui/Segments';
 import { space } from '../ui/theme';
 import { useWindowFits } from '../ui/useWindowFits';

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { addDays, dayNumberOf, isBusyDuring, minutesAt, workingRanges, type LocalDate } from '@wellness/core';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { selectCaptionOf } from '../../redux/classes/captions';
 import { selectEntriesByDay } from '../../redux/classes/selectors';
 import { useAppSelector, useOffline } from '../../redux/hooks';
@@ -11,6 +10,7 @@ import { layOutDay, visibleMinutes } from '../../utils/schedule/dayLayout';
 import { nameTimeOff } from '../../utils/schedule/timeOffDays';
 import { Swipeable } from '../calendar/Swipeable';
 import { usePracticeClock } from '../calendar/usePracticeClock';
+import { View } from '../ui/elements';
 import { Text } from '../ui/Text';
 import { space, themedStyles } from '../ui/theme';
 import { AwayBand } from './AwayBand';

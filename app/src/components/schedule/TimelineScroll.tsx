@@ -1,7 +1,8 @@
 import type { Interval } from '@wellness/core';
 import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Button } from '../ui/Button';
+import { View } from '../ui/elements';
 import { radius, space, themedStyles } from '../ui/theme';
 
 /** Less than this of a block is easily missed. */

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { parsePrice, priceText, serviceFields, type FieldErrors, type Service } from '@wellness/core';
+import { parsePrice, serviceFields, type FieldErrors, type Service } from '@wellness/core';
 import { useState, type ReactNode } from 'react';
 import { useApi, useAppSelector } from '../../redux/hooks';
 import { selectCurrency } from '../../redux/practice/selectors';
 import { selectUsualPlaceId } from '../../redux/services/selectors';
 import type { ScreenProps } from '../../types/navigation';
 import { MINUTES, typedNumber } from '../../utils/format/typedNumber';
+import { amountText } from '../../utils/payments/typedAmount';
 import { FormScreen } from '../forms/FormScreen';
 import { useRecordForm } from '../forms/useRecordForm';
 import { useLeaveGuard } from '../frame/LeaveGuard';
@@ -41,7 +42,7 @@ function ServiceEditor({ service }: { service?: Service }): ReactNode {
       category: stored?.category ?? '',
       color: String(stored?.color ?? ''),
       durationMin: String(stored?.durationMin ?? 60),
-      priceMinor: stored ? priceText(stored.priceMinor, currency) : '',
+      priceMinor: stored ? amountText(stored.priceMinor, currency) : '',
       bufferMin: String(stored?.bufferMin ?? 0),
       instructions: stored?.instructions ?? '',
       placeId: stored ? (stored.placeId ?? '') : usualPlaceId,

@@ -1,34 +1,36 @@
 import type { ServiceColor } from '@wellness/core';
+import mapValues from 'lodash/mapValues';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { palettes, radius, useColors } from '../ui/theme';
+import { StyleSheet, type TextStyle } from 'react-native';
+import { View } from '../ui/elements';
+import { palettes, themedStyles } from '../ui/theme';
 
 // Each has a contrast of at least 3 with every ground that a status gives a block.
-const LIGHT: Record<ServiceColor, string> = {
-  orange: '#C8500F',
-  gold: '#967600',
-  green: '#3F8420',
-  blue: '#1771D1',
-  purple: '#8348D1',
-  pink: '#CF3584',
-};
-const DARK: typeof LIGHT = {
-  orange: '#FF9455',
-  gold: '#E5C93F',
-  green: '#84CC5A',
-  blue: '#5AAEFF',
-  purple: '#BB93FF',
-  pink: '#FF86BF',
+const SHADES: Record<ServiceColor, { light: string; dark: string }> = {
+  orange: { light: '#C8500F', dark: '#FF9455' },
+  gold: { light: '#967600', dark: '#E5C93F' },
+  green: { light: '#3F8420', dark: '#84CC5A' },
+  blue: { light: '#1771D1', dark: '#5AAEFF' },
+  purple: { light: '#8348D1', dark: '#BB93FF' },
+  pink: { light: '#CF3584', dark: '#FF86BF' },
 };
 
-/** A colour that only a newer server knows is missing from it, and so gets no mark. */
-export function useServiceColors(): Partial<Record<string, string>> {
-  return useColors() === palettes.dark ? DARK : LIGHT;
-}
+type Edge = Pick<TextStyle, 'borderLeftColor' | 'borderLeftWidth'>;
 
+/** A left border for each colour. One that only a newer server knows is missing, and so gets no mark. */
+export const useServiceEdges = themedStyles((colors): Record<string, Edge> =>
+  mapValues(SHADES, ({ light, dark }) => ({
+    borderLeftWidth: 4,
+    borderLeftColor: colors === palettes.dark ? dark : light,
+  })),
+);
+
+/** The same stripe as on the service's blocks. */
 export function ServiceMark({ color }: { color: string | null }): ReactNode {
-  const backgroundColor = useServiceColors()[color ?? ''];
-  return backgroundColor ? <View style={[styles.mark, { backgroundColor }]} /> : null;
+  const edge = useServiceEdges()[color ?? ''];
+  return edge ? <View style={[edge, styles.mark]} /> : null;
 }
 
-const styles = StyleSheet.create({ mark: { width: 12, height: 12, borderRadius: radius.round } });
+const styles = StyleSheet.create({
+  mark: { height: 20, borderLeftWidth: 8, borderRadius: 3, overflow: 'hidden' },
+});

@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import { useState, type ReactNode } from 'react';
 import { Dimensions, PixelRatio, StyleSheet, View, type ViewStyle } from 'react-native';
 import { RadioGroup, type ChoiceProps, type Option } from './RadioGroup';
@@ -25,10 +26,7 @@ function SizedChips<Value extends string | number>({
   const styles = useStyles();
   const shape = size ?? (markOf && styles.marked);
   return (
-    <RadioGroup
-      {...props}
-      styles={shape ? { ...styles, option: StyleSheet.compose(styles.option, shape) as ViewStyle } : styles}
-    >
+    <RadioGroup {...props} styles={shape ? { ...styles, option: [styles.option, shape] } : styles}>
       {({ value, label, detail }, chosen) => (
         <>
           {markOf?.(value)}
@@ -58,17 +56,21 @@ function cellWidth(rowWidth: number, options: readonly Option<unknown>[]): numbe
   return widths.find((width) => width >= needed) ?? rowWidth;
 }
 
+// A browser applies a style sheet's entry faster than a style made while drawing.
+const cellOf = memoize(
+  (width: number) => StyleSheet.create({ cell: { width, minWidth: 0, paddingHorizontal: 0 } }).cell,
+);
+
 /** Chips of one width, in columns that line up however many there are. */
 export function ChipGrid<Value extends string | number>(props: ChoiceProps<Value>): ReactNode {
   // Starts as a screen's usual width, so that measuring seldom draws the chips again.
   const [rowWidth, setRowWidth] = useState(
     Math.min(Dimensions.get('window').width, readableColumn.maxWidth) - 2 * space.lg,
   );
-  const size = { width: cellWidth(rowWidth, props.options), minWidth: 0, paddingHorizontal: 0 };
   return (
     // A covered screen measures 0 in a browser.
     <View onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width || rowWidth)}>
-      <SizedChips {...props} size={size} />
+      <SizedChips {...props} size={cellOf(cellWidth(rowWidth, props.options))} />
     </View>
   );
 }
