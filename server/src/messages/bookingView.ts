@@ -27,6 +27,23 @@ export interface LoadedBooking {
   practitioner: PractitionerRow;
   /** Absent if the practitioner booked it. */
   typed: OnlineBookingRow | undefined;
+  /** The zone and locale that the client chose: for this booking, or else for a call, when they last booked. */
+  chosen: ChosenClock | undefined;
+}
+
+type ChosenClock = Pick<OnlineBookingRow, 'timeZone' | 'locale'>;
+
+/** Only a booking that was accepted counts, since anyone can ask for one in a client's name. */
+function lastChosenBy({ db }: Scope, clientId: string): Promise<ChosenClock | undefined> {
+  return db
+    .selectFrom('appointments')
+    .innerJoin('onlineBookings', 'onlineBookings.appointmentId', 'appointments.id')
+    .select(['onlineBookings.timeZone', 'onlineBookings.locale'])
+    .where('clientId', '=', clientId)
+    .where('status', 'in', ['confirmed', 'completed', 'no_show'])
+    .orderBy('startsAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
 }
 
 export async function loadBooking(
@@ -36,19 +53,23 @@ export async function loadBooking(
   const appointment = await appointments.get(scope, appointmentId);
   const service = await services.get(scope, appointment.serviceId);
   const placeId = appointment.placeId ?? service.placeId;
+  const place = placeId ? places.recordOf(await places.get(scope, placeId)) : undefined;
+  const typed = await findOnlineBooking(scope.db, 'appointmentId', appointmentId);
+  const caller = place?.videoUrl && appointment.clientId;
   return {
     appointment,
     service,
-    place: placeId ? places.recordOf(await places.get(scope, placeId)) : undefined,
+    place,
     practitioner: scope.practitioner ?? (await getPractitioner(scope)),
-    typed: await findOnlineBooking(scope.db, 'appointmentId', appointmentId),
+    typed,
+    chosen: typed ?? (caller ? await lastChosenBy(scope, caller) : undefined),
   };
 }
 
 /** The client's own clock and zone, as far as their booking told them. */
-export function clockOf({ typed, practitioner }: LoadedBooking): Clock {
-  const usual = practiceClock(typed?.timeZone ?? practitioner.timeZone);
-  return { ...usual, locale: typed?.locale ?? usual.locale };
+export function clockOf({ chosen, practitioner }: LoadedBooking): Clock {
+  const usual = practiceClock(chosen?.timeZone ?? practitioner.timeZone);
+  return { ...usual, locale: chosen?.locale ?? usual.locale };
 }
 
 export function openSlugOf({ deletionRequestedAt, bookingSlug }: PractitionerRow): string | null {

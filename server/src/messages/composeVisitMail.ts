@@ -111,7 +111,7 @@ export function composeVisitMail(envelope: Envelope, visits: [MailedVisit, ...Ma
   const { practitioner, service } = first.booking;
   // A client whose booking went to someone else learns nothing of what it has become.
   const isOwn = first.booking.appointment.clientId === client.id;
-  const clock = clockOf(isOwn ? first.booking : { ...first.booking, typed: undefined });
+  const clock = clockOf(isOwn ? first.booking : { ...first.booking, chosen: undefined });
   const isOn = first.visit.status !== 'cancelled';
   const isOnlyVisit = all.length === 1;
   const linkOf = ({ token }: Parts): string => `${publicUrl}/book/manage/${token}`;
