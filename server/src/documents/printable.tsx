@@ -23,6 +23,12 @@ export function issuerLines(issuer: Issuer): string[] {
   ].filter((line): line is string => !!line);
 }
 
+/** Names the document on every page, since sheets get parted. Each character is escaped, so it stays text. */
+function runningTitle(title: string): string {
+  const escaped = [...title].map((character) => `\\${character.codePointAt(0)?.toString(16)} `).join('');
+  return `@page{@bottom-left{content:'${escaped}';color:#586360;font:8pt sans-serif}}`;
+}
+
 function Head({ title }: Letterhead): VNode {
   return (
     <head>
@@ -31,7 +37,7 @@ function Head({ title }: Letterhead): VNode {
       <meta httpEquiv="content-security-policy" content="default-src 'none'; style-src 'unsafe-inline'" />
       <meta name="viewport" content="width=device-width, initial-scale=1" />
       <title>{title}</title>
-      <style dangerouslySetInnerHTML={{ __html: STYLES }} />
+      <style dangerouslySetInnerHTML={{ __html: STYLES + runningTitle(title) }} />
     </head>
   );
 }

@@ -1,4 +1,4 @@
-import { CLIENT_LABELS, measureKey, type ClientDetail } from '@wellness/core';
+import { CLIENT_LABELS, measureKey, wordZone, type ClientDetail } from '@wellness/core';
 import type { VNode } from 'preact';
 import { getPractitioner } from '../../accounts/practitioners';
 import type { SignedInCall } from '../../base/http/handler';
@@ -132,7 +132,7 @@ export async function recordPage(call: SignedInCall, clientId: string): Promise<
   const { timeZone } = practitioner;
   const letterhead = {
     title: `Record of ${client.fullName}`,
-    subtitle: `Confidential · As of ${dayAt(call.context.now(), timeZone)}`,
+    subtitle: `Confidential · As of ${dayAt(call.context.now(), timeZone)} · ${wordZone(timeZone)}`,
     issuer: issuerOf(practitioner),
   };
   return printable(letterhead, partsOf(client, { call, clientId, timeZone }));
