@@ -25,7 +25,7 @@ test('a call that the practitioner books is told in the zone that the client las
   await accept();
   // London's clocks have gone back by then, and New York's have not.
   const { subject, text } = await mailOnBooking('2030-10-29T15:00:00Z', call.id);
-  expect(subject).toMatch(/Oct 29 at 11:00\sAM$/);
+  expect(subject).toMatch(/Oct 29 at 11:00\sAM \(America\/New York time\)$/);
   expect(text).toMatch(/America\/New York time\)\n.*3:00\sPM at the practice/);
   const page = await visitorOf(server)(/\/book\/manage\/[\w-]+/.exec(text)[0]);
   expect(page.text).toMatch(/11:00\sAM America\/New York time/);
@@ -33,7 +33,9 @@ test('a call that the practitioner books is told in the zone that the client las
 
 test('the practice’s zone stays after a request that was never accepted, and for a visit in person', async () => {
   const { call, accept, mailOnBooking } = await start();
-  expect((await mailOnBooking('2030-10-29T15:00:00Z', call.id)).subject).toMatch(/29 Oct at 15:00$/);
+  expect((await mailOnBooking('2030-10-29T15:00:00Z', call.id)).subject).toMatch(
+    /15:00 \(Europe\/London time\)$/,
+  );
   await accept();
   expect((await mailOnBooking('2030-10-30T15:00:00Z')).subject).toMatch(/30 Oct at 15:00$/);
 });

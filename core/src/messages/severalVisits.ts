@@ -1,6 +1,5 @@
-import { wordMoment } from './clock';
 import type { News } from './news';
-import { wordVisit, type Telling, type VisitDetail, type VisitWords } from './visitWords';
+import { wordStartBriefly, wordVisit, type Telling, type VisitDetail, type VisitWords } from './visitWords';
 
 const HEADLINES: Partial<Record<News, (count: number) => string>> = {
   requested: (count) => `Your ${count} requests have been sent`,
@@ -42,7 +41,7 @@ export function wordVisits(tellings: [Telling, ...Telling[]], links: VisitDetail
   });
   return {
     headline,
-    subject: `${headline}: from ${wordMoment(Date.parse(first.visit.startsAt), first.clock, 'shortDay')}`,
+    subject: `${headline}: from ${wordStartBriefly(Date.parse(first.visit.startsAt), first)}`,
     paragraphs: [isSaidOnce ? whatHappenedToAll(first, said[0] ?? '') : '', first.message ?? ''].filter(
       Boolean,
     ),

@@ -103,6 +103,12 @@ function placeDetails({
   ];
 }
 
+/** For a subject line. Whoever joins a call may be anywhere, so its time names its zone. */
+export function wordStartBriefly(start: number, { clock, place }: Telling): string {
+  const moment = wordMoment(start, clock, 'shortDay');
+  return place?.videoUrl ? `${moment} (${wordZone(clock.timeZone)})` : moment;
+}
+
 /** The one wording of news about a visit. It holds nothing that a visitor typed, and none of the practitioner's notes. */
 export function wordVisit(telling: Telling): VisitWords {
   const { news, visit, practice, place, clock, message } = telling;
@@ -113,7 +119,7 @@ export function wordVisit(telling: Telling): VisitWords {
   const isOn = visit.status !== 'cancelled';
   return {
     headline: HEADLINES[news],
-    subject: `${HEADLINES[news]}: ${wordMoment(start, clock, 'shortDay')}`,
+    subject: `${HEADLINES[news]}: ${wordStartBriefly(start, telling)}`,
     paragraphs: [whatHappened(telling).filter(Boolean).join(' '), message ?? ''].filter(Boolean),
     details: [
       { label: 'What', text: `${visit.serviceName} with ${practice.displayName}, ${minutesOf(visit)} min` },
