@@ -1,21 +1,10 @@
 import axe from 'axe-core';
 import { expect } from 'vitest';
+import { startPractice } from '../server/test/support/testServer';
 import { test } from './support/browserTest';
-import { furnishCalendarScreens } from './support/calendarScreens';
-import { furnishClassScreens } from './support/classScreens';
-import { furnishClientRecordScreens } from './support/clientRecordScreens';
-import { furnishEveryPage } from './support/everyPage';
-import { furnishEveryScreen, showScreen, SIGNED_OUT_SCREENS } from './support/everyScreen';
-import { furnishHoursScreens } from './support/hoursScreens';
-import { furnishImportScreens } from './support/importScreens';
-import { furnishIncomeScreens } from './support/incomeScreens';
-import { furnishIntakeScreens } from './support/intakeScreens';
-import { furnishLedgerScreens } from './support/ledgerScreens';
-import { furnishNoteScreens } from './support/noteScreens';
-import { furnishReceiptScreens } from './support/receiptScreens';
-import { furnishRepeatScreens } from './support/repeatScreens';
-import { furnishVisitScreens } from './support/visitScreens';
-import { furnishWrapUpScreens } from './support/wrapUpScreens';
+import { showScreen } from './support/everyScreen';
+import { pageRoutes, routeOf, screenRoutes } from './support/routes';
+import { SCREEN_GROUPS } from './support/screenGroups';
 
 async function faultsOf(page) {
   await page.evaluate(axe.source);
@@ -32,26 +21,17 @@ async function faultsOf(page) {
   });
 }
 
-const GROUPS = {
-  everyday: furnishEveryScreen,
-  visits: furnishVisitScreens,
-  repeats: furnishRepeatScreens,
-  classes: furnishClassScreens,
-  hours: furnishHoursScreens,
-  'wrap-up': furnishWrapUpScreens,
-  ledger: furnishLedgerScreens,
-  receipts: furnishReceiptScreens,
-  income: furnishIncomeScreens,
-  notes: furnishNoteScreens,
-  'client record': furnishClientRecordScreens,
-  intake: furnishIntakeScreens,
-  import: furnishImportScreens,
-  calendars: furnishCalendarScreens,
-  'signed out': async (practice) => [...SIGNED_OUT_SCREENS, ...(await furnishEveryPage(practice))],
-};
+test('every screen and every page is among those that axe reads', async () => {
+  const routes = [...screenRoutes(), ...(await pageRoutes())];
+  const listed = [];
+  for (const furnish of Object.values(SCREEN_GROUPS)) listed.push(...(await furnish(await startPractice())));
+  const reached = listed.map(([, path]) => routeOf(path, routes));
+  expect(reached).not.toContain(undefined);
+  expect(routes.filter((route) => !reached.includes(route))).toEqual([]);
+});
 
 test.for(
-  Object.keys(GROUPS).flatMap((group) => [
+  Object.keys(SCREEN_GROUPS).flatMap((group) => [
     [group, 'light', 320],
     [group, 'dark', 1280],
   ]),
@@ -63,7 +43,7 @@ test.for(
     const practice = await startWorking({ device });
     const user = group === 'signed out' ? await practice.open(device) : practice.user;
     const faults = [];
-    for (const screen of await GROUPS[group](practice)) {
+    for (const screen of await SCREEN_GROUPS[group](practice)) {
       await showScreen(user, screen);
       faults.push(...(await faultsOf(user.page)).map((fault) => `${screen[0]}: ${fault}`));
     }

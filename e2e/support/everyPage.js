@@ -5,7 +5,7 @@ import { monday } from '../../server/test/support/testServer';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley de la Cruz';
 
-async function furnishFormPages(api, anonymous) {
+async function furnishFormPages(api, anonymous, slug) {
   const { id: clientId } = await api.createClient({ fullName: LONG_NAME });
   const consent = { id: 'long', kind: 'consent', label: LONG_CONSENT };
   const linkTo = async (...questions) => {
@@ -14,7 +14,9 @@ async function furnishFormPages(api, anonymous) {
   };
   const [open, sent] = [await linkTo(...STARTER_FORMS.massage.questions, consent), await linkTo(consent)];
   await anonymous.answerForm({ formToken: sent, version: 1, answers: {} });
+  const physio = await api.createForm(STARTER_FORMS.physiotherapy);
   return [
+    ['form preview', `/book/${slug}/forms/${physio.id}`],
     ['form', `/book/f/${open}`],
     ['form with faults', `/book/f/${open}`, ['Send']],
     ['form sent', `/book/f/${sent}`],
@@ -110,6 +112,8 @@ export async function furnishEveryPage({ anonymous, newMail }) {
     ['times', times],
     ['times in another zone', `${times}?timeZone=America/Los_Angeles`],
     ['time zones', `${times}/zone`],
+    ['time zones for the services', `/book/${slug}/zone`],
+    ['time zones for a move', `${manage(confirmed)}/move/zone`],
     ['details', `${times}/details?${at(monday('14:00'))}`],
     ['timetable', timetable],
     ['timetable with nothing ticked', `${timetable}/details`],
@@ -127,7 +131,8 @@ export async function furnishEveryPage({ anonymous, newMail }) {
     ['cancel', `${manage(confirmed)}/cancel`],
     ['stop emails', emails],
     ['emails stopped', emails, ['Stop these emails']],
-    ...(await furnishFormPages(api, anonymous)),
-    ['not found', '/book/nobody'],
+    ...(await furnishFormPages(api, anonymous, slug)),
+    ['no such practice', '/book/nobody'],
+    ['no such page', `${times}/nothing/here`],
   ].map(([name, ...rest]) => [`page: ${name}`, ...rest]);
 }

@@ -1,3 +1,4 @@
+import { newEmail, PASSWORD } from '../../server/test/support/apiClient';
 import { monday } from '../../server/test/support/testServer';
 
 export const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley de la Cruz';
@@ -51,11 +52,14 @@ export async function furnishEveryScreen({ api, book, bookOnline, client, servic
     ['edit client', `/clients/${client.id}/edit`],
     ['edit note', `/notes/${note.id}`],
     ['services', '/services'],
+    ['new service', '/services/new', ['Save']],
     ['edit service', `/services/${service.id}`],
     ['settings', '/settings'],
     ...[
       'profile',
       'time-off',
+      'time-off/new',
+      'places/new',
       'notifications',
       'online-booking',
       'email',
@@ -78,14 +82,27 @@ export async function furnishEveryScreen({ api, book, bookOnline, client, servic
   ];
 }
 
-export const SIGNED_OUT_SCREENS = [
-  ['sign in', '/', ['Sign in']],
-  ['create account', '/', ['Create account']],
-  ['forgot password', '/', ['Forgot password']],
-];
+/** For a visitor who is signed out, and ends up signed in. */
+export async function furnishFirstScreens({ anonymous }) {
+  const email = newEmail();
+  await anonymous.register({ email, password: PASSWORD });
+  const toSecondStep = async (user) => {
+    await user.type('Your name', LONG_NAME);
+    await user.choose('Massage');
+    await user.tap('Continue');
+    await user.sees('Step 2 of 2');
+  };
+  return [
+    ['sign in', '/sign-in', ['Sign in']],
+    ['create account', '/create-account', ['Create account']],
+    ['forgot password', '/forgot-password'],
+    ['first step', '/sign-in', (user) => user.signIn(email), ['Continue']],
+    ['second step', '/welcome', toSecondStep],
+  ];
+}
 
 export async function showScreen(user, [, path, ...presses]) {
   await user.page.goto(path);
   await user.page.getByRole('heading').first().waitFor();
-  for (const press of presses) await user.tap(...press);
+  for (const press of presses) await (Array.isArray(press) ? user.tap(...press) : press(user));
 }

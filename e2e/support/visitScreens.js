@@ -55,6 +55,7 @@ export async function furnishVisitScreens({ api, anonymous, book, bookOnline, se
     ['reserved time', '/schedule?date=2030-06-14'],
     ['reserved time in the week', '/schedule?view=week'],
     ['time off with visits', `/settings/time-off/${away.id}`],
+    ['cancel in time off', `/settings/time-off/${away.id}/cancel`],
     ['cancel a day', '/schedule/2030-06-11/cancel'],
     ['day cancelled', '/schedule/2030-06-17/cancel', ['Yes, cancel 1 appointment']],
   ];
