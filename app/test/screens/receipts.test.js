@@ -15,26 +15,6 @@ import {
   type,
 } from '../support/phone';
 
-jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
-jest.mock('expo-file-system', () => {
-  const stored = new Map();
-  class File {
-    constructor(...parts) {
-      this.uri = parts.join('/');
-    }
-    get exists() {
-      return stored.has(this.uri);
-    }
-    async move({ uri }) {
-      stored.set(uri, stored.get(this.uri)).delete(this.uri);
-    }
-    delete() {
-      stored.delete(this.uri);
-    }
-  }
-  return { files: stored, File, Paths: { cache: 'cache' } };
-});
-
 const PRINT = 'Print or save as PDF';
 
 async function printed() {

@@ -7,14 +7,23 @@ jest.mock('expo-calendar/legacy', () => ({
   createEventInCalendarAsync: jest.fn(),
   requestCalendarPermissionsAsync: async () => ({ granted: true }),
 }));
-jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
+jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => {
   const files = new Map();
   class File {
-    constructor(folder, name) {
-      this.uri = `${folder}/${name}`;
+    constructor(...parts) {
+      this.uri = parts.join('/');
+    }
+    get size() {
+      return files.get(this.uri).length;
+    }
+    async bytes() {
+      return files.get(this.uri);
+    }
+    async move({ uri }) {
+      files.set(uri, files.get(this.uri)).delete(this.uri);
     }
     get exists() {
       return files.has(this.uri);

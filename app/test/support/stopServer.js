@@ -2,9 +2,9 @@ const { once } = require('node:events');
 const { rmSync } = require('node:fs');
 
 module.exports = async () => {
-  const { server, dataDir, fcm } = globalThis.testServer;
-  server.kill();
-  await once(server, 'exit');
+  const { servers, dataDir, fcm, smtp } = globalThis.testServer;
+  await Promise.all(servers.map((server) => server.kill() && once(server, 'exit')));
   fcm.close();
+  smtp.close();
   rmSync(dataDir, { recursive: true });
 };
