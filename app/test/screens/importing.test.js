@@ -1,27 +1,10 @@
 import { waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
+import { files } from 'expo-file-system';
 import { dayFromNow, sees, startWorking, tab, tap } from '../support/phone';
 
-const mockFiles = new Map();
-jest.mock('expo-file-system', () => ({
-  File: class {
-    constructor(uri) {
-      this.uri = uri;
-    }
-    get size() {
-      return mockFiles.get(this.uri).length;
-    }
-    async bytes() {
-      return mockFiles.get(this.uri);
-    }
-    delete() {
-      mockFiles.delete(this.uri);
-    }
-  },
-}));
-
 async function chooseFile(kind, ...lines) {
-  mockFiles.set('cache/export.csv', Uint8Array.from(Buffer.from(lines.join('\n'))));
+  files.set('cache/export.csv', Uint8Array.from(Buffer.from(lines.join('\n'))));
   getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri: 'cache/export.csv', name: 'export.csv' }] });
   await tap(`Choose a file of ${kind}`);
 }
@@ -33,10 +16,11 @@ test('a list and a diary are imported from the system’s picker, and one is und
   getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
   await tap('Choose a file of appointments');
 
-  await chooseFile('clients', 'Name;Date of birth', 'Chloé Moreau;03/04/1990');
+  await chooseFile('clients', 'Name;Date of birth;Insurer', 'Chloé Moreau;03/04/1990;AXA');
   await tap(/Day first/);
   await sees(/Born 3 Apr 1990/);
-  expect(mockFiles.size).toBe(0);
+  await sees(/^Columns not imported: Insurer/);
+  expect(files.size).toBe(0);
   await tap('Import 1 client');
   await tap('Import another file');
   expect((await api.listClients()).items.at(-1)).toMatchObject({

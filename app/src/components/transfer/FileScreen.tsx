@@ -10,7 +10,7 @@ import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { ImportOutcome } from './ImportOutcome';
 import { SendingProgress } from './ImportProgress';
-import { describeUndoing, NOUNS } from './importWords';
+import { describeLeftOut, describeUndoing, NOUNS } from './importWords';
 import { EncodingField, ReadingChoices } from './ReadingChoices';
 import { PreviewRows } from './PreviewRows';
 import { Question } from './Question';
@@ -90,6 +90,7 @@ export function FileScreen({ file, onClose }: { file: ChosenFile; onClose: () =>
       {preview?.question && !isLoading && <Question preview={preview} onChoose={choose} />}
       {isRead && (
         <RowAccount kind={file.kind} counts={preview} remarks={preview} isPreview>
+          <Notice tone="neutral" icon="columns" message={describeLeftOut(preview)} />
           <PreviewRows rows={preview.rows} />
         </RowAccount>
       )}

@@ -6,7 +6,7 @@ import { StackScreen } from '../frame/screens';
 import { IconDisc } from '../ui/Badges';
 import { Card } from '../ui/Card';
 import type { IconName } from '../ui/Icon';
-import { Column, Row } from '../ui/Layout';
+import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { EarlierImports } from './EarlierImports';
 import { FileScreen } from './FileScreen';
@@ -49,14 +49,12 @@ export function ImportScreen(): ReactNode {
       {KINDS.map(({ kind, icon, title, detail }) => (
         <Card key={kind}>
           <Row>
-            <IconDisc icon={icon} />
-            <Column grow gap="xxs">
-              <Text variant="strong">{title}</Text>
-              <Text variant="small" color="muted">
-                {detail}
-              </Text>
-            </Column>
+            <IconDisc icon={icon} size={32} />
+            <Text variant="strong">{title}</Text>
           </Row>
+          <Text variant="small" color="muted">
+            {detail}
+          </Text>
           <ActionButton
             onlyReads
             label={`Choose a file of ${kind}`}

@@ -10,7 +10,6 @@ import { Button } from '../ui/Button';
 import { Card, Section } from '../ui/Card';
 import type { Option } from '../ui/RadioGroup';
 import { SearchSelect } from '../ui/SearchSelect';
-import { Text } from '../ui/Text';
 import { Toggle } from '../ui/Toggle';
 import { ENCODINGS, MEANING_NAMES } from './importWords';
 import { DATE_ORDERS } from './Question';
@@ -96,24 +95,16 @@ const SHEETS_OWN = { columns: undefined, headerRow: undefined, staff: undefined,
 
 export function ReadingChoices(props: Props): ReactNode {
   const { preview, choices, onChoose } = props;
-  const { question, columns, encoding, sheet, sheets, staff } = preview;
+  const { question, encoding, sheet, sheets, staff } = preview;
   const [opened, setOpened] = useState(false);
-  const leftOut = columns.filter(({ meaning, example }) => meaning === 'ignore' && example);
   if (!opened && question?.field !== 'columns')
     return (
-      <>
-        {!question && leftOut.length > 0 && (
-          <Text variant="small" color="muted">
-            {`Columns not imported: ${leftOut.map(({ heading }) => heading || 'one without a heading').join(', ')}`}
-          </Text>
-        )}
-        <Button
-          label="Change columns or encoding"
-          variant="plain"
-          icon="sliders"
-          onPress={() => setOpened(true)}
-        />
-      </>
+      <Button
+        label="Change columns or encoding"
+        variant="plain"
+        icon="sliders"
+        onPress={() => setOpened(true)}
+      />
     );
   return (
     <Section title="How the file is read">

@@ -91,3 +91,14 @@ export function describeUndoing({ state, kept }: Import): string | null {
   if (state === 'undone') return `This import was undone.${spared}`;
   return state === 'failed' ? `This import did not finish, and was undone.${spared}` : null;
 }
+
+/** Columns that hold something, and that the import would pass over. */
+export function describeLeftOut({ columns }: ImportPreview): string | false {
+  const headings = columns
+    .filter(({ meaning, example }) => meaning === 'ignore' && example)
+    .map(({ heading }) => heading || 'one without a heading');
+  return (
+    headings.length > 0 &&
+    `Columns not imported: ${headings.join(', ')}. To keep one, change the columns below.`
+  );
+}
