@@ -24,8 +24,8 @@ export function NoteRow({ note, aside, dimmed, children }: PropsWithChildren<Pro
   const isLate = visitDay !== dayOf(note.createdAt);
   return (
     <Column gap="xxs" style={styles.note}>
-      <Row gap="xs" style={styles.heading}>
-        <Column grow gap="xxs" style={isLate && styles.twoDates}>
+      <Row wrap gap="xs" style={styles.heading}>
+        <Column grow gap="xxs" style={[styles.dates, isLate && styles.twoDates]}>
           <Text variant="label" color="muted">
             {isLate ? `Visit: ${visitDay}` : written}
           </Text>
@@ -45,6 +45,8 @@ export function NoteRow({ note, aside, dimmed, children }: PropsWithChildren<Pro
 
 const styles = StyleSheet.create({
   note: { paddingHorizontal: space.lg, paddingBottom: space.lg },
-  heading: { minHeight: MIN_TARGET },
+  heading: { minHeight: MIN_TARGET, alignContent: 'center' },
+  // With large text the buttons go below, so that the dates keep whole words.
+  dates: { minWidth: 120 },
   twoDates: { paddingTop: space.md, paddingBottom: space.sm },
 });

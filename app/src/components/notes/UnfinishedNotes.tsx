@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
-import { selectCorrections, selectQueuedNotes } from '../../redux/notes/selectors';
+import { selectUnsavedNotes, type UnsavedNotes } from '../../redux/notes/selectors';
 import { salvage } from '../../utils/notes/typedNote';
 import { RowGroup, Section } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -8,25 +8,31 @@ import { EditNoteButton } from './EditNoteButton';
 import { NoteRow } from './NoteRow';
 import { QueuedNoteRow } from './QueuedNoteRow';
 
-/** Notes that were refused, and corrections left half typed. Their client's own screen may be gone. */
+/** A list and not a component, so that a RowGroup can draw its lines between them. */
+export function unsavedNoteRows({ refused, corrections }: UnsavedNotes): ReactNode[] {
+  return [
+    ...refused.map((note) => <QueuedNoteRow key={note.id} note={note} />),
+    ...corrections.map(({ note, clientName, ...typed }) => (
+      <NoteRow
+        key={`correction ${note.id}`}
+        note={{ ...note, ...salvage(typed) }}
+        aside={<EditNoteButton note={note} />}
+      >
+        <Text variant="small" color="muted">
+          Your correction to a note on {clientName}
+        </Text>
+      </NoteRow>
+    )),
+  ];
+}
+
+/** For a screen whose client is gone. */
 export function UnfinishedNotes(): ReactNode {
-  const refused = useAppSelector(selectQueuedNotes).filter(({ refusal }) => refusal);
-  const corrections = useAppSelector(selectCorrections);
-  if (refused.length + corrections.length === 0) return null;
+  const unsaved = useAppSelector(selectUnsavedNotes);
+  if (unsaved.count === 0) return null;
   return (
     <Section title="Notes that were not saved">
-      <RowGroup>
-        {refused.map((note) => (
-          <QueuedNoteRow key={note.id} note={note} />
-        ))}
-        {corrections.map(({ note, clientName, ...typed }) => (
-          <NoteRow key={note.id} note={{ ...note, ...salvage(typed) }} aside={<EditNoteButton note={note} />}>
-            <Text variant="small" color="muted">
-              Your correction to a note on {clientName}
-            </Text>
-          </NoteRow>
-        ))}
-      </RowGroup>
+      <RowGroup>{unsavedNoteRows(unsaved)}</RowGroup>
     </Section>
   );
 }

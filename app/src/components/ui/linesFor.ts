@@ -1,7 +1,7 @@
 import sumBy from 'lodash/sumBy';
 import { Platform } from 'react-native';
 
-const CHARACTERS_PER_LINE = 32;
+const CHARACTERS_PER_LINE = 36;
 const MAX_LINES = 16;
 
 /** A multiline field's `numberOfLines`. A phone's field grows with its text, and a browser's must be told. */

@@ -82,6 +82,16 @@ export const selectCorrections = createSelector([(state: RootState) => state.cor
   Object.values(corrections).filter((correction) => correction !== null),
 );
 
+/** Notes that were refused, and corrections left half typed. */
+export const selectUnsavedNotes = createSelector(
+  [selectQueuedNotes, selectCorrections],
+  (queued, corrections) => {
+    const refused = queued.filter(({ refusal }) => refusal);
+    return { refused, corrections, count: refused.length + corrections.length };
+  },
+);
+export type UnsavedNotes = ReturnType<typeof selectUnsavedNotes>;
+
 /** Every note that only this device has: queued, half written, or half corrected. */
 export const selectUnsentTexts = createSelector(
   [selectQueuedNotes, (state: RootState) => state.unsent, selectCorrections],
