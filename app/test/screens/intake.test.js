@@ -65,3 +65,36 @@ test('a missing form is texted or shared from the appointment, and its answers a
   await sees(/^Signed by Inês Signer/);
   await waitFor(async () => expect(await responses()).toMatchObject([{ read: true }]));
 });
+
+test('answers are marked as read on the appointment, and copied to the alert and the record', async () => {
+  const practice = await withForm({ ...(await startWorking()), anonymous });
+  const { api, book, client, answer, newLink, responses } = practice;
+  await book(londonTime(dayFromNow(3), '10:00'));
+  await answer(await newLink(), { born: '1990-03-27', pregnant: false });
+  await tap(/Booked: Zoë/);
+  await tap('Mark as read');
+  await waitFor(async () => expect(await responses()).toMatchObject([{ read: true }]));
+
+  await tap(/^All 13 answers/);
+  for (const copy of [/^Add to alert: .*allergies/, /^Add to alert: Do any/, /^Copy to their record: Date/]) {
+    await tap(copy);
+    await tap('Save');
+    await waitFor(() => expect(screen.queryAllByRole('button', { name: copy }).length).toBe(0));
+  }
+  expect(screen.queryByRole('button', { name: /^Add to alert/ })).toBeNull();
+  expect(await api.getClient(client)).toMatchObject({
+    alert: 'Almond oil; Diabetes, Epilepsy',
+    birthDate: '1990-03-27',
+  });
+});
+
+test('a saved form opens as its clients see it', async () => {
+  const { slug, form } = await withForm({ ...(await startWorking()), anonymous });
+  await tab('Settings');
+  await tap(/^Forms/);
+  await tap(/^Massage intake/);
+  Linking.openURL.mockResolvedValueOnce(true);
+  await tap('Preview');
+  const address = `${process.env.TEST_SERVER}/book/${slug}/forms/${form.id}`;
+  await waitFor(() => expect(Linking.openURL).toHaveBeenLastCalledWith(address));
+});

@@ -10,6 +10,7 @@ import { IconDisc, Pill } from '../ui/Badges';
 import { Section } from '../ui/Card';
 import { Chips } from '../ui/Chips';
 import { GrowingList } from '../ui/GrowingList';
+import { Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
@@ -25,7 +26,7 @@ function SendFormButton({ client }: { client: Client }): ReactNode {
   const close = (): void => setOpen(false);
   return (
     <>
-      <OnlineButton label="Send a form" variant="plain" onPress={() => setOpen(true)} />
+      <OnlineButton label="Send" fullLabel="Send a form" variant="plain" onPress={() => setOpen(true)} />
       <Sheet title="Send a form" open={open} onClose={close}>
         <Chips
           label="Form"
@@ -62,7 +63,13 @@ export function ClientForms({ client }: { client: Client }): ReactNode {
               leading={<IconDisc icon="clipboard" tone={isLatest ? 'accent' : 'neutral'} />}
               title={formName}
               detail={`${sentOn(response)}${isLatest ? '' : ' · Earlier answers'}`}
-              trailing={read ? undefined : <Pill label="New" tone="info" />}
+              extra={
+                !read && (
+                  <Row>
+                    <Pill label="New" tone="info" />
+                  </Row>
+                )
+              }
               onPress={() => navigation.navigate('FormResponse', { id })}
             />
           );

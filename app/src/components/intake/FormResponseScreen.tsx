@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { wordSignature, type WordedResponse } from '@wellness/core';
+import { wordSignature, type Answer, type WordedResponse } from '@wellness/core';
 import noop from 'lodash/noop';
 import { useEffect, type ReactNode } from 'react';
 import { callApi } from '../../redux/api';
@@ -19,6 +19,7 @@ import { Column } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { Answers, FlaggedAnswers } from './Answers';
+import { CopyAnswerButton } from './CopyAnswerButton';
 import { useSentOn } from './useSentOn';
 
 function useMarkRead({ id, read }: WordedResponse): void {
@@ -38,6 +39,9 @@ function ResponseDetail({ response }: { response: WordedResponse }): ReactNode {
   const form = useAppSelector((state) => state.records.forms[formId]);
   const latest = useAppSelector((state) => selectLatestResponse(state, clientId, formId)) ?? response;
   const [flagged, others] = partByFlag(response, form);
+  const isLatest = latest.id === response.id;
+  const copyButton = (answer: Answer): ReactNode =>
+    isLatest && <CopyAnswerButton answer={answer} clientId={clientId} flagged={flagged.includes(answer)} />;
   useMarkRead(response);
   return (
     <StackScreen title={formName}>
@@ -53,7 +57,7 @@ function ResponseDetail({ response }: { response: WordedResponse }): ReactNode {
         <Notice
           tone="info"
           icon="clock"
-          message={latest.id !== response.id && `There are newer answers, from ${sentOn(latest)}.`}
+          message={!isLatest && `There are newer answers, from ${sentOn(latest)}.`}
         >
           <Button
             label="Show the newest"
@@ -61,10 +65,10 @@ function ResponseDetail({ response }: { response: WordedResponse }): ReactNode {
             onPress={() => navigation.navigate('FormResponse', { id: latest.id })}
           />
         </Notice>
-        <FlaggedAnswers answers={flagged} />
+        <FlaggedAnswers answers={flagged} actionFor={copyButton} />
         {others.length > 0 && (
           <Card>
-            <Answers answers={others} />
+            <Answers answers={others} actionFor={copyButton} />
           </Card>
         )}
         {(signature ?? intro) && (

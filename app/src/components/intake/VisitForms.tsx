@@ -2,16 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import type { Appointment, WordedResponse } from '@wellness/core';
 import uniqBy from 'lodash/uniqBy';
 import type { ReactNode } from 'react';
-import { useAppSelector } from '../../redux/hooks';
+import { useApi, useAppSelector } from '../../redux/hooks';
 import { partByFlag, selectMissingForm, selectResponsesOf } from '../../redux/intake/selectors';
 import { formatCount } from '../../utils/format/amounts';
+import { isAnswered } from '../../utils/intake/answers';
+import { ActionButton } from '../forms/ActionButton';
 import { Pill } from '../ui/Badges';
 import { Button } from '../ui/Button';
 import { Card, Section } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { useNow } from '../ui/useNow';
-import { Answers, FlaggedAnswers, isAnswered } from './Answers';
+import { Answers, FlaggedAnswers } from './Answers';
 import { SendForm } from './SendForm';
 import { useSentOn } from './useSentOn';
 
@@ -19,6 +21,7 @@ import { useSentOn } from './useSentOn';
 const AT_LEAST_SHOWN = 3;
 
 function ResponseCard({ response }: { response: WordedResponse }): ReactNode {
+  const api = useApi();
   const navigation = useNavigation();
   const sentOn = useSentOn();
   const { id, formId, formName, answers, read } = response;
@@ -39,12 +42,23 @@ function ResponseCard({ response }: { response: WordedResponse }): ReactNode {
       </Row>
       <FlaggedAnswers brief answers={flagged} />
       <Answers brief answers={others.filter(isAnswered).slice(0, room)} />
-      <Button
-        label={label}
-        fullLabel={`${label}: ${formName}`}
-        variant="plain"
-        onPress={() => navigation.navigate('FormResponse', { id })}
-      />
+      <Row wrap gap="sm">
+        <Button
+          grow
+          label={label}
+          fullLabel={`${label}: ${formName}`}
+          variant="plain"
+          onPress={() => navigation.navigate('FormResponse', { id })}
+        />
+        {!read && (
+          <ActionButton
+            grow
+            label="Mark as read"
+            variant="plain"
+            action={() => api('markFormResponseRead', { id })}
+          />
+        )}
+      </Row>
     </Card>
   );
 }
