@@ -38,9 +38,10 @@ const worksIn = (notices) =>
 function expectLicences(dist, servedNotices) {
   const ofServer = worksIn(readFileSync(join(dist, 'THIRD-PARTY-NOTICES.txt'), 'utf8'));
   // esbuild heads each module with its path, but minimatch is hidden inside glob.
-  const bundled = readFileSync(join(dist, 'server.js'), 'utf8').matchAll(
-    /^\/\/ \S*node_modules\/((?:@[^/]+\/)?[^/]+)/gm,
-  );
+  const bundled = ['server.js', 'reader.js']
+    .map((file) => readFileSync(join(dist, file), 'utf8'))
+    .join('\n')
+    .matchAll(/^\/\/ \S*node_modules\/((?:@[^/]+\/)?[^/]+)/gm);
   const named = new Set([...[...bundled].map((match) => match[1]), 'minimatch']);
   expect(named).toContain('fastify');
   expect([...named].filter((each) => !ofServer[each])).toEqual([]);
@@ -75,7 +76,8 @@ test.each(Object.keys(SOURCES))('installed from %s, one command serves everythin
 
   const { address, anonymous, stop } = await spawnServer({}, [bin], folder);
   onTestFinished(() => stop());
-  const { slug } = await newPractice(anonymous, ONLINE);
+  const { api, slug } = await newPractice(anonymous, ONLINE);
+  expect((await api.createImport({ kind: 'clients', file: Buffer.from('Name\nAda Byrne') })).added).toBe(1);
   const page = (path) =>
     fetch(address + path, { headers: { accept: 'text/html' } }).then((response) => response.text());
   expect(await page(`/book/${slug}`)).toContain('Deep tissue');
