@@ -1,5 +1,6 @@
 import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { View } from './elements';
 import { Column, Row } from './Layout';
 import { ListRow } from './ListRow';
 import { space } from './theme';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View } from './elements';
 import { Column } from './Layout';
 import { Text } from './Text';
 import { MIN_TARGET, space, themedStyles, useColors } from './theme';
