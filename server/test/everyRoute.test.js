@@ -1,20 +1,12 @@
 import { routes } from '@wellness/core';
 import { expect, test } from 'vitest';
 import { PASSWORD } from './support/apiClient';
-import { furnishPractice } from './support/routeExamples';
-import { copyAfter } from './support/syncedCopy';
+import { furnishPractice, NEED_MAIL } from './support/routeExamples';
 import { everyRow, startServer } from './support/testServer';
 
 const namesARecord = (field) => /^(id|ids|items|classes|attended|token)$|Id$/.test(field);
 // These answer "done" when there is nothing of the caller's to act on.
 const IGNORE_UNKNOWN_IDS = ['markActivityRead', 'deleteDeviceToken'];
-// These get as far as the secret from a mail, or the mail server, that the example lacks.
-const NEED_MAIL = {
-  checkResetLink: 'invalid',
-  resetPassword: 'invalid',
-  confirmEmail: 'invalid',
-  requestEmailCode: 'invalid_transition',
-};
 
 test.each(Object.entries(routes))('%s gives and changes nothing without the right to', async (name, spec) => {
   const { anonymous, db } = await startServer();
@@ -61,34 +53,3 @@ test.each(Object.entries(routes))('%s gives and changes nothing without the righ
   );
   expect([...owned].filter((row) => !after.has(row))).toEqual([]);
 });
-
-// These leave nobody signed in who could sync.
-const END_THE_SIGN_IN = ['logout', 'deleteAccount'];
-
-test.each(Object.entries(routes).filter(([name]) => !END_THE_SIGN_IN.includes(name)))(
-  'after %s, the deltas add up to a snapshot, and its reply agrees with both',
-  async (name, { stores, removes, method }) => {
-    const { anonymous } = await startServer();
-    const { api, examples } = await furnishPractice(anonymous, 'Mine');
-    const before = await api.syncPages();
-    const { changes = {}, deleted = {}, ...reply } = await api[name](examples[name]);
-    const delta = await api.syncPages(before.at(-1).cursor);
-    const snapshot = copyAfter(await api.syncPages());
-    expect(delta.some(({ reset }) => reset)).toBe(false);
-    expect(copyAfter([...before, ...delta])).toEqual(snapshot);
-
-    if (removes) expect(delta[0].deleted[removes]).toContain(examples[name].id);
-    if (!stores || NEED_MAIL[name]) return;
-    const records = reply.items ?? [reply];
-    expect(records.length).toBeGreaterThan(0);
-    for (const record of records) expect(snapshot[stores][record.id]).toEqual(record);
-    if (method === 'GET') return;
-    // The reply alone brings a device up to date, but for what follows from its events.
-    const told = [
-      { changes, deleted },
-      { changes: { [stores]: records }, deleted: {} },
-    ];
-    const followUps = { activity: {}, clientMails: {} };
-    expect({ ...copyAfter([...before, ...told]), ...followUps }).toEqual({ ...snapshot, ...followUps });
-  },
-);

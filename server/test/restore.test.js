@@ -81,7 +81,7 @@ test.each([
 ])('deleted clients and notes stay deleted when %s', async (_, damage) => {
   const practice = await start();
   const { api, client, settings, clock, email, book, stop } = practice;
-  const former = await addFormerClient(practice, 'Quillon', practice.anonymous);
+  const former = await addFormerClient(practice, 'Quillon');
   const upcoming = await book('2030-06-20T09:00:00Z', {
     clientId: former.clientId,
     practitionerNote: 'Quillon',
@@ -286,7 +286,7 @@ test('what was lost is listed by practitioner in a private file, which expires',
   await api.setAppointmentStatus({ id: cancelled.id, version: 1, status: 'cancelled' });
   await bookOnline(monday('16:00'));
   await api.createNote({ clientId: client.id, body: 'Sciatica' });
-  await api.deleteClient({ id: (await addFormerClient(practice, 'Quillon', anonymous)).clientId });
+  await api.deleteClient({ id: (await addFormerClient(practice, 'Quillon')).clientId });
   const newcomer = await newPractice(anonymous);
   await stop();
 

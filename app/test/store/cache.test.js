@@ -156,7 +156,7 @@ test('a write’s reply brings every record that it changed, with no sync', asyn
 
 test('a deleted client leaves no trace on a device that watched, nor on one that was away', async () => {
   const practice = await startDevice(ONLINE);
-  const { clientId, traces } = await addFormerClient(practice, 'Former', practice.anonymous);
+  const { clientId, traces } = await addFormerClient(practice, 'Former');
   const devices = [
     practice.device,
     await signInOn(new SimulatedDevice(practice.server).start(), practice.email),

@@ -87,7 +87,7 @@ export async function newPractice(
       email: 'lind@example.com',
       ...fields,
     });
-  return { api, email, practitioner, service, client, book, slug, bookOnline };
+  return { api, anonymous, email, practitioner, service, client, book, slug, bookOnline };
 }
 
 export const ONLINE = { service: { bookableOnline: true } };

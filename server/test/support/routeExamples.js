@@ -11,8 +11,16 @@ import { monday } from './testServer';
 
 const FEATURES = [money, documents, reports, notes, clients, intake, imports, calendars];
 
+// These get as far as the secret from a mail, or the mail server, that the example lacks.
+export const NEED_MAIL = {
+  checkResetLink: 'invalid',
+  resetPassword: 'invalid',
+  confirmEmail: 'invalid',
+  requestEmailCode: 'invalid_transition',
+};
+
 /** A client who can be deleted, with `mark` in each of their texts and a row in each table that can hold one. */
-export async function addFormerClient({ api, bookOnline }, mark, anonymous) {
+export async function addFormerClient({ api, anonymous, bookOnline }, mark) {
   const typed = {
     fullName: `${mark} name`,
     email: `${mark}@example.com`,
@@ -41,7 +49,7 @@ export async function addFormerClient({ api, bookOnline }, mark, anonymous) {
 export async function furnishPractice(anonymous, mark) {
   const { api, email, practitioner, service, slug, bookOnline } = await newPractice(anonymous, ONLINE);
   const client = await api.createClient({ fullName: `${mark} client` });
-  const former = await addFormerClient({ api, bookOnline }, 'Former', anonymous);
+  const former = await addFormerClient({ api, anonymous, bookOnline }, 'Former');
   const idleService = await api.createService({ name: `${mark} service`, durationMin: 30, priceMinor: 0 });
   const booking = {
     clientId: client.id,

@@ -1,7 +1,7 @@
 const csv = (...lines) => Buffer.from(lines.join('\n'));
 
 export async function furnish({ api, mark }) {
-  const diary = (day) => csv('Client,Date,Time', `${mark} guest,2030-08-${day},10:00`);
+  const diary = (day) => csv('Client,Date,Time', `${mark} guest,2030-10-${day},10:00`);
   const { id } = await api.createImport({ kind: 'appointments', file: diary('05') });
   const upload = { kind: 'appointments', file: diary('06'), dateOrder: 'dmy', columns: 'name,start,start' };
   return {
