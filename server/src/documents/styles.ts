@@ -32,6 +32,6 @@ th{font-size:9pt;font-weight:600}
 .amount,.date{white-space:nowrap}
 .wide{width:100%}
 .total>*{border-top:1pt solid #1e2b29;border-bottom:0;color:inherit;font-size:11.5pt;font-weight:700}
-@media screen and (max-width:32rem){table{overflow-wrap:break-word;font-size:9pt}.date{white-space:normal}.wide{width:auto}th,td{padding-left:5pt}.total>*{font-size:9pt}}
+@media screen and (max-width:32rem){table{overflow-wrap:break-word;font-size:9pt}.date{white-space:normal}span.date{display:block}.wide{width:auto}th,td{padding-left:5pt}.total>*{font-size:9pt}}
 .warning{margin:0 0 14pt;padding:8pt 10pt;border:1.5pt solid #a3322a;color:#a3322a;font-weight:700}
 `;
