@@ -2,7 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createEventInCalendarAsync } from 'expo-calendar/legacy';
 import { Linking, Share } from 'react-native';
 import { eventAt, icsOf, startCalendarHost } from '../../../server/test/support/calendarHost';
-import { anonymous, dayFromNow, londonTime, sees, startWorking, tab, tap, type } from '../support/phone';
+import { dayFromNow, londonTime } from '../support/days';
+import { anonymous, sees, startWorking, tab, tap, type } from '../support/phone';
 
 let host;
 beforeEach(async () => void (host = await startCalendarHost()));

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { printAsync } from 'expo-print';
 import { ONLINE } from '../../../server/test/support/apiClient';
-import { control, dayFromNow, londonTime, sees, startWorking, tab, tap, type } from '../support/phone';
+import { dayFromNow, londonTime } from '../support/days';
+import { control, sees, startWorking, tab, tap, type } from '../support/phone';
 
 test('a likely duplicate is merged from Needs you, and the joint record is printed', async () => {
   const { api, bookOnline } = await startWorking(ONLINE);

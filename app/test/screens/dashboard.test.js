@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { control, dayFromNow, londonTime, sees, startWorking, tab, tap } from '../support/phone';
+import { dayFromNow, londonTime } from '../support/days';
+import { control, sees, startWorking, tab, tap } from '../support/phone';
 
 const seesNo = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
 

@@ -2,19 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { addDays, startOfWeek } from '@wellness/core';
 import * as SecureStore from 'expo-secure-store';
 import { newEmail, PASSWORD } from '../../../server/test/support/apiClient';
-import {
-  choose,
-  control,
-  dayFromNow,
-  launch,
-  londonTime,
-  pick,
-  sees,
-  startWorking,
-  tab,
-  tap,
-  type,
-} from '../support/phone';
+import { dayFromNow, londonTime } from '../support/days';
+import { choose, control, launch, pick, sees, startWorking, tab, tap, type } from '../support/phone';
 
 test('from sign-up to a booked and cancelled appointment', async () => {
   launch();

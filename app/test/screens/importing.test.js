@@ -1,7 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { files } from 'expo-file-system';
-import { dayFromNow, sees, startWorking, tab, tap } from '../support/phone';
+import { dayFromNow } from '../support/days';
+import { sees, startWorking, tab, tap } from '../support/phone';
 
 async function chooseFile(kind, ...lines) {
   files.set('cache/export.csv', Uint8Array.from(Buffer.from(lines.join('\n'))));

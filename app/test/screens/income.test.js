@@ -2,17 +2,8 @@ import { waitFor } from '@testing-library/react-native';
 import { files } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { takingsOf } from '../../../server/test/support/takings';
-import {
-  choose,
-  control,
-  dayFromNow,
-  londonTime,
-  pick,
-  sees,
-  startWorking,
-  tab,
-  tap,
-} from '../support/phone';
+import { dayFromNow, londonTime } from '../support/days';
+import { choose, control, pick, sees, startWorking, tab, tap } from '../support/phone';
 
 async function shared(button) {
   shareAsync.mockClear();

@@ -1,17 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking, Share } from 'react-native';
 import { withForm } from '../../../server/test/support/forms';
-import {
-  anonymous,
-  choose,
-  dayFromNow,
-  londonTime,
-  sees,
-  startWorking,
-  tab,
-  tap,
-  type,
-} from '../support/phone';
+import { dayFromNow, londonTime } from '../support/days';
+import { anonymous, choose, sees, startWorking, tab, tap, type } from '../support/phone';
 
 const linkIn = (text) => ({ formToken: /\/book\/f\/([\w-]+)/.exec(text)[1] });
 

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { newEmail } from '../../../server/test/support/apiClient';
 import { mailTo } from '../support/mailing';
-import { choose, dayFromNow, londonTime, sees, startWorking, tab, tap, type } from '../support/phone';
+import { dayFromNow, londonTime } from '../support/days';
+import { choose, sees, startWorking, tab, tap, type } from '../support/phone';
 
 async function startMailing(address) {
   const practice = await startWorking();

@@ -1,17 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
-import {
-  control,
-  dayFromNow,
-  launch,
-  londonTime,
-  pick,
-  sees,
-  startWorking,
-  tab,
-  tap,
-  type,
-} from '../support/phone';
+import { dayFromNow, londonTime } from '../support/days';
+import { control, launch, pick, sees, startWorking, tab, tap, type } from '../support/phone';
 import { setSignal } from '../support/signal';
 
 const stored = (text) =>

@@ -1,4 +1,5 @@
-import { choose, dayFromNow, pick, sees, startWorking, tap, type } from '../support/phone';
+import { dayFromNow } from '../support/days';
+import { choose, pick, sees, startWorking, tap, type } from '../support/phone';
 
 test('a pack is sold and paid, and the payment voided', async () => {
   const { api, client } = await startWorking();

@@ -4,13 +4,12 @@ import axios from 'axios';
 import Constants from 'expo-constants';
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import { newEmail, newPractice, ONLINE, PASSWORD } from '../../../server/test/support/apiClient';
+import { dayFromNow, londonTime } from '../support/days';
 import {
   anonymous,
   choose,
   control,
-  dayFromNow,
   launch,
-  londonTime,
   sees,
   startWorking,
   submitSignIn,

@@ -2,18 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { files } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import {
-  choose,
-  control,
-  dayFromNow,
-  londonTime,
-  pick,
-  sees,
-  startWorking,
-  tab,
-  tap,
-  type,
-} from '../support/phone';
+import { dayFromNow, londonTime } from '../support/days';
+import { choose, control, pick, sees, startWorking, tab, tap, type } from '../support/phone';
 
 const PRINT = 'Print or save as PDF';
 

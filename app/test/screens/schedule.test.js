@@ -1,16 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ONLINE } from '../../../server/test/support/apiClient';
-import {
-  choose,
-  control,
-  dayFromNow,
-  londonTime,
-  pick,
-  sees,
-  startWorking,
-  tab,
-  tap,
-} from '../support/phone';
+import { dayFromNow, londonTime } from '../support/days';
+import { choose, control, pick, sees, startWorking, tab, tap } from '../support/phone';
 
 /** Offers a drag to the nearest view that may capture it, as the responder system does, and says whether it did. */
 function drag(from, dx, dy) {

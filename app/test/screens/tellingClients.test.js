@@ -2,17 +2,8 @@ import { waitFor } from '@testing-library/react-native';
 import { createEventInCalendarAsync } from 'expo-calendar/legacy';
 import { Linking, Platform } from 'react-native';
 import { ONLINE } from '../../../server/test/support/apiClient';
-import {
-  anonymous,
-  dayFromNow,
-  londonTime,
-  pick,
-  sees,
-  startWorking,
-  tab,
-  tap,
-  type,
-} from '../support/phone';
+import { dayFromNow, londonTime } from '../support/days';
+import { anonymous, pick, sees, startWorking, tab, tap, type } from '../support/phone';
 
 const TO_ZOE = `sms:+12025550143${Platform.OS === 'ios' ? '&' : '?'}body=`;
 

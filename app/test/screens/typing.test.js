@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { control, dayFromNow, londonTime, pick, sees, startWorking, tab, tap, type } from '../support/phone';
+import { dayFromNow, londonTime } from '../support/days';
+import { control, pick, sees, startWorking, tab, tap, type } from '../support/phone';
 
 test('a number is found in its international form, and its extension is not dialled as part of it', async () => {
   const { api } = await startWorking();

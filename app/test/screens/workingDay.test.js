@@ -4,19 +4,8 @@ import { files } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Linking } from 'react-native';
 import { PASSWORD } from '../../../server/test/support/apiClient';
-import {
-  choose,
-  control,
-  dayFromNow,
-  launch,
-  londonTime,
-  pick,
-  sees,
-  startWorking,
-  tab,
-  tap,
-  type,
-} from '../support/phone';
+import { dayFromNow, londonTime } from '../support/days';
+import { choose, control, launch, pick, sees, startWorking, tab, tap, type } from '../support/phone';
 
 test('an appointment is found in the week and the month, moved, and added to the calendar', async () => {
   const { book, api } = await startWorking();

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { choose, control, dayFromNow, londonTime, sees, startWorking, tap, type } from '../support/phone';
+import { dayFromNow, londonTime } from '../support/days';
+import { choose, control, sees, startWorking, tap, type } from '../support/phone';
 
 const gone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
 

@@ -1,5 +1,4 @@
 import { configure, fireEvent, render, screen } from '@testing-library/react-native';
-import { addDays, dateAt, instantOf, isoOf, minutesOfTime } from '@wellness/core';
 import axios from 'axios';
 import { apiClient, newPractice, PASSWORD } from '../../../server/test/support/apiClient';
 import { App } from '../../App';
@@ -18,9 +17,6 @@ export const anonymous = apiClient(async ({ body, ...request }) => {
   });
   return { status, text: data };
 });
-
-export const dayFromNow = (days) => addDays(dateAt(Date.now(), 'Europe/London'), days);
-export const londonTime = (date, time) => isoOf(instantOf(date, minutesOfTime(time), 'Europe/London'));
 
 export const launch = () => render(<App />);
 export const control = async (role, name) => (await screen.findAllByRole(role, { name })).at(-1);
