@@ -1,6 +1,10 @@
 /** Lets the next call to a route reach the server, and loses its reply. */
 export function loseReply({ page }, path) {
-  return page.route(`**/api${path}`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  // Not `times: 1`, which can end the interception while this call still waits for its reply.
+  let calls = 0;
+  return page.route(`**/api${path}`, (route) =>
+    calls++ > 0 ? route.fallback() : route.fetch().then(() => route.abort()),
+  );
 }
 
 /** Holds the next call to a route. Gives the function that lets it go on, or answers it with a refusal. */
