@@ -1,14 +1,11 @@
 import { dayNumberAt } from '@wellness/core';
 import type { SelectQueryBuilder } from 'kysely';
-import { LIST_END, LIST_START } from '../base/database/paging';
 import type { Scope } from '../base/database/tables';
 import type { SignedInCall } from '../base/http/handler';
 import type { PackRow } from '../money/packs';
 import type { PaymentRow } from '../money/payments';
-import { batchesOf } from '../reports/batches';
+import { ALL_TIME, batchesOf } from '../reports/batches';
 import type { AppointmentRow } from '../schedule/appointments';
-
-const ALL_TIME = { start: LIST_START.time, end: LIST_END.time };
 
 const VISIT_COLUMNS = [
   'id',

@@ -18,7 +18,6 @@ import { useLeaveGuard } from '../frame/LeaveGuard';
 import { MissingScreen } from '../frame/screens';
 import { Card, Section } from '../ui/Card';
 import { Column } from '../ui/Layout';
-import { linesFor } from '../ui/linesFor';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 import { Toggle } from '../ui/Toggle';
@@ -103,12 +102,7 @@ function FormEditor({ stored, starter }: { stored?: IntakeForm; starter?: FormCo
     <FormScreen title={stored ? 'Edit form' : 'New form'} form={form} submitLabel="Save">
       <Column gap="lg">
         <TextField label="Name" required hint="Clients see it, also in emails." {...form.text('name')} />
-        <TextField
-          label="Introduction"
-          multiline
-          numberOfLines={linesFor(form.values.intro)}
-          {...form.text('intro')}
-        />
+        <TextField label="Introduction" multiline {...form.text('intro')} />
         {stored && <PreviewButton formId={stored.id} changed={form.dirty} />}
       </Column>
       <AskingServices form={form} />

@@ -6,7 +6,6 @@ import { Button, IconButton } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
-import { linesFor } from '../ui/linesFor';
 import { ListRow } from '../ui/ListRow';
 import { useRevealed } from '../ui/RevealingScroll';
 import { Text } from '../ui/Text';
@@ -43,7 +42,6 @@ function WordingFields({ question, errorOf, onChange }: Props): ReactNode {
         label={kind === 'consent' ? 'What they agree to' : 'Question'}
         required
         multiline
-        numberOfLines={linesFor(label)}
         autoFocus={!label}
         {...bound('label')}
       />
@@ -52,7 +50,6 @@ function WordingFields({ question, errorOf, onChange }: Props): ReactNode {
           label="Choices"
           required
           multiline
-          numberOfLines={linesFor(choices.join('\n'))}
           hint="One on each line."
           value={choices.join('\n')}
           error={errorOf('choices')}

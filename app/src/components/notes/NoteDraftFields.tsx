@@ -24,7 +24,7 @@ export function NoteDraftFields({ clientId, ...props }: Props): ReactNode {
       clientId={clientId}
       typed={draft}
       errorOf={(field) => errors[field]}
-      onChange={({ body = draft.body, measures }) => dispatch(typeDraft(clientId, body, measures))}
+      onChange={({ body, measures }) => dispatch(typeDraft(clientId, body ?? draft.body, measures))}
     />
   );
 }

@@ -10,7 +10,6 @@ import { joinTyped } from '../../utils/notes/typedNote';
 import { Button } from '../ui/Button';
 import { FieldError } from '../ui/Field';
 import { Column, Row } from '../ui/Layout';
-import { linesFor } from '../ui/linesFor';
 import { TextField } from '../ui/TextField';
 import { MeasureChoices } from './MeasureChoices';
 import { MeasureField } from './MeasureField';
@@ -81,7 +80,6 @@ export function NoteFields({
         label={label}
         hint={hint}
         multiline
-        numberOfLines={linesFor(body)}
         value={body}
         error={errorOf('body')}
         onFocus={() => setTouched(true)}

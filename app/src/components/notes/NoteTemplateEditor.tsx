@@ -8,7 +8,6 @@ import { RemoveButton } from '../forms/RemoveButton';
 import { useRecordForm } from '../forms/useRecordForm';
 import { MissingScreen } from '../frame/screens';
 import { Column } from '../ui/Layout';
-import { linesFor } from '../ui/linesFor';
 import { TextField } from '../ui/TextField';
 import { Toggle } from '../ui/Toggle';
 
@@ -36,7 +35,6 @@ function NoteTemplateEditor({ template }: { template?: NoteTemplate }): ReactNod
           label="Text"
           required
           multiline
-          numberOfLines={linesFor(form.values.body)}
           hint="Headings or questions, one on each line."
           {...form.text('body')}
         />

@@ -9,14 +9,13 @@ import { issuerOf } from '../../money/paymentSettings';
 import { noteRevisions, revisionsOf } from '../../records/noteRevisions';
 import { notes } from '../../records/notes';
 import { measuresOf } from '../../records/storedMeasures';
-import { batchesOf } from '../../reports/batches';
+import { ALL_TIME, batchesOf } from '../../reports/batches';
 import { FormAnswers } from './FormAnswers';
 import { MeasuresTable, type Course } from './MeasuresTable';
 import { PrintedNote } from './PrintedNote';
 import { dayAt, wordDay } from './recordDates';
 import { VisitsTable } from './VisitsTable';
 
-const ALL_TIME = { start: Number.MIN_SAFE_INTEGER, end: Number.MAX_SAFE_INTEGER };
 const LISTED: ClientDetail[] = ['phone', 'email', 'address', 'emergencyContact', 'preferences'];
 
 /** The client is known to be the caller's, so the queries go by the client's own indexes. */
