@@ -21,7 +21,7 @@ test('a debt is settled from the list of who owes what', async () => {
   await api.setCharge({ id, version: 1, chargeMinor: 3000 });
   await tap(/Income, balances/);
   await tap(/owed to you/);
-  await tap(/Zoë Álvarez.*Owes/);
+  await tap('Owes £30.00');
   await tap(/^Settle/);
   await tap('Cash', 'radio');
   await tap('Save payment');
@@ -39,5 +39,6 @@ test('the last note and tomorrow’s texts unfold, and the note folds again', as
   await sees('Left hip is tight');
   await tab('Services');
   await tab('Dashboard');
-  await control('button', /Last note.*Show/);
+  await control('button', /Last note/);
+  await seesNo('Left hip is tight');
 });

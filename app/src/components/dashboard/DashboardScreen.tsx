@@ -1,15 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { formatLongDay } from '../../utils/format/dates';
 import { WrapUpProvider } from '../appointments/WrapUpProvider';
 import { usePracticeClock } from '../calendar/usePracticeClock';
 import { AddButton } from '../frame/AddButton';
 import { TabScreen } from '../frame/screens';
 import { MoneyRow } from '../income/MoneyRow';
-import { Column } from '../ui/Layout';
-import { RevealingScroll } from '../ui/RevealingScroll';
-import { space } from '../ui/theme';
+import { Column, Row } from '../ui/Layout';
 import { useWindowFits } from '../ui/useWindowFits';
 import { FirstSteps } from './FirstSteps';
 import { NeedsYou } from './NeedsYou';
@@ -30,7 +27,7 @@ const ONE_COLUMN = (
 );
 
 const TWO_COLUMNS = (
-  <>
+  <Row gap="xl" style={{ alignItems: 'flex-start' }}>
     <Column grow gap="xl">
       <NextAppointmentCard />
       <TodaysEntries />
@@ -41,7 +38,7 @@ const TWO_COLUMNS = (
       <MoneyRow />
       <RecentActivity />
     </Column>
-  </>
+  </Row>
 );
 
 export function DashboardScreen(): ReactNode {
@@ -53,20 +50,9 @@ export function DashboardScreen(): ReactNode {
       title="Today"
       subtitle={formatLongDay(today)}
       actions={<AddButton label="New appointment" onPress={() => navigation.navigate('NewAppointment')} />}
-      ownScroll
       fullWidth={wide}
     >
-      <RevealingScroll
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, wide && styles.columns]}
-      >
-        <WrapUpProvider>{wide ? TWO_COLUMNS : ONE_COLUMN}</WrapUpProvider>
-      </RevealingScroll>
+      <WrapUpProvider>{wide ? TWO_COLUMNS : ONE_COLUMN}</WrapUpProvider>
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: space.xl, padding: space.lg, paddingTop: space.sm, paddingBottom: space.xl },
-  columns: { flexDirection: 'row' },
-});
