@@ -88,3 +88,9 @@ test('a sheet is a dialog in the middle of the window', async ({ startWorking })
   );
   expect(Math.abs((first.y + last.y + last.height) / 2 - LAPTOP.viewport.height / 2)).toBeLessThan(20);
 });
+
+test('the sidebar marks the tab that an address is under', async ({ startWorking }) => {
+  const { user } = await startWorking({ device: LAPTOP });
+  await user.page.goto('/settings/forms');
+  await user.page.getByRole('tab', { name: 'Settings', selected: true }).waitFor();
+});

@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppSelector } from '../../redux/hooks';
 import { selectPractitioner } from '../../redux/practice/selectors';
-import type { StackParams } from '../../types/navigation';
+import type { ScreenTable, StackParams } from '../../types/navigation';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { MIN_TARGET, radius, space, themedStyles } from '../ui/theme';
@@ -17,16 +17,19 @@ import { Touchable } from '../ui/Touchable';
 import { useWindowFits } from '../ui/useWindowFits';
 import { ClientsPane } from './ClientsPane';
 import { TAB_ICONS } from './tabIcons';
+import { WORKING_SCREENS } from './workingScreens';
 
 interface Props {
   state: NavigationState;
   navigation: NavigationHelpers<ParamListBase>;
 }
 
-/** A client's screens belong to Clients, from whichever tab or address they were opened. */
+/** The tab that a screen was opened from, or else the one that its address is under. A client's are always Clients. */
 function currentTab({ routes: [bottom, opened] }: NavigationState): string {
-  if (opened?.name === 'Client' || opened?.name === 'NewClient') return 'Clients';
-  return bottom?.state?.routes[bottom.state.index ?? 0]?.name ?? 'Dashboard';
+  const path = WORKING_SCREENS[opened?.name as keyof ScreenTable]?.path;
+  const byAddress = Object.keys(TAB_ICONS).find((tab) => path?.startsWith(`${tab.toLowerCase()}/`));
+  if (byAddress === 'Clients') return byAddress;
+  return bottom?.state?.routes[bottom.state.index ?? 0]?.name ?? byAddress ?? 'Dashboard';
 }
 
 function Sidebar({ state, navigation }: Props): ReactNode {

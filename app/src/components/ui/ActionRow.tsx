@@ -1,5 +1,5 @@
 import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import { View } from './elements';
 import { Column, Row } from './Layout';
 import { ListRow } from './ListRow';
@@ -11,7 +11,9 @@ interface Props extends ComponentProps<typeof ListRow> {
 }
 
 /** A row with buttons of its own. They lie outside it, since a button cannot hold another. */
-export function ActionRow({ beside, children, ...row }: PropsWithChildren<Props>): ReactNode {
+export function ActionRow({ beside: short, children, ...row }: PropsWithChildren<Props>): ReactNode {
+  // Beside a button, large text would break inside its words.
+  const [beside, lowered] = PixelRatio.getFontScale() > 1.3 ? [null, short] : [short, null];
   return (
     <View>
       <Row gap="xxs">
@@ -20,9 +22,10 @@ export function ActionRow({ beside, children, ...row }: PropsWithChildren<Props>
         </Column>
         {!!beside && <View style={styles.beside}>{beside}</View>}
       </Row>
-      {!!children && (
+      {!!(children || lowered) && (
         <Row wrap gap="sm" style={styles.beneath}>
           {children}
+          {lowered}
         </Row>
       )}
     </View>

@@ -35,7 +35,7 @@ export function Section({
   const styles = useStyles();
   return (
     <Column gap="sm">
-      <Row style={styles.heading}>
+      <Row wrap style={styles.heading}>
         <Text variant="title" role="heading" aria-level={2}>
           {title}
           {required && <RequiredMark />}
@@ -56,5 +56,5 @@ const useStyles = themedStyles((colors) => ({
   },
   padded: { padding: space.lg },
   divider: { height: 1, backgroundColor: colors.line, marginHorizontal: space.lg },
-  heading: { justifyContent: 'space-between' },
+  heading: { rowGap: 0, justifyContent: 'space-between' },
 }));
