@@ -8,19 +8,37 @@ import { monday, SQLITE, startServer, temporaryFolder } from './support/testServ
 
 const fixture = (name) => join(import.meta.dirname, 'fixtures', name);
 
+const readFixture = (name) => JSON.parse(readFileSync(fixture(name), 'utf8'));
+const byId = (records) => records.toSorted((a, b) => a.id.localeCompare(b.id));
+
 // Each fixture is a database written by that release, with the snapshot that the release gave for it.
-test.each(['0.1.0', '0.2.0'])('a database written by %s opens whole', async (release) => {
+async function openRelease(release) {
   const DATA_DIR = temporaryFolder();
   copyFileSync(fixture(`${release}.sqlite`), join(DATA_DIR, 'practice.sqlite'));
   const { anonymous } = await startServer({ env: { DATA_DIR, ...SQLITE } });
   const api = anonymous.as(await anonymous.login({ email: 'maya@example.com', password: PASSWORD }));
+  return { api, before: readFixture(`${release}.snapshot.json`) };
+}
 
-  const then = JSON.parse(readFileSync(fixture(`${release}.snapshot.json`), 'utf8'));
+function expectWhole(now, before) {
+  for (const [resource, records] of Object.entries(before))
+    expect(byId(now[resource]), resource).toMatchObject(byId(records));
+}
+
+test('a database written by 0.3.0 opens whole, and numbers its receipts on', async () => {
+  const { api, before } = await openRelease('0.3.0');
+  expectWhole((await api.sync()).changes, before.changes);
+  const { noteRevisions, deletedNotes, payments } = await api.exportAccount();
+  expect([noteRevisions.length, deletedNotes.length]).not.toContain(0);
+  const { appointmentId } = payments.find((payment) => payment.appointmentId);
+  const next = await api.createPayment({ appointmentId, amountMinor: 100, method: 'cash' });
+  expect(next.receiptNumber).toBe(payments.length + 1);
+});
+
+test.each(['0.1.0', '0.2.0'])('a database written by %s opens whole', async (release) => {
+  const { api, before } = await openRelease(release);
   const now = await api.sync();
-  const byId = (records) => records.toSorted((a, b) => a.id.localeCompare(b.id));
-  for (const [resource, records] of Object.entries(then.changes)) {
-    expect(byId(now.changes[resource])).toMatchObject(byId(records));
-  }
+  expectWhole(now.changes, before.changes);
   expect(now.changes.practitioner).toMatchObject([
     { emailConfirmed: true, messageClients: false, askAboutMessages: true },
   ]);
@@ -30,7 +48,7 @@ test.each(['0.1.0', '0.2.0'])('a database written by %s opens whole', async (rel
   expect(now.changes.activity.filter(({ startsAt }) => startsAt).length).toBeGreaterThan(0);
   expect(now.changes.practitioner[0].bookingSlug).toMatch(/^maya-okafor-/);
   // Its records have gained fields, which only a snapshot brings.
-  expect(await api.sync({ cursor: then.cursor })).toEqual(now);
+  expect(await api.sync({ cursor: before.cursor })).toEqual(now);
 
   const book = (time) =>
     api.createAppointment({

@@ -9,7 +9,7 @@ const read = (path) => JSON.parse(readFileSync(new URL(path, import.meta.url), '
 afterEach(() => vi.useRealTimers());
 
 // Each fixture is what that release left on a device that had synced the server's fixture and then lost signal.
-test.each(['0.2.0'])('a device last used with %s opens whole, without signal', async (release) => {
+test.each(['0.2.0', '0.3.0'])('a device last used with %s opens whole, without signal', async (release) => {
   const { keychain, disk } = read(`fixtures/${release}.json`);
   startFakeClock(Date.parse(MONDAY_MORNING));
   const device = Object.assign(new SimulatedDevice(), {

@@ -11,7 +11,8 @@ import type { PractitionerRow } from '../base/database/practitioners';
 import type { Scope } from '../base/database/tables';
 import { parseOrRefuse, Refusal } from '../base/refusal';
 import { clients, type ClientRow } from '../clients/clients';
-import { readEntries, type Entry, type SteppedScope } from './statementEntries';
+import type { SteppedScope } from '../reports/batches';
+import { readEntries, type Entry } from './statementEntries';
 
 const MAX_PRINTED_ENTRIES = 10_000;
 const TRIES = 5;

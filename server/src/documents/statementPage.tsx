@@ -1,9 +1,9 @@
 import { dateOfDayNumber } from '@wellness/core';
 import type { VNode } from 'preact';
+import type { SteppedScope } from '../reports/batches';
 import { linkedText } from './linkedText';
 import { Described, Facts, printable } from './printable';
 import type { Account, Statement } from './statement';
-import type { SteppedScope } from './statementEntries';
 import { describeEntry, NO_ENTRIES, wordBalance, wordStatement, type StatementWords } from './statementWords';
 import { wordMoney, wordShortDate } from './words';
 

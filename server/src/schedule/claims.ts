@@ -127,9 +127,10 @@ export async function onEveryDate<Item extends { date: LocalDate }, Result>(
   const { code, message } = worst.refusal;
   const dates = refused.map(({ date }) => date);
   const named = dates.slice(0, DATES_NAMED).join(', ') + (dates.length > DATES_NAMED ? ' and more' : '');
-  throw new Refusal(
-    code,
-    items.length === 1 ? message : `Nothing was saved, because of ${named}. ${message}`,
-    { dates },
-  );
+  // What lies outside the hours can be saved all the same, so it is put as a finding and not as a failure.
+  const summary =
+    code === 'overlap'
+      ? `Nothing was saved, because of ${named}. ${message}`
+      : `${message} That applies to ${named}.`;
+  throw new Refusal(code, items.length === 1 ? message : summary, { dates });
 }
