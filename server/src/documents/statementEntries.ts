@@ -1,10 +1,8 @@
 import { dayNumberAt } from '@wellness/core';
 import type { SelectQueryBuilder } from 'kysely';
-import type { Scope } from '../base/database/tables';
-import type { SignedInCall } from '../base/http/handler';
 import type { PackRow } from '../money/packs';
 import type { PaymentRow } from '../money/payments';
-import { ALL_TIME, batchesOf } from '../reports/batches';
+import { ALL_TIME, batchesOf, type SteppedScope } from '../reports/batches';
 import type { AppointmentRow } from '../schedule/appointments';
 
 const VISIT_COLUMNS = [
@@ -52,8 +50,6 @@ export type Entry = Subject & {
   chargedMinor: number;
   paidMinor: number;
 };
-
-export type SteppedScope = Scope & Pick<SignedInCall, 'heavy'>;
 
 /** What a visit's or a pack's payments say of its charge. */
 interface Dealings {
