@@ -22,6 +22,7 @@ test('a client without email is reminded by text, and told by text of a sick day
   const { api, book, slug } = await startWorking(ONLINE);
   const place = await api.createPlace({ name: 'Studio', address: '1 Mill Lane' });
   const { id } = await book(londonTime(dayFromNow(1), '10:00'), { placeId: place.id });
+  await tap(/Remind for tomorrow/);
   expect(await textOpenedBy('Text Zoë Álvarez')).toMatch(/^Your visit is coming up.*1 Mill Lane/s);
   await tap(/Booked: Zoë/);
   await tap('Add to device calendar');
