@@ -444,7 +444,12 @@ describe('limits', () => {
     [
       'a part that unpacks to 300 MB',
       () => declaring(300e6, xlsx({ rows: [[randomBytes(4e5).toString('hex')]] })),
-      /unpacks/,
+      /unpacks to more than 250 MB/,
+    ],
+    [
+      'a small part that unpacks to 12 MB',
+      () => xlsx({ rows: `<row r="1">${' '.repeat(12_000_000)}</row>` }),
+      /100 times its size/,
     ],
   ])('a file with %s is refused', async (_, file, message) => {
     const { importClients } = await startImporting();

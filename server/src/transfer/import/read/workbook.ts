@@ -6,6 +6,10 @@ import { isFilled, MAX_CELLS, MAX_LINES, tooLarge, unreadable, type Sheet } from
 
 const MAX_UNPACKED_MB = 250;
 const MAX_PARTS = 1000;
+/** A sheet of names and dates unpacks to about ten times its size, and a run of one letter to a thousand. */
+const MAX_GROWTH = 100;
+/** Below this a workbook is read in a moment, however well it was packed. */
+const SMALL_MB = 10;
 
 // A cell that closes itself holds only a format.
 const ROW_OR_FILLED_CELL = /<(?:\w+:)?(?:row|c)\s[^<>]*?\br\s*=\s*["']([A-Z]*)(\d+)["'][^<>]*>/g;
@@ -15,12 +19,18 @@ const bufferOf = (part: Uint8Array): Buffer => Buffer.from(part.buffer, part.byt
 /** No part grows beyond the size that it declares, so the sum of those is a true limit. */
 function unpack(bytes: Uint8Array): Unzipped {
   const wanted = (name: string): boolean => /^xl\/.*\.(xml|rels)$/.test(name);
+  const plausible = Math.max(SMALL_MB * 2 ** 20, bytes.length * MAX_GROWTH);
   let [size, parts] = [0, 0];
   unzipSync(bytes, {
     filter({ name, size: packed, originalSize }) {
       if (wanted(name)) size += Math.max(packed, originalSize);
       if (++parts > MAX_PARTS || size > MAX_UNPACKED_MB * 2 ** 20)
         throw tooLarge(`This workbook unpacks to more than ${MAX_UNPACKED_MB} MB or ${MAX_PARTS} parts.`);
+      if (size > plausible)
+        throw new Refusal(
+          'too_large',
+          `This workbook unpacks to more than ${MAX_GROWTH} times its size. Save it as CSV, and try again.`,
+        );
       return false;
     },
   });
