@@ -16,7 +16,7 @@ import { selectImportNeeds, type ImportNeed } from '../imports/needs';
 import { selectFormNeeds, type FormNeed } from '../intake/needs';
 import { selectWhyNoMail } from '../messages/reach';
 import { isStuck, selectMailsOf, selectStuckMail, type StuckMail } from '../messages/selectors';
-import { selectCorrections, selectQueuedNotes } from '../notes/selectors';
+import { selectUnsavedNotes } from '../notes/selectors';
 import { selectCalendarNeeds, type CalendarNeed } from '../outsideCalendars/needs';
 import { selectPractitioner, selectTimeZone } from '../practice/selectors';
 import { selectEndingSeries, type EndingSeries } from '../regulars/selectors';
@@ -44,14 +44,6 @@ const selectNow = (_: RootState, now: number): number => now;
 const about =
   (kind: 'request' | 'unmarked') =>
   (visit: ScheduleEntry): Need => ({ kind, key: visit.id, visit });
-
-export const selectUnsavedNotes = createSelector(
-  [selectQueuedNotes, selectCorrections],
-  (queued, corrections) => {
-    const refused = queued.filter(({ refusal }) => refusal);
-    return { refused, corrections, count: refused.length + corrections.length };
-  },
-);
 
 const selectSetupNeeds = createSelector(
   [
