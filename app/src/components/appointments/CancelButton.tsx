@@ -30,7 +30,7 @@ const PARTIES: Option<Party>[] = [
 ];
 
 export function CancelButton({ appointment }: { appointment: Appointment }): ReactNode {
-  const describe = useDescribeAppointment();
+  const describe = useDescribeAppointment('confirmed');
   const { shown, open, setOpen, start, change } = useStatusSheet(appointment);
   const account = useAccount(appointment);
   const standing = asItStands(open ? shown : appointment);

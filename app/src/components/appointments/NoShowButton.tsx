@@ -12,7 +12,7 @@ import { useDescribeAppointment } from './useDescribeAppointment';
 import { useStatusSheet } from './useStatusSheet';
 
 export function NoShowButton({ appointment }: { appointment: Appointment }): ReactNode {
-  const describe = useDescribeAppointment();
+  const describe = useDescribeAppointment('confirmed');
   const { shown, open, setOpen, start, change } = useStatusSheet(appointment);
   const account = useAccount(appointment);
   const form = useForm({

@@ -5,8 +5,10 @@ import { formatMoment } from '../../utils/format/dates';
 import { usePracticeClock } from '../calendar/usePracticeClock';
 import { STATUS_LOOK } from './statusLook';
 
-/** Says in one line what an appointment is now, for a message about a change on another device. */
-export function useDescribeAppointment(): (appointment: Appointment) => string {
+/** Says in one line what an appointment is now. The `expected` status is no news, and is left out. */
+export function useDescribeAppointment(
+  expected?: Appointment['status'],
+): (appointment: Appointment) => string {
   const store = useAppStore();
   const { today, timeZone } = usePracticeClock();
   return ({ clientId, serviceName, startsAt, status }) =>
@@ -14,6 +16,6 @@ export function useDescribeAppointment(): (appointment: Appointment) => string {
       selectClientName(store.getState(), clientId),
       serviceName,
       formatMoment(Date.parse(startsAt), timeZone, today),
-      STATUS_LOOK[status].label.toLowerCase(),
+      ...(status === expected ? [] : [STATUS_LOOK[status].label.toLowerCase()]),
     ].join(' · ');
 }
