@@ -1,6 +1,7 @@
 import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
-import { PixelRatio, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { View } from './elements';
+import { isTextLarge } from './isTextLarge';
 import { Column, Row } from './Layout';
 import { ListRow } from './ListRow';
 import { space } from './theme';
@@ -12,8 +13,7 @@ interface Props extends ComponentProps<typeof ListRow> {
 
 /** A row with buttons of its own. They lie outside it, since a button cannot hold another. */
 export function ActionRow({ beside: short, children, ...row }: PropsWithChildren<Props>): ReactNode {
-  // Beside a button, large text would break inside its words.
-  const [beside, lowered] = PixelRatio.getFontScale() > 1.3 ? [null, short] : [short, null];
+  const [beside, lowered] = isTextLarge() ? [null, short] : [short, null];
   return (
     <View>
       <Row gap="xxs">

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from './elements';
 import { Icon } from './Icon';
+import { isTextLarge } from './isTextLarge';
 import { Column } from './Layout';
 import { Text } from './Text';
 import { space, themedStyles } from './theme';
@@ -20,10 +21,12 @@ interface Props {
 
 export function ListRow({ title, detail, extra, leading, trailing, onPress, isOpen }: Props): ReactNode {
   const styles = useStyles();
+  const stacked = isTextLarge();
   const content = (
     <>
-      {leading}
+      {!stacked && leading}
       <Column grow gap="xxs">
+        {stacked && leading}
         <Text variant="strong" numberOfLines={3}>
           {title}
         </Text>
