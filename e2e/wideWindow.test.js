@@ -91,6 +91,9 @@ test('a sheet is a dialog in the middle of the window', async ({ startWorking })
 
 test('the sidebar marks the tab that an address is under', async ({ startWorking }) => {
   const { user } = await startWorking({ device: LAPTOP });
-  await user.page.goto('/settings/forms');
+  await user.page.goto('/settings/places');
+  // By then the tabs beneath have mounted, on the Dashboard.
+  await user.tap('Add place');
+  await user.sees('Private address');
   await user.page.getByRole('tab', { name: 'Settings', selected: true }).waitFor();
 });

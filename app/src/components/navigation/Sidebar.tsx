@@ -28,8 +28,9 @@ interface Props {
 function currentTab({ routes: [bottom, opened] }: NavigationState): string {
   const path = WORKING_SCREENS[opened?.name as keyof ScreenTable]?.path;
   const byAddress = Object.keys(TAB_ICONS).find((tab) => path?.startsWith(`${tab.toLowerCase()}/`));
-  if (byAddress === 'Clients') return byAddress;
-  return bottom?.state?.routes[bottom.state.index ?? 0]?.name ?? byAddress ?? 'Dashboard';
+  // Only a route that was opened by its address has a path.
+  if (byAddress === 'Clients' || (byAddress && opened?.path)) return byAddress;
+  return bottom?.state?.routes[bottom.state.index ?? 0]?.name ?? 'Dashboard';
 }
 
 function Sidebar({ state, navigation }: Props): ReactNode {
