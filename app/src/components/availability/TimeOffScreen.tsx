@@ -6,6 +6,7 @@ import { selectTimeOff } from '../../redux/practice/selectors';
 import type { ScreenProps } from '../../types/navigation';
 import { describeTimeOff } from '../../utils/schedule/timeOffDays';
 import { usePracticeClock } from '../calendar/usePracticeClock';
+import { OnlineButton } from '../forms/OnlineButton';
 import { AddButton } from '../frame/AddButton';
 import { StackScreen } from '../frame/screens';
 import { Section } from '../ui/Card';
@@ -16,6 +17,7 @@ import { ListRow } from '../ui/ListRow';
 export function TimeOffScreen({ navigation }: ScreenProps<'TimeOff'>): ReactNode {
   const { now, timeZone } = usePracticeClock();
   const [planned, past] = partition(useAppSelector(selectTimeOff), ({ endsAt }) => endsAt > isoOf(now));
+  const add = (): void => navigation.navigate('NewTimeOff');
   const row = (timeOff: TimeOff): ReactNode => (
     <ListRow
       key={timeOff.id}
@@ -25,16 +27,11 @@ export function TimeOffScreen({ navigation }: ScreenProps<'TimeOff'>): ReactNode
     />
   );
   return (
-    <StackScreen
-      title="Time off"
-      actions={<AddButton label="New time off" onPress={() => navigation.navigate('NewTimeOff')} />}
-    >
+    <StackScreen title="Time off" actions={<AddButton label="New time off" onPress={add} />}>
       {planned.length === 0 && (
-        <EmptyState
-          icon="umbrella"
-          title="No time off planned"
-          message="Block a holiday or an afternoon with the + button."
-        />
+        <EmptyState icon="umbrella" title="No time off planned" message="Block a holiday or an afternoon.">
+          <OnlineButton label="Add time off" icon="plus" onPress={add} />
+        </EmptyState>
       )}
       <GrowingList items={planned} renderItem={row} />
       {past.length > 0 && (
