@@ -12,8 +12,10 @@ interface Props<Item> {
 
 /** The first few rows of a list that shares its screen with others, and more on request. */
 export function GrowingList<Item>({ items, renderItem, first = 5 }: Props<Item>): ReactNode {
-  const [shown, setShown] = useState(first);
+  const [asked, setAsked] = useState(first);
   if (items.length === 0) return null;
+  // One last row takes the room that its button would.
+  const shown = items.length > asked + 1 ? asked : items.length;
   return (
     <RowGroup>
       {items.slice(0, shown).map((item) => renderItem(item))}
@@ -21,7 +23,7 @@ export function GrowingList<Item>({ items, renderItem, first = 5 }: Props<Item>)
         <Button
           label={`Show more (${items.length - shown})`}
           variant="plain"
-          onPress={() => setShown(shown + STEP)}
+          onPress={() => setAsked(shown + STEP)}
         />
       )}
     </RowGroup>
