@@ -7,7 +7,10 @@ import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { palettes } from '../../src/components/ui/theme';
 import { prebuild, ROOT } from './scratchProject';
 
-vi.mock('react-native', () => ({ StyleSheet: { create: (styles) => styles } }));
+vi.mock('react-native', () => ({
+  StyleSheet: { create: (styles) => styles },
+  Appearance: { getColorScheme: () => 'light' },
+}));
 
 const MAIN = 'android/app/src/main';
 const FCM = 'com.google.firebase.messaging.default_notification_';
