@@ -35,10 +35,10 @@ function withQuickRows(statement: Sqlite.Statement): SqliteStatement {
   const empty = JSON.parse(JSON.stringify(Object.fromEntries(names.map((name) => [name, null])))) as object;
   const rowOf = (values: unknown): object => {
     const row: Record<string, unknown> = { ...empty };
-    names.forEach((name, index) => {
+    for (let index = 0; index < names.length; index++) {
       const value = (values as unknown[])[index];
-      if (value !== null) row[name] = value;
-    });
+      if (value !== null) row[names[index] as string] = value;
+    }
     return row;
   };
   statement.raw();

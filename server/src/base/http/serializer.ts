@@ -6,12 +6,16 @@ export type Serializer = (value: unknown) => string;
 // By content, since many routes have equal schemas and each serializer is generated code.
 const serializers = new Map<string, Serializer>();
 
+// The server writes every instant itself, and checks the form of every id that it is given.
+const NEEDS_NO_ESCAPING = ['date-time', 'uuid'];
+
 function generate(schema: z.ZodType): Serializer {
   const described = z.toJSONSchema(schema, {
     // This dialect marks a field as nullable. The default's `anyOf` would have each such value validated.
     target: 'openapi-3.0',
-    // The server writes every instant itself, so there is nothing in one to escape.
-    override: ({ jsonSchema }) => void (jsonSchema.format === 'date-time' && (jsonSchema.format = 'unsafe')),
+    override({ jsonSchema }) {
+      if (NEEDS_NO_ESCAPING.includes(jsonSchema.format ?? '')) jsonSchema.format = 'unsafe';
+    },
   });
   const key = JSON.stringify(described);
   const serialize = serializers.get(key) ?? fastJson(described as never);
