@@ -60,25 +60,26 @@ export async function addSamplePractice(
 ): Promise<string> {
   const passwordHash = await hashPassword(SAMPLE_PASSWORD);
   const rules = size.showcase ? words.WEEKDAY_HOURS : [...words.WEEKDAY_HOURS, words.SATURDAY_HOURS];
-  return db.transaction().execute(async (transaction) => {
-    const practitioner = await insertPractitioner(transaction, {
-      email,
-      emailConfirmed: true,
-      passwordHash,
-      createdAt: now,
-      displayName: 'Maya Okafor',
-      practiceType: 'massage',
-      timeZone: TIME_ZONE,
-      currency: 'GBP',
-      ...words.PROFILE,
-      weeklyHours: JSON.stringify(rules),
-      changeCounter: LAST_STAMP,
-      bookingSlug: newSlug('Maya Okafor'),
-    });
-    if (!practitioner) throw new Error(`${email} already has an account.`);
+  const practitioner = await insertPractitioner(db, {
+    email,
+    emailConfirmed: true,
+    passwordHash,
+    createdAt: now,
+    displayName: 'Maya Okafor',
+    practiceType: 'massage',
+    timeZone: TIME_ZONE,
+    currency: 'GBP',
+    ...words.PROFILE,
+    weeklyHours: JSON.stringify(rules),
+    changeCounter: LAST_STAMP,
+    bookingSlug: newSlug('Maya Okafor'),
+  });
+  if (!practitioner) throw new Error(`${email} already has an account.`);
 
-    const sample = new Sample(new Random(`${seed} ${email}`), practitioner.id, now, rules, size.clients);
-    fill(sample, size);
+  // Outside the transaction, which PostgreSQL would end if it stood idle while the largest practice is made up.
+  const sample = new Sample(new Random(`${seed} ${email}`), practitioner.id, now, rules, size.clients);
+  fill(sample, size);
+  return db.transaction().execute(async (transaction) => {
     const scope = { db: transaction, practitionerId: practitioner.id };
     for (const { name } of SYNCED_TABLES) {
       const rows = sample.rowsOf(name as keyof Tables) as Record<string, unknown>[];
