@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@wellness/core';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { claimDue } from '../src/base/outbox/store';
+import { CLAIM_MS, claimDue } from '../src/base/outbox/store';
 import { readSettings } from '../src/base/settings';
 import { createMailer } from '../src/base/transports/mailer';
 import { smtpOptionsOf } from '../src/base/transports/smtp';
@@ -115,16 +115,23 @@ test('no other process takes over a mail whose acknowledgement is slow', async (
   const { server, db, clock } = await startLogging(smtp.env);
   vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
   onTestFinished(() => vi.useRealTimers());
-  const takenOver = [];
-  smtp.beforeAcknowledging = async () => {
-    for (let minutes = 0; minutes < 9; minutes++) {
-      clock.now += MINUTE_MS;
-      await vi.advanceTimersByTimeAsync(MINUTE_MS);
-      takenOver.push(...(await claimDue(db, 'mail', clock.now)));
-    }
-  };
-  await server.jobs.runAll();
-  expect([takenOver, smtp.received.length]).toEqual([[], 1]);
+  let acknowledge;
+  smtp.beforeAcknowledging = () => new Promise((resolve) => (acknowledge = resolve));
+  const sending = server.jobs.runAll();
+  await expect.poll(() => acknowledge).toBeDefined();
+  onTestFinished(acknowledge);
+  for (let minutes = 0; minutes < 9; minutes++) {
+    clock.now += MINUTE_MS;
+    vi.advanceTimersByTime(MINUTE_MS);
+    // This minute took no time, so the renewal may still be on its way to the database.
+    await expect
+      .poll(() => db.selectFrom('outbox').select('dueAt').execute())
+      .toEqual([{ dueAt: clock.now + CLAIM_MS }]);
+    expect(await claimDue(db, 'mail', clock.now)).toEqual([]);
+  }
+  acknowledge();
+  await sending;
+  expect(smtp.received).toHaveLength(1);
   expect(await db.selectFrom('outbox').select('id').execute()).toEqual([]);
 });
 
