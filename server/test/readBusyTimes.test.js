@@ -256,3 +256,34 @@ test('an id is found in a UID, in Outlook’s wrapping of one, and in the notes 
   ])
     expect(read(icsOf([...AT_NINE, line]))).toMatchObject({ busy: [], withIds: [{ id }] });
 });
+
+describe('declined invitations', () => {
+  const guest = (address, answer) => `ATTENDEE;CN=Guest;PARTSTAT=${answer}:mailto:${address}`;
+  const ofMaya = (...events) => withLines(icsOf(...events), 'X-WR-CALNAME:Maya@example.com');
+
+  test.each([
+    [[guest('maya@Example.com', 'DECLINED'), guest('jo@example.com', 'ACCEPTED')], []],
+    [[guest('maya@example.com', 'NEEDS-ACTION'), guest('jo@example.com', 'DECLINED')], ['05-20 09:00']],
+    [[guest('amaya@example.com', 'DECLINED')], ['05-20 09:00']],
+  ])('with the guests %j, the busy starts are %j', (guests, starts) => {
+    expect(startsIn(ofMaya([...AT_NINE, 'STATUS:CONFIRMED', ...guests]))).toEqual(starts);
+  });
+
+  test('one counts where the calendar does not say whose it is', () => {
+    expect(startsIn(icsOf([...AT_NINE, guest('maya@example.com', 'DECLINED')]))).toEqual(['05-20 09:00']);
+  });
+
+  test('declining one date of a series frees that date alone', () => {
+    const series = [
+      'UID:team',
+      ...AT_NINE,
+      'RRULE:FREQ=DAILY;COUNT=3',
+      guest('maya@example.com', 'ACCEPTED'),
+    ];
+    const second = ['UID:team', 'RECURRENCE-ID:20300521T090000Z', 'DTSTART:20300521T090000Z', HOUR];
+    expect(startsIn(ofMaya(series, [...second, guest('maya@example.com', 'DECLINED')]))).toEqual([
+      '05-20 09:00',
+      '05-22 09:00',
+    ]);
+  });
+});

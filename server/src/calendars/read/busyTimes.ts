@@ -35,10 +35,22 @@ function idCarriedBy(event: Component): string | undefined {
   return idInCalendarNotes(event.text('DESCRIPTION')) ?? LEADING_UUID.exec(unwrapped)?.[0];
 }
 
+/** An invitation that the calendar's owner has declined is as if cancelled. Another guest's answer changes nothing. */
+function asAnsweredBy(owner: string, event: Component): Component {
+  const isOwnRefusal = (line: string): boolean =>
+    /;PARTSTAT="?DECLINED/i.test(line) && line.trim().toLowerCase().endsWith(`:mailto:${owner}`);
+  if (!event.linesOf('ATTENDEE').some(isOwnRefusal)) return event;
+  const declined = event.without((line) => /^STATUS/i.test(line));
+  declined.add('STATUS', 'STATUS:CANCELLED');
+  return declined;
+}
+
 /** The events that share a UID are one series. An event without one, or a list of busy periods, is on its own. */
-function seriesIn({ children }: Component): Component[][] {
+function seriesIn(calendar: Component): Component[][] {
+  // Services that keep declined invitations in a person's calendar name it by that person's address.
+  const owner = calendar.text('X-WR-CALNAME').toLowerCase();
   const byUid = new Map<unknown, Component[]>();
-  for (const child of children) {
+  for (const child of calendar.children.map((each) => (owner ? asAnsweredBy(owner, each) : each))) {
     if (child.kind !== 'VEVENT' && child.kind !== 'VFREEBUSY') continue;
     const uid = (child.kind === 'VEVENT' && child.text('UID')) || child;
     if (!byUid.get(uid)?.push(child)) byUid.set(uid, [child]);
