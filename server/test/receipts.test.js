@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { READ_BATCH } from '../src/base/synced/syncedRecord';
 import { PAYMENT_SETTINGS, rowsOf, textOf } from './support/documents';
 import { startPractice } from './support/testServer';
 
@@ -27,6 +28,20 @@ test('a receipt has all that an insurer asks for', async () => {
     ['Total paid (GBP)', '£70.00'],
     ['VAT at 20%, included', '£10.83'],
     ['Amount without VAT or tip', '£54.17'],
+  ]);
+});
+
+test('the export has the practice’s details as each receipt states them', async () => {
+  const { api, pay } = await startPaidPractice();
+  for (let count = 0; count < READ_BATCH; count++) await pay({ amountMinor: 10 });
+  for (const registration of ['CNHC 9', PAYMENT_SETTINGS.registration]) {
+    await api.updatePaymentSettings({ registration });
+    for (let count = 0; count < 2; count++) await pay({ amountMinor: 10 });
+  }
+  expect((await api.exportAccount()).receiptIssuers).toMatchObject([
+    { fromReceiptNumber: 1, name: 'Calm Hands', registration: 'CNHC 004512' },
+    { fromReceiptNumber: READ_BATCH + 1, registration: 'CNHC 9' },
+    { fromReceiptNumber: READ_BATCH + 3, registration: 'CNHC 004512' },
   ]);
 });
 

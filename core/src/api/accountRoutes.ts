@@ -10,7 +10,7 @@ import {
   resetLinkInput,
   signInReply,
 } from '../schemas/account';
-import { recordLists } from '../schemas/sync';
+import { accountExport } from '../schemas/sync';
 import { givesWritten } from './recordReplies';
 import type { RouteTable } from './routeSpec';
 
@@ -119,7 +119,7 @@ export const accountRoutes = {
     summary: 'Download every record of the practice',
     givesFile: { name: 'my-practice.json', type: 'application/json' },
     status: 200,
-    reply: recordLists,
+    reply: accountExport,
   },
   deleteAccount: {
     method: 'POST',

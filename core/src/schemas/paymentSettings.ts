@@ -39,3 +39,24 @@ export const paymentSettingsRecord = stamped.extend({
   version: z.int(),
 });
 export type PaymentSettings = z.infer<typeof paymentSettingsRecord>;
+
+const detail = z.string().nullable();
+
+/** The practice, as a receipt or a statement names it. */
+const issuer = z.object({
+  name: z.string(),
+  practitionerName: z.string(),
+  address: detail,
+  phone: detail,
+  email: detail,
+  registration: detail,
+  taxNumber: detail,
+});
+export type Issuer = z.infer<typeof issuer>;
+
+export const receiptIssuer = issuer.extend({
+  fromReceiptNumber: z
+    .int()
+    .describe('Receipts name the practice so from this one on, until the next entry.'),
+});
+export type ReceiptIssuer = z.infer<typeof receiptIssuer>;

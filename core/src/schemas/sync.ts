@@ -1,14 +1,17 @@
 import * as z from 'zod';
 import { RECORDS, RESOURCES, type Resource, type SchemaOf } from '../records';
 import { wholeNumber } from './fields';
+import { receiptIssuer } from './paymentSettings';
 
 export const MAX_SYNC_WAIT_S = 25;
 
-export const recordLists = z.object(
+const recordLists = z.object(
   Object.fromEntries(RESOURCES.map((resource) => [resource, z.array(RECORDS[resource].schema)])) as {
     [R in Resource]: z.ZodArray<SchemaOf<R>>;
   },
 );
+
+export const accountExport = recordLists.extend({ receiptIssuers: z.array(receiptIssuer) });
 
 /** Records and deleted ids, by resource. */
 export const recordChanges = z.object({

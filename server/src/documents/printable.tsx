@@ -1,6 +1,6 @@
+import type { Issuer } from '@wellness/core';
 import type { ComponentChildren, VNode } from 'preact';
 import { render } from 'preact-render-to-string';
-import type { Issuer } from '../money/paymentSettings';
 import { STYLES } from './styles';
 
 export interface Letterhead {

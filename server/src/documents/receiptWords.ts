@@ -1,6 +1,5 @@
-import { dateOfDayNumber, isRefund } from '@wellness/core';
+import { dateOfDayNumber, isRefund, type Issuer } from '@wellness/core';
 import type { PaymentRow } from '../money/payments';
-import type { Issuer } from '../money/paymentSettings';
 import type { Letterhead } from './printable';
 import { FEE_NAMES, METHOD_NAMES, wordDate, wordMoney, wordVisitCount, type AmountLine } from './words';
 

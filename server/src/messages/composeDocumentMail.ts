@@ -1,4 +1,4 @@
-import { dateOfDayNumber } from '@wellness/core';
+import { dateOfDayNumber, type Issuer } from '@wellness/core';
 import type { PractitionerRow } from '../base/database/practitioners';
 import type { Mail } from '../base/transports/mailer';
 import { clients, type ClientRow } from '../clients/clients';
@@ -8,7 +8,7 @@ import type { Account, Statement } from '../documents/statement';
 import { describeEntry, NO_ENTRIES, wordBalance, wordStatement } from '../documents/statementWords';
 import { wordMoney, wordShortDate, type AmountLine } from '../documents/words';
 import type { PaymentRow } from '../money/payments';
-import { paymentSettingsOf, type Issuer } from '../money/paymentSettings';
+import { paymentSettingsOf } from '../money/paymentSettings';
 import { renderMail, senderOf, type MailContent } from './MailLayout';
 
 /** A mail before it is addressed. It is the document itself, since many mail servers refuse a page as an attachment. */

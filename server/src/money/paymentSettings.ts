@@ -1,4 +1,4 @@
-import type { Parsed, PaymentSettings } from '@wellness/core';
+import type { Issuer, Parsed, PaymentSettings } from '@wellness/core';
 import { updatePractitioner } from '../accounts/practitioners';
 import type { PractitionerRow } from '../base/database/practitioners';
 import { invalid, requireVersion } from '../base/refusal';
@@ -33,17 +33,6 @@ export function updatePaymentSettings(
   const settings = { ...stored, ...changes, version: stored.version + 1 };
   if (settings.taxRate && !settings.taxName) throw invalid({ taxName: 'Name the tax, such as VAT or GST.' });
   return updatePractitioner(write, { paymentSettings: JSON.stringify(settings), paymentsStamp: write.stamp });
-}
-
-/** The practice, as a receipt or a statement names it. */
-export interface Issuer {
-  name: string;
-  practitionerName: string;
-  address: string | null;
-  phone: string | null;
-  email: string | null;
-  registration: string | null;
-  taxNumber: string | null;
 }
 
 export function issuerOf(row: PractitionerRow): Issuer {
