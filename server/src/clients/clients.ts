@@ -78,6 +78,12 @@ export const clients = new SyncedTable({
   }),
 });
 
+/** The client whom a visit is being given to. An archived one returns to the lists. */
+export async function clientToBook(write: Write, id: string): Promise<ClientRow> {
+  const client = await clients.referencedBy('clientId', write, id);
+  return client.archived ? clients.update(write, client, { archived: false }) : client;
+}
+
 export async function addClient(
   write: Write,
   fields: Parsed<'createClient', 'body'> & { duplicateOfId?: string },

@@ -1,6 +1,5 @@
 import type { Activity } from '@wellness/core';
 import type { Write } from '../base/runtime/writePractice';
-import { clients } from '../clients/clients';
 import { followInLedger } from '../money/charges';
 import { detachNotes, redateNotes } from '../records/notes';
 import type { AppointmentChange, AppointmentEvent } from '../schedule/appointments';
@@ -54,21 +53,9 @@ async function tellEveryone(write: Write): Promise<void> {
   await queueClientMails(write, mails);
 }
 
-/** An archived client returns to the lists when they are booked again. */
-async function bringBackBooked(write: Write): Promise<void> {
-  const booked = write.events.flatMap((event) =>
-    event.type === 'appointment' && event.appointment.clientId !== event.before?.clientId
-      ? (event.appointment.clientId ?? [])
-      : [],
-  );
-  for (const id of new Set(booked))
-    if ((await clients.get(write, id)).archived) await clients.update(write, { id }, { archived: false });
-}
-
 /** All that follows from a write's events, in the transaction that made them happen. */
 export async function followUp(write: Write): Promise<void> {
   for (const event of write.events) if (event.type === 'appointment') await followInLedger(write, event);
-  await bringBackBooked(write);
   // Activity and the log of mail reach devices by sync alone, or nearly every reply would carry some.
   await tellEveryone({ ...write, written: undefined });
 }

@@ -1,7 +1,7 @@
 import { confirmedStartOf, isOpen, type Parsed } from '@wellness/core';
 import { Refusal } from '../base/refusal';
 import type { Write } from '../base/runtime/writePractice';
-import { clients } from '../clients/clients';
+import { clientToBook } from '../clients/clients';
 import { checkPlace } from '../practice/places';
 import { getActiveService, services, type ServiceRow } from '../practice/services';
 import { appointments, type AppointmentRow } from './appointments';
@@ -70,7 +70,7 @@ export async function edit(
   if (!isOpen(before.status))
     throw new Refusal('invalid_transition', 'This appointment is over. Only its note can change.');
 
-  if (clientId && newClient) await clients.referencedBy('clientId', write, clientId);
+  if (clientId && newClient) await clientToBook(write, clientId);
   await checkPlace(write, placeId);
   const service = await (serviceId && newService
     ? getActiveService(write, serviceId)
