@@ -9,7 +9,6 @@ import {
 } from '../schedule/appointments';
 import { refreshBalance } from './balances';
 import { packs, type PackRow } from './packs';
-import { payments } from './payments';
 
 const NO_CHARGE = { chargeMinor: null, packId: null };
 const PACK_TERMS = ['clientId', 'serviceId', 'startsAt'] as const;
@@ -66,8 +65,12 @@ export async function setCharge(
   return charged;
 }
 
-async function refuseIfPaid(write: Write, visit: AppointmentRow, change: string): Promise<void> {
-  const standing = payments.select(write).where('appointmentId', '=', visit.id).where('voidedAt', 'is', null);
+async function refuseIfPaid({ db }: Write, visit: AppointmentRow, change: string): Promise<void> {
+  const standing = db
+    .selectFrom('payments')
+    .select('id')
+    .where('appointmentId', '=', visit.id)
+    .where('voidedAt', 'is', null);
   if (await standing.limit(1).executeTakeFirst())
     throw new Refusal('invalid_transition', `This visit has payments, so ${change}. Void them first.`);
 }
