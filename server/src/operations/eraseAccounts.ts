@@ -5,6 +5,7 @@ import { emptyJournal } from '../base/database/journal';
 import type { MessageKind } from '../base/outbox/messageKind';
 import { enqueue } from '../base/outbox/store';
 import type { Context } from '../base/runtime/context';
+import { UPKEEP } from '../base/runtime/heavyWork';
 import { writePractice, type Write } from '../base/runtime/writePractice';
 import { upcomingAppointments } from '../schedule/appointments';
 import { changeStatus } from '../schedule/changeStatus';
@@ -54,7 +55,7 @@ async function eraseAccount(context: Context, practitionerId: string, stopping: 
   // A table without this column refers to one that has it, and goes by cascade.
   for (const { name } of ALL_TABLES.filter(({ columns }) => 'practitionerId' in columns).toReversed()) {
     const theirs = sql<boolean>`"practitionerId" = ${practitionerId}`;
-    await context.heavyWork.repeat(practitionerId, () => deleteSome(context.db, name, theirs), stopping);
+    await context.heavyWork.repeat(UPKEEP, () => deleteSome(context.db, name, theirs), stopping);
   }
   await context.db.transaction().execute(async (db) => {
     const erased = await db

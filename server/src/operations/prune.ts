@@ -4,6 +4,7 @@ import { REFRESH_LIFETIME_MS } from '../accounts/sessions';
 import { deleteSome } from '../base/database/batches';
 import type { Tables } from '../base/database/tables';
 import type { Context } from '../base/runtime/context';
+import { UPKEEP } from '../base/runtime/heavyWork';
 
 // By then a link can do nothing, and what was typed with the booking is no longer shown.
 const LINKS_KEPT_MS = 90 * DAY_MS;
@@ -39,5 +40,5 @@ function unreadRows(now: number): [keyof Tables, Expression<SqlBool>][] {
 
 export async function pruneUnreadRows({ db, now, heavyWork }: Context, stopping: AbortSignal): Promise<void> {
   for (const [table, condition] of unreadRows(now()))
-    await heavyWork.repeat('pruning', () => deleteSome(db, table, condition), stopping);
+    await heavyWork.repeat(UPKEEP, () => deleteSome(db, table, condition), stopping);
 }

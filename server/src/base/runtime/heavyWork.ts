@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import pLimit, { type LimitFunction } from 'p-limit';
+import pLimit from 'p-limit';
 import { MAX_HEAVY_CALLS, MAX_HEAVY_CALLS_PER_PRACTICE } from '../limits/sizes';
 import { rateLimited } from '../refusal';
 
@@ -8,12 +8,19 @@ const STEPS_AT_ONCE = 4;
 const RETRY_MS = 5000;
 
 /**
+ * The owner of backups and of deleting in bulk, which must not overlap: SQLite's log cannot be reused while a backup
+ * reads, and emptying a log that has grown meanwhile would stall every call.
+ */
+export const UPKEEP = 'upkeep';
+
+/**
  * Work that grows with a practice runs here, in short steps. A practice runs one step at a time, practices take
  * turns, and the event loop turns after each step, so a large practice slows only itself.
  */
 export class HeavyWork {
   private readonly shared = pLimit(STEPS_AT_ONCE);
-  private readonly queues = new Map<string, LimitFunction>();
+  /** Each owner's last step, which their next one follows. */
+  private readonly lastSteps = new Map<string, Promise<void>>();
   private readonly calls = new Map<string, number>();
   private allCalls = 0;
 
@@ -33,18 +40,18 @@ export class HeavyWork {
   }
 
   step<Result>(owner: string, work: () => Promise<Result>): Promise<Result> {
-    const queue = this.queues.get(owner) ?? pLimit(1);
-    this.queues.set(owner, queue);
     return new Promise((resolve, reject) => {
-      void queue(async () => {
-        // The caller gets its result before the pause, so a lone call waits for nothing.
-        await this.shared(() =>
+      // The caller gets its result before the pause, so a lone call waits for nothing.
+      const run = (): Promise<void> =>
+        this.shared(() =>
           work()
             .then(resolve, reject)
             .then(() => nextTurn()),
         );
-        if (queue.pendingCount === 0) this.queues.delete(owner);
+      const step = (this.lastSteps.get(owner)?.then(run) ?? run()).catch(reject).then(() => {
+        if (this.lastSteps.get(owner) === step) this.lastSteps.delete(owner);
       });
+      this.lastSteps.set(owner, step);
     });
   }
 

@@ -7,6 +7,7 @@ import { needsUpgrade } from '../../base/database/migrate';
 import { openReadOnly } from '../../base/database/sqlite';
 import type { Database } from '../../base/database/tables';
 import type { Context } from '../../base/runtime/context';
+import { UPKEEP } from '../../base/runtime/heavyWork';
 import type { Settings } from '../../base/settings';
 import { backupFolder, backupsAt, datedFile, type DatedFile, type FileKind } from './backupFiles';
 import { verifiedCopy } from './verifiedCopy';
@@ -53,15 +54,15 @@ async function backUpAs(kind: FileKind, settings: Settings, now: number): Promis
 }
 
 /** Once a day, and in each hour in which there is something new. */
-export async function backUpWhenDue({ db, settings, now: clock }: Context): Promise<void> {
+export async function backUpWhenDue({ db, settings, heavyWork, now: clock }: Context): Promise<void> {
   if (settings.databaseUrl) return;
   const now = clock();
   const backups = await backupsAt(settings, now);
   if (!backups.some(({ kind, at }) => kind === 'daily' && now - at < DAY_MS))
-    return backUpAs('daily', settings, now);
+    return heavyWork.step(UPKEEP, () => backUpAs('daily', settings, now));
   const hourStart = now - (now % HOUR_MS);
   if (backups.every(({ at }) => at < hourStart) && !(await holdsEverything(backups[0], db)))
-    await backUpAs('hourly', settings, now);
+    await heavyWork.step(UPKEEP, () => backUpAs('hourly', settings, now));
 }
 
 export async function backUpBeforeUpgrade(db: Database, settings: Settings, now: number): Promise<void> {
