@@ -2,6 +2,8 @@ import rateLimit from '@fastify/rate-limit';
 import { MINUTE_MS } from '@wellness/core';
 import type { FastifyInstance } from 'fastify';
 import helmet from 'helmet';
+import { IncomingMessage, ServerResponse, type OutgoingHttpHeaders } from 'node:http';
+import { Socket } from 'node:net';
 import { MAX_REQUESTS_PER_MINUTE } from '../limits/sizes';
 import { visitorOf } from '../limits/visitorOf';
 import { rateLimited } from '../refusal';
@@ -24,16 +26,23 @@ const CONTENT_POLICY = {
   frameAncestors: [NONE],
 };
 
-export async function addGuards(server: FastifyInstance, { rateLimits }: Settings): Promise<void> {
-  // Not Fastify's plugin for it, which works the headers out again for each request.
-  const setSecurityHeaders = helmet({
+/** They are the same for every reply, so helmet works them out once, on a reply that is never sent. */
+function securityHeaders(): OutgoingHttpHeaders {
+  const reply = new ServerResponse(new IncomingMessage(new Socket()));
+  helmet({
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
     // The operator's other subdomains are not this server's to decide for.
     strictTransportSecurity: { includeSubDomains: false },
+  })(reply.req, reply, () => {});
+  return { ...reply.getHeaders() };
+}
+
+export async function addGuards(server: FastifyInstance, { rateLimits }: Settings): Promise<void> {
+  const headers = securityHeaders();
+  server.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(headers);
+    done();
   });
-  server.addHook('onRequest', (request, reply, done) =>
-    setSecurityHeaders(request.raw, reply.raw, () => done()),
-  );
   if (!rateLimits) return;
   await server.register(rateLimit, {
     max: MAX_REQUESTS_PER_MINUTE,

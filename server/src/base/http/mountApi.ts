@@ -1,6 +1,6 @@
 import type { RouteSpec, RouteTable } from '@wellness/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { finished, Readable } from 'node:stream';
+import { Readable } from 'node:stream';
 import { visitorOf } from '../limits/visitorOf';
 import { notFound, parseOrRefuse, Refusal } from '../refusal';
 import type { Context } from '../runtime/context';
@@ -17,10 +17,12 @@ export interface Api {
 }
 
 function signedInCall(context: Context, caller: Caller, reply: FastifyReply): SignedInCall {
-  const onClose = (listener: () => void): void => void finished(reply.raw, () => listener());
+  const onClose = (listener: () => void): void =>
+    reply.raw.destroyed ? listener() : void reply.raw.once('close', listener);
   let admitted = false;
   return {
-    ...caller,
+    practitionerId: caller.practitionerId,
+    sessionId: caller.sessionId,
     context,
     db: context.db,
     onClose,
