@@ -3,7 +3,7 @@ import { getPractitioner } from '../accounts/practitioners';
 import type { Context } from '../base/runtime/context';
 import type { Reading } from '../base/synced/syncedRecord';
 import { cursorAt, cursorWithin, progressOf } from './cursor';
-import { latestStampsOf, SOURCES } from './sources';
+import { changedSince, SOURCES } from './sources';
 
 /** A page ends with the batch that takes it past this many characters. */
 const PAGE_CHARACTERS = 400_000;
@@ -26,21 +26,14 @@ async function readPage(reading: Reading, cursor: string | undefined, now: numbe
     source: 0,
   };
   page.reset = !continued;
-  const latestStamps = progress.kind === 'delta' ? await latestStampsOf(reading) : undefined;
+  const hasAny = progress.kind === 'delta' ? await changedSince(reading, progress.from) : () => true;
   for (let size = 0, source; (source = SOURCES[progress.kind][progress.source]);) {
     if (size >= PAGE_CHARACTERS)
       return { ...page, cursor: cursorWithin(practitioner, progress), hasMore: true };
-    const { table } = source;
-    if (latestStamps && table in latestStamps && (latestStamps[table] ?? -1) < progress.from) {
-      if (table !== 'deletions') page.changes[table] ??= [];
-      progress.after = undefined;
-      progress.source++;
-      continue;
-    }
-    const read = await source.read(reading, progress, page);
-    size += read.size;
-    progress.after = read.next;
-    if (!read.next) progress.source++;
+    const read = hasAny(source) ? await source.read(reading, progress, page) : undefined;
+    size += read?.size ?? 0;
+    progress.after = read?.next;
+    if (!progress.after) progress.source++;
   }
   // If anything was written between the pages, a delta follows. So whoever reads to the end has one moment's records.
   return { ...page, cursor: cursorAt(practitioner, progress.upTo), hasMore: progress.upTo < changeCounter };
@@ -51,6 +44,7 @@ export function readChanges(context: Context, practitionerId: string, cursor?: s
   return context.db
     .transaction()
     .setIsolationLevel('repeatable read')
+    .setAccessMode('read only')
     .execute(async (db) => {
       const practitioner = await getPractitioner({ db, practitionerId });
       return readPage({ db, practitionerId, practitioner }, cursor, context.now());

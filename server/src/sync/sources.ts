@@ -8,23 +8,27 @@ import type { Progress } from './cursor';
 import { readOldLatest, type Dated } from './latestOfEachClient';
 import { SYNCED, SYNCED_TABLES, type AnySyncedTable } from './syncedRecords';
 
-/** By table. Null for one without rows. */
-type LatestStamps = Record<string, number | null>;
-
 const selectLatestStamps = precompiled((db, args: { practitionerId: string }) =>
   untyped(db).selectNoFrom(({ selectFrom }) =>
     [...SYNCED_TABLES.filter(({ reachesDevices }) => reachesDevices), deletions].map(({ name }) =>
       selectFrom(name)
-        .select(({ fn }) => fn.max('stamp').as('stamp'))
+        .select(({ fn }) => fn.max<number | null>('stamp').as('stamp'))
         .where('practitionerId', '=', args.practitionerId)
         .as(name),
     ),
   ),
 );
 
-/** A write touches few tables, so a delta asks once which those are, in place of asking each. */
-export async function latestStampsOf({ db, practitionerId }: Reading): Promise<LatestStamps> {
-  return (await selectLatestStamps(db, { practitionerId }))[0] as LatestStamps;
+/** A write touches few sources, so a delta asks once which those are, in place of asking each. */
+export async function changedSince(
+  { db, practitionerId, practitioner }: Reading,
+  stamp: number,
+): Promise<(source: Source) => boolean> {
+  const [latest] = await selectLatestStamps(db, { practitionerId });
+  return ({ table }) => {
+    const column = table !== 'deletions' && SYNCED[table].stampColumn;
+    return ((column ? practitioner[column] : latest?.[table]) ?? -1) >= stamp;
+  };
 }
 
 /** Reads one batch into a page. Gives what it cost, in characters, and where to continue. */
@@ -47,7 +51,7 @@ function sizeOf(value: unknown): number {
   if (typeof value === 'string') return value.length;
   if (typeof value !== 'object' || value === null) return 0;
   let size = 0;
-  for (const part of Object.values(value)) size += CHARACTERS_PER_FIELD + sizeOf(part);
+  for (const key in value) size += CHARACTERS_PER_FIELD + sizeOf(value[key as keyof object]);
   return size;
 }
 

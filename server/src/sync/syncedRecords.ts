@@ -30,10 +30,10 @@ import { series } from '../schedule/series';
 
 /** How each of core's records is stored. A table comes after those that it refers to. */
 export const SYNCED: { [R in Resource]: SyncedRecord<R> } = {
-  practitioner: singleRecord(profileOf),
-  availability: singleRecord(availabilityOf),
-  notificationPrefs: singleRecord(prefsOf),
-  paymentSettings: singleRecord(paymentSettingsOf),
+  practitioner: singleRecord('stamp', profileOf),
+  availability: singleRecord('hoursStamp', availabilityOf),
+  notificationPrefs: singleRecord('prefsStamp', prefsOf),
+  paymentSettings: singleRecord('paymentsStamp', paymentSettingsOf),
   imports,
   calendars,
   busyTimes,

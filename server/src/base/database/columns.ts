@@ -45,18 +45,33 @@ export type RowChanges<Of extends Columns> = Partial<Given<Of>>;
 export type NewRow<Of extends Columns> = RowChanges<Of> &
   Pick<Given<Of>, { [Name in keyof Of]: Of[Name] extends { initial: unknown } ? never : Name }[keyof Of]>;
 
+/** A row to copy. It goes through JSON, since V8 keeps an object that grew key by key as a slow dictionary. */
+export function blankRow(entries: [string, unknown][]): object {
+  return JSON.parse(JSON.stringify(Object.fromEntries(entries))) as object;
+}
+
+function store(row: Record<string, unknown>, columns: Columns, given: Record<string, unknown>): object {
+  for (const name in given) {
+    const value = given[name];
+    if (value !== undefined && name in columns)
+      row[name] = typeof value === 'boolean' ? Number(value) : value;
+  }
+  return row;
+}
+
 /** The given values as they are stored. Anything that is not a declared column is left out. */
 export function storedValues<Of extends Columns>(columns: Of, given: RowChanges<Of>): Partial<RowOf<Of>> {
-  const values: Record<string, unknown> = {};
-  for (const [name, value] of Object.entries(given))
-    if (value !== undefined && name in columns)
-      values[name] = typeof value === 'boolean' ? Number(value) : value;
-  return values as Partial<RowOf<Of>>;
+  return store({}, columns, given);
 }
+
+const initialRows = new WeakMap<Columns, object>();
 
 /** A row with every declared column. */
 export function wholeRow<Of extends Columns>(columns: Of, given: NewRow<Of>): RowOf<Of> {
-  const row: Record<string, unknown> = {};
-  for (const name in columns) row[name] = columns[name]?.initial;
-  return Object.assign(row, storedValues(columns, given)) as RowOf<Of>;
+  let initialRow = initialRows.get(columns);
+  if (!initialRow) {
+    initialRow = blankRow(Object.entries(columns).map(([name, { initial = null }]) => [name, initial]));
+    initialRows.set(columns, initialRow);
+  }
+  return store({ ...initialRow }, columns, given) as RowOf<Of>;
 }

@@ -5,12 +5,32 @@ export function connectionTo(connectionString: string): pg.ClientConfig {
   return { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true };
 }
 
+const statementNames = new Map<string, string>();
+
+/** Has each connection keep this statement parsed and planned, which is most of what a short one costs. */
+export function keepPrepared(text: string): void {
+  if (!statementNames.has(text)) statementNames.set(text, `statement${statementNames.size}`);
+}
+
+// Kysely cannot name a statement, which is how the driver is asked to keep it.
+class PreparingClient extends pg.Client {
+  override query(text: unknown, values?: unknown): never {
+    const name = statementNames.get(text as string);
+    return super.query({ text, name, values } as pg.QueryConfig) as never;
+  }
+}
+
 export function postgresDialect(url: string): Dialect {
   const types = new pg.TypeOverrides();
   // Instants, stamps and prices all fit a double exactly.
   types.setTypeParser(pg.types.builtins.INT8, Number);
   // The timeout frees a practice's lock if the process that holds it hangs.
-  const pool = new pg.Pool({ ...connectionTo(url), types, idle_in_transaction_session_timeout: 30_000 });
+  const pool = new pg.Pool({
+    ...connectionTo(url),
+    types,
+    Client: PreparingClient,
+    idle_in_transaction_session_timeout: 30_000,
+  });
   // A lost connection fails its query and is replaced. Unheard, its event would also end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));

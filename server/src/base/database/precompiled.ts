@@ -1,4 +1,6 @@
-import type { Compilable, CompiledQuery } from 'kysely';
+import type { Compilable, CompiledQuery, InsertQueryBuilder, QueryResult } from 'kysely';
+import { keepPrepared } from './postgres';
+import { SqliteFile } from './sqlite';
 import { untyped, type Database, type Table } from './tables';
 
 class Placeholder {
@@ -9,31 +11,63 @@ const placeholders = new Proxy({}, { get: (_, name) => new Placeholder(name) });
 
 export type Query<Arguments, Row> = (db: Database, args: Arguments) => Promise<Row[]>;
 
-/**
- * A query that is built once and then only run, since building costs more than SQLite's answer. It is for the
- * calls in the benchmark's first table; any other query is written plainly.
- * `build` gets placeholders for its arguments: it may pass them on as values, but not compute with them.
- */
-export function precompiled<Arguments extends object, Row>(
-  build: (db: Database, args: Arguments) => Compilable<Row>,
-): Query<Arguments, Row> {
+/** It gets placeholders for its arguments, which it may pass on as values but not compute with. */
+type Build<Arguments, Row> = (db: Database, args: Arguments) => Compilable<Row>;
+
+function runnerOf<Arguments, Row>(
+  build: Build<Arguments, Row>,
+): (db: Database, args: Arguments) => QueryResult<Row> | Promise<QueryResult<Row>> {
   const byDialect = new WeakMap<object, CompiledQuery<Row>>();
-  return async (db, args) => {
+  return (db, args) => {
     const executor = db.getExecutor();
-    let query = byDialect.get(executor.adapter);
-    if (!query) byDialect.set(executor.adapter, (query = build(db, placeholders as Arguments).compile()));
+    const { adapter } = executor;
+    let query = byDialect.get(adapter);
+    if (!query) {
+      byDialect.set(adapter, (query = build(db, placeholders as Arguments).compile()));
+      if (!(adapter instanceof SqliteFile)) keepPrepared(query.sql);
+    }
     const parameters = query.parameters.map((value) =>
       value instanceof Placeholder ? args[value.name as keyof Arguments] : value,
     );
-    return (await executor.executeQuery<Row>({ ...query, parameters })).rows;
+    // Kysely's queue for SQLite's one connection costs more than an answer. Only another's transaction calls for it.
+    if (!(adapter instanceof SqliteFile) || db.isTransaction !== adapter.inTransaction)
+      return executor.executeQuery<Row>({ ...query, parameters });
+    const statement = adapter.prepare(query.sql);
+    return statement.reader
+      ? { rows: statement.all(parameters) as Row[] }
+      : { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
   };
 }
 
-/** Inserts a row that has every column of the table. */
-export function precompiledInsert<Row extends object>({ name, columns }: Table): Query<Row, unknown> {
-  return precompiled((db, row: Row) =>
-    untyped(db)
-      .insertInto(name)
-      .values(Object.fromEntries(Object.keys(columns).map((column) => [column, row[column as keyof Row]]))),
-  );
+/**
+ * A query that is built once and then only run, since building costs more than SQLite's answer. It is for the
+ * calls in the benchmark's first table; any other query is written plainly.
+ */
+export function precompiled<Arguments extends object, Row>(
+  build: Build<Arguments, Row>,
+): Query<Arguments, Row> {
+  const run = runnerOf(build);
+  return async (db, args) => (await run(db, args)).rows;
+}
+
+/** Likewise for a write, which says whether it changed a row. SQLite makes a temporary table for each `returning`. */
+export function precompiledChange<Arguments extends object>(
+  build: Build<Arguments, unknown>,
+): (db: Database, args: Arguments) => Promise<boolean> {
+  const run = runnerOf(build);
+  return async (db, args) => !!(await run(db, args)).numAffectedRows;
+}
+
+/** The insert of a row that has every column of the table. */
+export function insertOf(
+  db: Database,
+  { name, columns }: Table,
+  row: object,
+): InsertQueryBuilder<Record<string, Record<string, unknown>>, string, unknown> {
+  const values = Object.keys(columns).map((column) => [column, row[column as keyof object]]);
+  return untyped(db).insertInto<string>(name).values(Object.fromEntries(values));
+}
+
+export function precompiledInsert<Row extends object>(table: Table): Query<Row, unknown> {
+  return precompiled((db, row: Row) => insertOf(db, table, row));
 }

@@ -1,29 +1,63 @@
 import Sqlite from 'better-sqlite3';
 import {
+  CompiledQuery,
   Kysely,
   SqliteAdapter,
   SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
   type Dialect,
-  type DialectAdapter,
   type SqliteStatement,
+  type TransactionSettings,
 } from 'kysely';
 import { closeSync, openSync } from 'node:fs';
+import { blankRow } from './columns';
 import type { Database } from './tables';
 
 const MAX_CACHED_STATEMENTS = 500;
 /** How long a write waits for another process's. */
 export const BUSY_WAIT_MS = 5000;
 
-// Without this, Kysely runs migrations outside a transaction, and a crash would leave half a schema.
-class TransactionalAdapter extends SqliteAdapter {
+/** The process's one connection, and what Kysely needs to know about it. */
+export class SqliteFile extends SqliteAdapter {
+  private readonly statements = new Map<string, SqliteStatement>();
+
+  constructor(private readonly connection: Sqlite.Database) {
+    super();
+  }
+
+  // Without this, Kysely runs migrations outside a transaction, and a crash would leave half a schema.
   override get supportsTransactionalDdl(): boolean {
     return true;
   }
+
+  get inTransaction(): boolean {
+    return this.connection.inTransaction;
+  }
+
+  prepare(text: string): SqliteStatement {
+    // On a full disk SQLite has already rolled back, and a second rollback would hide the real error.
+    if (text === 'rollback' && !this.inTransaction) return this.prepare('select 1');
+    // A prepared `select *` would go on naming the columns that its table had.
+    if (text.startsWith('alter ')) this.statements.clear();
+    let statement = this.statements.get(text);
+    if (!statement) {
+      if (this.statements.size >= MAX_CACHED_STATEMENTS) this.statements.clear();
+      this.statements.set(text, (statement = withQuickRows(this.connection.prepare(text))));
+    }
+    return statement;
+  }
 }
 
-class TransactionalDialect extends SqliteDialect {
-  override createAdapter(): DialectAdapter {
-    return new TransactionalAdapter();
+const [BEGIN_READING, BEGIN_WRITING] = [CompiledQuery.raw('begin'), CompiledQuery.raw('begin immediate')];
+
+// A deferred transaction's write fails, instead of waiting, when another process has written since it began.
+class LockingDriver extends SqliteDriver {
+  override async beginTransaction(
+    connection: DatabaseConnection,
+    settings?: TransactionSettings,
+  ): Promise<void> {
+    await connection.executeQuery(settings?.accessMode === 'read only' ? BEGIN_READING : BEGIN_WRITING);
   }
 }
 
@@ -31,8 +65,7 @@ class TransactionalDialect extends SqliteDialect {
 function withQuickRows(statement: Sqlite.Statement): SqliteStatement {
   if (!statement.reader) return statement;
   const names = statement.columns().map(({ name }) => name);
-  // Through JSON, since V8 keeps an object that grew key by key as a slow dictionary.
-  const empty = JSON.parse(JSON.stringify(Object.fromEntries(names.map((name) => [name, null])))) as object;
+  const empty = blankRow(names.map((name) => [name, null]));
   const rowOf = (values: unknown): object => {
     const row: Record<string, unknown> = { ...empty };
     for (let index = 0; index < names.length; index++) {
@@ -63,22 +96,14 @@ export function sqliteDialect(file: string): Dialect {
   // Deleted health notes must not linger in free pages.
   connection.pragma('secure_delete = ON');
 
-  const statements = new Map<string, SqliteStatement>();
-  const prepare = (text: string): SqliteStatement => {
-    // On a full disk SQLite has already rolled back, and a second rollback would hide the real error.
-    if (text === 'rollback' && !connection.inTransaction) return prepare('select 1');
-    // A prepared `select *` would go on naming the columns that its table had.
-    if (text.startsWith('alter ')) statements.clear();
-    let statement = statements.get(text);
-    if (!statement) {
-      if (statements.size >= MAX_CACHED_STATEMENTS) statements.clear();
-      // A deferred transaction fails, instead of waiting, when another process has written since it began.
-      statement = withQuickRows(connection.prepare(text === 'begin' ? 'begin immediate' : text));
-      statements.set(text, statement);
-    }
-    return statement;
+  const adapter = new SqliteFile(connection);
+  const config = {
+    database: { prepare: (text: string) => adapter.prepare(text), close: () => connection.close() },
   };
-  return new TransactionalDialect({ database: { prepare, close: () => connection.close() } });
+  return Object.assign(new SqliteDialect(config), {
+    createAdapter: () => adapter,
+    createDriver: () => new LockingDriver(config),
+  });
 }
 
 /** Opens a file as it is, with no migration. If it is missing or damaged, its queries fail. */

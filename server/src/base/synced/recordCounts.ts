@@ -1,6 +1,6 @@
 import type { Resource } from '@wellness/core';
 import { integer, text, type RowOf } from '../database/columns';
-import { precompiled } from '../database/precompiled';
+import { precompiledChange } from '../database/precompiled';
 import { declareTable, untyped, type Scope } from '../database/tables';
 
 // Kept as a row, since counting a large practice's appointments would take longer than booking one.
@@ -18,28 +18,32 @@ export const recordCounts = declareTable({
   whenClientIsErased: 'holds nothing of a client',
 });
 
-const add = precompiled((db, args: { practitionerId: string; resource: Resource; added: number }) =>
-  db
-    .updateTable('recordCounts')
-    .set((column) => ({ count: column('count', '+', args.added) }))
-    .where('practitionerId', '=', args.practitionerId)
-    .where('resource', '=', args.resource)
-    .returning('count'),
+const addUpTo = precompiledChange(
+  (db, args: { practitionerId: string; resource: Resource; added: number; mostBefore: number }) =>
+    db
+      .updateTable('recordCounts')
+      .set((column) => ({ count: column('count', '+', args.added) }))
+      .where('practitionerId', '=', args.practitionerId)
+      .where('resource', '=', args.resource)
+      .where('count', '<=', args.mostBefore),
 );
 
-/** Call this after rows were added or deleted. Gives their number, counting them if that was never done. */
+const ANY_NUMBER = 1e9;
+
+/** Call this after rows were added or deleted. Says whether there are at most `limit`. The first call counts them. */
 export async function adjustCount(
   { db, practitionerId }: Scope,
   resource: Resource,
   added: number,
-): Promise<number> {
-  const [known] = await add(db, { practitionerId, resource, added });
-  if (known) return known.count;
+  limit = ANY_NUMBER,
+): Promise<boolean> {
+  if (await addUpTo(db, { practitionerId, resource, added, mostBefore: limit - added })) return true;
+  if (await addUpTo(db, { practitionerId, resource, added, mostBefore: ANY_NUMBER })) return false;
   const { count } = await untyped(db)
     .selectFrom(resource)
     .select(({ fn }) => fn.countAll<number>().as('count'))
     .where('practitionerId', '=', practitionerId)
     .executeTakeFirstOrThrow();
   await db.insertInto('recordCounts').values({ practitionerId, resource, count }).execute();
-  return count;
+  return count <= limit;
 }

@@ -23,8 +23,12 @@ export interface Reading extends Scope {
 
 export type ReadBatch<Item> = (reading: Reading, after: Position) => Promise<Batch<Item>>;
 
+type StampColumn = Extract<keyof PractitionerRow, 'stamp' | `${string}Stamp`>;
+
 /** How sync and export read one of core's records. */
 export interface SyncedRecord<R extends Resource> {
+  /** Set if the record is in the practitioner's row. */
+  stampColumn?: StampColumn;
   /** In order of stamp. */
   readChanged: ReadBatch<RecordOf<R>>;
   /** In an order that no write changes, so that a long read neither misses nor repeats a record. */
@@ -33,13 +37,14 @@ export interface SyncedRecord<R extends Resource> {
 
 /** A record of which each practice has one, stored in the practitioner's own row. */
 export function singleRecord<R extends Resource>(
+  stampColumn: StampColumn,
   recordOf: (row: PractitionerRow) => RecordOf<R>,
 ): SyncedRecord<R> {
   return {
-    async readChanged({ practitioner }, after) {
-      const record = recordOf(practitioner);
-      return { items: record.stamp >= after.time ? [record] : [] };
-    },
+    stampColumn,
+    readChanged: async ({ practitioner }, after) => ({
+      items: practitioner[stampColumn] >= after.time ? [recordOf(practitioner)] : [],
+    }),
     readAll: async ({ practitioner }) => ({ items: [recordOf(practitioner)] }),
   };
 }

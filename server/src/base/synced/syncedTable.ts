@@ -11,7 +11,7 @@ import {
   type RowOf,
 } from '../database/columns';
 import { LIST_START, rowsAfter, type Position } from '../database/paging';
-import { precompiled } from '../database/precompiled';
+import { insertOf, precompiled, precompiledChange } from '../database/precompiled';
 import { untyped, type ClientErasure, type Scope, type Table } from '../database/tables';
 import { invalid, notFound, Refusal, requireVersion } from '../refusal';
 import { noteWritten, type Write } from '../runtime/writePractice';
@@ -85,12 +85,8 @@ export class SyncedTable<R extends Resource, Of extends Columns> implements Tabl
     rowsAfter(this.select({ db, practitionerId: args.practitionerId }), 'stamp', args, READ_BATCH),
   );
 
-  private readonly insertOne = precompiled((db, args: Record<string, unknown>) =>
-    untyped(db)
-      .insertInto<string>(this.name)
-      .values(Object.fromEntries(Object.keys(this.columns).map((column) => [column, args[column]])))
-      .onConflict((conflict) => conflict.column('id').doNothing())
-      .returning('id'),
+  private readonly insertOne = precompiledChange((db, row: object) =>
+    insertOf(db, this, row).onConflict((conflict) => conflict.column('id').doNothing()),
   );
 
   async find({ db, practitionerId }: Scope, id: string): Promise<SyncedRow<Of> | undefined> {
@@ -157,9 +153,9 @@ export class SyncedTable<R extends Resource, Of extends Columns> implements Tabl
     id: string = timeOrderedId(write.now),
   ): Promise<SyncedRow<Of>> {
     const { practitionerId, stamp } = write;
-    const row = Object.assign(this.wholeRow(fields), { id, practitionerId, stamp });
-    if ((await this.insertOne(write.db, row)).length === 0) throw invalid({ id: 'This id cannot be used.' });
-    if ((await adjustCount(write, this.name, 1)) > this.limit.rows) await this.makeRoom(write);
+    const row = Object.assign(wholeRow(this.columns, fields) as RowOf<Of>, { id, practitionerId, stamp });
+    if (!(await this.insertOne(write.db, row))) throw invalid({ id: 'This id cannot be used.' });
+    if (!(await adjustCount(write, this.name, 1, this.limit.rows))) await this.makeRoom(write);
     return this.noted(write, row);
   }
 
