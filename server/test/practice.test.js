@@ -97,3 +97,14 @@ test('a visit keeps its place or takes another, and a place goes only once no vi
   for (const videoUrl of ['javascript:alert(1)', 'http://meet.example.com', 'call me'])
     expect((await api.updatePlace({ id: home.id, videoUrl })).fields).toHaveProperty('videoUrl');
 });
+
+test('a change to a date’s hours is refused if they were removed and set anew meanwhile', async () => {
+  const { api } = await startPractice();
+  const date = '2030-06-15';
+  const ranges = [{ startLocal: '11:00', endLocal: '15:00' }];
+  const { version } = await api.setDateHours({ date, ranges });
+  await api.deleteDateHours({ date });
+  const anew = await api.setDateHours({ date, ranges: [] });
+  expect((await api.setDateHours({ date, ranges, version })).code).toBe('version_conflict');
+  expect(await api.setDateHours({ date, ranges, version: anew.version })).toMatchObject({ ranges });
+});

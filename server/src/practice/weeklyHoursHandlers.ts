@@ -29,9 +29,9 @@ export const weeklyHoursHandlers = {
       const stored = await findDateHours(write, call.params.date);
       requireVersion(call.body.version, stored?.version ?? 0, 'This day’s hours');
       const fields = { day: dayNumberOf(call.params.date), ranges: JSON.stringify(call.body.ranges) };
-      return dateHours.recordOf(
-        await (stored ? dateHours.revise(write, stored, fields) : dateHours.insert(write, fields)),
-      );
+      if (stored) return dateHours.recordOf(await dateHours.revise(write, stored, fields));
+      // Higher than any version of hours that this date had before, so a change to those cannot pass as current.
+      return dateHours.recordOf(await dateHours.insert(write, { ...fields, version: write.stamp }));
     }),
 
   deleteDateHours: (call) =>

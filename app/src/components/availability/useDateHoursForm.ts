@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useApi, useAppDispatch, useAppSelector, useAppStore } from '../../redux/hooks';
 import { selectOwnHoursOn } from '../../redux/practice/selectors';
 import { catchUp } from '../../redux/sync/catchUp';
-import type { ApiFailure } from '../../types/api';
 import { formatRanges } from '../../utils/format/hours';
 import { UNREACHABLE } from '../../utils/http/transport';
 import { ChangedElsewhere, RecordSaver } from '../../utils/recordSaver';
@@ -12,13 +11,11 @@ import { useForm, type Form } from '../forms/useForm';
 import { useLeaveGuard } from '../frame/LeaveGuard';
 
 interface Stored {
-  id?: string;
   ranges?: HoursRange[];
   version: number;
 }
 
 const ON_WEEKLY_HOURS: Stored = { version: 0 };
-const CONFLICT: ApiFailure = { code: 'version_conflict', message: 'This day’s hours changed elsewhere' };
 
 export function rangesOf(rules: HoursRule[]): HoursRange[] | undefined {
   return dateHoursInput.safeParse({ ranges: rules }).data?.ranges;
@@ -41,11 +38,7 @@ export function useDateHoursForm(date: LocalDate, rules: HoursRule[]): Form<{ ru
     schema: dateHoursInput,
     toRequest: (values) => ({ ranges: values.rules }),
     submit({ ranges }) {
-      // Versions start again when a date's hours are removed and set anew, so the record is compared too.
-      const put = (from: Stored): Promise<Stored> =>
-        from.id === stored().id
-          ? api('setDateHours', { date, ranges, version: from.version })
-          : Promise.reject(CONFLICT);
+      const put = ({ version }: Stored): Promise<Stored> => api('setDateHours', { date, ranges, version });
       return saver
         .save(
           { ranges },
@@ -57,7 +50,9 @@ export function useDateHoursForm(date: LocalDate, rules: HoursRule[]): Form<{ ru
             if (!(failure instanceof ChangedElsewhere)) throw failure;
             const theirs = (failure as ChangedElsewhere<Stored>).latest.ranges;
             const now = theirs ? formatRanges(theirs) || 'closed' : 'back on the weekly hours';
-            throw new Error(`${CONFLICT.message}: it is now ${now}. Save again to replace that.`);
+            throw new Error(
+              `This day’s hours changed elsewhere: it is now ${now}. Save again to replace that.`,
+            );
           },
         );
     },
