@@ -59,6 +59,7 @@ jest.mock('expo-secure-store', () => {
     values,
     getItemAsync: jest.fn(async (key) => values.get(key) ?? null),
     setItemAsync: async (key, value) => void values.set(key, value),
+    deleteItemAsync: async (key) => void values.delete(key),
   };
 });
 jest.mock(
