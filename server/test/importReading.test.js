@@ -292,3 +292,18 @@ test.each([
 ])('a file that cannot be read says why: %#', async (file, message) => {
   await expect(read('clients', file)).rejects.toThrow(message);
 });
+
+test.each([
+  ...['FALSE', 'FALSO', 'ONWAAR', 'FALSKT', 'FAŁSZ', 'ЛОЖЬ', 'ΨΕΥΔΕΣ', 'f', '0.00', 'Nej'].map((no) => [
+    no,
+    'confirmed',
+  ]),
+  ['Not cancelled', 'confirmed'],
+  ...['TRUE', 'VERDADERO', 'x', '2030-06-01'].map((yes) => [yes, 'cancelled']),
+])('under Cancelled, "%s" leaves a visit %s', async (Cancelled, status) => {
+  expect(await visitOf({ Cancelled })).toMatchObject({ status });
+});
+
+test('a status of "Not cancelled" cancels nothing', async () => {
+  expect(await visitOf({ Status: 'Not cancelled' })).toMatchObject({ status: 'confirmed' });
+});

@@ -31,11 +31,13 @@ export function cutNote(text: string, warn: (reason: string) => void): string {
 export const isBlank = (cell: string): boolean =>
   /^(?:|[-–—?.]+|n\/?a|none|null|unknown|#n\/a|0+([-/.])0+\1(?:0+))$/i.test(cell);
 
-const NO = /^(?:no?|false|falsch|faux|0|nein|non|nao|nee|off|inactive)$/;
+// A spreadsheet that saves a file again writes FALSE in its own language, under the same headings.
+const FALSE = /^(?:f|fals(?:e|ch|o|k|kt|z)?|faux|onwaar|usann|epatosi|nepravda|hamis|yanlis|ложь|ψευδεσ)$/;
+const NO = /^(?:no?|not .*|0+|nein|non|nao|ne[eij]?|nie|нет|off|inactive)$/;
 
 /** A date, a tick or any other mark means yes. Undefined for a blank. */
 export const isYes = (cell: string): boolean | undefined =>
-  isBlank(cell) ? undefined : !NO.test(foldText(cell));
+  isBlank(cell) ? undefined : ![FALSE, NO].some((words) => words.test(foldText(cell)));
 
 /** Many rows hold the same few cells. */
 export function remembered<Result>(read: (cell: string) => Result): (cell: string) => Result {
@@ -59,7 +61,7 @@ const STATUS_WORDS: [WrittenStatus, RegExp][] = [
   ],
   [
     'cancelled',
-    /cancel|^cxl|declin|denied|reject|delet|void|archived|resched|abgesagt|storn|an+ul|disdett|afgezegd|avbok|odwolan|отмен/,
+    /(?<!not )cancel|^cxl|declin|denied|reject|delet|void|archived|resched|abgesagt|storn|an+ul|disdett|afgezegd|avbok|odwolan|отмен/,
   ],
   ['waitlisted', /wait(ing)? ?list|warteliste|liste dattente|lista de espera/],
   [
