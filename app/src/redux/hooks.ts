@@ -20,6 +20,11 @@ export function useApi(): CallApi {
   return (name, routeArguments) => dispatch(callApi(name, routeArguments));
 }
 
+/** Until then the store holds only what the Dashboard shows. */
+export function useCacheIsRead(): boolean {
+  return useAppSelector((state) => !state.records.isPartial);
+}
+
 export function useOffline(): boolean {
   return useAppSelector((state) => state.connection.offline);
 }

@@ -11,6 +11,8 @@ export type RootState = ReturnType<typeof rootReducer>;
 export interface Services {
   session: ApiSession;
   cache: RecordCache;
+  /** Resolves once the store holds all that the cache does. */
+  cacheRead: () => Promise<void>;
   noteStorage: UnsentNoteStorage;
   newId: () => string;
   push?: Push;

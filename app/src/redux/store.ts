@@ -2,10 +2,10 @@ import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/t
 import { persistStore } from 'redux-persist';
 import type { Device } from '../types/device';
 import { ApiSession } from '../utils/http/apiSession';
-import { createTransport } from '../utils/http/transport';
+import { createTransport, type Transport } from '../utils/http/transport';
 import { bannerNewAlerts, keepPushWorking, pushListeners } from './alerts/listeners';
 import { api } from './api';
-import { clearCacheOnSignOut, persistRecords } from './cache/persistRecords';
+import { clearCacheOnSignOut, persistRecords, readRestOfCache } from './cache/persistRecords';
 import { RecordCache } from './cache/recordCache';
 import type { AppDispatch, StartListening } from './listeners';
 import { sendQueuedNotes } from './notes/sendQueuedNotes';
@@ -35,9 +35,12 @@ const LISTENERS = [
 ];
 
 export function createStore(device: Device, transport = createTransport(device.apiUrl)): AppStore {
+  // The whole cache replaces its first part, and would take with it whatever a reply had brought.
+  const send: Transport = (...request) => cacheRead.then(() => transport(...request));
   const services: Services = {
-    session: new ApiSession(transport, device.tokenVault, (why) => void dispatch(followSignOut(why))),
+    session: new ApiSession(send, device.tokenVault, (why) => void dispatch(followSignOut(why))),
     cache: new RecordCache(device),
+    cacheRead: () => cacheRead,
     noteStorage: new UnsentNoteStorage(device.storage),
     newId: device.newId,
     push: device.push,
@@ -54,9 +57,10 @@ export function createStore(device: Device, transport = createTransport(device.a
         .concat(api.middleware),
   });
   const dispatch: AppDispatch = store.dispatch;
-  // The sign-in waits for the cache, so that the first request continues from its cursor.
-  const cacheLoaded = new Promise<void>((resolve) => persistStore(store, null, resolve));
-  const followVault = (): void => void cacheLoaded.then(() => dispatch(restoreSession()));
+  const cacheOpened = new Promise<void>((resolve) => persistStore(store, null, resolve));
+  const cacheRead = cacheOpened.then(() => dispatch(readRestOfCache()));
+  // The sign-in waits for the cache, to see whose records it holds.
+  const followVault = (): void => void cacheOpened.then(() => dispatch(restoreSession()));
 
   const connect = (): (() => void) => {
     const watchers = [

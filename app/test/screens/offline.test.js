@@ -28,6 +28,30 @@ test('after a cold start without signal the schedule shows, and "+" is disabled 
   await waitFor(async () => expect(await control('button', 'New appointment')).toBeEnabled());
 });
 
+test('a start shows the Dashboard before the dormant clients are read, and all else once they are', async () => {
+  const { api, book } = await startWorking();
+  await api.createImport({ kind: 'clients', file: Buffer.from('Name\nTheo Dormant\n') });
+  await stored((await book(londonTime(dayFromNow(-1), '10:00'))).id);
+  screen.unmount();
+  const read = AsyncStorage.multiGet.getMockImplementation();
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  AsyncStorage.multiGet.mockImplementation(async (keys) => {
+    const entries = await read(keys);
+    if (JSON.stringify(entries).includes('Theo Dormant')) await released;
+    return entries;
+  });
+  launch();
+
+  await tap(/^Complete: Zoë/);
+  await tab('Clients');
+  await screen.findByLabelText('Loading');
+  expect(screen.queryByText('Finish this visit', { includeHiddenElements: true })).toBeNull();
+  release();
+  await screen.findByText('Theo Dormant', { includeHiddenElements: true });
+  await screen.findByText('Finish this visit', { includeHiddenElements: true });
+});
+
 test('a draft and a pending note both survive a restart, and the note arrives once', async () => {
   const { api, client } = await startWorking();
   await stored(client.id);

@@ -34,7 +34,7 @@ export function startFakeClock(now) {
 
 /**
  * A device that runs the real store. Its disk and keychain outlive `kill`. `faulty(kind)` decides each fault,
- * and `checkWrite` may refuse an entry as a real disk would.
+ * `checkWrite` may refuse an entry as a real disk would, and `beforeRead` may hold up a read.
  */
 export class SimulatedDevice {
   disk = new Map();
@@ -44,6 +44,7 @@ export class SimulatedDevice {
   copiesOnTheWay = 0;
   faulty = () => false;
   checkWrite = () => {};
+  beforeRead = () => {};
 
   constructor(server) {
     this.server = server;
@@ -74,7 +75,10 @@ export class SimulatedDevice {
     const storage = {
       exclusively,
       keys: call(() => [...this.disk.keys()]),
-      read: call((keys) => keys.map((key) => this.disk.get(key))),
+      read: call(async (keys) => {
+        await this.beforeRead(keys);
+        return keys.map((key) => this.disk.get(key));
+      }),
       remove: call((keys) => keys.forEach((key) => this.disk.delete(key))),
       write: call((entries) => {
         for (const [key, text] of entries) {

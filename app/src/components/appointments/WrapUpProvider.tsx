@@ -20,7 +20,8 @@ export function WrapUpProvider({ children }: PropsWithChildren): ReactNode {
   // Only the first shows, so that one visit's late failure does not cover the next one's sheet.
   const [openIds, setOpenIds] = useState<string[]>([]);
   const begun = useAppSelector(
-    ({ records }) => begunIds.flatMap((id) => records.appointments[id] ?? []),
+    // A draft of the visit's note is read after the cache.
+    ({ records }) => (records.isPartial ? [] : begunIds.flatMap((id) => records.appointments[id] ?? [])),
     shallowEqual,
   );
   const setOpen = (id: string, open: boolean): void =>

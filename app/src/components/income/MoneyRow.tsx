@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useAppSelector } from '../../redux/hooks';
+import { useAppSelector, useCacheIsRead } from '../../redux/hooks';
 import { selectHasHadVisits, selectRecordsMoney } from '../../redux/income/selectors';
 import { IconDisc } from '../ui/Badges';
 import { Button } from '../ui/Button';
@@ -12,9 +12,10 @@ export function MoneyRow(): ReactNode {
   const navigation = useNavigation();
   const recordsMoney = useAppSelector(selectRecordsMoney);
   const hasHadVisits = useAppSelector(selectHasHadVisits);
+  const cacheIsRead = useCacheIsRead();
   const open = (): void => navigation.navigate('Money');
   if (!recordsMoney)
-    return hasHadVisits && <Button label="Money and visits" variant="plain" onPress={open} />;
+    return cacheIsRead && hasHadVisits && <Button label="Money and visits" variant="plain" onPress={open} />;
   return (
     <RowGroup>
       <ListRow

@@ -6,6 +6,7 @@ import { FaultBoundary } from '../frame/FaultBoundary';
 import { COVERED } from '../frame/HiddenWhenCovered';
 import { Screen } from '../ui/Screen';
 import { themedStyles } from '../ui/theme';
+import { AfterCacheIsRead } from './AfterCacheIsRead';
 
 interface Props {
   /** The stack's. */
@@ -28,12 +29,14 @@ export function ClientsPane({ navigation, isShown, openId }: Props): ReactNode {
   return (
     <View aria-hidden={!isShown} style={[styles.pane, !isShown && styles.hidden]}>
       <FaultBoundary>
-        <ClientList
-          Frame={Screen}
-          openId={openId}
-          onOpen={(id) => open('Client', { id })}
-          onAdd={() => open('NewClient')}
-        />
+        <AfterCacheIsRead screen="Clients">
+          <ClientList
+            Frame={Screen}
+            openId={openId}
+            onOpen={(id) => open('Client', { id })}
+            onAdd={() => open('NewClient')}
+          />
+        </AfterCacheIsRead>
       </FaultBoundary>
     </View>
   );

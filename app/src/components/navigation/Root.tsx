@@ -15,6 +15,7 @@ import { HiddenWhenCovered } from '../frame/HiddenWhenCovered';
 import { LeaveGuardProvider } from '../frame/LeaveGuard';
 import { OnboardingScreen } from '../onboarding/OnboardingScreen';
 import { useColors } from '../ui/theme';
+import { AfterCacheIsRead } from './AfterCacheIsRead';
 import { linking } from './linking';
 import { WithSidebar } from './Sidebar';
 import { StartingScreen } from './StartingScreen';
@@ -48,11 +49,13 @@ const OPTIONS = {
   presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
 } as const;
 
-function guardedScreen({ children }: PropsWithChildren): ReactElement {
+function guardedScreen({ route, children }: PropsWithChildren<{ route: { name: string } }>): ReactElement {
   return (
     <LeaveGuardProvider>
       <HiddenWhenCovered>
-        <FaultBoundary>{children}</FaultBoundary>
+        <FaultBoundary>
+          <AfterCacheIsRead screen={route.name}>{children}</AfterCacheIsRead>
+        </FaultBoundary>
       </HiddenWhenCovered>
     </LeaveGuardProvider>
   );

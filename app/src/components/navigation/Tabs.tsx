@@ -9,6 +9,7 @@ import { HiddenWhenCovered } from '../frame/HiddenWhenCovered';
 import { ScheduleScreen } from '../schedule/ScheduleScreen';
 import { ServicesScreen } from '../services/ServicesScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
+import { AfterCacheIsRead } from './AfterCacheIsRead';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -18,9 +19,11 @@ export function Tabs(): ReactNode {
   return (
     <Tab.Navigator
       backBehavior="history"
-      screenLayout={({ children }) => (
+      screenLayout={({ route, children }) => (
         <HiddenWhenCovered>
-          <FaultBoundary>{children}</FaultBoundary>
+          <FaultBoundary>
+            <AfterCacheIsRead screen={route.name}>{children}</AfterCacheIsRead>
+          </FaultBoundary>
         </HiddenWhenCovered>
       )}
       screenOptions={{ headerShown: false }}

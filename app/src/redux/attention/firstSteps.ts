@@ -20,7 +20,7 @@ function selectIsNewPractice(state: RootState, now: number): boolean {
 
 /** The steps that can be taken and have not been, until a practice's first visit is over or two weeks have passed. */
 export function selectFirstSteps(state: RootState, now: number): FirstStep[] {
-  if (!selectIsNewPractice(state, now)) return [];
+  if (state.records.isPartial || !selectIsNewPractice(state, now)) return [];
   const services = selectActiveServices(state);
   const steps: FirstStep[] = [];
   const hasBooked = selectAppointmentsInOrder(state).length + selectClassEntries(state).length > 0;

@@ -3,7 +3,8 @@ import noop from 'lodash/noop';
 import { persistReducer, type PersistConfig } from 'redux-persist';
 import type { StartListening } from '../listeners';
 import { signedOut } from '../session/slice';
-import type { RootState } from '../state';
+import type { RootState, Thunk } from '../state';
+import { NO_RECORDS, wholeCacheRead } from '../sync/records';
 import type { RecordCache } from './recordCache';
 
 /** redux-persist decides when to load and save. The cache decides how, so that nothing is written as one piece. */
@@ -17,13 +18,20 @@ export function persistRecords(reducer: Reducer<RootState>, cache: RecordCache):
     timeout: 0,
     storage: {
       // An unreadable cache starts empty, and is rebuilt from the server.
-      getItem: () => cache.load().then((records) => ({ records }), noop),
+      getItem: () => cache.load('current').then((records) => ({ records }), noop),
       // After a failed save, the next one writes whatever is still missing.
       setItem: (_key: string, state: RootState) => cache.save(state.records).catch(noop),
       removeItem: () => cache.clear(),
     },
   };
   return persistReducer(config, reducer) as unknown as Reducer<RootState>;
+}
+
+export function readRestOfCache(): Thunk {
+  return async (dispatch, getState, { cache }) => {
+    if (getState().records.isPartial)
+      dispatch(wholeCacheRead(await cache.load('all').catch(() => NO_RECORDS)));
+  };
 }
 
 export function clearCacheOnSignOut(startListening: StartListening): void {

@@ -1,5 +1,5 @@
 import { isoOf, RECORDS, syncWindowStart, type Resource } from '@wellness/core';
-import type { Tables } from '../sync/records';
+import { rowsOf, type Tables } from '../sync/records';
 
 type Dated = Record<string, string>;
 
@@ -18,8 +18,8 @@ function latestOfEachClient(
 }
 
 /** The records of a table that a snapshot would hold. */
-export function recordsToKeep(tables: Tables, resource: Resource, now: number): object[] {
-  const records = Object.values<object>(tables[resource]) as Dated[];
+export function recordsToKeep(tables: Tables, resource: Resource, now: number): readonly object[] {
+  const records = rowsOf<object>(tables[resource]) as Dated[];
   const { kept } = RECORDS[resource];
   if (typeof kept === 'string') return kept === 'all' ? records : [];
   const from = isoOf(syncWindowStart(now));

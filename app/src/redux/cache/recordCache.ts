@@ -1,13 +1,18 @@
 import { DATA_MODEL, DAY_MS, RESOURCES, syncWindowStart, type Resource } from '@wellness/core';
+import batches from 'lodash/chunk';
+import partition from 'lodash/partition';
 import type { Device } from '../../types/device';
 import { createTurns } from '../../utils/inTurn';
 import { NO_RECORDS, type Records } from '../sync/records';
 import { rechunk, tableOf, type Chunk } from './chunks';
+import { dormancyIn } from './dormant';
 import { CACHE_FORMAT, migrateCache } from './migrateCache';
 import { recordsToKeep } from './prune';
 
 const PREFIX = 'cache.';
 const MANIFEST = `${PREFIX}manifest`;
+// Taps and frames get their turn between two reads.
+const CHUNKS_PER_READ = 8;
 
 interface Manifest {
   format: number;
@@ -16,6 +21,8 @@ interface Manifest {
   cursor: string | null;
   keptFrom: number;
   chunks: Partial<Record<Resource, string[]>>;
+  /** Those of the chunks that hold only dormant clients' records. */
+  dormant?: string[];
 }
 
 /**
@@ -38,24 +45,23 @@ export class RecordCache {
     return this.turns(() => this.device.storage.exclusively(work));
   }
 
-  /** Rejects if any part is missing or damaged. Records that no delta could complete come without a cursor. */
-  load(): Promise<Records> {
+  /**
+   * The records of all clients, or without the dormant ones. Rejects if any part is missing or damaged. Records that
+   * no delta could complete come without a cursor.
+   */
+  load(clients: 'current' | 'all'): Promise<Records> {
     const { storage } = this.device;
     return this.exclusively(async () => {
       const [manifestText] = await storage.read([MANIFEST]);
       if (!manifestText) return NO_RECORDS;
       const manifest = JSON.parse(manifestText) as Manifest;
 
-      const readChunks = async (keys: string[]): Promise<Chunk[]> =>
-        (await storage.read(keys)).map((text, index) => ({
-          key: keys[index] ?? '',
-          records: JSON.parse(text ?? ''),
-          length: text?.length ?? 0,
-        }));
-      const tables = await Promise.all(
-        RESOURCES.map(
-          async (resource) => [resource, await readChunks(manifest.chunks[resource] ?? [])] as const,
-        ),
+      const skipped = new Set(clients === 'current' ? manifest.dormant : []);
+      const keysOf = (resource: Resource): string[] =>
+        (manifest.chunks[resource] ?? []).filter((key) => !skipped.has(key));
+      const byKey = await this.readChunks(RESOURCES.flatMap(keysOf));
+      const tables = RESOURCES.map(
+        (resource) => [resource, keysOf(resource).flatMap((key) => byKey.get(key) ?? [])] as const,
       );
       this.chunks = Object.fromEntries(tables);
       // Another release dropped the resources that it did not know, and a clock that ran ahead pruned too much.
@@ -63,10 +69,26 @@ export class RecordCache {
         manifest.format === CACHE_FORMAT &&
         manifest.model === DATA_MODEL &&
         manifest.keptFrom <= syncWindowStart(Date.now()) + DAY_MS;
-      const cursor = isComplete ? manifest.cursor : null;
       const byId = tables.map(([resource, chunks]) => [resource, tableOf(chunks)]);
-      return { ...NO_RECORDS, ...migrateCache(Object.fromEntries(byId), manifest.format), cursor };
+      const records = { ...NO_RECORDS, ...migrateCache(Object.fromEntries(byId), manifest.format) };
+      if (skipped.size > 0) return { ...records, isPartial: true };
+      return { ...records, cursor: isComplete ? manifest.cursor : null };
     });
+  }
+
+  /** A chunk never changes, so none is read twice. */
+  private async readChunks(keys: string[]): Promise<Map<string, Chunk>> {
+    const known = Object.values(this.chunks).flat();
+    const byKey = new Map(known.map((chunk) => [chunk.key, chunk]));
+    const unread = keys.filter((key) => !byKey.has(key));
+    for (const batch of batches(unread, CHUNKS_PER_READ)) {
+      const texts = await this.device.storage.read(batch);
+      batch.forEach((key, index) => {
+        const text = texts[index] ?? '';
+        byKey.set(key, { key, records: JSON.parse(text), length: text.length });
+      });
+    }
+    return byKey;
   }
 
   /** Of several saves that wait their turn, only the last is made. */
@@ -96,12 +118,20 @@ export class RecordCache {
     const day = Math.floor(now / DAY_MS);
     const saved = day === this.savedOnDay ? this.saved : undefined;
     const storedKeys = new Set(await storage.keys());
+    const isDormant = dormancyIn(records, now);
     const plans = RESOURCES.map((resource) => {
       const known = this.chunks[resource] ?? [];
       const present = known.filter(({ key }) => storedKeys.has(key));
       if (records[resource] === saved?.[resource] && present.length === known.length)
         return { resource, chunks: known, entries: [] };
-      return { resource, ...rechunk(recordsToKeep(records, resource, now), present, () => PREFIX + newId()) };
+      const parts = partition(recordsToKeep(records, resource, now), (record) =>
+        isDormant(resource, record),
+      ).map((part) => rechunk(part, present, () => PREFIX + newId()));
+      return {
+        resource,
+        chunks: parts.flatMap((part) => part.chunks),
+        entries: parts.flatMap((part) => part.entries),
+      };
     });
 
     const entries = plans.flatMap((plan) => plan.entries);
@@ -115,6 +145,12 @@ export class RecordCache {
       cursor: records.cursor,
       keptFrom: syncWindowStart(now),
       chunks,
+      // A client can return without their chunks changing, so every chunk is looked at.
+      dormant: plans.flatMap(({ resource, chunks }) =>
+        chunks
+          .filter((chunk) => chunk.records.every((record) => isDormant(resource, record)))
+          .map(({ key }) => key),
+      ),
     };
     await storage.write([[MANIFEST, JSON.stringify(manifest)]]);
     this.chunks = Object.fromEntries(plans.map((plan) => [plan.resource, plan.chunks]));

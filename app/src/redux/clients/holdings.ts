@@ -1,4 +1,5 @@
 import type { RootState } from '../state';
+import { rowsOf } from '../sync/records';
 
 /** A device keeps every pack, and each client's latest form and payment, so this is true of all their history. */
 export function selectHasAny(
@@ -6,7 +7,5 @@ export function selectHasAny(
   resource: 'formResponses' | 'packs' | 'payments',
   clientId: string,
 ): boolean {
-  return Object.values<{ clientId: string | null }>(records[resource]).some(
-    (each) => each.clientId === clientId,
-  );
+  return rowsOf<{ clientId: string | null }>(records[resource]).some((each) => each.clientId === clientId);
 }

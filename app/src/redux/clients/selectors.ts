@@ -4,13 +4,12 @@ import { sortedBy } from '../../utils/sortedBy';
 import { selectOpenAppointments } from '../appointments/selectors';
 import { selectCountry } from '../practice/selectors';
 import type { RootState } from '../state';
+import { rowsOf } from '../sync/records';
 import { selectRemainingClientId } from './remainingClient';
 
 const keyOf = weakMapMemoize((client: Client) => searchKeyOf(client.fullName, client.phone));
 
-export const selectAllClients = createSelector([(state: RootState) => state.records.clients], (clients) =>
-  Object.values(clients),
-);
+export const selectAllClients = (state: RootState): readonly Client[] => rowsOf(state.records.clients);
 
 const byName = (isArchived: boolean) =>
   createSelector([selectAllClients], (clients) =>

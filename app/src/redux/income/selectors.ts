@@ -12,12 +12,12 @@ import {
   type PaymentFilter,
   type VisitFilter,
 } from '@wellness/core';
-import isEmpty from 'lodash/isEmpty';
 import type { DayEntry } from '../../utils/schedule/classEntries';
 import { sortedBy } from '../../utils/sortedBy';
 import { selectClassEntries } from '../classes/selectors';
 import { selectTimeZone } from '../practice/selectors';
 import type { RootState } from '../state';
+import { rowsOf } from '../sync/records';
 
 export function selectTaxYearStart({ records, session }: RootState): string {
   return records.paymentSettings[session.practitionerId ?? '']?.taxYearStart ?? '01-01';
@@ -31,29 +31,27 @@ const selectClients = (state: RootState): RootState['records']['clients'] => sta
 
 /** The largest debt first, and credit last. */
 export const selectBalances = createSelector([selectClients], (clients): ClientBalance[] =>
-  Object.values(clients)
+  rowsOf(clients)
     .flatMap((client) => client.balances.map((balance) => ({ ...balance, client })))
     .sort((a, b) => b.owedMinor - a.owedMinor),
 );
 
-const selectHasPaymentsOrPacks = createSelector(
-  [(state: RootState) => state.records.payments, (state: RootState) => state.records.packs],
-  (payments, packs) => !isEmpty(payments) || !isEmpty(packs),
-);
+const selectHasPaymentsOrPacks = ({ records }: RootState): boolean =>
+  rowsOf(records.payments).length > 0 || rowsOf(records.packs).length > 0;
 
 /** A device keeps each client's latest payment, however old. */
 export const selectRecordsMoney = (state: RootState): boolean =>
   selectHasPaymentsOrPacks(state) || selectBalances(state).length > 0;
 
 export const selectHasHadVisits = createSelector([selectClients], (clients) =>
-  Object.values(clients).some(({ lastVisitAt }) => lastVisitAt),
+  rowsOf(clients).some(({ lastVisitAt }) => lastVisitAt),
 );
 
 /** Latest first. */
 export const selectPaymentsMatching = createSelector(
   [(state: RootState) => state.records.payments, (_: RootState, filter: DayRange & PaymentFilter) => filter],
   (payments, filter): Payment[] =>
-    Object.values(payments)
+    rowsOf(payments)
       .filter(
         (payment) =>
           payment.paidOn >= filter.from && payment.paidOn <= filter.to && paymentPasses(payment, filter),

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { WordedResponse } from '@wellness/core';
+import { rowsOf } from '../sync/records';
 import { selectResponseTable, selectWordingTable, wordedNewestFirst } from './selectors';
 
 export type FormNeed = { kind: 'form'; key: string; response: WordedResponse };
@@ -7,7 +8,7 @@ export type FormNeed = { kind: 'form'; key: string; response: WordedResponse };
 export const selectFormNeeds = createSelector(
   [selectResponseTable, selectWordingTable],
   (responses, wordings): FormNeed[] => {
-    const unread = Object.values(responses).filter(({ read }) => !read);
+    const unread = rowsOf(responses).filter(({ read }) => !read);
     return wordedNewestFirst(unread, wordings).map((response) => ({
       kind: 'form',
       key: response.id,

@@ -13,7 +13,7 @@ import {
 import partition from 'lodash/partition';
 import { sortedBy } from '../../utils/sortedBy';
 import type { RootState } from '../state';
-import type { Table } from '../sync/records';
+import { rowsOf, type Table } from '../sync/records';
 
 export const selectForms = createSelector([(state: RootState) => state.records.forms], (forms) =>
   sortedBy(Object.values(forms), ({ name }) => foldText(name)),
@@ -40,7 +40,7 @@ export const selectResponsesOf = createSelector(
   [selectResponseTable, selectWordingTable, (_: RootState, clientId: string | null) => clientId],
   (responses, wordings, clientId) =>
     wordedNewestFirst(
-      Object.values(responses).filter((response) => response.clientId === clientId),
+      rowsOf(responses).filter((response) => response.clientId === clientId),
       wordings,
     ),
 );

@@ -6,34 +6,36 @@ import { sortedBy } from '../../utils/sortedBy';
 import { selectAppointmentsOfClient } from '../appointments/selectors';
 import { selectCurrency } from '../practice/selectors';
 import type { RootState } from '../state';
+import { rowsOf } from '../sync/records';
 
 const PACKS_OFFERED_AGAIN = 4;
 
 const idOf = (_: RootState, id: string): string => id;
 
-const selectNewestPacks = createSelector([(state: RootState) => state.records.packs], (packs) =>
-  sortedBy(Object.values(packs), ({ createdAt }) => createdAt).reverse(),
-);
+const selectPacks = (state: RootState): readonly Pack[] => rowsOf(state.records.packs);
 
-export const selectPacksOfClient = createSelector([selectNewestPacks, idOf], (packs, id) =>
-  packs.filter(({ clientId }) => clientId === id),
+const newestFirst = (packs: readonly Pack[]): Pack[] =>
+  sortedBy(packs, ({ createdAt }) => createdAt).reverse();
+
+export const selectPacksOfClient = createSelector([selectPacks, idOf], (packs, id) =>
+  newestFirst(packs.filter(({ clientId }) => clientId === id)),
 );
 
 /** The kinds of pack that were sold last, to sell again. One that was edited or refunded is no model. */
-export const selectUsualPacks = createSelector(
-  [selectNewestPacks, selectCurrency],
-  (packs, currency): Pack[] =>
-    uniqBy(
-      packs.filter((pack) => pack.name && pack.version === 1 && !pack.opening && pack.currency === currency),
-      'name',
-    ).slice(0, PACKS_OFFERED_AGAIN),
+export const selectUsualPacks = createSelector([selectPacks, selectCurrency], (packs, currency): Pack[] =>
+  uniqBy(
+    newestFirst(packs).filter(
+      (pack) => pack.name && pack.version === 1 && !pack.opening && pack.currency === currency,
+    ),
+    'name',
+  ).slice(0, PACKS_OFFERED_AGAIN),
 );
 
 /** Newest first. */
 export const selectPaymentsOfClient = createSelector(
   [(state: RootState) => state.records.payments, idOf],
   (payments, id) =>
-    Object.values(payments)
+    rowsOf(payments)
       .filter(({ clientId }) => clientId === id)
       .sort((a, b) => b.paidOn.localeCompare(a.paidOn) || b.receiptNumber - a.receiptNumber),
 );

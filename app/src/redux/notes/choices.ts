@@ -5,6 +5,7 @@ import { sortedBy } from '../../utils/sortedBy';
 import { withFallback } from '../../utils/withFallback';
 import { selectPractitioner } from '../practice/selectors';
 import type { RootState } from '../state';
+import { rowsOf } from '../sync/records';
 import { selectMeasureSeries } from './selectors';
 
 const RECENT_NOTES = 100;
@@ -17,7 +18,7 @@ export const selectTemplates = createSelector(
 );
 
 const selectRecentMeasures = createSelector([(state: RootState) => state.records.progressNotes], (notes) => {
-  const measured = Object.values(notes).filter(({ measures }) => measures.length > 0);
+  const measured = rowsOf(notes).filter(({ measures }) => measures.length > 0);
   const recent = sortedBy(measured, ({ createdAt }) => createdAt, 'desc').slice(0, RECENT_NOTES);
   return uniqBy(
     recent.flatMap(({ measures }) => measures),

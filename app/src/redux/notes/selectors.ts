@@ -6,6 +6,7 @@ import { hasContent, salvage } from '../../utils/notes/typedNote';
 import { sortedBy } from '../../utils/sortedBy';
 import { selectRemainingClientId } from '../clients/remainingClient';
 import type { RootState } from '../state';
+import { rowsOf } from '../sync/records';
 
 export const isQueued = (note: AnyNote): note is QueuedNote => 'clientName' in note;
 
@@ -16,7 +17,7 @@ export const selectSavedNotesOf = createSelector(
   [(state: RootState) => state.records.progressNotes, (_: RootState, clientId: string) => clientId],
   (notes, clientId) =>
     sortedBy(
-      Object.values(notes).filter((note) => note.clientId === clientId),
+      rowsOf(notes).filter((note) => note.clientId === clientId),
       ({ createdAt, id }) => createdAt + id,
       'desc',
     ),

@@ -54,7 +54,9 @@ function sendNote(note: QueuedNote): Thunk {
 }
 
 function sendAll(justSynced: boolean): Thunk {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { cacheRead }) => {
+    // A note's client may be dormant.
+    await cacheRead();
     // Storage may hold notes from another tab, or some that an earlier read missed.
     await dispatch(loadUnsentNotes());
     dispatch(moveDraftsOfMergedClients());

@@ -20,6 +20,7 @@ export function keepInSync(startListening: StartListening): void {
     async effect(action, { cancelActiveListeners, getState, dispatch, extra, pause, delay, signal }) {
       cancelActiveListeners();
       if (startsAfresh(action)) pages = undefined;
+      await pause(extra.cacheRead());
       // The first call does not wait, so that the app learns at once whether the server can be reached.
       let wait = 0;
       let retryMs = FIRST_RETRY_MS;

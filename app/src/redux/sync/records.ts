@@ -1,8 +1,13 @@
-import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import { createAction, weakMapMemoize, type UnknownAction } from '@reduxjs/toolkit';
 import { RESOURCES, type RecordChanges, type RecordOf, type Resource, type SyncReply } from '@wellness/core';
 import { signedIn, signedOut } from '../session/slice';
 
 export type Table<R extends Resource> = Readonly<Record<string, RecordOf<R>>>;
+
+/** A table's records. Listing a large one takes much longer than searching the list, so it is done once for all. */
+export const rowsOf: <Row>(table: Readonly<Record<string, Row>>) => readonly Row[] = weakMapMemoize(
+  Object.values,
+);
 
 /** The entity slices. */
 export type Tables = { readonly [R in Resource]: Table<R> };
@@ -12,6 +17,8 @@ export interface Records extends Tables {
   readonly cursor: string | null;
   /** The server never reuses these, so a late reply that still holds one is ignored. */
   readonly deletedIds: ReadonlySet<string>;
+  /** Just after a start, while the cache has yet to give the dormant clients and their records. */
+  readonly isPartial?: true;
 }
 
 /** A whole snapshot or delta, with its pages joined. */
@@ -19,6 +26,8 @@ export const synced = createAction<SyncReply>('records/synced');
 export const recordsChanged = createAction<Partial<RecordChanges>>('records/changed');
 /** The records stay on show until the snapshot has arrived. */
 export const snapshotRequested = createAction('records/snapshotRequested');
+
+export const wholeCacheRead = createAction<Records>('records/wholeCacheRead');
 
 export const NO_RECORDS = {
   ...Object.fromEntries(RESOURCES.map((resource) => [resource, {}])),
@@ -63,6 +72,7 @@ export function recordsReducer(records = NO_RECORDS, action: UnknownAction): Rec
   if (signedOut.match(action)) return NO_RECORDS;
   // The cache belongs to one account.
   if (signedIn.match(action)) return records.practitioner[action.payload] ? records : NO_RECORDS;
+  if (wholeCacheRead.match(action)) return records.isPartial ? action.payload : records;
   if (recordsChanged.match(action)) return withChanges(records, action.payload);
   if (snapshotRequested.match(action)) return { ...records, cursor: null };
   if (!synced.match(action)) return records;
