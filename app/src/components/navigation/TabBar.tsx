@@ -1,11 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useEffect } from 'react';
+import { useCacheIsRead } from '../../redux/hooks';
 import type { TabParams } from '../../types/navigation';
 import { View } from '../ui/elements';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { radius, readableColumn, space, themedStyles } from '../ui/theme';
+import { prepareStyles, radius, readableColumn, space, themedStyles } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import { useWindowFits } from '../ui/useWindowFits';
 import { TAB_ICONS } from './tabIcons';
@@ -17,12 +18,15 @@ const PRELOAD_GAP_MS = 400;
 // The stock bar clips its labels in a browser.
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
+  const cacheIsRead = useCacheIsRead();
   useEffect(() => {
+    if (!cacheIsRead) return undefined;
     const timers = HEAVY_TABS.map((name, index) =>
       setTimeout(() => navigation.preload(name), PRELOAD_GAP_MS * (index + 1)),
     );
+    timers.push(setTimeout(prepareStyles, PRELOAD_GAP_MS / 2));
     return () => timers.forEach(clearTimeout);
-  }, [navigation]);
+  }, [navigation, cacheIsRead]);
   if (useWindowFits('sidebar')) return null;
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>

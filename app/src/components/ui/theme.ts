@@ -81,13 +81,19 @@ export function useColors(): Colors {
   return use(ColorsContext);
 }
 
+const sheets: ((colors: Colors) => unknown)[] = [];
+
+/** Makes every style sheet, so that no screen waits for its own. The other scheme's may never be needed. */
+export function prepareStyles(): void {
+  for (const stylesFor of sheets) stylesFor(Appearance.getColorScheme() === 'dark' ? dark : light);
+}
+
 /** Makes a hook that gives a style sheet for the current colour scheme. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colors: Colors) => Styles,
 ): () => Styles {
   const stylesFor = memoize((colors: Colors) => StyleSheet.create(build(colors)));
-  // Made at the start, so that no screen waits for its styles. The other scheme's may never be needed.
-  stylesFor(Appearance.getColorScheme() === 'dark' ? dark : light);
+  sheets.push(stylesFor);
   return function useStyles() {
     return stylesFor(useColors());
   };
