@@ -51,3 +51,8 @@ export async function requireUnicode<Tables>(db: Kysely<Tables>): Promise<void> 
 export function isPostgres<Tables>(db: Kysely<Tables>): boolean {
   return db.getExecutor().adapter instanceof PostgresAdapter;
 }
+
+/** Until PostgreSQL learns that a practice has grown, it takes a walk through all its rows for a short one. */
+export async function refreshStatistics<Tables>(db: Kysely<Tables>, table: string): Promise<void> {
+  if (isPostgres(db)) await sql`analyze (skip_locked) ${sql.table(table)}`.execute(db);
+}

@@ -1,4 +1,5 @@
 import type { ImportReport } from '@wellness/core';
+import { refreshStatistics } from '../../base/database/postgres';
 import type { Scope } from '../../base/database/tables';
 import { Refusal } from '../../base/refusal';
 import type { Context } from '../../base/runtime/context';
@@ -16,6 +17,7 @@ import { needsSnapshot } from './visitWriter';
 
 const CLIENTS_PER_RECOUNT = 200;
 const PERCENT_FOR_ROWS = 90;
+const BATCHES_BEFORE_STATISTICS = [16, 256];
 
 export interface ImportRequest {
   context: Context;
@@ -54,7 +56,8 @@ async function writeRows(
     );
 
   const { batches } = run.reading;
-  for (const [index, batch] of batches.entries())
+  for (const [index, batch] of batches.entries()) {
+    if (BATCHES_BEFORE_STATISTICS.includes(index)) await refreshStatistics(context.db, run.reading.kind);
     await step(async (write) => {
       await planner.catchUp(write);
       await (await planner.plan(write, batch)).store(write);
@@ -65,6 +68,7 @@ async function writeRows(
         { percent, added: run.counts.added, clientsAdded: run.counts.clientsAdded },
       );
     });
+  }
 
   const clientIds = [...run.toRecount].sort();
   for (let done = 0; done < clientIds.length; done += CLIENTS_PER_RECOUNT)
