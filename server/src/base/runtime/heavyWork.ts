@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import pLimit from 'p-limit';
 import { MAX_HEAVY_CALLS, MAX_HEAVY_CALLS_PER_PRACTICE } from '../limits/sizes';
 import { rateLimited } from '../refusal';
+import { TurnsByOwner } from './turnsByOwner';
 
 // Fewer than PostgreSQL's ten connections, so that light calls always find one.
 const STEPS_AT_ONCE = 4;
@@ -18,9 +18,7 @@ export const UPKEEP = 'upkeep';
  * turns, and the event loop turns after each step, so a large practice slows only itself.
  */
 export class HeavyWork {
-  private readonly shared = pLimit(STEPS_AT_ONCE);
-  /** Each owner's last step, which their next one follows. */
-  private readonly lastSteps = new Map<string, Promise<void>>();
+  private readonly turns = new TurnsByOwner(STEPS_AT_ONCE);
   private readonly calls = new Map<string, number>();
   private allCalls = 0;
 
@@ -42,16 +40,11 @@ export class HeavyWork {
   step<Result>(owner: string, work: () => Promise<Result>): Promise<Result> {
     return new Promise((resolve, reject) => {
       // The caller gets its result before the pause, so a lone call waits for nothing.
-      const run = (): Promise<void> =>
-        this.shared(() =>
-          work()
-            .then(resolve, reject)
-            .then(() => nextTurn()),
-        );
-      const step = (this.lastSteps.get(owner)?.then(run) ?? run()).catch(reject).then(() => {
-        if (this.lastSteps.get(owner) === step) this.lastSteps.delete(owner);
-      });
-      this.lastSteps.set(owner, step);
+      const step = (): Promise<void> =>
+        work()
+          .then(resolve, reject)
+          .then(() => nextTurn());
+      this.turns.run(owner, step).catch(reject);
     });
   }
 

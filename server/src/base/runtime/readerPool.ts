@@ -1,7 +1,7 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import pLimit from 'p-limit';
 import { Refusal } from '../refusal';
+import { TurnsByOwner } from './turnsByOwner';
 
 /** The functions that read users' bytes, by name. `readerProcess.ts` lists them. */
 // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- filled by module augmentation
@@ -66,8 +66,7 @@ function outcomeOf(
  * processes, since a thread that passes its heap limit in one large allocation ends the whole program.
  */
 export class ReaderPool {
-  private readonly shared = pLimit(READERS_AT_ONCE);
-  private readonly lastOfOwner = new Map<string, Promise<unknown>>();
+  private readonly turns = new TurnsByOwner(READERS_AT_ONCE);
   private readonly alive = new Set<ChildProcess>();
   /** At most one for each size of heap. */
   private readonly idle = new Map<number, { reader: ChildProcess; timer: NodeJS.Timeout }>();
@@ -77,13 +76,7 @@ export class ReaderPool {
   constructor(private readonly script: string) {}
 
   run(job: ReaderJob, limits: ReaderLimits): Promise<unknown> {
-    const { owner } = limits;
-    const start = (): Promise<unknown> => this.shared(() => this.inProcess(job, limits));
-    const reading = (this.lastOfOwner.get(owner) ?? Promise.resolve()).then(start, start);
-    this.lastOfOwner.set(owner, reading);
-    return reading.finally(() => {
-      if (this.lastOfOwner.get(owner) === reading) this.lastOfOwner.delete(owner);
-    });
+    return this.turns.run(limits.owner, () => this.inProcess(job, limits));
   }
 
   async close(): Promise<void> {
