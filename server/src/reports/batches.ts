@@ -58,12 +58,12 @@ export async function totalInSlices(
       and (${time}, id) > (${after.time}, ${after.id}) and (${time}, id) <= (${upTo.time}, ${upTo.id})`;
   const last = { time: end, id: '' };
   const step = async (after: Position): Promise<Position | undefined> => {
-    // Any row serves as a cut, so ties need no sorting.
     const cut = await untyped(db)
       .selectFrom<string>(table)
       .select([time.as('time'), 'id'])
       .where(between(after, last))
       .orderBy(time)
+      .orderBy('id')
       .limit(1)
       .offset(ROWS_PER_SLICE)
       .$castTo<Position>()
