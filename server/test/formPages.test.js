@@ -27,7 +27,8 @@ async function start() {
 test('a guardian fills in a form without script, and the link never shows the answers again', async () => {
   const { page, open, path, responses, server } = await start();
   expect(page.text).toMatch(/Maya Okafor Massage intake For Zoë Álvarez/);
-  expect(page.html).not.toMatch(/<script|flag/i);
+  // The path holds a random token, which can spell anything.
+  expect(page.html.replaceAll(path, '')).not.toMatch(/<script|flag/i);
   const sent = await page.press('Send', FILLED);
   expect(sent.title).toBe('Thank you');
   const [response] = await responses();
