@@ -186,7 +186,7 @@ test('documents count towards the day’s cap for one recipient', async () => {
     { reason: 'daily_limit' },
   ]);
   expect(await mailAt(DAY_MS)).toHaveLength(1);
-}, 60_000);
+});
 
 test('a server without a mail server does not say that it was sent', async () => {
   const { api, client, newMail } = await startPractice();
