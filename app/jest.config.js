@@ -27,7 +27,7 @@ const project = (platform) => ({
   },
   transformIgnorePatterns: [`/node_modules/(?!(${COMPILED.join('|')}))`],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/test/support/deviceModules.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/deviceModules.js', '<rootDir>/test/support/timers.js'],
 });
 
 module.exports = {
