@@ -9,11 +9,20 @@ const UNREACHABLE = { error: { code: 'unreachable', message: 'No connection' } }
 const never = () => new Promise(() => {});
 const sleep = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
-/** Lets `ms` pass on the fake clock, with real turns of the event loop between for the server. */
+/** The devices' calls that the server is working on. Polls are left out, since it holds those on the fake clock. */
+const beingAnswered = new Set();
+
+/**
+ * Lets `ms` pass on the fake clock, with real turns of the event loop between for the server. The clock stands still
+ * while the server hashes a password or writes a file, so the machine's speed decides nothing.
+ */
 export async function pass(ms, steps = 4) {
   for (let step = 0; step < steps; step++) {
     await vi.advanceTimersByTimeAsync(ms / steps);
-    for (let turn = 0; turn < 12; turn++) await new Promise(setImmediate);
+    for (let turn = 0; turn < 12; turn++) {
+      await Promise.allSettled(beingAnswered);
+      await new Promise(setImmediate);
+    }
   }
 }
 
@@ -127,14 +136,17 @@ export class SimulatedDevice {
     if (!this.signal || this.faulty('dropRequest')) return UNREACHABLE;
     if (this.faulty('serverFault')) return { error: { code: 'internal', message: 'Something went wrong.' } };
     const { method, url, query = {}, body } = requestFor(name, routeArguments);
-    const inject = () =>
-      this.server.inject({
+    const inject = () => {
+      const reply = this.server.inject({
         method,
         url: `/api${url}`,
         query: JSON.parse(JSON.stringify(query)),
         body,
         headers: { authorization: `Bearer ${accessToken}` },
       });
+      if (name !== 'sync') beingAnswered.add(reply);
+      return reply.finally(() => beingAnswered.delete(reply));
+    };
     // A copy of the request that the network delivers late.
     if (this.faulty('repeat')) {
       this.copiesOnTheWay++;

@@ -14,11 +14,14 @@ const SEEDS = Array.from({ length: Number(process.env.SEEDS ?? 30) }, (_, index)
 const STEPS = 80;
 const FAULT_PERCENT = { dropRequest: 8, dropReply: 12, delay: 12, repeat: 10, disk: 5, slowDisk: 25 };
 
-afterEach(() => vi.useRealTimers());
+afterEach(() => vi.useRealTimers().restoreAllMocks());
 
 test.each(SEEDS)(
   'seed %i: both devices end equal to the server, with no note lost or doubled',
   async (seed) => {
+    // Ids decide the order of records that were written together, and so what each step picks.
+    const ids = new Random(`ids ${seed}`);
+    vi.spyOn(crypto, 'randomUUID').mockImplementation(() => ids.id());
     const { server, clock, email, anonymous, service, api: owner } = await startPractice();
     const yoga = await owner.createService({ name: 'Yoga', durationMin: 60, priceMinor: 0, capacity: 2 });
     startFakeClock(clock.now);
