@@ -161,7 +161,10 @@ test('onboarding really asks for permission, and a refusal leads to the system s
   await tap('Finish');
   await tap('Open system settings');
   expect(Linking.openSettings).toHaveBeenCalled();
-  expect([askAndroid.mock.calls, firebase.requestPermission.mock.calls.length]).toEqual(
-    Platform.OS === 'android' ? [[['android.permission.POST_NOTIFICATIONS']], 0] : [[], 1],
+  // Sync can end onboarding before the reply that leads to the question.
+  await waitFor(() =>
+    expect([askAndroid.mock.calls, firebase.requestPermission.mock.calls.length]).toEqual(
+      Platform.OS === 'android' ? [[['android.permission.POST_NOTIFICATIONS']], 0] : [[], 1],
+    ),
   );
 });
