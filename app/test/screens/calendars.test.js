@@ -1,9 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { createEventInCalendarAsync } from 'expo-calendar/legacy';
 import { Linking, Share } from 'react-native';
 import { eventAt, icsOf, startCalendarHost } from '../../../server/test/support/calendarHost';
 import { dayFromNow, londonTime } from '../support/days';
-import { anonymous, sees, startWorking, tab, tap, type } from '../support/phone';
+import { anonymous, sees, seesNo, startWorking, tab, tap, type } from '../support/phone';
 
 let host;
 beforeEach(async () => void (host = await startCalendarHost()));
@@ -22,7 +22,7 @@ test('a calendar is added, and the booking that it covers is kept', async () => 
   await tap('Add');
   await sees('Bookings that clash');
   await tap(/^Keep it/);
-  await waitFor(() => expect(screen.queryByText('Bookings that clash')).toBeNull());
+  await seesNo('Bookings that clash');
   expect((await api.listCalendars()).items).toMatchObject([{ name: 'Family', covered: [] }]);
 
   host.serve('/a.ics', undefined);

@@ -1,8 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
 import { dayFromNow, londonTime } from '../support/days';
-import { control, sees, startWorking, tab, tap } from '../support/phone';
-
-const seesNo = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
+import { control, sees, seesNo, startWorking, tab, tap } from '../support/phone';
 
 test('a new practice is shown its first steps, until it has had a visit', async () => {
   const { book } = await startWorking();

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { newEmail } from '../../../server/test/support/apiClient';
 import { mailTo } from '../support/mailing';
 import { dayFromNow, londonTime } from '../support/days';
-import { choose, sees, startWorking, tab, tap, type } from '../support/phone';
+import { choose, sees, seesNo, startWorking, tab, tap, type } from '../support/phone';
 
 async function startMailing(address) {
   const practice = await startWorking();
@@ -11,7 +11,7 @@ async function startMailing(address) {
   await tap('Confirm email');
   await type(/^Code/, code);
   await tap('Confirm');
-  await waitFor(() => expect(screen.queryByLabelText(/^Code/)).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText(/^Code/)).not.toBeOnTheScreen());
   await tap('Back');
   return practice;
 }
@@ -39,7 +39,7 @@ test('a refused mail reaches Needs you, and is sent again to the corrected addre
   const { email } = await api.updateClient({ id: client.id, email: newEmail() });
   await tap('Send again');
   await mailTo(email, /Subject: Your booking is confirmed/);
-  await waitFor(() => expect(screen.queryByText(/^Confirmation not sent/)).toBeNull());
+  await seesNo(/^Confirmation not sent/);
 });
 
 test('a receipt and a statement are mailed', async () => {

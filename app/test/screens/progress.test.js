@@ -23,11 +23,11 @@ test('a note from a template is measured, charted, corrected and found', async (
     'layout',
     { nativeEvent: { layout: { width: 300 } } },
   );
-  await waitFor(() => expect(chart.findAllByType('RNSVGCircle')).toHaveLength(2));
+  await waitFor(() => expect(chart.findAllByType('RNSVGCircle').length).toBe(2));
   await tap('Show table of Pain (0–10)');
   await control('row', /4.5\/10/);
 
-  await waitFor(() => expect(screen.getAllByRole('button', { name: 'Edit note' })).toHaveLength(2));
+  await waitFor(() => expect(screen.getAllByRole('button', { name: 'Edit note' }).length).toBe(2));
   await tap('Search notes');
   await type('Words in a note', 'epaule');
   await sees('Found in 1 of 2 notes');

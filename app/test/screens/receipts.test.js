@@ -3,7 +3,7 @@ import { files } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { dayFromNow, londonTime } from '../support/days';
-import { choose, control, pick, sees, startWorking, tab, tap, type } from '../support/phone';
+import { choose, control, pick, sees, seesNo, startWorking, tab, tap, type } from '../support/phone';
 
 const PRINT = 'Print or save as PDF';
 
@@ -24,7 +24,7 @@ test('a tax is set, and a receipt and a statement are printed and shared', async
   await type('Payment instructions', 'By transfer');
   await tap('Save');
   await waitFor(async () => expect((await api.getPaymentSettings()).taxRate).toBe(7.7));
-  await waitFor(() => expect(screen.queryByText('On receipts')).toBeNull());
+  await seesNo('On receipts');
 
   const appointmentId = (await book(londonTime(dayFromNow(-1), '10:00'))).id;
   await api.createPayment({ appointmentId, amountMinor: 1500, method: 'cash' });

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ONLINE } from '../../../server/test/support/apiClient';
 import { dayFromNow, londonTime } from '../support/days';
-import { choose, control, pick, sees, startWorking, tab, tap } from '../support/phone';
+import { choose, control, pick, sees, seesNo, startWorking, tab, tap } from '../support/phone';
 
 /** Offers a drag to the nearest view that may capture it, as the responder system does, and says whether it did. */
 function drag(from, dx, dy) {
@@ -37,7 +37,7 @@ test('a day that looks empty points to its evening, until that is in view', asyn
   fireEvent(block, 'layout', { nativeEvent: { layout: { height: 500 } } });
   await sees('1 later');
   scrollTo(500);
-  await waitFor(() => expect(screen.queryByText('1 later')).toBeNull());
+  await seesNo('1 later');
 });
 
 test('a service is given a colour, which marks its block', async () => {

@@ -8,7 +8,9 @@ test('a number is found in its international form, and its extension is not dial
   await api.createClient({ fullName: 'Theo Lind', phone: '020 7946 0018 ext. 12' });
   await tab('Clients');
   await type('Search by name or phone', '+44 20 7946');
-  await waitFor(() => expect(screen.queryByRole('button', { name: /Zoë Álvarez.*555/ })).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: /Zoë Álvarez.*555/ })).not.toBeOnTheScreen(),
+  );
   await tap(/Theo Lind/);
   await tap('Call');
   await waitFor(() => expect(Linking.openURL).toHaveBeenCalledWith('tel:02079460018,12'));

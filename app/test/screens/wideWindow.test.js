@@ -23,6 +23,6 @@ test('a tablet shows the list beside a client, asks before leaving a changed for
   await control('button', 'Bring back now');
 
   turnTo(820, 1180);
-  await waitFor(() => expect(screen.queryByLabelText('Search by name or phone')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Search by name or phone')).not.toBeOnTheScreen());
   await sees(ben.preferences);
 });

@@ -108,7 +108,7 @@ test('a client is added and found, and a booked service is archived', async () =
   await tap('Back');
   await choose('By last visit');
   await type('Search by name or phone', 'ALV');
-  await waitFor(() => expect(screen.queryByRole('button', { name: /Theo Lind/ })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', { name: /Theo Lind/ })).not.toBeOnTheScreen());
   await control('button', /Zoë Álvarez/);
 
   await tab('Services');

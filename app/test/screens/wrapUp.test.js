@@ -1,8 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { dayFromNow, londonTime } from '../support/days';
-import { choose, control, sees, startWorking, tap, type } from '../support/phone';
-
-const gone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
+import { choose, control, sees, seesNo, startWorking, tap, type } from '../support/phone';
 
 test('a visit is noted, paid and booked again in one sheet, and partly refunded', async () => {
   const { api, book, client } = await startWorking();
@@ -15,7 +13,7 @@ test('a visit is noted, paid and booked again in one sheet, and partly refunded'
   await choose('A tip');
   await choose(/^2 weeks/);
   await tap('Complete visit');
-  await gone('Finish this visit');
+  await seesNo('Finish this visit');
   expect((await api.listPayments()).items).toMatchObject([
     { appointmentId: id, amountMinor: 6500, tipMinor: 500, method: 'cash', paidOn: yesterday },
   ]);

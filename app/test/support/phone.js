@@ -1,11 +1,20 @@
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { MINUTE_MS } from '@wellness/core';
 import axios from 'axios';
 import { apiClient, newPractice, PASSWORD } from '../../../server/test/support/apiClient';
 import { App } from '../../App';
+import { dayFromNow, londonTime } from './days';
 
 configure({ asyncUtilTimeout: 45_000 });
 // A real server answers when it likes, not inside act().
 beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
+
+// Tests name days from today, so none may run across midnight.
+const LONGEST_TEST_MS = 3 * MINUTE_MS;
+beforeEach(async () => {
+  const leftOfToday = Date.parse(londonTime(dayFromNow(1), '00:00')) - Date.now();
+  if (leftOfToday < LONGEST_TEST_MS) await new Promise((resolve) => setTimeout(resolve, leftOfToday + 1000));
+}, 2 * LONGEST_TEST_MS);
 
 export const anonymous = apiClient(async ({ body, ...request }) => {
   const { status, data } = await axios({
@@ -25,6 +34,8 @@ export const choose = (name) => tap(name, 'radio');
 export const tab = (name) => tap(name, 'tab');
 export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 export const sees = (text) => screen.findAllByText(text);
+// Not toBeNull, which prints React's whole tree at each failing poll, and so starves the app of its turns.
+export const seesNo = (text) => waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
 
 /** Answers the system's date or time picker, which speaks in the device's zone. */
 export async function pick(name, wallClock) {
