@@ -3,6 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { Random } from '../../../scripts/sample/random';
+import { MAX_POLLS_PER_PRACTICE } from '../../src/base/limits/sizes';
 import { everyDay, newPractice, ONLINE, PASSWORD } from '../support/apiClient';
 import { freePort, newDatabaseOn, startPostgres } from '../support/postgresCluster';
 import { spawnServer } from '../support/serverProcess';
@@ -10,7 +11,9 @@ import { startSmtpServer } from '../support/smtpServer';
 import { temporaryFolder } from '../support/testServer';
 
 const ALWAYS_OPEN = { ...ONLINE, rules: everyDay('00:00', '24:00'), profile: { timeZone: 'UTC' } };
-const hourAhead = (index) => isoOf((Math.floor(Date.now() / DAY_MS) + 2) * DAY_MS + index * HOUR_MS);
+// Read once, or midnight would shift every hour in the middle of a test.
+const FIRST_HOUR = (Math.floor(Date.now() / DAY_MS) + 2) * DAY_MS;
+const hourAhead = (index) => isoOf(FIRST_HOUR + index * HOUR_MS);
 
 let cluster;
 beforeAll(async () => void (cluster = await startPostgres()), 60_000);
@@ -21,6 +24,12 @@ async function storeOn(engine) {
     DATA_DIR: temporaryFolder(),
     ...(engine === 'PostgreSQL' && { DATABASE_URL: await newDatabaseOn(cluster.url) }),
   };
+}
+
+async function query({ DATABASE_URL }, text) {
+  const database = new pg.Client(DATABASE_URL);
+  await database.connect();
+  return (await database.query(text).finally(() => database.end())).rows;
 }
 
 async function startProcesses(count, env) {
@@ -190,9 +199,12 @@ describe.each([
     const [server] = await startProcesses(1, await storeOn(engine));
     const { api } = await newPractice(server.anonymous);
     const { cursor } = await api.sync();
-    const held = api.sync({ cursor, wait: 25 });
-    await sleep(500);
-    expect([await server.stop(), (await held).cursor]).toEqual([0, cursor]);
+    // One too many is refused only once the others are held.
+    const polls = Array.from({ length: MAX_POLLS_PER_PRACTICE + 1 }, () => api.sync({ cursor, wait: 25 }));
+    expect((await Promise.race(polls)).code).toBe('rate_limited');
+    expect(await server.stop()).toBe(0);
+    const answered = (await Promise.all(polls)).filter((reply) => reply.cursor === cursor);
+    expect(answered).toHaveLength(MAX_POLLS_PER_PRACTICE);
   });
 });
 
@@ -208,7 +220,8 @@ describe('two processes on PostgreSQL', () => {
   }
 
   test('polls wake across processes, also after the database has crashed and come back', async () => {
-    const [first, second] = await startProcesses(2, await storeOn('PostgreSQL'));
+    const env = await storeOn('PostgreSQL');
+    const [first, second] = await startProcesses(2, env);
     const { api } = await newPractice(first.anonymous);
     const other = second.anonymous.as(api.tokens);
     await expectWakeAcross(api, other);
@@ -216,7 +229,9 @@ describe('two processes on PostgreSQL', () => {
     const duringOutage = await api.createClient({ fullName: 'Nobody' });
     cluster.start();
     expect(duringOutage).toMatchObject({ status: 503, message: expect.stringContaining('database') });
-    await sleep(2500);
+    // A process wakes all its polls when it listens again, which would answer the next one too early.
+    const listening = "select pid from pg_stat_activity where query like 'listen %' and state = 'idle'";
+    await expect.poll(() => query(env, listening)).toHaveLength(2);
     await expectWakeAcross(other, api);
   });
 
@@ -239,9 +254,7 @@ describe('two processes on PostgreSQL', () => {
     const [server] = await startProcesses(2, env);
     const { api, bookOnline } = await newPractice(server.anonymous, ALWAYS_OPEN);
     await api.updatePractitioner({ autoConfirm: true, clientReminderHours: 0 });
-    const database = new pg.Client(env.DATABASE_URL);
-    await database.connect();
-    await database.query('update practitioners set "emailConfirmed" = 1').finally(() => database.end());
+    await query(env, 'update practitioners set "emailConfirmed" = 1');
     for (let index = 0; index < 60; index++)
       expect((await bookOnline(hourAhead(index), { email: `v${index}@example.com` })).status).toBe(
         'confirmed',
