@@ -26,7 +26,6 @@ export const postgresProgram = (name) =>
 export async function startPostgres({ durable = true } = {}) {
   const folder = mkdtempSync(join(tmpdir(), 'wellness-pg-'));
   chmodSync(folder, 0o777);
-  const port = await freePort();
   const run = (program, ...args) => {
     // PostgreSQL refuses to run as root.
     const [command, ...rest] = [
@@ -38,10 +37,12 @@ export async function startPostgres({ durable = true } = {}) {
     ];
     execFileSync(command, rest, { cwd: folder, stdio: 'pipe' });
   };
+  run('initdb', '-U', 'wellness', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
+  // Only now, since anything may take the port until the server has it.
+  const port = await freePort();
   const options = `-p ${port} -k ${folder} -h 127.0.0.1 -c fsync=${durable} -c max_connections=200`;
   const start = () => run('pg_ctl', 'start', '-w', '-l', join(folder, 'log'), '-o', options);
   const crash = () => run('pg_ctl', 'stop', '-m', 'immediate');
-  run('initdb', '-U', 'wellness', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
   start();
   const remove = () => {
     crash();
