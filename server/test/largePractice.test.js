@@ -1,5 +1,5 @@
 import { DAY_MS, RESOURCES } from '@wellness/core';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { Random } from '../../scripts/sample/random';
 import { addSamplePractice, SAMPLE_PASSWORD } from '../../scripts/sample/samplePractice';
 import { newPractice, ONLINE } from './support/apiClient';
@@ -180,9 +180,21 @@ test('a large account is erased in batches, and an erasure that was stopped is t
 
   clock.now += DAY_MS;
   const whole = await count(db.selectFrom('activity'));
-  const erasing = server.jobs.runAll();
-  while ((await count(db.selectFrom('activity'))) === whole) await new Promise(setImmediate);
-  await Promise.all([server.close(), erasing]);
+  const { heavyWork } = server.context;
+  const step = heavyWork.step.bind(heavyWork);
+  const stopJobs = vi.spyOn(server.jobs, 'stop');
+  let closing;
+  // The erasure waits after its first batch of activity, or it could be over before the server has closed.
+  heavyWork.step = async (...args) => {
+    const result = await step(...args);
+    if ((await count(db.selectFrom('activity'))) < whole) {
+      closing ??= server.close();
+      await expect.poll(() => stopJobs).toHaveBeenCalled();
+    }
+    return result;
+  };
+  await server.jobs.runAll();
+  await closing;
   expect(await count()).toBeGreaterThan(0);
   await db.destroy();
 
