@@ -375,8 +375,9 @@ test('the exported clients and appointments import again to the same records', a
       messages: false,
     },
     { fullName: 'Jones, Jacky', phone: '07700900002', archived: true },
-    { fullName: 'Total' },
-    { fullName: 'Total' },
+    // Namesakes are told apart by three digits of a hash of their ids, in which random ids could agree.
+    { fullName: 'Total', id: 'ffffffff-0000-4000-8000-000000000001' },
+    { fullName: 'Total', id: 'ffffffff-0000-4000-8000-000000000002' },
     { fullName: 'Gone' },
   ];
   const [eleni, , first, second, gone] = await Promise.all(people.map((fields) => api.createClient(fields)));

@@ -135,7 +135,8 @@ describe('a request', () => {
     const { open, path } = await startBooked({ start, confirmed: false });
     const { text } = await open(path);
     expect(text).toContain('Save your private link');
-    expect(text).not.toMatch(/mail/i);
+    // The link's random token can spell any word.
+    expect(text.replaceAll(path, '')).not.toMatch(/mail/i);
   });
 
   test('is promised a mail only until its time has passed', async () => {
@@ -144,7 +145,7 @@ describe('a request', () => {
     clock.now = Date.parse(friday('10:00'));
     const passed = await open(path);
     expect(passed.title).toBe('This request’s time has passed');
-    expect(passed.text).not.toMatch(/mail|answers|\bwill\b/i);
+    expect(passed.text.replaceAll(path, '')).not.toMatch(/mail|answers|\bwill\b/i);
     expect(passed.links).toEqual(expect.arrayContaining(['Book another visit', PHONE]));
   });
 });
