@@ -16,7 +16,8 @@ const FIRST_HOUR = (Math.floor(Date.now() / DAY_MS) + 2) * DAY_MS;
 const hourAhead = (index) => isoOf(FIRST_HOUR + index * HOUR_MS);
 
 let cluster;
-beforeAll(async () => void (cluster = await startPostgres()), 60_000);
+// Only processes die here. On a slow disk, 200 synced commits in a row outlast a call's wait for a connection.
+beforeAll(async () => void (cluster = await startPostgres({ durable: false })));
 afterAll(() => cluster.remove());
 
 async function storeOn(engine) {
@@ -170,7 +171,8 @@ describe.each([
         }
       };
       const writers = Promise.allSettled([1, 2, 3, 4].map(writeUntilKilled));
-      await expect.poll(() => acknowledged.length, { interval: 5, timeout: 20_000 }).toBeGreaterThan(before);
+      // Up to three writes from each, or on a slow machine no round would get as far as a payment.
+      await expect.poll(() => acknowledged.length - before, { interval: 5 }).toBeGreaterThan(round % 12);
       await sleep(random.below(60));
       await server.stop('SIGKILL');
       await writers;
