@@ -66,7 +66,8 @@ test('a service’s colour marks its blocks, whose ground still follows the stat
       const { borderLeftColor, backgroundColor } = getComputedStyle(block);
       return { mark: borderLeftColor, ground: backgroundColor };
     });
-  const [confirmed, requested] = [await lookOf(/Zoë.*10:00/), await lookOf(/Mara.*14:00/)];
+  // The request's banner names Mara and 14:00 too, but not the end.
+  const [confirmed, requested] = [await lookOf(/Zoë.*10:00/), await lookOf(/Mara.*14:00 – 15:00/)];
   expect([confirmed.mark, requested.mark]).toEqual(['rgb(131, 72, 209)', 'rgb(131, 72, 209)']);
   expect(confirmed.ground).not.toBe(requested.ground);
 
