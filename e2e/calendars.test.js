@@ -3,6 +3,7 @@ import { eventAt, icsOf } from '../server/test/support/calendarHost';
 import { hostForTest } from '../server/test/support/calendarPractice';
 import { monday } from '../server/test/support/testServer';
 import { test } from './support/browserTest';
+import { loseReply } from './support/network';
 
 const server = { env: { CALENDAR_HOSTS: '127.0.0.1' } };
 const event = (from, to) => eventAt(monday(from), monday(to), 'SUMMARY:Dentist');
@@ -90,7 +91,7 @@ test('Needs you has a covered booking until it is kept or moved, and a calendar 
 test('adding again after a lost reply gives one calendar', async ({ startWorking }) => {
   const { user, api } = await startWorking({ server });
   const host = await hostForTest();
-  await user.page.route('**/api/calendars', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await loseReply(user, '/calendars');
   await user.page.goto('/settings/calendars/new');
   await user.type('Calendar address', host.serve('/family.ics', icsOf()));
   await user.tap('Add');

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { expect } from 'vitest';
 import { fillMay, rowsOfCsv, takingsOf } from '../server/test/support/takings';
 import { test } from './support/browserTest';
+import { interceptNext } from './support/network';
 
 async function download(user, button) {
   const started = user.page.waitForEvent('download');
@@ -139,7 +140,7 @@ test('a payment made while the totals are on their way is not missed, and a fail
     await user.seesNo('owed to you');
     await route.fulfill({ response });
   };
-  await user.page.route(reports, late, { times: 1 });
+  await interceptNext(user, reports, late);
   await user.tap('Previous month');
   await shows(user, /^Received.*£465.00/);
 
