@@ -43,7 +43,9 @@ test.for(
     const practice = await startWorking({ device });
     const user = group === 'signed out' ? await practice.open(device) : practice.user;
     const faults = [];
-    for (const screen of await SCREEN_GROUPS[group](practice)) {
+    const screens = await SCREEN_GROUPS[group](practice);
+    await practice.user.catchesUp();
+    for (const screen of screens) {
       await showScreen(user, screen);
       faults.push(...(await faultsOf(user.page)).map((fault) => `${screen[0]}: ${fault}`));
     }

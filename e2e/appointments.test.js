@@ -58,6 +58,7 @@ test('a returning client is booked in five taps or fewer, and moved in four', as
   const { user, book, api, client } = await startWorking();
   const stones = await api.createService({ name: 'Hot stones', durationMin: 90, priceMinor: 9000 });
   await book('2030-06-03T09:00:00Z', { serviceId: stones.id });
+  await user.catchesUp();
   await user.tab('Schedule');
   user.taps = 1;
   await user.control('button', /^Free Mon/).click({ position: { x: 100, y: 2 * 72 + 10 } });

@@ -56,5 +56,5 @@ test('an update waits until it is asked for, and a draft outlasts it', async ({ 
   await user.tap('Update');
   await expect.poll(() => user.page.title().catch(String)).toBe('Newer Wellness');
   await user.tap(/New client: Zoë/);
-  expect(await user.field('New note').inputValue()).toBe('Half a thou');
+  await expect.poll(() => user.field('New note').inputValue()).toBe('Half a thou');
 });

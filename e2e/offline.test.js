@@ -1,18 +1,11 @@
 import { expect } from 'vitest';
 import { monday } from '../server/test/support/testServer';
 import { test } from './support/browserTest';
-import { userOf } from './support/user';
+import { storedTexts, userOf } from './support/user';
 
 const BANNER = 'Offline — showing saved data';
 
-const storedText = (page) =>
-  page.evaluate(async () => {
-    const answer = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const db = await answer(indexedDB.open('keyval-store'));
-    return (await answer(db.transaction('keyval').objectStore('keyval').getAll())).join();
-  });
-
-const stored = ({ page }, text) => expect.poll(() => storedText(page)).toContain(text);
+const storedText = async ({ page }) => (await storedTexts(page)).join();
 
 /** The page still loads, but the API does not answer. Returns the function that ends the outage. */
 async function cutApi({ page }) {
@@ -26,7 +19,8 @@ test('the schedule and search work in airplane mode and after a reload (acceptan
 }) => {
   const { user, book, api } = await startWorking();
   await api.createClient({ fullName: 'Theo Lind' });
-  await stored(user, (await book(monday('10:00'))).id);
+  await book(monday('10:00'));
+  await user.catchesUp();
   const expectSavedSchedule = async () => {
     await user.tab('Schedule');
     await user.sees(BANNER);
@@ -57,7 +51,7 @@ test('notes from two offline tabs, and a half-typed one, survive reloads and arr
 }) => {
   const { user, api, client, clock } = await startWorking();
   await user.tap(/New client: Zoë/);
-  await stored(user, client.id);
+  await user.catchesUp();
   const reconnect = await cutApi(user);
   const otherTab = userOf(await user.page.context().newPage());
   await otherTab.page.goto(`/clients/${client.id}`);
@@ -67,11 +61,13 @@ test('notes from two offline tabs, and a half-typed one, survive reloads and arr
   ]) {
     await tab.type('New note', body);
     await tab.tap('Add note');
+    // The second tab shows the first one's note as pending too. The button goes once its own is stored.
+    await tab.control('button', 'Add note').waitFor({ state: 'detached' });
     await tab.sees('Pending');
   }
   await otherTab.page.close();
   await user.type('New note', 'Half a thou');
-  await stored(user, 'Half a thou');
+  await expect.poll(() => storedText(user)).toContain('Half a thou');
   await user.page.reload();
   await user.sees('From the second tab');
   expect(await user.field('New note').inputValue()).toBe('Half a thou');
@@ -90,7 +86,7 @@ test('a refused note stays in view with its reason, and signing out warns of it'
 }) => {
   const { user, api, client } = await startWorking();
   await user.tap(/New client: Zoë/);
-  await stored(user, client.id);
+  await user.catchesUp();
   const reconnect = await cutApi(user);
   await user.type('New note', 'Knee much better');
   await user.tap('Add note');
@@ -105,5 +101,5 @@ test('a refused note stays in view with its reason, and signing out warns of it'
   await user.tap('Sign out');
   await user.sees('1 note not sent yet');
   await user.tap('Sign out and erase');
-  await expect.poll(() => storedText(user.page)).toBe('');
+  await expect.poll(() => storedText(user)).toBe('');
 });

@@ -12,6 +12,7 @@ test('an archived service leaves the editor and stays in history (acceptance 10)
   await user.tap(/Deep tissue/);
   await user.tap('Archive service');
   await user.control('heading', 'Archived').waitFor();
+  await user.catchesUp();
   await user.page.goto(`/clients/${client.id}`);
   await user.sees('Deep tissue');
   await user.tap('Book');

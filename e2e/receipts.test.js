@@ -69,6 +69,7 @@ test('a receipt is mailed once despite a lost reply, and its failure reaches Nee
   expect(await newSubjects()).toEqual(['zoe@example.com Receipt 1 from Maya Okafor']);
 
   await api.updateClient({ id: client.id, messages: false });
+  await user.catchesUp();
   await user.page.reload();
   smtp.refuseWith = 550;
   await user.tap('Send again');

@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { test } from './support/browserTest';
-import { loseReply } from './support/network';
+import { interceptNext, loseReply } from './support/network';
 
 /** In summer the practice is an hour ahead of UTC. */
 const at = (day, hour) => `2030-${day}T${String(hour - 1).padStart(2, '0')}:00:00.000Z`;
@@ -58,7 +58,7 @@ test('after a lost reply and a change, the series is made once and shown as it w
   await startRepeat(practice, 3);
   let arrived;
   const held = new Promise((resolve) => (arrived = resolve));
-  await user.page.route('**/api/series', arrived, { times: 1 });
+  await interceptNext(user, '**/api/series', arrived);
   await user.tap('Save');
   await user.type('Number of visits', '5');
   await user.type('Note', 'Bring oil');
@@ -147,6 +147,7 @@ test('a weekly class is scheduled, given a regular, moved and extended', async (
   await user.seesNo('Edit class');
   expect(starts(await visits(api))).toEqual([at('06-11', 15), at('06-18', 15)]);
 
+  await user.catchesUp();
   await user.page.goto(`/series/${seriesId}/extend`);
   await user.type('Number of classes', '2');
   await loseReply(user, '/series/*/extend');

@@ -109,6 +109,7 @@ test('a waiting move is cancelled by its old time, not by the time that it asks 
     await api.setAppointmentStatus({ id, version, status: 'confirmed' });
     await anonymous.moveBooking({ manageToken, startsAt });
   }
+  await user.catchesUp();
   await user.page.goto('/schedule/2030-06-10/cancel');
   await user.tap('Yes, cancel 1 appointment');
   await user.sees('1 appointment cancelled');

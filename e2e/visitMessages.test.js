@@ -194,6 +194,7 @@ test('a move is accepted without a mail, and a request whose time has passed onl
   const moved = await askToMove(product, tuesday('12:00'), tuesday('14:00'));
   const { id } = await bookOnline(monday('10:00'));
   await newSubjects();
+  await user.catchesUp();
   await user.page.goto(`/appointments/${moved}`);
   await user.tap('Email Mara Lind', 'switch');
   await user.tap('Accept');

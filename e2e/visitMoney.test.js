@@ -7,7 +7,11 @@ import { listPayments } from './support/payments';
 const NOON = { server: { now: monday('12:00') } };
 const TOMORROW = '2030-06-11T09:00:00.000Z';
 
-const show = ({ page }, { id }) => page.goto(`/appointments/${id}`);
+async function show(user, { id }) {
+  await user.catchesUp();
+  await user.page.goto(`/appointments/${id}`);
+}
+
 const sellPack = ({ api, client }, fields) =>
   api.createPack({ clientId: client.id, name: 'Five', visits: 3, priceMinor: 0, ...fields });
 

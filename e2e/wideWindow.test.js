@@ -10,6 +10,7 @@ async function startWithClients(startWorking) {
   for (let number = 10; number < 50; number++)
     ids[number] = (await practice.api.createClient({ fullName: `Guest ${number}` })).id;
   const { user } = practice;
+  await user.catchesUp();
   const row = (number) => user.control('button', new RegExp(`^Guest ${number}`));
   const showsClient = async (number) => {
     await user.page.waitForURL(`**/clients/${ids[number]}`);

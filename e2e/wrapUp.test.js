@@ -15,6 +15,7 @@ async function withVisit(product, before) {
   const { api, book, user, client } = product;
   const visit = await book(monday('10:00'));
   await before?.({ ...product, visit });
+  await user.catchesUp();
   await user.page.goto(`/appointments/${visit.id}`);
   return {
     ...product,

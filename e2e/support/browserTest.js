@@ -1,4 +1,5 @@
 import { test as base, expect } from 'vitest';
+import { cursorAt } from '../../server/src/sync/cursor';
 import { newPractice } from '../../server/test/support/apiClient';
 import { startServer } from '../../server/test/support/testServer';
 import { chromiumPath, launchChromium } from './chromium';
@@ -24,6 +25,10 @@ const withBrowser = base.extend({
         env: { PUBLIC_URL: '', ...serverOptions?.env },
       });
       const address = await started.server.listen({ host: '127.0.0.1', port: 0 });
+      const serverCursors = async () =>
+        (await started.db.selectFrom('practitioners').selectAll().execute()).map((row) =>
+          cursorAt(row, row.changeCounter),
+        );
       const open = async ({ path = '/', ...device } = {}) => {
         const context = await openDevice(browser, { baseURL: address, now: started.clock.now, ...device });
         context.on(
@@ -33,7 +38,7 @@ const withBrowser = base.extend({
         context.on('weberror', (error) => errors.push(error.error().stack));
         const page = await context.newPage();
         await page.goto(path);
-        return userOf(page);
+        return userOf(page, serverCursors);
       };
       const signedIn = async (email, device) => {
         const user = await open(device);

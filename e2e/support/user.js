@@ -1,9 +1,18 @@
+import { expect } from 'vitest';
 import { PASSWORD } from '../../server/test/support/apiClient';
 
 const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-GB', hasTouch: true };
 
+/** The texts in the device's storage: all of them, or the one under a key. */
+export const storedTexts = (page, key) =>
+  page.evaluate(async (only) => {
+    const answer = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const db = await answer(indexedDB.open('keyval-store'));
+    return answer(db.transaction('keyval').objectStore('keyval').getAll(only));
+  }, key);
+
 /** What a person can do with a page: find things by their role and name, as a screen reader would. */
-export function userOf(page) {
+export function userOf(page, serverCursors) {
   const control = (role, name) => page.getByRole(role, { name, exact: typeof name === 'string' }).last();
   const text = (words) =>
     page.getByText(words).and(page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true }).first();
@@ -23,13 +32,24 @@ export function userOf(page) {
     sees: (words) => text(words).waitFor(),
     seesNo: (words) => text(words).waitFor({ state: 'detached' }),
     freeTimes: () => control('radiogroup', 'Free times').getByRole('radio').allInnerTexts(),
+    /**
+     * Waits until the device has stored all that the server has. A start shows the cache before it syncs, and forms
+     * and sheets act on what they were opened with.
+     */
+    async catchesUp() {
+      const isCurrent = async () => {
+        const [manifest] = await storedTexts(page, 'cache.manifest');
+        return (await serverCursors()).includes(manifest && JSON.parse(manifest).cursor);
+      };
+      await expect.poll(isCurrent, { message: 'the device has caught up' }).toBe(true);
+    },
     /** Closes the page without warning, as when the app is killed, and opens a new one. */
     async reopen() {
       const next = await page.context().newPage();
       await next.goto('/');
       await page.close();
       await next.reload();
-      return userOf(next);
+      return userOf(next, serverCursors);
     },
     async signIn(email, password = PASSWORD) {
       await user.type('Email', email);
