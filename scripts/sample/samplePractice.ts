@@ -2,7 +2,6 @@ import { dayNumberAt } from '@wellness/core';
 import { insertPractitioner } from '../../server/src/accounts/practitioners';
 import { untyped, type Database, type Tables } from '../../server/src/base/database/tables';
 import { hashPassword } from '../../server/src/base/secrets';
-import { adjustCount } from '../../server/src/base/synced/recordCounts';
 import { CLIENT_TOTALS } from '../../server/src/clients/totals';
 import { newSlug } from '../../server/src/practice/slug';
 import { SYNCED_TABLES } from '../../server/src/sync/syncedRecords';
@@ -80,7 +79,7 @@ export async function addSamplePractice(
   const sample = new Sample(new Random(`${seed} ${email}`), practitioner.id, now, rules, size.clients);
   fill(sample, size);
   return db.transaction().execute(async (transaction) => {
-    const scope = { db: transaction, practitionerId: practitioner.id };
+    const counts: Record<string, number> = {};
     for (const { name } of SYNCED_TABLES) {
       const rows = sample.rowsOf(name as keyof Tables) as Record<string, unknown>[];
       for (let first = 0; first < rows.length; first += ROWS_PER_INSERT)
@@ -88,19 +87,18 @@ export async function addSamplePractice(
           .insertInto(name)
           .values(rows.slice(first, first + ROWS_PER_INSERT))
           .execute();
-      await adjustCount(scope, name, 0);
+      counts[name] = rows.length;
     }
     await transaction
       .updateTable('clients')
       .set(CLIENT_TOTALS)
       .where('practitionerId', '=', practitioner.id)
       .execute();
-    if (Object.keys(sample.profile).length > 0)
-      await transaction
-        .updateTable('practitioners')
-        .set(sample.profile)
-        .where('id', '=', practitioner.id)
-        .execute();
+    await transaction
+      .updateTable('practitioners')
+      .set({ ...sample.profile, recordCounts: JSON.stringify(counts) })
+      .where('id', '=', practitioner.id)
+      .execute();
     return practitioner.id;
   });
 }

@@ -8,6 +8,7 @@ import { clients } from '../src/clients/clients';
 import { activity } from '../src/messages/activity';
 import { ALL_TABLES } from '../src/operations/allTables';
 import { SYNCED, SYNCED_TABLES } from '../src/sync/syncedRecords';
+import { recordCountsIn, setRecordCount } from './support/recordCounts';
 import { furnishPractice } from './support/routeExamples';
 import { everyRow, monday, startPractice, startServer } from './support/testServer';
 
@@ -115,10 +116,9 @@ test.each(
   const create =
     CREATED_BY[resource] ??
     Object.keys(routes).find((name) => routes[name].method !== 'GET' && routes[name].stores === resource);
-  const counts = await db.selectFrom('recordCounts').selectAll().where('resource', '=', resource).execute();
-  expect(counts).toMatchObject([{ count: (await everyRow(db))[resource].length }]);
+  expect((await recordCountsIn(db))[resource]).toBe((await everyRow(db))[resource].length);
 
-  await db.updateTable('recordCounts').set({ count: limit }).where('resource', '=', resource).execute();
+  await setRecordCount(db, resource, limit);
   const before = await everyRow(db);
   expect(await api[create](examples[create])).toMatchObject({
     code: 'too_large',
@@ -129,11 +129,7 @@ test.each(
 
 test('a full Activity list drops its oldest item, and refuses no booking', async () => {
   const { api, db, book, clock } = await startPractice();
-  await db
-    .updateTable('recordCounts')
-    .set({ count: activity.limit.rows })
-    .where('resource', '=', 'activity')
-    .execute();
+  await setRecordCount(db, 'activity', activity.limit.rows);
   clock.now += 1000;
   await book(monday('10:00'));
   expect((await api.listActivity()).items).toMatchObject([{ kind: 'booked' }]);

@@ -3,6 +3,7 @@ import { erasuresIn } from '../src/operations/backups/erasedRecords';
 import { linkIn } from './support/clientMail';
 import { csv, startImporting } from './support/importing';
 import { filesOf, practiceToMove } from './support/largeFiles';
+import { setRecordCount } from './support/recordCounts';
 import { copyAfter } from './support/syncedCopy';
 import { everyRow, monday, toClients } from './support/testServer';
 
@@ -119,10 +120,8 @@ test('an import that fails in a later batch is undone, and its id can be tried a
   const { api, db, clock, importVisits } = await startImporting({ profile: { timeZone: 'UTC' } });
   const before = await recordsOf(api);
   const { appointments: file } = filesOf(practiceToMove({ clients: 400, appointments: 600 }, clock.now));
-  const setCount = (count) =>
-    db.updateTable('recordCounts').set({ count }).where('resource', '=', 'clients').execute();
   const id = crypto.randomUUID();
-  await setCount(100_000 - 300);
+  await setRecordCount(db, 'clients', 100_000 - 300);
   expect(await importVisits(file, { id })).toMatchObject({
     status: 413,
     message: expect.stringContaining('100,000 clients'),
@@ -130,7 +129,7 @@ test('an import that fails in a later batch is undone, and its id can be tried a
   expect(await api.getImport({ id })).toMatchObject({ state: 'failed', kept: 0 });
   expect(await recordsOf(api)).toEqual(before);
   expect((await everyRow(db)).appointments).toEqual([]);
-  await setCount(1);
+  await setRecordCount(db, 'clients', 1);
   expect(await importVisits(file, { id })).toMatchObject({ state: 'done', added: 600 });
 });
 

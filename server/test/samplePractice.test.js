@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { addSamplePractice, SAMPLE_PASSWORD } from '../../scripts/sample/samplePractice';
+import { recordCountsIn } from './support/recordCounts';
 import { startServer } from './support/testServer';
 
 async function startSample(size) {
@@ -11,7 +12,7 @@ async function startSample(size) {
     a.startsAt.localeCompare(b.startsAt),
   );
   expect(held.filter(({ startsAt }, index) => startsAt < held[index - 1]?.endsAt)).toEqual([]);
-  for (const { resource, count } of await db.selectFrom('recordCounts').selectAll().execute())
+  for (const [resource, count] of Object.entries(await recordCountsIn(db)))
     expect(all[resource]).toHaveLength(count);
   return { api, all };
 }

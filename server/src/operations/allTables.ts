@@ -4,7 +4,6 @@ import type { Table } from '../base/database/tables';
 import { rateLimits } from '../base/limits/rateLimits';
 import { outbox } from '../base/outbox/store';
 import { deletions } from '../base/synced/deletions';
-import { recordCounts } from '../base/synced/recordCounts';
 import { calendarFeeds } from '../calendars/feeds';
 import { clientMerges } from '../clients/merges';
 import { IMPORT_TABLES } from '../imported/tables';
@@ -24,7 +23,6 @@ export const ALL_TABLES: Table[] = [
   rateLimits,
   outbox,
   deletions,
-  recordCounts,
   ...SYNCED_TABLES,
   onlineBookings,
   links,

@@ -14,6 +14,7 @@ import * as imports from './migrations/0012-imports';
 import * as calendars from './migrations/0013-calendars';
 import * as documents from './migrations/0014-documents';
 import * as colors from './migrations/0015-colors';
+import * as counts from './migrations/0016-counts';
 import type { Database } from './tables';
 
 // What a released migration does never changes: stored data must open whole in every later release.
@@ -33,6 +34,7 @@ const migrations: Record<string, Migration> = {
   '0013-calendars': calendars,
   '0014-documents': documents,
   '0015-colors': colors,
+  '0016-counts': counts,
 };
 
 const migratorOf = (db: Database): Migrator =>

@@ -13,6 +13,8 @@ const columns = {
   erasureNoticeTo: nullable(text()),
   /** Advanced by every write. A record's stamp is its value when the record was last written. */
   changeCounter: initially(0, integer()),
+  /** JSON: how many records of each resource there are, for their limits. */
+  recordCounts: initially('{}', text()),
   /** Part of every cursor. A new epoch makes all devices fetch a snapshot. */
   epoch: text(),
 

@@ -1,6 +1,7 @@
 import type { Party, Resource } from '@wellness/core';
+import { isPostgres } from '../database/postgres';
 import type { PractitionerRow } from '../database/practitioners';
-import { precompiled } from '../database/precompiled';
+import { precompiled, precompiledChange } from '../database/precompiled';
 import type { Scope } from '../database/tables';
 import { Refusal } from '../refusal';
 import type { Settings } from '../settings';
@@ -25,6 +26,8 @@ export interface Write extends Scope {
   actor: Party;
   settings: Settings;
   events: PracticeEvent[];
+  /** Stored when the write ends. */
+  recordCounts: Partial<Record<Resource, number>>;
   /** Set if the reply is to tell of the records written. */
   written?: Written;
   /** Takes effect once the write is committed. */
@@ -42,12 +45,18 @@ export interface Writer {
   quietly?: boolean;
 }
 
-const advanceCounter = precompiled((db, args: { practitionerId: string }) =>
+// On SQLite the transaction has locked the whole file.
+const lockPractitioner = precompiled((db, args: { practitionerId: string }) =>
   db
-    .updateTable('practitioners')
-    .set((column) => ({ changeCounter: column('changeCounter', '+', 1) }))
+    .selectFrom('practitioners')
+    .selectAll()
     .where('id', '=', args.practitionerId)
-    .returningAll(),
+    .$if(isPostgres(db), (query) => query.forNoKeyUpdate()),
+);
+
+const storeCounters = precompiledChange(
+  (db, { id, changeCounter, recordCounts }: Pick<PractitionerRow, 'id' | 'changeCounter' | 'recordCounts'>) =>
+    db.updateTable('practitioners').set({ changeCounter, recordCounts }).where('id', '=', id),
 );
 
 export function noteWritten({ written }: Write, resource: Resource, id: string, record: object | null): void {
@@ -55,8 +64,8 @@ export function noteWritten({ written }: Write, resource: Resource, id: string, 
 }
 
 /**
- * Every change to a practice runs through here. Advancing the counter first locks the practitioner's row, so
- * that no other write can come between a check and its write, and gives the stamp that sync goes by.
+ * Every change to a practice runs through here. It first locks the practitioner's row, so that no other write can
+ * come between a check and its write, and takes from it the stamp that sync goes by.
  */
 export async function writePractice<Result>(
   { context, practitionerId, actor = 'practitioner', written, evenIfClosed, quietly }: Writer,
@@ -64,23 +73,26 @@ export async function writePractice<Result>(
 ): Promise<Result> {
   let queuedMessage = false;
   const result = await context.db.transaction().execute(async (db) => {
-    const [practitioner] = await advanceCounter(db, { practitionerId });
+    const [practitioner] = await lockPractitioner(db, { practitionerId });
     if (!practitioner || (practitioner.deletionRequestedAt !== null && !evenIfClosed))
       throw new Refusal('unauthorized', 'This account no longer exists.');
     const write: Write = {
       db,
       practitionerId,
       practitioner,
-      stamp: practitioner.changeCounter,
+      stamp: practitioner.changeCounter + 1,
       now: context.now(),
       actor,
       settings: context.settings,
       events: [],
+      recordCounts: JSON.parse(practitioner.recordCounts) as Write['recordCounts'],
       written,
       wakeOutbox: () => (queuedMessage = true),
     };
     const outcome = await work(write);
     await context.followUp(write);
+    const recordCounts = JSON.stringify(write.recordCounts);
+    await storeCounters(db, { id: practitionerId, changeCounter: write.stamp, recordCounts });
     return outcome;
   });
   if (!quietly) context.changes.announce(practitionerId);

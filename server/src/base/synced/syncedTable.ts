@@ -155,7 +155,7 @@ export class SyncedTable<R extends Resource, Of extends Columns> implements Tabl
     const { practitionerId, stamp } = write;
     const row = Object.assign(wholeRow(this.columns, fields) as RowOf<Of>, { id, practitionerId, stamp });
     if (!(await this.insertOne(write.db, row))) throw invalid({ id: 'This id cannot be used.' });
-    if (!(await adjustCount(write, this.name, 1, this.limit.rows))) await this.makeRoom(write);
+    if ((await adjustCount(write, this.name, 1)) > this.limit.rows) await this.makeRoom(write);
     return this.noted(write, row);
   }
 

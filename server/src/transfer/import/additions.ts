@@ -50,7 +50,7 @@ async function insertAll(write: Write, table: AnySyncedTable, rows: Row[]): Prom
       );
     }
   }
-  if (!(await adjustCount(write, name, rows.length, limit.rows)))
+  if ((await adjustCount(write, name, rows.length)) > limit.rows)
     throw new Refusal(
       'too_large',
       `This would take the practice past its limit of ${limit.rows.toLocaleString('en')} ${name}. Nothing was imported.`,
