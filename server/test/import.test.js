@@ -3,6 +3,7 @@ import iconv from 'iconv-lite';
 import { randomBytes } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { runReader } from '../src/base/runtime/readerPool';
+import { markOf } from '../src/transfer/import/importedIds';
 import { newPractice } from './support/apiClient';
 import { allOf, csv, importingInto, startImporting, xlsx } from './support/importing';
 import { filesOf, practiceToMove } from './support/largeFiles';
@@ -103,6 +104,21 @@ describe('clients', () => {
       0,
       5,
       [],
+    ]);
+  });
+
+  test('a diary finds the right one of two namesakes whose numbers have the same mark, or warns', async () => {
+    const { importClients, importVisits, visits, api } = await startImporting();
+    expect(markOf('11')).toBe(markOf('54'));
+    const people = ['Al Lee,a@example.com,11', 'Al Lee,b@example.com,54'];
+    await importClients(csv('Name,Email,Client ID', ...people));
+    const visitOf = (person, day) =>
+      importVisits(csv('Client,Email,Client ID,Start,Minutes,Service', `${person},${day} 10:00,60,Reiki`));
+    await visitOf(people[1], '2030-05-01');
+    const [{ clientId: id }] = await visits();
+    expect((await api.getClient({ id })).email).toBe('b@example.com');
+    expect((await visitOf('Al Lee,,54', '2030-05-02')).warnings).toMatchObject([
+      { reason: expect.stringContaining('Several clients have this name') },
     ]);
   });
 

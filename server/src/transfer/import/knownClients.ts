@@ -128,10 +128,12 @@ export class KnownClients {
     const mark = namesakes.length > 0 ? markOf(person.ref) : NO_MARK;
     const isMarked = ({ id }: Known): boolean =>
       mark !== NO_MARK && this.run.wasImported(id!) && !id!.endsWith(NO_MARK);
-    const marked = namesakes.find((each) => isMarked(each) && each.id!.endsWith(mark));
-    if (marked) return marked;
+    const marked = namesakes.filter((each) => isMarked(each) && each.id!.endsWith(mark));
+    if (marked.length === 1) return marked[0];
 
-    const free = namesakes.filter((each) => !(person.hasNamesake && isMarked(each)));
+    // Two numbers can have one mark, and then the details decide.
+    const free =
+      marked.length > 0 ? marked : namesakes.filter((each) => !(person.hasNamesake && isMarked(each)));
     const named = free.filter((each) => each.identity.name === identity.name);
     const same = named.find((each) => likenessOf(each.identity, identity) === 'same');
     if (same) return same;
