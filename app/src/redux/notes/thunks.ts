@@ -7,6 +7,7 @@ import { BLANK_NOTE, hasContent, salvage, typedNoteOf, typedNoteSchema } from '.
 import { callApi } from '../api';
 import { selectRemainingClientId } from '../clients/remainingClient';
 import type { RootState, Thunk } from '../state';
+import { rowsOf } from '../sync/records';
 import { selectDraft } from './selectors';
 import {
   clientForgotten,
@@ -33,7 +34,7 @@ function withNoteStorage(
 /** A draft is left over if the app died just after queueing it. */
 function isLeftOver(draft: NoteDraft, queue: QueuedNote[], state: RootState): boolean {
   const content = salvage(draft);
-  return [...queue, ...Object.values(state.records.progressNotes)].some(
+  return [...queue, ...rowsOf(state.records.progressNotes)].some(
     (note) =>
       note.createdAt >= draft.typedAt &&
       sameContent(note, content) &&

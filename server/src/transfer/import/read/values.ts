@@ -36,8 +36,11 @@ const FALSE = /^(?:f|fals(?:e|ch|o|k|kt|z)?|faux|onwaar|usann|epatosi|nepravda|h
 const NO = /^(?:no?|not .*|0+|nein|non|nao|ne[eij]?|nie|нет|off|inactive)$/;
 
 /** A date, a tick or any other mark means yes. Undefined for a blank. */
-export const isYes = (cell: string): boolean | undefined =>
-  isBlank(cell) ? undefined : ![FALSE, NO].some((words) => words.test(foldText(cell)));
+export function isYes(cell: string): boolean | undefined {
+  if (isBlank(cell)) return undefined;
+  const word = foldText(cell);
+  return !FALSE.test(word) && !NO.test(word);
+}
 
 /** Many rows hold the same few cells. */
 export function remembered<Result>(read: (cell: string) => Result): (cell: string) => Result {
