@@ -5,7 +5,7 @@ import { filesOf, practiceToMove } from '../server/test/support/largeFiles';
 import { monday } from '../server/test/support/testServer';
 import { test } from './support/browserTest';
 import { chooseFile } from './support/importScreens';
-import { loseReply } from './support/network';
+import { interceptNext, loseReply } from './support/network';
 
 const LIST = csv(
   'Name,Mobile,Email,Shoe size',
@@ -98,7 +98,7 @@ test('a lost reply still ends in the result, and a lost upload can be tried agai
 }) => {
   const { user, names } = await openImport(startWorking);
   await chooseFile(user, 'clients', LIST);
-  await user.page.route('**/api/imports?*', (route) => route.abort(), { times: 1 });
+  await interceptNext(user, '**/api/imports?*', (route) => route.abort());
   await user.tap('Import 2 clients');
   await user.sees('may or may not have begun');
   await loseReply(user, '/imports?*');

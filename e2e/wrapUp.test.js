@@ -3,7 +3,7 @@ import { PASSWORD } from '../server/test/support/apiClient';
 import { monday } from '../server/test/support/testServer';
 import { test } from './support/browserTest';
 import { startMailed } from './support/mailedProduct';
-import { holdCall, loseReply } from './support/network';
+import { holdCall, interceptNext, loseReply } from './support/network';
 import { listPayments } from './support/payments';
 
 const NOON = { server: { now: monday('12:00') } };
@@ -228,7 +228,7 @@ test('a payment that arrives after it was changed is named, and not doubled', as
   await user.choose('Cash');
   let late;
   const delay = (route) => ((late = route.request().postDataJSON()), route.abort());
-  await user.page.route('**/api/payments', delay, { times: 1 });
+  await interceptNext(user, '**/api/payments', delay);
   await user.tap('Complete visit');
   await user.sees('may or may not have gone through');
   await user.choose('Card');
