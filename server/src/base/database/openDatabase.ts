@@ -1,4 +1,4 @@
-import { Kysely, type Dialect } from 'kysely';
+import { Kysely, sql, type Dialect } from 'kysely';
 import type { Settings } from '../settings';
 import { makeDataFolder, sqliteFileOf } from './dataFolder';
 import { migrate } from './migrate';
@@ -14,6 +14,8 @@ export async function openMigrated(dialect: Dialect, beforeMigrating?: BeforeMig
     if (isPostgres(db)) await requireUnicode(db);
     await beforeMigrating?.(db);
     await migrate(db);
+    // Spilling to a file slows every write of many rows. Only a migration's can be too large for memory.
+    if (!isPostgres(db)) await sql`pragma temp_store = MEMORY`.execute(db);
     return db;
   } catch (error) {
     await db.destroy();

@@ -99,8 +99,6 @@ export function sqliteDialect(file: string): Dialect {
   connection.pragma('foreign_keys = ON');
   // Deleted health notes must not linger in free pages.
   connection.pragma('secure_delete = ON');
-  // Nor in temporary files, into which a statement that writes many rows would also spill, slowly.
-  connection.pragma('temp_store = MEMORY');
 
   const adapter = new SqliteFile(connection);
   const config = {
