@@ -89,10 +89,9 @@ export function sqliteDialect(file: string): Dialect {
   // SQLite gives its journal files the permissions of this one.
   closeSync(openSync(file, 'a', 0o600));
   const connection = new Sqlite(file, { timeout: BUSY_WAIT_MS });
-  // A write changes a few bytes in each of some 15 pages, so pages of half the usual size commit sooner, and the log
-  // can hold twice as many. A file keeps the size that it was made with.
+  // A write changes a few bytes in each of some 15 pages, so pages of half the usual size commit sooner. A file
+  // keeps the size that it was made with.
   connection.pragma('page_size = 2048');
-  connection.pragma('wal_autocheckpoint = 2000');
   connection.pragma('journal_mode = WAL');
   // In WAL mode the default does not sync on commit, so a power cut could lose an acknowledged write.
   connection.pragma('synchronous = FULL');
