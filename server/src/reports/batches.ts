@@ -57,14 +57,13 @@ export async function totalInSlices(
     sql`"practitionerId" = ${practitionerId}
       and (${time}, id) > (${after.time}, ${after.id}) and (${time}, id) <= (${upTo.time}, ${upTo.id})`;
   const last = { time: end, id: '' };
+  const positions = untyped(db)
+    .selectFrom<string>(table)
+    .select([time.as('time'), 'id'])
+    .where('practitionerId', '=', practitionerId)
+    .where(time, '<', end);
   const step = async (after: Position): Promise<Position | undefined> => {
-    const cut = await untyped(db)
-      .selectFrom<string>(table)
-      .select([time.as('time'), 'id'])
-      .where(between(after, last))
-      .orderBy(time)
-      .orderBy('id')
-      .limit(1)
+    const cut = await rowsAfter(positions, column, after, 1)
       .offset(ROWS_PER_SLICE)
       .$castTo<Position>()
       .executeTakeFirst();
