@@ -25,12 +25,12 @@ test('a cancellation that uses a pack says so, and asks for no payment', async (
   const pack = await api.createPack({ clientId: jo.id, name: 'Five', visits: 5, priceMinor: 30_000 });
   const text = await cancel({ packId: pack.id });
   expect(text).toContain('This uses one visit of your pack.');
-  expect(text).not.toMatch(/owed|account 1234/);
+  expect(text).not.toMatch(/owed|(?<![\w-])1234(?![\w-])/);
 });
 
 test('a cancellation without a fee says nothing of money', async () => {
   const { cancel } = await start();
-  expect(await cancel()).not.toMatch(/owed|pack|account 1234/);
+  expect(await cancel()).not.toMatch(/owed|pack|(?<![\w-])1234(?![\w-])/);
 });
 
 test('a client whose visit went to another does not hear of the other’s fee', async () => {
@@ -39,5 +39,5 @@ test('a client whose visit went to another does not hear of the other’s fee', 
   await mark(visit, 'cancelled', { chargeMinor: 2500 });
   const [{ text }] = await mailAt();
   expect(text).toContain('Your booking is cancelled');
-  expect(text).not.toMatch(/owed|account 1234/);
+  expect(text).not.toMatch(/owed|(?<![\w-])1234(?![\w-])/);
 });

@@ -83,7 +83,7 @@ describe('the timetable', () => {
       expect.stringMatching(/10 Jun 23:00 – 00:00 Full/),
       expect.stringMatching(/17 Jun 23:00 – 00:00 · At home 2 places left/),
     ]);
-    expect(page.html + (await formFor(week(1))).html).not.toMatch(/Secret|Code 4711/);
+    expect(page.html + (await formFor(week(1))).html).not.toMatch(/Secret|(?<![\w-])4711(?![\w-])/);
   });
 
   test('comes in pages, and asks for at least one date and at most 26', async () => {
@@ -139,7 +139,7 @@ describe('booking several dates', () => {
     );
     const booked = await form.press('Book 2 dates', MARA);
     expect(booked.text).toMatch(/11 June.*Confirmed.*18 June.*Requested · At home/);
-    expect(booked.html).not.toMatch(/Secret|Code 4711/);
+    expect(booked.html).not.toMatch(/Secret|(?<![\w-])4711(?![\w-])/);
     await api.updatePractitioner({ autoConfirm: true });
     expect((await formFor(week(1))).text).not.toMatch(/Request|has to confirm/);
   });
@@ -182,7 +182,7 @@ describe('moving a seat', () => {
     expect(request.text).toMatch(/At home.*has to confirm the new time. Until then, your old time stands/);
     const waiting = await request.press('Yes, move it');
     expect(waiting.title).toBe('You have asked for another time');
-    expect(request.html + waiting.html).not.toMatch(/Secret|Code 4711/);
+    expect(request.html + waiting.html).not.toMatch(/Secret|(?<![\w-])4711(?![\w-])/);
     expect((await (await open(question.url)).press('Yes, keep it')).title).toBe('Your booking is confirmed');
   });
 });

@@ -41,7 +41,10 @@ export async function addFormerClient({ api, anonymous, bookOnline }, mark) {
   await api.createNote({ clientId, appointmentId: id, body: `${mark} finding` });
   for (const { addToFormerClient } of FEATURES)
     await addToFormerClient?.({ api, anonymous, mark, clientId, appointmentId: id, serviceId });
-  const traces = new RegExp([mark, clientId, '7700 ?900777', '1961-07-23'].join('|'), 'i');
+  const traces = new RegExp(
+    [mark, clientId, '7700 ?900777', '900777(?![\\w-])', '1961-07-23'].join('|'),
+    'i',
+  );
   return { clientId, appointmentId: id, manageToken, traces };
 }
 
