@@ -7,69 +7,30 @@ import { phoneRules } from './eslint.phone.js';
 
 const forbid = (target, ...from) => ({ target, from });
 
-/** Each entry of `root` may import only from those before it. One that is not listed fails the run. */
+/** Folders under `root` that `names` lacks. A listed `money/ledger` makes the other folders of `money` count too. */
+function unlistedIn(root, names, parent = '') {
+  return readdirSync(join(import.meta.dirname, root, parent), { withFileTypes: true })
+    .filter((entry) => entry.isDirectory() && !names.includes(parent + entry.name))
+    .flatMap((entry) => {
+      const folder = `${parent}${entry.name}/`;
+      return names.some((name) => name.startsWith(folder)) ? unlistedIn(root, names, folder) : folder;
+    });
+}
+
+/** Each folder of `root` may import only from those before it. One that is not listed fails the run. */
 function inOrder(root, names) {
-  const unlisted = readdirSync(join(import.meta.dirname, root), { withFileTypes: true }).find(
-    (entry) => entry.isDirectory() && !names.includes(entry.name),
-  );
-  if (unlisted) throw new Error(`Give ${root}/${unlisted.name} its floor in eslint.config.js.`);
+  const [unlisted] = unlistedIn(root, names);
+  if (unlisted) throw new Error(`Give ${root}/${unlisted} its floor in eslint.config.js.`);
   const paths = names.map((name) => `${root}/${name}`);
   return paths.slice(0, -1).map((path, index) => forbid(path, ...paths.slice(index + 1)));
 }
 
-const SERVER_FLOORS = [
-  'base',
-  'accounts',
-  'calendars',
-  'practice',
-  'clients',
-  'schedule',
-  'records',
-  'intake',
-  'money',
-  'imported',
-  'reports',
-  'documents',
-  'messages',
-  'portal',
-  'sync',
-  'transfer',
-  'operations',
-];
+const SERVER_FLOORS = ['base', 'accounts', 'outsideCalendars', 'practice', 'clients', 'schedule', 'notes', 'forms', 'money', 'importHistory', 'reports', 'documents', 'bookingLinks', 'messages', 'portal', 'sync', 'import', 'exports', 'clientRecord', 'hosting'];
 const BASE_FLOORS = ['database', 'transports', 'limits', 'runtime', 'outbox', 'synced', 'http'];
 
-const COMPONENT_FLOORS = [
-  'ui',
-  'frame',
-  'forms',
-  'documents',
-  'calendar',
-  'places',
-  'services',
-  'notes',
-  'clients',
-  'messages',
-  'intake',
-  'repeats',
-  'receipts',
-  'payments',
-  'ledger',
-  'appointments',
-  'classes',
-  'clientRecord',
-  'income',
-  'transfer',
-  'outsideCalendars',
-  'sickDay',
-  'availability',
-  'schedule',
-  'alerts',
-  'account',
-  'dashboard',
-  'settings',
-  'onboarding',
-  'navigation',
-];
+const COMPONENT_FLOORS = ['ui', 'frame', 'editing', 'timePickers', 'places', 'services', 'notes', 'clients', 'messages', 'forms', 'series', 'money/receipts', 'money/payments', 'money/ledger', 'appointments', 'classes', 'clientRecord', 'money/income', 'import', 'outsideCalendars', 'sickDay', 'availability', 'schedule', 'alerts', 'account', 'dashboard', 'settings', 'onboarding', 'navigation'];
+
+const REDUX_FLOORS = ['session', 'sync', 'cache', 'outsideCalendars', 'practice', 'places', 'services', 'server', 'activity', 'freeTimes', 'appointments', 'classes', 'series', 'clients', 'notes', 'forms', 'import', 'money', 'messages', 'alerts', 'sickDay', 'wrapUp', 'signIn', 'attention'];
 
 // components → redux → utils → types → core, and server → core.
 const importDirection = [
@@ -85,6 +46,7 @@ const importDirection = [
   forbid('server/src/portal/pages/**/*', 'server/src/**/*[hH]andlers.ts'),
   forbid('server/src/portal/*.ts', 'server/src/portal/pages/**/*'),
   ...inOrder('app/src', ['types', 'utils', 'redux', 'components']),
+  ...inOrder('app/src/redux', REDUX_FLOORS),
   ...inOrder('app/src/components', COMPONENT_FLOORS),
   forbid('app/src/components/ui', 'app/src/redux'),
 ];

@@ -9,8 +9,8 @@ import {
   weekdayOfDayNumber,
   type Interval,
 } from '@wellness/core';
-import { inPeriods, keptSpan } from '../../server/src/calendars/busyTimes';
-import { calendars } from '../../server/src/calendars/calendars';
+import { inPeriods, keptSpan } from '../../server/src/outsideCalendars/busyTimes';
+import { calendars } from '../../server/src/outsideCalendars/calendars';
 import { TIME_ZONE, type Sample } from './sample';
 
 const APPOINTMENTS_WITH_CALENDARS = 10_000;

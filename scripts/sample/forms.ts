@@ -1,7 +1,7 @@
 import { checkAnswers, dateAt, DAY_MS, HOUR_MS, STARTER_FORMS, type AnswersInput } from '@wellness/core';
 import type { ClientRow } from '../../server/src/clients/clients';
-import { formResponses } from '../../server/src/intake/formResponses';
-import { forms } from '../../server/src/intake/forms';
+import { formResponses } from '../../server/src/forms/formResponses';
+import { forms } from '../../server/src/forms/forms';
 import type { Random } from './random';
 import { TIME_ZONE, type Sample } from './sample';
 

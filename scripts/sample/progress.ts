@@ -1,8 +1,8 @@
 import { DAY_MS, HOUR_MS, type Measure } from '@wellness/core';
 import type { ClientRow } from '../../server/src/clients/clients';
-import { noteRevisions } from '../../server/src/records/noteRevisions';
-import { notes, type NoteRow } from '../../server/src/records/notes';
-import { storedMeasures } from '../../server/src/records/storedMeasures';
+import { noteRevisions } from '../../server/src/notes/noteRevisions';
+import { notes, type NoteRow } from '../../server/src/notes/notes';
+import { storedMeasures } from '../../server/src/notes/storedMeasures';
 import type { AppointmentRow } from '../../server/src/schedule/appointments';
 import type { Sample } from './sample';
 

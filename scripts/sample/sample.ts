@@ -16,8 +16,8 @@ import {
 import type { Tables } from '../../server/src/base/database/tables';
 import { clients, type ClientRow } from '../../server/src/clients/clients';
 import { clientMails } from '../../server/src/messages/clientMails';
+import { notes } from '../../server/src/notes/notes';
 import { serviceHoursOf, services, type ServiceRow } from '../../server/src/practice/services';
-import { notes } from '../../server/src/records/notes';
 import { appointments, type AppointmentRow } from '../../server/src/schedule/appointments';
 import type { Random } from './random';
 import * as words from './words';

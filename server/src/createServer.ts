@@ -15,8 +15,8 @@ import type { Context } from './base/runtime/context';
 import { HeavyWork } from './base/runtime/heavyWork';
 import { relayChanges } from './base/runtime/postgresRelay';
 import { ReaderPool } from './base/runtime/readerPool';
+import { followUp } from './followUp';
 import { handlers } from './handlers';
-import { followUp } from './messages/followUp';
 import { mountPages } from './portal/pages/mountPages';
 
 export interface ServerParts extends Pick<Context, 'db' | 'now' | 'settings' | 'mailer' | 'pushSender'> {

@@ -1,34 +1,36 @@
 import { passwordHandlers } from './accounts/passwordHandlers';
 import { signInHandlers } from './accounts/signInHandlers';
 import type { Handlers } from './base/http/handler';
+import { clientRecordHandlers } from './clientRecord/handlers';
 import { clientHandlers } from './clients/handlers';
-import { formHandlers } from './intake/formHandlers';
+import { csvHandlers } from './exports/csv/handlers';
+import { feedHandlers } from './exports/feedHandlers';
+import { exportHandlers } from './exports/handlers';
+import { formHandlers } from './forms/formHandlers';
+import { backupHealth } from './hosting/backups/backupHealth';
+import { erasureHandlers } from './hosting/erasureHandlers';
+import { importHandlers } from './import/handlers';
 import { activityHandlers } from './messages/activityHandlers';
 import { alertHandlers } from './messages/alertHandlers';
 import { clientMailHandlers } from './messages/clientMailHandlers';
 import { documentHandlers } from './messages/documentHandlers';
 import { moneyHandlers } from './money/handlers';
-import { backupHealth } from './operations/backups/backupHealth';
-import { operationHandlers } from './operations/handlers';
+import { noteHandlers } from './notes/noteHandlers';
+import { templateHandlers } from './notes/templateHandlers';
+import { calendarHandlers } from './outsideCalendars/handlers';
+import { portalFormHandlers } from './portal/formHandlers';
 import { portalHandlers } from './portal/handlers';
-import { intakeHandlers } from './portal/intakeHandlers';
 import { emailHandlers } from './practice/emailHandlers';
 import { placeHandlers } from './practice/placeHandlers';
 import { profileHandlers } from './practice/profileHandlers';
 import { serviceHandlers } from './practice/serviceHandlers';
 import { timeOffHandlers } from './practice/timeOffHandlers';
 import { weeklyHoursHandlers } from './practice/weeklyHoursHandlers';
-import { noteHandlers } from './records/noteHandlers';
-import { templateHandlers } from './records/templateHandlers';
 import { reportHandlers } from './reports/handlers';
 import { classHandlers } from './schedule/classHandlers';
 import { scheduleHandlers } from './schedule/handlers';
 import { seriesHandlers } from './schedule/seriesHandlers';
 import { syncHandlers } from './sync/handlers';
-import { calendarHandlers } from './transfer/calendarHandlers';
-import { csvHandlers } from './transfer/csv/handlers';
-import { transferHandlers } from './transfer/handlers';
-import { importHandlers } from './transfer/import/handlers';
 
 export const handlers: Handlers = {
   health: async () => ({ status: 'ok' }),
@@ -55,11 +57,13 @@ export const handlers: Handlers = {
   ...alertHandlers,
   ...clientMailHandlers,
   ...portalHandlers,
-  ...intakeHandlers,
+  ...portalFormHandlers,
   ...syncHandlers,
-  ...transferHandlers,
+  ...exportHandlers,
   ...csvHandlers,
   ...importHandlers,
   ...calendarHandlers,
-  ...operationHandlers,
+  ...feedHandlers,
+  ...clientRecordHandlers,
+  ...erasureHandlers,
 };

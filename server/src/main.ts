@@ -2,11 +2,11 @@ import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { version } from '../../package.json';
 import { readSettings, type Settings } from './base/settings';
-import { afterPostgresRestore } from './operations/backups/afterPostgresRestore';
-import { backUp } from './operations/backups/backUp';
-import { restore } from './operations/backups/restore';
-import { moveToPostgres } from './operations/moveToPostgres';
-import { printResetLink } from './operations/resetLinkCommand';
+import { afterPostgresRestore } from './hosting/backups/afterPostgresRestore';
+import { backUp } from './hosting/backups/backUp';
+import { restore } from './hosting/backups/restore';
+import { moveToPostgres } from './hosting/moveToPostgres';
+import { printResetLink } from './hosting/resetLinkCommand';
 import { serve } from './serve';
 
 const HELP = `Usage: wellness-server [command]

@@ -4,8 +4,8 @@ import type { ReaderJob, ReaderOutcome } from './base/runtime/readerPool';
 
 // The entry of dist/reader.js. Each reader is loaded only when it is asked for, with its libraries.
 const READERS = {
-  busyTimes: async () => (await import('./calendars/read/busyTimes')).readBusyTimes,
-  importFile: async () => (await import('./transfer/import/read/readImportFile')).readImportFile,
+  busyTimes: async () => (await import('./outsideCalendars/read/busyTimes')).readBusyTimes,
+  importFile: async () => (await import('./import/read/readImportFile')).readImportFile,
 };
 
 type Loaded = { [Name in keyof typeof READERS]: Awaited<ReturnType<(typeof READERS)[Name]>> };

@@ -5,9 +5,9 @@ import type { Settings } from './base/settings';
 import { createPushSender } from './base/transports/fcm';
 import { createMailer, mailFolderOf } from './base/transports/mailer';
 import { createServer } from './createServer';
-import { markFolderAsServing } from './operations/backups/afterPostgresRestore';
-import { removeStagedFiles } from './operations/backups/restore';
-import { openLiveDatabase } from './operations/openLiveDatabase';
+import { markFolderAsServing } from './hosting/backups/afterPostgresRestore';
+import { removeStagedFiles } from './hosting/backups/restore';
+import { openLiveDatabase } from './hosting/openLiveDatabase';
 
 /** Gives the address, and runs the server until the process is told to stop. */
 export async function serve(settings: Settings, webRoot: string): Promise<string> {

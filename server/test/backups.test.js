@@ -4,7 +4,7 @@ import { copyFileSync, mkdirSync, readdirSync, statSync, writeFileSync } from 'n
 import { statfs } from 'node:fs/promises';
 import { join } from 'node:path';
 import { afterEach, expect, test, vi } from 'vitest';
-import { watched } from '../src/operations/backups/backupHealth';
+import { watched } from '../src/hosting/backups/backupHealth';
 import { PASSWORD } from './support/apiClient';
 import { SQLITE, startPractice, startServer, temporaryFolder } from './support/testServer';
 

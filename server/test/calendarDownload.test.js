@@ -2,7 +2,7 @@ import { MAX_CALENDAR_MB } from '@wellness/core';
 import { gzipSync } from 'node:zlib';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { readSettings } from '../src/base/settings';
-import { download } from '../src/calendars/download';
+import { download } from '../src/outsideCalendars/download';
 import { icsOf } from './support/calendarHost';
 import { hostForTest, startWithHost } from './support/calendarPractice';
 

@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@wellness/core';
 import { expect, test, vi } from 'vitest';
-import { refreshDueCalendars } from '../src/calendars/refresh';
+import { refreshDueCalendars } from '../src/outsideCalendars/refresh';
 import { newPractice, PASSWORD } from './support/apiClient';
 import { eventAt, icsOf } from './support/calendarHost';
 import { startWithHost } from './support/calendarPractice';

@@ -6,7 +6,7 @@ import { LIST_START } from '../src/base/database/paging';
 import { writePractice } from '../src/base/runtime/writePractice';
 import { clients } from '../src/clients/clients';
 import { activity } from '../src/messages/activity';
-import { ALL_TABLES } from '../src/operations/allTables';
+import { ALL_TABLES } from '../src/sync/allTables';
 import { SYNCED, SYNCED_TABLES } from '../src/sync/syncedRecords';
 import { recordCountsIn, setRecordCount } from './support/recordCounts';
 import { furnishPractice } from './support/routeExamples';

@@ -1,7 +1,7 @@
 import { DAY_MS, STARTER_FORMS } from '@wellness/core';
 import { expect, test } from 'vitest';
 import { addSamplePractice, SAMPLE_PASSWORD } from '../../scripts/sample/samplePractice';
-import { formResponses } from '../src/intake/formResponses';
+import { formResponses } from '../src/forms/formResponses';
 import { newPractice } from './support/apiClient';
 import { valuesOf, withForm } from './support/forms';
 import { copyAfter } from './support/syncedCopy';

@@ -3,7 +3,7 @@ import iconv from 'iconv-lite';
 import { randomBytes } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { runReader } from '../src/base/runtime/readerPool';
-import { markOf } from '../src/transfer/import/importedIds';
+import { markOf } from '../src/import/importedIds';
 import { newPractice } from './support/apiClient';
 import { allOf, csv, importingInto, startImporting, xlsx } from './support/importing';
 import { filesOf, practiceToMove } from './support/largeFiles';

@@ -1,7 +1,7 @@
 import iconv from 'iconv-lite';
 import { deserialize } from 'node:v8';
 import { describe, expect, test } from 'vitest';
-import { readImportFile } from '../src/transfer/import/read/readImportFile';
+import { readImportFile } from '../src/import/read/readImportFile';
 import { csv, xlsx } from './support/importing';
 import { MONDAY_MORNING } from './support/testServer';
 

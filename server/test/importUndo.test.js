@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { erasuresIn } from '../src/operations/backups/erasedRecords';
+import { erasuresIn } from '../src/hosting/backups/erasedRecords';
 import { linkIn } from './support/clientMail';
 import { csv, startImporting } from './support/importing';
 import { filesOf, practiceToMove } from './support/largeFiles';

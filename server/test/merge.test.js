@@ -1,6 +1,6 @@
 import { expect, test, vi } from 'vitest';
-import { ALL_TABLES } from '../src/operations/allTables';
-import { listedErasures } from '../src/operations/backups/erasedRecords';
+import { listedErasures } from '../src/hosting/backups/erasedRecords';
+import { ALL_TABLES } from '../src/sync/allTables';
 import { ONLINE } from './support/apiClient';
 import { FRIDAY, headlines, linkIn, startWithJo, TUESDAY, WEDNESDAY } from './support/clientMail';
 import { addLongHistory } from './support/longHistory';

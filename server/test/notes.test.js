@@ -1,6 +1,6 @@
 import { isoOf, MINUTE_MS } from '@wellness/core';
 import { describe, expect, test } from 'vitest';
-import { eraseRecordsAgain } from '../src/operations/backups/eraseAgain';
+import { eraseRecordsAgain } from '../src/hosting/backups/eraseAgain';
 import { newPractice } from './support/apiClient';
 import { everyRow, monday, startPractice } from './support/testServer';
 

@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@wellness/core';
 import { expect, test } from 'vitest';
-import { printResetLink } from '../src/operations/resetLinkCommand';
+import { printResetLink } from '../src/hosting/resetLinkCommand';
 import { PASSWORD } from './support/apiClient';
 import { startMailedPractice } from './support/mailedPractice';
 import { startPractice } from './support/testServer';

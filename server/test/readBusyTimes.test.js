@@ -1,6 +1,6 @@
 import { isoOf, mergeIntervals } from '@wellness/core';
 import { describe, expect, test } from 'vitest';
-import { readBusyTimes } from '../src/calendars/read/busyTimes';
+import { readBusyTimes } from '../src/outsideCalendars/read/busyTimes';
 import { icsOf } from './support/calendarHost';
 
 const YEAR_2030 = { start: Date.parse('2030-01-01'), end: Date.parse('2031-01-01') };

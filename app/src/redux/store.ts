@@ -12,7 +12,7 @@ import { sendQueuedNotes } from './notes/sendQueuedNotes';
 import { UnsentNoteStorage } from './notes/unsentNoteStorage';
 import { rootReducer } from './rootReducer';
 import { keepServerKnown } from './server/askServer';
-import { followSignOut, restoreSession } from './session/thunks';
+import { followSignOut, restoreSession } from './signIn/thunks';
 import type { RootState, Services } from './state';
 import { foregroundChanged, syncRequested } from './sync/connection';
 import { forgetHistoryWithRecords } from './sync/history';

@@ -8,7 +8,7 @@ import { startServer } from '../../../server/test/support/testServer';
 import { STORAGE_MB } from '../../plugins/withLargerStorage';
 import { callApi } from '../../src/redux/api';
 import { typeDraft, writeNote } from '../../src/redux/notes/thunks';
-import { signOut } from '../../src/redux/session/thunks';
+import { signOut } from '../../src/redux/signIn/thunks';
 import { foregroundChanged, syncRequested } from '../../src/redux/sync/connection';
 import { pass, settle, signInOn, SimulatedDevice, startDevice, startFakeClock } from './simulatedDevice';
 

@@ -3,7 +3,7 @@ import { withForm } from '../../../server/test/support/forms';
 import { copyAfter } from '../../../server/test/support/syncedCopy';
 import { monday, startPractice } from '../../../server/test/support/testServer';
 import { callApi } from '../../src/redux/api';
-import { signOut } from '../../src/redux/session/thunks';
+import { signOut } from '../../src/redux/signIn/thunks';
 import { pass, settle, signInOn, SimulatedDevice, startFakeClock } from './simulatedDevice';
 
 afterEach(() => vi.useRealTimers());

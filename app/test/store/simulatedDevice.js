@@ -2,7 +2,7 @@ import { requestFor } from '@wellness/core';
 import { onTestFinished, vi } from 'vitest';
 import { PASSWORD } from '../../../server/test/support/apiClient';
 import { startPractice } from '../../../server/test/support/testServer';
-import { signIn } from '../../src/redux/session/thunks';
+import { signIn } from '../../src/redux/signIn/thunks';
 import { createStore } from '../../src/redux/store';
 
 const UNREACHABLE = { error: { code: 'unreachable', message: 'No connection' } };

@@ -5,7 +5,7 @@ import { Random } from '../../../scripts/sample/random';
 import { PASSWORD } from '../../../server/test/support/apiClient';
 import { startPractice } from '../../../server/test/support/testServer';
 import { callApi } from '../../src/redux/api';
-import { restoreSession, signIn } from '../../src/redux/session/thunks';
+import { restoreSession, signIn } from '../../src/redux/signIn/thunks';
 import { syncRequested } from '../../src/redux/sync/connection';
 import { pass, settle, SimulatedDevice, startFakeClock } from './simulatedDevice';
 import { SimulatedNotes } from './simulatedNotes';

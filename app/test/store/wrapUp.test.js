@@ -1,14 +1,14 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { Random } from '../../../scripts/sample/random';
 import { monday } from '../../../server/test/support/testServer';
-import { wrapUp } from '../../src/redux/appointments/wrapUp';
+import { selectAccountOf } from '../../src/redux/money/payments/selectors';
+import { selectRecorded } from '../../src/redux/money/payments/thunks';
+import { selectUsualHow } from '../../src/redux/money/payments/usual';
 import { typeDraft } from '../../src/redux/notes/thunks';
-import { selectAccountOf } from '../../src/redux/payments/selectors';
-import { selectRecorded } from '../../src/redux/payments/thunks';
-import { selectUsualHow } from '../../src/redux/payments/usual';
-import { selectUsualWeeks } from '../../src/redux/regulars/bookAgain';
+import { selectUsualWeeks } from '../../src/redux/series/bookAgain';
 import { catchUp } from '../../src/redux/sync/catchUp';
-import { readChoice } from '../../src/utils/payments/settlement';
+import { wrapUp } from '../../src/redux/wrapUp/thunks';
+import { readChoice } from '../../src/utils/money/settlement';
 import { pass, settle, startDevice } from './simulatedDevice';
 
 vi.mock('../../src/utils/device/locale', () => ({ deviceLocale: { languageTag: 'en-GB' } }));

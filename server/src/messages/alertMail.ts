@@ -3,7 +3,7 @@ import { mayUseEmail } from '../accounts/practitioners';
 import { waitAfterAttempt } from '../base/limits/rateLimits';
 import { Deferral } from '../base/outbox/deferral';
 import type { MessageKind } from '../base/outbox/messageKind';
-import { loadBooking } from './bookingView';
+import { loadBooking } from '../bookingLinks/bookingView';
 import { renderMail } from './MailLayout';
 
 interface Details {

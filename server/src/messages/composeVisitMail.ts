@@ -11,12 +11,12 @@ import {
   type Telling,
 } from '@wellness/core';
 import type { Mail } from '../base/transports/mailer';
+import { calendarEventOf, canChangeByLink, clockOf, openSlugOf, type LoadedBooking } from '../bookingLinks/bookingView';
 import type { ClientRow } from '../clients/clients';
-import { formPathOf } from '../intake/formLinks';
-import type { AskedForm } from '../intake/formsToAsk';
+import { formPathOf } from '../forms/formLinks';
+import type { AskedForm } from '../forms/formsToAsk';
 import { paymentSettingsOf } from '../money/paymentSettings';
 import { isOnline } from '../practice/services';
-import { calendarEventOf, canChangeByLink, clockOf, openSlugOf, type LoadedBooking } from './bookingView';
 import type { CurrentNews } from './currentNews';
 import { renderMail, senderOf, type MailContent } from './MailLayout';
 

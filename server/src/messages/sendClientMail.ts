@@ -6,17 +6,17 @@ import type { MessageKind } from '../base/outbox/messageKind';
 import type { Context } from '../base/runtime/context';
 import { writePractice, type Write } from '../base/runtime/writePractice';
 import type { Mail } from '../base/transports/mailer';
+import { loadBooking, type LoadedBooking } from '../bookingLinks/bookingView';
+import { issueLink } from '../bookingLinks/links';
 import { clients, type ClientRow } from '../clients/clients';
 import { readStatement, type Statement } from '../documents/statement';
-import { formsToAsk } from '../intake/formsToAsk';
+import { formsToAsk } from '../forms/formsToAsk';
 import { payments } from '../money/payments';
 import type { SteppedScope } from '../reports/batches';
-import { loadBooking, type LoadedBooking } from './bookingView';
 import { clientMails, mailsAbout, type ClientMailRow } from './clientMails';
 import { composeReceiptMail, composeStatementMail } from './composeDocumentMail';
 import { composeVisitMail, type MailedVisit } from './composeVisitMail';
 import { currentNewsOf, type CurrentNews } from './currentNews';
-import { issueLink } from './links';
 
 type Reason = NonNullable<ClientMailRow['reason']>;
 

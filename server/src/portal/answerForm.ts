@@ -6,9 +6,9 @@ import { invalid, Refusal } from '../base/refusal';
 import type { Context } from '../base/runtime/context';
 import { writePractice, type Write } from '../base/runtime/writePractice';
 import { hashToken } from '../base/secrets';
-import { followFormLink, linkHasEnded, wordingShownBy, type FollowedLink } from '../intake/formLinks';
-import { formResponses, lastAnsweredAt } from '../intake/formResponses';
-import { forms, formWordings } from '../intake/forms';
+import { followFormLink, linkHasEnded, wordingShownBy, type FollowedLink } from '../forms/formLinks';
+import { formResponses, lastAnsweredAt } from '../forms/formResponses';
+import { forms, formWordings } from '../forms/forms';
 
 const MAX_RESPONSES_PER_LINK = 5;
 

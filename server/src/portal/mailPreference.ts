@@ -4,8 +4,8 @@ import type { Database } from '../base/database/tables';
 import { notFound } from '../base/refusal';
 import type { Context } from '../base/runtime/context';
 import { writePractice } from '../base/runtime/writePractice';
+import { getLink } from '../bookingLinks/links';
 import { clients, type ClientRow } from '../clients/clients';
-import { getLink } from '../messages/links';
 
 export interface MailPreference {
   practitioner: PractitionerRow;

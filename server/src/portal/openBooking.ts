@@ -1,15 +1,15 @@
 import { publicVisit, type PublicBooking } from '@wellness/core';
 import type { Database } from '../base/database/tables';
 import { notFound } from '../base/refusal';
-import { clients } from '../clients/clients';
 import {
   canChangeByLink,
   loadBooking,
   openSlugOf,
   shownPlaceOf,
   type LoadedBooking,
-} from '../messages/bookingView';
-import { getLink } from '../messages/links';
+} from '../bookingLinks/bookingView';
+import { getLink } from '../bookingLinks/links';
+import { clients } from '../clients/clients';
 import { publicProfileOf } from '../practice/profile';
 import { isOnline } from '../practice/services';
 import { appointments, type AppointmentRow } from '../schedule/appointments';

@@ -4,7 +4,7 @@ import type { PractitionerRow } from '../base/database/practitioners';
 import type { Handlers } from '../base/http/handler';
 import { invalid, requireVersion } from '../base/refusal';
 import { writePractice, type Write } from '../base/runtime/writePractice';
-import { moveCalendarsToZone } from '../calendars/zoneChange';
+import { moveCalendarsToZone } from '../outsideCalendars/zoneChange';
 import { profileOf } from './profile';
 import { keepFaceValues } from './services';
 import { claimSlug, newSlug } from './slug';

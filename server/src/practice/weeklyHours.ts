@@ -13,7 +13,7 @@ import { precompiled } from '../base/database/precompiled';
 import type { Database } from '../base/database/tables';
 import { requireVersion } from '../base/refusal';
 import type { Write } from '../base/runtime/writePractice';
-import { timesIn } from '../calendars/busyTimes';
+import { timesIn } from '../outsideCalendars/busyTimes';
 import { dateHours, dateHoursBetween } from './dateHours';
 
 export function availabilityOf(row: PractitionerRow): Availability {

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@wellness/core';
 import { writePractice } from '../../src/base/runtime/writePractice';
 import { recountClients } from '../../src/clients/totals';
-import { notes } from '../../src/records/notes';
+import { notes } from '../../src/notes/notes';
 import { appointments } from '../../src/schedule/appointments';
 
 /** Gives a client a completed visit with a note on each of `days` past days, quicker than the API would. */

@@ -7,7 +7,7 @@ import { readSettings } from '../../src/base/settings';
 import { createPushSender } from '../../src/base/transports/fcm';
 import { createMailer } from '../../src/base/transports/mailer';
 import { createServer } from '../../src/createServer';
-import { openLiveDatabase } from '../../src/operations/openLiveDatabase';
+import { openLiveDatabase } from '../../src/hosting/openLiveDatabase';
 import { apiClient, newPractice } from './apiClient';
 import { dropDatabase, newDatabaseOn } from './postgresCluster';
 

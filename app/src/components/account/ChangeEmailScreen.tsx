@@ -1,8 +1,8 @@
 import { loginInput } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { useApi, useAppSelector } from '../../redux/hooks';
-import { FormScreen } from '../forms/FormScreen';
-import { useForm } from '../forms/useForm';
+import { FormScreen } from '../editing/FormScreen';
+import { useForm } from '../editing/useForm';
 import { useLeaveGuard } from '../frame/LeaveGuard';
 import { CURRENT_PASSWORD_INPUT, EMAIL_INPUT, TextField } from '../ui/TextField';
 

@@ -1,10 +1,10 @@
 import { registerInput } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { useAppDispatch } from '../../redux/hooks';
-import { signIn } from '../../redux/session/thunks';
+import { signIn } from '../../redux/signIn/thunks';
 import type { ScreenProps } from '../../types/navigation';
-import { SubmitButton } from '../forms/SubmitButton';
-import { useForm } from '../forms/useForm';
+import { SubmitButton } from '../editing/SubmitButton';
+import { useForm } from '../editing/useForm';
 import { Button } from '../ui/Button';
 import { EMAIL_INPUT, TextField } from '../ui/TextField';
 import { NewPasswordField } from './NewPasswordField';

@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useApi, useAppStore } from '../../redux/hooks';
 import { selectUnsentTexts } from '../../redux/notes/selectors';
 import { forgetSavedFile, saveFile } from '../../utils/device/saveFile';
-import { ActionButton } from '../forms/ActionButton';
+import { ActionButton } from '../editing/ActionButton';
 
 const FILE = routes.exportAccount.givesFile;
 

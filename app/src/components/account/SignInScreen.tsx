@@ -1,10 +1,10 @@
 import { loginInput } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { signIn } from '../../redux/session/thunks';
+import { signIn } from '../../redux/signIn/thunks';
 import type { ScreenProps } from '../../types/navigation';
-import { SubmitButton } from '../forms/SubmitButton';
-import { useForm } from '../forms/useForm';
+import { SubmitButton } from '../editing/SubmitButton';
+import { useForm } from '../editing/useForm';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { CURRENT_PASSWORD_INPUT, EMAIL_INPUT, TextField } from '../ui/TextField';

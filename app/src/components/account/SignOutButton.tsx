@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useAppDispatch, useAppSelector, useOffline } from '../../redux/hooks';
 import { countUnsentNotes } from '../../redux/notes/selectors';
-import { signOut } from '../../redux/session/thunks';
+import { signOut } from '../../redux/signIn/thunks';
 import { formatCount } from '../../utils/format/amounts';
-import { ActionButton } from '../forms/ActionButton';
+import { ActionButton } from '../editing/ActionButton';
 
 export function SignOutButton(): ReactNode {
   const dispatch = useAppDispatch();

@@ -7,7 +7,7 @@ import { useAppSelector } from '../../redux/hooks';
 import { formatAgo, formatMoment } from '../../utils/format/dates';
 import { withFallback } from '../../utils/withFallback';
 import { plainLook, STATUS_LOOK, type Look } from '../appointments/statusLook';
-import { usePracticeClock } from '../calendar/usePracticeClock';
+import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { IconDisc, Pill } from '../ui/Badges';
 import { ListRow } from '../ui/ListRow';
 

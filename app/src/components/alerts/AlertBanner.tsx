@@ -8,7 +8,7 @@ import { selectClientName } from '../../redux/appointments/selectors';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { formatMoment } from '../../utils/format/dates';
 import { asItStands } from '../../utils/schedule/waitingMoves';
-import { usePracticeClock } from '../calendar/usePracticeClock';
+import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { IconDisc } from '../ui/Badges';
 import { IconButton } from '../ui/Button';
 import { Column, Row } from '../ui/Layout';

@@ -7,8 +7,8 @@ import {
   selectUnreadAlerts,
 } from '../../redux/alerts/selectors';
 import { useApi, useAppSelector, useOffline } from '../../redux/hooks';
-import { ActionButton } from '../forms/ActionButton';
-import { useInstantSetting } from '../forms/useInstantSetting';
+import { ActionButton } from '../editing/ActionButton';
+import { useInstantSetting } from '../editing/useInstantSetting';
 import { StackScreen } from '../frame/screens';
 import { Card, RowGroup, Section } from '../ui/Card';
 import { Chips } from '../ui/Chips';

@@ -3,11 +3,11 @@ import { dateAt, minutesAt, timeOfMinutes, type Appointment } from '@wellness/co
 import isEqual from 'lodash/isEqual';
 import { useState, type ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
-import { selectBookAgainOffers, type Offer } from '../../redux/regulars/bookAgain';
+import { selectBookAgainOffers, type Offer } from '../../redux/series/bookAgain';
 import { formatCount } from '../../utils/format/amounts';
 import { formatMoment } from '../../utils/format/dates';
-import { usePracticeClock } from '../calendar/usePracticeClock';
-import { OnlineButton } from '../forms/OnlineButton';
+import { OnlineButton } from '../editing/OnlineButton';
+import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';

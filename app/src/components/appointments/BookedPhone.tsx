@@ -2,7 +2,7 @@ import { dialledPartsOf, samePhoneAs, type Client } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { useApi, useAppSelector } from '../../redux/hooks';
 import { selectCountry } from '../../redux/practice/selectors';
-import { ActionButton } from '../forms/ActionButton';
+import { ActionButton } from '../editing/ActionButton';
 import { Card } from '../ui/Card';
 import { Detail } from '../ui/Detail';
 

@@ -1,11 +1,11 @@
 import { statusInput, type Appointment } from '@wellness/core';
 import type { ReactNode } from 'react';
-import { chosenCharge, hasCharge, type ChargeChoice } from '../../utils/payments/charges';
-import { OnlineButton } from '../forms/OnlineButton';
-import { SubmitButton } from '../forms/SubmitButton';
-import { useForm } from '../forms/useForm';
-import { ChargeFields } from '../payments/ChargeFields';
-import { useAccount } from '../payments/useAccount';
+import { chosenCharge, hasCharge, type ChargeChoice } from '../../utils/money/charges';
+import { OnlineButton } from '../editing/OnlineButton';
+import { SubmitButton } from '../editing/SubmitButton';
+import { useForm } from '../editing/useForm';
+import { ChargeFields } from '../money/payments/ChargeFields';
+import { useAccount } from '../money/payments/useAccount';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { useDescribeAppointment } from './useDescribeAppointment';

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useApi, useAppSelector } from '../../redux/hooks';
 import { selectWorkingHours } from '../../redux/practice/selectors';
 import { asItStands } from '../../utils/schedule/waitingMoves';
-import { ActionButton } from '../forms/ActionButton';
+import { ActionButton } from '../editing/ActionButton';
 import { WhoIsTold } from '../messages/WhoIsTold';
 import { Column, Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';

@@ -7,7 +7,7 @@ import { useAppSelector } from '../../redux/hooks';
 import { formatCount, formatDuration } from '../../utils/format/amounts';
 import { formatTimeRange } from '../../utils/format/dates';
 import type { DayEntry } from '../../utils/schedule/classEntries';
-import { usePracticeClock } from '../calendar/usePracticeClock';
+import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { Pill } from '../ui/Badges';
 import { Card } from '../ui/Card';
 import { Detail } from '../ui/Detail';

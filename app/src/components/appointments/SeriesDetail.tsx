@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { Appointment } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
-import { selectCanExtend } from '../../redux/regulars/selectors';
+import { selectCanExtend } from '../../redux/series/selectors';
 import { useHistory } from '../../redux/sync/history';
 import { formatLocalTime } from '../../utils/format/hours';
 import { describeRule } from '../../utils/format/repeats';
-import { OnlineButton } from '../forms/OnlineButton';
+import { OnlineButton } from '../editing/OnlineButton';
 import { Detail } from '../ui/Detail';
 import { Column, Row } from '../ui/Layout';
 

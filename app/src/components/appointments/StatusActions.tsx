@@ -1,6 +1,6 @@
 import { statusChangeFault, type Appointment } from '@wellness/core';
 import type { ComponentProps, ReactNode } from 'react';
-import { OnlineButton } from '../forms/OnlineButton';
+import { OnlineButton } from '../editing/OnlineButton';
 import { Row } from '../ui/Layout';
 import { useNow } from '../ui/useNow';
 import { NoShowButton } from './NoShowButton';

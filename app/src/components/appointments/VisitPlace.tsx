@@ -1,7 +1,7 @@
 import type { Place } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
-import { ActionButton } from '../forms/ActionButton';
+import { ActionButton } from '../editing/ActionButton';
 import { Detail } from '../ui/Detail';
 
 export function VisitPlace({ place: { name, address, directions, videoUrl } }: { place: Place }): ReactNode {

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { amountText } from '../../utils/payments/typedAmount';
+import { amountText } from '../../utils/money/typedAmount';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Layout';
 import { TextField } from '../ui/TextField';

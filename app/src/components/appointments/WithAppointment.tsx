@@ -2,7 +2,7 @@ import type { Appointment } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
 import { useHistory } from '../../redux/sync/history';
-import { NotLoaded } from '../repeats/NotLoaded';
+import { NotLoaded } from '../series/NotLoaded';
 
 /** Fetches an appointment that the cache lacks: an old one, or one too new to have been synced. */
 export function WithAppointment({

@@ -12,11 +12,11 @@ import { useApi, useAppSelector } from '../../redux/hooks';
 import type { Member } from '../../redux/series/members';
 import { MINUTES, typedNumber } from '../../utils/format/typedNumber';
 import type { Plan, RepeatValues } from '../../utils/repeatPlan';
-import { useOverride } from '../forms/useOverride';
-import { useRecordForm, type RecordForm } from '../forms/useRecordForm';
-import type { Scope } from '../repeats/ScopeChooser';
-import { usePlanner } from '../repeats/usePlanner';
-import { useSeriesStart } from '../repeats/useSeriesStart';
+import { useOverride } from '../editing/useOverride';
+import { useRecordForm, type RecordForm } from '../editing/useRecordForm';
+import type { Scope } from '../series/ScopeChooser';
+import { usePlanner } from '../series/usePlanner';
+import { useSeriesStart } from '../series/useSeriesStart';
 import { useDescribeAppointment } from './useDescribeAppointment';
 
 export interface AppointmentValues extends Record<

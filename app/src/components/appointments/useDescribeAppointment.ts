@@ -2,7 +2,7 @@ import type { Appointment } from '@wellness/core';
 import { selectClientName } from '../../redux/appointments/selectors';
 import { useAppStore } from '../../redux/hooks';
 import { formatMoment } from '../../utils/format/dates';
-import { usePracticeClock } from '../calendar/usePracticeClock';
+import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { STATUS_LOOK } from './statusLook';
 
 /** Says in one line what an appointment is now. The `expected` status is no news, and is left out. */

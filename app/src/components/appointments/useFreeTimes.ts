@@ -19,7 +19,7 @@ import {
 } from '../../redux/freeTimes/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import type { FreeTimes, TimeProblem } from '../../types/freeTimes';
-import { usePracticeClock } from '../calendar/usePracticeClock';
+import { usePracticeClock } from '../timePickers/usePracticeClock';
 
 /** The records that are being moved, and so never stand in their own way. */
 type Own = string | string[];

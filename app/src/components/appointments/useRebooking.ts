@@ -1,9 +1,9 @@
 import type { Appointment } from '@wellness/core';
 import isEqual from 'lodash/isEqual';
 import { useState } from 'react';
-import type { WrapUp } from '../../redux/appointments/wrapUp';
 import { useAppSelector } from '../../redux/hooks';
-import { selectBookAgainOffers, selectUsualWeeks, type Offer } from '../../redux/regulars/bookAgain';
+import { selectBookAgainOffers, selectUsualWeeks, type Offer } from '../../redux/series/bookAgain';
+import type { WrapUp } from '../../redux/wrapUp/thunks';
 import { newId } from '../../utils/device/newId';
 import { useNow } from '../ui/useNow';
 

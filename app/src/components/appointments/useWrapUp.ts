@@ -2,12 +2,12 @@ import type { Appointment } from '@wellness/core';
 import isEmpty from 'lodash/isEmpty';
 import pickBy from 'lodash/pickBy';
 import { useState } from 'react';
-import { wrapUp, type Failures, type Part } from '../../redux/appointments/wrapUp';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectHasDraft } from '../../redux/notes/selectors';
+import { wrapUp, type Failures, type Part } from '../../redux/wrapUp/thunks';
 import { mayHaveHappened } from '../../utils/http/failures';
 import { useLeaveGuard } from '../frame/LeaveGuard';
-import { useSettling, type SettlingState } from '../payments/useSettling';
+import { useSettling, type SettlingState } from '../money/payments/useSettling';
 import { useRebooking, type Rebooking } from './useRebooking';
 
 export interface WrapUpState {

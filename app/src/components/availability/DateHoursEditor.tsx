@@ -15,12 +15,12 @@ import { selectOwnHoursOn, selectTimeZone, selectWeeklyHours } from '../../redux
 import { formatCount } from '../../utils/format/amounts';
 import { formatFullDay, formatWeekday } from '../../utils/format/dates';
 import { formatRanges } from '../../utils/format/hours';
-import { DayFields } from '../calendar/HoursFields';
-import { AwayNotices } from '../calendar/AwayNotices';
 import { EntryRow } from '../classes/EntryRow';
-import { ActionButton } from '../forms/ActionButton';
-import { FormScreen } from '../forms/FormScreen';
+import { ActionButton } from '../editing/ActionButton';
+import { FormScreen } from '../editing/FormScreen';
 import { useLeaveGuard } from '../frame/LeaveGuard';
+import { AwayNotices } from '../timePickers/AwayNotices';
+import { DayFields } from '../timePickers/HoursFields';
 import { RowGroup } from '../ui/Card';
 import { GrowingList } from '../ui/GrowingList';
 import { Column } from '../ui/Layout';

@@ -14,14 +14,14 @@ import {
   spanOfTimeOff,
 } from '../../utils/schedule/timeOffDays';
 import { asItStands } from '../../utils/schedule/waitingMoves';
-import { usePracticeClock } from '../calendar/usePracticeClock';
 import { EntryRow } from '../classes/EntryRow';
-import { FormScreen } from '../forms/FormScreen';
-import { OnlineButton } from '../forms/OnlineButton';
-import { RemoveButton } from '../forms/RemoveButton';
-import { useRecordForm } from '../forms/useRecordForm';
+import { FormScreen } from '../editing/FormScreen';
+import { OnlineButton } from '../editing/OnlineButton';
+import { RemoveButton } from '../editing/RemoveButton';
+import { useRecordForm } from '../editing/useRecordForm';
 import { useLeaveGuard } from '../frame/LeaveGuard';
 import { MissingScreen } from '../frame/screens';
+import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { Section } from '../ui/Card';
 import { GrowingList } from '../ui/GrowingList';
 import { Column, Row } from '../ui/Layout';

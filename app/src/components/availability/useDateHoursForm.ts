@@ -7,7 +7,7 @@ import { catchUp } from '../../redux/sync/catchUp';
 import { formatRanges } from '../../utils/format/hours';
 import { UNREACHABLE } from '../../utils/http/transport';
 import { ChangedElsewhere, RecordSaver } from '../../utils/recordSaver';
-import { useForm, type Form } from '../forms/useForm';
+import { useForm, type Form } from '../editing/useForm';
 import { useLeaveGuard } from '../frame/LeaveGuard';
 
 interface Stored {

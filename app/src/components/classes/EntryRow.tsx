@@ -10,7 +10,7 @@ import {
   type DayEntry,
 } from '../../utils/schedule/classEntries';
 import { AppointmentRow } from '../appointments/AppointmentRow';
-import { usePracticeClock } from '../calendar/usePracticeClock';
+import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { IconDisc } from '../ui/Badges';
 import { ListRow } from '../ui/ListRow';
 import { lookOfClass } from './classLook';

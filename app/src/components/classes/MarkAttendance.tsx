@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useApi } from '../../redux/hooks';
 import { formatCount } from '../../utils/format/amounts';
 import type { ClassEntry } from '../../utils/schedule/classEntries';
-import { ActionButton } from '../forms/ActionButton';
+import { ActionButton } from '../editing/ActionButton';
 import { Text } from '../ui/Text';
 
 /** The one tap asks no question, so its label and the line above it say all that it does. */

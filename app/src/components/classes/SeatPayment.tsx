@@ -7,17 +7,17 @@ import {
   settleVisit,
   undoSettling,
   type Settling,
-} from '../../redux/payments/thunks';
+} from '../../redux/money/payments/thunks';
 import type { ApiFailure } from '../../types/api';
 import { newId } from '../../utils/device/newId';
 import { mayHaveHappened } from '../../utils/http/failures';
-import { nameHow, quickHows } from '../../utils/payments/howNames';
-import { likelyDayPaid, readChoice, type How } from '../../utils/payments/settlement';
-import type { VisitAccount } from '../../utils/payments/visitAccount';
-import { usePracticeClock } from '../calendar/usePracticeClock';
-import { ActionButton } from '../forms/ActionButton';
+import { nameHow, quickHows } from '../../utils/money/howNames';
+import { likelyDayPaid, readChoice, type How } from '../../utils/money/settlement';
+import type { VisitAccount } from '../../utils/money/visitAccount';
+import { ActionButton } from '../editing/ActionButton';
 import { useLeaveGuard } from '../frame/LeaveGuard';
-import { PaymentSheet } from '../payments/PaymentSheet';
+import { PaymentSheet } from '../money/payments/PaymentSheet';
+import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { IconButton } from '../ui/Button';
 import { Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';

@@ -4,12 +4,12 @@ import type { Member } from '../../redux/series/members';
 import { formatMoment } from '../../utils/format/dates';
 import { typedNumber } from '../../utils/format/typedNumber';
 import type { Plan, RepeatValues } from '../../utils/repeatPlan';
-import { usePracticeClock } from '../calendar/usePracticeClock';
-import { useOverride } from '../forms/useOverride';
-import { useRecordForm, type RecordForm } from '../forms/useRecordForm';
-import type { Scope } from '../repeats/ScopeChooser';
-import { usePlanner } from '../repeats/usePlanner';
-import { useSeriesStart } from '../repeats/useSeriesStart';
+import { useOverride } from '../editing/useOverride';
+import { useRecordForm, type RecordForm } from '../editing/useRecordForm';
+import type { Scope } from '../series/ScopeChooser';
+import { usePlanner } from '../series/usePlanner';
+import { useSeriesStart } from '../series/useSeriesStart';
+import { usePracticeClock } from '../timePickers/usePracticeClock';
 
 export interface ClassValues extends Record<'serviceId' | 'startsAt' | 'capacity' | 'placeId', string> {
   repeat: RepeatValues | null;

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { DuplicateNeed } from '../../redux/clients/needs';
 import { useApi } from '../../redux/hooks';
-import { ActionButton } from '../forms/ActionButton';
-import { OnlineButton } from '../forms/OnlineButton';
+import { ActionButton } from '../editing/ActionButton';
+import { OnlineButton } from '../editing/OnlineButton';
 import { ActionRow } from '../ui/ActionRow';
 import { IconDisc } from '../ui/Badges';
 

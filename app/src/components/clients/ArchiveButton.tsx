@@ -1,7 +1,7 @@
 import type { Client } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { useApi } from '../../redux/hooks';
-import { ActionButton } from '../forms/ActionButton';
+import { ActionButton } from '../editing/ActionButton';
 
 interface Props {
   client: Client;

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { selectRemainingClient } from '../../redux/clients/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import type { ScreenProps } from '../../types/navigation';
-import { FormScreen } from '../forms/FormScreen';
+import { FormScreen } from '../editing/FormScreen';
 import { useLeaveGuard } from '../frame/LeaveGuard';
 import { MissingScreen, StackScreen } from '../frame/screens';
 import { Button } from '../ui/Button';

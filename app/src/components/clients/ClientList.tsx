@@ -6,7 +6,7 @@ import {
   selectClientsByName,
 } from '../../redux/clients/selectors';
 import { useAppSelector } from '../../redux/hooks';
-import { OnlineButton } from '../forms/OnlineButton';
+import { OnlineButton } from '../editing/OnlineButton';
 import { AddButton } from '../frame/AddButton';
 import { EmptyState } from '../ui/EmptyState';
 import { LongList } from '../ui/LongList';

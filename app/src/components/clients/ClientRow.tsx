@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { selectUnmarkedVisitAt } from '../../redux/clients/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { formatRelativeDay } from '../../utils/format/dates';
-import { usePracticeClock } from '../calendar/usePracticeClock';
+import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { Avatar } from '../ui/Badges';
 import { ListRow } from '../ui/ListRow';
 import { ClientAlertLine } from './ClientAlert';

@@ -1,7 +1,7 @@
 import type { Client } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { contact } from '../../utils/device/contact';
-import { ActionButton } from '../forms/ActionButton';
+import { ActionButton } from '../editing/ActionButton';
 import { Row } from '../ui/Layout';
 
 const WAYS = [

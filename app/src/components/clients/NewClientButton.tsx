@@ -1,7 +1,7 @@
 import { looksLikePhone } from '@wellness/core';
 import { useState, type ReactNode } from 'react';
-import { OnlineButton } from '../forms/OnlineButton';
-import { SubmitButton } from '../forms/SubmitButton';
+import { OnlineButton } from '../editing/OnlineButton';
+import { SubmitButton } from '../editing/SubmitButton';
 import { Sheet } from '../ui/Sheet';
 import { ContactFields } from './ContactFields';
 import { clientValuesOf, useClientForm } from './useClientForm';

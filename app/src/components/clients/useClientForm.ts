@@ -9,8 +9,8 @@ import {
 import mapValues from 'lodash/mapValues';
 import { useApi } from '../../redux/hooks';
 import { formatDate } from '../../utils/format/dates';
-import { usePracticeClock } from '../calendar/usePracticeClock';
-import { useRecordForm, type RecordForm } from '../forms/useRecordForm';
+import { useRecordForm, type RecordForm } from '../editing/useRecordForm';
+import { usePracticeClock } from '../timePickers/usePracticeClock';
 
 type ClientValues = Record<ClientDetail, string> & {
   messages: boolean;

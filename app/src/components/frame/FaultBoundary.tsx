@@ -3,7 +3,7 @@ import { use, type PropsWithChildren, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { countUnsentNotes } from '../../redux/notes/selectors';
-import { endSession } from '../../redux/session/thunks';
+import { endSession } from '../../redux/signIn/thunks';
 import { snapshotRequested } from '../../redux/sync/records';
 import { formatCount } from '../../utils/format/amounts';
 import { Button } from '../ui/Button';

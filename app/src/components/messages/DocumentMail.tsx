@@ -6,7 +6,7 @@ import { selectMailsWith, subjectOf, type MailedDocument } from '../../redux/mes
 import { mailDocument } from '../../redux/messages/thunks';
 import { selectMustConfirmEmail } from '../../redux/server/selectors';
 import { newId } from '../../utils/device/newId';
-import { ActionButton } from '../forms/ActionButton';
+import { ActionButton } from '../editing/ActionButton';
 import { Text } from '../ui/Text';
 import { WHY_NO_MAIL } from './mailWords';
 

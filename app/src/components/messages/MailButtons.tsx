@@ -3,7 +3,7 @@ import uniqBy from 'lodash/uniqBy';
 import type { ReactNode } from 'react';
 import { useApi, useAppSelector } from '../../redux/hooks';
 import { selectCanMailNow } from '../../redux/messages/selectors';
-import { ActionButton } from '../forms/ActionButton';
+import { ActionButton } from '../editing/ActionButton';
 import { useNow } from '../ui/useNow';
 
 interface Props {

@@ -4,7 +4,7 @@ import { selectClientName } from '../../redux/appointments/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { isStuck } from '../../redux/messages/selectors';
 import { formatMoment } from '../../utils/format/dates';
-import { usePracticeClock } from '../calendar/usePracticeClock';
+import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { ActionRow } from '../ui/ActionRow';
 import { IconDisc } from '../ui/Badges';
 import { GrowingList } from '../ui/GrowingList';

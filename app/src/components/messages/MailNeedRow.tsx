@@ -7,7 +7,7 @@ import { useAppSelector } from '../../redux/hooks';
 import type { StuckMail } from '../../redux/messages/selectors';
 import { formatMoment } from '../../utils/format/dates';
 import { sortedBy } from '../../utils/sortedBy';
-import { usePracticeClock } from '../calendar/usePracticeClock';
+import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { ActionRow } from '../ui/ActionRow';
 import { IconDisc } from '../ui/Badges';
 import { useNow } from '../ui/useNow';

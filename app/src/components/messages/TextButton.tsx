@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useAppSelector, useAppStore } from '../../redux/hooks';
 import { selectTextOf, type TextNews } from '../../redux/messages/texts';
 import { contact } from '../../utils/device/contact';
-import { ActionButton } from '../forms/ActionButton';
+import { ActionButton } from '../editing/ActionButton';
 
 /** Opens the phone's own messages with the news typed in. It cannot know whether that is then sent. */
 export function TextButton({ label, ...news }: TextNews & { label?: string }): ReactNode {

@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useAppSelector } from '../../redux/hooks';
-import { selectStage } from '../../redux/session/selectors';
+import { selectStage } from '../../redux/signIn/selectors';
 import type { StackParams } from '../../types/navigation';
 import { CreateAccountScreen } from '../account/CreateAccountScreen';
 import { ForgotPasswordScreen } from '../account/ForgotPasswordScreen';

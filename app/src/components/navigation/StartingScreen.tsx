@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { endSession, restoreSession } from '../../redux/session/thunks';
+import { endSession, restoreSession } from '../../redux/signIn/thunks';
 import { syncRequested } from '../../redux/sync/connection';
 import { Button } from '../ui/Button';
 import { EmptyState, Loading } from '../ui/EmptyState';

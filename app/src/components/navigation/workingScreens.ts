@@ -16,15 +16,16 @@ import { ClassScreen } from '../classes/ClassScreen';
 import { ClientScreen } from '../clientRecord/ClientScreen';
 import { clientRecordScreens } from '../clientRecord/screens';
 import { EditClientScreen, NewClientScreen } from '../clients/ClientEditor';
-import { incomeScreens } from '../income/screens';
-import { intakeScreens } from '../intake/screens';
-import { ledgerScreens } from '../ledger/screens';
+import { intakeScreens } from '../forms/screens';
+import { transferScreens } from '../import/screens';
+import { incomeScreens } from '../money/income/screens';
+import { ledgerScreens } from '../money/ledger/screens';
+import { receiptsScreens } from '../money/receipts/screens';
 import { EditNoteScreen } from '../notes/NoteEditor';
 import { notesScreens } from '../notes/screens';
 import { outsideCalendarsScreens } from '../outsideCalendars/screens';
 import { EditPlaceScreen, NewPlaceScreen } from '../places/PlaceEditor';
 import { PlacesScreen } from '../places/PlacesScreen';
-import { receiptsScreens } from '../receipts/screens';
 import { EditServiceScreen, NewServiceScreen } from '../services/ServiceEditor';
 import { BookingLinkScreen } from '../settings/BookingLinkScreen';
 import { BookingRulesScreen } from '../settings/BookingRulesScreen';
@@ -32,7 +33,6 @@ import { ClientMessagesScreen } from '../settings/ClientMessagesScreen';
 import { OnlineBookingScreen } from '../settings/OnlineBookingScreen';
 import { ProfileScreen } from '../settings/ProfileScreen';
 import { CancelDayScreen, CancelInTimeOffScreen } from '../sickDay/CancelManyScreen';
-import { transferScreens } from '../transfer/screens';
 
 /** All that opens over the tabs. */
 export const WORKING_SCREENS: ScreenTable = {

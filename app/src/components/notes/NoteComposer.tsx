@@ -3,7 +3,7 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectDraft } from '../../redux/notes/selectors';
 import { writeDraft } from '../../redux/notes/thunks';
 import { hasContent, typedNoteSchema } from '../../utils/notes/typedNote';
-import { ActionButton } from '../forms/ActionButton';
+import { ActionButton } from '../editing/ActionButton';
 import { NoteDraftFields } from './NoteDraftFields';
 
 export function NoteComposer(about: { clientId: string; appointmentId?: string }): ReactNode {

@@ -2,7 +2,7 @@ import { timeOfNote, type NoteContent } from '@wellness/core';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatMoment } from '../../utils/format/dates';
-import { usePracticeClock } from '../calendar/usePracticeClock';
+import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { MIN_TARGET, space } from '../ui/theme';

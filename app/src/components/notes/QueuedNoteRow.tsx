@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useAppDispatch } from '../../redux/hooks';
 import { queueNote, settleNote } from '../../redux/notes/thunks';
 import type { QueuedNote } from '../../types/notes';
-import { ActionButton } from '../forms/ActionButton';
+import { ActionButton } from '../editing/ActionButton';
 import { Pill } from '../ui/Badges';
 import { Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';

@@ -2,13 +2,13 @@ import { availabilityInput, profileInput, type HoursRule } from '@wellness/core'
 import { useState, type ReactNode } from 'react';
 import { checkPushPermission } from '../../redux/alerts/thunks';
 import { useApi, useAppDispatch } from '../../redux/hooks';
-import { signOut } from '../../redux/session/thunks';
+import { signOut } from '../../redux/signIn/thunks';
 import { devicePlace } from '../../utils/format/regions';
-import { HoursFields, USUAL_HOURS } from '../calendar/HoursFields';
-import { SubmitButton } from '../forms/SubmitButton';
-import { useForm } from '../forms/useForm';
+import { SubmitButton } from '../editing/SubmitButton';
+import { useForm } from '../editing/useForm';
 import { OfflineBanner } from '../frame/OfflineBanner';
 import { ProfileFields, type ProfileValues } from '../settings/ProfileFields';
+import { HoursFields, USUAL_HOURS } from '../timePickers/HoursFields';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';

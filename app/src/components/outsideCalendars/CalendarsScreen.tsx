@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
 import { selectCalendars } from '../../redux/outsideCalendars/selectors';
 import type { ScreenProps } from '../../types/navigation';
-import { OnlineButton } from '../forms/OnlineButton';
+import { OnlineButton } from '../editing/OnlineButton';
 import { StackScreen } from '../frame/screens';
 import { IconDisc } from '../ui/Badges';
 import { RowGroup, Section } from '../ui/Card';

@@ -1,7 +1,7 @@
 import type { OutsideCalendar } from '@wellness/core';
 import { useState, type ReactNode } from 'react';
 import { useApi } from '../../redux/hooks';
-import { ActionButton } from '../forms/ActionButton';
+import { ActionButton } from '../editing/ActionButton';
 
 /** Reads a calendar now, and says how that went even if nothing has changed. */
 export function CheckButton({ calendar: { id, name, problem } }: { calendar: OutsideCalendar }): ReactNode {

@@ -5,9 +5,9 @@ import { selectClientName } from '../../redux/appointments/selectors';
 import { useApi, useAppSelector } from '../../redux/hooks';
 import type { CoveredBooking } from '../../redux/outsideCalendars/needs';
 import { formatMoment } from '../../utils/format/dates';
-import { usePracticeClock } from '../calendar/usePracticeClock';
-import { ActionButton } from '../forms/ActionButton';
-import { OnlineButton } from '../forms/OnlineButton';
+import { ActionButton } from '../editing/ActionButton';
+import { OnlineButton } from '../editing/OnlineButton';
+import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { ActionRow } from '../ui/ActionRow';
 import { IconDisc } from '../ui/Badges';
 

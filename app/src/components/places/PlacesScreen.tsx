@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
 import { selectPlaces } from '../../redux/places/selectors';
 import type { ScreenProps } from '../../types/navigation';
-import { OnlineButton } from '../forms/OnlineButton';
+import { OnlineButton } from '../editing/OnlineButton';
 import { AddButton } from '../frame/AddButton';
 import { StackScreen } from '../frame/screens';
 import { IconDisc } from '../ui/Badges';

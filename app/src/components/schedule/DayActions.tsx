@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { LocalDate } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { usePracticeClock } from '../calendar/usePracticeClock';
-import { OnlineButton } from '../forms/OnlineButton';
+import { OnlineButton } from '../editing/OnlineButton';
 import { CancelDayButton } from '../sickDay/CancelDayButton';
+import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { Column } from '../ui/Layout';
 
 export function DayActions({ date }: { date: LocalDate }): ReactNode {

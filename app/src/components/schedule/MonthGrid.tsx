@@ -9,8 +9,8 @@ import { selectTimeOffOn, selectWeekStart } from '../../redux/practice/selectors
 import { formatShortWeekday } from '../../utils/format/dates';
 import { countEntries, type DayEntry } from '../../utils/schedule/classEntries';
 import { nameTimeOff } from '../../utils/schedule/timeOffDays';
-import { DayButton } from '../calendar/DayButton';
-import { Swipeable } from '../calendar/Swipeable';
+import { DayButton } from '../timePickers/DayButton';
+import { Swipeable } from '../timePickers/Swipeable';
 import { View } from '../ui/elements';
 import { Text } from '../ui/Text';
 import { space, themedStyles, tones, type ColorName } from '../ui/theme';

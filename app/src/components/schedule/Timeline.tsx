@@ -8,8 +8,8 @@ import { selectTimeOffOn, selectWorkingHours } from '../../redux/practice/select
 import { isClassEntry, type DayEntry } from '../../utils/schedule/classEntries';
 import { layOutDay, visibleMinutes } from '../../utils/schedule/dayLayout';
 import { nameTimeOff } from '../../utils/schedule/timeOffDays';
-import { Swipeable } from '../calendar/Swipeable';
-import { usePracticeClock } from '../calendar/usePracticeClock';
+import { Swipeable } from '../timePickers/Swipeable';
+import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { View } from '../ui/elements';
 import { Text } from '../ui/Text';
 import { space, themedStyles } from '../ui/theme';
@@ -19,8 +19,8 @@ import { DayActions } from './DayActions';
 import { EntryBlock } from './EntryBlock';
 import { FreeTime } from './FreeTime';
 import { TimelineGround } from './TimelineGround';
-import { TimelineScroll } from './TimelineScroll';
 import { GUTTER_WIDTH, POINTS_PER_MINUTE } from './timelineScale';
+import { TimelineScroll } from './TimelineScroll';
 
 interface Props {
   dates: LocalDate[];

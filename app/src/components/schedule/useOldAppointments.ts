@@ -8,7 +8,7 @@ import {
   type LocalDate,
 } from '@wellness/core';
 import { useHistory, type HistoryStatus } from '../../redux/sync/history';
-import { usePracticeClock } from '../calendar/usePracticeClock';
+import { usePracticeClock } from '../timePickers/usePracticeClock';
 
 /** Loads a date's month, and the weeks around it, once the days in view reach back past the cache. */
 export function useOldAppointments(date: LocalDate, firstInView: LocalDate): HistoryStatus {

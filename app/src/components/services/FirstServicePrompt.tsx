@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { OnlineButton } from '../forms/OnlineButton';
+import { OnlineButton } from '../editing/OnlineButton';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 

@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { selectAppointmentsInOrder } from '../../redux/appointments/selectors';
 import { useApi, useAppSelector } from '../../redux/hooks';
 import type { ApiFailure } from '../../types/api';
-import { OnlineButton } from '../forms/OnlineButton';
-import { RemoveButton } from '../forms/RemoveButton';
+import { OnlineButton } from '../editing/OnlineButton';
+import { RemoveButton } from '../editing/RemoveButton';
 import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
 

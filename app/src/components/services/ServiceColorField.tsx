@@ -1,7 +1,7 @@
 import { SERVICE_COLORS } from '@wellness/core';
 import upperFirst from 'lodash/upperFirst';
 import type { ReactNode } from 'react';
-import type { Form } from '../forms/useForm';
+import type { Form } from '../editing/useForm';
 import { Chips } from '../ui/Chips';
 import { Field } from '../ui/Field';
 import { ServiceMark } from './ServiceMark';

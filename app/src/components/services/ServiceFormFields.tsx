@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import { selectForms } from '../../redux/forms/selectors';
 import { useAppSelector } from '../../redux/hooks';
-import { selectForms } from '../../redux/intake/selectors';
-import type { Form } from '../forms/useForm';
+import type { Form } from '../editing/useForm';
 import { Chips } from '../ui/Chips';
 import { Field } from '../ui/Field';
 import { Toggle } from '../ui/Toggle';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
 import { selectCurrency } from '../../redux/practice/selectors';
 import { selectHasUpcomingClass } from '../../redux/services/selectors';
-import { OnlineButton } from '../forms/OnlineButton';
+import { OnlineButton } from '../editing/OnlineButton';
 import { ActionRow } from '../ui/ActionRow';
 import { useNow } from '../ui/useNow';
 import { describeService } from './describeService';

@@ -1,7 +1,7 @@
 import { bookingLinkFields } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { bookingLinkOf } from '../../utils/bookingLink';
-import { FormScreen } from '../forms/FormScreen';
+import { FormScreen } from '../editing/FormScreen';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 import { useProfileForm } from './useProfileForm';

@@ -5,7 +5,7 @@ import { useAppSelector } from '../../redux/hooks';
 import { selectPractitioner } from '../../redux/practice/selectors';
 import { formatDuration } from '../../utils/format/amounts';
 import { DAYS, HOURS, typedNumber } from '../../utils/format/typedNumber';
-import { FormScreen } from '../forms/FormScreen';
+import { FormScreen } from '../editing/FormScreen';
 import { Chips } from '../ui/Chips';
 import { Field } from '../ui/Field';
 import { Column } from '../ui/Layout';

@@ -4,7 +4,7 @@ import { useApi, useAppSelector, useOffline } from '../../redux/hooks';
 import { selectPractitioner } from '../../redux/practice/selectors';
 import { formatCount } from '../../utils/format/amounts';
 import { UnconfirmedEmailNotice } from '../account/EmailScreen';
-import { useInstantSetting } from '../forms/useInstantSetting';
+import { useInstantSetting } from '../editing/useInstantSetting';
 import { StackScreen } from '../frame/screens';
 import { Card } from '../ui/Card';
 import { Chips } from '../ui/Chips';

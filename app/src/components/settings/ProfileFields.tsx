@@ -7,7 +7,7 @@ import {
   loadTimeZoneSearch,
   timeZoneChoices,
 } from '../../utils/format/regions';
-import type { Form } from '../forms/useForm';
+import type { Form } from '../editing/useForm';
 import { Chips } from '../ui/Chips';
 import { Field } from '../ui/Field';
 import { Column } from '../ui/Layout';

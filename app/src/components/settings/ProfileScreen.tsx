@@ -5,7 +5,7 @@ import { useAppSelector } from '../../redux/hooks';
 import { selectCurrency, selectTimeZone } from '../../redux/practice/selectors';
 import { formatWeekday } from '../../utils/format/dates';
 import { describeTimeZone } from '../../utils/format/regions';
-import { FormScreen } from '../forms/FormScreen';
+import { FormScreen } from '../editing/FormScreen';
 import { Section } from '../ui/Card';
 import { Chips } from '../ui/Chips';
 import { Field } from '../ui/Field';

@@ -2,8 +2,8 @@ import type { Practitioner } from '@wellness/core';
 import type * as z from 'zod';
 import { useApi, useAppSelector } from '../../redux/hooks';
 import { selectPractitioner } from '../../redux/practice/selectors';
-import type { FormOptions } from '../forms/useForm';
-import { useRecordForm, type RecordForm } from '../forms/useRecordForm';
+import type { FormOptions } from '../editing/useForm';
+import { useRecordForm, type RecordForm } from '../editing/useRecordForm';
 
 /** A form for some of the profile's fields. */
 export function useProfileForm<Values extends object, Schema extends z.ZodType<object>>(

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { countedVisits } from '../../redux/appointments/selectors';
 import { selectEntriesByDay } from '../../redux/classes/selectors';
 import { useAppSelector } from '../../redux/hooks';
-import { OnlineButton } from '../forms/OnlineButton';
+import { OnlineButton } from '../editing/OnlineButton';
 import { space } from '../ui/theme';
 import { useNow } from '../ui/useNow';
 

@@ -7,7 +7,7 @@ import { blockTime, cancelAll } from '../../redux/sickDay/thunks';
 import { newId } from '../../utils/device/newId';
 import type { DayEntry } from '../../utils/schedule/classEntries';
 import { useCancelledHere, type CancelledHere } from '../classes/useCancelledHere';
-import { useForm, type Form } from '../forms/useForm';
+import { useForm, type Form } from '../editing/useForm';
 import { useNow } from '../ui/useNow';
 
 interface CancelMany {

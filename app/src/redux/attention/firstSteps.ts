@@ -2,7 +2,7 @@ import { DAY_MS } from '@wellness/core';
 import isEmpty from 'lodash/isEmpty';
 import { selectAppointmentsInOrder } from '../appointments/selectors';
 import { selectClassEntries } from '../classes/selectors';
-import { selectHasHadVisits } from '../income/selectors';
+import { selectHasHadVisits } from '../money/income/selectors';
 import { selectPractitioner } from '../practice/selectors';
 import { selectActiveServices } from '../services/selectors';
 import type { RootState } from '../state';

@@ -12,14 +12,14 @@ import {
   selectRequests,
 } from '../appointments/selectors';
 import { selectDuplicateNeeds, type DuplicateNeed } from '../clients/needs';
-import { selectImportNeeds, type ImportNeed } from '../imports/needs';
-import { selectFormNeeds, type FormNeed } from '../intake/needs';
+import { selectFormNeeds, type FormNeed } from '../forms/needs';
+import { selectImportNeeds, type ImportNeed } from '../import/needs';
 import { selectWhyNoMail } from '../messages/reach';
 import { isStuck, selectMailsOf, selectStuckMail, type StuckMail } from '../messages/selectors';
 import { selectUnsavedNotes } from '../notes/selectors';
 import { selectCalendarNeeds, type CalendarNeed } from '../outsideCalendars/needs';
 import { selectPractitioner, selectTimeZone } from '../practice/selectors';
-import { selectEndingSeries, type EndingSeries } from '../regulars/selectors';
+import { selectEndingSeries, type EndingSeries } from '../series/selectors';
 import { selectMustConfirmEmail } from '../server/selectors';
 import type { RootState } from '../state';
 

@@ -17,7 +17,7 @@ import { asCancelled, timesFrom } from '../../utils/schedule/waitingMoves';
 import { selectActivityNewestFirst } from '../activity/selectors';
 import { selectPlaceOf } from '../places/selectors';
 import { selectPractitioner } from '../practice/selectors';
-import { selectOwnInSeries } from '../regulars/selectors';
+import { selectOwnInSeries } from '../series/selectors';
 import { selectActiveServices } from '../services/selectors';
 import type { RootState } from '../state';
 

@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { VNode } from 'preact';
 import type { Context } from '../../base/runtime/context';
-import { openSlugOf } from '../../messages/bookingView';
+import { openSlugOf } from '../../bookingLinks/bookingView';
 import { mailPreferenceOf, setMailPreference, type MailPreference } from '../mailPreference';
 import { HiddenFields, Page } from './Page';
 import { manageTokenOf, sendPage, textFields } from './pageRequests';

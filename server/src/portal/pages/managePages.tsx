@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { refusalFor } from '../../base/http/sendError';
 import type { Refusal } from '../../base/refusal';
 import type { Context } from '../../base/runtime/context';
-import { calendarEventOf } from '../../messages/bookingView';
+import { calendarEventOf } from '../../bookingLinks/bookingView';
 import { cancelByLink } from '../manageBooking';
 import { BookingPage, Summary } from './BookingPage';
 import { openOwnBooking } from './ownBooking';

@@ -2,7 +2,7 @@ import { isMailed, type PublicBooking } from '@wellness/core';
 import type { FastifyRequest } from 'fastify';
 import { mayUseEmail } from '../../accounts/practitioners';
 import type { Context } from '../../base/runtime/context';
-import { clockOf } from '../../messages/bookingView';
+import { clockOf } from '../../bookingLinks/bookingView';
 import { openBooking, publicBookingOf, type OpenedBooking } from '../openBooking';
 import { manageTokenOf } from './pageRequests';
 import { withChosenZone, type VisitorClock } from './visitorClock';

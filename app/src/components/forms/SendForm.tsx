@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Client, IntakeForm } from '@wellness/core';
+import type { ReactNode } from 'react';
+import { useApi, useAppSelector } from '../../redux/hooks';
+import { selectPractitioner } from '../../redux/practice/selectors';
+import { contact } from '../../utils/device/contact';
+import { ActionButton } from '../editing/ActionButton';
+import { OnlineButton } from '../editing/OnlineButton';
+import { Row } from '../ui/Layout';
+
+interface Props {
+  client: Client;
+  form: IntakeForm;
+  /** Runs before another screen opens. */
+  onLeave?: () => void;
+}
+
+/** The ways to hand a client a form's link. The phone never says whether a text was then sent. */
+export function SendForm({ client: { id: clientId, phone }, form, onLeave }: Props): ReactNode {
+  const api = useApi();
+  const navigation = useNavigation();
+  const displayName = useAppSelector((state) => selectPractitioner(state)?.displayName);
+  const text = async (to: string): Promise<void> => {
+    const { url } = await api('createFormLink', { clientId, formId: form.id, channel: 'text' });
+    await contact('text', to, `${displayName} asks you to fill in “${form.name}”: ${url}`);
+  };
+  const showCode = (): void => {
+    onLeave?.();
+    navigation.navigate('FormCode', { clientId, formId: form.id });
+  };
+  return (
+    <Row wrap gap="sm" style={{ alignItems: 'flex-start' }}>
+      {!!phone && (
+        <ActionButton
+          grow
+          onlyReads
+          label="Text link"
+          icon="message-circle"
+          variant="soft"
+          action={() => text(phone)}
+        />
+      )}
+      <OnlineButton grow label="QR code" icon="grid" variant="soft" onPress={showCode} />
+    </Row>
+  );
+}

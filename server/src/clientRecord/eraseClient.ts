@@ -1,0 +1,72 @@
+import { sql } from 'kysely';
+import { storedValues } from '../base/database/columns';
+import { untyped, type Table } from '../base/database/tables';
+import { Refusal } from '../base/refusal';
+import type { Context } from '../base/runtime/context';
+import { writePractice, type Write } from '../base/runtime/writePractice';
+import { clients } from '../clients/clients';
+import { redirectDuplicates } from '../clients/duplicates';
+import { mergesInto } from '../clients/merges';
+import { eraseNameFromItems } from '../money/namesInItems';
+import { upcomingAppointments } from '../schedule/appointments';
+import { ALL_TABLES } from '../sync/allTables';
+import { SYNCED_TABLES } from '../sync/syncedRecords';
+import { continueMerge } from './merge/mergeClients';
+
+// Enough for nearly every client to go in one transaction.
+const ROWS_PER_STEP = 500;
+
+/** Erases up to `limit` of a table's rows about a client, as the table declares, and gives their number. */
+async function eraseFrom(write: Write, table: Table, clientId: string, limit: number): Promise<number> {
+  if (typeof table.whenClientIsErased === 'string') return 0;
+  const { foundBy, erase } = table.whenClientIsErased;
+  const db = untyped(write.db);
+  const synced = SYNCED_TABLES.find((each) => each === table);
+  const key = synced ? 'id' : foundBy;
+  const theirs =
+    foundBy === 'appointmentId'
+      ? db.selectFrom('appointments').select('id').where('clientId', '=', clientId)
+      : [clientId];
+  const found = await db
+    .selectFrom(table.name)
+    .select(key)
+    .where(foundBy, 'in', theirs)
+    .limit(limit)
+    .execute();
+  const keys = found.map((row) => String(row[key]));
+  if (keys.length === 0) return 0;
+
+  if (erase === 'row')
+    await (synced?.removeAll(write, keys) ?? db.deleteFrom(table.name).where(key, 'in', keys).execute());
+  else {
+    const blanks = Object.fromEntries(erase.map((column) => [column, null]));
+    const revision = storedValues(table.columns, { version: sql`version + 1`, updatedAt: write.now });
+    await (synced?.updateAll(write, keys, { ...blanks, ...revision }) ??
+      db.updateTable(table.name).set(blanks).where(key, 'in', keys).execute());
+  }
+  return keys.length;
+}
+
+/** Says whether more is left. The client's own row goes last, so an erasure that was cut short can be repeated. */
+async function eraseSome(write: Write, clientId: string): Promise<boolean> {
+  const client = await clients.get(write, clientId);
+  // Or what an unfinished merge has yet to bring would be left behind.
+  for (const merge of await mergesInto(write, clientId)) if (await continueMerge(write, merge)) return true;
+  if ((await upcomingAppointments(write, 'clientId', clientId, 1)).length > 0)
+    throw new Refusal('has_upcoming', 'This client has upcoming appointments. Cancel those first.');
+  await redirectDuplicates(write, clientId);
+  await eraseNameFromItems(write, client);
+  let room = ROWS_PER_STEP;
+  for (const table of ALL_TABLES.toReversed()) {
+    room -= await eraseFrom(write, table, clientId, room);
+    if (room === 0 && table !== clients) return true;
+  }
+  return false;
+}
+
+/** The client's notes go with them. Their past appointments stay, with no name and no free text. */
+export function eraseClient(context: Context, practitionerId: string, clientId: string): Promise<void> {
+  return context.heavyWork.repeat(practitionerId, () =>
+    writePractice({ context, practitionerId }, (write) => eraseSome(write, clientId)),
+  );
+}

@@ -1,0 +1,61 @@
+import type { Activity } from '@wellness/core';
+import type { Write } from './base/runtime/writePractice';
+import { revokeLinksOf, revokeMailedLinks } from './bookingLinks/links';
+import { recordActivity } from './messages/activity';
+import type { ClientMailRow } from './messages/clientMails';
+import { queueAlert } from './messages/pushes';
+import { logMailsOf, queueClientMails } from './messages/queueClientMail';
+import { skipRemindersOfArranged } from './messages/reminders';
+import { followInLedger } from './money/charges';
+import { detachNotes, redateNotes } from './notes/notes';
+import type { AppointmentChange, AppointmentEvent } from './schedule/appointments';
+
+const ACTIVITY_OF = {
+  booked: { kind: 'booked', detail: null },
+  requested: { kind: 'booked', detail: 'requested' },
+  moved: { kind: 'changed', detail: 'moved' },
+  changed: { kind: 'changed', detail: null },
+  oldTimeKept: { kind: 'changed', detail: 'declined' },
+  accepted: { kind: 'changed', detail: 'accepted' },
+  declined: { kind: 'cancelled', detail: 'declined' },
+  cancelled: { kind: 'cancelled', detail: null },
+  completed: { kind: 'completed', detail: null },
+  no_show: { kind: 'changed', detail: 'no_show' },
+} satisfies Record<AppointmentChange, Pick<Activity, 'kind' | 'detail'>>;
+
+/** Gives the mails that it has logged. */
+async function followAppointment(write: Write, event: AppointmentEvent): Promise<ClientMailRow[]> {
+  const { change, appointment, before, followsFirst } = event;
+  const { kind, detail } = ACTIVITY_OF[change];
+  const { id: appointmentId, clientId, startsAt } = appointment;
+  const previousStartsAt = change === 'moved' ? before?.startsAt : null;
+  if (!followsFirst)
+    await recordActivity(write, { kind, detail, appointmentId, clientId, startsAt, previousStartsAt });
+  if (before && before.clientId !== clientId) {
+    await revokeLinksOf(write, appointmentId);
+    await detachNotes(write, before);
+  }
+  if (before && before.startsAt !== startsAt) await redateNotes(write, appointment);
+  if (kind === 'completed' || change === 'no_show') return [];
+  await skipRemindersOfArranged(write, event);
+  if (write.actor === 'client' && !followsFirst) await queueAlert(write, kind, appointment);
+  return logMailsOf(write, event);
+}
+
+async function tellEveryone(write: Write): Promise<void> {
+  const mails: ClientMailRow[] = [];
+  for (const event of write.events) {
+    if (event.type === 'appointment') mails.push(...(await followAppointment(write, event)));
+    if (event.type === 'clientAdded')
+      await recordActivity(write, { kind: 'client_added', clientId: event.clientId });
+    if (event.type === 'clientEmailChanged') await revokeMailedLinks(write, event.clientId);
+  }
+  await queueClientMails(write, mails);
+}
+
+/** All that follows from a write's events, in the transaction that made them happen. */
+export async function followUp(write: Write): Promise<void> {
+  for (const event of write.events) if (event.type === 'appointment') await followInLedger(write, event);
+  // Activity and the log of mail reach devices by sync alone, or nearly every reply would carry some.
+  await tellEveryone({ ...write, written: undefined });
+}

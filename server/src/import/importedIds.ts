@@ -1,0 +1,54 @@
+import { MINUTE_MS } from '@wellness/core';
+import { sql, type RawBuilder } from 'kysely';
+import { createHash } from 'node:crypto';
+import { timeOrderedId } from '../base/synced/syncedTable';
+import type { Person } from './entries';
+
+const PREFIX_LENGTH = 24;
+
+const hex = (number: number, digits: number): string => number.toString(16).padStart(digits, '0');
+
+export const NO_MARK = '000';
+
+/** Three digits, which are enough among namesakes and say nothing of a person. */
+export function markOf(ref: string | null): string {
+  return ref ? hex(1 + (createHash('sha256').update(ref).digest().readUInt16BE() % 0xfff), 3) : NO_MARK;
+}
+
+/**
+ * All that an import adds has ids with one beginning, which end in the file's row. So it needs no list of its rows:
+ * undoing reads a range of ids, and the same file finds its records again though they were renamed or moved.
+ */
+export class ImportedIds {
+  constructor(readonly prefix: string) {}
+
+  static startingAt(now: number): ImportedIds {
+    return new ImportedIds(timeOrderedId(now).slice(0, PREFIX_LENGTH));
+  }
+
+  /** The start at which a visit was imported. */
+  static startOf(id: string): number {
+    return parseInt(id.slice(PREFIX_LENGTH, -5), 16) * MINUTE_MS;
+  }
+
+  /** `part` tells apart the records that one row adds to one table. */
+  ofRow(row: number, part = 0): string {
+    return this.prefix + hex(row, 9) + hex(part, 3);
+  }
+
+  /** It ends in a mark of their number in the old product, by which its diary tells two namesakes apart. */
+  ofClient({ row, ref }: Pick<Person, 'row' | 'ref'>): string {
+    return this.ofRow(row).slice(0, -NO_MARK.length) + markOf(ref);
+  }
+
+  /** These sort by start. */
+  ofVisit(start: number, row: number): string {
+    return this.prefix + hex(Math.max(0, start) / MINUTE_MS, 7) + hex(row % 0x100000, 5);
+  }
+
+  /** A condition on the `id` of a query's nearest table. */
+  owns(after = ''): RawBuilder<boolean> {
+    const from = after ? sql`id > ${after}` : sql`id >= ${this.ofRow(0)}`;
+    return sql`(${from} and id <= ${this.prefix + 'f'.repeat(12)})`;
+  }
+}
