@@ -25,12 +25,88 @@ function inOrder(root, names) {
   return paths.slice(0, -1).map((path, index) => forbid(path, ...paths.slice(index + 1)));
 }
 
-const SERVER_FLOORS = ['base', 'accounts', 'outsideCalendars', 'practice', 'clients', 'schedule', 'notes', 'forms', 'money', 'importHistory', 'reports', 'documents', 'bookingLinks', 'messages', 'portal', 'sync', 'import', 'exports', 'clientRecord', 'hosting'];
+const SERVER_FLOORS = [
+  'base',
+  'accounts',
+  'outsideCalendars',
+  'practice',
+  'clients',
+  'schedule',
+  'notes',
+  'forms',
+  'money',
+  'importHistory',
+  'reports',
+  'documents',
+  'bookingLinks',
+  'messages',
+  'portal',
+  'sync',
+  'import',
+  'exports',
+  'clientRecord',
+  'hosting',
+];
 const BASE_FLOORS = ['database', 'transports', 'limits', 'runtime', 'outbox', 'synced', 'http'];
 
-const COMPONENT_FLOORS = ['ui', 'frame', 'editing', 'timePickers', 'places', 'services', 'notes', 'clients', 'messages', 'forms', 'series', 'money/receipts', 'money/payments', 'money/ledger', 'appointments', 'classes', 'clientRecord', 'money/income', 'import', 'outsideCalendars', 'sickDay', 'availability', 'schedule', 'alerts', 'account', 'dashboard', 'settings', 'onboarding', 'navigation'];
+const COMPONENT_FLOORS = [
+  'ui',
+  'frame',
+  'editing',
+  'timePickers',
+  'places',
+  'services',
+  'notes',
+  'clients',
+  'messages',
+  'forms',
+  'series',
+  'money/receipts',
+  'money/payments',
+  'money/ledger',
+  'appointments',
+  'classes',
+  'clientRecord',
+  'money/income',
+  'import',
+  'outsideCalendars',
+  'sickDay',
+  'availability',
+  'schedule',
+  'alerts',
+  'account',
+  'dashboard',
+  'settings',
+  'onboarding',
+  'navigation',
+];
 
-const REDUX_FLOORS = ['session', 'sync', 'cache', 'outsideCalendars', 'practice', 'places', 'services', 'server', 'activity', 'freeTimes', 'appointments', 'classes', 'series', 'clients', 'notes', 'forms', 'import', 'money', 'messages', 'alerts', 'sickDay', 'wrapUp', 'signIn', 'attention'];
+const REDUX_FLOORS = [
+  'session',
+  'sync',
+  'cache',
+  'outsideCalendars',
+  'practice',
+  'places',
+  'services',
+  'server',
+  'activity',
+  'freeTimes',
+  'appointments',
+  'classes',
+  'series',
+  'clients',
+  'notes',
+  'forms',
+  'import',
+  'money',
+  'messages',
+  'alerts',
+  'sickDay',
+  'wrapUp',
+  'signIn',
+  'attention',
+];
 
 // components → redux → utils → types → core, and server → core.
 const importDirection = [

@@ -3,7 +3,14 @@ import type { Handlers } from '../base/http/handler';
 import { countAttempt } from '../base/limits/rateLimits';
 import { notFound } from '../base/refusal';
 import { writePractice } from '../base/runtime/writePractice';
-import { describeFeed, feedOf, feedWithToken, replaceFeed, revokeFeed, setNamesClients } from '../practice/calendarFeeds';
+import {
+  describeFeed,
+  feedOf,
+  feedWithToken,
+  replaceFeed,
+  revokeFeed,
+  setNamesClients,
+} from '../practice/calendarFeeds';
 import { feedEvents } from './feedEvents';
 
 export const feedHandlers = {

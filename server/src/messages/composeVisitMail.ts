@@ -11,7 +11,13 @@ import {
   type Telling,
 } from '@wellness/core';
 import type { Mail } from '../base/transports/mailer';
-import { calendarEventOf, canChangeByLink, clockOf, openSlugOf, type LoadedBooking } from '../bookingLinks/bookingView';
+import {
+  calendarEventOf,
+  canChangeByLink,
+  clockOf,
+  openSlugOf,
+  type LoadedBooking,
+} from '../bookingLinks/bookingView';
 import type { ClientRow } from '../clients/clients';
 import { formPathOf } from '../forms/formLinks';
 import type { AskedForm } from '../forms/formsToAsk';

@@ -15,6 +15,13 @@ import * as calendars from './migrations/0013-calendars';
 import * as documents from './migrations/0014-documents';
 import * as colors from './migrations/0015-colors';
 import * as counts from './migrations/0016-counts';
+import * as restores from './migrations/0017-restores';
+import * as importSources from './migrations/0018-import-sources';
+import * as importReading from './migrations/0019-import-reading';
+import * as answers from './migrations/0020-answers';
+import * as telling from './migrations/0021-telling';
+import * as bookers from './migrations/0022-bookers';
+import * as agreed from './migrations/0023-agreed';
 import type { Database } from './tables';
 
 // What a released migration does never changes: stored data must open whole in every later release.
@@ -35,6 +42,13 @@ const migrations: Record<string, Migration> = {
   '0014-documents': documents,
   '0015-colors': colors,
   '0016-counts': counts,
+  '0017-restores': restores,
+  '0018-import-sources': importSources,
+  '0019-import-reading': importReading,
+  '0020-answers': answers,
+  '0021-telling': telling,
+  '0022-bookers': bookers,
+  '0023-agreed': agreed,
 };
 
 const migratorOf = (db: Database): Migrator =>
