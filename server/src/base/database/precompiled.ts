@@ -1,6 +1,5 @@
 import type { Compilable, CompiledQuery, InsertQueryBuilder, QueryResult } from 'kysely';
-import { keepPrepared } from './postgres';
-import { SqliteFile } from './sqlite';
+import { isPostgres, keepPrepared } from './postgres';
 import { untyped, type Database, type Table } from './tables';
 
 class Placeholder {
@@ -16,7 +15,7 @@ type Build<Arguments, Row> = (db: Database, args: Arguments) => Compilable<Row>;
 
 function runnerOf<Arguments, Row>(
   build: Build<Arguments, Row>,
-): (db: Database, args: Arguments) => QueryResult<Row> | Promise<QueryResult<Row>> {
+): (db: Database, args: Arguments) => Promise<QueryResult<Row>> {
   const byDialect = new WeakMap<object, CompiledQuery<Row>>();
   return (db, args) => {
     const executor = db.getExecutor();
@@ -24,18 +23,12 @@ function runnerOf<Arguments, Row>(
     let query = byDialect.get(adapter);
     if (!query) {
       byDialect.set(adapter, (query = build(db, placeholders as Arguments).compile()));
-      if (!(adapter instanceof SqliteFile)) keepPrepared(query.sql);
+      if (isPostgres(db)) keepPrepared(query.sql);
     }
     const parameters = query.parameters.map((value) =>
       value instanceof Placeholder ? args[value.name as keyof Arguments] : value,
     );
-    // Kysely's queue for SQLite's one connection costs more than an answer. Only another's transaction calls for it.
-    if (!(adapter instanceof SqliteFile) || db.isTransaction !== adapter.inTransaction)
-      return executor.executeQuery<Row>({ ...query, parameters });
-    const statement = adapter.prepare(query.sql);
-    return statement.reader
-      ? { rows: statement.all(parameters) as Row[] }
-      : { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+    return executor.executeQuery<Row>({ ...query, parameters });
   };
 }
 

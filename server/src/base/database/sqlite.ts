@@ -19,7 +19,7 @@ const MAX_CACHED_STATEMENTS = 500;
 export const BUSY_WAIT_MS = 5000;
 
 /** The process's one connection, and what Kysely needs to know about it. */
-export class SqliteFile extends SqliteAdapter {
+class SqliteFile extends SqliteAdapter {
   private readonly statements = new Map<string, SqliteStatement>();
 
   constructor(private readonly connection: Sqlite.Database) {
@@ -31,13 +31,9 @@ export class SqliteFile extends SqliteAdapter {
     return true;
   }
 
-  get inTransaction(): boolean {
-    return this.connection.inTransaction;
-  }
-
   prepare(text: string): SqliteStatement {
     // On a full disk SQLite has already rolled back, and a second rollback would hide the real error.
-    if (text === 'rollback' && !this.inTransaction) return this.prepare('select 1');
+    if (text === 'rollback' && !this.connection.inTransaction) return this.prepare('select 1');
     // A prepared `select *` would go on naming the columns that its table had.
     if (text.startsWith('alter ')) this.statements.clear();
     let statement = this.statements.get(text);
