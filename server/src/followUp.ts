@@ -1,5 +1,5 @@
 import type { Activity } from '@wellness/core';
-import type { Write } from './base/runtime/writePractice';
+import type { Write } from './base/runtime/write';
 import { revokeLinksOf, revokeMailedLinks } from './bookingLinks/links';
 import { recordActivity } from './messages/activity';
 import type { ClientMailRow } from './messages/clientMails';

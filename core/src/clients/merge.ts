@@ -1,11 +1,8 @@
 import { KEPT_DETAILS_HEADINGS } from '../notes/keptDetails';
-import type { Client } from '../schemas/client';
+import { MAX_ALERT_LENGTH, MAX_PREFERENCES_LENGTH, type Client } from '../schemas/client';
 import { MAX_NOTE_LENGTH } from '../schemas/progressNote';
 import { foldText } from '../text/search';
 import { isSamePhone } from './samePhone';
-
-export const MAX_ALERT_LENGTH = 200;
-export const MAX_PREFERENCES_LENGTH = 4000;
 
 const SINGLE = ['fullName', 'phone', 'email', 'birthDate', 'address', 'emergencyContact'] as const;
 const JOINED = {

@@ -1,5 +1,5 @@
 import type { Appointment } from '../schemas/appointment';
-import type { PaymentFilter, VisitFilter } from '../schemas/income';
+import type { PaymentFilter, PaymentPart, VisitFilter } from '../schemas/income';
 import type { Payment } from '../schemas/payment';
 import { addDays, addMonths, dayNumberOf, startOfMonth, type LocalDate } from '../time/calendar';
 
@@ -8,9 +8,6 @@ export interface DayRange {
   from: LocalDate;
   to: LocalDate;
 }
-
-export const PAYMENT_PARTS = ['received', 'tips', 'tax', 'refunds'] as const;
-export type PaymentPart = (typeof PAYMENT_PARTS)[number];
 
 /** What a payment that is not void adds to each figure of a report. */
 export const AMOUNT_IN: Record<

@@ -1,7 +1,5 @@
 import type { Appointment } from '../schemas/appointment';
 
-export const MAX_CAPACITY = 100;
-
 /** The classes in which an appointment takes up a place. While a client's move waits, that is both. */
 export function classesHeldBy({
   status,

@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import { MAX_ALERT_LENGTH, MAX_PREFERENCES_LENGTH } from '../clients/merge';
 import type { LocalDate } from '../time/calendar';
 import { balance } from './balance';
 import {
@@ -14,6 +13,9 @@ import {
   stamped,
   version,
 } from './fields';
+
+export const MAX_ALERT_LENGTH = 200;
+export const MAX_PREFERENCES_LENGTH = 4000;
 
 export const clientFields = z.object({
   fullName: requiredLine(100, 'Enter the client’s name.'),

@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import { MAX_CAPACITY } from '../scheduling/seats';
 import {
   appointmentFields,
   appointmentsQuery,
@@ -10,7 +9,7 @@ import {
 } from './appointment';
 import { recordId, stamped, version } from './fields';
 import { exceptionFields, repeatInput } from './series';
-import { classCapacity } from './service';
+import { classCapacity, MAX_CAPACITY } from './service';
 
 export const classFields = appointmentFields
   .pick({ serviceId: true, startsAt: true, placeId: true, overrideAvailability: true })

@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import { PAYMENT_PARTS } from '../money/income';
 import { localDate, pageQuery, requiredLine } from './fields';
 import { paymentMethod } from './payment';
 
@@ -17,6 +16,9 @@ const days = z.object({
 });
 
 export const incomeQuery = days.check(daysInOrder);
+
+const PAYMENT_PARTS = ['received', 'tips', 'tax', 'refunds'] as const;
+export type PaymentPart = (typeof PAYMENT_PARTS)[number];
 
 const paymentFilter = z.object({
   part: z

@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import { MAX_PRICE_MINOR } from '../money/prices';
 import { MAX_BUFFER_MIN, MAX_DURATION_MIN } from '../scheduling/overlap';
-import { MAX_CAPACITY } from '../scheduling/seats';
 import { hoursRule, weeklyRules } from './availability';
 import {
   clearable,
@@ -20,6 +19,7 @@ export const visitDuration = wholeNumber(5, MAX_DURATION_MIN, 'minutes').multipl
   'Use steps of 5 minutes.',
 );
 export const visitPrice = wholeNumber(0, MAX_PRICE_MINOR, 'minor units');
+export const MAX_CAPACITY = 100;
 export const classCapacity = wholeNumber(1, MAX_CAPACITY, 'places');
 
 export const SERVICE_COLORS = ['orange', 'gold', 'green', 'blue', 'purple', 'pink'] as const;

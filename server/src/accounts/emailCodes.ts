@@ -4,7 +4,7 @@ import { countAttempt, waitAfterAttempt } from '../base/limits/rateLimits';
 import { Deferral } from '../base/outbox/deferral';
 import type { MessageKind } from '../base/outbox/messageKind';
 import { enqueue } from '../base/outbox/store';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { hashToken } from '../base/secrets';
 import { getPractitioner } from './practitioners';
 

@@ -7,7 +7,7 @@ import {
 import { precompiled } from '../base/database/precompiled';
 import type { Database, Scope } from '../base/database/tables';
 import { notFound } from '../base/refusal';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import type { Settings } from '../base/settings';
 
 export function isNew(row: Pick<PractitionerRow, 'displayName'>): boolean {

@@ -2,7 +2,7 @@ import { integer, text, type RowOf } from '../base/database/columns';
 import { precompiledInsert } from '../base/database/precompiled';
 import { declareTable, type Database, type Scope } from '../base/database/tables';
 import { notFound } from '../base/refusal';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { hashToken, newToken } from '../base/secrets';
 
 const columns = {

@@ -1,6 +1,6 @@
 import { isoOf, isoOrNull, type Balance, type Parsed } from '@wellness/core';
 import { flagColumn, initially, integer, nullable, text } from '../base/database/columns';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { SyncedTable, type SyncedRow } from '../base/synced/syncedTable';
 
 const columns = {
@@ -37,7 +37,7 @@ declare module '../base/database/tables' {
   }
 }
 
-declare module '../base/runtime/writePractice' {
+declare module '../base/runtime/write' {
   interface PracticeEvents {
     clientAdded: { clientId: string };
     clientEmailChanged: { clientId: string };

@@ -1,6 +1,6 @@
 import { countryOfTimeZone, mayBeSamePerson, MIN_PHONE_DIGITS, phonePartsOf } from '@wellness/core';
 import { sql } from 'kysely';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { clients, type ClientRow } from './clients';
 
 // More than any family. A number that everyone was given, such as the clinic's own, tells nothing.

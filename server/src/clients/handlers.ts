@@ -3,7 +3,8 @@ import { LIST_START, positionOf, rowsAfter } from '../base/database/paging';
 import type { Handlers } from '../base/http/handler';
 import { LIST_ROWS, listPage } from '../base/http/listPage';
 import { invalid } from '../base/refusal';
-import { writePractice, type Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
+import { writePractice } from '../base/runtime/writePractice';
 import { addClient, clients } from './clients';
 
 function checkBirthDate({ now, practitioner }: Write, birthDate: string | null | undefined): void {

@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { clients } from './clients';
 
 function ofVisits(total: string, condition: string): RawBuilder<number> {

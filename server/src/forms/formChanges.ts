@@ -1,5 +1,5 @@
 import type { Parsed } from '@wellness/core';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { services } from '../practice/services';
 import { forms, formWordings, type FormRow } from './forms';
 

@@ -2,7 +2,7 @@ import { DAY_MS, dialledPartsOf } from '@wellness/core';
 import { integer, nullable, text, type RowOf } from '../base/database/columns';
 import { declareTable, type Database } from '../base/database/tables';
 import { Refusal } from '../base/refusal';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { hashToken, newToken } from '../base/secrets';
 import { clients, type ClientRow } from '../clients/clients';
 import { forms, formWordings, type FormRow, type WordingRow } from './forms';

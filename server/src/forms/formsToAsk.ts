@@ -1,5 +1,5 @@
 import { confirmedStartOf, isFormDue } from '@wellness/core';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import type { ClientRow } from '../clients/clients';
 import type { ServiceRow } from '../practice/services';
 import type { AppointmentRow } from '../schedule/appointments';

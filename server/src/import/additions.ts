@@ -3,7 +3,7 @@ import { CompiledQuery } from 'kysely';
 import type { Columns, NewRow } from '../base/database/columns';
 import { isPostgres } from '../base/database/postgres';
 import { Refusal } from '../base/refusal';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { adjustCount } from '../base/synced/recordCounts';
 import type { SyncedTable } from '../base/synced/syncedTable';
 import { clients, type ClientRow } from '../clients/clients';

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { emptyJournal } from '../base/database/journal';
 import type { Context } from '../base/runtime/context';
-import { writePractice, type Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
+import { writePractice } from '../base/runtime/writePractice';
 import { clients } from '../clients/clients';
 import { redirectDuplicates } from '../clients/duplicates';
 import { recountClients } from '../clients/totals';

@@ -1,7 +1,7 @@
 import { isoOf, isoOrNull, type Activity, type Party } from '@wellness/core';
 import { sql } from 'kysely';
 import { flagColumn, integer, nullable, text, type NewRow } from '../base/database/columns';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { SyncedTable, type SyncedRow } from '../base/synced/syncedTable';
 
 const columns = {

@@ -1,5 +1,5 @@
 import { confirmedStartOf, isoOf, newsOf, type News, type VisitFacts } from '@wellness/core';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { appointments, type AppointmentRow } from '../schedule/appointments';
 import { clientMails, mailsAbout, type ClientMailRow } from './clientMails';
 

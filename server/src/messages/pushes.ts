@@ -11,7 +11,7 @@ import { getPractitioner } from '../accounts/practitioners';
 import type { MessageKind } from '../base/outbox/messageKind';
 import { enqueue } from '../base/outbox/store';
 import type { Context } from '../base/runtime/context';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { appointments, type AppointmentRow } from '../schedule/appointments';
 import { alertMail } from './alertMail';
 import { deleteDeviceToken, devicesOf } from './deviceTokens';

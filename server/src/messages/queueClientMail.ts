@@ -1,7 +1,7 @@
 import { confirmedStartOf, factsOf, isMailed, isWorthTelling, type Parsed } from '@wellness/core';
 import { enqueue } from '../base/outbox/store';
 import { Refusal } from '../base/refusal';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { hashToken } from '../base/secrets';
 import { clients, type ClientRow } from '../clients/clients';
 import { appointments, type AppointmentEvent, type AppointmentRow } from '../schedule/appointments';

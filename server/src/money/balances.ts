@@ -1,7 +1,7 @@
 import { owedForPack, owedForVisit, type Balance } from '@wellness/core';
 import { sql } from 'kysely';
 import { precompiled } from '../base/database/precompiled';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { clients } from '../clients/clients';
 import { packs } from './packs';
 

@@ -1,6 +1,6 @@
 import { dateAt, packUseFault } from '@wellness/core';
 import { invalid, Refusal } from '../base/refusal';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import {
   appointments,
   type AppointmentEvent,

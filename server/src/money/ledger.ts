@@ -9,7 +9,7 @@ import {
 } from '@wellness/core';
 import { precompiled } from '../base/database/precompiled';
 import { invalid, Refusal, requireVersion } from '../base/refusal';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { clients } from '../clients/clients';
 import { refreshBalance } from './balances';
 import { payableOf, type Effect, type Payable } from './payables';

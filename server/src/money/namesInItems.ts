@@ -1,5 +1,5 @@
 import { foldText } from '@wellness/core';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import type { ClientRow } from '../clients/clients';
 import { UNNAMED_PACK } from './packs';
 import { payments } from './payments';

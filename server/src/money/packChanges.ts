@@ -1,6 +1,6 @@
 import type { Parsed } from '@wellness/core';
 import { invalid, Refusal } from '../base/refusal';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { clients } from '../clients/clients';
 import { services, type ServiceRow } from '../practice/services';
 import { refreshBalance } from './balances';

@@ -1,6 +1,6 @@
 import { dateAt, owedForPack, visitsPaidBack } from '@wellness/core';
 import { invalid } from '../base/refusal';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { services } from '../practice/services';
 import { appointments } from '../schedule/appointments';
 import { lengthOf } from '../schedule/visitTimes';

@@ -2,7 +2,7 @@ import type { Issuer, Parsed, PaymentSettings } from '@wellness/core';
 import { updatePractitioner } from '../accounts/practitioners';
 import type { PractitionerRow } from '../base/database/practitioners';
 import { invalid, requireVersion } from '../base/refusal';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 
 type Stored = Omit<PaymentSettings, 'id' | 'stamp'>;
 

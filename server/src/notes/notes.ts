@@ -2,7 +2,7 @@ import { isoOf, isoOrNull } from '@wellness/core';
 import { initially, integer, nullable, text } from '../base/database/columns';
 import { LIST_END, rowsAfter, type Position } from '../base/database/paging';
 import type { Database } from '../base/database/tables';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { SyncedTable, type SyncedRow } from '../base/synced/syncedTable';
 import { clients } from '../clients/clients';
 import type { AppointmentRow } from '../schedule/appointments';

@@ -2,7 +2,8 @@ import { isPresetTemplate, withPresetTemplates, type NoteTemplate } from '@welln
 import { getPractitioner } from '../accounts/practitioners';
 import type { Handlers } from '../base/http/handler';
 import { invalid } from '../base/refusal';
-import { writePractice, type Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
+import { writePractice } from '../base/runtime/writePractice';
 import { noteTemplates } from './noteTemplates';
 
 /** A preset gets its row when it is first changed. */

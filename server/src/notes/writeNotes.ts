@@ -8,7 +8,7 @@ import {
   type Parsed,
 } from '@wellness/core';
 import { invalid, Refusal } from '../base/refusal';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { clients } from '../clients/clients';
 import { mergedInto } from '../clients/merges';
 import { appointments } from '../schedule/appointments';

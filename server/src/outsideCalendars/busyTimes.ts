@@ -1,7 +1,7 @@
 import { DAY_MS, intervalsOfEdges, mergeIntervals, type Interval } from '@wellness/core';
 import { integer, text, type RowOf } from '../base/database/columns';
 import type { Scope } from '../base/database/tables';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { SyncedTable, type SyncedRow } from '../base/synced/syncedTable';
 
 const columns = {

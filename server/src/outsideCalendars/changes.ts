@@ -1,7 +1,8 @@
 import { CALENDAR_PROBLEMS, MAX_CALENDARS, type OutsideCalendar, type Parsed } from '@wellness/core';
 import type { Scope } from '../base/database/tables';
 import { invalid, Refusal } from '../base/refusal';
-import { writePractice, type Write, type Writer } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
+import { writePractice, type Writer } from '../base/runtime/writePractice';
 import { replaceTimes } from './busyTimes';
 import { calendars, type CalendarRow } from './calendars';
 import { overWeb } from './download';

@@ -9,7 +9,7 @@ import {
 } from '@wellness/core';
 import { sql } from 'kysely';
 import { untyped } from '../base/database/tables';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 
 type Covered = OutsideCalendar['covered'];
 

@@ -7,7 +7,8 @@ import {
 } from '@wellness/core';
 import { isDeepStrictEqual } from 'node:util';
 import type { Scope } from '../base/database/tables';
-import { writePractice, type Write, type Writer } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
+import { writePractice, type Writer } from '../base/runtime/writePractice';
 import { keptSpan, replaceTimes, timesOfCalendar } from './busyTimes';
 import { calendars, type CalendarRow } from './calendars';
 import { coveredAfterChange } from './covered';

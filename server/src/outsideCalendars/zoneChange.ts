@@ -1,5 +1,5 @@
 import { mergeIntervals, wholeDaysIn } from '@wellness/core';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { replaceTimes, timesOfCalendar } from './busyTimes';
 import { calendars } from './calendars';
 

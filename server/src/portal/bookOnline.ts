@@ -10,7 +10,8 @@ import {
 import { countAttempt } from '../base/limits/rateLimits';
 import { invalid } from '../base/refusal';
 import type { Context } from '../base/runtime/context';
-import { writePractice, type Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
+import { writePractice } from '../base/runtime/writePractice';
 import { hashToken } from '../base/secrets';
 import { loadBooking } from '../bookingLinks/bookingView';
 import { issueLink } from '../bookingLinks/links';

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, OPEN_STATUSES } from '@wellness/core';
 import { Refusal } from '../base/refusal';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 
 const VISITS = {
   upcomingPerVisitor: 24,

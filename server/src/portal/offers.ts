@@ -2,7 +2,7 @@ import { dateAt, heldInterval, onlineBookingWindow } from '@wellness/core';
 import type { PractitionerRow } from '../base/database/practitioners';
 import type { Scope } from '../base/database/tables';
 import { invalid, Refusal } from '../base/refusal';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { isClass, isOnline, services, type ServiceRow } from '../practice/services';
 import { findClasses, findSlots, type SlotSearch } from '../schedule/findSlots';
 import { clashesWith } from '../schedule/heldTimes';

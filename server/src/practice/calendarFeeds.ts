@@ -2,7 +2,7 @@ import { isoOrNull, type CalendarFeed } from '@wellness/core';
 import { flagColumn, integer, text, type RowOf } from '../base/database/columns';
 import { declareTable, type Database, type Scope } from '../base/database/tables';
 import { notFound } from '../base/refusal';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { hashToken, newToken } from '../base/secrets';
 
 const columns = {

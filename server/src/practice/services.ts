@@ -2,7 +2,7 @@ import { isoOf, sameFaceValue, type HoursRule, type Service, type ServiceColor }
 import { flagColumn, initially, integer, nullable, text } from '../base/database/columns';
 import type { Scope } from '../base/database/tables';
 import { invalid } from '../base/refusal';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { SyncedTable, type SyncedRow } from '../base/synced/syncedTable';
 import { checkPlace } from './places';
 

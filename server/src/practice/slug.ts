@@ -5,7 +5,7 @@ import type { PractitionerRow } from '../base/database/practitioners';
 import { precompiled } from '../base/database/precompiled';
 import { declareTable, type Database, type Scope } from '../base/database/tables';
 import { invalid, notFound } from '../base/refusal';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { hashToken } from '../base/secrets';
 
 // Hashed, since a slug is often a name, and a closed practice's stays reserved after all else of it is erased.

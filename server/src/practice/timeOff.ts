@@ -1,6 +1,6 @@
 import { isoOf, wholeDaysIn } from '@wellness/core';
 import { initially, integer, nullable, text } from '../base/database/columns';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { SyncedTable, type SyncedRow } from '../base/synced/syncedTable';
 
 const columns = {

@@ -12,7 +12,7 @@ import type { PractitionerRow } from '../base/database/practitioners';
 import { precompiled } from '../base/database/precompiled';
 import type { Database } from '../base/database/tables';
 import { requireVersion } from '../base/refusal';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { timesIn } from '../outsideCalendars/busyTimes';
 import { dateHours, dateHoursBetween } from './dateHours';
 

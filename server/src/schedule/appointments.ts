@@ -11,7 +11,7 @@ import { flagColumn, initially, integer, nullable, text } from '../base/database
 import { rowsAfter, type Position } from '../base/database/paging';
 import { precompiled } from '../base/database/precompiled';
 import { LIST_ROWS } from '../base/http/listPage';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { SyncedTable, type SyncedRow } from '../base/synced/syncedTable';
 import { memberColumns } from './series';
 import { lengthOf, timeColumns } from './visitTimes';
@@ -86,7 +86,7 @@ declare module '../base/database/tables' {
   }
 }
 
-declare module '../base/runtime/writePractice' {
+declare module '../base/runtime/write' {
   interface PracticeEvents {
     appointment: AppointmentEvent;
   }

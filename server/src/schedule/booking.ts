@@ -1,6 +1,6 @@
 import type { Parsed, WorkingHours } from '@wellness/core';
 import type { PractitionerRow } from '../base/database/practitioners';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { clientToBook } from '../clients/clients';
 import { checkPlace, places } from '../practice/places';
 import { getActiveService, isClass, type ServiceRow } from '../practice/services';

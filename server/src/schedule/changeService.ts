@@ -1,7 +1,7 @@
 import type { Parsed } from '@wellness/core';
 import { sql } from 'kysely';
 import { Refusal } from '../base/refusal';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { checkReferences, isClass, services, storedHours, type ServiceRow } from '../practice/services';
 import { upcomingAppointments } from './appointments';
 import { requireRoom } from './classChanges';

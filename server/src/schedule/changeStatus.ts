@@ -1,6 +1,6 @@
 import { confirmedStartOf, statusChangeFault, type Parsed } from '@wellness/core';
 import { Refusal } from '../base/refusal';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { clients } from '../clients/clients';
 import type { CLIENT_TOTALS } from '../clients/totals';
 import {

@@ -9,7 +9,7 @@ import {
 } from '@wellness/core';
 import { untyped } from '../base/database/tables';
 import { invalid, Refusal } from '../base/refusal';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { isClass, serviceHoursOf, type ServiceRow } from '../practice/services';
 import { workingHoursOf } from '../practice/weeklyHours';
 import type { AppointmentRow } from './appointments';

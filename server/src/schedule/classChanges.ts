@@ -1,6 +1,6 @@
 import { dateAt, isOpen, type Parsed } from '@wellness/core';
 import { invalid, Refusal } from '../base/refusal';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { checkPlace } from '../practice/places';
 import { services } from '../practice/services';
 import { appointments, type AppointmentRow } from './appointments';

@@ -1,6 +1,6 @@
 import type { Parsed, WorkingHours } from '@wellness/core';
 import { invalid } from '../base/refusal';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { checkPlace } from '../practice/places';
 import { getActiveService } from '../practice/services';
 import { claimTime } from './claims';

@@ -2,7 +2,7 @@ import { isoOf, LONGEST_HOLD_MS, type GroupClass, type Interval } from '@wellnes
 import { sql } from 'kysely';
 import { initially, integer, nullable, text } from '../base/database/columns';
 import { precompiled } from '../base/database/precompiled';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { SyncedTable, type SyncedRow } from '../base/synced/syncedTable';
 import { memberColumns } from './series';
 import { lengthOf, timeColumns } from './visitTimes';

@@ -1,6 +1,6 @@
 import { confirmedStartOf, isOpen, type Parsed } from '@wellness/core';
 import { Refusal } from '../base/refusal';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { clientToBook } from '../clients/clients';
 import { checkPlace } from '../practice/places';
 import { getActiveService, services, type ServiceRow } from '../practice/services';

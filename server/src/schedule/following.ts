@@ -1,6 +1,6 @@
 import { dateAt, isoOf, isOpen, movedRule, startOn, type LocalDate, type Parsed } from '@wellness/core';
 import { invalid } from '../base/refusal';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { upcomingAppointments, type AppointmentRow } from './appointments';
 import { changeStatus } from './changeStatus';
 import { onEveryDate, release } from './claims';

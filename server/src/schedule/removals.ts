@@ -1,6 +1,6 @@
 import { untyped } from '../base/database/tables';
 import { Refusal } from '../base/refusal';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { places } from '../practice/places';
 import { services } from '../practice/services';
 import { appointments, upcomingAppointments } from './appointments';

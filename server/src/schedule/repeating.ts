@@ -14,7 +14,7 @@ import {
   type WorkingHours,
 } from '@wellness/core';
 import { invalid, Refusal } from '../base/refusal';
-import type { Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
 import { workingHoursOf } from '../practice/weeklyHours';
 import { upcomingAppointments } from './appointments';
 import { bookerOf, type BookingRequest } from './booking';

@@ -1,6 +1,7 @@
 import { Refusal } from '../base/refusal';
 import type { Context } from '../base/runtime/context';
-import { writePractice, type Write } from '../base/runtime/writePractice';
+import type { Write } from '../base/runtime/write';
+import { writePractice } from '../base/runtime/writePractice';
 import { appointments, type AppointmentRow } from './appointments';
 import { seatIn, type Seat } from './claims';
 import { classes } from './classes';

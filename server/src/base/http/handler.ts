@@ -1,7 +1,7 @@
 import type { Parsed, RouteName, RouteReply, Routes } from '@wellness/core';
 import type { Scope } from '../database/tables';
 import type { Context } from '../runtime/context';
-import type { Written } from '../runtime/writePractice';
+import type { Written } from '../runtime/write';
 
 export interface Caller {
   practitionerId: string;

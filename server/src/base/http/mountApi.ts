@@ -4,7 +4,7 @@ import { Readable } from 'node:stream';
 import { visitorOf } from '../limits/visitorOf';
 import { notFound, parseOrRefuse, Refusal } from '../refusal';
 import type { Context } from '../runtime/context';
-import type { Written } from '../runtime/writePractice';
+import type { Written } from '../runtime/write';
 import type { Caller, SignedInCall } from './handler';
 import { openApiDocument } from './openApi';
 import { writeSerializerOf } from './otherChanges';

@@ -1,6 +1,6 @@
 import { recordChanges, type Resource } from '@wellness/core';
 import type * as z from 'zod';
-import type { Written } from '../runtime/writePractice';
+import type { Written } from '../runtime/write';
 import { serializerOf } from './serializer';
 
 type Reply = { id: string; items?: Reply[] };

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { integer, nullable, text, type RowOf } from '../database/columns';
 import { precompiled } from '../database/precompiled';
 import { declareTable, type Database } from '../database/tables';
-import type { Write } from '../runtime/writePractice';
+import type { Write } from '../runtime/write';
 import type { Channel, MessageKind } from './messageKind';
 
 const columns = {

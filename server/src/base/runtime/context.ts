@@ -5,7 +5,7 @@ import type { Mailer } from '../transports/mailer';
 import type { ChangeFeed } from './changeFeed';
 import type { HeavyWork } from './heavyWork';
 import type { ReaderPool } from './readerPool';
-import type { Write } from './writePractice';
+import type { Write } from './write';
 
 /** Everything that handlers use from outside themselves. */
 export interface Context {

@@ -1,38 +1,10 @@
-import type { Party, Resource } from '@wellness/core';
+import type { Party } from '@wellness/core';
 import { isPostgres } from '../database/postgres';
 import type { PractitionerRow } from '../database/practitioners';
 import { precompiled, precompiledChange } from '../database/precompiled';
-import type { Scope } from '../database/tables';
 import { Refusal } from '../refusal';
-import type { Settings } from '../settings';
 import type { Context } from './context';
-
-/** What can happen in a practice, by name. A feature adds its own, and the messages floor acts on them. */
-// eslint-disable-next-line @typescript-eslint/no-empty-object-type -- filled by module augmentation
-export interface PracticeEvents {}
-
-export type PracticeEvent = {
-  [Type in keyof PracticeEvents]: { type: Type } & PracticeEvents[Type];
-}[keyof PracticeEvents];
-
-/** The records that a call has written, by resource and id. Null stands for one that was deleted. */
-export type Written = Map<Resource, Map<string, object | null>>;
-
-export interface Write extends Scope {
-  practitioner: PractitionerRow;
-  stamp: number;
-  now: number;
-  /** Who is making the change. */
-  actor: Party;
-  settings: Settings;
-  events: PracticeEvent[];
-  /** Stored when the write ends. */
-  recordCounts: Partial<Record<Resource, number>>;
-  /** Set if the reply is to tell of the records written. */
-  written?: Written;
-  /** Takes effect once the write is committed. */
-  wakeOutbox: () => void;
-}
+import type { Write, Written } from './write';
 
 export interface Writer {
   context: Context;
@@ -58,10 +30,6 @@ const storeCounters = precompiledChange(
   (db, { id, changeCounter, recordCounts }: Pick<PractitionerRow, 'id' | 'changeCounter' | 'recordCounts'>) =>
     db.updateTable('practitioners').set({ changeCounter, recordCounts }).where('id', '=', id),
 );
-
-export function noteWritten({ written }: Write, resource: Resource, id: string, record: object | null): void {
-  written?.set(resource, (written.get(resource) ?? new Map()).set(id, record));
-}
 
 /**
  * Every change to a practice runs through here. It first locks the practitioner's row, so that no other write can

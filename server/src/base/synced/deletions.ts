@@ -4,7 +4,7 @@ import { integer, text, type RowOf } from '../database/columns';
 import type { Position } from '../database/paging';
 import { precompiled } from '../database/precompiled';
 import { declareTable, type Database, type Scope } from '../database/tables';
-import type { Write } from '../runtime/writePractice';
+import type { Write } from '../runtime/write';
 import { batchOf, READ_BATCH, type Batch } from './syncedRecord';
 
 const columns = { id: text(), practitionerId: text(), stamp: integer(), resource: text<Resource>() };

@@ -1,6 +1,6 @@
 import type { Resource } from '@wellness/core';
 import { untyped } from '../database/tables';
-import type { Write } from '../runtime/writePractice';
+import type { Write } from '../runtime/write';
 
 async function countRows({ db, practitionerId }: Write, resource: Resource): Promise<number> {
   const { count } = await untyped(db)

@@ -14,7 +14,7 @@ import { LIST_START, rowsAfter, type Position } from '../database/paging';
 import { insertOf, precompiled, precompiledChange } from '../database/precompiled';
 import { untyped, type ClientErasure, type Scope, type Table } from '../database/tables';
 import { invalid, notFound, Refusal, requireVersion } from '../refusal';
-import { noteWritten, type Write } from '../runtime/writePractice';
+import { noteWritten, type Write } from '../runtime/write';
 import { recordDeletions, wasDeleted } from './deletions';
 import { adjustCount } from './recordCounts';
 import { batchOf, READ_BATCH, type Batch, type ReadBatch, type SyncedRecord } from './syncedRecord';

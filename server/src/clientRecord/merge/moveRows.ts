@@ -1,6 +1,6 @@
 import { isPostgres } from '../../base/database/postgres';
 import { untyped, type Table } from '../../base/database/tables';
-import type { Write } from '../../base/runtime/writePractice';
+import type { Write } from '../../base/runtime/write';
 import { appointments } from '../../schedule/appointments';
 import { ALL_TABLES } from '../../sync/allTables';
 import { SYNCED_TABLES } from '../../sync/syncedRecords';
