@@ -87,6 +87,27 @@ test('the rest of a pack can be refunded, which leaves nothing owed and no visit
   expect(await packNow(pack)).toMatchObject({ visitsLeft: 3, priceMinor: 24_000 });
 });
 
+test('an editor that was open during a refund cannot put the pack’s old price back', async () => {
+  const { api, pay, sell, packNow } = await startLedger();
+  const pack = await sell();
+  await pay(pack, 30_000);
+  const { id, version } = await packNow(pack);
+  await pay(pack, -6000);
+  const saved = await api.updatePack({ id, version, name: 'Winter', priceMinor: 30_000 });
+  expect([saved.code, await packNow(pack)]).toMatchObject(['version_conflict', { priceMinor: 24_000 }]);
+});
+
+test('a pack is taxed if any service that it pays for is', async () => {
+  const { api, sell, service } = await startLedger();
+  const exempt = await api.createService({ name: 'Physio', durationMin: 30, priceMinor: 100, taxed: false });
+  const packs = [
+    await sell({ serviceIds: [exempt.id] }),
+    await sell({ serviceIds: [exempt.id, service.id] }),
+    await sell(),
+  ];
+  expect(packs.map(({ taxed }) => taxed)).toEqual([false, true, true]);
+});
+
 test('an opening balance is neither owed nor payable, and a pack that was never touched can be deleted', async () => {
   const { api, book, pay, sell, charge, owed } = await startLedger();
   const [opening, mistake] = [await sell({ opening: true, visits: 1 }), await sell()];
