@@ -116,7 +116,9 @@ const importDirection = [
   ...inOrder('server/src', SERVER_FLOORS),
   ...inOrder('server/src/base', BASE_FLOORS),
   // The files above the floors only wire them together, and those at the root of base are below its folders.
-  forbid('server/src/*/**/*', 'server/src/*.ts'),
+  forbid('server/src/*/**/*', 'server/src/!(followUp).ts'),
+  // A restore writes without a server, so it wires up its own writes.
+  forbid('server/src/!(hosting)/**/*', 'server/src/followUp.ts'),
   forbid('server/src/base/*.ts', 'server/src/base/*/**/*'),
   // Pages and API handlers call the same functions, never each other.
   forbid('server/src/portal/pages/**/*', 'server/src/**/*[hH]andlers.ts'),
