@@ -51,13 +51,19 @@ export interface ClientEntry extends Person, ClientDetails {}
 
 export interface VisitEntry {
   row: number;
+  /** Its id in the product that wrote the file. */
+  ref: string | null;
   /** Null for a client who had been deleted. */
   person: Person | null;
   serviceName: string;
   start: number;
+  /** The clock's reading in the file, as if it were UTC. A change of the practice's zone does not alter it. */
+  writtenStart: number;
   /** The next start in the file, up to which a buffer may reach. */
   nextStart: number;
   status: AppointmentStatus;
+  /** Set if it is completed only because its time has passed, and not because the file says so. */
+  isPresumedCompleted: boolean;
   /** Where these are undefined, the service's stand. */
   durationMin?: number;
   bufferMin?: number;

@@ -80,11 +80,14 @@ class VisitReader {
     };
     return {
       row: reader.row,
+      ref: oneLine(reader.text('visitRef').slice(0, 100)).toLowerCase() || null,
       person,
       serviceName: this.nameIn(reader.text('service')) || UNNAMED_SERVICE,
       start: time.start,
+      writtenStart: time.writtenStart,
       nextStart: Infinity,
       status,
+      isPresumedCompleted: status === 'completed' && statusIn(reader.text('status')) !== 'completed',
       durationMin: time.durationMin,
       bufferMin: this.numberUpTo('buffer', MAX_BUFFER_MIN),
       priceMinor,

@@ -12,6 +12,7 @@ const SHORTEST_MIN = 5;
 
 export interface VisitTime {
   start: number;
+  writtenStart: number;
   /** Undefined if the row does not say. */
   durationMin?: number;
 }
@@ -55,17 +56,22 @@ export class VisitTimes {
     const instantOf = (day: LocalDate, at: number, of = zone): number =>
       of(dayNumberOf(day) * DAY_MS + at * MINUTE_MS);
     const start = Math.round(instantOf(date, minutes) / MINUTE_MS) * MINUTE_MS;
+    const writtenStart = Math.round(dayNumberOf(date) * DAY_MINUTES + minutes) * MINUTE_MS;
 
     const written = this.durationIn(reader.text('duration'));
-    if (written) return { start, durationMin: written };
+    if (written) return { start, writtenStart, durationMin: written };
     const end = this.partsOf('end');
     let endMinutes = end.time?.minutes ?? span?.endMinutes;
-    if (endMinutes === undefined) return { start };
+    if (endMinutes === undefined) return { start, writtenStart };
     // An end before its start is on a 12-hour clock, or after midnight.
     const endDate = end.date ?? date;
     while (endDate === date && endMinutes < minutes) endMinutes += HALF_A_DAY;
     const endsAt = instantOf(endDate, endMinutes, (end.time && this.zones.ofMoment(end.time)) ?? zone);
-    return { start, durationMin: endsAt > start ? Math.round((endsAt - start) / MINUTE_MS) : undefined };
+    return {
+      start,
+      writtenStart,
+      durationMin: endsAt > start ? Math.round((endsAt - start) / MINUTE_MS) : undefined,
+    };
   }
 
   private partsOf(meaning: 'start' | 'end'): { date?: LocalDate | null; time?: Moment; span?: Moment } {
