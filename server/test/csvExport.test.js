@@ -1,4 +1,5 @@
 import { expect, test, vi } from 'vitest';
+import { csv, startImporting } from './support/importing';
 import { addLongHistory } from './support/longHistory';
 import { fillMay, rowsOfCsv, takingsOf } from './support/takings';
 import { startPractice } from './support/testServer';
@@ -149,6 +150,31 @@ test('a file without rows has its headings, and one of several batches has each 
     .execute();
   const ids = (await rowsOf(api.exportClients())).map((client) => client['Client ID']);
   expect([ids.length, new Set(ids).size]).toEqual([400, 400]);
+});
+
+test('a year’s clients are those who were added or booked in it', async () => {
+  const { api } = await startPractice();
+  const file = csv('Client,Start', 'Ada,2029-03-01 10:00', 'Ada,2029-04-01 10:00', 'Bo,2028-12-31 23:00');
+  await api.createImport({ kind: 'appointments', file });
+  const namesIn = async (year) =>
+    (await rowsOf(api.exportClients({ from: `${year}-01-01`, to: `${year}-12-31` })))
+      .map(({ Name }) => Name)
+      .sort();
+  expect(await namesIn(2029)).toEqual(['Ada']);
+  expect(await namesIn(2030)).toEqual(['Ada', 'Bo', 'Zoë Álvarez']);
+});
+
+test('a late cancellation is late in the file, and in a practice that imports it', async () => {
+  const { api } = await startPractice();
+  const rows = ['Ada,2030-05-01 10:00,Late cancel', 'Ada,2030-05-02 10:00,Cancelled'];
+  await api.createImport({ kind: 'appointments', file: csv('Client,Start,Status', ...rows) });
+  const { text } = await api.exportAppointments();
+  expect(rowsOfCsv(text).map(({ Status }) => Status)).toEqual(['Cancelled late', 'Cancelled']);
+  const { importVisits, visits } = await startImporting();
+  await importVisits(Buffer.from(text));
+  expect(await visits()).toMatchObject(
+    [true, false].map((lateCancellation) => ({ status: 'cancelled', lateCancellation })),
+  );
 });
 
 test('an appointment that is moved or paid while the file is written is in it once', async () => {

@@ -37,7 +37,8 @@ test('Money follows a payment, and shares the rows behind a figure', async () =>
 });
 
 test('Export shares each file with its mark, and leaves only the latest on the phone', async () => {
-  await startWorking();
+  const { book } = await startWorking();
+  await book(londonTime(dayFromNow(1), '10:00'));
   await tab('Settings');
   await tap(/^Export/);
   const clients = await shared('Download clients');
@@ -46,5 +47,7 @@ test('Export shares each file with its mark, and leaves only the latest on the p
     text: expect.stringMatching(/^\uFEFFName,.*\r\nZoë Álvarez,/),
   });
   await shared('Download appointments');
+  await tap('Download notes');
+  await sees('There is nothing to list yet, so no file was saved.');
   expect([...files.keys()]).toEqual(['cache/appointments.csv']);
 });

@@ -46,7 +46,7 @@ export const reportRoutes = {
   },
   exportClients: {
     ...csvFile('clients'),
-    summary: 'Download clients as a spreadsheet, by the day on which they were added',
+    summary: 'Download clients as a spreadsheet: those added or booked on the given days',
     query: csvQuery,
   },
   exportAppointments: {

@@ -80,7 +80,7 @@ export const appointmentColumns = (timeZone: string): Columns<VisitLine> => ({
   'Duration (min)': ({ visit }) => lengthOf(visit).durationMin,
   'Buffer (min)': ({ visit }) => lengthOf(visit).bufferMin,
   'Class capacity': ({ groupClass }) => groupClass?.capacity,
-  Status: ({ visit }) => STATUSES[visit.status],
+  Status: ({ visit }) => (visit.lateCancellation ? 'Cancelled late' : STATUSES[visit.status]),
   Price: ({ visit }) => amount(visit.priceMinor, visit),
   Currency: ({ visit }) => visit.currency,
   Charged: ({ visit }) => amount(visit.chargeMinor, visit),

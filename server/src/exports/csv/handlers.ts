@@ -1,9 +1,9 @@
-import { visitPasses } from '@wellness/core';
+import { visitPasses, type Interval } from '@wellness/core';
 import { getPractitioner } from '../../accounts/practitioners';
 import { untyped, type Tables } from '../../base/database/tables';
 import type { Handlers, SignedInCall } from '../../base/http/handler';
 import { countAttempt } from '../../base/limits/rateLimits';
-import { clients } from '../../clients/clients';
+import { clients, type ClientRow } from '../../clients/clients';
 import { notes, type NoteRow } from '../../notes/notes';
 import { ALL_TIME, batchesOf, instantsOf } from '../../reports/batches';
 import { bookingBatchesOf } from '../../reports/bookingBatches';
@@ -75,6 +75,26 @@ async function* noteLines(call: SignedInCall, batches: AsyncIterable<NoteRow[]>)
   }
 }
 
+/** Those who were added within a span, or have a booking in it. An imported client was added after their visits. */
+async function* clientsWithin(call: SignedInCall, { start, end }: Interval): AsyncGenerator<ClientRow[]> {
+  const wasAdded = ({ createdAt }: ClientRow): boolean => createdAt >= start && createdAt < end;
+  const bookedAmong = (ids: string[]) =>
+    call.db
+      .selectFrom('appointments')
+      .select('clientId')
+      .distinct()
+      .where('clientId', 'in', ids)
+      .where('startsAt', '>=', start)
+      .where('startsAt', '<', end)
+      .execute();
+  for await (const rows of batchesOf(call, clients.select(call), 'createdAt', ALL_TIME)) {
+    const others = rows.filter((client) => !wasAdded(client)).map(({ id }) => id);
+    const bookings = others.length > 0 ? await call.heavy(() => bookedAmong(others)) : [];
+    const booked = new Set(bookings.map(({ clientId }) => clientId));
+    yield rows.filter((client) => wasAdded(client) || booked.has(client.id));
+  }
+}
+
 async function* balanceLines(call: SignedInCall): AsyncGenerator<BalanceLine[]> {
   for await (const rows of batchesOf(call, clients.select(call), 'createdAt', ALL_TIME))
     yield rows.flatMap((client) => clients.recordOf(client).balances.map((balance) => ({ client, balance })));
@@ -83,8 +103,11 @@ async function* balanceLines(call: SignedInCall): AsyncGenerator<BalanceLine[]> 
 export const csvHandlers = {
   async exportClients(call) {
     const timeZone = await startExport(call);
-    const batches = batchesOf(call, clients.select(call), 'createdAt', instantsOf(call.query, timeZone));
-    return csvFile(clientColumns(timeZone), batches, call.query);
+    return csvFile(
+      clientColumns(timeZone),
+      clientsWithin(call, instantsOf(call.query, timeZone)),
+      call.query,
+    );
   },
 
   async exportAppointments(call) {

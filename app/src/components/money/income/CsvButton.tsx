@@ -28,6 +28,13 @@ export function CsvButton<Route extends CsvRoute>({
   useEffect(() => forgetSavedFile, []);
   const download = async (): Promise<void> => {
     const text = await api<CsvRoute>(route, { ...query, separator: localSeparator() });
+    const hasOnlyHeadings = !text.trim().includes('\n');
+    if (hasOnlyHeadings)
+      throw new Error(
+        query.from
+          ? 'There is nothing on these days, so no file was saved.'
+          : 'There is nothing to list yet, so no file was saved.',
+      );
     const { name, type } = routes[route].givesFile;
     const dated = query.from ? name.replace('.', `-${query.from}-to-${query.to}.`) : name;
     // An HTTP client may drop the mark, and so may a phone's conversion of text, which bytes avoid.

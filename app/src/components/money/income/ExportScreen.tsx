@@ -14,7 +14,7 @@ const FILES = [
     route: 'exportClients',
     title: 'Clients',
     holds: 'Contact details, alerts and preferences.',
-    dated: 'added',
+    dated: 'added or booked',
   },
   {
     route: 'exportAppointments',
