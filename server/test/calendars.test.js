@@ -4,6 +4,7 @@ import { refreshDueCalendars } from '../src/outsideCalendars/refresh';
 import { newPractice, PASSWORD } from './support/apiClient';
 import { eventAt, icsOf } from './support/calendarHost';
 import { startWithHost } from './support/calendarPractice';
+import { csv } from './support/importing';
 import { everyRow, monday } from './support/testServer';
 
 const event = (from, to, ...lines) => eventAt(monday(from), monday(to), ...lines);
@@ -232,6 +233,81 @@ test('copies of the practice’s own bookings are not busy time, so a cancelled 
   await api.setAppointmentStatus({ ...mailed, status: 'cancelled', cancelledBy: 'client' });
   const { items } = await api.listSlots({ serviceId: service.id, date: '2030-06-10' });
   expect(items.map(({ startsAt }) => startsAt)).toContain(monday('10:00'));
+});
+
+test('on a feed that shows only busy times, a booking’s copy is no clash, but any other event at its time is', async () => {
+  const { api, add, publish, book, busy } = await startWithHost();
+  const hidden = (from, to) => event(from, to, 'SUMMARY:Busy', 'X-MICROSOFT-CDO-BUSYSTATUS:BUSY');
+  const [first, second, third] = [
+    await book(monday('10:00')),
+    await book(monday('12:00')),
+    await book(monday('15:00')),
+  ];
+  const copies = [hidden('10:00', '11:00'), hidden('12:00', '13:00'), hidden('15:00', '16:00')];
+  const calendar = await add(...copies, hidden('13:00', '14:00'));
+  expect(calendar.covered).toEqual([]);
+  expect(await busy()).toEqual([span('10:00', '11:00'), span('12:00', '14:00'), span('15:00', '16:00')]);
+  const coveredAfter = async (...events) => {
+    publish(...copies, hidden('13:00', '14:00'), ...events);
+    return (await api.refreshCalendar(calendar)).covered.map(({ id }) => id);
+  };
+  expect(await coveredAfter(hidden('18:00', '19:00'))).toEqual([]);
+  expect(await coveredAfter(hidden('18:00', '19:00'), hidden('12:15', '12:30'))).toEqual([second.id]);
+  expect(await coveredAfter(DENTIST, hidden('15:00', '16:00'))).toEqual([first.id, third.id]);
+});
+
+test('a visit or a class that is imported onto busy time is a clash, also after the next reading', async () => {
+  const { api, add, publish, book } = await startWithHost();
+  const events = [event('10:00', '11:00', 'SUMMARY:Busy'), event('14:00', '17:00')];
+  const calendar = await add(...events);
+  await api.createService({ name: 'Yoga', durationMin: 60, priceMinor: 0, capacity: 8 });
+  await book(monday('16:00'), { overrideAvailability: true });
+  const rows = [
+    ['10:00', 'Reiki'],
+    ['12:00', 'Reiki'],
+    ['14:00', 'Yoga'],
+  ].map(([time, service]) => `Ada,${monday(time)},${service}`);
+  await api.createImport({ kind: 'appointments', file: csv('Client,Start,Service', ...rows) });
+  const covered = [{ startsAt: monday('10:00') }, { startsAt: monday('14:00') }];
+  expect((await api.listCalendars()).items).toMatchObject([{ covered }]);
+  publish(...events, event('19:00', '20:00'));
+  expect(await api.refreshCalendar(calendar)).toMatchObject({ covered });
+});
+
+test('an event in an unknown zone makes its calendar partly read, from the start', async () => {
+  const { api, add, busy } = await startWithHost();
+  const calendar = await add(DENTIST, ['DTSTART;TZID=Somewhere:20300610T150000', 'DURATION:PT1H']);
+  expect(calendar).toMatchObject({ problem: 'broken_events', brokenEvents: 1 });
+  expect(await busy()).toEqual([span('10:00', '11:00')]);
+  await api.dismissCalendarWarnings({ id: calendar.id, brokenEvents: true });
+  expect(await api.refreshCalendar(calendar)).toMatchObject({ problem: null, brokenEvents: 1 });
+});
+
+test('a clock that was a year ahead loses no busy time or clash, and reading goes on once it is corrected', async () => {
+  const practice = await startWithHost();
+  const { add, publish, host, book, busy } = practice;
+  const visit = await book(monday('10:00'));
+  await add(DENTIST);
+  const year = (365 * DAY_MS) / MINUTE_MS;
+  await after(year, practice);
+  publish(DENTIST, eventAt('2031-07-01T09:00Z', '2031-07-01T10:00Z'));
+  await after(15, practice);
+
+  host.serve('/secret-path.ics', undefined);
+  await after(-year, practice);
+  const api = await signInAgain(practice);
+  expect((await busy(api))[0]).toEqual(span('10:00', '11:00'));
+  expect((await api.listCalendars()).items).toMatchObject([{ problem: 'gone', covered: [{ id: visit.id }] }]);
+  publish(event('13:00', '14:00'));
+  await after(15, practice);
+  expect(await busy(await signInAgain(practice))).toEqual([span('13:00', '14:00')]);
+});
+
+test('after a long outage, the past is dropped once the clock has run on', async () => {
+  const practice = await startWithHost();
+  await practice.add(DENTIST);
+  for (const days of [200, 20, 20, 20]) await after((days * DAY_MS) / MINUTE_MS, practice);
+  expect(await practice.busy(await signInAgain(practice))).toEqual([]);
 });
 
 test('busy time reaches the horizon as soon as that is raised, and keeps up as time passes', async () => {

@@ -30,6 +30,18 @@ test('a calendar is added, and the booking that it covers is kept', async () => 
   await sees(/Nothing is at its address/);
 });
 
+test('a clash is shown on its appointment, until that is kept', async () => {
+  const { api, book } = await startWorking();
+  await book(tomorrow('10:00'));
+  const url = host.serve('/a.ics', icsOf(eventAt(tomorrow('10:30'), tomorrow('12:00'))));
+  await api.createCalendar({ url, name: 'Family' });
+  await tap(/Booked: Zoë/);
+  await sees('Clash: you are busy then in Family.');
+  await tap(/^Keep it, though/);
+  await seesNo('Clash: you are busy then in Family.');
+  expect((await api.listCalendars()).items).toMatchObject([{ covered: [] }]);
+});
+
 test('a visit that was added to the phone’s calendar is not busy time when that calendar is read', async () => {
   const { api, book } = await startWorking();
   await book(tomorrow('10:00'));

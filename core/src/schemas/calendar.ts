@@ -22,7 +22,7 @@ export const CALENDAR_PROBLEMS = {
   not_a_calendar: 'Its address gives a web page or another file, not a calendar. Use the iCal (ICS) address.',
   cut_short: 'Its file is incomplete.',
   too_many_events: 'It has too many events, or one that repeats too often.',
-  broken_events: 'Some of its events have times that cannot be understood.',
+  broken_events: 'Some of its events have times or time zones that cannot be understood.',
 } as const;
 export type CalendarProblem = keyof typeof CALENDAR_PROBLEMS;
 
@@ -53,7 +53,7 @@ export const calendarRecord = stamped.extend({
   brokenEvents: z.int(),
   covered: z
     .array(z.object({ id: z.guid(), startsAt: z.iso.datetime() }))
-    .describe('Appointments and classes that were already booked when busy time came to cover them.'),
+    .describe('Appointments and classes that busy time came to cover, or that were imported onto it.'),
   createdAt: z.iso.datetime(),
 });
 export type OutsideCalendar = z.infer<typeof calendarRecord>;

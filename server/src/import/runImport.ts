@@ -7,6 +7,7 @@ import type { Write } from '../base/runtime/write';
 import { writePractice } from '../base/runtime/writePractice';
 import { recountClients } from '../clients/totals';
 import { imports, type ImportRow } from '../importHistory/imports';
+import { warnOfClashes } from '../outsideCalendars/covered';
 import type { FileReading } from './entries';
 import type { ImportRun } from './importRun';
 import { Planner } from './planner';
@@ -81,6 +82,7 @@ async function writeRows(
 
   return step(async (write) => {
     await storeRemarks(write, id, run.remarks());
+    await warnOfClashes(write, (bookingId) => bookingId.startsWith(run.ids.prefix));
     if (needsSnapshot(run) && run.counts.added > 0)
       await write.db
         .updateTable('practitioners')

@@ -26,12 +26,13 @@ export const busyTimes = new SyncedTable({
   name: 'busyTimes',
   noun: 'busy time',
   columns,
-  limit: { rows: 200 },
+  // After a leap of the clock, the times of several spans are kept.
+  limit: { rows: 1000 },
   whenClientIsErased: 'holds nothing of a client',
   recordOf: ({ id, stamp, calendarId, edges }) => ({ id, stamp, calendarId, edges: JSON.parse(edges) }),
 });
 
-const PERIOD_MS = 28 * DAY_MS;
+export const PERIOD_MS = 28 * DAY_MS;
 const PERIODS_AHEAD = 28;
 
 const periodOf = (instant: number): number => Math.floor(instant / PERIOD_MS) * PERIOD_MS;

@@ -22,6 +22,10 @@ const columns = {
   digest: nullable(text()),
   /** This many broken events were there from the start, or have been dismissed. */
   acceptedBroken: initially(0, integer()),
+  /** JSON: the intervals that are busy only through what seem to be copies of bookings. */
+  copiedTimes: initially('[]', text()),
+  /** When a reading last began weeks away from the one before: after a long outage, or by a wrong clock. */
+  clockLeaptAt: nullable(integer()),
 };
 export type CalendarRow = SyncedRow<typeof columns>;
 

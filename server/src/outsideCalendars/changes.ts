@@ -45,8 +45,9 @@ export async function addCalendar(
         url,
         host,
         name: name ?? PROVIDERS.find(([pattern]) => pattern.test(host))?.[1] ?? host,
-        // No earlier busy time can belong to an event that was never readable.
-        acceptedBroken: 'brokenEvents' in outcome ? outcome.brokenEvents : 0,
+        // No earlier busy time can belong to an event that was never readable. One that lacks only its zone looks
+        // right in its own calendar, so its owner must be told that it blocks nothing.
+        acceptedBroken: 'brokenEvents' in outcome ? outcome.brokenEvents - outcome.inUnknownZones : 0,
         readAt: startedAt,
         createdAt: write.now,
       };

@@ -1,73 +1,47 @@
-import {
-  isoOf,
-  MAX_COVERED_BOOKINGS,
-  OPEN_STATUSES,
-  LONGEST_HOLD_MS,
-  touchesAny,
-  type Interval,
-  type OutsideCalendar,
-} from '@wellness/core';
-import { sql } from 'kysely';
-import { untyped } from '../base/database/tables';
+import { isoOf, MAX_COVERED_BOOKINGS, touchesAny, type Interval, type OutsideCalendar } from '@wellness/core';
 import type { Write } from '../base/runtime/write';
+import { bookingsUntil, type Booking } from './bookings';
+import { timesOfCalendar } from './busyTimes';
+import { calendars } from './calendars';
+import { timesWithout } from './intervals';
 
-type Covered = OutsideCalendar['covered'];
+export type Covered = OutsideCalendar['covered'];
 
-/** The parts of `times` that are not in `before`. Both are merged. */
-function addedTimes(times: Interval[], before: Interval[]): Interval[] {
-  const added: Interval[] = [];
-  let next = 0;
-  for (const time of times) {
-    let { start } = time;
-    for (let old = before[next]; old && old.start < time.end; old = before[++next]) {
-      if (old.start > start) added.push({ start, end: old.start });
-      start = Math.max(start, old.end);
-      if (old.end > time.end) break;
-    }
-    if (start < time.end) added.push({ start, end: time.end });
-  }
-  return added;
+/** The bookings to warn of, soonest first: those of `covered` that `times` still covers, and any new clashes. */
+async function coveredWith(
+  write: Write,
+  covered: Covered,
+  times: Interval[],
+  clashes: { until: number; isNew: (booking: Booking) => boolean },
+): Promise<Covered> {
+  const until = Math.max(clashes.until, ...covered.map(({ startsAt }) => Date.parse(startsAt) + 1));
+  const known = new Set(covered.map(({ id, startsAt }) => id + startsAt));
+  return (await bookingsUntil(write, until))
+    .filter((booking) => touchesAny(times, booking))
+    .filter((booking) => known.has(booking.id + isoOf(booking.start)) || clashes.isNew(booking))
+    .sort((a, b) => a.start - b.start)
+    .slice(0, MAX_COVERED_BOOKINGS)
+    .map(({ id, start }) => ({ id, startsAt: isoOf(start) }));
 }
 
-/** The open bookings that have not ended. A class stands for its seats, and a move that waits has both its times. */
-function bookingsUntil(
-  { db, practitionerId, now }: Write,
-  end: number,
-): Promise<(Interval & { id: string })[]> {
-  const starting = (table: string, column: string, statuses: readonly string[]) =>
-    untyped(db)
-      .selectFrom(table)
-      .select(['id', sql.ref(column).as('start'), sql`${sql.ref(column)} + "endsAt" - "startsAt"`.as('end')])
-      .where('practitionerId', '=', practitionerId)
-      .where(column, '>', now - LONGEST_HOLD_MS)
-      .where(column, '<', end)
-      .where('status', 'in', statuses);
-  const visits = (column: string) =>
-    starting('appointments', column, OPEN_STATUSES).where('classId', 'is', null);
-  return visits('startsAt')
-    .unionAll(visits('movedFrom'))
-    .unionAll(starting('classes', 'startsAt', ['scheduled']))
-    .$castTo<Interval & { id: string }>()
-    .execute();
-}
-
-/**
- * The bookings to warn of once a calendar's times have changed, soonest first. Only time that is new adds any:
- * a booking over older busy time was made after a warning.
- */
-export async function coveredAfterChange(
+/** Only time that is new adds a warning: a booking over older busy time was made after one. */
+export function coveredAfterChange(
   write: Write,
   covered: Covered,
   before: Interval[],
   times: Interval[],
 ): Promise<Covered> {
-  const added = addedTimes(times, before);
-  const ends = [added.at(-1)?.end, ...covered.map(({ startsAt }) => Date.parse(startsAt) + 1)];
-  const known = new Set(covered.map(({ id, startsAt }) => id + startsAt));
-  return (await bookingsUntil(write, Math.max(...ends.map((end) => end ?? 0))))
-    .filter((booking) => booking.end > write.now)
-    .filter((booking) => touchesAny(known.has(booking.id + isoOf(booking.start)) ? times : added, booking))
-    .sort((a, b) => a.start - b.start)
-    .slice(0, MAX_COVERED_BOOKINGS)
-    .map(({ id, start }) => ({ id, startsAt: isoOf(start) }));
+  const added = timesWithout(times, before);
+  const isNew = (booking: Booking): boolean => touchesAny(added, booking);
+  return coveredWith(write, covered, times, { until: added.at(-1)?.end ?? 0, isNew });
+}
+
+/** Warns of bookings that were put onto busy time without a question, as an import does. */
+export async function warnOfClashes(write: Write, wasUnasked: (bookingId: string) => boolean): Promise<void> {
+  for (const calendar of await calendars.select(write).execute()) {
+    const times = await timesOfCalendar(write, calendar.id);
+    const clashes = { until: times.at(-1)?.end ?? 0, isNew: ({ id }: Booking) => wasUnasked(id) };
+    const covered = JSON.stringify(await coveredWith(write, JSON.parse(calendar.covered), times, clashes));
+    if (covered !== calendar.covered) await calendars.update(write, calendar, { covered });
+  }
 }

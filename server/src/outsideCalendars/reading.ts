@@ -8,6 +8,7 @@ import type { Context } from '../base/runtime/context';
 import { runReader } from '../base/runtime/readerPool';
 import { keptSpan } from './busyTimes';
 import { download } from './download';
+import type { BusyTimesRead } from './read/busyTimes';
 
 /** About a dozen separate busy times a day. It bounds what is stored and synced. */
 export const MAX_BUSY_TIMES = 10_000;
@@ -15,9 +16,9 @@ const READER_LIMITS = { heapMb: 192, timeMs: 10_000, tooLarge: CALENDAR_PROBLEMS
 const BYTES_PER_STEP = 500_000;
 const IDS_PER_QUERY = 500;
 
-export interface TimesRead {
+export interface TimesRead extends Omit<BusyTimesRead, 'withIds'> {
+  /** Titled and untitled together, merged. */
   busy: Interval[];
-  brokenEvents: number;
   digest: string;
 }
 
@@ -81,14 +82,17 @@ export async function readCalendar(
       asTooManyEvents,
     );
     if ('problem' in read) return read;
+    const { withIds, ...times } = read;
     const own = await ownAmong(
       reader,
-      read.withIds.map(({ id }) => id),
+      withIds.map(({ id }) => id),
     );
-    const others = read.withIds.flatMap(({ id, busy }) => (own.has(id) ? [] : busy));
-    const busy = mergeIntervals(read.busy.concat(others));
+    const others = withIds.filter(({ id }) => !own.has(id));
+    const titled = mergeIntervals(times.titled.concat(others.flatMap((event) => event.titled)));
+    const untitled = times.untitled.concat(others.flatMap((event) => event.untitled));
+    const busy = mergeIntervals(titled.concat(untitled));
     if (busy.length > MAX_BUSY_TIMES) return { problem: 'too_many_events' };
-    return { busy, brokenEvents: read.brokenEvents, digest };
+    return { ...times, titled, untitled, busy, digest };
   };
   const file = await download(url, context.settings.calendarHosts, stopping);
   return { startedAt, timeZone, outcome: 'problem' in file ? file : await outcomeOf(file.bytes) };

@@ -1,4 +1,5 @@
-import { MINUTE_MS } from '@wellness/core';
+import { CALENDAR_REFRESH_MIN, MINUTE_MS } from '@wellness/core';
+import { sql, type RawBuilder } from 'kysely';
 import pLimit, { type LimitFunction } from 'p-limit';
 import { Refusal } from '../base/refusal';
 import type { Context } from '../base/runtime/context';
@@ -14,6 +15,11 @@ const AT_ONCE_PER_HOST = 4;
 const ROUND_MS = 40_000;
 /** If a process dies during a reading, another takes it up after this. */
 const CLAIM_MS = 3 * MINUTE_MS;
+/** No reading is planned this far ahead, so one that is was planned by a clock that has since been set back. */
+const FARTHEST_DUE_MS = 2 * CALENDAR_REFRESH_MIN * MINUTE_MS;
+
+const isDue = (now: number): RawBuilder<boolean> =>
+  sql`("dueAt" <= ${now} or "dueAt" > ${now + FARTHEST_DUE_MS})`;
 
 export async function refreshCalendar(
   reader: Reader & Writer,
@@ -31,7 +37,7 @@ function claim({ db, now }: Context, id: string): Promise<CalendarRow | undefine
     .updateTable('calendars')
     .set({ dueAt: now() + CLAIM_MS })
     .where('id', '=', id)
-    .where('dueAt', '<=', now())
+    .where(isDue(now()))
     .returningAll()
     .executeTakeFirst();
 }
@@ -42,7 +48,7 @@ export async function refreshDueCalendars(context: Context, stopping: AbortSigna
     .selectFrom('calendars')
     .innerJoin('practitioners', 'practitioners.id', 'practitionerId')
     .select(['calendars.id', 'host', 'practitionerId'])
-    .where('dueAt', '<=', context.now())
+    .where(isDue(context.now()))
     .where('deletionRequestedAt', 'is', null)
     .orderBy('dueAt')
     .execute();

@@ -17,6 +17,7 @@ import { VisitMessages } from '../messages/VisitMessages';
 import { ClientBalance, StandingPill, VisitMoney } from '../money/payments/VisitMoney';
 import { UnfinishedNotes } from '../notes/UnfinishedNotes';
 import { VisitNotes } from '../notes/VisitNotes';
+import { ClashNotices } from '../outsideCalendars/ClashNotices';
 import { describeService } from '../services/describeService';
 import { Pill } from '../ui/Badges';
 import { Card } from '../ui/Card';
@@ -97,6 +98,7 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }): React
           </Row>
         </Column>
         <ClientAlert client={client} />
+        {isOpen(status) && <ClashNotices bookingId={appointment.classId ?? id} />}
         {status === 'requested' && !appointment.classId && <Neighbours request={appointment} />}
         <StatusActions appointment={appointment} />
         {client && <ClientBalance visit={appointment} client={client} />}

@@ -28,6 +28,7 @@ import { VisitPlace } from '../appointments/VisitPlace';
 import { OnlineButton } from '../editing/OnlineButton';
 import { HistoryNotice } from '../frame/HistoryNotice';
 import { StackScreen } from '../frame/screens';
+import { ClashNotices } from '../outsideCalendars/ClashNotices';
 import { NotLoaded } from '../series/NotLoaded';
 import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { Pill } from '../ui/Badges';
@@ -108,6 +109,7 @@ function Register({ entry }: { entry: ClassEntry }): ReactNode {
       footer={marking && <MarkAttendance entry={entry} absentIds={absentIds} />}
     >
       <ClassHeading entry={entry} place={place} />
+      <ClashNotices bookingId={id} />
       {/* A call is joined before the register is taken. An address can wait until after it. */}
       {!!place?.videoUrl && placeCard}
       <HistoryNotice status={history} noun="registers" />

@@ -1,8 +1,8 @@
-import { commonIntervals, idInCalendarNotes, intersects, type Interval } from '@wellness/core';
+import { foldText, idInCalendarNotes, intersects, mergeIntervals, type Interval } from '@wellness/core';
 import { calendarsIn, type Component } from './components';
 import { occurrencesOf } from './occurrences';
 import { intervalFrom, timesOf, type Zones } from './times';
-import { ianaZone, zonesOf } from './zones';
+import { ianaZone, zonesOf, type Zone } from './zones';
 
 /** Far more than a person has, and few enough to expand in about a second. */
 const MAX_OCCURRENCES = 50_000;
@@ -14,12 +14,19 @@ export interface CalendarToRead {
   timeZone: string;
 }
 
-/** All intervals are merged, and cut to the span. */
-export interface BusyTimesRead {
-  busy: Interval[];
+/** All intervals are cut to the span. */
+interface Times {
+  titled: Interval[];
+  /** One for each event of which the feed shows only that it is busy time. */
+  untitled: Interval[];
+}
+
+export interface BusyTimesRead extends Times {
   /** Events that carry an id like ours. They are busy time too, unless the id is one of this practice's. */
-  withIds: { id: string; busy: Interval[] }[];
+  withIds: (Times & { id: string })[];
   brokenEvents: number;
+  /** Those of the broken events that lack only a zone that is known. */
+  inUnknownZones: number;
 }
 
 export type FileProblem = 'not_a_calendar' | 'cut_short' | 'too_many_events';
@@ -33,6 +40,16 @@ function idCarriedBy(event: Component): string | undefined {
   const wrapped = WRAPPED_UID.exec(uid)?.[1];
   const unwrapped = wrapped ? Buffer.from(wrapped, 'hex').toString() : uid;
   return idInCalendarNotes(event.text('DESCRIPTION')) ?? LEADING_UUID.exec(unwrapped)?.[0];
+}
+
+/** What a feed that hides its events' details calls them, in its owner's language. */
+const STAND_IN_TITLE =
+  /^(?:busy|tentative|away|out of office|working elsewhere|private(?: appointment| event)?|gebucht|beschaftigt|mit vorbehalt|occupe ?e?|provisoire|ocupado ?a?|provisional|provisorio|occupato ?a?|provvisorio|bezet|voorlopig|upptagen|optaget|opptatt|varattu|zajety ?a?|занята?|予定あり)$/;
+
+function isUntitled(event: Component): boolean {
+  if (event.kind === 'VFREEBUSY') return true;
+  const title = foldText(event.text('SUMMARY'));
+  return title ? STAND_IN_TITLE.test(title) : !!event.text('X-MICROSOFT-CDO-BUSYSTATUS');
 }
 
 /** An invitation that the calendar's owner has declined is as if cancelled. Another guest's answer changes nothing. */
@@ -76,29 +93,42 @@ export function readBusyTimes({
   if (calendars.length === 0) return { problem: 'not_a_calendar' };
   if (!isWhole) return { problem: 'cut_short' };
 
-  const read: BusyTimesRead = { busy: [], withIds: [], brokenEvents: 0 };
+  const read: BusyTimesRead = { titled: [], untitled: [], withIds: [], brokenEvents: 0, inUnknownZones: 0 };
   const ofDates = ianaZone(timeZone);
   let occurrences = 0;
   for (const calendar of calendars) {
-    const zones = { ofDates, named: zonesOf(calendar, ofDates) };
+    let usedUnknownZone: boolean;
+    // It is enough to tell whether an event is near the span. One that is not needs no zone.
+    const unknown: Zone = (wallClock) => {
+      usedUnknownZone = true;
+      return ofDates(wallClock);
+    };
+    const zones = { ofDates, named: zonesOf(calendar, { floating: ofDates, unknown }) };
     for (const series of seriesIn(calendar)) {
       const first = series[0] as Component;
       const times: Interval[] = [];
+      usedUnknownZone = false;
       try {
         for (const time of first.kind === 'VEVENT'
           ? occurrencesOf(series, span, zones)
           : busyPeriodsOf(first, zones)) {
           if (!intersects(time, span)) continue;
           if (++occurrences > MAX_OCCURRENCES) return { problem: 'too_many_events' };
-          times.push(time);
+          times.push({ start: Math.max(time.start, span.start), end: Math.min(time.end, span.end) });
+        }
+        if (usedUnknownZone && times.length > 0) {
+          read.brokenEvents++;
+          read.inUnknownZones++;
+          continue;
         }
       } catch {
         read.brokenEvents++;
       }
-      const id = times.length > 0 && idCarriedBy(first);
-      if (id) read.withIds.push({ id, busy: commonIntervals(times, [span]) });
-      else for (const time of times) read.busy.push(time);
+      if (times.length === 0) continue;
+      const [id, kind] = [idCarriedBy(first), isUntitled(first) ? 'untitled' : 'titled'] as const;
+      if (id) read.withIds.push({ id, titled: [], untitled: [], [kind]: times });
+      else for (const time of times) read[kind].push(time);
     }
   }
-  return { ...read, busy: commonIntervals(read.busy, [span]) };
+  return { ...read, titled: mergeIntervals(read.titled) };
 }
