@@ -22,6 +22,9 @@ import { serviceRecord } from './schemas/service';
 import { timeOffRecord } from './schemas/timeOff';
 import { DAY_MS } from './time/calendar';
 
+/** The one that was made last, or those that `lastNoteOf` and `responsesWithLatestAnswers` choose. */
+export type KeptOfClient = 'newest' | 'lastNote' | 'latestAnswers';
+
 interface RecordDeclaration<Schema extends z.ZodObject> {
   schema: Schema;
   /**
@@ -33,9 +36,8 @@ interface RecordDeclaration<Schema extends z.ZodObject> {
     | 'nothing'
     | {
         datedBy: keyof z.output<Schema> & string;
-        andLatestOfEachClient?: true;
-        /** A client then has one latest record for each value of this field. */
-        per?: keyof z.output<Schema> & string;
+        /** What is kept of each client's records, however old. */
+        andOfEachClient?: KeptOfClient;
       };
 }
 
@@ -54,7 +56,7 @@ export const RECORDS = {
   clients: declared({ schema: clientRecord, kept: 'all' }),
   progressNotes: declared({
     schema: noteRecord,
-    kept: { datedBy: 'createdAt', andLatestOfEachClient: true },
+    kept: { datedBy: 'createdAt', andOfEachClient: 'lastNote' },
   }),
   noteRevisions: declared({ schema: noteRevisionRecord, kept: 'nothing' }),
   deletedNotes: declared({ schema: deletedNoteRecord, kept: 'nothing' }),
@@ -63,10 +65,10 @@ export const RECORDS = {
   formWordings: declared({ schema: formWordingRecord, kept: 'all' }),
   formResponses: declared({
     schema: formResponseRecord,
-    kept: { datedBy: 'createdAt', andLatestOfEachClient: true, per: 'formId' },
+    kept: { datedBy: 'createdAt', andOfEachClient: 'latestAnswers' },
   }),
   packs: declared({ schema: packRecord, kept: 'all' }),
-  payments: declared({ schema: paymentRecord, kept: { datedBy: 'createdAt', andLatestOfEachClient: true } }),
+  payments: declared({ schema: paymentRecord, kept: { datedBy: 'createdAt', andOfEachClient: 'newest' } }),
   imports: declared({ schema: importRecord, kept: 'all' }),
   calendars: declared({ schema: calendarRecord, kept: 'all' }),
   busyTimes: declared({ schema: busyTimesRecord, kept: 'all' }),

@@ -1,5 +1,6 @@
 import { measureKey, type Measure } from './measures';
 import { timeOfNote } from './noteContent';
+import { orderOfNote } from './noteOrder';
 
 interface MeasuredNote {
   id: string;
@@ -27,7 +28,7 @@ export interface MeasureSeries extends Omit<Measure, 'value'> {
 export function measureSeriesOf(notes: readonly MeasuredNote[]): MeasureSeries[] {
   const newestFirst = notes
     .filter(({ measures }) => measures.length > 0)
-    .map((note) => ({ note, order: timeOfNote(note) + note.createdAt + note.id }))
+    .map((note) => ({ note, order: orderOfNote(note) }))
     .sort((a, b) => (a.order < b.order ? 1 : -1));
   const byKey = new Map<string, MeasureSeries>();
   // Years of notes repeat a few spellings, and making a key is most of the work.

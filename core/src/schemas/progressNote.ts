@@ -5,6 +5,10 @@ import { instant, pageQuery, paragraphs, recordId, stamped, version } from './fi
 export const EMPTY_NOTE = 'Write a note first.';
 export const MAX_NOTE_LENGTH = 4000;
 
+/** In the order in which they count as a client's latest note. */
+export const NOTE_KINDS = ['written', 'imported', 'details'] as const;
+export type NoteKind = (typeof NOTE_KINDS)[number];
+
 const noteText = paragraphs(MAX_NOTE_LENGTH, EMPTY_NOTE);
 
 /** A note of text alone. */
@@ -38,6 +42,9 @@ export const notesQuery = pageQuery.extend({ clientId: recordId('Choose a client
 export const noteRecord = stamped.extend({
   clientId: z.guid(),
   appointmentId: z.guid().nullable(),
+  kind: z
+    .enum(NOTE_KINDS)
+    .describe('Written here, brought by an import, or details that a merge or an import had no field for.'),
   body: z.string(),
   measures: z.array(measureRecord),
   version: z.int(),

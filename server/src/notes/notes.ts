@@ -1,18 +1,20 @@
-import { isoOf, isoOrNull } from '@wellness/core';
+import { isoOf, isoOrNull, type NoteKind } from '@wellness/core';
 import { initially, integer, nullable, text } from '../base/database/columns';
-import { LIST_END, rowsAfter, type Position } from '../base/database/paging';
+import { rowsAfter, type Position } from '../base/database/paging';
 import type { Database } from '../base/database/tables';
 import type { Write } from '../base/runtime/write';
 import { SyncedTable, type SyncedRow } from '../base/synced/syncedTable';
 import { clients } from '../clients/clients';
 import type { AppointmentRow } from '../schedule/appointments';
 import { deletedNotes } from './deletedNotes';
+import { lastNoteIdOf } from './lastNote';
 import { noteRevisions, revisionsOf } from './noteRevisions';
 import { measuresOf } from './storedMeasures';
 
 const columns = {
   clientId: text(),
   appointmentId: nullable(text()),
+  kind: initially('written', text<NoteKind>()),
   body: text(),
   measures: nullable(text()),
   version: initially(1, integer()),
@@ -41,6 +43,7 @@ export const notes = new SyncedTable({
     stamp: row.stamp,
     clientId: row.clientId,
     appointmentId: row.appointmentId,
+    kind: row.kind,
     body: row.body,
     measures: measuresOf(row),
     version: row.version,
@@ -72,13 +75,20 @@ export function measuredNotesAfter(
   return rowsAfter(ofClient.where('measures', 'is not', null), 'createdAt', after, limit).execute();
 }
 
+/** The note that has just become a client's latest may be too old for devices to hold. A new stamp sends it. */
+async function resendLastNote(write: Write, clientId: string): Promise<void> {
+  const { id } = await write.db.selectNoFrom(lastNoteIdOf(clientId).as('id')).executeTakeFirstOrThrow();
+  if (id) await notes.update(write, { id }, {});
+}
+
 async function updateNotesOfVisit(write: Write, id: string, changes: Partial<NoteRow>): Promise<void> {
   const attached = await write.db
     .selectFrom('progressNotes')
-    .select('id')
+    .select(['id', 'clientId'])
     .where('appointmentId', '=', id)
     .execute();
   for (const note of attached) await notes.update(write, note, changes);
+  if (attached[0]) await resendLastNote(write, attached[0].clientId);
 }
 
 /** For an appointment that was given to another client. The notes stay with the client whom they are about. */
@@ -101,7 +111,5 @@ export async function deleteNote(write: Write, id: string, deletedAt: number = w
   await deletedNotes.insert(write, { clientId, deletedAt }, id);
   const client = await clients.get(write, clientId);
   await clients.update(write, client, { noteCount: client.noteCount - 1 });
-  // The note that is now the latest may be too old for devices to hold. A new stamp sends it to them.
-  const [latest] = await notesBefore(write.db, clientId, LIST_END, 1);
-  if (latest) await notes.update(write, latest, {});
+  await resendLastNote(write, clientId);
 }

@@ -1,67 +1,79 @@
+import { responsesWithLatestAnswers, type FormResponse, type KeptOfClient } from '@wellness/core';
+import { sql, type RawBuilder } from 'kysely';
 import type { Columns } from '../base/database/columns';
 import { rowsAfter, type Position } from '../base/database/paging';
 import { untyped } from '../base/database/tables';
 import { READ_BATCH, type Batch, type Reading } from '../base/synced/syncedRecord';
 import type { SyncedRow } from '../base/synced/syncedTable';
+import { lastNoteIdOf } from '../notes/lastNote';
 import type { AnySyncedTable } from './syncedRecords';
 
-export interface Dated {
-  datedBy: string;
-  per?: string;
-}
+type Reader = (reading: Reading, table: AnySyncedTable, after: Position) => Promise<Batch<object>>;
 
-/** A client, and one of their latest records if they have any. */
-interface Found extends Position {
-  latestId: string | null;
-}
+const CLIENT_ID = sql.ref('client.id');
 
-/** For a batch of clients, in order. With `per`, a client comes once for each value of that column. */
-function findLatest(
-  reading: Reading,
-  table: string,
-  { datedBy, per }: Dated,
+/** The next batch of clients, in order, each with the value of a subquery about `CLIENT_ID`. */
+function clientsWith<Value>(
+  { db, practitionerId }: Reading,
+  value: RawBuilder<Value>,
   after: Position,
-): Promise<Found[]> {
-  const db = untyped(reading.db);
+): Promise<(Position & { value: Value })[]> {
   const ofPractice = db
     .selectFrom('clients')
     .select(['id', 'createdAt'])
-    .where('practitionerId', '=', reading.practitionerId);
-  const batch = db.selectFrom(rowsAfter(ofPractice, 'createdAt', after, READ_BATCH).as('client'));
-  const latest = db
-    .selectFrom(`${table} as latest`)
-    .select('latest.id')
-    .whereRef('latest.clientId', '=', db.dynamic.ref('client.id'))
-    .$if(!!per, (query) => query.whereRef(`latest.${per}`, '=', db.dynamic.ref(`theirs.${per}`)))
-    .orderBy(`latest.${datedBy}`, 'desc')
-    .orderBy('latest.id', 'desc')
-    .limit(1);
-  return batch
-    .select(['client.id', 'client.createdAt as time', latest.as('latestId')])
-    .$if(!!per, (query) => query.leftJoin(`${table} as theirs`, 'theirs.clientId', 'client.id').distinct())
+    .where('practitionerId', '=', practitionerId);
+  return db
+    .selectFrom(rowsAfter(ofPractice, 'createdAt', after, READ_BATCH).as('client'))
+    .select(['client.id', 'client.createdAt as time', value.as('value')])
     .orderBy('time')
     .orderBy('client.id')
-    .$castTo<Found>()
+    .$castTo<Position & { value: Value }>()
     .execute();
 }
 
-/** Each client's latest records, where they are from before the window. It walks the clients, so a batch is bounded. */
-export async function readOldLatest(
-  reading: Reading,
-  table: AnySyncedTable,
-  kept: Dated,
-  windowStart: number,
-  after: Position,
-): Promise<Batch<object>> {
-  const found = await findLatest(reading, table.name, kept, after);
-  // A full batch ends with all the records of one client.
-  const last = found[READ_BATCH - 1];
-  const taken = found.filter(({ id }, index) => index < READ_BATCH || id === last?.id);
-  const ids = taken.flatMap(({ latestId }) => latestId ?? []);
-  const rows =
-    ids.length > 0
-      ? await untyped(reading.db).selectFrom<string>(table.name).selectAll().where('id', 'in', ids).execute()
-      : [];
-  const old = (rows as SyncedRow<Columns>[]).filter((row) => Number(row[kept.datedBy]) < windowStart);
-  return { items: old.map(table.recordOf), next: last && { time: Number(last.time), id: last.id } };
+async function recordsWith(
+  { db }: Reading,
+  { name, recordOf }: AnySyncedTable,
+  column: 'id' | 'clientId',
+  values: string[],
+): Promise<object[]> {
+  if (values.length === 0) return [];
+  const rows = await untyped(db).selectFrom<string>(name).selectAll().where(column, 'in', values).execute();
+  return (rows as SyncedRow<Columns>[]).map(recordOf);
 }
+
+const positionOf = (client?: Position): Position | undefined =>
+  client && { time: Number(client.time), id: client.id };
+
+function oneOfEach(idIn: (table: string) => RawBuilder<string | null>): Reader {
+  return async (reading, table, after) => {
+    const found = await clientsWith(reading, idIn(table.name), after);
+    const ids = found.flatMap(({ value }) => value ?? []);
+    return { items: await recordsWith(reading, table, 'id', ids), next: positionOf(found[READ_BATCH - 1]) };
+  };
+}
+
+/** Only the answers tell which responses are needed, so it reads all those of as many clients as fill a batch. */
+const readLatestAnswers: Reader = async (reading, table, after) => {
+  const count = sql<number>`(select count(*) from "formResponses" where "clientId" = ${CLIENT_ID})`;
+  const found = await clientsWith(reading, count, after);
+  let total = 0;
+  const filledAt = found.findIndex(({ value }) => (total += Number(value)) >= READ_BATCH);
+  const lastIndex = filledAt < 0 ? READ_BATCH - 1 : filledAt;
+  const clientIds = found.slice(0, lastIndex + 1).flatMap(({ id, value }) => (Number(value) > 0 ? id : []));
+  const responses = (await recordsWith(reading, table, 'clientId', clientIds)) as FormResponse[];
+  const items = clientIds.flatMap((id) =>
+    responsesWithLatestAnswers(responses.filter(({ clientId }) => clientId === id)),
+  );
+  return { items, next: positionOf(found[lastIndex]) };
+};
+
+/** Each reads what is kept of every client, however old. It walks the clients, so a batch is bounded. */
+export const READ_KEPT_OF_CLIENTS: Record<KeptOfClient, Reader> = {
+  newest: oneOfEach(
+    (table) => sql`(select id from ${sql.table(table)} where "clientId" = ${CLIENT_ID}
+      order by "createdAt" desc, id desc limit 1)`,
+  ),
+  lastNote: oneOfEach(() => lastNoteIdOf(CLIENT_ID)),
+  latestAnswers: readLatestAnswers,
+};

@@ -1,11 +1,17 @@
-import { RECORDS, SYNCED_RESOURCES, type RecordChanges, type Resource } from '@wellness/core';
+import {
+  RECORDS,
+  SYNCED_RESOURCES,
+  type KeptOfClient,
+  type RecordChanges,
+  type Resource,
+} from '@wellness/core';
 import { LIST_START, type Position } from '../base/database/paging';
 import { precompiled } from '../base/database/precompiled';
 import { untyped } from '../base/database/tables';
 import { deletions, deletionsAfter } from '../base/synced/deletions';
 import type { ReadBatch, Reading } from '../base/synced/syncedRecord';
 import type { Progress } from './cursor';
-import { readOldLatest, type Dated } from './latestOfEachClient';
+import { READ_KEPT_OF_CLIENTS } from './latestOfEachClient';
 import { SYNCED, SYNCED_TABLES, type AnySyncedTable } from './syncedRecords';
 
 const selectLatestStamps = precompiled((db, args: { practitionerId: string }) =>
@@ -71,12 +77,14 @@ function recordsFrom(resource: Resource, read: ReadBatch<object>, start: 'from' 
   };
 }
 
-function latestOfEachClient(table: AnySyncedTable, kept: Dated): Source {
+/** What is kept of each client from before the window. */
+function oldOfEachClient(table: AnySyncedTable, kept: KeptOfClient, datedBy: string): Source {
   return {
     table: table.name,
     async read(reading, { from, after = LIST_START }, page) {
-      const { items, next } = await readOldLatest(reading, table, kept, from, after);
-      return { size: CHARACTERS_PER_WALK + add(page, table.name, items), next };
+      const { items, next } = await READ_KEPT_OF_CLIENTS[kept](reading, table, after);
+      const old = items.filter((record) => Date.parse(record[datedBy as keyof object]) < from);
+      return { size: CHARACTERS_PER_WALK + add(page, table.name, old), next };
     },
   };
 }
@@ -92,8 +100,9 @@ function snapshotSources(resource: Resource): Source[] {
   const table = SYNCED_TABLES.find(({ name }) => name === resource);
   if (typeof kept === 'string' || !table)
     return [recordsFrom(resource, SYNCED[resource].readAll, 'beginning')];
-  const recent = recordsFrom(resource, table.readBy(kept.datedBy), 'from');
-  return kept.andLatestOfEachClient ? [recent, latestOfEachClient(table, kept)] : [recent];
+  const { datedBy, andOfEachClient } = kept;
+  const recent = recordsFrom(resource, table.readBy(datedBy), 'from');
+  return andOfEachClient ? [recent, oldOfEachClient(table, andOfEachClient, datedBy)] : [recent];
 }
 
 /** What a snapshot and a delta are made of, in the order in which they are read. */

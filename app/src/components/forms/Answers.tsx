@@ -1,8 +1,8 @@
-import { wordAnswer, wordUnticked, type Answer } from '@wellness/core';
+import { isAnswered, wordAnswer, wordUnticked, type Answer } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { formatCount } from '../../utils/format/amounts';
 import { formatDate } from '../../utils/format/dates';
-import { isAnswered, reportsSomething } from '../../utils/forms/answers';
+import { reportsSomething } from '../../utils/forms/answers';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Appointment, WordedResponse } from '@wellness/core';
+import { isAnswered, type Appointment, type WordedResponse } from '@wellness/core';
 import uniqBy from 'lodash/uniqBy';
 import type { ReactNode } from 'react';
 import { partByFlag, selectMissingForm, selectResponsesOf } from '../../redux/forms/selectors';
 import { useApi, useAppSelector } from '../../redux/hooks';
 import { formatCount } from '../../utils/format/amounts';
-import { isAnswered } from '../../utils/forms/answers';
 import { ActionButton } from '../editing/ActionButton';
 import { Pill } from '../ui/Badges';
 import { Button } from '../ui/Button';

@@ -17,7 +17,7 @@ export function VisitNotes({ client, appointment }: { client: Client; appointmen
   const latest = useAppSelector((state) => selectLastNote(state, client.id, appointment.id));
   const isToCome = isOpen(appointment.status);
   const isOld = Date.parse(appointment.startsAt) < syncWindowStart(now);
-  // The one old note that a device keeps of a client may be a merge's.
+  // The one old note that a device keeps of a client may be this visit's own.
   const history = useOlderNotes(client.id, isOld || (isToCome && !latest));
   return (
     <>

@@ -1,3 +1,4 @@
+import { KEPT_DETAILS_HEADINGS, type NoteKind } from '@wellness/core';
 import mapValues from 'lodash/mapValues';
 import type { Tables } from '../sync/records';
 
@@ -32,6 +33,11 @@ const SERVICE_OF_FORMAT_1 = {
   formYearly: false,
 };
 
+function kindOfNote(body: string): NoteKind {
+  const hasHeading = Object.values(KEPT_DETAILS_HEADINGS).some((heading) => body.startsWith(heading));
+  return hasHeading ? 'details' : 'written';
+}
+
 // Each step gives an older format's records the fields that screens now read, until a snapshot replaces them.
 const STEPS: Record<number, (tables: Tables) => Partial<Tables>> = {
   1: ({ practitioner, clients, appointments, services, progressNotes }) => ({
@@ -46,9 +52,12 @@ const STEPS: Record<number, (tables: Tables) => Partial<Tables>> = {
       serviceName: services[each.serviceId]?.name ?? '',
     })),
   }),
+  2: ({ progressNotes }) => ({
+    progressNotes: mapValues(progressNotes, (each) => ({ ...each, kind: kindOfNote(each.body) })),
+  }),
 };
 
-export const CACHE_FORMAT = 2;
+export const CACHE_FORMAT = 3;
 
 export function migrateCache(tables: Tables, format: number): Tables {
   const step = STEPS[format];

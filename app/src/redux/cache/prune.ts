@@ -1,21 +1,24 @@
-import { isoOf, RECORDS, syncWindowStart, type Resource } from '@wellness/core';
+import {
+  isoOf,
+  lastNoteOf,
+  RECORDS,
+  responsesWithLatestAnswers,
+  syncWindowStart,
+  type KeptOfClient,
+  type ProgressNote,
+  type Resource,
+} from '@wellness/core';
+import groupBy from 'lodash/groupBy';
+import maxBy from 'lodash/maxBy';
 import { rowsOf, type Tables } from '../sync/records';
 
 type Dated = Record<string, string>;
 
-function latestOfEachClient(
-  records: Dated[],
-  { datedBy, per }: { datedBy: string; per?: string },
-): Set<Dated> {
-  const order = (record: Dated): string => `${record[datedBy]}${record.id}`;
-  const latest = new Map<string | undefined, Dated>();
-  for (const record of records) {
-    const group = per ? `${record.clientId} ${record[per]}` : record.clientId;
-    const rival = latest.get(group);
-    if (!rival || order(record) > order(rival)) latest.set(group, record);
-  }
-  return new Set(latest.values());
-}
+const KEPT_OF_CLIENT: Record<KeptOfClient, (theirs: never[]) => (object | undefined)[]> = {
+  newest: (theirs: Dated[]) => [maxBy(theirs, ({ createdAt, id }) => `${createdAt}${id}`)],
+  lastNote: (theirs: ProgressNote[]) => [lastNoteOf(theirs)],
+  latestAnswers: responsesWithLatestAnswers,
+};
 
 /** The records of a table that a snapshot would hold. */
 export function recordsToKeep(tables: Tables, resource: Resource, now: number): readonly object[] {
@@ -23,6 +26,9 @@ export function recordsToKeep(tables: Tables, resource: Resource, now: number): 
   const { kept } = RECORDS[resource];
   if (typeof kept === 'string') return kept === 'all' ? records : [];
   const from = isoOf(syncWindowStart(now));
-  const latest = latestOfEachClient(kept.andLatestOfEachClient ? records : [], kept);
+  const choose = kept.andOfEachClient && KEPT_OF_CLIENT[kept.andOfEachClient];
+  const latest = new Set(
+    choose && Object.values(groupBy(records, 'clientId')).flatMap((theirs) => choose(theirs as never[])),
+  );
   return records.filter((record) => String(record[kept.datedBy]) >= from || latest.has(record));
 }

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { holdsKeptDetails, measureSeriesOf, sameContent, type NoteContent } from '@wellness/core';
+import { lastNoteOf, measureSeriesOf, orderOfNote, sameContent, type NoteContent } from '@wellness/core';
 import { shallowEqual } from 'react-redux';
 import type { AnyNote, QueuedNote, TypedNote } from '../../types/notes';
 import { hasContent, salvage } from '../../utils/notes/typedNote';
@@ -12,15 +12,9 @@ export const isQueued = (note: AnyNote): note is QueuedNote => 'clientName' in n
 
 const SAME_ITEMS = { memoizeOptions: { resultEqualityCheck: shallowEqual } };
 
-/** Newest first. */
 export const selectSavedNotesOf = createSelector(
   [(state: RootState) => state.records.progressNotes, (_: RootState, clientId: string) => clientId],
-  (notes, clientId) =>
-    sortedBy(
-      rowsOf(notes).filter((note) => note.clientId === clientId),
-      ({ createdAt, id }) => createdAt + id,
-      'desc',
-    ),
+  (notes, clientId) => rowsOf(notes).filter((note) => note.clientId === clientId),
   SAME_ITEMS,
 );
 
@@ -46,20 +40,24 @@ const selectQueuedNotesOf = createSelector(
   SAME_ITEMS,
 );
 
-/** A client's notes, newest first. One that is waiting to be sent stands in for the server's copy of it. */
+/** A client's notes, the latest visit's first. One that is waiting to be sent stands in for the server's copy of it. */
 export const selectNotesOf = createSelector(
   [selectQueuedNotesOf, selectSavedNotesOf],
-  (queued, saved): AnyNote[] => [
-    ...queued,
-    ...saved.filter(({ id }) => !queued.some((note) => note.id === id)),
-  ],
+  (queued, saved): AnyNote[] =>
+    sortedBy(
+      [...queued, ...saved.filter(({ id }) => !queued.some((note) => note.id === id))],
+      orderOfNote,
+      'desc',
+    ),
 );
 
 /** The note to prepare a visit with, or to start the next one from. The visit's own do not count. */
 export function selectLastNote(state: RootState, clientId: string, visitId?: string): AnyNote | undefined {
-  return selectNotesOf(state, clientId).find(
-    (note) => !holdsKeptDetails(note) && !(visitId && note.appointmentId === visitId),
+  const last = lastNoteOf(
+    selectNotesOf(state, clientId).filter((note) => !visitId || note.appointmentId !== visitId),
   );
+  // Kept details say nothing of how the client is.
+  return last && !isQueued(last) && last.kind === 'details' ? undefined : last;
 }
 
 export const selectMeasureSeries = createSelector([selectNotesOf], (notes) =>

@@ -2,9 +2,6 @@ import { foldText, MAX_ALERT_LENGTH, type Answer, type Client } from '@wellness/
 
 const DENIAL = /^(no|none|none of these|nothing|0)\W*$/;
 
-/** A consent that was not given is an answer too. */
-export const isAnswered = ({ kind, values }: Answer): boolean => values.length > 0 || kind === 'consent';
-
 /** Unlike "No", "None of these" or a blank. Of a consent, it is the refusal that matters. */
 export function reportsSomething({ kind, values }: Answer): boolean {
   return kind === 'consent' ? values[0] !== 'yes' : values.some((value) => !DENIAL.test(foldText(value)));

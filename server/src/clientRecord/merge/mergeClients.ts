@@ -30,7 +30,7 @@ async function takeDetails(write: Write, from: ClientRow, into: ClientRow): Prom
   const country = countryOfTimeZone(write.practitioner.timeZone);
   const merge = mergeDetails(clients.recordOf(from), clients.recordOf(into), country);
   for (const [index, body] of mergeNotesOf(merge).entries())
-    await notes.insert(write, { clientId: into.id, body, createdAt: write.now - index });
+    await notes.insert(write, { clientId: into.id, kind: 'details', body, createdAt: write.now - index });
   return clients.revise(write, into, merge.details);
 }
 

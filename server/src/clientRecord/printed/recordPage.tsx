@@ -1,7 +1,16 @@
-import { CLIENT_LABELS, measureKey, wordZone, type ClientDetail } from '@wellness/core';
+import {
+  CLIENT_LABELS,
+  isoOf,
+  isoOrNull,
+  measureKey,
+  orderOfNote,
+  wordZone,
+  type ClientDetail,
+} from '@wellness/core';
 import type { VNode } from 'preact';
 import { getPractitioner } from '../../accounts/practitioners';
 import type { SignedInCall } from '../../base/http/handler';
+import { READ_BATCH } from '../../base/synced/syncedRecord';
 import { clients, type ClientRow } from '../../clients/clients';
 import { Facts, printable } from '../../documents/printable';
 import { wordedResponse } from '../../forms/formResponses';
@@ -74,10 +83,31 @@ async function* visitParts({ call, clientId, timeZone }: Reading): Parts {
     if (visits.length > 0) yield <VisitsTable visits={visits} timeZone={timeZone} now={call.context.now()} />;
 }
 
-async function* noteParts({ call, clientId, timeZone }: Reading): Parts {
-  const theirs = call.db.selectFrom('progressNotes').selectAll().where('clientId', '=', clientId);
+/** By their visits. Only their times are held at once, since the texts can be many. */
+async function noteIdsInOrder({ call, clientId }: Reading): Promise<string[]> {
+  const theirs = call.db
+    .selectFrom('progressNotes')
+    .select(['id', 'createdAt', 'visitAt'])
+    .where('clientId', '=', clientId);
+  const listed: { id: string; order: string }[] = [];
   for await (const batch of batchesOf(call, theirs, 'createdAt', ALL_TIME))
-    for (const note of batch) {
+    for (const { id, createdAt, visitAt } of batch)
+      listed.push({
+        id,
+        order: orderOfNote({ id, createdAt: isoOf(createdAt), visitAt: isoOrNull(visitAt) }),
+      });
+  return listed.sort((a, b) => (a.order < b.order ? -1 : 1)).map(({ id }) => id);
+}
+
+async function* noteParts(reading: Reading): Parts {
+  const { call, timeZone } = reading;
+  const allIds = await noteIdsInOrder(reading);
+  for (let done = 0; done < allIds.length; done += READ_BATCH) {
+    const ids = allIds.slice(done, done + READ_BATCH);
+    const batch = await call.heavy(() =>
+      call.db.selectFrom('progressNotes').selectAll().where('id', 'in', ids).execute(),
+    );
+    for (const note of batch.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))) {
       const revisions = note.editedAt === null ? [] : await call.heavy(() => revisionsOf(call.db, note));
       yield (
         <PrintedNote
@@ -87,6 +117,7 @@ async function* noteParts({ call, clientId, timeZone }: Reading): Parts {
         />
       );
     }
+  }
 }
 
 async function* deletedNoteParts({ call, clientId, timeZone }: Reading): Parts {

@@ -1,6 +1,26 @@
 import type { Kysely } from 'kysely';
 import { runStatements } from './statements';
 
+const MERGE_HEADING = 'Kept from a second record, which was merged into this one:';
+const IMPORT_HEADING = 'Kept from an imported file:';
+
+/**
+ * An import's notes have ids that begin with its prefix, and go on with their row of the file. Kept details begin
+ * with a heading, and go on in further notes where they are long: in the same row, or a millisecond earlier each.
+ */
+const NOTE_KINDS = [
+  `alter table "progressNotes" add column kind text not null default 'written'`,
+  `update "progressNotes" set kind = 'imported' where substr(id, 1, 24) in (select "idPrefix" from imports)`,
+  `update "progressNotes" set kind = 'details' where kind = 'imported' and "appointmentId" is null
+    and substr(id, 1, 33) in (select substr(id, 1, 33) from "progressNotes" where body like '${IMPORT_HEADING}%')`,
+  `update "progressNotes" set kind = 'details' where id in (
+    select part.id from "progressNotes" head join "progressNotes" part on part."clientId" = head."clientId"
+      and part."createdAt" between head."createdAt" - 3 and head."createdAt" and part."appointmentId" is null
+    where head.body like '${MERGE_HEADING}%' and (part.id = head.id or part."createdAt" < head."createdAt"))`,
+  `create index notes_by_visit on "progressNotes" ("clientId", kind,
+    (case when "visitAt" < "createdAt" then "visitAt" else "createdAt" end), "createdAt", id)`,
+];
+
 export async function up(db: Kysely<unknown>): Promise<void> {
-  await runStatements(db, []);
+  await runStatements(db, NOTE_KINDS);
 }
