@@ -32,6 +32,7 @@ export * from './notes/noteOrder';
 export * from './notes/presets';
 export * from './notes/progress';
 export * from './records';
+export * from './scheduling/bookable';
 export * from './scheduling/bookingRules';
 export * from './scheduling/hours';
 export * from './scheduling/intervals';

@@ -1,9 +1,8 @@
-import type { GroupClass, LocalDate, VisitLength } from '@wellness/core';
+import type { BookingProblem, GroupClass, LocalDate, VisitLength } from '@wellness/core';
 
-export type TimeProblem =
-  'taken' | 'full' | 'noClass' | 'completed' | 'busy' | 'timeOff' | 'outsideHours' | 'past';
+export type TimeProblem = BookingProblem | 'past';
 
-export type ClassWithRoom = GroupClass & { placesLeft: number };
+export type ClassWithRoom = GroupClass & { start: number; placesLeft: number };
 
 export interface FreeTimes {
   length: VisitLength;

@@ -20,7 +20,9 @@ export interface Screens {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Appointment: { id: string };
-  NewAppointment: { date?: string; time?: string; clientId?: string; serviceId?: string } | undefined;
+  /** `like` is the id of a visit whose own place, length and price the new one starts with. */
+  NewAppointment:
+    { date?: string; time?: string; clientId?: string; serviceId?: string; like?: string } | undefined;
   EditAppointment: { id: string };
   Client: { id: string };
   NewClient: undefined;

@@ -120,7 +120,7 @@ export const appointmentRecord = stamped.extend({
     .nullable()
     .describe('While a seat’s move waits: the class in which it stays reserved.'),
   ...seriesMemberFields,
-  placeId: z.guid().nullable().describe('Null means the service’s place, if it has one.'),
+  placeId: z.guid().nullable().describe('Null if it has none, whatever its service has now.'),
   // Copied when booked, so that later changes to the service or the currency leave the appointment alone.
   serviceName: z.string(),
   durationMin: z.int(),

@@ -49,7 +49,7 @@ export const classRecord = stamped.extend({
   durationMin: z.int(),
   bufferMin: z.int(),
   capacity: z.int(),
-  placeId: z.guid().nullable().describe('Null means the service’s place, if it has one.'),
+  placeId: z.guid().nullable().describe('Null if it has none, whatever its service has now.'),
   status: z.enum(['scheduled', 'cancelled']),
   ...seriesMemberFields,
   version: z.int(),

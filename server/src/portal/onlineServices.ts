@@ -10,7 +10,7 @@ export interface OnlineService extends ServiceRow {
 
 const sortKey = (name: string | null): string => foldText(name ?? '');
 
-/** By category, then by name. Services at one place share one `place` object. */
+/** By category, then by name. */
 export async function listOnlineServices(scope: Scope): Promise<OnlineService[]> {
   const online = (await services.select(scope).execute()).filter(isOnline);
   const placeRows = online.some(({ placeId }) => placeId) ? await places.select(scope).execute() : [];

@@ -1,4 +1,11 @@
-import { dateAt, dayNumberAt, onlineBookingWindow, publicPlaceOf, type PublicPlace } from '@wellness/core';
+import {
+  dateAt,
+  dayNumberAt,
+  MINUTE_MS,
+  onlineBookingWindow,
+  publicPlaceOf,
+  type PublicPlace,
+} from '@wellness/core';
 import type { PractitionerRow } from '../base/database/practitioners';
 import type { Database } from '../base/database/tables';
 import { places } from '../practice/places';
@@ -8,6 +15,7 @@ import { seatNeedsApproval } from '../schedule/booking';
 import type { CountedClass } from '../schedule/classes';
 import { findClasses } from '../schedule/findSlots';
 import { offered } from './offers';
+import type { OnlineService } from './onlineServices';
 
 /** A class as anyone may see it. */
 export interface ListedClass {
@@ -15,7 +23,8 @@ export interface ListedClass {
   end: number;
   placesLeft: number;
   place: PublicPlace | null;
-  /** Whether its place is other than the service's. */
+  placeId: string | null;
+  /** Whether its place is other than the one that heads the timetable. */
   isElsewhere: boolean;
   /** Whether a seat in it waits for the practitioner. */
   isRequest: boolean;
@@ -27,10 +36,10 @@ interface Search {
   now: number;
 }
 
-export const placesLeftIn = ({ capacity, taken }: CountedClass): number => Math.max(0, capacity - taken);
+const placesLeftIn = ({ capacity, taken }: CountedClass): number => Math.max(0, capacity - taken);
 
 /** Every class of a service that the practice's rules let a client choose, full ones too. */
-export function offeredClasses(
+function offeredClasses(
   { db, practitioner, now }: Search,
   service: ServiceRow,
   moving?: AppointmentRow,
@@ -40,6 +49,13 @@ export function offeredClasses(
   const days = dayNumberAt(notAfter, timeZone) - dayNumberAt(now, timeZone) + 1;
   const search = { service, moving, date: dateAt(now, timeZone), days };
   return findClasses(db, practitioner, offered(search, practitioner, now));
+}
+
+/** The value that occurs most often. `preferred` wins a tie, and stands in if there are none. */
+function commonest<Value>(values: Value[], preferred: Value): Value {
+  const counts = new Map([[preferred, 0]]);
+  for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
+  return [...counts].reduce((most, each) => (each[1] > most[1] ? each : most))[0];
 }
 
 /** `moving` is a seat that does not count as taken. */
@@ -52,18 +68,35 @@ export async function loadTimetable(
   const found = await offeredClasses(search, service, moving);
   const rows = await places.select({ db, practitionerId: practitioner.id }).execute();
   const byId = new Map(rows.map((row) => [row.id, places.recordOf(row)]));
+  const usualPlaceId = commonest(
+    found.map(({ placeId }) => placeId),
+    service.placeId,
+  );
   return found.map((each) => {
-    const placeId = each.placeId ?? service.placeId;
+    const { placeId } = each;
     const place = placeId ? byId.get(placeId) : undefined;
     return {
       start: each.startsAt,
       end: each.endsAt,
       placesLeft: placesLeftIn(each),
       place: place ? publicPlaceOf(place, false) : null,
-      isElsewhere: placeId !== service.placeId,
+      placeId,
+      isElsewhere: placeId !== usualPlaceId,
       isRequest: seatNeedsApproval(practitioner, place),
     };
   });
 }
 
 export const hasRoom = ({ placesLeft }: Pick<ListedClass, 'placesLeft'>): boolean => placesLeft > 0;
+
+export const minutesOf = ({ start, end }: ListedClass): number => (end - start) / MINUTE_MS;
+
+/** A service with the length and place of most of these classes, which keep theirs when the service changes. */
+export function asScheduled(service: OnlineService, classes: ListedClass[]): OnlineService {
+  const placeId = commonest(
+    classes.map((each) => each.placeId),
+    service.placeId,
+  );
+  const { place } = classes.find((each) => each.placeId === placeId) ?? service;
+  return { ...service, placeId, place, durationMin: commonest(classes.map(minutesOf), service.durationMin) };
+}

@@ -39,3 +39,10 @@ export const places = new SyncedTable({
 export async function checkPlace(scope: Scope, placeId: string | null | undefined): Promise<void> {
   if (placeId) await places.referencedBy('placeId', scope, placeId);
 }
+
+type Placed = { placeId: string | null };
+
+/** The place of a visit or class after an edit. Null asks for the service's, which is then copied like any other. */
+export function placeAfter(before: Placed, sent: string | null | undefined, service: Placed): string | null {
+  return sent === undefined || sent === before.placeId ? before.placeId : (sent ?? service.placeId);
+}

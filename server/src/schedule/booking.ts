@@ -35,9 +35,9 @@ export async function needsApproval(
   placeId: string | null,
 ): Promise<boolean> {
   if (write.actor === 'practitioner' || write.practitioner.autoConfirm) return false;
-  const at = placeId ?? service.placeId;
   return (
-    !isClass(service) || seatNeedsApproval(write.practitioner, at ? await places.get(write, at) : undefined)
+    !isClass(service) ||
+    seatNeedsApproval(write.practitioner, placeId ? await places.get(write, placeId) : undefined)
   );
 }
 

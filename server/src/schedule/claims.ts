@@ -1,8 +1,10 @@
 import {
+  canOverride,
   heldInterval,
-  isBusyDuring,
-  isWithinHours,
   visitInterval,
+  whyNotBookable,
+  type BookingProblem,
+  type ErrorCode,
   type LocalDate,
   type VisitLength,
   type WorkingHours,
@@ -14,7 +16,7 @@ import { isClass, serviceHoursOf, type ServiceRow } from '../practice/services';
 import { workingHoursOf } from '../practice/weeklyHours';
 import type { AppointmentRow } from './appointments';
 import { classesOfService, type ClassRow } from './classes';
-import { clashesWith, takenTimes } from './heldTimes';
+import { heldDuring } from './heldTimes';
 import { lengthOf, timesAt, type Times } from './visitTimes';
 
 export interface Claim {
@@ -27,27 +29,38 @@ export interface Claim {
   hours?: WorkingHours;
 }
 
+const OUTSIDE = 'This time is outside your working hours, or in your time off.';
+
+const REFUSALS: Record<BookingProblem, [ErrorCode, string]> = {
+  taken: ['overlap', 'This time overlaps another appointment. Choose another time.'],
+  full: ['overlap', 'This class is full.'],
+  noClass: ['outside_availability', 'There is no such class at this time.'],
+  completed: ['outside_availability', 'This time overlaps a completed visit.'],
+  busy: ['outside_availability', 'You are busy at this time in another calendar.'],
+  timeOff: ['outside_availability', OUTSIDE],
+  outsideServiceHours: ['outside_availability', 'This time is outside this service’s hours.'],
+  outsideHours: ['outside_availability', OUTSIDE],
+};
+
+function refuse(problem: BookingProblem | undefined, { overrideAvailability }: Claim): void {
+  if (problem && !(overrideAvailability && canOverride(problem))) throw new Refusal(...REFUSALS[problem]);
+}
+
 /** Time for an appointment or a class, which nothing else may overlap. */
 export async function claimTime(write: Write, claim: Claim): Promise<Times> {
   const { start, service, length, overrideAvailability, moving } = claim;
-  const visit = visitInterval(start, length);
-  const held = heldInterval(start, length);
-  const isTaken = (await takenTimes(write, held, moving)).length > 0;
-  if (isTaken && (await clashesWith(write, held, moving)).length > 0)
-    throw new Refusal('overlap', 'This time overlaps another appointment. Choose another time.');
-  if (overrideAvailability) return timesAt(start, length);
-  if (isTaken) throw new Refusal('outside_availability', 'This time overlaps a completed visit.');
-  const hours = claim.hours ?? (await workingHoursOf(write.db, write.practitioner, visit));
-  if (isWithinHours(visit, { ...hours, serviceHours: serviceHoursOf(service) }))
-    return timesAt(start, length);
-  if (isBusyDuring(hours, visit))
-    throw new Refusal('outside_availability', 'You are busy at this time in another calendar.');
-  throw new Refusal(
-    'outside_availability',
-    isWithinHours(visit, hours)
-      ? 'This time is outside this service’s hours.'
-      : 'This time is outside your working hours, or in your time off.',
-  );
+  const held = await heldDuring(write, heldInterval(start, length), moving);
+  // The hours are read only if they can change the answer.
+  const hours =
+    overrideAvailability || held.length > 0
+      ? undefined
+      : {
+          ...(claim.hours ??
+            (await workingHoursOf(write.db, write.practitioner, visitInterval(start, length)))),
+          serviceHours: serviceHoursOf(service),
+        };
+  refuse(whyNotBookable(start, length, { held, hours }), claim);
+  return timesAt(start, length);
 }
 
 export type Seat = Times & { classId: string; placeId: string | null };
@@ -56,12 +69,13 @@ export function seatIn({ id, startsAt, endsAt, heldUntil, placeId }: ClassRow): 
   return { classId: id, startsAt, endsAt, heldUntil, placeId };
 }
 
-async function claimSeat({ db }: Write, { start, service, moving }: Claim): Promise<Seat> {
+async function claimSeat({ db }: Write, claim: Claim): Promise<Seat> {
+  const { start, service, length, moving } = claim;
   const span = { start, end: start + 1 };
-  const [found] = await classesOfService(db, { ...span, serviceId: service.id, movingId: moving?.id ?? '' });
-  if (!found) throw new Refusal('outside_availability', 'There is no such class at this time.');
-  if (found.taken >= found.capacity) throw new Refusal('overlap', 'This class is full.');
-  return seatIn(found);
+  const found = await classesOfService(db, { ...span, serviceId: service.id, movingId: moving?.id ?? '' });
+  const classes = found.map(({ capacity, taken }) => ({ start, placesLeft: capacity - taken }));
+  refuse(whyNotBookable(start, length, { classes }), claim);
+  return seatIn(found[0] as ClassRow);
 }
 
 /** A seat if the service is a class, and otherwise time of its own. */

@@ -1,7 +1,7 @@
 import { dateAt, isOpen, type Parsed } from '@wellness/core';
 import { invalid, Refusal } from '../base/refusal';
 import type { Write } from '../base/runtime/write';
-import { checkPlace } from '../practice/places';
+import { checkPlace, placeAfter } from '../practice/places';
 import { services } from '../practice/services';
 import { appointments, type AppointmentRow } from './appointments';
 import { changeStatus } from './changeStatus';
@@ -100,11 +100,11 @@ export async function editClass(
   const stored =
     scope === 'following' && chosen.seriesId ? await series.get(write, chosen.seriesId) : undefined;
   const { targets, ruleChanges } = planMove(write, members, request.startsAt, stored);
+  const service = await services.get(write, chosen.serviceId);
   const changing = targets
-    .filter(({ row, start }) => start !== row.startsAt || (placeId !== undefined && placeId !== row.placeId))
+    .filter(({ row, start }) => start !== row.startsAt || placeAfter(row, placeId, service) !== row.placeId)
     .map(({ row }) => row);
   const seats = changing.length > 0 ? await seatsGoingAlong(write, changing, notifyClient) : [];
-  const service = await services.get(write, chosen.serviceId);
   await release(write, 'appointments', seats);
   await release(write, 'classes', changing);
 
@@ -122,7 +122,7 @@ export async function editClass(
       ...times,
       status: row.status,
       capacity,
-      placeId,
+      placeId: placeAfter(row, placeId, service),
       seriesDate,
     });
     for (const before of seats.filter(({ classId }) => classId === row.id)) {

@@ -2,7 +2,7 @@ import { confirmedStartOf, isOpen, type Parsed } from '@wellness/core';
 import { Refusal } from '../base/refusal';
 import type { Write } from '../base/runtime/write';
 import { clientToBook } from '../clients/clients';
-import { checkPlace } from '../practice/places';
+import { checkPlace, placeAfter } from '../practice/places';
 import { getActiveService, services, type ServiceRow } from '../practice/services';
 import { appointments, type AppointmentRow } from './appointments';
 import { needsApproval, termsOf } from './booking';
@@ -53,7 +53,7 @@ export async function edit(
   request: EditRequest,
   inSeries?: InSeries,
 ): Promise<AppointmentRow> {
-  const { clientId, serviceId, placeId, durationMin, priceMinor, practitionerNote, notifyClient } = request;
+  const { clientId, serviceId, durationMin, priceMinor, practitionerNote, notifyClient } = request;
   const start = request.startsAt ? Date.parse(request.startsAt) : before.startsAt;
   const differs = <Value>(sent: Value | undefined, stored: Value): boolean =>
     sent !== undefined && sent !== stored;
@@ -62,7 +62,10 @@ export async function edit(
   const newService = differs(serviceId, before.serviceId);
   const newTime = moved || newService || differs(durationMin, lengthOf(before).durationMin);
   const isNews =
-    newTime || newClient || differs(placeId, before.placeId) || differs(priceMinor, before.priceMinor);
+    newTime ||
+    newClient ||
+    differs(request.placeId, before.placeId) ||
+    differs(priceMinor, before.priceMinor);
 
   if (before.status === 'cancelled')
     throw new Refusal('invalid_transition', 'A cancelled appointment cannot be edited.');
@@ -71,7 +74,7 @@ export async function edit(
     throw new Refusal('invalid_transition', 'This appointment is over. Only its note can change.');
 
   if (clientId && newClient) await clientToBook(write, clientId);
-  await checkPlace(write, placeId);
+  await checkPlace(write, request.placeId);
   const service = await (serviceId && newService
     ? getActiveService(write, serviceId)
     : services.get(write, before.serviceId));
@@ -86,7 +89,7 @@ export async function edit(
   const staysInClass = !moved && !newService && before.classId;
   const placed = {
     startsAt: start,
-    placeId: newService ? (placeId ?? service.placeId) : placeId === undefined ? before.placeId : placeId,
+    placeId: newService ? (request.placeId ?? service.placeId) : placeAfter(before, request.placeId, service),
     ...(staysInClass
       ? seatIn(await classes.get(write, staysInClass))
       : (newTime || inSeries) && (await claimVisit(write, claim))),

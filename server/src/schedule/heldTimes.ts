@@ -3,6 +3,7 @@ import {
   OPEN_STATUSES,
   SLOT_BLOCKING_STATUSES,
   type AppointmentStatus,
+  type HeldTime,
   type Interval,
 } from '@wellness/core';
 import { sql } from 'kysely';
@@ -63,3 +64,11 @@ function heldBy(statuses: readonly AppointmentStatus[]): HeldTimes {
 
 export const clashesWith = heldBy(OPEN_STATUSES);
 export const takenTimes = heldBy(SLOT_BLOCKING_STATUSES);
+
+/** What stands in a booking's way. Telling completed visits apart takes a second query, which a free time is spared. */
+export async function heldDuring(scope: Scope, span: Interval, moving?: AppointmentRow): Promise<HeldTime[]> {
+  const taken = await takenTimes(scope, span, moving);
+  if (taken.length === 0) return taken;
+  const clashes = await clashesWith(scope, span, moving);
+  return clashes.length > 0 ? clashes : taken.map((each) => ({ ...each, completed: true }));
+}

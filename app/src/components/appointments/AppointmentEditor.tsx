@@ -9,10 +9,12 @@ import {
   type LocalDate,
 } from '@wellness/core';
 import { useState, type ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
 import { selectAppointmentsInOrder } from '../../redux/appointments/selectors';
 import { useApi, useAppSelector } from '../../redux/hooks';
 import { newsOfEdit } from '../../redux/messages/reach';
 import { selectCurrency } from '../../redux/practice/selectors';
+import { selectOwnTerms } from '../../redux/series/bookAgain';
 import { selectServices } from '../../redux/services/selectors';
 import type { ScreenProps } from '../../types/navigation';
 import { formatShortDay, formatTimeRange } from '../../utils/format/dates';
@@ -40,7 +42,7 @@ import { TextField } from '../ui/TextField';
 import { CancelledEditor } from './CancelledEditor';
 import { ClientChooser } from './ClientChooser';
 import { presetInAddress } from './presetInAddress';
-import { useAppointmentForm, type AppointmentValues, type Offer } from './useAppointmentForm';
+import { useAppointmentForm, valuesOfTerms, type AppointmentValues, type Offer } from './useAppointmentForm';
 import { NO_LENGTH, useBookableTimes } from './useFreeTimes';
 import { VisitTerms } from './VisitTerms';
 import { WithAppointment } from './WithAppointment';
@@ -240,12 +242,10 @@ function AppointmentEditor({
       )}
       {offer && !offer.isClass && (
         <PlaceChooser
-          placeId={placeId ?? servicePlaceId ?? ''}
-          optional={!servicePlaceId}
+          placeId={placeId ?? ''}
+          optional={!servicePlaceId || !usualPlaceId}
           error={form.errorOf('placeId')}
-          onChange={(chosen) =>
-            form.set({ placeId: chosen === (usualPlaceId ?? servicePlaceId ?? '') ? null : chosen })
-          }
+          onChange={(chosen) => form.set({ placeId: chosen === (usualPlaceId ?? '') ? null : chosen })}
         />
       )}
       {offer && !appointment && (
@@ -266,18 +266,23 @@ function AppointmentEditor({
 export function NewAppointmentScreen({ navigation, route }: ScreenProps<'NewAppointment'>): ReactNode {
   const { leave } = useLeaveGuard();
   const { today, timeZone } = usePracticeClock();
-  const { date = today, time, clientId = '', serviceId } = presetInAddress(route.params);
+  const { date = today, time, clientId = '', serviceId, like = '' } = presetInAddress(route.params);
   const tapped = time ? instantOf(date, minutesOfTime(time), timeZone) : undefined;
   const services = useAppSelector(selectServices).filter(({ archived }) => !archived);
   const service =
     services.find(({ id }) => id === serviceId) ?? services.find(({ capacity }) => !capacity) ?? services[0];
-  const freeTimes = useBookableTimes(service ?? NO_LENGTH, [], service?.id);
+  const currency = useAppSelector(selectCurrency);
+  const own = useAppSelector((state) => {
+    const visit = state.records.appointments[like];
+    return visit && visit.serviceId === service?.id ? selectOwnTerms(state, visit) : {};
+  }, shallowEqual);
+  const freeTimes = useBookableTimes({ ...(service ?? NO_LENGTH), ...own }, [], service?.id);
   // Fitted to the service that the editor opens with, so that an untouched form has no changes to discard.
   const [startsAt] = useState(() => startAround(tapped, freeTimes));
   return (
     <AppointmentEditor
       date={date}
-      preset={{ clientId, startsAt }}
+      preset={{ clientId, startsAt, ...valuesOfTerms(own, currency) }}
       tappedTime={tapped}
       likelyServiceId={serviceId}
       onBlock={time ? () => leave(() => navigation.replace('NewTimeOff', { date, time })) : undefined}

@@ -38,7 +38,7 @@ export function BookAgainButton({ visit, clientId }: { visit: Appointment; clien
     setOpen(false);
     navigation.navigate('NewAppointment', {
       clientId,
-      ...(isOffered && { serviceId: visit.serviceId }),
+      ...(isOffered && { serviceId: visit.serviceId, like: visit.id }),
       ...(start && { date: dateAt(start, timeZone), time: timeOfMinutes(minutesAt(start, timeZone)) }),
     });
   };

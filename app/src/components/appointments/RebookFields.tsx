@@ -1,9 +1,10 @@
 import { dateAt, isoOf, type Appointment } from '@wellness/core';
+import isEmpty from 'lodash/isEmpty';
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
 import type { ClientsVisit } from '../../redux/messages/reach';
 import { selectCurrency } from '../../redux/practice/selectors';
-import { selectNextVisit } from '../../redux/series/bookAgain';
+import { selectNextVisit, type Terms } from '../../redux/series/bookAgain';
 import { formatCount } from '../../utils/format/amounts';
 import { formatDayAndMonth, formatMoment } from '../../utils/format/dates';
 import { timesFrom } from '../../utils/schedule/waitingMoves';
@@ -13,6 +14,7 @@ import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { Chips } from '../ui/Chips';
 import { Field } from '../ui/Field';
 import { Notice } from '../ui/Notice';
+import { Toggle } from '../ui/Toggle';
 import { NOT_NOW, type Rebooking } from './useRebooking';
 
 /** The next visit, as its client would hear of it. */
@@ -22,12 +24,16 @@ export function asRebooked(visit: Appointment, start: number): ClientsVisit {
 
 export function RebookFields({ visit, rebooking }: { visit: Appointment; rebooking: Rebooking }): ReactNode {
   const { now, today, timeZone } = usePracticeClock();
-  const { offers, start: chosen, insteadOf } = rebooking;
+  const { offers, start: chosen, insteadOf, ownTerms } = rebooking;
   const next = useAppSelector((state) => selectNextVisit(state, visit, now));
   const service = useAppSelector((state) => state.records.services[visit.serviceId]);
   const currency = useAppSelector(selectCurrency);
+  const places = useAppSelector((state) => state.records.places);
   if (!service || offers.length === 0) return null;
-  const terms = describeService(service, currency);
+  const describeTerms = (terms: Terms): string =>
+    [describeService({ ...service, ...terms }, currency), places[terms.placeId ?? '']?.name]
+      .filter(Boolean)
+      .join(' · ');
   const moment = (instant: number): string => formatMoment(instant, timeZone, today);
   const day = (instant: number): string => formatDayAndMonth(dateAt(instant, timeZone));
   const open = offers.filter(({ booked }) => !booked);
@@ -41,9 +47,6 @@ export function RebookFields({ visit, rebooking }: { visit: Appointment; rebooki
         },
   );
   const hints = [
-    chosen !== NOT_NOW &&
-      terms !== describeService(visit, visit.currency) &&
-      `Unlike this visit, it has the service’s own length and price: ${terms}.`,
     next && `Their next visit is booked: ${moment(Date.parse(next.startsAt))}.`,
     ...open.map(({ wanted, start }) => start === undefined && `Nothing is free around ${day(wanted)}.`),
   ];
@@ -65,6 +68,14 @@ export function RebookFields({ visit, rebooking }: { visit: Appointment; rebooki
           />
         )}
       </Field>
+      {chosen !== NOT_NOW && !isEmpty(ownTerms) && (
+        <Toggle
+          label={`As this visit: ${describeTerms({ ...service, ...ownTerms })}`}
+          hint={`Switch off for the service’s own: ${describeTerms(service)}.`}
+          value={rebooking.keepsTerms}
+          onChange={rebooking.setKeepsTerms}
+        />
+      )}
       <Notice
         tone="warning"
         icon="clock"

@@ -7,7 +7,7 @@ import type { AppointmentForm, Offer } from './useAppointmentForm';
 
 /** A price and length in place of the service's. A seat is always as long as its class. */
 export function VisitTerms({ form, offer }: { form: AppointmentForm; offer: Offer }): ReactNode {
-  const [open, setOpen] = useState(false);
+  const [open, setOpen] = useState(form.values.priceMinor !== null || form.values.durationMin !== null);
   if (!open)
     return (
       <Button

@@ -6,6 +6,7 @@ const preset = z.object({
   time: z.iso.time().optional(),
   clientId: z.guid().optional(),
   serviceId: z.guid().optional(),
+  like: z.guid().optional(),
 });
 
 /** What a new booking or class starts with. A browser's address can hold anything. */

@@ -9,8 +9,10 @@ import {
 } from '@wellness/core';
 import pick from 'lodash/pick';
 import { useApi, useAppSelector } from '../../redux/hooks';
+import type { Terms } from '../../redux/series/bookAgain';
 import type { Member } from '../../redux/series/members';
 import { MINUTES, typedNumber } from '../../utils/format/typedNumber';
+import { amountText } from '../../utils/money/typedAmount';
 import type { Plan, RepeatValues } from '../../utils/repeatPlan';
 import { useOverride } from '../editing/useOverride';
 import { useRecordForm, type RecordForm } from '../editing/useRecordForm';
@@ -70,6 +72,18 @@ function valuesOf({ clientId, serviceId, startsAt, practitionerNote }: Appointme
     serviceId,
     startsAt,
     practitionerNote: practitionerNote ?? '',
+  };
+}
+
+/** Terms as if they had been typed. */
+export function valuesOfTerms(
+  { placeId, durationMin, priceMinor }: Partial<Terms>,
+  currency: string,
+): Partial<AppointmentValues> {
+  return {
+    placeId: placeId ?? null,
+    durationMin: durationMin?.toString() ?? null,
+    priceMinor: priceMinor === undefined ? null : amountText(priceMinor, currency),
   };
 }
 

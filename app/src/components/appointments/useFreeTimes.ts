@@ -3,20 +3,12 @@ import {
   dateAt,
   freeSlots,
   heldInterval,
-  intersects,
-  isBusyDuring,
-  isWithinHours,
   LONGEST_HOLD_MS,
   spanOfDays,
-  visitInterval,
+  whyNotBookable,
   type VisitLength,
 } from '@wellness/core';
-import {
-  selectHolds,
-  selectHoursOfService,
-  selectScheduledClasses,
-  selectSeatIds,
-} from '../../redux/freeTimes/selectors';
+import { selectHolds, selectHoursOfService, selectTimetableOf } from '../../redux/freeTimes/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import type { FreeTimes, TimeProblem } from '../../types/freeTimes';
 import { usePracticeClock } from '../timePickers/usePracticeClock';
@@ -25,6 +17,8 @@ import { usePracticeClock } from '../timePickers/usePracticeClock';
 type Own = string | string[];
 
 export const NO_LENGTH = { durationMin: 0, bufferMin: 0 };
+
+const ifPast = (start: number, now: number): TimeProblem | undefined => (start < now ? 'past' : undefined);
 
 /**
  * Runs the server's own rules on the synced records, so that offers need no request and follow other devices.
@@ -35,15 +29,7 @@ export function useFreeTimes(length: VisitLength, own: Own, serviceId?: string):
   const ownIds = new Set([own].flat());
   const held = useAppSelector(selectHolds).filter(({ id }) => !ownIds.has(id));
   const { now } = usePracticeClock();
-  const problemAt = (start: number): TimeProblem | undefined => {
-    const [wanted, visit] = [heldInterval(start, length), visitInterval(start, length)];
-    const clashes = held.filter((taken) => intersects(taken, wanted));
-    if (clashes.length > 0) return clashes.every(({ completed }) => completed) ? 'completed' : 'taken';
-    if (isBusyDuring(hours, visit)) return 'busy';
-    if (hours.timeOff.some((off) => intersects(off, visit))) return 'timeOff';
-    if (!isWithinHours(visit, hours)) return 'outsideHours';
-    return start < now ? 'past' : undefined;
-  };
+  const problemAt = (start: number) => whyNotBookable(start, length, { held, hours }) ?? ifPast(start, now);
   return {
     length,
     serviceId,
@@ -76,36 +62,22 @@ export function useFreeTimes(length: VisitLength, own: Own, serviceId?: string):
 export function useBookableTimes(length: VisitLength, own: Own, serviceId?: string): FreeTimes {
   const freeTimes = useFreeTimes(length, own, serviceId);
   const isClass = useAppSelector((state) => !!state.records.services[serviceId ?? '']?.capacity);
-  const scheduled = useAppSelector(selectScheduledClasses);
-  const seatIds = useAppSelector(selectSeatIds);
+  const timetableOf = useAppSelector(selectTimetableOf);
   const { now, timeZone } = usePracticeClock();
   if (!isClass) return freeTimes;
 
-  const ownIds = new Set([own].flat());
-  const classes = scheduled
-    .filter((each) => each.serviceId === serviceId)
-    .map((each) => ({
-      ...each,
-      start: Date.parse(each.startsAt),
-      placesLeft: each.capacity - (seatIds.get(each.id) ?? []).filter((id) => !ownIds.has(id)).length,
-    }));
+  const classes = timetableOf(serviceId, [own].flat());
   const open = classes.filter(({ placesLeft }) => placesLeft > 0);
-  const classAt = (start: number) => classes.find((each) => each.start === start);
   return {
     length,
     serviceId,
-    classAt,
+    classAt: (start) => classes.find((each) => each.start === start),
     findSlots(date, days) {
       const span = spanOfDays(date, days, timeZone);
       return open.map(({ start }) => start).filter((start) => span.start <= start && start < span.end);
     },
     fitAround: (tapped) =>
       open.find(({ start, endsAt }) => start <= tapped && tapped < Date.parse(endsAt))?.start,
-    problemAt(start) {
-      const found = classAt(start);
-      if (!found) return 'noClass';
-      if (found.placesLeft <= 0) return 'full';
-      return start < now ? 'past' : undefined;
-    },
+    problemAt: (start) => whyNotBookable(start, length, { classes }) ?? ifPast(start, now),
   };
 }

@@ -2,7 +2,13 @@ import type { Appointment } from '@wellness/core';
 import isEqual from 'lodash/isEqual';
 import { useState } from 'react';
 import { useAppSelector } from '../../redux/hooks';
-import { selectBookAgainOffers, selectUsualWeeks, type Offer } from '../../redux/series/bookAgain';
+import {
+  selectBookAgainOffers,
+  selectOwnTerms,
+  selectUsualWeeks,
+  type Offer,
+  type Terms,
+} from '../../redux/series/bookAgain';
 import type { WrapUp } from '../../redux/wrapUp/thunks';
 import { newId } from '../../utils/device/newId';
 import { useNow } from '../ui/useNow';
@@ -16,6 +22,10 @@ export interface Rebooking {
   /** The visit's own time, where that is not free and the nearest one is chosen. */
   insteadOf: number | undefined;
   choose: (start: number) => void;
+  /** What this visit has otherwise than its service. The next one has it too, while `keepsTerms` is on. */
+  ownTerms: Partial<Terms>;
+  keepsTerms: boolean;
+  setKeepsTerms: (keeps: boolean) => void;
   notifyClient: boolean;
   setNotifyClient: (notify: boolean) => void;
   error: string | undefined;
@@ -30,8 +40,11 @@ export function useRebooking(visit: Appointment): Rebooking {
   const [chosen, choose] = useState<number>();
   const [notifyClient, setNotifyClient] = useState(true);
   const booked = useAppSelector((state) => state.records.appointments[id]);
+  const ownTerms = useAppSelector((state) => selectOwnTerms(state, visit), isEqual);
+  const [keepsTerms, setKeepsTerms] = useState(true);
+  const terms = keepsTerms ? ownTerms : {};
   const offers = useAppSelector(
-    (state) => (visit.clientId ? selectBookAgainOffers(state, visit, now) : []),
+    (state) => (visit.clientId ? selectBookAgainOffers(state, visit, now, terms) : []),
     isEqual,
   );
   const weeks = useAppSelector((state) => selectUsualWeeks(state, visit, now));
@@ -46,10 +59,13 @@ export function useRebooking(visit: Appointment): Rebooking {
     start,
     insteadOf: offer?.wanted === start ? undefined : offer?.wanted,
     choose,
+    ownTerms,
+    keepsTerms,
+    setKeepsTerms,
     notifyClient,
     setNotifyClient,
     error: isWanted && !offer ? 'The time that you chose is no longer free. Choose again.' : undefined,
-    request: isWanted ? { id, start, notifyClient } : undefined,
+    request: isWanted ? { id, start, notifyClient, terms } : undefined,
     booked,
   };
 }

@@ -155,8 +155,8 @@ function ClassEditor({ groupClass, preset, date, onSaved }: Props): ReactNode {
         {...form.text('capacity')}
       />
       <PlaceChooser
-        placeId={placeId || (service?.placeId ?? '')}
-        optional={!service?.placeId}
+        placeId={placeId}
+        optional={!service?.placeId || groupClass?.placeId === null}
         error={form.errorOf('placeId')}
         onChange={(chosen) => form.set({ placeId: chosen })}
       />

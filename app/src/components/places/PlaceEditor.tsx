@@ -96,7 +96,7 @@ function PlaceEditor({ place }: { place?: Place }): ReactNode {
         {!place && homeless.length > 0 && (
           <Toggle
             label="Hold my services here"
-            hint={homeless.map(({ name }) => name).join(', ')}
+            hint={`${homeless.map(({ name }) => name).join(', ')}. This is for new bookings.`}
             value={form.values.forHomeless}
             onChange={(forHomeless) => form.set({ forHomeless })}
           />

@@ -1,4 +1,4 @@
-import { dateAt, heldInterval, intersects, type LocalDate } from '@wellness/core';
+import { canOverride, dateAt, heldInterval, intersects, type LocalDate } from '@wellness/core';
 import omit from 'lodash/omit';
 import without from 'lodash/without';
 import { useState, type ReactNode } from 'react';
@@ -44,9 +44,9 @@ function markOf(
   { date, start, skipped }: PlannedDate,
 ): { mark: string; refused?: boolean } | undefined {
   if (skipped) return undefined;
-  if (meetsAnother(props, date, start)) return TIME_PROBLEMS.taken;
+  if (meetsAnother(props, date, start)) return { ...TIME_PROBLEMS.taken, refused: true };
   const problem = props.freeTimes.problemAt(start);
-  if (problem) return TIME_PROBLEMS[problem];
+  if (problem) return { ...TIME_PROBLEMS[problem], refused: problem !== 'past' && !canOverride(problem) };
   return props.refused.includes(start) ? { mark: 'Not free', refused: true } : undefined;
 }
 

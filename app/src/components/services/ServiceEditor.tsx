@@ -126,7 +126,7 @@ function ServiceEditor({ service }: { service?: Service }): ReactNode {
         />
         <PlaceChooser
           optional
-          hint={service?.placeId ? 'Booked appointments keep their place.' : undefined}
+          hint={service && 'Booked appointments keep their place.'}
           error={form.errorOf('placeId')}
           placeId={form.values.placeId}
           onChange={(placeId) => form.set({ placeId })}

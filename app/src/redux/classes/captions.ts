@@ -2,7 +2,6 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { ServiceColor } from '@wellness/core';
 import { isClassEntry, type DayEntry } from '../../utils/schedule/classEntries';
 import { nameOfClient } from '../appointments/selectors';
-import { placeOf } from '../places/selectors';
 import type { RootState } from '../state';
 
 export interface Caption {
@@ -25,7 +24,7 @@ export const selectCaptionOf = createSelector(
     return (entry: DayEntry): Caption => ({
       title: isClassEntry(entry) ? entry.serviceName : nameOfClient(clients[entry.clientId ?? '']),
       color: services[entry.serviceId]?.color,
-      place: hasSeveralPlaces ? placeOf({ places, services }, entry)?.name : undefined,
+      place: hasSeveralPlaces ? places[entry.placeId ?? '']?.name : undefined,
     });
   },
 );

@@ -4,34 +4,27 @@ import {
   heldInterval,
   heldIntervalsOf,
   SLOT_BLOCKING_STATUSES,
-  type Interval,
+  type HeldTime,
   type WorkingHours,
 } from '@wellness/core';
+import type { ClassWithRoom } from '../../types/freeTimes';
 import { sortedBy } from '../../utils/sortedBy';
 import { selectWorkingHours } from '../practice/selectors';
 import type { RootState } from '../state';
 
-export interface Hold extends Interval {
-  id: string;
-  /** A completed visit, which the practitioner may book over. */
-  completed?: boolean;
-}
-
 const selectAppointments = (state: RootState) => state.records.appointments;
 
-export const selectScheduledClasses = createSelector(
-  [(state: RootState) => state.records.classes],
-  (classes) =>
-    sortedBy(
-      Object.values(classes).filter(({ status }) => status === 'scheduled'),
-      ({ startsAt }) => startsAt,
-    ),
+const selectScheduledClasses = createSelector([(state: RootState) => state.records.classes], (classes) =>
+  sortedBy(
+    Object.values(classes).filter(({ status }) => status === 'scheduled'),
+    ({ startsAt }) => startsAt,
+  ),
 );
 
 /** All the time that is kept from others. A class stands for its seats. */
 export const selectHolds = createSelector(
   [selectAppointments, selectScheduledClasses],
-  (appointments, classes): Hold[] => [
+  (appointments, classes): (HeldTime & { id: string })[] => [
     ...Object.values(appointments)
       .filter(({ status, classId }) => !classId && SLOT_BLOCKING_STATUSES.includes(status))
       .flatMap((visit) =>
@@ -46,13 +39,28 @@ export const selectHolds = createSelector(
 );
 
 /** For each class, the ids of the appointments that take up a place in it. */
-export const selectSeatIds = createSelector([selectAppointments], (appointments) => {
+const selectSeatIds = createSelector([selectAppointments], (appointments) => {
   const seats = new Map<string, string[]>();
   for (const seat of Object.values(appointments))
     for (const classId of classesHeldBy(seat))
       if (!seats.get(classId)?.push(seat.id)) seats.set(classId, [seat.id]);
   return seats;
 });
+
+/** Gives a service's scheduled classes, in order. Seats that are being moved do not count as taken. */
+export const selectTimetableOf = createSelector(
+  [selectScheduledClasses, selectSeatIds],
+  (classes, seatIds) =>
+    (serviceId: string | undefined, movingIds: string[] = []): ClassWithRoom[] =>
+      classes
+        .filter((each) => each.serviceId === serviceId)
+        .map((each) => ({
+          ...each,
+          start: Date.parse(each.startsAt),
+          placesLeft:
+            each.capacity - (seatIds.get(each.id) ?? []).filter((id) => !movingIds.includes(id)).length,
+        })),
+);
 
 export const selectHoursOfService = createSelector(
   [selectWorkingHours, (state: RootState, serviceId = '') => state.records.services[serviceId]?.hours],

@@ -7,15 +7,7 @@ export const selectPlaces = createSelector([(state: RootState) => state.records.
   sortedBy(Object.values(places), ({ name }) => foldText(name)),
 );
 
-type Placed = Pick<Appointment, 'placeId' | 'serviceId'>;
-
-/** Where a visit is: at its own place, or else at its service's. */
-export function placeOf(
-  { places, services }: Pick<RootState['records'], 'places' | 'services'>,
-  { placeId, serviceId }: Placed,
-): Place | undefined {
-  return places[placeId ?? services[serviceId]?.placeId ?? ''];
-}
-
-export const selectPlaceOf = (state: RootState, visit: Placed): Place | undefined =>
-  placeOf(state.records, visit);
+export const selectPlaceOf = (
+  state: RootState,
+  { placeId }: Pick<Appointment, 'placeId'>,
+): Place | undefined => state.records.places[placeId ?? ''];

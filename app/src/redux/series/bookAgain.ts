@@ -4,21 +4,19 @@ import {
   dateAt,
   dayNumberOf,
   freeSlots,
-  heldInterval,
   instantOf,
-  intersects,
   isOpen,
-  isWithinHours,
   minutesAt,
-  visitInterval,
+  sameFaceValue,
+  whyNotBookable,
   type Appointment,
   type LocalDate,
-  type Service,
+  type VisitLength,
 } from '@wellness/core';
 import minBy from 'lodash/minBy';
 import { selectAppointmentsOfClient, selectVisitBefore } from '../appointments/selectors';
-import { selectHolds, selectHoursOfService } from '../freeTimes/selectors';
-import { selectWorkingHours } from '../practice/selectors';
+import { selectHolds, selectHoursOfService, selectTimetableOf } from '../freeTimes/selectors';
+import { selectCurrency, selectWorkingHours } from '../practice/selectors';
 import type { RootState } from '../state';
 
 const WEEKS = [1, 2, 4];
@@ -36,20 +34,36 @@ export interface Offer {
   booked?: Appointment;
 }
 
+export type Terms = Pick<Appointment, 'durationMin' | 'priceMinor' | 'placeId'>;
+
+/**
+ * What a visit has otherwise than its service, and so hands on to the next. A seat takes its length and place from
+ * its class, and a price from before a change of currency keeps its face value, as the service's has.
+ */
+export function selectOwnTerms(state: RootState, visit: Appointment): Partial<Terms> {
+  const service = state.records.services[visit.serviceId];
+  if (!service) return {};
+  const { durationMin, placeId } = visit;
+  const priceMinor = sameFaceValue(visit.priceMinor, visit.currency, selectCurrency(state));
+  const hasOwnTime = !visit.classId && !service.capacity;
+  return {
+    ...(priceMinor !== service.priceMinor && { priceMinor }),
+    ...(hasOwnTime && durationMin !== service.durationMin && { durationMin }),
+    ...(hasOwnTime && placeId !== service.placeId && state.records.places[placeId ?? ''] && { placeId }),
+  };
+}
+
 type FreeAround = (date: LocalDate, wanted: number) => number[];
 
-function freeTimesOf(state: RootState, service: Service, now: number): FreeAround {
-  const hours = selectHoursOfService(state, service.id);
+function freeTimesOf(state: RootState, serviceId: string, length: VisitLength, now: number): FreeAround {
+  const hours = selectHoursOfService(state, serviceId);
   const held = selectHolds(state);
   return (date, wanted) => {
     // The wanted time may lie between the steps at which times are offered.
-    const isFree =
-      isWithinHours(visitInterval(wanted, service), hours) &&
-      !held.some((taken) => intersects(taken, heldInterval(wanted, service)));
-    if (isFree) return [wanted];
+    if (!whyNotBookable(wanted, length, { held, hours })) return [wanted];
     return freeSlots({
       ...hours,
-      service,
+      service: length,
       held,
       date: addDays(date, -NEAR_DAYS),
       days: 2 * NEAR_DAYS + 1,
@@ -58,27 +72,24 @@ function freeTimesOf(state: RootState, service: Service, now: number): FreeAroun
   };
 }
 
-function freeClassesOf(
-  { records }: RootState,
-  { serviceId, clientId }: Appointment,
-  now: number,
-): FreeAround {
-  const seats = Object.values(records.appointments).filter((each) => each.serviceId === serviceId);
-  const starts = Object.values(records.classes)
-    .filter(
-      (each) =>
-        each.serviceId === serviceId && each.status === 'scheduled' && Date.parse(each.startsAt) > now,
-    )
-    .filter(({ id, capacity }) => {
-      const taken = seats.filter((seat) => classesHeldBy(seat).includes(id));
-      return taken.length < capacity && !taken.some((seat) => seat.clientId === clientId);
-    })
-    .map(({ startsAt }) => Date.parse(startsAt));
+function freeClassesOf(state: RootState, seat: Appointment, now: number): FreeAround {
+  const theirs = selectAppointmentsOfClient(state, seat.clientId ?? '').flatMap(classesHeldBy);
+  const classes = selectTimetableOf(state)(seat.serviceId).filter(
+    ({ id, start }) => start > now && !theirs.includes(id),
+  );
+  const starts = classes
+    .map(({ start }) => start)
+    .filter((start) => !whyNotBookable(start, seat, { classes }));
   return () => starts;
 }
 
 /** The same time on the wall clock in 1, 2 and 4 weeks, or the nearest free one. The server still has the last word. */
-export function selectBookAgainOffers(state: RootState, visit: Appointment, now: number): Offer[] {
+export function selectBookAgainOffers(
+  state: RootState,
+  visit: Appointment,
+  now: number,
+  terms = selectOwnTerms(state, visit),
+): Offer[] {
   const service = state.records.services[visit.serviceId];
   if (!service || service.archived) return [];
   const { timeZone } = selectWorkingHours(state);
@@ -87,7 +98,9 @@ export function selectBookAgainOffers(state: RootState, visit: Appointment, now:
   const dateAfter = (weeks: number): LocalDate => addDays(dateAt(start, timeZone), 7 * weeks);
   let weeksGone = 0;
   while (instantOf(dateAfter(weeksGone + 1), minutes, timeZone) <= now) weeksGone++;
-  const freeAround = service.capacity ? freeClassesOf(state, visit, now) : freeTimesOf(state, service, now);
+  const freeAround = service.capacity
+    ? freeClassesOf(state, visit, now)
+    : freeTimesOf(state, service.id, { ...service, ...terms }, now);
   const theirs = selectAppointmentsOfClient(state, visit.clientId ?? '').filter(
     ({ serviceId, status }) => serviceId === service.id && isOpen(status),
   );

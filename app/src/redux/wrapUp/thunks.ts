@@ -14,6 +14,8 @@ interface Booking {
   id: string;
   start: number;
   notifyClient: boolean;
+  /** In place of the service's. */
+  terms?: Partial<Pick<Appointment, 'durationMin' | 'priceMinor' | 'placeId'>>;
 }
 
 export interface WrapUp {
@@ -36,9 +38,9 @@ function complete({ id, version, status }: Appointment): Thunk {
   };
 }
 
-function bookAgain({ clientId, serviceId, classId, placeId }: Appointment, booking: Booking): Thunk {
-  return async (dispatch, getState) => {
-    const { id, start, notifyClient } = booking;
+function bookAgain({ clientId, serviceId }: Appointment, booking: Booking): Thunk {
+  return async (dispatch) => {
+    const { id, start, notifyClient, terms } = booking;
     if (!clientId) return;
     const booked = await dispatch(
       callApi('createAppointment', {
@@ -46,7 +48,7 @@ function bookAgain({ clientId, serviceId, classId, placeId }: Appointment, booki
         clientId,
         serviceId,
         startsAt: isoOf(start),
-        placeId: classId ? undefined : getState().records.places[placeId ?? '']?.id,
+        ...terms,
         notifyClient,
       }),
     );

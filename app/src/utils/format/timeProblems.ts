@@ -2,14 +2,15 @@ import type { FreeTimes, TimeProblem } from '../../types/freeTimes';
 
 const OUTSIDE = 'Outside your working hours, or in time off.';
 
-/** `mark` is for a list of dates. A time that is `refused` cannot be booked even on purpose. */
-export const TIME_PROBLEMS: Record<TimeProblem, { mark: string; warning: string; refused?: boolean }> = {
-  taken: { mark: 'Taken', warning: 'This time is taken.', refused: true },
-  full: { mark: 'Full', warning: 'This class is full.', refused: true },
-  noClass: { mark: 'No class', warning: 'There is no such class at this time.', refused: true },
+/** `mark` is for a list of dates. */
+export const TIME_PROBLEMS: Record<TimeProblem, { mark: string; warning: string }> = {
+  taken: { mark: 'Taken', warning: 'This time is taken.' },
+  full: { mark: 'Full', warning: 'This class is full.' },
+  noClass: { mark: 'No class', warning: 'There is no such class at this time.' },
   completed: { mark: 'Completed visit', warning: 'This time overlaps a completed visit.' },
   busy: { mark: 'Busy', warning: 'You are busy at this time in another calendar.' },
   timeOff: { mark: 'Time off', warning: OUTSIDE },
+  outsideServiceHours: { mark: 'Outside hours', warning: 'Outside this service’s hours.' },
   outsideHours: { mark: 'Outside hours', warning: OUTSIDE },
   past: { mark: 'In the past', warning: 'This time is in the past.' },
 };

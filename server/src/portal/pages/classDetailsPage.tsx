@@ -1,8 +1,8 @@
-import { dateAt, isoOf, wordMoment, wordPrice, wordZone } from '@wellness/core';
+import { dateAt, isoOf, wordMoment, wordPrice, wordTime, wordZone } from '@wellness/core';
 import type { VNode } from 'preact';
 import type { Refusal } from '../../base/refusal';
 import type { OnlineService } from '../onlineServices';
-import { hasRoom, loadTimetable, type ListedClass } from '../timetable';
+import { asScheduled, hasRoom, loadTimetable, minutesOf, type ListedClass } from '../timetable';
 import { DetailsLayout, isLostTime } from './DetailsLayout';
 import { homePage } from './homePage';
 import { Fact, HiddenFields } from './Page';
@@ -28,6 +28,7 @@ function Dates({ site, starts, chosen }: { site: Site; starts: number[]; chosen:
   const { clock, practitioner } = site;
   const [first = 0] = starts;
   if (starts.length === 1) return <When start={first} clock={clock} practiceZone={practitioner.timeZone} />;
+  const differInLength = new Set(chosen.map(minutesOf)).size > 1;
   return (
     <>
       {starts.map((start) => {
@@ -35,7 +36,8 @@ function Dates({ site, starts, chosen }: { site: Site; starts: number[]; chosen:
         return (
           <p key={start} className="strong">
             {wordMoment(start, clock, 'shortDay')}
-            {listed?.isElsewhere && <small> · {listed.place?.name}</small>}
+            {listed && differInLength && ` – ${wordTime(listed.end, clock)}`}
+            {listed?.isElsewhere && listed.place && <small> · {listed.place.name}</small>}
           </p>
         );
       })}
@@ -85,7 +87,8 @@ export async function classDetailsPage(
   const several = starts.length > 1;
   return (
     <DetailsLayout
-      {...{ site, service, typed, refusal, starts }}
+      {...{ site, typed, refusal, starts }}
+      service={asScheduled(service, classes)}
       alert={fault ?? refusal?.message}
       back={{
         href: withQuery(`${site.path}/${service.id}`, {

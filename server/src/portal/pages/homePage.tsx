@@ -13,7 +13,7 @@ import { Fragment, type VNode } from 'preact';
 import { isClass } from '../../practice/services';
 import { nextOffers } from '../nextOffers';
 import { listOnlineServices, type OnlineService } from '../onlineServices';
-import { hasRoom, offeredClasses, placesLeftIn } from '../timetable';
+import { asScheduled, hasRoom, loadTimetable } from '../timetable';
 import { HiddenFields, Page } from './Page';
 import { withQuery } from './pageRequests';
 import { Contact, emailLinkOf, phoneLinkOf, PlaceLines, Policy } from './practiceParts';
@@ -67,9 +67,9 @@ async function withNextTimes(
           times: startsOf(service).map((start) => ({ start })),
           none: 'No free times just now.',
         };
-      const classes = await offeredClasses(site, service);
-      const times = classes.map((each) => ({ start: each.startsAt, placesLeft: placesLeftIn(each) }));
-      return { service, times: times.filter(hasRoom).slice(0, NEXT_TIMES), none: wordNoRoom(classes) };
+      const classes = await loadTimetable(site, service);
+      const times = classes.filter(hasRoom).slice(0, NEXT_TIMES);
+      return { service: asScheduled(service, classes), times, none: wordNoRoom(classes) };
     }),
   );
 }
@@ -136,7 +136,8 @@ export async function homePage(site: Site, alert?: string): Promise<VNode> {
   const services = await listOnlineServices(site);
   const offers = await withNextTimes(site, services);
   const allTimes = offers.flatMap(({ times }) => times.map(({ start }) => start));
-  const places = [...new Set(services.flatMap(({ place }) => place ?? []))];
+  const byPlaceId = new Map(offers.map(({ service }) => [service.placeId, service.place]));
+  const places = [...byPlaceId.values()].filter((place) => place !== null);
   const headings = services.map(({ category }) => foldText(category ?? ''));
   const card = {
     site,

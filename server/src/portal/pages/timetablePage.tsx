@@ -1,7 +1,7 @@
 import { MAX_DATES_AT_ONCE, type LocalDate } from '@wellness/core';
 import type { VNode } from 'preact';
 import type { OnlineService } from '../onlineServices';
-import { hasRoom, loadTimetable } from '../timetable';
+import { asScheduled, hasRoom, loadTimetable } from '../timetable';
 import { HiddenFields } from './Page';
 import { ServicePage } from './ServicePage';
 import type { Site } from './site';
@@ -35,7 +35,7 @@ export async function timetablePage(
   return (
     <ServicePage
       site={site}
-      service={service}
+      service={asScheduled(service, timetable)}
       alert={alert}
       whyNothing={timetable.some(hasRoom) ? undefined : wordNoRoom(timetable)}
     >
