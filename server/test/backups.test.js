@@ -1,19 +1,23 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@wellness/core';
 import Sqlite from 'better-sqlite3';
 import { copyFileSync, mkdirSync, readdirSync, statSync, writeFileSync } from 'node:fs';
-import { statfs } from 'node:fs/promises';
+import fs, { statfs } from 'node:fs/promises';
+import { syncBuiltinESMExports } from 'node:module';
 import { join } from 'node:path';
-import { afterEach, expect, test, vi } from 'vitest';
+import { beforeEach, expect, test, vi } from 'vitest';
 import { watched } from '../src/hosting/backups/backupHealth';
 import { PASSWORD } from './support/apiClient';
 import { SQLITE, startPractice, startServer, temporaryFolder } from './support/testServer';
 
 // Only the disk's free space is made up.
-vi.mock('node:fs/promises', async (original) => {
-  const real = await original();
-  return { ...real, statfs: vi.fn(real.statfs) };
+beforeEach(() => {
+  const spy = vi.spyOn(fs, 'statfs');
+  syncBuiltinESMExports();
+  return () => {
+    spy.mockRestore();
+    syncBuiltinESMExports();
+  };
 });
-afterEach(() => void statfs.mockReset());
 const freeBytes = (bavail) => ({ bavail, bsize: 1 });
 
 const backupsIn = (dataDir) =>

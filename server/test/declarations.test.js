@@ -10,7 +10,10 @@ import { ALL_TABLES } from '../src/sync/allTables';
 import { SYNCED, SYNCED_TABLES } from '../src/sync/syncedRecords';
 import { recordCountsIn, setRecordCount } from './support/recordCounts';
 import { furnishPractice } from './support/routeExamples';
+import { sharedServer } from './support/sharedServer';
 import { everyRow, monday, startPractice, startServer } from './support/testServer';
+
+const furnished = sharedServer(({ anonymous }) => furnishPractice(anonymous, 'Mine'));
 
 /** Each foreign key, as `{ table, parent }`. */
 async function referencesIn(db, { databaseUrl }) {
@@ -56,8 +59,8 @@ test('each table comes after those that it refers to, and says what a client’s
 });
 
 test.each(RESOURCES)('a stored row of %s maps to exactly the fields that core declares', async (resource) => {
-  const { anonymous, db } = await startServer();
-  const scope = { db, practitionerId: (await furnishPractice(anonymous, 'Mine')).practitioner.id };
+  const { db, practitioner } = await furnished();
+  const scope = { db, practitionerId: practitioner.id };
   const { items } = await SYNCED[resource].readAll(
     { ...scope, practitioner: await getPractitioner(scope) },
     LIST_START,
@@ -67,8 +70,7 @@ test.each(RESOURCES)('a stored row of %s maps to exactly the fields that core de
 });
 
 test('deleting a client leaves no trace of them in any table, and touches nobody else', async () => {
-  const { anonymous, db } = await startServer();
-  const { api, former } = await furnishPractice(anonymous, 'Mine');
+  const { anonymous, db, api, former } = await furnished();
   const isTheirs = (row) =>
     former.traces.test(JSON.stringify(row)) || JSON.stringify(row).includes(former.appointmentId);
   const before = await everyRow(db);
@@ -111,8 +113,7 @@ const CREATED_BY = {
 test.each(
   SYNCED_TABLES.filter(({ limit }) => !limit.dropsOldest).map(({ name, limit }) => [name, limit.rows]),
 )('a practice holds at most its limit of %s, %i', async (resource, limit) => {
-  const { anonymous, db } = await startServer();
-  const { api, examples } = await furnishPractice(anonymous, 'Mine');
+  const { db, api, examples } = await furnished();
   const create =
     CREATED_BY[resource] ??
     Object.keys(routes).find((name) => routes[name].method !== 'GET' && routes[name].stores === resource);

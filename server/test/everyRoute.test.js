@@ -2,23 +2,29 @@ import { routes } from '@wellness/core';
 import { expect, test } from 'vitest';
 import { PASSWORD } from './support/apiClient';
 import { furnishPractice, NEED_MAIL } from './support/routeExamples';
-import { everyRow, startServer } from './support/testServer';
+import { sharedServer } from './support/sharedServer';
+import { everyRow } from './support/testServer';
 
 const namesARecord = (field) => /^(id|ids|items|classes|attended|token)$|Id$/.test(field);
 // These answer "done" when there is nothing of the caller's to act on.
 const IGNORE_UNKNOWN_IDS = ['markActivityRead', 'deleteDeviceToken'];
 
-test.each(Object.entries(routes))('%s gives and changes nothing without the right to', async (name, spec) => {
-  const { anonymous, db } = await startServer();
+const rowsAsText = async (db) =>
+  Object.values(await everyRow(db))
+    .flat()
+    .map((row) => JSON.stringify(row));
+
+const twoPractices = sharedServer(async ({ anonymous, db }) => {
   const victim = await furnishPractice(anonymous, 'Victim');
-  const owned = new Set(
-    Object.values(await everyRow(db))
-      .flat()
-      .map((row) => JSON.stringify(row)),
-  );
+  const owned = await rowsAsText(db);
   const caller = await furnishPractice(anonymous, 'Caller');
   const revoked = anonymous.as(await anonymous.login({ email: caller.email, password: PASSWORD }));
   await anonymous.logout(revoked.tokens);
+  return { victim, owned, caller, revoked };
+});
+
+test.each(Object.entries(routes))('%s gives and changes nothing without the right to', async (name, spec) => {
+  const { anonymous, db, victim, owned, caller, revoked } = await twoPractices();
   const [own, theirs] = [caller.examples[name], victim.examples[name]];
   expect(own, 'every route needs an example').toBeDefined();
 
@@ -46,10 +52,6 @@ test.each(Object.entries(routes))('%s gives and changes nothing without the righ
   const reply = await caller.api[name](own);
   expect(reply.code).toBe(NEED_MAIL[name]);
   expect(JSON.stringify(reply)).not.toMatch(new RegExp(`Victim|${victim.practitioner.id}`));
-  const after = new Set(
-    Object.values(await everyRow(db))
-      .flat()
-      .map((row) => JSON.stringify(row)),
-  );
-  expect([...owned].filter((row) => !after.has(row))).toEqual([]);
+  const after = new Set(await rowsAsText(db));
+  expect(owned.filter((row) => !after.has(row))).toEqual([]);
 });

@@ -1,17 +1,18 @@
 import { routes } from '@wellness/core';
 import { expect, test } from 'vitest';
 import { furnishPractice, NEED_MAIL } from './support/routeExamples';
+import { sharedServer } from './support/sharedServer';
 import { copyAfter } from './support/syncedCopy';
-import { startServer } from './support/testServer';
 
 // These leave nobody signed in who could sync.
 const END_THE_SIGN_IN = ['logout', 'deleteAccount'];
 
+const furnished = sharedServer(({ anonymous }) => furnishPractice(anonymous, 'Mine'));
+
 test.each(Object.entries(routes).filter(([name]) => !END_THE_SIGN_IN.includes(name)))(
   'after %s, the deltas add up to a snapshot, and its reply agrees with both',
   async (name, { stores, removes, method }) => {
-    const { anonymous } = await startServer();
-    const { api, examples } = await furnishPractice(anonymous, 'Mine');
+    const { api, examples } = await furnished();
     const before = await api.syncPages();
     const { changes = {}, deleted = {}, ...reply } = await api[name](examples[name]);
     const delta = await api.syncPages(before.at(-1).cursor);

@@ -2,13 +2,15 @@ import { simpleParser } from 'mailparser';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { inject, onTestFinished } from 'vitest';
+import { inject } from 'vitest';
 import { readSettings } from '../../src/base/settings';
 import { createPushSender } from '../../src/base/transports/fcm';
 import { createMailer } from '../../src/base/transports/mailer';
 import { createServer } from '../../src/createServer';
 import { openLiveDatabase } from '../../src/hosting/openLiveDatabase';
 import { apiClient, newPractice } from './apiClient';
+import { whenFinished } from './lifetime';
+import { copySqliteTemplate } from './migratedDatabase';
 import { dropDatabase, newDatabaseOn } from './postgresCluster';
 
 /** 07:00 in London on a Monday. */
@@ -24,14 +26,14 @@ export const SQLITE = { DATABASE_URL: '' };
 
 export function temporaryFolder() {
   const folder = mkdtempSync(join(tmpdir(), 'wellness-'));
-  onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
+  whenFinished(() => rmSync(folder, { recursive: true, force: true }));
   return folder;
 }
 
 /** It goes with its test. Removing a whole run's databases at the end takes longer than Vitest waits. */
 async function temporaryDatabase() {
-  const url = await newDatabaseOn(inject('postgres'));
-  onTestFinished(() => dropDatabase(url));
+  const url = await newDatabaseOn(inject('postgres'), `template ${inject('postgresTemplate')}`);
+  whenFinished(() => dropDatabase(url));
   return url;
 }
 
@@ -48,6 +50,7 @@ export async function startServer({ env, now = MONDAY_MORNING, ...parts } = {}) 
     CALENDAR_HOSTS: '127.0.0.1',
     ...env,
   });
+  if (!DATABASE_URL && !env?.DATA_DIR) await copySqliteTemplate(settings.dataDir);
   const db = await openLiveDatabase(settings, clock.now);
   const server = await createServer({
     db,
@@ -60,7 +63,7 @@ export async function startServer({ env, now = MONDAY_MORNING, ...parts } = {}) 
     ...parts,
   });
   const stop = () => server.close().then(() => db.destroy());
-  onTestFinished(stop);
+  whenFinished(stop);
   const anonymous = apiClient(async (request) => {
     const response = await server.inject(request);
     return { status: response.statusCode, text: response.body };
