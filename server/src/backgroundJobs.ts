@@ -14,6 +14,7 @@ import { removeOldBackups } from './hosting/backups/backupFiles';
 import { watched } from './hosting/backups/backupHealth';
 import { settleAllErasures } from './hosting/backups/erasedRecords';
 import { accountErasedMail, eraseClosedAccounts } from './hosting/eraseAccounts';
+import { listAllFacts } from './hosting/lasting/factFiles';
 import { pruneUnreadRows } from './hosting/prune';
 import { undoUnfinishedImports } from './import/unfinished';
 import { alertMail } from './messages/alertMail';
@@ -44,6 +45,7 @@ const UPKEEP: ((context: Context, stopping: AbortSignal) => Promise<void>)[] = [
   pruneUnreadRows,
   removeOldMailFiles,
   watched(settleAllErasures),
+  watched(listAllFacts),
   watched(backUpWhenDue),
   removeOldBackups,
 ];

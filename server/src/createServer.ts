@@ -17,6 +17,7 @@ import { relayChanges } from './base/runtime/postgresRelay';
 import { ReaderPool } from './base/runtime/readerPool';
 import { followUp } from './followUp';
 import { handlers } from './handlers';
+import { listFacts } from './hosting/lasting/factFiles';
 import { mountPages } from './portal/pages/mountPages';
 
 export interface ServerParts extends Pick<Context, 'db' | 'now' | 'settings' | 'mailer' | 'pushSender'> {
@@ -53,6 +54,7 @@ export async function createServer({
     heavyWork: new HeavyWork(),
     readers,
     followUp,
+    listFacts: (practitionerId, facts) => listFacts(settings, practitionerId, facts),
     publicUrl: () => settings.publicUrl ?? server.listeningOrigin,
     // On the next turn, so that the reply is on its way first.
     wakeOutbox: () => void setImmediate(() => jobs.wakeOutbox()),

@@ -1,7 +1,9 @@
+import { sql, type Expression, type SqlBool } from 'kysely';
 import { integer, text, type RowOf } from '../base/database/columns';
 import { precompiledInsert } from '../base/database/precompiled';
-import { declareTable, type Database, type Scope } from '../base/database/tables';
+import { declareTable, type Database } from '../base/database/tables';
 import { notFound } from '../base/refusal';
+import { keepFacts } from '../base/runtime/keepFacts';
 import type { Write } from '../base/runtime/write';
 import { hashToken, newToken } from '../base/secrets';
 
@@ -51,17 +53,23 @@ export async function getLink(db: Database, token: string): Promise<LinkRow> {
   return link;
 }
 
+/** Every revoking goes through here, so that no restore brings a link back. */
+export async function revokeLinks(write: Write, which: Expression<SqlBool>): Promise<void> {
+  const revoked = await write.db
+    .deleteFrom('manageTokens')
+    .where(which)
+    .returning('tokenHash as subject')
+    .execute();
+  await keepFacts(write, 'revokedLink', revoked);
+}
+
 /** For an appointment that goes to another client: its links end, and what the first one typed goes. */
-export async function revokeLinksOf({ db }: Scope, appointmentId: string): Promise<void> {
-  for (const table of ['manageTokens', 'onlineBookings'] as const)
-    await db.deleteFrom(table).where('appointmentId', '=', appointmentId).execute();
+export async function revokeLinksOf(write: Write, appointmentId: string): Promise<void> {
+  await revokeLinks(write, sql`"appointmentId" = ${appointmentId}`);
+  await write.db.deleteFrom('onlineBookings').where('appointmentId', '=', appointmentId).execute();
 }
 
 /** For a client whose address is replaced, since the old mailbox may be a stranger's. */
-export async function revokeMailedLinks({ db }: Scope, clientId: string): Promise<void> {
-  await db
-    .deleteFrom('manageTokens')
-    .where('clientId', '=', clientId)
-    .where('channel', '<>', 'screen')
-    .execute();
+export function revokeMailedLinks(write: Write, clientId: string): Promise<void> {
+  return revokeLinks(write, sql`"clientId" = ${clientId} and channel <> 'screen'`);
 }

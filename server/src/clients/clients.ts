@@ -2,6 +2,7 @@ import { isoOf, isoOrNull, type Balance, type Parsed } from '@wellness/core';
 import { flagColumn, initially, integer, nullable, text } from '../base/database/columns';
 import type { Write } from '../base/runtime/write';
 import { SyncedTable, type SyncedRow } from '../base/synced/syncedTable';
+import { keepContactFacts } from './contactFacts';
 
 const columns = {
   fullName: text(),
@@ -51,6 +52,7 @@ export const clients = new SyncedTable({
   createdAt: 'createdAt',
   limit: { rows: 100_000 },
   whenClientIsErased: { foundBy: 'id', erase: 'row' },
+  afterUpdate: keepContactFacts,
   recordOf: (row) => ({
     id: row.id,
     stamp: row.stamp,

@@ -9,6 +9,7 @@ import {
 } from '@wellness/core';
 import { precompiled } from '../base/database/precompiled';
 import { invalid, Refusal, requireVersion } from '../base/refusal';
+import { keepCount } from '../base/runtime/keepFacts';
 import type { Write } from '../base/runtime/write';
 import { clients } from '../clients/clients';
 import { refreshBalance } from './balances';
@@ -112,6 +113,7 @@ export async function recordPayment(write: Write, request: Request): Promise<Pay
     },
     request.id,
   );
+  await keepCount(write, 'receipts', payment.receiptNumber);
   await payable.apply(payment, amountMinor > 0);
   await refreshBalance(write, clientId);
   return payment;

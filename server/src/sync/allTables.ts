@@ -1,4 +1,5 @@
 import { ACCOUNT_TABLES } from '../accounts/tables';
+import { lastingFacts } from '../base/database/lastingFacts';
 import { practitioners } from '../base/database/practitioners';
 import type { Table } from '../base/database/tables';
 import { rateLimits } from '../base/limits/rateLimits';
@@ -23,6 +24,7 @@ export const ALL_TABLES: Table[] = [
   rateLimits,
   outbox,
   deletions,
+  lastingFacts,
   ...SYNCED_TABLES,
   onlineBookings,
   links,

@@ -34,7 +34,12 @@ export async function addFormerClient({ api, anonymous, bookOnline }, mark) {
     practitionerNote: `${mark} remark`,
   });
   await api.setAppointmentStatus({ id, version, status: 'cancelled', cancelReason: `${mark} reason` });
-  await api.updateClient({ id: clientId, preferences: `${mark} likes`, birthDate: '1961-07-23' });
+  await api.updateClient({
+    id: clientId,
+    preferences: `${mark} likes`,
+    birthDate: '1961-07-23',
+    phone: typed.phone,
+  });
   const { serviceId } = await api.getAppointment({ id });
   const past = { startsAt: '2030-05-06T09:00:00Z', repeat: { unit: 'week', every: 1, count: 1 } };
   await api.createSeries({ clientId, serviceId, ...past, overrideAvailability: true });

@@ -1,3 +1,4 @@
+import type { LastingFact } from '../database/lastingFacts';
 import type { Database } from '../database/tables';
 import type { Settings } from '../settings';
 import type { PushSender } from '../transports/fcm';
@@ -22,6 +23,8 @@ export interface Context {
   publicUrl: () => string;
   /** Has the outbox looked at now, without waiting for its next round. */
   wakeOutbox: () => void;
+  /** Copies a committed write's facts to their file. Absent in a restore, which may yet be given up. */
+  listFacts?: (practitionerId: string, facts: LastingFact[]) => Promise<void>;
   /** Turns a write's events into Activity and messages, inside its transaction. */
   followUp: (write: Write) => Promise<void>;
 }

@@ -1,4 +1,5 @@
 import type { Party, Resource } from '@wellness/core';
+import type { LastingFact } from '../database/lastingFacts';
 import type { PractitionerRow } from '../database/practitioners';
 import type { Scope } from '../database/tables';
 import type { Settings } from '../settings';
@@ -22,6 +23,8 @@ export interface Write extends Scope {
   actor: Party;
   settings: Settings;
   events: PracticeEvent[];
+  /** What it has stored that must outlast the database. */
+  facts: LastingFact[];
   /** Stored when the write ends. */
   recordCounts: Partial<Record<Resource, number>>;
   /** Set if the reply is to tell of the records written. */

@@ -40,6 +40,7 @@ export async function writePractice<Result>(
   work: (write: Write) => Promise<Result>,
 ): Promise<Result> {
   let queuedMessage = false;
+  const facts: Write['facts'] = [];
   const result = await context.db.transaction().execute(async (db) => {
     const [practitioner] = await lockPractitioner(db, { practitionerId });
     if (!practitioner || (practitioner.deletionRequestedAt !== null && !evenIfClosed))
@@ -53,6 +54,7 @@ export async function writePractice<Result>(
       actor,
       settings: context.settings,
       events: [],
+      facts,
       recordCounts: JSON.parse(practitioner.recordCounts) as Write['recordCounts'],
       written,
       wakeOutbox: () => (queuedMessage = true),
@@ -63,6 +65,8 @@ export async function writePractice<Result>(
     await storeCounters(db, { id: practitionerId, changeCounter: write.stamp, recordCounts });
     return outcome;
   });
+  // The write stands either way. Upkeep makes up for a failure here, and reports it if it lasts.
+  if (facts.length > 0) await context.listFacts?.(practitionerId, facts).catch(() => {});
   if (!quietly) context.changes.announce(practitionerId);
   if (queuedMessage) context.wakeOutbox();
   return result;

@@ -39,6 +39,8 @@ interface Declaration<R extends Resource, Of extends Columns> {
   /** How many a practice can have. One more is refused, unless the oldest may make room for it. */
   limit: { rows: number; dropsOldest?: true };
   whenClientIsErased: ClientErasure<'id' | (keyof Of & string)>;
+  /** Runs after every update, with the rows as they now are and the values that were set. */
+  afterUpdate?(write: Write, rows: SyncedRow<Of>[], values: object): Promise<void>;
 }
 
 /** A version 7 UUID. Rows made together then share index pages, which makes their commit much smaller. */
@@ -187,6 +189,7 @@ export class SyncedTable<R extends Resource, Of extends Columns> implements Tabl
       .where('id', 'in', ids)
       .returningAll()
       .execute();
+    await this.declared.afterUpdate?.(write, rows as SyncedRow<Of>[], values);
     return rows.map((row) => this.noted(write, row as SyncedRow<Of>));
   }
 

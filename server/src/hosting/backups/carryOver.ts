@@ -1,6 +1,7 @@
 import { practitionersWithEmail } from '../../accounts/practitioners';
 import type { Database, Tables } from '../../base/database/tables';
 import type { Context } from '../../base/runtime/context';
+import { writePractice } from '../../base/runtime/writePractice';
 import { revokeLinksOf, revokeMailedLinks } from '../../bookingLinks/links';
 import { clients } from '../../clients/clients';
 import { addressFor } from '../../forms/formLinks';
@@ -72,12 +73,14 @@ const STEPS = [
   step({
     what: 'clients’ corrected emails and opt-outs',
     read: (replaced) => replaced.selectFrom('clients').selectAll().where('version', '>', 1).execute(),
-    async apply({ db }, rows) {
+    async apply(context, rows) {
+      const { db } = context;
       for (const { id, practitionerId, version, email, messages } of rows) {
         const older = await clients.find({ db, practitionerId }, id);
         if (!older || older.version >= version) continue;
         await db.updateTable('clients').set({ email, messages }).where('id', '=', id).execute();
-        if (email !== older.email) await revokeMailedLinks({ db, practitionerId }, id);
+        if (email !== older.email)
+          await writePractice({ context, practitionerId }, (write) => revokeMailedLinks(write, id));
       }
     },
   }),
@@ -91,12 +94,14 @@ const STEPS = [
         .innerJoin('clients', 'clients.id', 'clientMerges.clientId')
         .select(['formerId', 'clients.practitionerId', 'clients.email', 'messages'])
         .execute(),
-    async apply({ db }, rows) {
+    async apply(context, rows) {
+      const { db } = context;
       for (const { formerId, practitionerId, email, messages } of rows) {
         const former = await clients.find({ db, practitionerId }, formerId);
         if (!former) continue;
         if (!messages) await db.updateTable('clients').set({ messages }).where('id', '=', formerId).execute();
-        if (email !== former.email) await revokeMailedLinks({ db, practitionerId }, formerId);
+        if (email !== former.email)
+          await writePractice({ context, practitionerId }, (write) => revokeMailedLinks(write, formerId));
       }
     },
   }),
@@ -145,11 +150,12 @@ const STEPS = [
         .select(['id', 'practitionerId', 'clientId', 'version'])
         .where('version', '>', 1)
         .execute(),
-    async apply({ db }, rows) {
+    async apply(context, rows) {
+      const { db } = context;
       for (const { id, practitionerId, clientId, version } of rows) {
         const older = await appointments.find({ db, practitionerId }, id);
         if (older && older.version < version && older.clientId !== clientId)
-          await revokeLinksOf({ db, practitionerId }, id);
+          await writePractice({ context, practitionerId }, (write) => revokeLinksOf(write, id));
       }
     },
   }),

@@ -1,6 +1,15 @@
 import type { Kysely } from 'kysely';
-import { runStatements } from './statements';
+import { indexWhereSet, runStatements } from './statements';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
-  await runStatements(db, []);
+  await runStatements(db, [
+    `create table "lastingFacts" (
+      "practitionerId" text not null references practitioners (id) on delete cascade,
+      kind text not null, subject text not null, value text not null, "clientId" text, stamp bigint not null,
+      primary key ("practitionerId", kind, subject))`,
+    indexWhereSet('lastingFacts', 'clientId'),
+    `insert into "lastingFacts" ("practitionerId", kind, subject, value, stamp)
+      select id, 'count', 'receipts', cast("lastReceiptNumber" as text), "changeCounter"
+      from practitioners where "lastReceiptNumber" > 0`,
+  ]);
 }
