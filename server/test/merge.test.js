@@ -33,10 +33,14 @@ test('every row that names a client goes to the other as it is, and no other row
   const before = await everyRow(db);
   await merge(api, { id: former.clientId }, into);
 
-  const { deletions, clientMerges, clients, ...others } = await everyRow(db);
+  const { deletions, clientMerges, lastingFacts, clients, ...others } = await everyRow(db);
   const after = {
     ...others,
     clientMerges: clientMerges.filter(({ formerId }) => formerId !== former.clientId),
+    // The merge adds facts of its own, for a restore.
+    lastingFacts: lastingFacts.filter(({ kind, subject }) =>
+      before.lastingFacts.some((fact) => fact.kind === kind && fact.subject === subject),
+    ),
   };
   const comparable = (rows) => rows.map((row) => JSON.stringify({ ...row, stamp: undefined })).sort();
   for (const { name } of ALL_TABLES.filter(({ columns }) => 'clientId' in columns)) {
