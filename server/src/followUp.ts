@@ -1,6 +1,7 @@
 import type { Activity } from '@wellness/core';
 import type { Write } from './base/runtime/write';
 import { revokeLinksOf, revokeMailedLinks } from './bookingLinks/links';
+import { applyOptOuts } from './clients/mailChoice';
 import { recordActivity } from './messages/activity';
 import type { ClientMailRow } from './messages/clientMails';
 import { queueAlert } from './messages/pushes';
@@ -48,7 +49,10 @@ async function tellEveryone(write: Write): Promise<void> {
     if (event.type === 'appointment') mails.push(...(await followAppointment(write, event)));
     if (event.type === 'clientAdded')
       await recordActivity(write, { kind: 'client_added', clientId: event.clientId });
-    if (event.type === 'clientEmailChanged') await revokeMailedLinks(write, event.clientId);
+    if (event.type === 'clientEmailChanged') {
+      await revokeMailedLinks(write, event.clientId);
+      await applyOptOuts(write, [event.clientId]);
+    }
   }
   await queueClientMails(write, mails);
 }

@@ -13,6 +13,7 @@ const CUT_SHORT = '… (in full in the notes)';
 
 export type ClientDetail = (typeof SINGLE)[number] | keyof typeof JOINED;
 export type MergedDetails = Pick<Client, ClientDetail | 'messages' | 'archived'>;
+type Merging = MergedDetails & Pick<Client, 'optedOut'>;
 
 export const CLIENT_LABELS: Record<ClientDetail, string> = {
   fullName: 'Name',
@@ -50,7 +51,7 @@ function cutTo(maxLength: number, text: string): string {
 }
 
 /** Decides a merge, for its preview and on the server alike. `country` is the practice's. */
-export function mergeDetails(from: MergedDetails, into: MergedDetails, country: string | null): Merge {
+export function mergeDetails(from: Merging, into: Merging, country: string | null): Merge {
   const texts = {} as Record<ClientDetail, string | null>;
   const leftOver: Merge['leftOver'] = [];
   for (const field of SINGLE) {
@@ -65,7 +66,10 @@ export function mergeDetails(from: MergedDetails, into: MergedDetails, country: 
     texts[field] = isTooLong ? cutTo(maxLength, value) : value;
     if (isTooLong) leftOver.push({ field, value });
   }
-  const flags = { messages: into.messages && from.messages, archived: into.archived && from.archived };
+  // The practitioner's switch holds for the person. An opt-out holds only for the address that gave it.
+  const isSwitchedOn = [from, into].every(({ messages, optedOut }) => messages || optedOut);
+  const { optedOut } = into.email ? into : from;
+  const flags = { messages: isSwitchedOn && !optedOut, archived: into.archived && from.archived };
   return { details: { ...texts, fullName: into.fullName, ...flags }, leftOver };
 }
 

@@ -57,8 +57,8 @@ export function isWorthTelling({ status, startsAt, endsAt }: VisitFacts, now: nu
 /** Whether a client is mailed about an appointment unasked. The server goes by this, and the app says so beforehand. */
 export function isMailed(
   practice: { messageClients: boolean | number },
-  client: { email: string | null; messages: boolean | number } | undefined,
+  client: { email: string | null; messages: boolean } | undefined,
   source: Appointment['source'],
 ): boolean {
-  return !!client?.email && !!client.messages && (!!practice.messageClients || source === 'platform');
+  return !!client?.email && client.messages && (!!practice.messageClients || source === 'platform');
 }

@@ -30,7 +30,7 @@ export const clientFields = z.object({
   alert: clearable(line(MAX_ALERT_LENGTH)).describe('What must not be missed, such as an allergy.'),
   address: clearable(paragraphs(300)),
   emergencyContact: clearable(line(200)),
-  messages: flag.optional(),
+  messages: flag.optional().describe('Turning it on also takes back the opt-out of their email.'),
   archived: flag.optional().describe('Left out of the app’s lists, until they are booked again.'),
 });
 
@@ -66,6 +66,7 @@ export const clientRecord = stamped.extend({
   messages: z
     .boolean()
     .describe('Whether they are mailed about their appointments. They can turn it off too.'),
+  optedOut: z.boolean().describe('`messages` is off only because their email address asked for that.'),
   lastVisitAt: z.iso.datetime().nullable().describe('The start of the latest completed appointment.'),
   visitCount: z.int().describe('Completed appointments.'),
   noShowCount: z.int(),

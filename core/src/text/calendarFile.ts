@@ -24,11 +24,10 @@ const STATUSES: Partial<Record<Appointment['status'], ICalEventStatus>> = {
   cancelled: ICalEventStatus.CANCELLED,
 };
 
-export function calendarMethodOf(events: CalendarEvent[]): ICalCalendarMethod {
-  if (events.some(({ invitation }) => !invitation)) return ICalCalendarMethod.PUBLISH;
-  if (events.every(({ status }) => status === 'cancelled')) return ICalCalendarMethod.CANCEL;
-  // An invitation can hold only one event.
-  return events.length === 1 ? ICalCalendarMethod.REQUEST : ICalCalendarMethod.PUBLISH;
+function methodOf([event, ...others]: CalendarEvent[]): ICalCalendarMethod {
+  // An invitation or its cancellation can hold only one UID (RFC 5546, 3.2.2 and 3.2.5).
+  if (!event?.invitation || others.length > 0) return ICalCalendarMethod.PUBLISH;
+  return event.status === 'cancelled' ? ICalCalendarMethod.CANCEL : ICalCalendarMethod.REQUEST;
 }
 
 /** A place as a calendar's one line. */
@@ -98,10 +97,18 @@ export async function* calendarFeed(
 
 /** An .ics file. A later version of the same appointment replaces the earlier one in a calendar. */
 export function calendarFile(...events: CalendarEvent[]): string {
-  const method = calendarMethodOf(events);
+  const method = methodOf(events);
   return ical({
     prodId: PRODUCT,
     method,
     events: events.map((event) => entryOf(event, method)),
   }).toString();
+}
+
+/** The files for one mail: one for all the events that are on, and one for each that is cancelled. */
+export function calendarFilesOf(events: CalendarEvent[]): { method: string; content: string }[] {
+  const isOn = ({ status }: CalendarEvent): boolean => status !== 'cancelled';
+  return [events.filter(isOn), ...events.filter((event) => !isOn(event)).map((event) => [event])]
+    .filter((some) => some.length > 0)
+    .map((some) => ({ method: methodOf(some), content: calendarFile(...some) }));
 }

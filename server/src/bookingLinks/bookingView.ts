@@ -13,6 +13,7 @@ import {
 import { getPractitioner } from '../accounts/practitioners';
 import type { PractitionerRow } from '../base/database/practitioners';
 import type { Scope } from '../base/database/tables';
+import { calendarRevisionOf } from '../practice/calendarSequence';
 import { places } from '../practice/places';
 import { services, type ServiceRow } from '../practice/services';
 import { appointments, type AppointmentRow } from '../schedule/appointments';
@@ -99,6 +100,7 @@ export function calendarEventOf(booking: LoadedBooking, now: number, url?: strin
   const shown = shownPlaceOf(booking, now);
   return {
     ...held,
+    ...calendarRevisionOf(practitioner, appointment),
     title: `${appointment.serviceName} with ${practitioner.displayName}`,
     notes: [shown?.directions, service.instructions, url && `Your booking: ${url}`]
       .filter(Boolean)

@@ -3,6 +3,7 @@ import { flagColumn, initially, integer, nullable, text } from '../base/database
 import type { Write } from '../base/runtime/write';
 import { SyncedTable, type SyncedRow } from '../base/synced/syncedTable';
 import { keepContactFacts } from './contactFacts';
+import { hasOptedOut } from './optOuts';
 
 const columns = {
   fullName: text(),
@@ -13,7 +14,10 @@ const columns = {
   alert: nullable(text()),
   address: nullable(text()),
   emergencyContact: nullable(text()),
+  /** The practitioner's switch for this client. */
   messages: flagColumn(true),
+  /** Whether `email` is among the opt-outs. Whatever writes an email sets this too. */
+  optedOut: flagColumn(false),
   archived: flagColumn(false),
   // These totals are kept here because devices hold only recent history.
   /** JSON, or null if all is settled. */
@@ -45,6 +49,8 @@ declare module '../base/runtime/write' {
   }
 }
 
+export const wantsMail = ({ messages, optedOut }: ClientRow): boolean => !!messages && !optedOut;
+
 export const clients = new SyncedTable({
   name: 'clients',
   noun: 'client',
@@ -64,7 +70,8 @@ export const clients = new SyncedTable({
     alert: row.alert,
     address: row.address,
     emergencyContact: row.emergencyContact,
-    messages: !!row.messages,
+    messages: wantsMail(row),
+    optedOut: !!row.messages && !!row.optedOut,
     archived: !!row.archived,
     balances: row.balances === null ? [] : (JSON.parse(row.balances) as Balance[]),
     lastVisitAt: isoOrNull(row.lastVisitAt),
@@ -93,7 +100,7 @@ export async function addClient(
   const platformClientId = write.actor === 'client' ? crypto.randomUUID() : null;
   const client = await clients.insert(
     write,
-    { ...fields, platformClientId, createdAt: write.now },
+    { ...fields, optedOut: await hasOptedOut(write, fields.email), platformClientId, createdAt: write.now },
     fields.id,
   );
   write.events.push({ type: 'clientAdded', clientId: client.id });

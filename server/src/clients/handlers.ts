@@ -5,7 +5,9 @@ import { LIST_ROWS, listPage } from '../base/http/listPage';
 import { invalid } from '../base/refusal';
 import type { Write } from '../base/runtime/write';
 import { writePractice } from '../base/runtime/writePractice';
+import { reviseNamingFeed } from '../practice/calendarSequence';
 import { addClient, clients } from './clients';
+import { chooseMail } from './mailChoice';
 
 function checkBirthDate({ now, practitioner }: Write, birthDate: string | null | undefined): void {
   const fault = birthDateFault(birthDate, dateAt(now, practitioner.timeZone));
@@ -35,7 +37,11 @@ export const clientHandlers = {
     writePractice(call, async (write) => {
       const client = await clients.get(write, call.params.id, call.body.version);
       checkBirthDate(write, call.body.birthDate);
-      const revised = await clients.revise(write, client, call.body);
+      const revised = await clients.revise(write, client, {
+        ...call.body,
+        ...(await chooseMail(write, client, call.body)),
+      });
+      if (revised.fullName !== client.fullName) await reviseNamingFeed(write);
       if (revised.email !== client.email)
         write.events.push({ type: 'clientEmailChanged', clientId: client.id });
       return clients.recordOf(revised);

@@ -1,7 +1,10 @@
 import { isoOf, syncWindowStart, type CalendarEvent } from '@wellness/core';
+import { getPractitioner } from '../accounts/practitioners';
+import type { PractitionerRow } from '../base/database/practitioners';
 import type { Scope } from '../base/database/tables';
 import type { Context } from '../base/runtime/context';
 import type { FeedRow } from '../practice/calendarFeeds';
+import { calendarRevisionOf } from '../practice/calendarSequence';
 import { places } from '../practice/places';
 import { ALL_TIME, type SteppedScope } from '../reports/batches';
 import { bookingBatchesOf } from '../reports/bookingBatches';
@@ -16,15 +19,19 @@ async function namesOf({ db }: Scope, ids: (string | null)[]): Promise<Map<strin
 }
 
 /** While a client's move waits for an answer, both its times are shown. */
-function eventsOfVisit(visit: AppointmentRow, clientName?: string, location?: string): CalendarEvent[] {
-  const { id, status, startsAt, endsAt, movedFrom, version } = visit;
+function eventsOfVisit(
+  practitioner: PractitionerRow,
+  visit: AppointmentRow,
+  clientName?: string,
+  location?: string,
+): CalendarEvent[] {
+  const { id, status, startsAt, endsAt, movedFrom } = visit;
   const title = [clientName, visit.serviceName].filter(Boolean).join(' · ');
   const at = (start: number) => ({
     startsAt: isoOf(start),
     endsAt: isoOf(start + endsAt - startsAt),
     location,
-    version,
-    updatedAt: isoOf(visit.updatedAt),
+    ...calendarRevisionOf(practitioner, visit),
   });
   const own = { ...at(startsAt), id, status, title: status === 'requested' ? `Request: ${title}` : title };
   return movedFrom === null
@@ -38,6 +45,7 @@ export async function* feedEvents(
   { practitionerId, namesClients }: FeedRow,
 ): AsyncGenerator<CalendarEvent[]> {
   const scope: SteppedScope = { db, practitionerId, heavy: (work) => heavyWork.step(practitionerId, work) };
+  const practitioner = await getPractitioner(scope);
   const span = { ...ALL_TIME, start: syncWindowStart(now()) };
   // A place is only named: its link and address are private.
   const placeNames = new Map<string | null, string>(
@@ -48,7 +56,7 @@ export async function* feedEvents(
     const shown = rows.filter(({ status, classId }) => status !== 'cancelled' && !classId);
     const names = await namesOf(scope, namesClients ? shown.map(({ clientId }) => clientId) : []);
     yield shown.flatMap((visit) =>
-      eventsOfVisit(visit, names.get(visit.clientId), placeNames.get(visit.placeId)),
+      eventsOfVisit(practitioner, visit, names.get(visit.clientId), placeNames.get(visit.placeId)),
     );
   }
   for await (const rows of bookingBatchesOf(scope, classes.select(scope), span))
@@ -61,7 +69,6 @@ export async function* feedEvents(
         endsAt: isoOf(endsAt),
         status: 'confirmed',
         location: placeNames.get(placeId),
-        version,
-        updatedAt: isoOf(now()),
+        ...calendarRevisionOf(practitioner, { version, updatedAt: now() }),
       }));
 }

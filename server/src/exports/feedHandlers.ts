@@ -11,6 +11,7 @@ import {
   revokeFeed,
   setNamesClients,
 } from '../practice/calendarFeeds';
+import { raiseCalendarSequence } from '../practice/calendarSequence';
 import { feedEvents } from './feedEvents';
 
 export const feedHandlers = {
@@ -26,7 +27,11 @@ export const feedHandlers = {
 
   async updateCalendarFeed(call) {
     const { namesClients } = call.body;
-    if (namesClients !== undefined) await setNamesClients(call, namesClients);
+    if (namesClients !== undefined)
+      await writePractice({ ...call, quietly: true }, async (write) => {
+        await setNamesClients(write, namesClients);
+        await raiseCalendarSequence(write);
+      });
     const feed = await feedOf(call);
     if (!feed) throw notFound('calendar address');
     return describeFeed(feed);

@@ -7,6 +7,7 @@ import type { Write } from '../base/runtime/write';
 import { adjustCount } from '../base/synced/recordCounts';
 import type { SyncedTable } from '../base/synced/syncedTable';
 import { clients, type ClientRow } from '../clients/clients';
+import { applyOptOuts } from '../clients/mailChoice';
 import { SYNCED_TABLES, type AnySyncedTable } from '../sync/syncedRecords';
 
 const ROWS_PER_STATEMENT = 50;
@@ -88,6 +89,10 @@ export class Additions {
       if (rows) await insertAll(write, table, rows);
     }
     for (const { id, changes } of this.changes) await clients.update(write, { id }, changes);
+    await applyOptOuts(
+      write,
+      [...(this.rows.get('clients') ?? []), ...this.changes].map(({ id }) => id),
+    );
     const filled = this.changes.flatMap(({ id: clientId, changes, recordedAs: id }) =>
       id ? { id, practitionerId, clientId, fields: Object.keys(changes).join() } : [],
     );

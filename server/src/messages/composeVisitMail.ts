@@ -1,6 +1,5 @@
 import {
-  calendarFile,
-  calendarMethodOf,
+  calendarFilesOf,
   cutoffOf,
   formatPrice,
   owedForVisit,
@@ -42,6 +41,9 @@ interface Envelope {
 
 type Parts = Envelope & MailedVisit;
 
+// A calendar sends its answer to the practitioner's mailbox, where nothing acts on it.
+const CALENDAR_WARNING = 'Declining or deleting a visit in your calendar does not cancel it.';
+
 function rebookingOf(
   { booking: { service, practitioner }, publicUrl }: Parts,
   isOwn: boolean,
@@ -66,7 +68,7 @@ function smallPrintOf({ booking, visit, now }: Parts, clock: Clock, isOnlyVisit:
     : now < cutoff
       ? `You can move or cancel online until ${wordMoment(cutoff, clock, 'shortDay')}.`
       : 'It is now too close to the visit to move or cancel online.';
-  return [cancelCutoffHours > 0 ? limit : '', policy ?? '', contact].filter(Boolean);
+  return [cancelCutoffHours > 0 ? limit : '', CALENDAR_WARNING, policy ?? '', contact].filter(Boolean);
 }
 
 function calendarEntryOf({ booking, visit, now, to }: Parts, link: string, replyTo: string): CalendarEvent {
@@ -82,6 +84,19 @@ function calendarEntryOf({ booking, visit, now, to }: Parts, link: string, reply
     ...calendarEventOf(booking, now, link),
     ...(visit.status === 'cancelled' && cancelled),
     invitation: { organizer: { name: displayName, email: replyTo }, attendee: to },
+  };
+}
+
+/** A mail has one part that mail programs show as an invitation. Several files are plain attachments. */
+function attachmentsOf(events: CalendarEvent[]): Pick<Mail, 'icalEvent' | 'attachments'> {
+  const files = calendarFilesOf(events);
+  if (files.length === 1) return { icalEvent: { filename: 'booking.ics', ...files[0] } };
+  return {
+    attachments: files.map(({ method, content }, index) => ({
+      filename: `booking-${index + 1}.ics`,
+      contentType: `text/calendar; charset=utf-8; method=${method}`,
+      content,
+    })),
   };
 }
 
@@ -166,10 +181,6 @@ export function composeVisitMail(envelope: Envelope, visits: [MailedVisit, ...Ma
     senderName,
     replyTo,
     headers: { 'List-Unsubscribe': `<${stop.href}>`, 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' },
-    icalEvent: {
-      filename: 'booking.ics',
-      method: calendarMethodOf(events),
-      content: calendarFile(...events),
-    },
+    ...attachmentsOf(events),
   };
 }

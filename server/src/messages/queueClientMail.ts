@@ -3,7 +3,7 @@ import { enqueue } from '../base/outbox/store';
 import { Refusal } from '../base/refusal';
 import type { Write } from '../base/runtime/write';
 import { hashToken } from '../base/secrets';
-import { clients, type ClientRow } from '../clients/clients';
+import { clients, wantsMail, type ClientRow } from '../clients/clients';
 import { appointments, type AppointmentEvent, type AppointmentRow } from '../schedule/appointments';
 import { atOldTime } from '../schedule/waitingMoves';
 import { clientMails, mailsAbout, type ClientMailRow } from './clientMails';
@@ -51,7 +51,8 @@ async function tellClient(
 ): Promise<ClientMailRow[]> {
   const { clientId, source } = appointment;
   if (!clientId || !isWorthTelling(appointments.recordOf(appointment), write.now)) return [];
-  if (!isMailed(write.practitioner, await clients.find(write, clientId), source)) return [];
+  const client = await clients.find(write, clientId);
+  if (!isMailed(write.practitioner, client && clients.recordOf(client), source)) return [];
   return [
     await logMail(write, appointment, { clientId, about: aboutOf(appointment, before), before, message }),
   ];
@@ -91,7 +92,7 @@ async function getRecipient(
 ): Promise<ClientRow> {
   const client = await clients.find(write, clientId ?? '');
   if (!client?.email) throw new Refusal('invalid_transition', 'This client has no email.');
-  if (!client.messages && !despiteOptOut)
+  if (!wantsMail(client) && !despiteOptOut)
     throw new Refusal('invalid_transition', 'Emails are turned off for this client.');
   return client;
 }

@@ -41,7 +41,7 @@ const PRACTITIONERS: Reminder = {
 const CLIENTS: Reminder = {
   doneFor: 'clientRemindedFor',
   leadMs: sql`"messageClients" * "clientReminderHours" * ${sql.lit(HOUR_MS)}`,
-  wanted: sql`exists (select 1 from clients where clients.id = "clientId" and clients.email is not null and messages = 1)`,
+  wanted: sql`exists (select 1 from clients where clients.id = "clientId" and clients.email is not null and messages = 1 and "optedOut" = 0)`,
   async queue(write, appointment, startsAt) {
     const mail = { clientId: appointment.clientId ?? '', about: 'reminder' } as const;
     await queueClientMails(write, [await logMail(write, { ...appointment, startsAt }, mail)]);

@@ -9,7 +9,7 @@ import { writePractice } from '../base/runtime/writePractice';
 import type { Mail } from '../base/transports/mailer';
 import { loadBooking, type LoadedBooking } from '../bookingLinks/bookingView';
 import { issueLink } from '../bookingLinks/links';
-import { clients, type ClientRow } from '../clients/clients';
+import { clients, wantsMail, type ClientRow } from '../clients/clients';
 import { readStatement, type Statement } from '../documents/statement';
 import { formsToAsk } from '../forms/formsToAsk';
 import { payments } from '../money/payments';
@@ -64,7 +64,7 @@ async function admit(
   ids: string[],
 ): Promise<{ client: ClientRow; to: string } | Deferral | void> {
   const client = await clients.get(write, first.clientId);
-  if (!client.email || !(client.messages || first.despiteOptOut)) {
+  if (!client.email || !(wantsMail(client) || first.despiteOptOut)) {
     // The practitioner asked for a document, and must hear that it did not go.
     const status = first.appointmentId ? 'skipped' : 'failed';
     return void (await clientMails.updateAll(write, ids, { status, reason: 'not_wanted', dismissed: 0 }));

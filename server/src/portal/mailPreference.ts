@@ -5,7 +5,8 @@ import { notFound } from '../base/refusal';
 import type { Context } from '../base/runtime/context';
 import { writePractice } from '../base/runtime/writePractice';
 import { getLink } from '../bookingLinks/links';
-import { clients, type ClientRow } from '../clients/clients';
+import { clients, wantsMail, type ClientRow } from '../clients/clients';
+import { setOptOut } from '../clients/mailChoice';
 
 export interface MailPreference {
   practitioner: PractitionerRow;
@@ -20,8 +21,9 @@ async function clientOfMailedLink(db: Database, manageToken: string): Promise<Cl
 }
 
 export async function mailPreferenceOf(db: Database, manageToken: string): Promise<MailPreference> {
-  const { practitionerId, messages } = await clientOfMailedLink(db, manageToken);
-  return { practitioner: await getPractitioner({ db, practitionerId }), messages: !!messages };
+  const client = await clientOfMailedLink(db, manageToken);
+  const { practitionerId } = client;
+  return { practitioner: await getPractitioner({ db, practitionerId }), messages: wantsMail(client) };
 }
 
 export async function setMailPreference(
@@ -32,6 +34,8 @@ export async function setMailPreference(
   const { practitionerId } = await clientOfMailedLink(context.db, manageToken);
   await writePractice({ context, practitionerId, actor: 'client', evenIfClosed: true }, async (write) => {
     const client = await clientOfMailedLink(write.db, manageToken);
-    if (!!client.messages !== messages) await clients.revise(write, client, { messages });
+    // A mailed link ends when the record's address changes, so this is the address that it went to.
+    if (client.email) await setOptOut(write, client.email, !messages);
+    if (messages && !client.messages) await clients.revise(write, client, { messages });
   });
 }

@@ -1,5 +1,6 @@
 import type { Handlers } from '../base/http/handler';
 import { writePractice } from '../base/runtime/writePractice';
+import { reviseCalendars } from './calendarSequence';
 import { places } from './places';
 
 export const placeHandlers = {
@@ -15,6 +16,13 @@ export const placeHandlers = {
   updatePlace: (call) =>
     writePractice(call, async (write) => {
       const place = await places.get(write, call.params.id, call.body.version);
+      await reviseCalendars(write, places.recordOf(place), call.body, [
+        'name',
+        'address',
+        'directions',
+        'videoUrl',
+        'private',
+      ]);
       return places.recordOf(await places.revise(write, place, call.body));
     }),
 } satisfies Partial<Handlers>;

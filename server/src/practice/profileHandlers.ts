@@ -6,6 +6,7 @@ import { invalid, requireVersion } from '../base/refusal';
 import type { Write } from '../base/runtime/write';
 import { writePractice } from '../base/runtime/writePractice';
 import { moveCalendarsToZone } from '../outsideCalendars/zoneChange';
+import { reviseCalendars } from './calendarSequence';
 import { profileOf } from './profile';
 import { keepFaceValues } from './services';
 import { claimSlug, newSlug } from './slug';
@@ -29,6 +30,7 @@ async function updateProfile(
   }
   if (currency) await keepFaceValues(write, currency);
   if (bookingSlug) await claimSlug(write, bookingSlug);
+  await reviseCalendars(write, practitioner, changes, ['displayName', 'contactEmail']);
   return updatePractitioner(write, {
     ...changes,
     // The first link is made once, so that a change of name does not break it.

@@ -89,6 +89,8 @@ declare module '../base/database/tables' {
 declare module '../base/runtime/write' {
   interface PracticeEvents {
     appointment: AppointmentEvent;
+    /** The practitioner changed a whole day or class, which she has not talked over with each client. */
+    changedForAll: object;
   }
 }
 

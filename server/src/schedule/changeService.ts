@@ -2,6 +2,7 @@ import type { Parsed } from '@wellness/core';
 import { sql } from 'kysely';
 import { Refusal } from '../base/refusal';
 import type { Write } from '../base/runtime/write';
+import { reviseCalendars } from '../practice/calendarSequence';
 import { checkReferences, isClass, services, storedHours, type ServiceRow } from '../practice/services';
 import { upcomingAppointments } from './appointments';
 import { requireRoom } from './classChanges';
@@ -48,5 +49,6 @@ export async function changeService(
   await checkReferences(write, request);
   if (isClass({ capacity }) !== isClass(service)) await requireNothingUpcoming(write, service);
   else if (capacity && capacity !== service.capacity) await passOnCapacity(write, service, capacity);
+  await reviseCalendars(write, service, request, ['instructions', 'placeId']);
   return services.revise(write, service, { ...request, hours: storedHours(request.hours) });
 }

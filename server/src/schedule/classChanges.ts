@@ -40,6 +40,7 @@ async function seatsGoingAlong(
   changing: ClassRow[],
   notifyClient?: boolean,
 ): Promise<AppointmentRow[]> {
+  write.events.push({ type: 'changedForAll' });
   // Someone whose old class is changing hears of that instead.
   for (const seat of await seatsOf(write, changing, 'movedFromClassId'))
     await keepOldTime(write, seat, false);

@@ -85,6 +85,7 @@ export const scheduleHandlers = {
       const { items, classes: classItems = [], ...telling } = call.body;
       const versionsOf = (named: typeof items): Map<string, number> =>
         new Map(named.map(({ id, version }) => [id, version]));
+      write.events.push({ type: 'changedForAll' });
       const cancelled: Appointment[] = [];
       for (const [id, version] of versionsOf(items)) {
         const appointment = await appointments.get(write, id, version);

@@ -1,6 +1,7 @@
 import { untyped } from '../base/database/tables';
 import { Refusal } from '../base/refusal';
 import type { Write } from '../base/runtime/write';
+import { raiseCalendarSequence } from '../practice/calendarSequence';
 import { places } from '../practice/places';
 import { services } from '../practice/services';
 import { appointments, upcomingAppointments } from './appointments';
@@ -51,6 +52,7 @@ export async function deletePlaceInSteps(write: Write, placeId: string): Promise
   }
   for (const service of await services.select(write).where('placeId', '=', placeId).execute())
     await services.revise(write, service, { placeId: null });
+  await raiseCalendarSequence(write);
   await places.remove(write, placeId);
   return false;
 }

@@ -8,6 +8,7 @@ import { deletions } from '../base/synced/deletions';
 import { links } from '../bookingLinks/links';
 import { onlineBookings } from '../bookingLinks/onlineBookings';
 import { clientMerges } from '../clients/merges';
+import { optOuts } from '../clients/optOuts';
 import { formLinks } from '../forms/formLinks';
 import { IMPORT_TABLES } from '../importHistory/tables';
 import { deviceTokens } from '../messages/deviceTokens';
@@ -29,6 +30,7 @@ export const ALL_TABLES: Table[] = [
   onlineBookings,
   links,
   clientMerges,
+  optOuts,
   formLinks,
   ...IMPORT_TABLES,
   calendarFeeds,

@@ -14,9 +14,13 @@ export const linksIn = ({ text }) =>
   [...text.matchAll(/book\/manage\/([\w-]+)$/gm)].map(([, manageToken]) => ({ manageToken }));
 
 /** A mail's calendar entries, as read by a library other than the one that wrote them. */
-export function calendarsIn(mail) {
-  const { content } = mail.attachments.find(({ contentType }) => contentType === 'text/calendar');
-  const calendar = new ICAL.Component(ICAL.parse(String(content)));
+export const calendarsIn = ({ attachments }) =>
+  attachments
+    .filter(({ contentType }) => contentType === 'text/calendar')
+    .flatMap(({ content }) => entriesIn(content));
+
+export function entriesIn(file) {
+  const calendar = new ICAL.Component(ICAL.parse(String(file)));
   return calendar.getAllSubcomponents('vevent').map((event) => {
     const fields = event.getAllProperties().map((field) => [field.name, field.getFirstValue()]);
     const { dtstart, ...entry } = Object.fromEntries(fields);

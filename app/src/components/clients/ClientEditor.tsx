@@ -70,8 +70,8 @@ function ClientEditor({ client, onSaved, children }: Props): ReactNode {
           <Toggle
             label="Email about appointments"
             hint={
-              client?.messages === false
-                ? 'You or the client turned this off. Ask them before turning it on.'
+              client?.optedOut
+                ? `${client.email} asked for no more emails, so ask before turning this on. Another address gets emails again.`
                 : 'Confirmations, changes and reminders.'
             }
             value={form.values.messages}

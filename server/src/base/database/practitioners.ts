@@ -17,6 +17,9 @@ const columns = {
   recordCounts: initially('{}', text()),
   /** Part of every cursor. A new epoch makes all devices fetch a snapshot. */
   epoch: text(),
+  /** Added to a visit's or class's version to give the SEQUENCE of its calendar entry. */
+  calendarSequence: initially(0, integer()),
+  calendarRevisedAt: initially(0, integer()),
 
   // Four synced records live in this row, each with its own stamp: the profile, the hours, and two kinds of settings.
   stamp: initially(0, integer()),

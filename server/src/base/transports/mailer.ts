@@ -7,7 +7,10 @@ import { hashToken } from '../secrets';
 import type { Settings } from '../settings';
 import { smtpFailureOf, smtpOptionsOf } from './smtp';
 
-export interface Mail extends Pick<SendMailOptions, 'subject' | 'text' | 'html' | 'headers' | 'icalEvent'> {
+export interface Mail extends Pick<
+  SendMailOptions,
+  'subject' | 'text' | 'html' | 'headers' | 'icalEvent' | 'attachments'
+> {
   to: string;
   replyTo?: string;
   /** Replaces the name in MAIL_FROM. The address stays, since only that one may send from here. */

@@ -10,9 +10,11 @@ import { revokeMailedLinks } from '../../bookingLinks/links';
 import { clients, type ClientRow } from '../../clients/clients';
 import { redirectDuplicates } from '../../clients/duplicates';
 import { findMerge, mergedInto, mergesInto, type MergeRow } from '../../clients/merges';
+import { hasOptedOut } from '../../clients/optOuts';
 import { recountClients } from '../../clients/totals';
 import { refreshBalance } from '../../money/balances';
 import { notes } from '../../notes/notes';
+import { reviseNamingFeed } from '../../practice/calendarSequence';
 import { moveSomeRows } from './moveRows';
 
 // A device needs them only for what it was showing or writing when the merge was made.
@@ -31,7 +33,12 @@ async function takeDetails(write: Write, from: ClientRow, into: ClientRow): Prom
   const merge = mergeDetails(clients.recordOf(from), clients.recordOf(into), country);
   for (const [index, body] of mergeNotesOf(merge).entries())
     await notes.insert(write, { clientId: into.id, kind: 'details', body, createdAt: write.now - index });
-  return clients.revise(write, into, merge.details);
+  await reviseNamingFeed(write);
+  return clients.revise(write, into, {
+    ...merge.details,
+    messages: !!(from.messages && into.messages),
+    optedOut: await hasOptedOut(write, merge.details.email),
+  });
 }
 
 /** One client's mails leave in order, so those that wait for the former client join the other's lane. */

@@ -10,7 +10,7 @@ import {
   type Balance,
   type PaymentMethod,
 } from '@wellness/core';
-import type { ClientRow } from '../../clients/clients';
+import { wantsMail, type ClientRow } from '../../clients/clients';
 import { UNNAMED_PACK, type PackRow } from '../../money/packs';
 import type { PaymentRow } from '../../money/payments';
 import type { NoteRow } from '../../notes/notes';
@@ -52,7 +52,7 @@ export const clientColumns = (timeZone: string): Columns<ClientRow> => ({
   'Emergency contact': (client) => client.emergencyContact,
   Alert: (client) => client.alert,
   Preferences: (client) => client.preferences,
-  'Gets emails': (client) => !!client.messages,
+  'Gets emails': wantsMail,
   Archived: (client) => !!client.archived,
   'Last visit': (client) => dateOrNull(client.lastVisitAt, timeZone),
   Added: (client) => dateAt(client.createdAt, timeZone),

@@ -4,6 +4,8 @@ import type { Context } from '../../base/runtime/context';
 import { writePractice } from '../../base/runtime/writePractice';
 import { revokeLinksOf, revokeMailedLinks } from '../../bookingLinks/links';
 import { clients } from '../../clients/clients';
+import { applyOptOuts } from '../../clients/mailChoice';
+import { storeOptOut } from '../../clients/optOuts';
 import { addressFor } from '../../forms/formLinks';
 import { appointments } from '../../schedule/appointments';
 import { eraseAccountsAgain, eraseRecordsAgain } from './eraseAgain';
@@ -103,6 +105,22 @@ const STEPS = [
         if (email !== former.email)
           await writePractice({ context, practitionerId }, (write) => revokeMailedLinks(write, formerId));
       }
+    },
+  }),
+  step({
+    what: 'opt-outs',
+    needs: 'optOuts',
+    read: (replaced) => replaced.selectFrom('optOuts').selectAll().execute(),
+    async apply(context, wishes) {
+      for (const { id: practitionerId } of await context.db
+        .selectFrom('practitioners')
+        .select('id')
+        .execute())
+        await writePractice({ context, practitionerId, evenIfClosed: true }, async (write) => {
+          for (const wish of wishes)
+            if (wish.practitionerId === practitionerId) await storeOptOut(write.db, wish);
+          await applyOptOuts(write);
+        });
     },
   }),
   // An old address that comes back must not bring a link back to life.
