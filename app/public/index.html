@@ -77,6 +77,8 @@
           -webkit-box-orient: vertical;
         }
         .touchable {
+          color: inherit;
+          text-decoration: none;
           cursor: pointer;
           touch-action: manipulation;
         }

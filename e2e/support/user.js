@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { expect } from 'vitest';
 import { PASSWORD } from '../../server/test/support/apiClient';
 
@@ -11,6 +12,18 @@ export const storedTexts = (page, key) =>
     return answer(db.transaction('keyval').objectStore('keyval').getAll(only));
   }, key);
 
+/**
+ * Clicks as a person would who means it. A test is quick enough to look like a double tap on a control that has just
+ * arrived under the pointer, which the app ignores for a moment. Only then does this wait, and click again.
+ */
+async function press(target, options) {
+  let wasIgnored = false;
+  const listen = (message) => (wasIgnored ||= message.text() === 'Ignored a double tap.');
+  target.page().on('console', listen);
+  await target.click(options).finally(() => target.page().off('console', listen));
+  if (wasIgnored) await sleep(100).then(() => press(target, options));
+}
+
 /** What a person can do with a page: find things by their role and name, as a screen reader would. */
 export function userOf(page, serverCursors) {
   const control = (role, name) => page.getByRole(role, { name, exact: typeof name === 'string' }).last();
@@ -22,9 +35,10 @@ export function userOf(page, serverCursors) {
     taps: 0,
     control,
     field,
+    press,
     async tap(name, role = 'button') {
       user.taps++;
-      await control(role, name).click();
+      await press(control(role, name));
     },
     choose: (name) => user.tap(name, 'radio'),
     tab: (name) => user.tap(name, 'tab'),

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Pressable, type GestureResponderEvent } from 'react-native';
 import { formatMinutes, formatShortDay } from '../../utils/format/dates';
 import { themedStyles } from '../ui/theme';
+import { useTapGuard } from '../ui/useTapGuard';
 import { placeOnTimeline, POINTS_PER_MINUTE } from './timelineScale';
 
 // A thumb is not exact enough for quarter hours.
@@ -18,6 +19,7 @@ interface Props {
 
 export function FreeTime({ date, free, origin, disabled, onPress }: Props): ReactNode {
   const styles = useStyles();
+  const counts = useTapGuard(date);
   const book = ({ nativeEvent }: GestureResponderEvent): void => {
     // A browser reports offsetY instead, and a keyboard neither.
     const y = nativeEvent.locationY ?? (nativeEvent as { offsetY?: number }).offsetY ?? 0;
@@ -28,7 +30,7 @@ export function FreeTime({ date, free, origin, disabled, onPress }: Props): Reac
     <Pressable
       role="button"
       aria-label={`Free ${formatShortDay(date)}, ${formatMinutes(free.start)} – ${formatMinutes(free.end)}`}
-      onPress={book}
+      onPress={(event) => counts(event) && book(event)}
       disabled={disabled}
       style={({ pressed }) => [styles.free, pressed && styles.pressed, placeOnTimeline(free, origin)]}
     />

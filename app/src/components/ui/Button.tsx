@@ -40,6 +40,7 @@ export function Button({
   return (
     <Touchable
       onPress={() => onPress()}
+      purpose={fullLabel ?? label}
       disabled={disabled || busy}
       aria-label={fullLabel}
       aria-busy={busy}

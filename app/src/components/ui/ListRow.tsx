@@ -15,11 +15,22 @@ interface Props {
   leading?: ReactNode;
   trailing?: ReactNode;
   onPress?: () => void;
+  /** The address of the screen that it opens. */
+  href?: string;
   /** What it opens is on show beside the list. */
   isOpen?: boolean;
 }
 
-export function ListRow({ title, detail, extra, leading, trailing, onPress, isOpen }: Props): ReactNode {
+export function ListRow({
+  title,
+  detail,
+  extra,
+  leading,
+  trailing,
+  onPress,
+  href,
+  isOpen,
+}: Props): ReactNode {
   const styles = useStyles();
   const stacked = isTextLarge();
   const content = (
@@ -43,6 +54,8 @@ export function ListRow({ title, detail, extra, leading, trailing, onPress, isOp
   return onPress ? (
     <Touchable
       onPress={() => onPress()}
+      purpose={title}
+      href={href}
       aria-current={isOpen || undefined}
       style={[styles.row, isOpen && styles.open]}
     >

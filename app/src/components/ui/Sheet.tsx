@@ -9,6 +9,7 @@ import { Modal } from './Modal';
 import { SheetPanel } from './SheetPanel';
 import { Text } from './Text';
 import { radius, readableColumn, space, themedStyles } from './theme';
+import { useTapGuard } from './useTapGuard';
 import { useWindowFits } from './useWindowFits';
 
 interface Props {
@@ -17,6 +18,18 @@ interface Props {
   onClose: () => void;
   /** Stays in view while the rest scrolls. */
   footer?: ReactNode;
+}
+
+function Scrim({ onPress }: { onPress: () => void }): ReactNode {
+  const counts = useTapGuard();
+  return (
+    <View
+      aria-hidden
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={(event) => counts(event) && onPress()}
+      style={useStyles().scrim}
+    />
+  );
 }
 
 /**
@@ -42,14 +55,7 @@ export function Sheet({ title, open, onClose, footer, children }: PropsWithChild
             </View>
           )
         }
-        backdrop={
-          <View
-            aria-hidden
-            onStartShouldSetResponder={() => true}
-            onResponderRelease={onClose}
-            style={styles.scrim}
-          />
-        }
+        backdrop={<Scrim onPress={onClose} />}
       >
         <View style={[styles.content, !footer && { paddingBottom: bottom + space.xl }]}>
           <Row style={styles.heading}>

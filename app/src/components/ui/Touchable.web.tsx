@@ -1,7 +1,11 @@
-import type { KeyboardEvent, ReactNode, SyntheticEvent } from 'react';
+import type { KeyboardEvent, MouseEvent, ReactNode } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 import { StyleSheet } from 'react-native-web';
 import type { TouchableProps } from '../../types/touchable';
+import { useTapGuard } from './useTapGuard';
+
+const asksForNewTab = ({ metaKey, ctrlKey, shiftKey }: MouseEvent | KeyboardEvent): boolean =>
+  metaKey || ctrlKey || shiftKey;
 
 /**
  * The browser itself tracks the press, which costs a fraction of what Pressable's state and listeners do. Its base
@@ -10,19 +14,26 @@ import type { TouchableProps } from '../../types/touchable';
 export function Touchable({
   style,
   role = 'button',
+  purpose,
+  href,
   onPress,
   disabled,
   ...props
 }: TouchableProps): ReactNode {
   'use no memo';
-  const press = (event: SyntheticEvent): void => {
+  const counts = useTapGuard(purpose ?? props['aria-label']);
+  const isLink = !!href && !disabled;
+  const press = (event: MouseEvent | KeyboardEvent): void => {
     event.stopPropagation();
-    if (!disabled) onPress?.(event as unknown as GestureResponderEvent);
+    if (isLink && asksForNewTab(event)) return;
+    event.preventDefault();
+    const tap = event as unknown as GestureResponderEvent;
+    if (!disabled && counts(tap)) onPress?.(tap);
   };
   const pressByKey = (event: KeyboardEvent): void => {
     if (event.key !== ' ' && event.key !== 'Enter') return;
-    event.preventDefault();
-    if (!event.repeat) press(event);
+    if (event.repeat) event.preventDefault();
+    else press(event);
   };
   const [className, inline] = StyleSheet(style);
   const shared = {
@@ -34,6 +45,7 @@ export function Touchable({
     style: inline,
     onClick: press,
   };
+  if (isLink) return <a href={href} onKeyDown={pressByKey} {...shared} />;
   return role === 'button' ? (
     <button type="button" disabled={disabled} {...shared} />
   ) : (
