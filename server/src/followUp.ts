@@ -1,45 +1,32 @@
-import type { Activity } from '@wellness/core';
 import type { Write } from './base/runtime/write';
 import { revokeLinksOf, revokeMailedLinks } from './bookingLinks/links';
+import { recordRefusedStart } from './bookingLinks/refusedStarts';
 import { applyOptOuts } from './clients/mailChoice';
 import { recordActivity } from './messages/activity';
+import { activityOf } from './messages/activityOfEvent';
 import type { ClientMailRow } from './messages/clientMails';
 import { queueAlert } from './messages/pushes';
 import { logMailsOf, queueClientMails } from './messages/queueClientMail';
 import { skipRemindersOfArranged } from './messages/reminders';
 import { followInLedger } from './money/charges';
 import { detachNotes, redateNotes } from './notes/notes';
-import type { AppointmentChange, AppointmentEvent } from './schedule/appointments';
-
-const ACTIVITY_OF = {
-  booked: { kind: 'booked', detail: null },
-  requested: { kind: 'booked', detail: 'requested' },
-  moved: { kind: 'changed', detail: 'moved' },
-  changed: { kind: 'changed', detail: null },
-  oldTimeKept: { kind: 'changed', detail: 'declined' },
-  accepted: { kind: 'changed', detail: 'accepted' },
-  declined: { kind: 'cancelled', detail: 'declined' },
-  cancelled: { kind: 'cancelled', detail: null },
-  completed: { kind: 'completed', detail: null },
-  no_show: { kind: 'changed', detail: 'no_show' },
-} satisfies Record<AppointmentChange, Pick<Activity, 'kind' | 'detail'>>;
+import type { AppointmentEvent } from './schedule/appointments';
 
 /** Gives the mails that it has logged. */
 async function followAppointment(write: Write, event: AppointmentEvent): Promise<ClientMailRow[]> {
   const { change, appointment, before, followsFirst } = event;
-  const { kind, detail } = ACTIVITY_OF[change];
   const { id: appointmentId, clientId, startsAt } = appointment;
-  const previousStartsAt = change === 'moved' ? before?.startsAt : null;
-  if (!followsFirst)
-    await recordActivity(write, { kind, detail, appointmentId, clientId, startsAt, previousStartsAt });
+  const item = activityOf(write, event);
+  if (!followsFirst) await recordActivity(write, item);
+  await recordRefusedStart(write, event);
   if (before && before.clientId !== clientId) {
     await revokeLinksOf(write, appointmentId);
     await detachNotes(write, before);
   }
   if (before && before.startsAt !== startsAt) await redateNotes(write, appointment);
-  if (kind === 'completed' || change === 'no_show') return [];
+  if (change === 'completed' || change === 'no_show') return [];
   await skipRemindersOfArranged(write, event);
-  if (write.actor === 'client' && !followsFirst) await queueAlert(write, kind, appointment);
+  if (write.actor === 'client' && !followsFirst) await queueAlert(write, item);
   return logMailsOf(write, event);
 }
 

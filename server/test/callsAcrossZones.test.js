@@ -39,3 +39,11 @@ test('the practice’s zone stays after a request that was never accepted, and f
   await accept();
   expect((await mailOnBooking('2030-10-30T15:00:00Z')).subject).toMatch(/30 Oct at 15:00$/);
 });
+
+test('a booking that confirms itself under a known client’s name does not change their zone', async () => {
+  const { api, bookOnline, call, accept, mailOnBooking } = await start();
+  await accept();
+  await api.updatePractitioner({ autoConfirm: true });
+  await bookOnline('2030-10-23T14:00:00Z', { timeZone: 'Asia/Tokyo' });
+  expect((await mailOnBooking('2030-10-29T15:00:00Z', call.id)).subject).toContain('America/New York time');
+});

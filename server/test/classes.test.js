@@ -1,8 +1,8 @@
 import { HOUR_MS } from '@wellness/core';
 import { expect, test } from 'vitest';
-import { calendarIn, FRIDAY, headlines, startWithJo, TUESDAY, WEDNESDAY } from './support/clientMail';
+import { calendarIn, FRIDAY, headlines, linkIn, startWithJo, TUESDAY, WEDNESDAY } from './support/clientMail';
 import { startFcmStandIn } from './support/fcmStandIn';
-import { everyRow, startPractice, temporaryFolder } from './support/testServer';
+import { everyRow, startPractice, temporaryFolder, toClients } from './support/testServer';
 
 const yoga = (capacity) => ({ service: { name: 'Yoga', bookableOnline: true, capacity } });
 
@@ -141,7 +141,7 @@ test('several dates are booked all or none', async () => {
 });
 
 test('a seat at a private place is a request, and a move to one keeps the old seat and hides the address', async () => {
-  const { api, anonymous, schedule, visitor, placesLeft } = await startStudio(yoga(2));
+  const { newMail, api, anonymous, schedule, visitor, placesLeft } = await startStudio(yoga(2));
   const home = await api.createPlace({ name: 'Home', address: '1 Secret Lane', private: true });
   const [hall] = [
     await schedule(TUESDAY),
@@ -172,7 +172,8 @@ test('a seat at a private place is a request, and a move to one keeps the old se
     startsAt: '2030-06-11T12:00:00.000Z',
   });
   await api.setAppointmentStatus({ ...(await move(FRIDAY)), status: 'confirmed' });
-  expect([(await anonymous.getBooking({ manageToken })).place.address, await placesLeft()]).toEqual([
+  const mailed = linkIn(toClients(await newMail()).at(-1));
+  expect([(await anonymous.getBooking(mailed)).place.address, await placesLeft()]).toEqual([
     '1 Secret Lane',
     [2, 2],
   ]);

@@ -48,16 +48,18 @@ test('visits that were stored before there were counts are counted', async () =>
     expect([visitCount, noShowCount]).toEqual([visits.filter(({ clientId }) => clientId === id).length, 0]);
 });
 
-test('an archived client returns when booked in any way, and by nothing else', async () => {
+test('an archived client returns when the practitioner books or accepts them, and by nothing else', async () => {
   const { api, book, bookOnline, client, service } = await startPractice(ONLINE);
   const { id, ...mara } = await api.createClient({ fullName: 'Mara Lind', email: 'lind@example.com' });
   const [hers, others] = [await book(monday('09:00'), { clientId: id }), await book(monday('10:00'))];
   const repeat = { unit: 'week', every: 1, count: 2 };
+  let request;
   for (const [archived, act] of [
     [true, () => api.updateAppointment({ id: hers.id, version: 1, startsAt: monday('11:00') })],
     [true, () => api.createNote({ clientId: id, body: 'Moved away' })],
     [false, () => book(monday('12:00'), { clientId: id })],
-    [false, () => bookOnline(monday('13:00'), mara)],
+    [true, async () => (request = await bookOnline(monday('13:00'), mara))],
+    [false, () => api.setAppointmentStatus({ id: request.id, version: 1, status: 'confirmed' })],
     [false, () => api.updateAppointment({ id: others.id, version: 1, clientId: id })],
     [
       false,

@@ -1,8 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { newPractice, ONLINE } from './support/apiClient';
+import { linkIn } from './support/clientMail';
 import { startMailedPractice } from './support/mailedPractice';
 import { visitorOf } from './support/pageVisitor';
-import { monday, startPractice } from './support/testServer';
+import { monday, startPractice, toClients } from './support/testServer';
 
 const PHONE = '07700 900100';
 const friday = (time) => new Date(`2030-06-14T${time}+01:00`).toISOString();
@@ -112,19 +113,115 @@ test('cancelling asks first, and may be sent twice', async () => {
 test.each([
   { name: 'Online', videoUrl: 'https://meet.example.com/secret', directions: 'secret code' },
   { name: 'Home', address: '1 secret street', private: true },
-])('the place $name is given only while the booking is confirmed and not over', async (place) => {
-  const { open, path, accept, clock } = await startBooked({ confirmed: false, place });
-  const shown = () =>
-    Promise.all([path, `${path}/booking.ics`].map(async (url) => (await open(url)).html.includes('secret')));
-  expect(await shown()).toEqual([false, false]);
-  await accept();
-  expect(await shown()).toEqual([true, true]);
-  const file = (await open(`${path}/booking.ics`)).html.replaceAll('\r\n ', '');
-  expect(file).toMatch(/^LOCATION:.*secret/m);
-  expect(file).toContain(`URL;VALUE=URI:http://practice.test${path}`);
-  clock.now = Date.parse(friday('11:00'));
-  expect(await shown()).toEqual([false, false]);
-  expect((await open(path)).title).toBe('This booking is in the past');
+])(
+  'the place $name is given only by a mailed link, while the booking is confirmed and not over',
+  async (place) => {
+    const { open, path, accept, clock, newMail } = await startBooked({
+      start: startMailedPractice,
+      confirmed: false,
+      place,
+    });
+    const mailed = `/book/manage/${linkIn(toClients(await newMail())[0]).manageToken}`;
+    const shownBy = (link) =>
+      Promise.all(
+        [
+          link,
+          `${link}/booking.ics`,
+          `${link}/cancel`,
+          link.replace('/book/manage', '/api/platform/bookings'),
+        ].map(async (url) => (await open(url)).html.replaceAll('\r\n ', '').includes('secret')),
+      );
+    const [nowhere, everywhere] = [Array(4).fill(false), Array(4).fill(true)];
+    expect([await shownBy(path), await shownBy(mailed)]).toEqual([nowhere, nowhere]);
+    await accept();
+    expect([await shownBy(path), await shownBy(mailed)]).toEqual([nowhere, everywhere]);
+    expect((await open(path)).text).toContain('it comes by email and is not shown here');
+    expect(toClients(await newMail())[0].text).toContain('secret');
+    const file = (await open(`${mailed}/booking.ics`)).html.replaceAll('\r\n ', '');
+    expect(file).toMatch(/^LOCATION:.*secret/m);
+    expect(file).toContain(`URL;VALUE=URI:http://practice.test${mailed}`);
+    clock.now = Date.parse(friday('11:00'));
+    expect(await shownBy(mailed)).toEqual(nowhere);
+    expect((await open(path)).title).toBe('This booking is in the past');
+  },
+);
+
+test('a booking that confirms itself is not given the private place, and without mail is promised none', async () => {
+  const place = { name: 'Home', address: '1 secret street', directions: 'secret code', private: true };
+  const { open, path, bookOnline } = await startBooked({
+    confirmed: false,
+    place,
+    profile: { autoConfirm: true },
+  });
+  const reply = await bookOnline(friday('12:00'));
+  expect(reply).toMatchObject({
+    status: 'confirmed',
+    place: { address: null, directions: null, withheld: true },
+  });
+  expect((await open(path)).text).toContain('not shown here. The practice will give it to you.');
+});
+
+describe('what was asked for and not given', () => {
+  const REFUSED = 'Your request to move to Friday, 14 June 2030 at 09:00 was not accepted.';
+
+  async function startMoving() {
+    const practice = await startBooked();
+    const moveTo = (time) => practice.open(`${practice.path}/move`, { startsAt: friday(time) });
+    await moveTo('09:00');
+    return { ...practice, moveTo };
+  }
+
+  test('a declined request is not called cancelled, and a cancelled booking not declined', async () => {
+    const titles = [];
+    for (const [confirmed, cancelledBy] of [
+      [false, 'practitioner'],
+      [false, 'client'],
+      [true, 'practitioner'],
+    ]) {
+      const { api, open, path, stored } = await startBooked({ confirmed });
+      const { id, version } = await stored();
+      await api.setAppointmentStatus({ id, version, status: 'cancelled', cancelledBy });
+      titles.push((await open(path)).title);
+    }
+    expect(titles).toEqual([
+      'Your request was declined',
+      'Your booking is cancelled',
+      'Your booking is cancelled',
+    ]);
+  });
+
+  test('a refused move is told until the booking next moves, and leaves a cancellation a cancellation', async () => {
+    const { api, open, path, stored, moveTo } = await startMoving();
+    await api.keepOldTime(await stored());
+    expect((await open(path)).text).toContain(`${REFUSED} Your booking is on Friday, 14 June 2030 at 10:00.`);
+    await moveTo('15:00');
+    await api.setAppointmentStatus({
+      id: (await stored()).id,
+      version: (await stored()).version,
+      status: 'confirmed',
+    });
+    expect((await open(path)).text).not.toContain('not accepted');
+    await moveTo('09:00');
+    await api.keepOldTime(await stored());
+    expect((await open(`${path}/cancel`, {})).title).toBe('Your booking is cancelled');
+  });
+
+  test('so is one that is answered with another time, but not one that the client takes back', async () => {
+    const { api, open, path, stored, moveTo } = await startMoving();
+    expect((await moveTo('10:00')).text).not.toContain('not accepted');
+    await moveTo('09:00');
+    const { id, version } = await stored();
+    await api.updateAppointment({ id, version, startsAt: friday('16:00') });
+    expect((await open(path)).text).toContain(`${REFUSED} Your booking is on Friday, 14 June 2030 at 16:00.`);
+  });
+
+  test('so is one that has lapsed, before and after that is stored', async () => {
+    const { open, path, clock, server } = await startMoving();
+    clock.now = Date.parse(friday('09:00'));
+    expect((await open(path)).text).toContain(REFUSED);
+    await server.jobs.runAll();
+    expect((await open(path)).text).toContain(REFUSED);
+  });
 });
 
 describe('a request', () => {

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { calendarIn, FRIDAY, headlines, startWithJo, TUESDAY, WEDNESDAY } from './support/clientMail';
+import { calendarIn, FRIDAY, headlines, linkIn, startWithJo, TUESDAY, WEDNESDAY } from './support/clientMail';
 
 /** Confirmed for Wednesday, and asking for `wanted`. */
 async function startAsking(wanted = FRIDAY, options) {
@@ -68,14 +68,15 @@ test.each([
 });
 
 test('the old time decides the cut-off and shows the private place', async () => {
-  const { anonymous, api, booking, service, clock, move } = await startAsking(FRIDAY, {
+  const { anonymous, api, booking, edit, asked, clock, move } = await startAsking(FRIDAY, {
     profile: { cancelCutoffHours: 24 },
   });
   const place = await api.createPlace({ name: 'Home', address: '14 Alder Lane', private: true });
-  await api.updateService({ id: service.id, placeId: place.id });
+  await edit(booking, { placeId: place.id });
   clock.now = Date.parse(TUESDAY) - 1;
-  expect(await anonymous.getBooking(booking)).toMatchObject({
+  expect(await anonymous.getBooking(linkIn(asked[0]))).toMatchObject({
     canCancel: true,
+    movedFrom: WEDNESDAY,
     place: { address: '14 Alder Lane' },
   });
   clock.now++;

@@ -5,9 +5,19 @@ import { recordId, stamped } from './fields';
 export const activityRecord = stamped.extend({
   kind: z.enum(['booked', 'changed', 'cancelled', 'completed', 'client_added']),
   detail: z
-    .enum(['requested', 'moved', 'accepted', 'declined', 'no_show'])
+    .enum([
+      'requested',
+      'moved',
+      'move_requested',
+      'move_withdrawn',
+      'move_lapsed',
+      'details_added',
+      'accepted',
+      'declined',
+      'no_show',
+    ])
     .nullable()
-    .describe('Narrows the kind.'),
+    .describe('Narrows the kind, to what happened then. `moved` is a move that was made.'),
   appointmentId: z.guid().nullable(),
   clientId: z.guid().nullable(),
   at: z.iso.datetime(),

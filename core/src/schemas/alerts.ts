@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import type { AppointmentStatus } from '../scheduling/status';
+import type { Activity } from './activity';
 import { flag, requiredLine, stamped } from './fields';
 
 export const REMINDER_CHOICES = [0, 15, 60, 1440] as const;
@@ -32,15 +32,21 @@ export type PushData = z.infer<typeof pushData>;
 /** The preference that each alert is under. */
 export const ALERT_TOGGLES = { booked: 'newBooking', changed: 'change', cancelled: 'cancellation' } as const;
 
-const TITLES: Record<PushData['type'], [confirmed: string, requested?: string]> = {
-  booked: ['New booking', 'New request'],
-  changed: ['A booking was moved', 'A client asks for another time'],
-  cancelled: ['A booking was cancelled'],
-  reminder: ['Appointment coming up'],
+const TITLE_OF_TYPE: Record<PushData['type'], string> = {
+  booked: 'New booking',
+  changed: 'A booking was moved',
+  cancelled: 'A booking was cancelled',
+  reminder: 'Appointment coming up',
 };
 
-/** `status` is the appointment's, if it is known. */
-export function alertTitle(type: PushData['type'], status: AppointmentStatus | undefined): string {
-  const [title, ifRequested = title] = TITLES[type];
-  return status === 'requested' ? ifRequested : title;
+const TITLE_OF_DETAIL: Partial<Record<NonNullable<Activity['detail']>, string>> = {
+  requested: 'New request',
+  move_requested: 'A client asks for another time',
+  move_withdrawn: 'A client keeps their old time',
+  details_added: 'A client added to their booking',
+};
+
+/** `detail` is that of the Activity item, so the title says what happened then. */
+export function alertTitle(type: PushData['type'], detail?: Activity['detail']): string {
+  return (detail && TITLE_OF_DETAIL[detail]) ?? TITLE_OF_TYPE[type];
 }

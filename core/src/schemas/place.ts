@@ -16,8 +16,10 @@ export const placeFields = z.object({
   name: requiredLine(80, 'Enter a name for the place.').describe('Public, also for a private place.'),
   address: clearable(paragraphs(300)),
   directions: clearable(paragraphs(1000)),
-  videoUrl: clearable(videoUrl).describe('Shown only to a confirmed booking.'),
-  private: flag.optional().describe('Only a confirmed booking is shown the address and directions.'),
+  videoUrl: clearable(videoUrl).describe(
+    'Given only to a confirmed booking, by mail and by the mailed link.',
+  ),
+  private: flag.optional().describe('The address and directions are given only as a video link is.'),
 });
 
 export const placeInput = placeFields.extend({ id: recordId().optional() });
@@ -37,7 +39,9 @@ export const publicPlace = placeRecord
   .pick({ name: true, address: true, directions: true, videoUrl: true })
   .extend({
     isVideo: z.boolean(),
-    withheld: z.boolean().describe('Its address or link is shown only once a booking is confirmed.'),
+    withheld: z
+      .boolean()
+      .describe('Its address or link is given only to a confirmed booking, by a mailed link.'),
   });
 export type PublicPlace = z.infer<typeof publicPlace>;
 

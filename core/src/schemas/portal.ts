@@ -94,10 +94,14 @@ export const publicVisit = appointmentRecord.pick({
   updatedAt: true,
 });
 
-/** A booking as its client may see it: none of the practitioner's notes, and by the link shown on screen nothing from the client's record. */
+/** A booking as its client may see it: none of the practitioner's notes, and by the link shown on screen no private place and nothing from the client's record. */
 export const publicBooking = publicVisit.extend({
   ...publicProfile.shape,
   bookingSlug: z.string().nullable().describe('Null once the practice has closed.'),
+  refusedStartsAt: z.iso
+    .datetime()
+    .nullable()
+    .describe('A start that was asked for and not given: of a declined request, or of the last move.'),
   place: publicPlace.nullable(),
   instructions: z.string().nullable(),
   fullName: z.string(),

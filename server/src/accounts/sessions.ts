@@ -101,7 +101,10 @@ export function startSession(context: Context, { id, passwordHash }: Practitione
     // The password may have been reset while the old one was being checked.
     if (practitioner.passwordHash !== passwordHash) throw signedOut();
     const sessionId = crypto.randomUUID();
-    await db.insertInto('sessions').values({ id: sessionId, practitionerId: id, generation: 0 }).execute();
+    await db
+      .insertInto('sessions')
+      .values({ id: sessionId, practitionerId: id, generation: 0, passwordChangeHash: null })
+      .execute();
     return issueTokens(db, practitioner, { sessionId, generation: 0, createdAt: now });
   });
 }

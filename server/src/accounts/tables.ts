@@ -1,4 +1,4 @@
-import { integer, text, type RowOf } from '../base/database/columns';
+import { integer, nullable, text, type RowOf } from '../base/database/columns';
 import { declareTable } from '../base/database/tables';
 
 const sessionColumns = {
@@ -6,6 +6,8 @@ const sessionColumns = {
   practitionerId: text(),
   /** The newest generation of refresh token that has been used. */
   generation: integer(),
+  /** Of the old and new password together, by which a repeat of this sign-in's last change is known. */
+  passwordChangeHash: nullable(text()),
 };
 
 const tokenColumns = {

@@ -30,18 +30,25 @@ export interface LoadedBooking {
   typed: OnlineBookingRow | undefined;
   /** The zone and locale that the client chose: for this booking, or else for a call, when they last booked. */
   chosen: ChosenClock | undefined;
+  /** Set for a link that was not mailed to the client's record. Anyone can get one by typing a name and an email. */
+  isReaderUnproven?: boolean;
 }
 
 type ChosenClock = Pick<OnlineBookingRow, 'timeZone' | 'locale'>;
 
-/** Only a booking that was accepted counts, since anyone can ask for one in a client's name. */
+/** Anyone can book in a client's name, so it counts only if the practitioner has accepted it or seen them. */
 function lastChosenBy({ db }: Scope, clientId: string): Promise<ChosenClock | undefined> {
   return db
     .selectFrom('appointments')
     .innerJoin('onlineBookings', 'onlineBookings.appointmentId', 'appointments.id')
     .select(['onlineBookings.timeZone', 'onlineBookings.locale'])
     .where('clientId', '=', clientId)
-    .where('status', 'in', ['confirmed', 'completed', 'no_show'])
+    .where(({ or, and, eb }) =>
+      or([
+        eb('status', 'in', ['completed', 'no_show']),
+        and([eb('status', '=', 'confirmed'), eb('setsClientClock', '=', 1)]),
+      ]),
+    )
     .orderBy('startsAt', 'desc')
     .limit(1)
     .executeTakeFirst();
@@ -53,7 +60,7 @@ export async function loadBooking(
 ): Promise<LoadedBooking> {
   const appointment = await appointments.get(scope, appointmentId);
   const service = await services.get(scope, appointment.serviceId);
-  const placeId = appointment.placeId ?? service.placeId;
+  const { placeId } = appointment;
   const place = placeId ? places.recordOf(await places.get(scope, placeId)) : undefined;
   const typed = await findOnlineBooking(scope.db, 'appointmentId', appointmentId);
   const caller = place?.videoUrl && appointment.clientId;
@@ -82,10 +89,12 @@ export function canChangeByLink({ appointment, practitioner }: LoadedBooking, no
   return isOpen(appointment.status) && now < cutoff && !hasLapsed(appointment, now);
 }
 
-/** A video link or private address is shown from confirmation until the visit is over. */
-export function shownPlaceOf({ appointment, place }: LoadedBooking, now: number): PublicPlace | null {
+/** A video link or private address is shown only to the client, from confirmation until the visit is over. */
+export function shownPlaceOf(booking: LoadedBooking, now: number): PublicPlace | null {
+  const { appointment, place, isReaderUnproven } = booking;
   const { endsAt } = { ...appointment, ...atOldTime(appointment) };
-  return place ? publicPlaceOf(place, confirmedStartOf(appointment) !== null && now < endsAt) : null;
+  const isOn = confirmedStartOf(appointment) !== null && now < endsAt;
+  return place ? publicPlaceOf(place, isOn && !isReaderUnproven) : null;
 }
 
 /** The entry for the client's calendar. While a move waits, it stays at the time that is confirmed. */

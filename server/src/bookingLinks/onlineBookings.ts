@@ -1,4 +1,4 @@
-import { integer, nullable, text, type RowOf } from '../base/database/columns';
+import { flagColumn, integer, nullable, text, type RowOf } from '../base/database/columns';
 import { precompiled, precompiledInsert } from '../base/database/precompiled';
 import { declareTable, type Database } from '../base/database/tables';
 
@@ -11,6 +11,8 @@ const columns = {
   locale: nullable(text()),
   visitorHash: text(),
   requestHash: nullable(text()),
+  /** Off for one that confirmed itself under a known client's name: their zone changes only once they have come. */
+  setsClientClock: flagColumn(true),
   createdAt: integer(),
 };
 

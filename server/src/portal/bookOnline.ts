@@ -13,7 +13,6 @@ import type { Context } from '../base/runtime/context';
 import type { Write } from '../base/runtime/write';
 import { writePractice } from '../base/runtime/writePractice';
 import { hashToken } from '../base/secrets';
-import { loadBooking } from '../bookingLinks/bookingView';
 import { issueLink } from '../bookingLinks/links';
 import { findOnlineBooking, insertOnlineBooking } from '../bookingLinks/onlineBookings';
 import { addClient, type ClientRow } from '../clients/clients';
@@ -26,7 +25,7 @@ import { book } from '../schedule/booking';
 import { onEveryDate } from '../schedule/claims';
 import { checkBookingCaps } from './bookingCaps';
 import { getOnlineService, requireOffered } from './offers';
-import { publicBookingOf } from './openBooking';
+import { openAsTyped, publicBookingOf } from './openBooking';
 
 type Request = Parsed<'createBooking', 'body'>;
 type Reply = RouteReply<'createBooking'>;
@@ -85,7 +84,7 @@ async function bookAnew(write: Write, request: Request, start: number, ip: strin
   await checkBookingCaps(write, visitorHash, isClass(service));
 
   const client = await clientFor(write, request);
-  const { id: appointmentId } = await book(write, {
+  const { id: appointmentId, status } = await book(write, {
     clientId: client.id,
     serviceId,
     startsAt,
@@ -103,16 +102,17 @@ async function bookAnew(write: Write, request: Request, start: number, ip: strin
     practitionerId,
     visitorHash,
     requestHash,
+    setsClientClock: status === 'requested' || client.stamp === write.stamp ? 1 : 0,
     createdAt: now,
   });
   return appointmentId;
 }
 
-async function withNewLink(write: Write, request: Request, appointmentId: string): Promise<Reply> {
-  const booking = await loadBooking(write, appointmentId);
+async function withNewLink(write: Write, appointmentId: string): Promise<Reply> {
+  const booking = await openAsTyped(write, appointmentId);
   const clientId = booking.appointment.clientId ?? '';
   const manageToken = await issueLink(write, { appointmentId, clientId, channel: 'screen' });
-  return { ...publicBookingOf({ ...booking, holder: booking.typed ?? request }, write.now), manageToken };
+  return { ...publicBookingOf(booking, write.now), manageToken };
 }
 
 /** `ip` is the address that the limits count by. */
@@ -129,7 +129,7 @@ export async function bookOnline(
     const dates = [...starts].map((start) => ({ date: dateAt(start, write.practitioner.timeZone), start }));
     const [first, ...rest] = await onEveryDate(dates, async ({ start }) => {
       const id = (await bookedBefore(write, request, start)) ?? (await bookAnew(write, request, start, ip));
-      return withNewLink(write, request, id);
+      return withNewLink(write, id);
     });
     const others = rest.map(({ startsAt, manageToken }) => ({ startsAt, manageToken }));
     return { ...(first as Reply), ...(request.alsoAt && { others }) };

@@ -1,5 +1,5 @@
-import { publicVisit, type PublicBooking } from '@wellness/core';
-import type { Database } from '../base/database/tables';
+import { isoOrNull, publicVisit, type PublicBooking } from '@wellness/core';
+import type { Database, Scope } from '../base/database/tables';
 import { notFound } from '../base/refusal';
 import {
   canChangeByLink,
@@ -20,15 +20,27 @@ export interface OpenedBooking extends LoadedBooking {
   holder: { fullName: string; email: string };
 }
 
-/** Only a link that was mailed to the record's address may show anything from that record. */
+/** For whoever typed a booking, who sees nothing but what they typed and what is public. */
+export async function openAsTyped(scope: Scope, appointmentId: string): Promise<OpenedBooking> {
+  const booking = await loadBooking(scope, appointmentId);
+  if (!booking.typed) throw notFound('booking');
+  return { ...booking, holder: booking.typed, isReaderUnproven: true };
+}
+
+async function openAsClient(scope: Scope, appointmentId: string, clientId: string): Promise<OpenedBooking> {
+  const { fullName, email } = await clients.get(scope, clientId);
+  return { ...(await loadBooking(scope, appointmentId)), holder: { fullName, email: email ?? '' } };
+}
+
+/** Only a link that was mailed to the record's address may show anything from that record, or a private place. */
 export async function openBooking(db: Database, manageToken: string): Promise<OpenedBooking> {
   const { practitionerId, appointmentId, clientId, channel } = await getLink(db, manageToken);
   const scope = { db, practitionerId };
-  const booking = await loadBooking(scope, appointmentId);
-  const client = channel === 'mail' ? await clients.get(scope, clientId) : undefined;
-  const holder = client ? { fullName: client.fullName, email: client.email ?? '' } : booking.typed;
-  if (!holder || booking.appointment.clientId !== clientId) throw notFound('booking');
-  return { ...booking, holder };
+  const booking = await (channel === 'mail'
+    ? openAsClient(scope, appointmentId, clientId)
+    : openAsTyped(scope, appointmentId));
+  if (booking.appointment.clientId !== clientId) throw notFound('booking');
+  return booking;
 }
 
 export function publicBookingOf(booking: OpenedBooking, now: number): PublicBooking {
@@ -37,7 +49,11 @@ export function publicBookingOf(booking: OpenedBooking, now: number): PublicBook
   const lapsed = hasLapsed(booking.appointment, now);
   const appointment: AppointmentRow = {
     ...booking.appointment,
-    ...(lapsed && { ...atOldTime(booking.appointment), status: 'confirmed' }),
+    ...(lapsed && {
+      ...atOldTime(booking.appointment),
+      status: 'confirmed',
+      refusedStart: booking.appointment.startsAt,
+    }),
   };
   const canCancel = canChangeByLink(booking, now);
   return {
@@ -45,6 +61,7 @@ export function publicBookingOf(booking: OpenedBooking, now: number): PublicBook
     ...publicVisit.parse(appointments.recordOf(appointment)),
     ...publicProfileOf(practitioner),
     bookingSlug: openSlugOf(practitioner),
+    refusedStartsAt: isoOrNull(appointment.refusedStart),
     instructions: service.instructions,
     place: shownPlaceOf(booking, now),
     fullName: holder.fullName,

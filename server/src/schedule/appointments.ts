@@ -23,6 +23,8 @@ const columns = {
   ...timeColumns,
   status: text<AppointmentStatus>(),
   movedFrom: nullable(integer()),
+  /** The start that its client last asked for and did not get, for their page to say so. */
+  refusedStart: nullable(integer()),
   classId: nullable(text()),
   movedFromClassId: nullable(text()),
   ...memberColumns,

@@ -1,7 +1,7 @@
 import type { Parsed, WorkingHours } from '@wellness/core';
 import type { PractitionerRow } from '../base/database/practitioners';
 import type { Write } from '../base/runtime/write';
-import { clientToBook } from '../clients/clients';
+import { clients, clientToBook } from '../clients/clients';
 import { checkPlace, places } from '../practice/places';
 import { getActiveService, isClass, type ServiceRow } from '../practice/services';
 import { appointments, type AppointmentEvent, type AppointmentRow } from './appointments';
@@ -55,7 +55,10 @@ export async function bookerOf(
   hours?: WorkingHours,
 ): Promise<(start: number, visit: Visit) => Promise<AppointmentRow>> {
   const { clientNote, bookedPhone, practitionerNote, overrideAvailability, notifyClient } = request;
-  const client = await clientToBook(write, request.clientId);
+  // A name that a visitor typed changes nothing on that client's record.
+  const client = await (write.actor === 'client'
+    ? clients.get(write, request.clientId)
+    : clientToBook(write, request.clientId));
   const service = await getActiveService(write, request.serviceId);
   await checkPlace(write, request.placeId);
   const length = { durationMin: request.durationMin ?? service.durationMin, bufferMin: service.bufferMin };

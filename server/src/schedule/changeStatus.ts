@@ -1,7 +1,7 @@
 import { confirmedStartOf, statusChangeFault, type Parsed } from '@wellness/core';
 import { Refusal } from '../base/refusal';
 import type { Write } from '../base/runtime/write';
-import { clients } from '../clients/clients';
+import { clients, clientToBook } from '../clients/clients';
 import type { CLIENT_TOTALS } from '../clients/totals';
 import {
   appointments,
@@ -87,6 +87,9 @@ export async function changeStatus(
       lateCancellation,
     }),
   });
+  // An online booking brings an archived client back only once the practitioner has accepted it or seen them.
+  if (changed.source === 'platform' && changed.clientId && (status === 'confirmed' || status === 'completed'))
+    await clientToBook(write, changed.clientId);
   await addToTotals(write, changed);
   write.events.push({
     type: 'appointment',

@@ -18,6 +18,10 @@ const LOOKS = withFallback<Activity['kind'] | NonNullable<Activity['detail']>, L
     completed: STATUS_LOOK.completed,
     requested: STATUS_LOOK.requested,
     moved: { label: 'Moved', icon: 'corner-up-right', tone: 'info' },
+    move_requested: { ...STATUS_LOOK.requested, label: 'Asks to move' },
+    move_withdrawn: { label: 'Move withdrawn', icon: 'corner-up-left', tone: 'info' },
+    move_lapsed: { label: 'Move not answered', icon: 'corner-up-left', tone: 'warning' },
+    details_added: { label: 'Added details', icon: 'message-square', tone: 'info' },
     accepted: { label: 'Accepted', icon: 'check', tone: 'accent' },
     declined: { label: 'Declined', icon: 'x', tone: 'danger' },
     no_show: STATUS_LOOK.no_show,
@@ -28,11 +32,12 @@ const LOOKS = withFallback<Activity['kind'] | NonNullable<Activity['detail']>, L
 );
 
 const OLD_TIME_KEPT: Look = { label: 'Old time kept', icon: 'corner-up-left', tone: 'info' };
-const MOVE_ASKED: Look = { ...STATUS_LOOK.requested, label: 'Asks to move' };
 
 function lookOf({ kind, detail, startsAt }: Activity, appointment: Appointment | undefined): Look {
   if (kind === 'changed' && detail === 'declined') return OLD_TIME_KEPT;
-  if (detail === 'moved' && appointment?.movedFrom && appointment.startsAt === startsAt) return MOVE_ASKED;
+  // Release 0.3.0 stored a move that still waits as `moved`.
+  if (detail === 'moved' && appointment?.movedFrom && appointment.startsAt === startsAt)
+    return LOOKS.move_requested;
   return LOOKS[detail && detail in LOOKS ? detail : kind];
 }
 

@@ -56,7 +56,7 @@ function AppointmentBanner({ banner }: { banner: Banner }): ReactNode {
   });
   return (
     <BannerCard
-      title={alertTitle(banner.type, banner.status)}
+      title={alertTitle(banner.type, banner.detail)}
       detail={detail}
       onOpen={() => dispatch(alertTapped(banner))}
       onClose={() => dispatch(bannersClosed([banner]))}

@@ -58,11 +58,11 @@ export function bannerNewAlerts(startListening: StartListening): void {
       const state = getState();
       const known = getOriginalState().records.activity;
       const unread = changes.activity && !reset ? selectUnreadAlerts(state) : [];
-      const banners = unread.flatMap(({ id, kind, appointmentId }): Banner[] => {
+      const banners = unread.flatMap(({ id, kind, detail, appointmentId }): Banner[] => {
         const data = !known[id] && pushData.safeParse({ type: kind, appointmentId }).data;
         if (!data || data.type === 'reminder' || !selectNotificationPrefs(state)?.[ALERT_TOGGLES[data.type]])
           return [];
-        return [{ ...data, status: state.records.appointments[data.appointmentId]?.status }];
+        return [{ ...data, detail }];
       });
       if (banners.length > 0 || state.alerts.justTapped) dispatch(alertsSynced(banners));
     },

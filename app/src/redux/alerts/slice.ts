@@ -1,12 +1,12 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { AppointmentStatus, PushData } from '@wellness/core';
+import type { Activity, PushData } from '@wellness/core';
 import uniqBy from 'lodash/uniqBy';
 import type { PushPermission } from '../../types/device';
 import { signedOut } from '../session/slice';
 
 export interface Banner extends PushData {
-  /** The appointment's, when the alert arrived. */
-  status?: AppointmentStatus;
+  /** Of its Activity item. A reminder has none. */
+  detail?: Activity['detail'];
 }
 
 interface AlertsState {

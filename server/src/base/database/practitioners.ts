@@ -7,6 +7,8 @@ const columns = {
   /** Once the account is closed this holds its id, so that the email is free for a new one. */
   email: text(),
   emailConfirmed: flagColumn(false),
+  /** Replaces `email` once a code that was mailed to it is given. */
+  pendingEmail: nullable(text()),
   passwordHash: text(),
   createdAt: integer(),
   deletionRequestedAt: nullable(integer()),

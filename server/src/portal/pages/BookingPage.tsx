@@ -3,7 +3,7 @@ import type { VNode } from 'preact';
 import { heldStartOf, type OwnBooking } from './ownBooking';
 import { Fact, Page } from './Page';
 import { withQuery } from './pageRequests';
-import { Contact, PlaceLines, Policy } from './practiceParts';
+import { Contact, PlaceLines, Policy, type PlaceProps } from './practiceParts';
 import { When } from './When';
 
 export const STAGES = {
@@ -11,17 +11,26 @@ export const STAGES = {
   moveRequested: { label: 'Move requested', title: 'You have asked for another time', isOn: true },
   confirmed: { label: 'Confirmed', title: 'Your booking is confirmed', isOn: true },
   unanswered: { label: 'Not confirmed in time', title: 'This request’s time has passed', isOn: false },
+  declined: { label: 'Declined', title: 'Your request was declined', isOn: false },
   cancelled: { label: 'Cancelled', title: 'Your booking is cancelled', isOn: false },
   past: { label: 'In the past', title: 'This booking is in the past', isOn: false },
 };
 type Stage = keyof typeof STAGES;
 
-export function stageOf({ booking: { status, movedFrom, startsAt, endsAt }, now }: OwnBooking): Stage {
-  if (status === 'cancelled') return 'cancelled';
+export function stageOf({ booking, now }: OwnBooking): Stage {
+  const { status, movedFrom, startsAt, endsAt, refusedStartsAt } = booking;
+  if (status === 'cancelled') return refusedStartsAt ? 'declined' : 'cancelled';
   if (movedFrom) return 'moveRequested';
   if (status === 'requested') return now < Date.parse(startsAt) ? 'requested' : 'unanswered';
   // The practitioner's verdict on a visit is not for the client.
   return status === 'confirmed' && now < Date.parse(endsAt) ? 'confirmed' : 'past';
+}
+
+function deliveryOf(own: OwnBooking): PlaceProps['delivery'] {
+  const stage = stageOf(own);
+  if (!STAGES[stage].isOn) return null;
+  if (stage === 'requested') return 'onceConfirmed';
+  return own.sendsMail ? 'byEmail' : 'fromPractice';
 }
 
 export function Summary(own: OwnBooking): VNode {
@@ -47,13 +56,19 @@ export function Summary(own: OwnBooking): VNode {
         )}
         {booking.place && (
           <Fact label="Where">
-            <PlaceLines place={booking.place} mayBeConfirmed={isOn} />
+            <PlaceLines place={booking.place} delivery={deliveryOf(own)} />
           </Fact>
         )}
         <Fact label="For">
           <p>{booking.fullName}</p>
           <p className="hint">{booking.email}</p>
         </Fact>
+        {/* A mailed link leaves it out, or the form could carry a message to anyone's address. */}
+        {own.loaded.isReaderUnproven && booking.clientNote && (
+          <Fact label="Your note">
+            <p className="text">{booking.clientNote}</p>
+          </Fact>
+        )}
         {isOn && booking.instructions && (
           <Fact label="Good to know">
             <p className="text">{booking.instructions}</p>
@@ -83,7 +98,19 @@ function standingOf(stage: Stage, own: OwnBooking): string | undefined {
   if (stage === 'requested') return `It is not confirmed yet. ${answer}`;
   if (stage === 'moveRequested')
     return `The new time is not confirmed yet. Until it is, your booking on ${wordMoment(heldStartOf(booking), clock)} stands. ${answer}`;
+  if (stage === 'declined')
+    return `${booking.displayName} could not take this booking, so nothing is booked.`;
   return stage === 'unanswered' ? 'It was not confirmed in time.' : undefined;
+}
+
+function RefusedMove({ booking, clock }: OwnBooking): VNode | null {
+  if (!booking.refusedStartsAt) return null;
+  return (
+    <p className="notice">
+      Your request to move to {wordMoment(Date.parse(booking.refusedStartsAt), clock)} was not accepted. Your
+      booking is on {wordMoment(heldStartOf(booking), clock)}.
+    </p>
+  );
 }
 
 /** Why a change that the client may want has to go through the practice. */
@@ -129,6 +156,7 @@ export function BookingPage({ alert, ...own }: OwnBooking & { alert?: string }):
       alert={alert}
     >
       {standing && <p>{standing}</p>}
+      {stage === 'confirmed' && <RefusedMove {...own} />}
       {isOn && !sendsMail && <PrivateLink {...own} />}
       <Summary {...own} />
       {isOn && (

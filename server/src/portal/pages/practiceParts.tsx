@@ -42,22 +42,37 @@ export function Contact({ practice, reason }: ContactProps): VNode | null {
   );
 }
 
-interface PlaceProps {
+const HOW_IT_COMES = {
+  onceConfirmed: {
+    address: 'You get the address once your booking is confirmed.',
+    video: 'By video. You get the link once your booking is confirmed.',
+  },
+  byEmail: {
+    address:
+      'The address is private, so it comes by email and is not shown here. If no email arrives, ask the practice.',
+    video:
+      'By video. The link is private, so it comes by email and is not shown here. If no email arrives, ask the practice.',
+  },
+  fromPractice: {
+    address: 'The address is private, so it is not shown here. The practice will give it to you.',
+    video: 'By video. The link is private, so it is not shown here. The practice will give it to you.',
+  },
+};
+
+export interface PlaceProps {
   place: PublicPlace;
-  /** False once there is no booking left to confirm. */
-  mayBeConfirmed?: boolean;
+  /** How its address or link reaches the reader, if the page withholds it. Null if there is nothing left to give. */
+  delivery?: keyof typeof HOW_IT_COMES | null;
 }
 
-export function PlaceLines({ place, mayBeConfirmed = true }: PlaceProps): VNode {
+export function PlaceLines({ place, delivery = 'onceConfirmed' }: PlaceProps): VNode {
   const { name, address, directions, videoUrl, isVideo, withheld } = place;
   return (
     <div className="lines">
       <p className="strong">{name}</p>
       {address && <p className="text">{address}</p>}
-      {withheld && mayBeConfirmed && (
-        <p className="muted">
-          {isVideo ? 'By video. The link' : 'The address'} is shown once your booking is confirmed.
-        </p>
+      {withheld && delivery && (
+        <p className="muted">{HOW_IT_COMES[delivery][isVideo ? 'video' : 'address']}</p>
       )}
       {directions && <p className="muted text">{directions}</p>}
       <div className="links">

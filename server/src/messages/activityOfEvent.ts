@@ -1,0 +1,39 @@
+import type { Write } from '../base/runtime/write';
+import type { AppointmentChange, AppointmentEvent } from '../schedule/appointments';
+import { hasLapsed } from '../schedule/waitingMoves';
+import type { ActivityRow } from './activity';
+
+/** What Activity keeps of something that happened to an appointment, and what its alert is worded from. */
+export type VisitActivity = Pick<ActivityRow, 'kind' | 'detail' | 'clientId' | 'previousStartsAt'> & {
+  appointmentId: string;
+  startsAt: number;
+};
+
+const ACTIVITY_OF = {
+  booked: { kind: 'booked', detail: null },
+  requested: { kind: 'booked', detail: 'requested' },
+  moved: { kind: 'changed', detail: 'moved' },
+  changed: { kind: 'changed', detail: null },
+  oldTimeKept: { kind: 'changed', detail: 'declined' },
+  accepted: { kind: 'changed', detail: 'accepted' },
+  declined: { kind: 'cancelled', detail: 'declined' },
+  cancelled: { kind: 'cancelled', detail: null },
+  completed: { kind: 'completed', detail: null },
+  no_show: { kind: 'changed', detail: 'no_show' },
+} satisfies Record<AppointmentChange, Pick<ActivityRow, 'kind' | 'detail'>>;
+
+export function activityOf(
+  { actor, now }: Write,
+  { change, appointment, before }: AppointmentEvent,
+): VisitActivity {
+  const { id: appointmentId, clientId, startsAt, status } = appointment;
+  const item = { ...ACTIVITY_OF[change], appointmentId, clientId, startsAt, previousStartsAt: null };
+  if (change === 'oldTimeKept' && before && hasLapsed(before, now)) return { ...item, detail: 'move_lapsed' };
+  if (change !== 'moved' || !before) return item;
+  // A time that was only asked for was never the visit's.
+  const previousStartsAt = before.movedFrom ?? before.startsAt;
+  if (startsAt === previousStartsAt)
+    return { ...item, detail: actor === 'client' ? 'move_withdrawn' : 'declined' };
+  const isAsked = actor === 'client' && status === 'requested';
+  return { ...item, detail: isAsked ? 'move_requested' : 'moved', previousStartsAt };
+}
