@@ -1,9 +1,10 @@
 import type { Write } from './base/runtime/write';
 import { revokeLinksOf, revokeMailedLinks } from './bookingLinks/links';
 import { recordRefusedStart } from './bookingLinks/refusedStarts';
+import { forgetIfMistyped } from './clientRecord/mistypedClient';
 import { applyOptOuts } from './clients/mailChoice';
 import { recordActivity } from './messages/activity';
-import { activityOf } from './messages/activityOfEvent';
+import { activityOf, activityOfAddedDetails } from './messages/activityOfEvent';
 import type { ClientMailRow } from './messages/clientMails';
 import { queueAlert } from './messages/pushes';
 import { logMailsOf, queueClientMails } from './messages/queueClientMail';
@@ -20,8 +21,10 @@ async function followAppointment(write: Write, event: AppointmentEvent): Promise
   if (!followsFirst) await recordActivity(write, item);
   await recordRefusedStart(write, event);
   if (before && before.clientId !== clientId) {
-    await revokeLinksOf(write, appointmentId);
     await detachNotes(write, before);
+    // A visitor who corrects whom they booked for keeps their own link.
+    if (write.actor === 'practitioner') await revokeLinksOf(write, appointmentId);
+    else if (before.clientId) await forgetIfMistyped(write, before.clientId);
   }
   if (before && before.startsAt !== startsAt) await redateNotes(write, appointment);
   if (change === 'completed' || change === 'no_show') return [];
@@ -34,6 +37,11 @@ async function tellEveryone(write: Write): Promise<void> {
   const mails: ClientMailRow[] = [];
   for (const event of write.events) {
     if (event.type === 'appointment') mails.push(...(await followAppointment(write, event)));
+    if (event.type === 'detailsAdded') {
+      const item = activityOfAddedDetails(event.appointment);
+      await recordActivity(write, item);
+      await queueAlert(write, item);
+    }
     if (event.type === 'clientAdded')
       await recordActivity(write, { kind: 'client_added', clientId: event.clientId });
     if (event.type === 'clientEmailChanged') {

@@ -67,7 +67,8 @@ test('a repeated request is one booking', async () => {
   expect([second.id, (await api.listAppointments()).items.length, toClients(await newMail()).length]).toEqual(
     [first.id, 1, 1],
   );
-  expect((await bookOnline(monday('10:00'), { requestId, email: 'other@example.com' })).code).toBe('overlap');
+  const other = { requestId, fullName: 'Omar Haddad', email: 'omar@example.com' };
+  expect((await bookOnline(monday('10:00'), other)).code).toBe('overlap');
 });
 
 test('the same request books again after its client has cancelled, but not after a refusal', async () => {

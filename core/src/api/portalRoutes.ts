@@ -41,7 +41,7 @@ export const portalRoutes = {
     body: bookingInput,
     status: 201,
     reply: newBookingReply,
-    errors: ['overlap', 'outside_availability'],
+    errors: ['overlap', 'outside_availability', 'invalid_transition'],
   },
   getBooking: {
     ...byLink,

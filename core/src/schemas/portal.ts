@@ -14,6 +14,7 @@ export const publicSlotsQuery = slotsQuery.omit({ excludeAppointmentId: true });
 export const moveSlotsQuery = publicSlotsQuery.omit({ serviceId: true });
 
 export const MAX_DATES_AT_ONCE = 26;
+export const MAX_CLIENT_NOTE = 2000;
 
 export const bookingInput = appointmentFields.pick({ serviceId: true, startsAt: true }).extend({
   alsoAt: z
@@ -24,7 +25,7 @@ export const bookingInput = appointmentFields.pick({ serviceId: true, startsAt: 
   fullName: requiredLine(100, 'Enter your name.'),
   email,
   phone: clearable(phone),
-  clientNote: clearable(paragraphs(2000)),
+  clientNote: clearable(paragraphs(MAX_CLIENT_NOTE)),
   timeZone: clearable(
     line(60)
       .overwrite((name) => findTimeZone(name) ?? '')
@@ -40,7 +41,9 @@ export const bookingInput = appointmentFields.pick({ serviceId: true, startsAt: 
   currency: line(10).toUpperCase().optional().describe('Of the price that was shown.'),
   requestId: recordId()
     .optional()
-    .describe('A random id. Repeating a request with it returns the same booking.'),
+    .describe(
+      'A random id. Repeating a request with it returns the same booking, with any correction stored.',
+    ),
 });
 
 const publicService = serviceRecord
@@ -117,4 +120,8 @@ export const newBookingReply = publicBooking.extend({
     .array(z.object({ startsAt: z.iso.datetime(), manageToken: z.string() }))
     .optional()
     .describe('The bookings of `alsoAt`.'),
+  otherPlaces: z
+    .array(z.object({ startsAt: z.iso.datetime(), fullName: z.string(), manageToken: z.string() }))
+    .optional()
+    .describe('Places in the same classes that this `requestId` and email have booked under other names.'),
 });

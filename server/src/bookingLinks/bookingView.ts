@@ -62,7 +62,7 @@ export async function loadBooking(
   const service = await services.get(scope, appointment.serviceId);
   const { placeId } = appointment;
   const place = placeId ? places.recordOf(await places.get(scope, placeId)) : undefined;
-  const typed = await findOnlineBooking(scope.db, 'appointmentId', appointmentId);
+  const typed = await findOnlineBooking(scope.db, appointmentId);
   const caller = place?.videoUrl && appointment.clientId;
   return {
     appointment,

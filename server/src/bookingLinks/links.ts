@@ -73,3 +73,13 @@ export async function revokeLinksOf(write: Write, appointmentId: string): Promis
 export function revokeMailedLinks(write: Write, clientId: string): Promise<void> {
   return revokeLinks(write, sql`"clientId" = ${clientId} and channel <> 'screen'`);
 }
+
+/** For a booking whose typist has corrected whom it is for. Their own links go on working, and the mailed ones end. */
+export async function passLinksTo(write: Write, appointmentId: string, clientId: string): Promise<void> {
+  await revokeLinks(write, sql`"appointmentId" = ${appointmentId} and channel <> 'screen'`);
+  await write.db
+    .updateTable('manageTokens')
+    .set({ clientId })
+    .where('appointmentId', '=', appointmentId)
+    .execute();
+}

@@ -10,6 +10,7 @@ const columns = {
   timeZone: nullable(text()),
   locale: nullable(text()),
   visitorHash: text(),
+  /** Of the form that booked it, and its service and start. */
   requestHash: nullable(text()),
   /** Off for one that confirmed itself under a known client's name: their zone changes only once they have come. */
   setsClientClock: flagColumn(true),
@@ -33,16 +34,17 @@ export const onlineBookings = declareTable({
 
 export const insertOnlineBooking = precompiledInsert<OnlineBookingRow>(onlineBookings);
 
-const selectBy = (column: 'appointmentId' | 'requestHash') =>
-  precompiled((db, args: { value: string }) =>
-    db.selectFrom('onlineBookings').selectAll().where(column, '=', args.value),
-  );
-const SELECT_BY = { appointmentId: selectBy('appointmentId'), requestHash: selectBy('requestHash') };
+const selectOfAppointment = precompiled((db, args: { appointmentId: string }) =>
+  db.selectFrom('onlineBookings').selectAll().where('appointmentId', '=', args.appointmentId),
+);
 
 export async function findOnlineBooking(
   db: Database,
-  by: keyof typeof SELECT_BY,
-  value: string,
+  appointmentId: string,
 ): Promise<OnlineBookingRow | undefined> {
-  return (await SELECT_BY[by](db, { value }))[0];
+  return (await selectOfAppointment(db, { appointmentId }))[0];
 }
+
+export const onlineBookingsWithHash = precompiled((db, args: { hash: string; formerHash: string }) =>
+  db.selectFrom('onlineBookings').selectAll().where('requestHash', 'in', [args.hash, args.formerHash]),
+);

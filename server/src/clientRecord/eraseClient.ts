@@ -49,7 +49,7 @@ async function eraseFrom(write: Write, table: Table, clientId: string, limit: nu
 }
 
 /** Says whether more is left. The client's own row goes last, so an erasure that was cut short can be repeated. */
-async function eraseSome(write: Write, clientId: string): Promise<boolean> {
+export async function eraseSome(write: Write, clientId: string): Promise<boolean> {
   const client = await clients.get(write, clientId);
   // Or what an unfinished merge has yet to bring would be left behind.
   for (const merge of await mergesInto(write, clientId)) if (await continueMerge(write, merge)) return true;

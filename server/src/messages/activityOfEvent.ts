@@ -1,5 +1,5 @@
 import type { Write } from '../base/runtime/write';
-import type { AppointmentChange, AppointmentEvent } from '../schedule/appointments';
+import type { AppointmentChange, AppointmentEvent, AppointmentRow } from '../schedule/appointments';
 import { hasLapsed } from '../schedule/waitingMoves';
 import type { ActivityRow } from './activity';
 
@@ -36,4 +36,19 @@ export function activityOf(
     return { ...item, detail: actor === 'client' ? 'move_withdrawn' : 'declined' };
   const isAsked = actor === 'client' && status === 'requested';
   return { ...item, detail: isAsked ? 'move_requested' : 'moved', previousStartsAt };
+}
+
+export function activityOfAddedDetails({
+  id: appointmentId,
+  clientId,
+  startsAt,
+}: AppointmentRow): VisitActivity {
+  return {
+    kind: 'changed',
+    detail: 'details_added',
+    appointmentId,
+    clientId,
+    startsAt,
+    previousStartsAt: null,
+  };
 }

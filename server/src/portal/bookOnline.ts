@@ -1,60 +1,26 @@
-import {
-  dateAt,
-  englishLocaleFor,
-  isoOf,
-  PLAIN_LOCALE,
-  wordPrice,
-  type Parsed,
-  type RouteReply,
-} from '@wellness/core';
+import { dateAt, isoOf, PLAIN_LOCALE, wordPrice, type RouteReply } from '@wellness/core';
 import { countAttempt } from '../base/limits/rateLimits';
-import { invalid } from '../base/refusal';
+import { invalid, Refusal } from '../base/refusal';
 import type { Context } from '../base/runtime/context';
 import type { Write } from '../base/runtime/write';
 import { writePractice } from '../base/runtime/writePractice';
 import { hashToken } from '../base/secrets';
 import { issueLink } from '../bookingLinks/links';
-import { findOnlineBooking, insertOnlineBooking } from '../bookingLinks/onlineBookings';
-import { addClient, type ClientRow } from '../clients/clients';
-import { findLikelyDuplicate } from '../clients/duplicates';
-import { findClient } from '../clients/findClient';
+import { insertOnlineBooking } from '../bookingLinks/onlineBookings';
 import { isClass, type ServiceRow } from '../practice/services';
 import { getPractitionerBySlug } from '../practice/slug';
-import { appointments } from '../schedule/appointments';
 import { book } from '../schedule/booking';
 import { onEveryDate } from '../schedule/claims';
 import { checkBookingCaps } from './bookingCaps';
+import { bookerIn, clientFor, localeIn, type TypedRequest } from './bookingRequest';
 import { getOnlineService, requireOffered } from './offers';
 import { openAsTyped, publicBookingOf } from './openBooking';
+import { bookedBefore, holdsStart, requestHashOf, takeAsRepeat } from './sentBefore';
 
-type Request = Parsed<'createBooking', 'body'>;
 type Reply = RouteReply<'createBooking'>;
 
-const localeIn = ({ locale }: Request): string | null => (locale ? englishLocaleFor(locale) : null);
-
-/** The id is what is secret. The rest keeps a second booking from the same page, or a shared address, apart. */
-function requestHashOf({ practitionerId }: Write, request: Request, start: number): string | null {
-  const { requestId, serviceId, email } = request;
-  return requestId ? hashToken(JSON.stringify([requestId, serviceId, start, email, practitionerId])) : null;
-}
-
-/** The appointment that the same form has already made. Someone who has cancelled it wants the time back. */
-async function bookedBefore(write: Write, request: Request, start: number): Promise<string | undefined> {
-  const requestHash = requestHashOf(write, request, start);
-  const repeated = requestHash && (await findOnlineBooking(write.db, 'requestHash', requestHash));
-  if (!repeated) return undefined;
-  const { appointmentId } = repeated;
-  if ((await appointments.get(write, appointmentId)).cancelledBy !== 'client') return appointmentId;
-  await write.db
-    .updateTable('onlineBookings')
-    .set({ requestHash: null })
-    .where('appointmentId', '=', appointmentId)
-    .execute();
-  return undefined;
-}
-
 /** The service, if it can be booked on the terms that the visitor saw. */
-async function serviceAsShown(write: Write, request: Request): Promise<ServiceRow> {
+async function serviceAsShown(write: Write, request: TypedRequest): Promise<ServiceRow> {
   const { currency } = write.practitioner;
   const service = await getOnlineService(write, request.serviceId);
   const { priceMinor } = service;
@@ -67,16 +33,9 @@ async function serviceAsShown(write: Write, request: Request): Promise<ServiceRo
   return service;
 }
 
-async function clientFor(write: Write, { fullName, email, phone = null }: Request): Promise<ClientRow> {
-  const known = await findClient(write, fullName, email);
-  if (known) return known;
-  const typed = { fullName, email, phone };
-  return addClient(write, { ...typed, duplicateOfId: (await findLikelyDuplicate(write, typed))?.id });
-}
-
-async function bookAnew(write: Write, request: Request, start: number, ip: string): Promise<string> {
+async function bookAnew(write: Write, request: TypedRequest, start: number, ip: string): Promise<string> {
   const { db, practitionerId, now, events } = write;
-  const { serviceId, fullName, email, phone, clientNote } = request;
+  const { serviceId, phone, clientNote } = request;
   const startsAt = isoOf(start);
   const service = await serviceAsShown(write, request);
   await requireOffered(write, startsAt, { service });
@@ -84,7 +43,7 @@ async function bookAnew(write: Write, request: Request, start: number, ip: strin
   await checkBookingCaps(write, visitorHash, isClass(service));
 
   const client = await clientFor(write, request);
-  const { id: appointmentId, status } = await book(write, {
+  const appointment = await book(write, {
     clientId: client.id,
     serviceId,
     startsAt,
@@ -94,18 +53,15 @@ async function bookAnew(write: Write, request: Request, start: number, ip: strin
     overrideAvailability: true,
     followsFirst: events.some(({ type }) => type === 'appointment'),
   });
-  const typed = { fullName, email, timeZone: request.timeZone ?? null, locale: localeIn(request) };
-  const requestHash = requestHashOf(write, request, start);
   await insertOnlineBooking(db, {
-    ...typed,
-    appointmentId,
+    ...bookerIn(write, request, client, appointment),
+    appointmentId: appointment.id,
     practitionerId,
     visitorHash,
-    requestHash,
-    setsClientClock: status === 'requested' || client.stamp === write.stamp ? 1 : 0,
+    requestHash: requestHashOf(write, request, start),
     createdAt: now,
   });
-  return appointmentId;
+  return appointment.id;
 }
 
 async function withNewLink(write: Write, appointmentId: string): Promise<Reply> {
@@ -115,11 +71,40 @@ async function withNewLink(write: Write, appointmentId: string): Promise<Reply> 
   return { ...publicBookingOf(booking, write.now), manageToken };
 }
 
+/** As an overlap, a full class would be told as "nothing is booked". */
+const noRoomForAnother = (): Refusal =>
+  new Refusal(
+    'invalid_transition',
+    'This class has no room for another person. The place that this form booked before stands, under the name given then.',
+  );
+
+/** `otherPlaces` are those in the same class that the form has booked for other people, under the same email. */
+async function bookDate(
+  write: Write,
+  request: TypedRequest,
+  start: number,
+  ip: string,
+): Promise<{ own: Reply; otherPlaces: Reply[] }> {
+  const earlier = await bookedBefore(write, request, start);
+  const held = earlier.filter((each) => holdsStart(each, start) && each.typed.email === request.email);
+  const id =
+    (await takeAsRepeat(write, request, start, earlier)) ??
+    (await bookAnew(write, request, start, ip).catch((error: unknown) => {
+      throw held.length > 0 && error instanceof Refusal && error.code === 'overlap'
+        ? noRoomForAnother()
+        : error;
+    }));
+  const otherPlaces: Reply[] = [];
+  for (const { appointment } of held)
+    if (appointment.id !== id) otherPlaces.push(await withNewLink(write, appointment.id));
+  return { own: await withNewLink(write, id), otherPlaces };
+}
+
 /** `ip` is the address that the limits count by. */
 export async function bookOnline(
   context: Context,
   slug: string,
-  request: Request,
+  request: TypedRequest,
   ip: string,
 ): Promise<Reply> {
   await countAttempt(context, 'bookingByAddress', ip);
@@ -127,11 +112,16 @@ export async function bookOnline(
   return writePractice({ context, practitionerId, actor: 'client' }, async (write) => {
     const starts = new Set([request.startsAt, ...(request.alsoAt ?? [])].map(Date.parse));
     const dates = [...starts].map((start) => ({ date: dateAt(start, write.practitioner.timeZone), start }));
-    const [first, ...rest] = await onEveryDate(dates, async ({ start }) => {
-      const id = (await bookedBefore(write, request, start)) ?? (await bookAnew(write, request, start, ip));
-      return withNewLink(write, id);
-    });
+    const booked = await onEveryDate(dates, ({ start }) => bookDate(write, request, start, ip));
+    const [first, ...rest] = booked.map(({ own }) => own);
     const others = rest.map(({ startsAt, manageToken }) => ({ startsAt, manageToken }));
-    return { ...(first as Reply), ...(request.alsoAt && { others }) };
+    const otherPlaces = booked
+      .flatMap((date) => date.otherPlaces)
+      .map(({ startsAt, fullName, manageToken }) => ({ startsAt, fullName, manageToken }));
+    return {
+      ...(first as Reply),
+      ...(request.alsoAt && { others }),
+      ...(otherPlaces.length > 0 && { otherPlaces }),
+    };
   });
 }

@@ -33,6 +33,24 @@ function deliveryOf(own: OwnBooking): PlaceProps['delivery'] {
   return own.sendsMail ? 'byEmail' : 'fromPractice';
 }
 
+/** Entries of a `dl`, by which a visitor sees what was stored. */
+export function TypedFacts({ booking, loaded }: OwnBooking): VNode {
+  return (
+    <>
+      <Fact label="For">
+        <p>{booking.fullName}</p>
+        <p className="hint">{booking.email}</p>
+      </Fact>
+      {/* A mailed link leaves it out, or the form could carry a message to anyone's address. */}
+      {loaded.isReaderUnproven && booking.clientNote && (
+        <Fact label="Your note">
+          <p className="text">{booking.clientNote}</p>
+        </Fact>
+      )}
+    </>
+  );
+}
+
 export function Summary(own: OwnBooking): VNode {
   const { booking, clock } = own;
   const { isOn } = STAGES[stageOf(own)];
@@ -59,16 +77,7 @@ export function Summary(own: OwnBooking): VNode {
             <PlaceLines place={booking.place} delivery={deliveryOf(own)} />
           </Fact>
         )}
-        <Fact label="For">
-          <p>{booking.fullName}</p>
-          <p className="hint">{booking.email}</p>
-        </Fact>
-        {/* A mailed link leaves it out, or the form could carry a message to anyone's address. */}
-        {own.loaded.isReaderUnproven && booking.clientNote && (
-          <Fact label="Your note">
-            <p className="text">{booking.clientNote}</p>
-          </Fact>
-        )}
+        <TypedFacts {...own} />
         {isOn && booking.instructions && (
           <Fact label="Good to know">
             <p className="text">{booking.instructions}</p>

@@ -106,9 +106,13 @@ export function addBookingPages(pages: FastifyInstance, context: Context): void 
         locale: typed.locale ?? localeOf(request),
         priceMinor: typed.priceMinor === undefined ? undefined : Number(typed.priceMinor),
       });
-      const { manageToken, others = [] } = await bookOnline(context, slug, body, visitorOf(request.ip));
-      const tokens = [manageToken, ...others.map((other) => other.manageToken)];
-      return reply.redirect(others.length > 0 ? pathOfSeveral(tokens) : `/book/manage/${manageToken}`, 303);
+      const {
+        manageToken,
+        others = [],
+        otherPlaces = [],
+      } = await bookOnline(context, slug, body, visitorOf(request.ip));
+      const tokens = [manageToken, ...[...others, ...otherPlaces].map((other) => other.manageToken)];
+      return reply.redirect(tokens.length > 1 ? pathOfSeveral(tokens) : `/book/manage/${manageToken}`, 303);
     } catch (error) {
       const refusal = refusalFor(error as Refusal, request);
       return ofService(async (site, service) => {

@@ -126,7 +126,15 @@ export async function classDetailsPage(
             ? 'Request booking'
             : 'Book'
       }
-      terms={approval && <p>{approval}</p>}
+      terms={
+        <>
+          {approval && <p>{approval}</p>}
+          {/* Said to everyone, since a word only for those who have a place would tell a stranger who attends. */}
+          <p className="hint">
+            This books one place. If you already have one in the same class, you will have two.
+          </p>
+        </>
+      }
     >
       <HiddenFields fields={{ startsAt: starts.map(isoOf) }} />
       {fault && (

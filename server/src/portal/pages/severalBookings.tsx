@@ -1,21 +1,24 @@
-import { MAX_DATES_AT_ONCE, wordMoment, wordZone } from '@wellness/core';
+import { foldText, MAX_DATES_AT_ONCE, wordMoment, wordZone } from '@wellness/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { VNode } from 'preact';
 import { notFound, Refusal } from '../../base/refusal';
 import type { Context } from '../../base/runtime/context';
-import { homeOf, stageOf, STAGES, wordAnswer } from './BookingPage';
+import { homeOf, stageOf, STAGES, TypedFacts, wordAnswer } from './BookingPage';
 import { heldStartOf, openOwnBooking, type OwnBooking } from './ownBooking';
 import { Page } from './Page';
 import { sendPage, textFields } from './pageRequests';
 import { Contact, Policy } from './practiceParts';
 
+// A family's term, in an address that proxies still take.
+const MAX_LINKS = 4 * MAX_DATES_AT_ONCE;
+
 /** Its address is made of the bookings' own links, so it opens nothing that they do not. */
 export const pathOfSeveral = (manageTokens: string[]): string =>
-  `/book/manage/dates?links=${manageTokens.join('.')}`;
+  `/book/manage/dates?links=${manageTokens.slice(0, MAX_LINKS).join('.')}`;
 
 /** A link that has ended is left out, so that the others can still be found. */
 async function openSeveral(context: Context, request: FastifyRequest): Promise<OwnBooking[]> {
-  const tokens = new Set(textFields(request.query).links?.split('.', MAX_DATES_AT_ONCE));
+  const tokens = new Set(textFields(request.query).links?.split('.', MAX_LINKS));
   const opened: OwnBooking[] = [];
   for (const token of tokens) {
     try {
@@ -29,7 +32,11 @@ async function openSeveral(context: Context, request: FastifyRequest): Promise<O
     .sort((a, b) => heldStartOf(a.booking) - heldStartOf(b.booking));
 }
 
+const isForSeveralPeople = (all: OwnBooking[]): boolean =>
+  new Set(all.map(({ booking }) => foldText(booking.fullName))).size > 1;
+
 function titleOf(all: OwnBooking[]): string {
+  if (isForSeveralPeople(all)) return 'Your places';
   const stages = new Set(all.map(stageOf));
   if (all.length === 1 || stages.size > 1) return 'Your dates';
   if (stages.has('confirmed')) return `Your ${all.length} dates are confirmed`;
@@ -40,19 +47,26 @@ function SeveralBookings({ first, all }: { first: OwnBooking; all: OwnBooking[] 
   const { booking, clock, sendsMail } = first;
   const { displayName } = booking;
   const home = homeOf(first);
+  const namesPeople = isForSeveralPeople(all);
   return (
     <Page
       title={titleOf(all)}
       site={displayName}
       {...(home ? { back: { href: home, label: displayName } } : { above: displayName })}
     >
+      {namesPeople && (
+        <p className="notice">
+          You have booked more than one place in a class: one for each name below. If you only meant to
+          correct a name, open the wrong one’s link and cancel it.
+        </p>
+      )}
       {all.some((own) => stageOf(own) === 'requested') && (
         <p>A date that is marked “Requested” is not confirmed yet. {wordAnswer(first)}</p>
       )}
       <section className={sendsMail ? 'card' : 'card notice'}>
         <h2>{sendsMail ? 'Your private links' : 'Save your private links'}</h2>
         <p>
-          Each date has its own link, to add it to your calendar, move it or cancel it.{' '}
+          Each booking has its own link, to add it to your calendar, move it or cancel it.{' '}
           {!sendsMail && 'Bookmark this page or copy the links now. They are your only way back. '}
           Anyone who has this page or a link can see and change those bookings.
         </p>
@@ -63,6 +77,7 @@ function SeveralBookings({ first, all }: { first: OwnBooking; all: OwnBooking[] 
         {all.map((own) => (
           <div key={own.path} className="lines">
             <p className="strong">{wordMoment(heldStartOf(own.booking), clock)}</p>
+            {namesPeople && <p>{own.booking.fullName}</p>}
             <p className="muted">
               {[STAGES[stageOf(own)].label, own.booking.place?.name].filter(Boolean).join(' · ')}
             </p>
@@ -72,6 +87,13 @@ function SeveralBookings({ first, all }: { first: OwnBooking; all: OwnBooking[] 
           </div>
         ))}
       </section>
+      {!namesPeople && (
+        <section className="card">
+          <dl>
+            <TypedFacts {...first} />
+          </dl>
+        </section>
+      )}
       {home && <Contact practice={booking} />}
       <Policy practice={booking} />
     </Page>
