@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import { csv, startImporting } from './support/importing';
+import { csv, startImporting, xlsx } from './support/importing';
 import { addLongHistory } from './support/longHistory';
 import { fillMay, rowsOfCsv, takingsOf } from './support/takings';
 import { startPractice } from './support/testServer';
@@ -175,6 +175,31 @@ test('a late cancellation is late in the file, and in a practice that imports it
   expect(await visits()).toMatchObject(
     [true, false].map((lateCancellation) => ({ status: 'cancelled', lateCancellation })),
   );
+});
+
+test('each file is imported only as what it holds', async () => {
+  const practice = await startPractice();
+  const { api, client } = practice;
+  await fillMay(practice);
+  await api.createNote({ clientId: client.id, body: 'Stiff' });
+  for (const holds of ['Clients', 'Appointments', 'Notes', 'Payments', 'Balances']) {
+    const file = Buffer.from((await api[`export${holds}`]()).text);
+    for (const kind of ['clients', 'appointments']) {
+      const { fields, question } = await api.previewImport({ kind, file });
+      if (kind === holds.toLowerCase()) expect(question).toBeNull();
+      else expect(fields.file).toContain(`export of ${holds.toLowerCase()}`);
+    }
+  }
+});
+
+test('the clients’ file keeps its guarded cells after a spreadsheet has saved it as a workbook', async () => {
+  const { api } = await startPractice();
+  const ada = { fullName: 'Ada', phone: '07700900123', alert: '- latex' };
+  await api.createClient(ada);
+  const lines = await rowsOf(api.exportClients());
+  const { importClients, clientNamed } = await startImporting();
+  await importClients(xlsx({ rows: [Object.keys(lines[0]), ...lines.map(Object.values)] }));
+  expect(await clientNamed('Ada')).toMatchObject({ ...ada, notes: '' });
 });
 
 test('an appointment that is moved or paid while the file is written is in it once', async () => {

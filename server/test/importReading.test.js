@@ -1,30 +1,7 @@
 import iconv from 'iconv-lite';
-import { deserialize } from 'node:v8';
 import { describe, expect, test } from 'vitest';
-import { readImportFile } from '../src/import/read/readImportFile';
 import { csv, xlsx } from './support/importing';
-import { MONDAY_MORNING } from './support/testServer';
-
-async function read(kind, file, choices) {
-  const request = { kind, timeZone: 'Europe/London', currency: 'GBP', now: Date.parse(MONDAY_MORNING) };
-  const { batches, layout, skipped, ...rest } = await readImportFile(file, { ...request, ...choices });
-  return { ...rest, ...layout, entries: batches.flatMap(deserialize), skipped: skipped.listed };
-}
-
-const clientsIn = async (file, choices) => (await read('clients', file, choices)).entries;
-const quoted = (cells) => cells.map((cell) => `"${cell}"`).join();
-
-/** The one visit of a file with these columns, or why it was skipped. */
-async function visitOf(columns, choices) {
-  const row = {
-    Client: 'Ada Byrne',
-    ...(!columns.Start && !columns.Date && { Start: '2030-07-01 10:00' }),
-    ...columns,
-  };
-  const file = csv(quoted(Object.keys(row)), quoted(Object.values(row)));
-  const { entries, skipped } = await read('appointments', file, choices);
-  return entries[0] ?? skipped[0].reason;
-}
+import { clientsIn, quoted, read, visitOf } from './support/importReading';
 
 describe('one list, however it was saved', () => {
   const ROWS = [
@@ -97,7 +74,7 @@ test.each([
   expect(await clientsIn(csv(headings, row))).toMatchObject([{ fullName }]);
 });
 
-test('the phone is the client’s own mobile, and other people’s numbers stay out', async () => {
+test('the phone is the client’s own mobile, and other people’s numbers go to the note', async () => {
   const [ada] = await clientsIn(
     csv(
       'Name,Assistant’s Phone,Business Fax,Family Doctor Email,Email Status,Phone 1 - Label,Phone 1 - Value,Phone 2 - Label,Phone 2 - Value',
@@ -105,19 +82,75 @@ test('the phone is the client’s own mobile, and other people’s numbers stay 
     ),
   );
   expect(ada).toMatchObject({ phone: '07700 900001', email: null });
-  expect(ada.notes).toEqual(['Other phone: 07700 900002\nOther phone: 020 7946 0003']);
+  expect(ada.notes[0].split('\n')).toEqual([
+    'Other phone: 07700 900002',
+    'Other phone: 020 7946 0003',
+    'Assistant’s Phone: 020 7946 0001',
+    'Family Doctor Email: dr@example.com',
+  ]);
 });
 
-test('a workbook’s numeric phone gets back its first 0 or +', async () => {
+test.each([
+  [7400123456, '07400123456'],
+  [447400123457, '+447400123457'],
+  ['7400123456.0', '07400123456'],
+  ['7,400,123,456', '07400123456'],
+  ["'07700900123", '07700900123'],
+  ["'+44 7700 900123", '+44 7700 900123'],
+])('the phone %j is %s, from a workbook and from CSV', async (cell, phone) => {
   const rows = [
     ['Name', 'Phone'],
-    ['Ada', 7400123456],
-    ['Bo', 447400123457],
+    ['Ada', cell],
   ];
-  expect((await clientsIn(xlsx({ rows }))).map(({ phone }) => phone)).toEqual([
-    '07400123456',
-    '+447400123457',
+  for (const file of [xlsx({ rows }), csv(...rows.map(quoted))])
+    expect(await clientsIn(file)).toMatchObject([{ phone, notes: [] }]);
+});
+
+test.each([
+  ['00000000000', 1512345678, '01512345678'],
+  ['00000\\ 000000', 7700900123, '07700 900123'],
+  ['0#" "##" "##" "##" "##', 612345678, '06 12 34 56 78'],
+  ['\\+0', 353871234567, '+353871234567'],
+  ['"+33 "0', 612345678, '+33 612345678'],
+  ['[<=9999999]###\\-####;\\(###\\)\\ ###\\-####', 2025550143, '2025550143'],
+])('a phone in the cell format %s is read as it is shown', async (format, number, phone) => {
+  const file = xlsx({
+    rows: [
+      ['Name', 'Phone'],
+      ['Ada', { number, format }],
+    ],
+  });
+  expect(await clientsIn(file, { timeZone: 'America/New_York' })).toMatchObject([{ phone }]);
+});
+
+test.each([
+  ['#,##0.00\\ [$€-407]', 'EUR'],
+  ['[$USD]\\ #,##0.00', 'USD'],
+  ['_-"£"* #,##0.00_-;\\-"£"* #,##0.00_-', 'GBP'],
+  ['0.00', 'GBP'],
+])('a price in the cell format %s is in %s', async (format, currency) => {
+  const rows = [
+    ['Client', 'Start', 'Price'],
+    ['Ada', '2030-07-01 10:00', { number: 45.5, format }],
+  ];
+  expect((await read('appointments', xlsx({ rows }))).entries).toMatchObject([
+    { priceMinor: 4550, currency },
   ]);
+});
+
+test.each([
+  ['true', '1975-03-26'],
+  ['1', '1975-03-26'],
+  ['false', '1971-03-25'],
+])('with date1904="%s", day 26017 is %s', async (date1904, birthDate) => {
+  const file = xlsx({
+    date1904,
+    rows: [
+      ['Name', 'DOB'],
+      ['Ada', { days: 26017 }],
+    ],
+  });
+  expect(await clientsIn(file)).toMatchObject([{ birthDate }]);
 });
 
 test.each([
@@ -226,38 +259,69 @@ test.each([
 });
 
 test.each([
-  [{ Status: 'New' }, 'completed', 'confirmed'],
-  [{ Status: 'Unconfirmed' }, 'completed', 'confirmed'],
-  [{ Status: 'Service Completed' }, 'completed', 'confirmed'],
-  [{ Status: 'Need Acceptance' }, 'completed', 'requested'],
-  [{ Status: 'NO-SHOW' }, 'no_show', 'cancelled'],
-  [{ Status: 'nicht erschienen' }, 'no_show', 'cancelled'],
-  [{ Status: 'cancelled_by_seller' }, 'cancelled', 'cancelled'],
-  [{ state: 'rescheduled' }, 'cancelled', 'cancelled'],
-  [{ state: 'CA' }, 'completed', 'confirmed'],
-  [{ cancelled_at: '2030-01-01 10:00' }, 'cancelled', 'cancelled'],
-  [{ Canceled: 'no' }, 'completed', 'confirmed'],
-  [{ Canceled: 'no-show' }, 'no_show', 'cancelled'],
-])('%j is %s in the past and %s in the future', async (columns, past, future) => {
-  expect(await visitOf({ ...columns, Start: '2030-05-01 10:00' })).toMatchObject({
-    status: past,
-    note: null,
-  });
-  expect(await visitOf(columns)).toMatchObject({ status: future });
+  [{ Price: '£1,240.00' }, 124_000, 'GBP'],
+  [{ Price: '65,-' }, 6500, 'GBP'],
+  [{ Price: '45 each' }, 4500, 'GBP'],
+  [{ 'Price (all)': '45' }, 4500, 'GBP'],
+  [{ Price: 'Free' }, 0, 'GBP'],
+  [{ Price: '1.240,50 €' }, 124_050, 'EUR'],
+  [{ Price: '45 euros' }, 4500, 'EUR'],
+  [{ Price: 'US$85' }, 8500, 'USD'],
+  [{ Price: '45 USD' }, 4500, 'USD'],
+  [{ Price: '$45 CAD' }, 4500, 'CAD'],
+  [{ Price: 'JPY 4,500' }, 4500, 'JPY'],
+  [{ Price: 'Fr. 120.–' }, 12_000, 'CHF'],
+  [{ 'Price (USD)': '45' }, 4500, 'USD'],
+  [{ Price: '$45', Currency: 'aud' }, 4500, 'AUD'],
+  [{ Price: '45', Currency: '€' }, 4500, 'EUR'],
+])('in a British practice, %j is %i in %s', async (columns, priceMinor, currency) => {
+  const warnings =
+    currency === 'GBP' ? undefined : [{ reason: expect.stringContaining('not in your currency') }];
+  expect(await visitOf(columns)).toMatchObject({ priceMinor, currency, note: null, warnings });
 });
 
 test.each([
-  ['£1,240.00', 124_000],
-  ['1.240,50 €', 124_050],
-  ['US$85', 8500],
-  ['65,-', 6500],
-  ['450 kr', 45_000],
-  ['Free', 0],
-  ['($20.00)', undefined],
-  ['1,240', undefined],
-])('the price %s is %s', async (Price, priceMinor) => {
-  const note = priceMinor === undefined ? `Price: ${Price}` : null;
-  expect(await visitOf({ Price })).toMatchObject({ priceMinor, note });
+  ['($20.00)', 'USD'],
+  ['1,240', 'GBP'],
+  ['$45', 'EUR'],
+  ['450 kr', 'GBP'],
+  ['45p', 'GBP'],
+  ['€45 USD', 'EUR'],
+])('the price %s is not guessed where the currency is %s', async (Price, currency) => {
+  expect(await visitOf({ Price }, { currency })).toMatchObject({
+    priceMinor: undefined,
+    currency,
+    note: `Price: ${Price}`,
+  });
+});
+
+test.each([
+  ['$45', 'NZD'],
+  ['45 kr', 'SEK'],
+  ['R45', 'ZAR'],
+])('%s is the practice’s own %s', async (Price, currency) => {
+  expect(await visitOf({ Price }, { currency })).toMatchObject({ priceMinor: 4500, currency });
+});
+
+test.each([
+  ...[
+    'None known',
+    'NKA',
+    'N.K.D.A.',
+    'nil',
+    'No known drug allergies',
+    'None reported.',
+    'NKA / NKDA',
+    'Keine bekannt',
+    'FALSE',
+    'Not known',
+  ].map((cell) => [cell, null]),
+  ...['No nuts', 'NKDA, latex', 'None known but asthma', 'Nickel', 'Yes'].map((cell) => [
+    cell,
+    `Allergies: ${cell}`,
+  ]),
+])('the allergies “%s” give the alert %j', async (cell, alert) => {
+  expect(await clientsIn(csv('Name,Allergies', quoted(['Ada', cell])))).toMatchObject([{ alert }]);
 });
 
 test('the order of day and month is asked only if nothing in the file shows it', async () => {

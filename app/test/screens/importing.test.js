@@ -2,7 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { files } from 'expo-file-system';
 import { dayFromNow } from '../support/days';
-import { sees, startWorking, tab, tap } from '../support/phone';
+import { control, sees, startWorking, tab, tap } from '../support/phone';
 
 async function chooseFile(kind, ...lines) {
   files.set('cache/export.csv', Uint8Array.from(Buffer.from(lines.join('\n'))));
@@ -38,4 +38,19 @@ test('a list and a diary are imported from the system’s picker, and one is und
   await tap('Undo import');
   await sees('This import was undone.');
   await waitFor(async () => expect((await api.listAppointments()).items).toEqual([]));
+});
+
+test('a diary’s preview shows what each status becomes, and takes another choice', async () => {
+  const { api } = await startWorking();
+  await tab('Settings');
+  await tap(/^Import/);
+  const row = `Ada,${dayFromNow(-5)},10:00,"Not done, ill",gp@example.com`;
+  await chooseFile('appointments', 'Client,Date,Time,Status,GP email', row);
+  await sees(/may not be the client’s own: GP email/);
+  await tap('“Not done, ill”: No-show');
+  await tap(/^Cancelled/);
+  await control('button', '“Not done, ill”: Cancelled');
+  await tap('Import 1 appointment');
+  await sees('Undo this import');
+  expect((await api.listAppointments()).items).toMatchObject([{ status: 'cancelled' }]);
 });

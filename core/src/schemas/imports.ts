@@ -23,6 +23,7 @@ export const PERSON_MEANINGS = [
   'email',
   'birthDate',
   'clientRef',
+  'detail',
 ] as const;
 
 /** What a column can hold, in each kind of file. */
@@ -48,6 +49,7 @@ export const COLUMN_MEANINGS = {
     'duration',
     'service',
     'status',
+    'attended',
     'price',
     'note',
     'staff',
@@ -73,6 +75,11 @@ export type DateOrder = z.infer<typeof dateOrder>;
 
 export const ALL_STAFF = '*';
 
+/** What a file's word for a status can be made to mean. */
+export const STATUS_CHOICES = [...APPOINTMENT_STATUSES, 'skip'] as const;
+const statusChoice = z.enum(STATUS_CHOICES);
+export type StatusChoice = z.infer<typeof statusChoice>;
+
 export const importChoices = z.object({
   kind: importKind,
   dateOrder: dateOrder.optional().describe('Needed if no date in the file shows whether days come first.'),
@@ -83,6 +90,11 @@ export const importChoices = z.object({
     .optional()
     .describe(
       `What each column holds, in order and between commas. A blank keeps what was found. Of: ${columnMeaning.options.join(', ')}.`,
+    ),
+  statuses: line(5000)
+    .optional()
+    .describe(
+      `What the file’s words become, as in \`Not completed:cancelled,FTA:no_show\`. Leave out a word’s own commas. Of: ${STATUS_CHOICES.join(', ')}.`,
     ),
   headerRow: z.coerce
     .number()
@@ -179,6 +191,17 @@ const fileLayout = z.object({
   firstRow: z.int().describe('The one that would hold the headings, if `headerRow` is 0.'),
   columns: z.array(z.object({ heading: z.string(), example: z.string(), meaning: columnMeaning })),
   staff: z.array(z.object({ name: z.string(), rows: z.int() })),
+  statuses: z.array(
+    z.object({
+      word: z.string().describe('Blank for the rows that have none.'),
+      isKnown: z.boolean(),
+      rows: z.int(),
+      becomes: z
+        .partialRecord(statusChoice, z.int())
+        .describe('Rows by what they become, which depends on their time too.'),
+      chosen: statusChoice.nullable(),
+    }),
+  ),
   ambiguousDate: z.string().nullable().describe('A date that can be read in two ways, if the order is open.'),
 });
 export type FileLayout = z.infer<typeof fileLayout>;

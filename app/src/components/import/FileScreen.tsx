@@ -10,11 +10,12 @@ import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { ImportOutcome } from './ImportOutcome';
 import { SendingProgress } from './ImportProgress';
-import { describeLeftOut, describeUndoing, NOUNS } from './importWords';
+import { describeDetails, describeLeftOut, describeUndoing, NOUNS } from './importWords';
 import { PreviewRows } from './PreviewRows';
 import { Question } from './Question';
 import { EncodingField, ReadingChoices } from './ReadingChoices';
 import { RowAccount } from './RowAccount';
+import { StatusWords } from './StatusWords';
 import { useFileImport, type ChosenFile, type FileImport } from './useFileImport';
 
 function describeFailure({ failure, wasImport, record }: FileImport): string | null | undefined {
@@ -91,6 +92,8 @@ export function FileScreen({ file, onClose }: { file: ChosenFile; onClose: () =>
       {isRead && (
         <RowAccount kind={file.kind} counts={preview} remarks={preview} isPreview>
           <Notice tone="neutral" icon="columns" message={describeLeftOut(preview)} />
+          <Notice tone="neutral" icon="users" message={describeDetails(preview)} />
+          <StatusWords words={preview.statuses} onChoose={choose} />
           <PreviewRows rows={preview.rows} />
         </RowAccount>
       )}

@@ -8,33 +8,13 @@ import {
 import { useState, type ReactNode } from 'react';
 import { Button } from '../ui/Button';
 import { Card, Section } from '../ui/Card';
-import type { Option } from '../ui/RadioGroup';
-import { SearchSelect } from '../ui/SearchSelect';
 import { Toggle } from '../ui/Toggle';
 import { ENCODINGS, MEANING_NAMES } from './importWords';
 import { DATE_ORDERS } from './Question';
+import { Select } from './Select';
 import type { Choices } from './useFileImport';
 
 type Choose = (choices: Choices) => void;
-
-interface SelectProps<Value> {
-  label: string;
-  hint?: string;
-  options: Option<Value>[];
-  value: string;
-  onChange: (value: Value) => void;
-}
-
-function Select<Value extends string>({ options, onChange, ...field }: SelectProps<Value>): ReactNode {
-  return (
-    <SearchSelect
-      {...field}
-      describe={(value) => options.find((option) => option.value === value)?.label ?? value}
-      listOptions={() => options}
-      onChange={(value) => onChange(value as Value)}
-    />
-  );
-}
 
 export function EncodingField({ value, onChoose }: { value: string; onChoose: Choose }): ReactNode {
   // Plain text, and these two names, mean the same as an entry of the list.

@@ -15,6 +15,7 @@ export const MEANING_NAMES: Record<ColumnMeaning, string> = {
   email: 'Email',
   birthDate: 'Date of birth',
   clientRef: 'Client number, to tell namesakes apart',
+  detail: 'Other detail, kept in their notes',
   note: 'Note',
   address: 'Address',
   emergencyContact: 'Emergency contact',
@@ -29,6 +30,7 @@ export const MEANING_NAMES: Record<ColumnMeaning, string> = {
   duration: 'Length',
   service: 'Service',
   status: 'Status',
+  attended: 'Attended',
   price: 'Price',
   staff: 'Staff member',
   place: 'Place',
@@ -100,5 +102,16 @@ export function describeLeftOut({ columns }: ImportPreview): string | false {
   return (
     headings.length > 0 &&
     `Columns not imported: ${headings.join(', ')}. To keep one, change the columns below.`
+  );
+}
+
+/** Columns that may be about somebody else, and so fill none of the client's own fields. */
+export function describeDetails({ columns }: ImportPreview): string | false {
+  const headings = columns
+    .filter(({ meaning, example }) => meaning === 'detail' && example)
+    .map(({ heading }) => heading);
+  return (
+    headings.length > 0 &&
+    `Kept in notes, since they may not be the client’s own: ${headings.join(', ')}. If one is, change the columns below.`
   );
 }

@@ -3,7 +3,7 @@ import type { ClientEntry } from '../entries';
 import { remarkOn } from '../remarks';
 import { MOST_WARNINGS_EACH, People, readPerson } from './people';
 import { labelled, type RowReader } from './rowReader';
-import { cutNote, cutTo, isBlank, isYes, oneLine, storable } from './values';
+import { cutNote, cutTo, isBlank, isYes, oneLine, saysNone, storable } from './values';
 
 const TEXT_FIELDS = ['address', 'emergencyContact', 'alert', 'preferences'] as const;
 
@@ -23,9 +23,10 @@ function readClient(reader: RowReader): ClientEntry | undefined {
 
   const textOf = (field: (typeof TEXT_FIELDS)[number]): string | null => {
     const { label, length, lines } = FIELD_RULES[field];
+    const isNone = field === 'alert' ? saysNone : (text: string) => /^no$/i.test(text);
     const parts = reader
       .all(field)
-      .filter(({ text }) => reader.traits.isOwnExport || !(isBlank(text) || /^no$/i.test(text)))
+      .filter(({ text }) => reader.traits.isOwnExport || !(isBlank(text) || isNone(text)))
       // "Nuts" is no alert without its heading.
       .map((cell) => (field === 'alert' && !/alert/i.test(cell.heading) ? labelled(cell) : cell.text));
     const whole = (lines ? storable : oneLine)(parts.join(', '));

@@ -1,145 +1,133 @@
-import { COLUMN_MEANINGS, foldText, type ColumnMeaning, type ImportKind } from '@wellness/core';
+import {
+  COLUMN_MEANINGS,
+  foldText,
+  PERSON_MEANINGS,
+  type ColumnMeaning,
+  type ImportKind,
+} from '@wellness/core';
+import { HEADINGS } from './headingWords';
+import { FILLERS, HINTS, KINDS, namesSomeoneElse, ROLES, wordsOf } from './qualifiers';
 
-/**
- * Headings without case, accents, spaces or digits, the most telling first. One after a `?` can mean other things
- * too, so it counts only if the cells under it fit.
- */
-const HEADINGS: Record<Exclude<ColumnMeaning, 'ignore'>, string> = {
-  name: `fullname name client customer patient clientname customername patientname displayname contactname lastfirst
-    firstandlastname firstlastname lastnamefirstname nombrecompleto nombreyapellidos nomecompleto nomcomplet nomprenom
-    nometprenom nomecognome vorundnachname imieinazwisko kunde kundin klient klientin patientin kundenname cliente
-    paciente paziente nom nombre nome naam klant namn navn nimi kund adsoyad имя фио клиент ονοματεπωνυμο 氏名 名前 姓名
-    이름 ? clients customers patients names student attendee participant guest member invitee person who contact`,
-  firstName: `firstname givenname forename first fname christianname legalfirstname vorname prenom primernombre
-    primeironome voornaam fornamn fornavn etunimi imie ονομα 名`,
-  middleName: 'middlename middle additionalname middleinitial tussenvoegsel segundonombre',
-  lastName: `lastname surname familyname last lname legallastname nachname familienname nomfamille apellido apellidos
-    primerapellido segundoapellido cognome sobrenome apelido achternaam efternamn etternavn efternavn sukunimi nazwisko
-    фамилия επωνυμο 姓 suffix namesuffix`,
-  company:
-    'preferredname nickname fileas company companyname organization organizationname organisation firma',
-  mobile: `mobile mobilephone cell cellphone cellular mob handy mobil mobiltelefon handynummer mobilnummer portable
-    telephoneportable telportable movil telefonomovil celular cellulare telemovel mobiel gsm whatsapp komorka 携帯
-    携帯電話 手机`,
-  phone: `phone telephone tel ph contactphone homephone dayphone daytimephone nightphone eveningphone workphone
-    businessphone otherphone landline telefon telefonnummer festnetz telefono telefone telefoon telefoonnummer puhelin
-    tlf телефон τηλεφωνο 電話 電話番号 电话 전화번호 ? contact number home day night evening work business numero`,
-  email: `email emailaddress mail emailid emailadresse mailadresse emailadres adresseemail adressemail courriel correo
-    correoelectronico epost sahkoposti почта メール メールアドレス 邮箱 이메일 ? contact`,
-  birthDate: `datebirth dob birthdate birthday bday born birth geburtsdatum geburtstag geb gebdatum datenaissance
-    naissance nele neele anniversaire fechanacimiento nacimiento cumpleanos datanascita datanascimento nascimento aniversario
-    geboortedatum fodelsedatum fodselsdato dataurodzenia датарождения 生年月日 生日 생년월일`,
-  clientRef:
-    'clientid customerid patientid patientguid patientnumber clientnumber customernumber kundennummer',
-  note: `notes note notestext comments comment memo remarks remark staffnotes internalnotes privatenotes notiz notizen
-    bemerkung bemerkungen anmerkungen kommentar remarques commentaire commentaires notas nota observaciones comentarios
-    observacoes opmerkingen notities anteckningar uwagi notatki заметки примечание 備考 メモ 备注`,
-  address: `address streetaddress addressline street streetline aptsuite apt suite city town suburb state province
-    region county zip zipcode postal postalcode postcode country homeaddress homestreet homecity homestate
-    homepostalcode homecountryregion addressstreet addresscity addressregion addresspostalcode addresscountry
-    mailingaddress adresse anschrift strasse plz ort rue codepostal ville direccion ciudad codigopostal indirizzo citta
-    endereco morada cidade adres straat woonplaats адрес 住所`,
-  emergencyContact: `emergencycontact emergencycontactname emergencycontactphone emergencycontactrelationship
-    emergencyphone emergency nextkin notfallkontakt contacturgence contactoemergencia`,
-  alert: `alert alerts medicalalert staffalert redalert allergies allergy contraindications allergien alergias
-    allergie`,
-  preferences: 'preferences preference',
-  messages: 'getsemails',
-  noMessages: 'donotemail donotcontact',
-  archived: 'archived inactive archivedat deceasedat dischargedat',
-  active: 'active',
+/** A heading with one of these is about the practice, or about a detail instead of holding it. */
+const NOT_ABOUT_A_PERSON = /fax|pager|staff|practitioner|therapist|teammember|location|phonetic|yomi|display/;
 
-  start: `startdatetime startdateandtime startat startsat starttime startdate start starts appointmentdatetime
-    appointmentdate appointmenttime scheduleddate scheduledtime visitdate sessiondate servicedate classdate classtime
-    datetime dateandtime date time begin beginn startzeit termin datum uhrzeit zeit debut heuredebut dateheure heure
-    fechayhora fecha hora horainicio inicio data ora orario inizio horario tijd begintijd starttijd dato tid godzina
-    дата время 日時 日付 時間 ? slot timeslot when from von day bookingdate bookingtime`,
-  end: `enddatetime enddateandtime endat endsat endtime enddate end ends finish finishtime ende endzeit fin heurefin
-    horafin fine fim eindtijd einde slut ? to until bis`,
-  duration: `duration serviceduration length durationminutes durationmin durationmins minutes mins min dauer duree
-    duracion durata duracao duur ? hours hrs`,
-  service: `service servicename services treatment treatmentname appointmenttype classname class serviceclass
-    sessiontype visittype typeservice eventtypename behandlung leistung dienstleistung prestation soin servicio
-    tratamiento servizio trattamento servico tratamento behandeling dienst behandling usługa usluga услуга type
-    session item itemname description activity subject`,
-  status: 'status attendance statut etat estado stato situacao статус ? state outcome',
-  price: `price serviceprice fee cost rate preis prix tarif precio prezzo preco valor prijs pris cena цена totalprice
-    amount netsales grosssales total betrag montant importe charge`,
-  staff: `staff staffmember staffname staffmembername teammember practitioner practitionername therapist provider
-    serviceprovider providername employee employeename instructor teacher trainer stylist clinician mitarbeiter
-    therapeut behandler praticien profesional empleado terapeuta operatore profissional medewerker calendar`,
-  place: 'place location locationname',
-  timeZone: 'utcoffset timezone tz zeitzone',
-  currency: 'currency wahrung devise moneda',
-  buffer: 'buffer',
-  capacity: 'classcapacity',
-  clientNote: 'clientsmessage clientmessage notefromclient notefromcustomer customernote',
-  cancelled: `cancelled canceled cancelledat canceledat cancelleddate canceleddate datecancelled datecanceled
-    cancellationdate archivedat storniert`,
-  noShow: 'noshow noshowat',
-  cancelledBy: 'cancelledby canceledby',
-  cancelReason: 'cancelreason cancellationreason cancelledreason canceledreason',
-  visitRef: 'appointmentid apptid apptref bookingid bookingref id',
-};
-
-/** Words that say whose a column is, or nothing at all. "Patient's e-mail 1 - Value" is "email". */
-const FILLERS = new Set(
-  `client clients customer customers patient patients guest invitee appointment appt booking primary main default
-  value number no nr num of the de du del la da do di`.split(/\s+/),
+/** A heading with one of these holds nothing to import, whatever its cells look like. */
+export const BESIDE_THE_POINT = new RegExp(
+  `${NOT_ABOUT_A_PERSON.source}|employee|provider|calendar|insur|status|optin|optout|market|subscri|consent|accept|verif|remind|notif|label|type|creat|by$|id$|guid|ref(?:erence)?$|card$|code|month|year|place|day$`,
 );
 
-/** A heading with one of these is about somebody or something else. */
-export const BESIDE_THE_POINT =
-  /fax|pager|assistant|manager|doctor|physician|emergency|guardian|parent|spouse|referr|staff|employ|provider|company|insur|status|opt|market|subscri|consent|accept|verif|remind|notif|label|type|display|creat|by$|id$|guid|ref|card|code|month|year|place|day$/;
-
-/** For headings that nobody listed, such as "Best phone to reach you". */
-const KEYWORDS: [ColumnMeaning, RegExp][] = [
-  ['email', /email/],
-  ['mobile', /mobile|cell/],
-  ['phone', /phone(?!tic)|telefon/],
-  ['birthDate', /birth/],
-  ['note', /notes?$|^notes?|comment/],
+/** What shows that a heading names a person's detail, whoever that is, and what its cells then look like. */
+const DETAILS: [RegExp, ColumnMeaning][] = [
+  [/mail|correo|courriel/, 'email'],
+  [/phone|mobil|cell|telefon|^tel|tel$|handy|portable/, 'phone'],
+  [/birth|dob$|^dob|geburt|naissance|nacimiento/, 'birthDate'],
 ];
+const NAME_OR_ADDRESS = /(?<!user|file)name$|^name(?!prefix|title)|ad+ress|street|city$|post(?:al)?code|zip/;
+const NOTE = /notes?$|^notes?|comment/;
 
 export interface Guess {
   meaning: ColumnMeaning;
   /** Lower is more telling. */
   rank: number;
-  needsFittingCells: boolean;
+  /** If set, the guess holds only if the column's cells fit this. */
+  cellsLike?: ColumnMeaning;
 }
 
-const GUESSES = new Map<string, Guess[]>();
+const LISTED = new Map<string, Guess[]>();
 for (const [meaning, words] of Object.entries(HEADINGS) as [ColumnMeaning, string][]) {
   const list = words.split(/\s+/);
   const doubtfulFrom = list.includes('?') ? list.indexOf('?') : Infinity;
   for (const [rank, word] of list.entries()) {
     const key = foldText(word);
-    GUESSES.set(key, [
-      ...(GUESSES.get(key) ?? []),
-      { meaning, rank, needsFittingCells: rank > doubtfulFrom },
-    ]);
+    const guess = { meaning, rank, cellsLike: rank > doubtfulFrom ? meaning : undefined };
+    LISTED.set(key, [...(LISTED.get(key) ?? []), guess]);
   }
 }
 
-function wordsOf(heading: string): string[] {
-  const spaced = heading.slice(0, 100).replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2');
-  return foldText(spaced.replace(/[([][^)\]]*[)\]]/g, ' ')).match(/[\p{L}\p{M}]+/gu) ?? [];
+const ASIDES = /[([（][^)\]）]*[)\]）]/g;
+const DATE_PATTERN = /^(?:dd|mm|yy|tt|jj|aa)+$/;
+/** "Secondary contact" is as often a second person as a second number. */
+const SECOND_CONTACT = /(?:second|other|alt|additional)\w*contact/;
+const PERSONAL: ColumnMeaning[] = [...PERSON_MEANINGS, 'address'];
+const CONTACTS = ['mobile', 'email', 'phone'] as const;
+
+export const compactHeading = (heading: string): string =>
+  wordsOf(heading.slice(0, 200).replace(ASIDES, ' ')).join('');
+
+const isFiller = (word: string): boolean => FILLERS.has(word) || ROLES.has(word);
+const isHarmless = (word: string): boolean => isFiller(word) || HINTS.has(word) || KINDS.has(word);
+
+const contactNamedBy = (word: string): ColumnMeaning | undefined =>
+  LISTED.get(word)?.find(({ meaning, cellsLike }) => !cellsLike && CONTACTS.some((each) => each === meaning))
+    ?.meaning;
+
+const isUnderstood = (word: string): boolean => isHarmless(word) || !!contactNamedBy(word);
+
+/** "homeemail" as "home" and "email". */
+function partsOf(word: string): string[] {
+  for (let cut = 3; !isUnderstood(word) && cut <= word.length - 3; cut++) {
+    const parts = [word.slice(0, cut), word.slice(cut)];
+    if (parts.every(isUnderstood)) return parts;
+  }
+  return [word];
 }
 
-export const compactHeading = (heading: string): string => wordsOf(heading).join('');
+/** Whether a label such as "Work mobile" leaves a number or an address the client's own. "Mum" does not. */
+export const isOwnLabel = (label: string): boolean =>
+  isUnderstood(foldText(label)) || wordsOf(label).flatMap(partsOf).every(isUnderstood);
+
+/** For a heading that nobody listed but whose every word is understood, such as "Best phone to reach you". */
+function ownContactIn(heading: string): Guess[] {
+  const words = wordsOf(heading);
+  if (!isOwnLabel(heading) || SECOND_CONTACT.test(words.join(''))) return [];
+  const named = words.flatMap(partsOf).map(contactNamedBy);
+  const meanings = CONTACTS.filter((each) => named.includes(each));
+  return meanings.map((meaning) => ({ meaning, rank: Infinity, cellsLike: meaning }));
+}
+
+function listedGuesses(heading: string, kind: ImportKind): Guess[] {
+  const lookUp = (words: string[]): Guess[] =>
+    (LISTED.get(words.join('')) ?? []).filter(({ meaning }) =>
+      (COLUMN_MEANINGS[kind] as readonly string[]).includes(meaning),
+    );
+  // "Client #" is their number, not their name.
+  if (/^(client|customer|patient) ?#$/i.test(heading)) return lookUp(['clientnumber']);
+  const words = wordsOf(heading.replace(ASIDES, ' '));
+  const bare = words.filter((word) => !isFiller(word));
+  const spellings = [wordsOf(heading), words, bare, bare.filter((word) => !DATE_PATTERN.test(word))];
+  const [whole = [], ...shortened] = spellings.map(lookUp);
+  if (whole.length > 0) return whole;
+
+  const asides = wordsOf((heading.match(ASIDES) ?? []).join(' '));
+  const guesses = shortened.find((each) => each.length > 0) ?? [];
+  // "(minutes)" only explains a length, but after "Email" any word may name its owner.
+  return guesses.filter(({ meaning }) => {
+    if (meaning === 'address' && asides.some((word) => word !== 'home' && KINDS.has(word))) return false;
+    if (PERSONAL.includes(meaning)) return asides.every(isHarmless);
+    return meaning !== 'alert' || !namesSomeoneElse(asides);
+  });
+}
+
+/** A detail of somebody else, or of the client under a word that is not understood. */
+function detailGuesses(heading: string, kind: ImportKind): Guess[] {
+  const words = wordsOf(heading);
+  const whole = words.join('');
+  if (NOT_ABOUT_A_PERSON.test(whole)) return [];
+  const detail: Guess = { meaning: 'detail', rank: Infinity };
+  const isPlace = /post(?:al)?code|zipcode/.test(whole);
+  if (isPlace || !BESIDE_THE_POINT.test(whole)) {
+    if (NOTE.test(whole)) return [{ meaning: 'note', rank: Infinity }];
+    // In a diary, most names and addresses are those of rooms, services and the like.
+    if (namesSomeoneElse(words) || (kind === 'clients' && NAME_OR_ADDRESS.test(whole))) return [detail];
+  }
+  return DETAILS.flatMap(([sign, cellsLike]) => (sign.test(whole) ? { ...detail, cellsLike } : []));
+}
 
 /** What a heading may mean in this kind of file, the likeliest first. */
-export function guessesFor(heading: string, kind: ImportKind): Guess[] {
-  const words = wordsOf(heading);
-  // "Client #" is their number, not their name.
-  const whole = words.join('') + (/^(client|customer|patient) ?#$/i.test(heading) ? 'number' : '');
-  const allowed = (guesses: Guess[] = []): Guess[] =>
-    guesses.filter(({ meaning }) => (COLUMN_MEANINGS[kind] as readonly string[]).includes(meaning));
-  for (const key of [whole, words.filter((word) => !FILLERS.has(word)).join('')]) {
-    const listed = allowed(GUESSES.get(key));
-    if (listed.length > 0) return listed;
-  }
-  if (BESIDE_THE_POINT.test(whole.replace('birthday', 'birth'))) return [];
-  const [meaning] = KEYWORDS.find(([, keyword]) => keyword.test(whole)) ?? [];
-  return meaning ? [{ meaning, rank: Infinity, needsFittingCells: true }] : [];
+export function guessesFor(cell: string, kind: ImportKind): Guess[] {
+  const heading = cell.slice(0, 200);
+  const listed = listedGuesses(heading, kind);
+  if (listed.length > 0) return listed;
+  const own = ownContactIn(heading);
+  return own.length > 0 ? own : detailGuesses(heading, kind);
 }

@@ -8,7 +8,9 @@ import {
 } from '@wellness/core';
 import type { Person } from '../entries';
 import { identityOf, inSpokenOrder, likenessOf, Namesakes, type Identity } from '../namesakes';
+import { isOwnLabel } from './headings';
 import { hasDate, momentIn } from './moments';
+import { wordsOf } from './qualifiers';
 import { labelled, type Cell, type RowReader } from './rowReader';
 import { cutTo, isBlank, oneLine } from './values';
 
@@ -40,32 +42,49 @@ function writtenNameOf(reader: RowReader): string {
   return [first || whole, middle, last || (first && whole)].filter(Boolean).join(' ');
 }
 
-/** Google names each number's kind in the column before it. */
-function phoneCellsOf(reader: RowReader): Cell[] {
-  const kindOf = ({ index }: Cell): string =>
-    /phone.*(label|type)$/i.test(reader.layout.columns[index - 1]?.heading ?? '')
-      ? reader.cells[index - 1]!
-      : '';
-  const others = reader.all('phone').filter((cell) => !/fax|pager/i.test(kindOf(cell)));
-  const isMobile = (cell: Cell): boolean => /mobil|cell/i.test(kindOf(cell));
-  return [...reader.all('mobile'), ...others.filter(isMobile), ...others.filter((cell) => !isMobile(cell))];
+/** Google names each number's or address's kind in the column before it. */
+function labelOf({ index }: Cell, { layout, cells }: RowReader): string {
+  const isLabel = /(?:phone|mail) ?\d+\W*(?:label|type)$/i.test(layout.columns[index - 1]?.heading ?? '');
+  return isLabel ? cells[index - 1]! : '';
 }
 
-function phoneIn(text: string, reader: RowReader): string | undefined {
-  const { traits, request } = reader;
-  const isNumber = traits.isWorkbook && /^[1-9]\d+$/.test(text);
-  const written = isNumber ? phoneFromNumber(text, countryOfTimeZone(request.timeZone)) : text;
+/** The cells that are the client's own, mobiles first. One under another label, such as "Mum", is kept for the note. */
+function ownCells(reader: RowReader, meaning: ColumnMeaning, { notes }: Findings): Cell[] {
+  const [mobiles, others]: [Cell[], Cell[]] = [[], []];
+  for (const cell of reader.all(meaning)) {
+    const label = labelOf(cell, reader);
+    if (/fax|pager/i.test(label)) continue;
+    if (label && !isOwnLabel(label)) notes.push(labelled({ ...cell, heading: label.replace(/^\* /, '') }));
+    else (/mobil|cell/i.test(label) ? mobiles : others).push(cell);
+  }
+  return [...mobiles, ...others];
+}
+
+/** Stands for a number or an address that its cell gives as somebody else's, as "07700 900123 (mum)" does. */
+const OF_ANOTHER = Symbol();
+type Reading = string | undefined | typeof OF_ANOTHER;
+
+const PHONE_LABEL = /^\p{L}[\p{L} .'’]*:? ?|\(?\p{L}[\p{L} .'’]*\)?$/gu;
+
+function phoneIn(text: string, { traits, request }: RowReader): Reading {
   // A date, or a long number that a spreadsheet has shortened to 2.03E+09.
-  if (/^\d{4}-\d\d-\d\d$|\de\+\d/i.test(written)) return undefined;
-  const unlabelled = written
-    .replace(/^\d{1,3}(,\d{3})+$/, (grouped) => grouped.replace(/,/g, ''))
-    .replace(/^\p{L}[\p{L} .]*:? ?|\(?\p{L}+\)?$|(?<=^\d+)\.0$/gu, '');
-  return phoneField.safeParse(written).data ?? phoneField.safeParse(unlabelled).data;
+  if (/^\d{4}-\d\d-\d\d$|\de\+\d/i.test(text)) return undefined;
+  const digits = /^[1-9](?:\d+|\d{0,2}(?:,\d{3})+)(?=(?:\.00?)?$)/.exec(text)?.[0].replace(/,/g, '');
+  const written =
+    digits && !traits.isOwnExport ? phoneFromNumber(digits, countryOfTimeZone(request.timeZone)) : text;
+  const plain = phoneField.safeParse(written).data;
+  if (plain) return plain;
+  const unlabelled = phoneField.safeParse(written.replace(PHONE_LABEL, '').replace(/ [-–] $/, '')).data;
+  return unlabelled && !(written.match(PHONE_LABEL) ?? []).every(isOwnLabel) ? OF_ANOTHER : unlabelled;
 }
 
-function emailIn(text: string): string | undefined {
-  const address = /<([^<>]*)>$/.exec(text)?.[1] ?? text.replace(/^mailto:/i, '');
-  return emailField.safeParse(address).data;
+function emailIn(text: string, name: string): Reading {
+  const [, shown = '', address = text.replace(/^mailto:/i, '')] = /^([^<>]*)<([^<>]*)>$/.exec(text) ?? [];
+  const email = emailField.safeParse(address).data;
+  if (!email || !shown || !name || shown.includes('@')) return email;
+  const own = new Set(wordsOf(name));
+  const others = wordsOf(shown).filter((word) => word.length > 1 && !own.has(word));
+  return isOwnLabel(others.join(' ')) ? email : OF_ANOTHER;
 }
 
 interface Findings {
@@ -77,7 +96,7 @@ interface Findings {
 function firstOf(
   what: 'phone' | 'email',
   cells: Cell[],
-  read: (text: string) => string | undefined,
+  read: (text: string) => Reading,
   { notes, warnings }: Findings,
 ): string | null {
   const values = new Set<string>();
@@ -85,13 +104,12 @@ function firstOf(
     const several = what === 'phone' ? SEVERAL_PHONES : SEVERAL_EMAILS;
     for (const text of cell.length > 500 ? [cell] : cell.split(several).filter((each) => !isBlank(each))) {
       const value = text.length > 300 ? undefined : read(text);
-      if (value) values.add(value);
+      if (typeof value === 'string') values.add(value);
       else {
+        const noun = what === 'phone' ? 'phone number' : 'email address';
+        const reason = value ? `This ${noun} may be somebody else’s` : `This is no ${noun}`;
         notes.push(labelled({ heading, text }));
-        warnings.push([
-          `This is no ${what === 'phone' ? 'phone number' : 'email address'}, so it is kept in a note.`,
-          text,
-        ]);
+        warnings.push([`${reason}, so it is kept in a note.`, text]);
       }
     }
   }
@@ -126,9 +144,16 @@ function birthDateOf(reader: RowReader, { notes, warnings }: Findings): string |
 /** Whom the current row is about. Undefined if it names nobody. */
 export function readPerson(reader: RowReader): Person | undefined {
   const findings: Findings = { notes: [], warnings: [] };
-  const phone = firstOf('phone', phoneCellsOf(reader), (text) => phoneIn(text, reader), findings);
-  const email = firstOf('email', reader.all('email'), emailIn, findings);
   const written = writtenNameOf(reader);
+  const phones = [...ownCells(reader, 'mobile', findings), ...ownCells(reader, 'phone', findings)];
+  const phone = firstOf('phone', phones, (text) => phoneIn(text, reader), findings);
+  const email = firstOf(
+    'email',
+    ownCells(reader, 'email', findings),
+    (text) => emailIn(text, written),
+    findings,
+  );
+  for (const cell of reader.all('detail')) if (!isBlank(cell.text)) findings.notes.push(labelled(cell));
   const name = written || oneLine(reader.text('company')) || email || phone;
   if (!name || (!email && !reader.traits.isOwnExport && SUM_OF_A_REPORT.test(name))) return undefined;
   const birthDate = birthDateOf(reader, findings);

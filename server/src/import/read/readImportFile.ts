@@ -1,4 +1,4 @@
-import { ALL_STAFF, foldText, type ColumnMeaning, type FileLayout, type ImportKind } from '@wellness/core';
+import { ALL_STAFF, foldText, type ColumnMeaning, type FileLayout } from '@wellness/core';
 import { createHash } from 'node:crypto';
 import { serialize } from 'node:v8';
 import { invalid } from '../../base/refusal';
@@ -6,9 +6,9 @@ import type { ClientEntry, FileReading, ReadRequest } from '../entries';
 import { addRemarks, noRemarks, remarkOn } from '../remarks';
 import { readClients } from './clientRows';
 import { batchesOfVisits, sketchServices } from './diary';
-import { compactHeading } from './headings';
 import { findLayout, type Layout } from './layout';
 import { openFile } from './openFile';
+import { checkOwnExport } from './ownExports';
 import { RowReader } from './rowReader';
 import { unreadable } from './sheet';
 import { surveyOf, type Survey } from './survey';
@@ -20,12 +20,6 @@ const MOST_CHOICES = 50;
 const MOST_SERVICES = 1000;
 const CLIENTS_PER_BATCH = 300;
 const CHARACTERS_PER_BATCH = 200_000;
-
-/** Headings that only this product's export has. */
-const OWN_HEADINGS: Record<ImportKind, string[]> = {
-  clients: ['getsemails', 'clientid'],
-  appointments: ['utcoffset', 'classcapacity', 'clientid'],
-};
 
 type Question = FileLayout['question'];
 
@@ -75,7 +69,8 @@ function batchesOfClients(entries: ClientEntry[]): ClientEntry[][] {
   return batches;
 }
 
-type Rows = Pick<FileReading, 'batches' | 'services' | 'repeats' | 'firstRows'>;
+type Rows = Pick<FileReading, 'batches' | 'services' | 'repeats' | 'firstRows'> &
+  Partial<Pick<FileLayout, 'statuses'>>;
 
 function readRows(reader: RowReader, warn: (reason: string) => void): Rows {
   const firstRowsOf = (entries: { row: number }[]): number[] =>
@@ -90,13 +85,13 @@ function readRows(reader: RowReader, warn: (reason: string) => void): Rows {
       repeats,
     };
   }
-  const { entries, repeats } = readVisits(reader);
+  const { entries, repeats, statuses } = readVisits(reader);
   const firstRows = firstRowsOf(entries);
   if (entries.length > 0 && entries.every(({ durationMin }) => durationMin === undefined))
     warn('The file gives no lengths, so each visit gets its service’s, or an hour.');
   const batches = packed(batchesOfVisits(entries, reader.skipped));
   const services = sketchServices(entries, reader.request.currency).slice(0, MOST_SERVICES);
-  return { firstRows, batches, services, repeats };
+  return { firstRows, batches, services, repeats, statuses };
 }
 
 /** Runs in a reader's process. It knows nothing of what the practice has stored. */
@@ -107,16 +102,14 @@ export async function readImportFile(file: Uint8Array, request: ReadRequest): Pr
   );
   const layout = findLayout(sheets, request);
   const { sheet, headerRow, firstRow, columns } = layout;
+  const isOwnExport = checkOwnExport(layout, request.kind);
   const survey = surveyOf(layout, request.kind);
   const question = questionOfColumns(layout, request) ?? questionOfRows(survey, request);
   if (survey.rows === 0 && !layout.isCertain) throw unreadable('This file has no rows to import.');
 
-  const headings = columns.map(({ heading }) => compactHeading(heading));
-  const isOwnExport = OWN_HEADINGS[request.kind].every((heading) => headings.includes(heading));
   const reader = new RowReader(layout, request, {
     dateOrder: request.dateOrder ?? survey.dateOrder,
     has24Hours: survey.has24Hours,
-    isWorkbook: encoding === null,
     isOwnExport,
   });
   const sheetNames = sheets.flatMap(({ name }) => name ?? []).slice(0, MOST_CHOICES);
@@ -126,8 +119,11 @@ export async function readImportFile(file: Uint8Array, request: ReadRequest): Pr
   if (sheetNames.length > 1 && !request.sheet)
     warn('Only one of the workbook’s sheets was read.', sheet.name);
   const short = (text = ''): string => cutTo(60, oneLine(text.slice(0, 200)));
+  const { statuses = [], ...rows }: Rows = question
+    ? { firstRows: [], batches: [], services: [], repeats: 0 }
+    : readRows(reader, warn);
   return {
-    ...(question ? { firstRows: [], batches: [], services: [], repeats: 0 } : readRows(reader, warn)),
+    ...rows,
     fileHash: createHash('sha256').update(`${request.kind} ${sheet.name}`).update(file).digest('base64url'),
     kind: request.kind,
     rows: survey.rows,
@@ -147,6 +143,7 @@ export async function readImportFile(file: Uint8Array, request: ReadRequest): Pr
         meaning,
       })),
       staff: survey.staff.slice(0, MOST_CHOICES),
+      statuses: statuses.slice(0, MOST_CHOICES),
       ambiguousDate: (!survey.dateOrder && survey.twoWays?.text) || null,
     },
   };

@@ -15,7 +15,6 @@ export interface FileTraits {
   dateOrder?: DateOrder;
   /** Some time in it is 13:00 or later, without a pm. */
   has24Hours: boolean;
-  isWorkbook: boolean;
   isOwnExport: boolean;
 }
 
@@ -38,7 +37,7 @@ export class RowReader {
     for (const [index, { meaning }] of layout.columns.entries())
       this.indexes.set(meaning, [...this.columnsOf(meaning), index]);
     // The parts of a name or an address stay in the file's order. Of rivals, the most telling comes first.
-    for (const meaning of ['start', 'end', 'timeZone', 'company', 'phone'] as const)
+    for (const meaning of ['start', 'end', 'timeZone', 'company', 'phone', 'email'] as const)
       this.columnsOf(meaning).sort((a, b) => layout.columns[a]!.rank - layout.columns[b]!.rank || 0);
   }
 

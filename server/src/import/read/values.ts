@@ -1,4 +1,4 @@
-import { foldText, parsePrice, plainText, tidyText, type AppointmentStatus } from '@wellness/core';
+import { foldText, plainText, tidyText } from '@wellness/core';
 
 /** Text as it can be stored. */
 export function storable(cell: string): string {
@@ -33,13 +33,35 @@ export const isBlank = (cell: string): boolean =>
 
 // A spreadsheet that saves a file again writes FALSE in its own language, under the same headings.
 const FALSE = /^(?:f|fals(?:e|ch|o|k|kt|z)?|faux|onwaar|usann|epatosi|nepravda|hamis|yanlis|ложь|ψευδεσ)$/;
-const NO = /^(?:no?|not .*|0+|nein|non|nao|ne[eij]?|nie|нет|off|inactive)$/;
+const NO = /^(?:no?|not .*|0+|nein|non|nao|ne[eij]?|nie|нет|off|inactive|[✗✘❌☐])$/u;
 
 /** A date, a tick or any other mark means yes. Undefined for a blank. */
 export function isYes(cell: string): boolean | undefined {
   if (isBlank(cell)) return undefined;
   const word = foldText(cell);
   return !FALSE.test(word) && !NO.test(word);
+}
+
+const ALLERGIES =
+  '(?:(?:drug|food|medical|other) )?(?:allerg\\p{L}+|alergias?|alerts?|contraindications?|conditions?|issues)';
+const KNOWN =
+  '(?:known|reported|noted|stated|declared|recorded|listed|disclosed|given|identified|applicable|aware|that i know of|to report|bekannte?n?|connues?|conocidas?|conhecidas?|not[ae]|bekende?)';
+const NONE =
+  '(?:no|not|non|none|nil|nothing|nope|denies|denied|keine?|aucune?|ningun[ao]?|sin|nessuna?|nenhuma?|geen|ingen|inga|brak|нет|なし|無)';
+const NOTHING_TO_WATCH = new RegExp(
+  `^(?:(?:nk[df]?a|nk|n ?a|ras|${NONE}(?: ${KNOWN})?(?: ${ALLERGIES})?(?: ${KNOWN})?)(?: |$))+$`,
+  'u',
+);
+
+/** Whether a cell under "Allergies" says only that there are none. "No nuts" and "NKDA, latex" say more. */
+export function saysNone(cell: string): boolean {
+  const words = foldText(cell.slice(0, 200))
+    .replace(/[\s\p{P}]+/gu, ' ')
+    .trim();
+  return (
+    cell.length < 100 &&
+    (NOTHING_TO_WATCH.test(words) || FALSE.test(words) || /^(?:n|0|nein|nee|nao)$/.test(words))
+  );
 }
 
 /** Many rows hold the same few cells. */
@@ -54,35 +76,6 @@ export function remembered<Result>(read: (cell: string) => Result): (cell: strin
   };
 }
 
-export type WrittenStatus = AppointmentStatus | 'waitlisted';
-
-/** The first that matches counts. */
-const STATUS_WORDS: [WrittenStatus, RegExp][] = [
-  [
-    'no_show',
-    /no ?show|missed|did ?nt|did not|not attend|^(dna|ns)$|absent|ausente|assente|nicht erschienen|no asisti|no se present|non presenta|nao compareceu|niet (gekomen|verschenen)|faltou/,
-  ],
-  [
-    'cancelled',
-    /(?<!not )cancel|^cxl|declin|denied|reject|delet|void|archived|resched|abgesagt|storn|an+ul|disdett|afgezegd|avbok|odwolan|отмен/,
-  ],
-  ['waitlisted', /wait(ing)? ?list|warteliste|liste dattente|lista de espera/],
-  [
-    'confirmed',
-    /confirm|bestatigt|conferma|bevestigd|^(new|open|active|normal|ok|upcoming|tentative|accepted|approved|unpaid|not paid|incomplete|ready to start)$|booked|schedul|reserv|gebucht|geplant|agendad|programad|prenotat|prevu/,
-  ],
-  ['requested', /request|pending|need(s)? accept|awaiting|angefragt|pendiente|pendente|en attente/],
-  [
-    'completed',
-    /complet|done|finish|attend|arrived|check(ed)? ?(in|out)|signed in|started|in progress|^(show|showed|seen|paid|closed|final)|erledigt|abgeschlossen|erschienen|termin|effectu|honor|realizad|conclu|finalizad|voltooid/,
-  ],
-];
-
-export const statusIn = remembered((cell): WrittenStatus | null => {
-  const text = foldText(cell.slice(0, 100));
-  return STATUS_WORDS.find(([, words]) => words.test(text))?.[0] ?? null;
-});
-
 const HOURS_AND_MINUTES =
   /^(?:pt)?(?:(\d+(?:\.\d+)?) ?(?:h|hrs?|hours?|std|stunden?|heures?|horas?|or[ae]|uur|u)\.?[ ,]*(?:and )?)?(?:(\d+(?:\.\d+)?) ?(?:m\p{L}*\.?|'|分)?)?$/u;
 
@@ -95,14 +88,4 @@ export function durationIn(cell: string, inHours = false): number | null {
   const [, hours, minutes] =
     /^(\d\d?):(\d\d)(?::\d\d)?(?: ?h)?$/.exec(text) ?? HOURS_AND_MINUTES.exec(text) ?? [];
   return hours || minutes ? Math.round(Number(hours ?? 0) * 60 + Number(minutes ?? 0)) : null;
-}
-
-/** In minor units. Null for a negative amount, or one that can be read in two ways. */
-export function priceIn(cell: string, currency: string): number | null {
-  if (/^(free|gratis|gratuit|kostenlos)$/i.test(cell)) return 0;
-  const amount = cell
-    .slice(0, 40)
-    .replace(/^\p{L}{1,3}\.? ?|(?:[.,][-–]+)? ?(?:\p{L}{1,5}\.?|\p{Sc})?$/gu, '');
-  const price = parsePrice(amount, currency);
-  return 'minor' in price ? price.minor : null;
 }

@@ -1,16 +1,27 @@
 import iconv from 'iconv-lite';
 import { decode as decodeQuoted } from 'libqp';
 import VCard from 'vcf';
+import { isOwnLabel } from './headings';
 import type { Sheet } from './sheet';
 
 /** Google's way to put several values in one cell. */
 const SEVERAL = ' ::: ';
-const HEADINGS = ['Name', 'Company', 'Mobile', 'Phone', 'Email', 'Birthday', 'Address', 'Notes'];
+const HEADINGS = [
+  'Name',
+  'Company',
+  'Mobile',
+  'Phone',
+  'Email',
+  'Birthday',
+  'Address',
+  'Notes',
+  'Relatives and others',
+];
 
-const USED_PROPERTY = /^(?:[\w-]+\.)?(?:FN|N|NICKNAME|ORG|TEL|EMAIL|BDAY|ADR|NOTE)[;:]/i;
+const USED_PROPERTY = /^(?:[\w-]+\.)?(?:FN|N|NICKNAME|ORG|TEL|EMAIL|BDAY|ADR|NOTE|X-ABLABEL)[;:]/i;
 const QUOTED = /^[^:]*QUOTED-PRINTABLE/i;
 
-type Property = VCard.Property & { type?: string | string[]; [parameter: string]: unknown };
+type Property = VCard.Property & { type?: string | string[]; group?: string; [parameter: string]: unknown };
 
 export const holdsVCards = (text: string): boolean => /^\s*BEGIN:VCARD/im.test(text.slice(0, 1000));
 
@@ -65,14 +76,29 @@ function birthdayOf(property?: Property): string {
 
 function cellsOf(card: string): string[] {
   // One broken line would fail its card, and a photo is most of a file, so only what is used is parsed.
-  const lines = unfolded(card).filter((line) => USED_PROPERTY.test(line));
+  const lines = unfolded(card)
+    .filter((line) => USED_PROPERTY.test(line))
+    .map((line) => line.replace(/X-ABLABEL/i, 'X-ABLABEL'));
   const { data } = new VCard().parse(['BEGIN:VCARD', 'VERSION:3.0', ...lines, 'END:VCARD'].join('\r\n'));
   const all = (name: string): Property[] => {
     const found = [data[name] ?? []].flat() as Property[];
     const isPreferred = (each: Property): number => Number(isOfType(each, /pref/) || each.pref === '1');
     return found.sort((a, b) => isPreferred(b) - isPreferred(a));
   };
-  const phones = all('tel').filter((each) => !isOfType(each, /fax|pager/));
+  // Apple and Google give a label of the user's own as a property in the same group, and Android as a type.
+  const labelOf = ({ group, type = [] }: Property): string =>
+    textOf(group ? all('xAblabel').find((label) => label.group === group) : undefined).replace(
+      /_\$!<|>!\$_/g,
+      '',
+    ) ||
+    [type]
+      .flat()
+      .flatMap((each) => /^x-(.+)/i.exec(each)?.[1] ?? [])
+      .join(' ');
+  const isOwn = (each: Property): boolean => isOwnLabel(labelOf(each));
+  const numbers = all('tel').filter((each) => !/fax|pager/i.test(`${each.type} ${labelOf(each)}`));
+  const phones = numbers.filter(isOwn);
+  const related = [...numbers, ...all('email')].filter((each) => !isOwn(each));
   const isMobile = (each: Property): boolean => isOfType(each, /cell|mobile|iphone/);
   const listOf = (properties: Property[]): string => joined(properties.map(textOf), SEVERAL);
   const address = all('adr').find((each) => isOfType(each, /home/)) ?? all('adr')[0];
@@ -81,10 +107,11 @@ function cellsOf(card: string): string[] {
     joined(all('org').flatMap(partsOf), ', '),
     listOf(phones.filter(isMobile)),
     listOf(phones.filter((each) => !isMobile(each))),
-    listOf(all('email')),
+    listOf(all('email').filter(isOwn)),
     birthdayOf(all('bday')[0]),
     address ? joined(partsOf(address), ', ') : '',
     joined(all('note').map(textOf), '\n'),
+    related.map((each) => `${textOf(each)} (${labelOf(each)})`).join(', '),
   ];
 }
 

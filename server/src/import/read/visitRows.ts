@@ -1,26 +1,27 @@
 import {
   ALL_STAFF,
   foldText,
-  isCurrency,
-  isOpen,
   MAX_BUFFER_MIN,
   MAX_CAPACITY,
   MAX_DURATION_MIN,
   MINUTE_MS,
   PERSON_MEANINGS,
-  type AppointmentStatus,
   type ColumnMeaning,
+  type FileLayout,
 } from '@wellness/core';
 import type { Person, VisitEntry } from '../entries';
 import { MOST_WARNINGS_EACH, People, readPerson } from './people';
+import { currencyIn, currencyOfHeading, priceIn, type Price } from './prices';
 import { labelled, type RowReader } from './rowReader';
-import { cutNote, cutTo, isBlank, isYes, oneLine, priceIn, remembered, statusIn, storable } from './values';
-import { VisitTimes, type VisitTime } from './visitTimes';
+import { cutNote, cutTo, isBlank, oneLine, remembered, storable } from './values';
+import { VisitStatuses } from './visitStatuses';
+import { VisitTimes } from './visitTimes';
 
 const UNNAMED_SERVICE = 'Appointment';
 const LONGEST = { name: 80, cell: 200, note: 2000, clientNote: 2000, cancelReason: 500 };
 
 class VisitReader {
+  readonly statuses: VisitStatuses;
   private readonly times: VisitTimes;
   private readonly people = new People<Person>();
   private readonly personColumns: number[];
@@ -28,10 +29,16 @@ class VisitReader {
   private readonly known = new Map<string, Person | undefined>();
   private readonly fold = remembered(foldText);
   private readonly nameIn = remembered((cell) => cutTo(LONGEST.name, oneLine(cell)));
-  private readonly priceIn = remembered((cell) => priceIn(cell.slice(3), cell.slice(0, 3)));
+  private readonly currencyIn: (cell: string) => string;
+  private readonly priceIn = remembered((currency) => remembered((cell) => priceIn(cell, currency || null)));
 
   constructor(private readonly reader: RowReader) {
     this.times = new VisitTimes(reader);
+    this.statuses = new VisitStatuses(reader);
+    const { heading = '' } = reader.layout.columns[reader.columnsOf('price')[0] ?? -1] ?? {};
+    const usual = currencyOfHeading(heading, reader.request.currency);
+    // Blank where the currency cannot be told.
+    this.currencyIn = remembered((cell) => currencyIn(cell.slice(0, 40), usual) ?? '');
     this.personColumns = PERSON_MEANINGS.flatMap((meaning) => reader.columnsOf(meaning));
   }
 
@@ -48,7 +55,9 @@ class VisitReader {
     if (typeof time === 'string') return skip(time);
     if ((time.durationMin ?? 0) > MAX_DURATION_MIN)
       return skip(`It lasts over ${MAX_DURATION_MIN / 60} hours.`);
-    if (statusIn(reader.text('status')) === 'waitlisted') return skip('It is only on a waiting list.');
+    const stated = this.statuses.read(time);
+    if (typeof stated === 'string') return skip(stated);
+    const { status, isPresumedCompleted, lateCancellation, unknown } = stated;
 
     const notes = reader.notes();
     const keep = (meaning: ColumnMeaning, reason: string): undefined => {
@@ -57,16 +66,24 @@ class VisitReader {
       notes.push(labelled(cell));
       reader.warn(reason, person?.fullName, cell.text);
     };
-    const typedCurrency = reader.text('currency').toUpperCase();
-    const currency = typedCurrency && isCurrency(typedCurrency) ? typedCurrency : reader.request.currency;
-    const priceMinor =
-      this.priceIn(currency + reader.text('price')) ??
-      keep('price', 'This price cannot be read, so it is kept in the note and the service’s is used.');
+    const price =
+      this.priceOfRow() ??
+      keep(
+        'price',
+        'This price or its currency cannot be read, so it is kept in the note and the service’s is used.',
+      );
+    if (price && price.currency !== reader.request.currency && !reader.traits.isOwnExport)
+      reader.warn(
+        'This price is not in your currency, and keeps its own.',
+        person?.fullName,
+        reader.text('price'),
+      );
     if (time.durationMin === undefined)
       keep('duration', 'This length cannot be read, so it is kept in the note and the service’s is used.');
-    if (!statusIn(reader.text('status')))
-      keep('status', 'This status is not known, so it is kept in the note.');
-    const status = this.statusOfRow(time);
+    if (unknown) {
+      notes.push(labelled(unknown));
+      reader.warn('This status is not known, so it is kept in the note.', person?.fullName, unknown.text);
+    }
     const isCancelled = status === 'cancelled';
     let overflow: string | undefined;
     const fitting = (field: keyof typeof LONGEST, text: string): string | null => {
@@ -87,11 +104,11 @@ class VisitReader {
       writtenStart: time.writtenStart,
       nextStart: Infinity,
       status,
-      isPresumedCompleted: status === 'completed' && statusIn(reader.text('status')) !== 'completed',
+      isPresumedCompleted,
       durationMin: time.durationMin,
       bufferMin: this.numberUpTo('buffer', MAX_BUFFER_MIN),
-      priceMinor,
-      currency,
+      priceMinor: price?.minor,
+      currency: price?.currency ?? reader.request.currency,
       capacity: this.numberUpTo('capacity', MAX_CAPACITY) || undefined,
       staff,
       place: this.nameIn(reader.text('place')) || null,
@@ -99,7 +116,7 @@ class VisitReader {
       clientNote: fitting('clientNote', storable(reader.text('clientNote'))),
       cancelledBy: isCancelled ? this.cancellerOfRow(person) : null,
       cancelReason: isCancelled ? fitting('cancelReason', storable(reader.text('cancelReason'))) : null,
-      lateCancellation: isCancelled && /\blate\b/.test(this.fold(reader.text('status'))),
+      lateCancellation,
       overflow: overflow && cutNote(overflow, (reason) => reader.warn(reason, person?.fullName)),
       warnings: reader.takeWarnings(),
     };
@@ -135,21 +152,11 @@ class VisitReader {
     return number >= 0 ? Math.min(number, most) : undefined;
   }
 
-  private statusOfRow({ start, durationMin = 0 }: VisitTime): AppointmentStatus {
+  /** Null if the row has none that can be read. Its currency is the one that its cell, row or heading names. */
+  private priceOfRow(): Price | null {
     const { reader } = this;
-    const { now } = reader.request;
-    const marks = reader.all('cancelled').filter(({ text }) => isYes(text));
-    let written = statusIn(reader.text('status'));
-    if (isYes(reader.text('noShow')) || marks.some(({ text }) => statusIn(text) === 'no_show'))
-      written = 'no_show';
-    else if (marks.length > 0 && written !== 'no_show' && written !== 'completed') written = 'cancelled';
-
-    if (written === 'cancelled') return written;
-    const said = written === 'waitlisted' || written === null ? 'confirmed' : written;
-    if (start > now) return isOpen(said) ? said : said === 'no_show' ? 'cancelled' : 'confirmed';
-    // Other products leave a visit "confirmed" for ever. Here that means that it is still to be marked.
-    const isOver = start + durationMin * MINUTE_MS <= now;
-    return isOpen(said) && isOver && !reader.traits.isOwnExport ? 'completed' : said;
+    const text = reader.text('price');
+    return text ? this.priceIn(this.currencyIn(reader.text('currency')))(text) : null;
   }
 
   private cancellerOfRow(person: Person | null): VisitEntry['cancelledBy'] {
@@ -161,7 +168,9 @@ class VisitReader {
   }
 }
 
-export function readVisits(reader: RowReader): { entries: VisitEntry[]; repeats: number } {
+export function readVisits(
+  reader: RowReader,
+): Pick<FileLayout, 'statuses'> & { entries: VisitEntry[]; repeats: number } {
   const visits = new VisitReader(reader);
   const entries: VisitEntry[] = [];
   const seen = new Set<string>();
@@ -183,5 +192,5 @@ export function readVisits(reader: RowReader): { entries: VisitEntry[]; repeats:
     else entries.push(entry);
     seen.add(key);
   });
-  return { entries, repeats };
+  return { entries, repeats, statuses: visits.statuses.listed() };
 }

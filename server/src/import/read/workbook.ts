@@ -1,7 +1,8 @@
-import { MAX_IMPORT_COLUMNS, MINUTE_MS } from '@wellness/core';
+import { MAX_IMPORT_COLUMNS, MINUTE_MS, unguardCell } from '@wellness/core';
 import { unzipSync, zipSync, type Unzipped } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
 import { Refusal } from '../../base/refusal';
+import { formatsIn, withFormatsApplied } from './cellFormats';
 import { isFilled, MAX_CELLS, MAX_LINES, tooLarge, unreadable, type Sheet } from './sheet';
 
 const MAX_UNPACKED_MB = 250;
@@ -62,7 +63,7 @@ function textOf(cell: unknown): string {
   if (cell === null) return '';
   // 0.1 + 0.2 is stored with its rounding error.
   if (typeof cell === 'number') return String(Number(cell.toPrecision(15)));
-  if (!(cell instanceof Date)) return String(cell).trim();
+  if (!(cell instanceof Date)) return unguardCell(String(cell).trim());
   // The parser gives the sheet's wall clock as UTC, and a time alone as one on the calendar's first day.
   const moment = new Date(Math.round(cell.getTime() / MINUTE_MS) * MINUTE_MS);
   if (Number.isNaN(moment.getTime())) return '#DATE';
@@ -71,9 +72,22 @@ function textOf(cell: unknown): string {
   return time === '00:00' ? date : `${date} ${time}`;
 }
 
+/** Rewrites what the parser would misread. */
+function prepare(parts: Unzipped): void {
+  const rewrite = (name: string, change: (xml: string) => string): void =>
+    void (parts[name] = Buffer.from(change(bufferOf(parts[name]!).toString())));
+  // Of the two ways to write that the days count from 1904, it knows one.
+  rewrite('xl/workbook.xml', (xml) => xml.replace(/\sdate1904\s*=\s*["']\s*true\s*["']/i, ' date1904="1"'));
+  const formats = formatsIn(bufferOf(parts['xl/styles.xml'] ?? new Uint8Array()).toString());
+  if (!formats.some(Boolean)) return;
+  for (const name of Object.keys(parts))
+    if (/^xl\/worksheets\/[^/]+$/.test(name)) rewrite(name, (xml) => withFormatsApplied(xml, formats));
+}
+
 async function visibleSheets(bytes: Uint8Array): Promise<Sheet[]> {
   const parts = unpack(bytes);
   requireSmallGrids(parts);
+  prepare(parts);
   const listed =
     bufferOf(parts['xl/workbook.xml']!)
       .toString()
