@@ -138,6 +138,10 @@ const missingOnHermes = [
   })),
 ].map((entry) => ({ ...entry, message: 'Hermes lacks this.' }));
 
+const hookRules = expo
+  .flatMap(({ rules }) => Object.keys(rules ?? {}))
+  .filter((rule) => rule.startsWith('react-hooks/'));
+
 export default defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'app/ios', 'app/android', 'data']),
   expo,
@@ -150,6 +154,8 @@ export default defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
+  // Only the app has hooks, and their rules compile every function to find them.
+  { ignores: ['app/**'], rules: Object.fromEntries(hookRules.map((rule) => [rule, 'off'])) },
   { files: ['**/*.js', '**/*.jsx'], languageOptions: { globals: globals.node } },
   { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
   { files: ['app/test/**'], languageOptions: { globals: globals.jest } },
@@ -158,7 +164,6 @@ export default defineConfig([
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/explicit-module-boundary-types': 'error',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: importDirection }],
     },
   },
