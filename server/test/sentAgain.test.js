@@ -209,6 +209,19 @@ describe('in a class', () => {
     expect([(await people()).length, (await clientMail()).length]).toEqual([2, 1]);
   });
 
+  test('someone who books twice is warned by the form, and told by the mailed link', async () => {
+    const { open, slug, service, send, newForm, clientMail } = await startForm({ capacity: 4 });
+    const form = await open(`/book/${slug}/${service.id}/details?startsAt=${TUESDAY}`);
+    expect(form.text).toContain('booking it again takes another place');
+    await send(MARA);
+    const own = `/book/manage/${linkIn((await clientMail())[0]).manageToken}`;
+    expect((await open(own)).text).not.toContain('places in this class');
+    const second = await (await newForm())(MARA);
+    expect((await open(own)).text).toContain('You have 2 places in this class');
+    await open(`${second.url}/cancel`, {});
+    expect((await open(own)).text).not.toContain('places in this class');
+  });
+
   test('a stranger who types an attendee’s name sees the same as for anyone', async () => {
     const seenAfter = async (attendee) => {
       const { send, newForm } = await startForm({ capacity: 4 });

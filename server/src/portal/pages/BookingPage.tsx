@@ -166,6 +166,12 @@ export function BookingPage({ alert, ...own }: OwnBooking & { alert?: string }):
     >
       {standing && <p>{standing}</p>}
       {stage === 'confirmed' && <RefusedMove {...own} />}
+      {isOn && own.seatsOfClient > 1 && (
+        <p className="notice">
+          You have {own.seatsOfClient} places in this class. This link is for one of them. If you do not need
+          it, please cancel it.
+        </p>
+      )}
       {isOn && !sendsMail && <PrivateLink {...own} />}
       <Summary {...own} />
       {isOn && (

@@ -130,9 +130,7 @@ export async function classDetailsPage(
         <>
           {approval && <p>{approval}</p>}
           {/* Said to everyone, since a word only for those who have a place would tell a stranger who attends. */}
-          <p className="hint">
-            This books one place. If you already have one in the same class, you will have two.
-          </p>
+          <p className="hint">If you have already booked a class, booking it again takes another place.</p>
         </>
       }
     >

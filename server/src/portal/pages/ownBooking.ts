@@ -3,6 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import { mayUseEmail } from '../../accounts/practitioners';
 import type { Context } from '../../base/runtime/context';
 import { clockOf } from '../../bookingLinks/bookingView';
+import { countSeatsOfClient } from '../../bookingLinks/seatsOfClient';
 import { openBooking, publicBookingOf, type OpenedBooking } from '../openBooking';
 import { manageTokenOf } from './pageRequests';
 import { withChosenZone, type VisitorClock } from './visitorClock';
@@ -19,6 +20,8 @@ export interface OwnBooking {
   now: number;
   /** Whether the practice mails about such a booking. It never depends on the client's record, which it would give away. */
   sendsMail: boolean;
+  /** The client's places in this class. It is 0 for a reader who may be someone else. */
+  seatsOfClient: number;
 }
 
 export async function openOwnBooking(
@@ -43,6 +46,7 @@ export async function openOwnBooking(
       !!settings.smtpUrl &&
       mayUseEmail(settings, practitioner) &&
       isMailed(practitioner, { email: holder.email, messages: true }, appointment.source),
+    seatsOfClient: loaded.isReaderUnproven ? 0 : await countSeatsOfClient(db, appointment),
   };
 }
 
