@@ -1,7 +1,8 @@
-import { DAY_MS, isoOf } from '@wellness/core';
+import { DAY_MS, isoOf, STARTER_FORMS } from '@wellness/core';
 import { expect } from 'vitest';
 import { newPractice } from '../server/test/support/apiClient';
 import { LONG_CONSENT, withForm } from '../server/test/support/forms';
+import { monday } from '../server/test/support/testServer';
 import { test } from './support/browserTest';
 import { addressOpenedBy, startMailed } from './support/mailedProduct';
 
@@ -195,4 +196,38 @@ test('a practice sees nothing of forms or tax until it has them', async ({ start
   await expect
     .poll(async () => (await api.listServices()).items)
     .toMatchObject([{ formId: form.id, formYearly: true, taxed: false }]);
+});
+
+test('the register shows a refusal to be touched and a missing form, and nothing of a consent to it', async ({
+  startWorking,
+}) => {
+  const { user, api, anonymous, client } = await startWorking();
+  const questions = STARTER_FORMS.yoga.questions.filter(({ id }) => ['touch', 'injuries'].includes(id));
+  const form = await api.createForm({ name: 'Yoga health form', questions });
+  const yoga = { name: 'Yoga', durationMin: 60, priceMinor: 1400, capacity: 12, formId: form.id };
+  const when = { serviceId: (await api.createService(yoga)).id, startsAt: monday('14:00') };
+  const { id } = await api.createClass(when);
+  for (const [{ id: clientId }, ...responses] of [
+    [client, { touch: 'Yes', injuries: 'Torn meniscus' }, { touch: 'No' }],
+    [await api.createClient({ fullName: 'Theo Lund' }), { touch: 'Yes' }],
+    [await api.createClient({ fullName: 'Ida Berg' })],
+  ]) {
+    await api.createAppointment({ ...when, clientId });
+    const { formToken } = await api.createFormLink({ clientId, formId: form.id });
+    for (const answers of responses) await anonymous.answerForm({ formToken, version: 1, answers });
+  }
+  await user.catchesUp();
+  await user.page.goto(`/classes/${id}`);
+  await user.sees('May the teacher adjust your posture by hand? No');
+  await user.sees(/Torn meniscus \(.*2030\)/);
+  await user.sees('Form missing: Yoga health form');
+  await user.seesNo('by hand? Yes');
+  await user.tap(/^Zoë/);
+  await user.sees(/^Answered on .*2030/);
+
+  await user.page.goto(`/settings/forms/${form.id}`);
+  await user.tap(/^May the teacher/);
+  await user.tap('Ask me each time', 'checkbox');
+  await user.tap('Save');
+  await expect.poll(async () => (await api.listForms()).items[0].questions[1].watchFor).toEqual(['No']);
 });

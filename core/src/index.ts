@@ -16,6 +16,7 @@ export * from './forms/answers';
 export * from './forms/due';
 export * from './forms/latestAnswers';
 export * from './forms/starterForms';
+export * from './forms/watching';
 export * from './forms/wordedResponse';
 export * from './messages/clock';
 export * from './messages/news';

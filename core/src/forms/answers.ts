@@ -5,8 +5,8 @@ import type { AnswersInput, FormResponse, Question, QuestionKind, Signature } fr
 import { plainText, tidyText } from '../text/tidy';
 import { readingsOfDate } from '../text/typedDate';
 import { dayNumberOf, type LocalDate } from '../time/calendar';
+import { noneChoiceOf, SCALE_TOP } from './watching';
 
-export const SCALE_TOP = 10;
 const MAX_ANSWER_LENGTH = 2000;
 const MAX_RESPONSE_LENGTH = 15_000;
 
@@ -28,10 +28,15 @@ const readYesOrNo: Reader = ([typed = '']) => {
   return value ? { values: [value] } : { error: 'Answer yes or no.' };
 };
 
-const readChoices: Reader = (typed, { choices = [] }) => {
+const readChoices: Reader = (typed, question) => {
+  const { choices = [] } = question;
   const chosen = typed.map((text) => choices.find((choice) => choice.toLowerCase() === text.toLowerCase()));
   if (chosen.includes(undefined)) return { error: 'Choose from the list.' };
-  return { values: choices.filter((choice) => chosen.includes(choice)) };
+  const values = choices.filter((choice) => chosen.includes(choice));
+  const none = noneChoiceOf(question);
+  if (none && values.length > 1 && values.includes(none))
+    return { error: `“${none}” cannot go with another answer. Untick one or the other.` };
+  return { values };
 };
 
 const READERS: Record<QuestionKind, Reader> = {

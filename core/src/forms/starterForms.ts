@@ -9,11 +9,15 @@ const REQUIRED = { required: true };
 const FLAGGED = { flagged: true };
 const VITAL = { required: true, flagged: true };
 
+const NONE = 'None of these';
+
+const orNone = (...choices: string[]): Partial<Question> => ({
+  choices: [...choices, NONE],
+  noneChoice: NONE,
+});
+
 const conditions = (...choices: string[]): Question =>
-  ask('anyOf', 'conditions', 'Do any of these apply to you?', {
-    ...VITAL,
-    choices: [...choices, 'None of these'],
-  });
+  ask('anyOf', 'conditions', 'Do any of these apply to you?', { ...VITAL, ...orNone(...choices) });
 
 const pain = (label: string): Question =>
   ask('scale', 'pain', label, { low: 'No pain', high: 'Worst pain imaginable' });
@@ -91,6 +95,7 @@ export const STARTER_FORMS: Record<PracticeType, FormContent> = {
     ask('oneOf', 'touch', 'May the teacher adjust your posture by hand?', {
       ...VITAL,
       choices: ['Yes', 'Ask me each time', 'No'],
+      watchFor: ['Ask me each time', 'No'],
     }),
     consent(
       'I understand that yoga is exercise and carries some risk of injury. I will work within my limits, and will stop and tell the teacher if anything hurts.',
@@ -128,14 +133,13 @@ export const STARTER_FORMS: Record<PracticeType, FormContent> = {
     ask('text', 'limits', 'What does it keep you from doing?'),
     ask('anyOf', 'warnings', 'Have you had any of these lately? If so, also tell a doctor without delay.', {
       ...VITAL,
-      choices: [
+      ...orNone(
         'New trouble controlling your bladder or bowels',
         'Numbness between your legs',
         'Growing weakness in an arm or leg',
         'Constant pain at night',
         'Fever, or weight loss without a reason',
-        'None of these',
-      ],
+      ),
     }),
     conditions(
       'A heart condition or pacemaker',

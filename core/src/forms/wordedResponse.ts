@@ -1,6 +1,6 @@
 import type { FormResponse, FormWording, Question, Signature } from '../schemas/form';
 import type { LocalDate } from '../time/calendar';
-import { SCALE_TOP } from './answers';
+import { SCALE_TOP } from './watching';
 
 /** A question as the client saw it, with what they gave. That is empty if they left it blank. */
 export type Answer = Question & { values: string[] };

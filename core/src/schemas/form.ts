@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { possibleValuesOf } from '../forms/watching';
 import {
   clearable,
   flag,
@@ -32,6 +33,18 @@ const questionRecord = z.object({
   required: z.boolean(),
   flagged: z.boolean().describe('Its answer is shown first. The client is not told.'),
   choices: z.array(z.string()).optional().describe('Of `oneOf` and `anyOf`.'),
+  watchFor: z
+    .array(z.string())
+    .optional()
+    .describe(
+      'The answers that get a warning if it is flagged. Left out, all but the likes of “No” and “None” do.',
+    ),
+  noneChoice: z
+    .string()
+    .nullish()
+    .describe(
+      'Of `anyOf`: the choice that rules out the others. Left out, it is one such as “None of these”.',
+    ),
   low: z.string().optional().describe('What 0 means on a scale.'),
   high: z.string().optional().describe('What 10 means on a scale.'),
 });
@@ -54,24 +67,41 @@ const questionInput = z
         .array(line(100), 'List the choices.')
         .optional()
         .describe(`From 2 to ${MAX_CHOICES}. Blank ones are left out.`),
+      watchFor: z
+        .array(line(100), 'List the answers to watch for.')
+        .optional()
+        .describe('Among the choices, `yes` and `no`, or `0` to `10`.'),
+      noneChoice: line(100).nullish(),
       low: line(40).optional(),
       high: line(40).optional(),
     },
     'Give a question.',
   )
-  .transform(({ id, kind, label, required = false, flagged = false, choices = [], low, high }, context) => {
+  .transform((given, context) => {
+    const { id, kind, label, required = false, flagged = false, low, high, watchFor, noneChoice } = given;
     const complain = (field: string, message: string): void =>
       context.addIssue({ code: 'custom', path: [field], message });
     const question: Question = { id, kind, label, required, flagged };
     if (kind !== 'consent' && label.length > MAX_QUESTION_LENGTH)
       complain('label', `Use at most ${MAX_QUESTION_LENGTH} characters.`);
     if (kind === 'scale') Object.assign(question, low && { low }, high && { high });
-    if (!hasChoices(kind)) return question;
-    question.choices = choices.filter(Boolean);
-    if (question.choices.length < 2) complain('choices', 'Give at least two choices.');
-    if (question.choices.length > MAX_CHOICES) complain('choices', `Give at most ${MAX_CHOICES} choices.`);
-    if (!isDistinct(question.choices.map((choice) => choice.toLowerCase())))
-      complain('choices', 'Two choices are the same.');
+    if (hasChoices(kind)) {
+      question.choices = given.choices?.filter(Boolean) ?? [];
+      if (question.choices.length < 2) complain('choices', 'Give at least two choices.');
+      if (question.choices.length > MAX_CHOICES) complain('choices', `Give at most ${MAX_CHOICES} choices.`);
+      if (!isDistinct(question.choices.map((choice) => choice.toLowerCase())))
+        complain('choices', 'Two choices are the same.');
+    }
+    const possible = possibleValuesOf(question);
+    if (watchFor && possible.length > 0) {
+      question.watchFor = possible.filter((value) => watchFor.includes(value));
+      if (watchFor.some((value) => value && !possible.includes(value)))
+        complain('watchFor', 'Watch only for answers that this question can have.');
+    }
+    if (kind === 'anyOf' && noneChoice !== undefined && noneChoice !== '') {
+      question.noneChoice = noneChoice;
+      if (noneChoice && !possible.includes(noneChoice)) complain('noneChoice', 'Name one of the choices.');
+    }
     return question;
   });
 
@@ -156,7 +186,7 @@ export const formLinkParams = z.object({ formToken: line(100) });
 
 /** A form as its client may see it: never with an answer. */
 export const publicForm = formRecord.pick({ name: true, intro: true, version: true }).extend({
-  questions: z.array(questionRecord.omit({ flagged: true })),
+  questions: z.array(questionRecord.omit({ flagged: true, watchFor: true, noneChoice: true })),
   displayName: z.string(),
   fullName: z.string().describe('Whom it is about.'),
   answeredAt: z.iso.datetime().nullable().describe('Set if it has been sent since this link was made.'),

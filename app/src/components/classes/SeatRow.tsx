@@ -12,6 +12,7 @@ import { useIsNewClient } from '../appointments/RequestContext';
 import { STATUS_LOOK } from '../appointments/statusLook';
 import { useAppointmentNames } from '../appointments/useAppointmentNames';
 import { ClientAlert } from '../clients/ClientAlert';
+import { FormWarnings, useFormWarnings } from '../forms/FormWarnings';
 import { useAccount } from '../money/payments/useAccount';
 import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { ActionRow } from '../ui/ActionRow';
@@ -64,6 +65,7 @@ export function SeatRow({ seat, classId, absence, takingPayments }: Props): Reac
   const account = useAccount(seat);
   const takesPayment = takingPayments && !!client && !isRequest;
   const showsAlert = !!client?.alert && seat.status !== 'cancelled';
+  const formWarnings = useFormWarnings(seat);
   const isNewClient = useIsNewClient(isRequest ? seat.clientId : null);
   const details = [
     // Beside the money, the usual status would only take up room.
@@ -99,9 +101,10 @@ export function SeatRow({ seat, classId, absence, takingPayments }: Props): Reac
         )
       }
     >
-      {(showsAlert || isRequest || takesPayment) && (
+      {(showsAlert || formWarnings.length > 0 || isRequest || takesPayment) && (
         <Column grow gap="sm">
           {showsAlert && <ClientAlert client={client} />}
+          <FormWarnings warnings={formWarnings} />
           {isRequest && <RequestActions appointment={seat} />}
           {takesPayment && <SeatPayment account={account} clientName={clientName} />}
         </Column>

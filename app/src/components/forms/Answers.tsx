@@ -1,15 +1,16 @@
-import { isAnswered, wordAnswer, wordUnticked, type Answer } from '@wellness/core';
+import { isAnswered, wordAnswer, wordUnticked, type Answer, type DatedAnswer } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { formatCount } from '../../utils/format/amounts';
 import { formatDate } from '../../utils/format/dates';
-import { reportsSomething } from '../../utils/forms/answers';
+import { isWatched } from '../../utils/forms/answers';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { radius, space, themedStyles } from '../ui/theme';
+import { useSentOn } from './useSentOn';
 
 interface Props {
-  answers: Answer[];
+  answers: DatedAnswer[];
   /** Leaves out what was not answered or not ticked. */
   brief?: boolean;
   /** Follows each answer. */
@@ -17,6 +18,7 @@ interface Props {
 }
 
 export function Answers({ answers, brief, actionFor }: Props): ReactNode {
+  const sentOn = useSentOn();
   return (brief ? answers.filter(isAnswered) : answers).map((answer) => {
     const answered = isAnswered(answer);
     const unticked = !brief && wordUnticked(answer);
@@ -28,6 +30,11 @@ export function Answers({ answers, brief, actionFor }: Props): ReactNode {
         <Text selectable variant={answered ? 'strong' : 'body'} color={answered ? 'text' : 'muted'}>
           {wordAnswer(answer, formatDate)}
         </Text>
+        {!!answer.earlierAt && (
+          <Text variant="small" color="muted">
+            Answered on {sentOn({ createdAt: answer.earlierAt })}
+          </Text>
+        )}
         {!!unticked && (
           <Text variant="small" color="muted">
             {unticked}
@@ -39,11 +46,11 @@ export function Answers({ answers, brief, actionFor }: Props): ReactNode {
   });
 }
 
-/** Only what reports something gets the warning's colour. A "No" stays in view, since it too can matter. */
+/** Only what is watched for gets the warning's colour. The rest stays in view, since it too can matter. */
 export function FlaggedAnswers({ answers, ...shown }: Props): ReactNode {
   const styles = useStyles();
   if (answers.length === 0) return null;
-  const reported = answers.filter(reportsSomething);
+  const reported = answers.filter(isWatched);
   const others = answers.filter((answer) => !reported.includes(answer));
   const leftOut = shown.brief ? answers.filter((answer) => !isAnswered(answer)).length : 0;
   const color = reported.length > 0 ? 'warning' : 'muted';

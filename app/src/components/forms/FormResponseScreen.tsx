@@ -1,10 +1,10 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { wordSignature, type Answer, type WordedResponse } from '@wellness/core';
+import { wordSignature, type Answer, type DatedAnswer, type WordedResponse } from '@wellness/core';
 import noop from 'lodash/noop';
 import { useEffect, type ReactNode } from 'react';
 import { callApi } from '../../redux/api';
 import { selectClientName } from '../../redux/appointments/selectors';
-import { partByFlag, selectLatestResponse, selectResponse } from '../../redux/forms/selectors';
+import { partByFlag, selectLatestAnswersOf, selectResponse } from '../../redux/forms/selectors';
 import { useAppDispatch, useAppSelector, useOffline } from '../../redux/hooks';
 import { useHistory } from '../../redux/sync/history';
 import type { ScreenProps } from '../../types/navigation';
@@ -18,6 +18,7 @@ import { Detail } from '../ui/Detail';
 import { Column } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
 import { Answers, FlaggedAnswers } from './Answers';
 import { CopyAnswerButton } from './CopyAnswerButton';
 import { useSentOn } from './useSentOn';
@@ -37,11 +38,17 @@ function ResponseDetail({ response }: { response: WordedResponse }): ReactNode {
   const { clientId, formId, formName, intro, signature } = response;
   const name = useAppSelector((state) => selectClientName(state, clientId));
   const form = useAppSelector((state) => state.records.forms[formId]);
-  const latest = useAppSelector((state) => selectLatestResponse(state, clientId, formId)) ?? response;
-  const [flagged, others] = partByFlag(response, form);
+  const standing = useAppSelector((state) => selectLatestAnswersOf(state, clientId)).find(
+    (each) => each.response.formId === formId,
+  );
+  const latest = standing?.response ?? response;
+  const [flagged, others] = partByFlag(response.answers, form);
   const isLatest = latest.id === response.id;
+  const earlier = (answers: DatedAnswer[] = []): DatedAnswer[] =>
+    answers.filter(({ earlierAt }) => isLatest && earlierAt);
+  const [earlierFlagged, earlierOthers] = [earlier(standing?.flagged), earlier(standing?.others)];
   const copyButton = (answer: Answer): ReactNode =>
-    isLatest && <CopyAnswerButton answer={answer} clientId={clientId} flagged={flagged.includes(answer)} />;
+    isLatest && <CopyAnswerButton answer={answer} clientId={clientId} flagged={answer.flagged} />;
   useMarkRead(response);
   return (
     <StackScreen title={formName}>
@@ -66,6 +73,13 @@ function ResponseDetail({ response }: { response: WordedResponse }): ReactNode {
           />
         </Notice>
         <FlaggedAnswers answers={flagged} actionFor={copyButton} />
+        {earlierFlagged.length + earlierOthers.length > 0 && (
+          <Card>
+            <Text variant="strong">Not answered this time</Text>
+            <FlaggedAnswers answers={earlierFlagged} actionFor={copyButton} />
+            <Answers answers={earlierOthers} actionFor={copyButton} />
+          </Card>
+        )}
         {others.length > 0 && (
           <Card>
             <Answers answers={others} actionFor={copyButton} />

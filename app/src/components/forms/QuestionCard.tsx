@@ -1,6 +1,7 @@
 import { hasChoices, SCALE_TOP, type Question } from '@wellness/core';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { withChoices } from '../../utils/forms/withChoices';
 import { IconDisc } from '../ui/Badges';
 import { Button, IconButton } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
@@ -13,6 +14,7 @@ import { TextField } from '../ui/TextField';
 import { space } from '../ui/theme';
 import { Toggle } from '../ui/Toggle';
 import { KIND_LOOK } from './questionKinds';
+import { NoneChoiceToggle, WatchChoices } from './WatchFields';
 
 interface Props {
   question: Question;
@@ -53,9 +55,10 @@ function WordingFields({ question, errorOf, onChange }: Props): ReactNode {
           hint="One on each line."
           value={choices.join('\n')}
           error={errorOf('choices')}
-          onChangeText={(text) => onChange({ choices: text.split('\n') })}
+          onChangeText={(text) => onChange(withChoices(question, text.split('\n')))}
         />
       )}
+      <NoneChoiceToggle question={question} onChange={onChange} />
       {kind === 'scale' && (
         <>
           <TextField label="0 means" {...bound('low')} />
@@ -130,6 +133,7 @@ export function QuestionCard(props: Props): ReactNode {
             value={flagged}
             onChange={(on) => onChange({ flagged: on })}
           />
+          <WatchChoices question={question} onChange={onChange} />
           <QuestionButtons {...props} />
         </Column>
       )}

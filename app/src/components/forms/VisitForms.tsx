@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { isAnswered, type Appointment, type WordedResponse } from '@wellness/core';
-import uniqBy from 'lodash/uniqBy';
+import { isAnswered, type Appointment } from '@wellness/core';
 import type { ReactNode } from 'react';
-import { partByFlag, selectMissingForm, selectResponsesOf } from '../../redux/forms/selectors';
+import { selectLatestAnswersOf, selectMissingForm, type LatestAnswers } from '../../redux/forms/selectors';
 import { useApi, useAppSelector } from '../../redux/hooks';
 import { formatCount } from '../../utils/format/amounts';
 import { ActionButton } from '../editing/ActionButton';
@@ -19,13 +18,11 @@ import { useSentOn } from './useSentOn';
 /** Where few are flagged, the first of the others make up this number. */
 const AT_LEAST_SHOWN = 3;
 
-function ResponseCard({ response }: { response: WordedResponse }): ReactNode {
+function ResponseCard({ response, flagged, others }: LatestAnswers): ReactNode {
   const api = useApi();
   const navigation = useNavigation();
   const sentOn = useSentOn();
-  const { id, formId, formName, answers, read } = response;
-  const form = useAppSelector((state) => state.records.forms[formId]);
-  const [flagged, others] = partByFlag(response, form);
+  const { id, formName, answers, read } = response;
   const room = Math.max(0, AT_LEAST_SHOWN - flagged.filter(isAnswered).length);
   const label = answers.length > 1 ? `All ${formatCount(answers.length, 'answer')}` : 'Open';
   return (
@@ -67,10 +64,9 @@ export function VisitForms({ appointment }: { appointment: Appointment }): React
   const now = useNow();
   const client = useAppSelector((state) => state.records.clients[appointment.clientId ?? '']);
   const missing = useAppSelector((state) => selectMissingForm(state, appointment, now));
-  const responses = useAppSelector((state) => selectResponsesOf(state, appointment.clientId));
-  const latest = uniqBy(responses, 'formId');
+  const latest = useAppSelector((state) => selectLatestAnswersOf(state, appointment.clientId));
   if (!client || (!missing && latest.length === 0)) return null;
-  const hasLapsed = latest.some(({ formId }) => formId === missing?.id);
+  const hasLapsed = latest.some(({ response }) => response.formId === missing?.id);
   return (
     <Section title="Forms">
       {missing && (
@@ -86,8 +82,8 @@ export function VisitForms({ appointment }: { appointment: Appointment }): React
           <SendForm client={client} form={missing} />
         </Card>
       )}
-      {latest.map((response) => (
-        <ResponseCard key={response.id} response={response} />
+      {latest.map((answers) => (
+        <ResponseCard key={answers.response.id} {...answers} />
       ))}
     </Section>
   );

@@ -1,16 +1,19 @@
 import { createSelector } from '@reduxjs/toolkit';
 import {
+  asWatchedToday,
   foldText,
   inWording,
   isFormDue,
   isOpen,
-  type Answer,
+  latestAnswersOf,
   type Appointment,
+  type DatedAnswer,
   type FormResponse,
   type IntakeForm,
   type WordedResponse,
 } from '@wellness/core';
 import partition from 'lodash/partition';
+import uniqBy from 'lodash/uniqBy';
 import { sortedBy } from '../../utils/sortedBy';
 import type { RootState } from '../state';
 import { rowsOf, type Table } from '../sync/records';
@@ -69,8 +72,32 @@ export function selectMissingForm(state: RootState, visit: Appointment, now: num
     : undefined;
 }
 
-/** The flagged answers and the rest. A question that is flagged today counts in earlier responses too. */
-export function partByFlag({ answers }: WordedResponse, form: IntakeForm | undefined): [Answer[], Answer[]] {
-  const flags = new Map(form?.questions.map(({ id, flagged }) => [id, flagged]));
-  return partition(answers, ({ id, flagged }) => flags.get(id) ?? flagged);
+/** The flagged answers and the rest. What is flagged and watched for today counts in earlier responses too. */
+export function partByFlag(
+  answers: DatedAnswer[],
+  form: IntakeForm | undefined,
+): [DatedAnswer[], DatedAnswer[]] {
+  const today = new Map(form?.questions.map((question) => [question.id, question]));
+  return partition(
+    answers.map((answer) => asWatchedToday(answer, today.get(answer.id))),
+    'flagged',
+  );
 }
+
+/** What a client has said on one form. */
+export interface LatestAnswers {
+  /** Their newest. */
+  response: WordedResponse;
+  flagged: DatedAnswer[];
+  others: DatedAnswer[];
+}
+
+export const selectLatestAnswersOf = createSelector(
+  [selectResponsesOf, (state: RootState) => state.records.forms],
+  (responses, forms): LatestAnswers[] =>
+    uniqBy(responses, 'formId').map((response) => {
+      const answers = latestAnswersOf(responses.filter(({ formId }) => formId === response.formId));
+      const [flagged, others] = partByFlag(answers, forms[response.formId]);
+      return { response, flagged, others };
+    }),
+);

@@ -1,10 +1,15 @@
-import { foldText, MAX_ALERT_LENGTH, type Answer, type Client } from '@wellness/core';
+import { foldText, MAX_ALERT_LENGTH, watchedIn, wordAnswer, type Answer, type Client } from '@wellness/core';
+import { formatDate } from '../format/dates';
 
-const DENIAL = /^(no|none|none of these|nothing|0)\W*$/;
+export const isWatched = (answer: Answer): boolean => watchedIn(answer).length > 0;
 
-/** Unlike "No", "None of these" or a blank. Of a consent, it is the refusal that matters. */
-export function reportsSomething({ kind, values }: Answer): boolean {
-  return kind === 'consent' ? values[0] !== 'yes' : values.some((value) => !DENIAL.test(foldText(value)));
+/** What is watched for in an answer, on one line. A ticked condition needs no question to be understood. */
+export function wordWatched(answer: Answer): string {
+  const said =
+    answer.kind === 'anyOf'
+      ? watchedIn(answer).join(', ')
+      : `${answer.label} ${wordAnswer(answer, formatDate)}`;
+  return said.replace(/\s+/g, ' ');
 }
 
 export interface CopiedDetail {
@@ -14,9 +19,9 @@ export interface CopiedDetail {
 
 /** The client's alert with an answer added, unless it says that already or has no room. */
 export function alertWith(answer: Answer, { alert }: Client): CopiedDetail | undefined {
-  const { kind, label, values } = answer;
-  if (!reportsSomething(answer) || ['consent', 'scale', 'date'].includes(kind)) return undefined;
-  const said = (kind === 'yesNo' ? `${label} Yes` : values.join(', ')).replace(/\s+/g, ' ');
+  const { kind, values } = answer;
+  if (!isWatched(answer) || ['consent', 'scale', 'date'].includes(kind)) return undefined;
+  const said = kind === 'text' ? values.join().replace(/\s+/g, ' ') : wordWatched(answer);
   const value = alert ? `${alert}; ${said}` : said;
   const isKnown = foldText(alert ?? '').includes(foldText(said));
   return isKnown || value.length > MAX_ALERT_LENGTH ? undefined : { field: 'alert', value };

@@ -1,4 +1,4 @@
-import { SCALE_TOP, type PublicForm, type QuestionKind } from '@wellness/core';
+import { possibleValuesOf, SCALE_TOP, type PublicForm, type QuestionKind } from '@wellness/core';
 import type { VNode } from 'preact';
 
 interface Props {
@@ -101,7 +101,7 @@ function Consent(props: Props): VNode {
 }
 
 const asOptions = (words: string[] = []): Options['options'] => words.map((each) => [each, each]);
-const SCALE = asOptions(Array.from({ length: SCALE_TOP + 1 }, (_, step) => String(step)));
+const SCALE = asOptions(possibleValuesOf({ kind: 'scale' }));
 const YES_OR_NO: Options['options'] = [
   ['yes', 'Yes'],
   ['no', 'No'],

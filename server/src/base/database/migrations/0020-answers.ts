@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely';
+import { sql, type Kysely } from 'kysely';
 import { runStatements } from './statements';
 
 const MERGE_HEADING = 'Kept from a second record, which was merged into this one:';
@@ -21,6 +21,35 @@ const NOTE_KINDS = [
     (case when "visitAt" < "createdAt" then "visitAt" else "createdAt" end), "createdAt", id)`,
 ];
 
+interface Question {
+  id: string;
+  label: string;
+  choices?: string[];
+  watchFor?: string[];
+}
+
+/** The yoga starter form asks for leave to touch. If that was reworded past telling, every answer is watched for. */
+function withRefusalWatched(question: Question): Question {
+  const { id, label, choices } = question;
+  if (id !== 'touch' || !choices) return question;
+  const asksLeave = /^(may|can)\b/i.test(label);
+  return {
+    ...question,
+    watchFor: choices.filter((choice) => !(asksLeave && /^yes\W*(please)?$/i.test(choice))),
+  };
+}
+
+async function watchForRefusedTouch(db: Kysely<unknown>, name: string): Promise<void> {
+  const table = sql.table(name);
+  const { rows } = await sql<{ id: string; questions: string }>`
+    select id, questions from ${table} where questions like '%"id":"touch"%'`.execute(db);
+  for (const { id, questions } of rows) {
+    const watched = JSON.stringify((JSON.parse(questions) as Question[]).map(withRefusalWatched));
+    await sql`update ${table} set questions = ${watched} where id = ${id}`.execute(db);
+  }
+}
+
 export async function up(db: Kysely<unknown>): Promise<void> {
   await runStatements(db, NOTE_KINDS);
+  for (const table of ['forms', 'formWordings']) await watchForRefusedTouch(db, table);
 }
