@@ -73,3 +73,25 @@ test('a half-written note stays in view when its client is deleted elsewhere', a
   await user.sees('The client was deleted while you were writing it.');
   await user.sees('Half a thou');
 });
+
+test('the browser is asked to keep the notes, and a pending one is deleted offline', async ({
+  startWorking,
+}) => {
+  const { user, api, client } = await startWorking();
+  await user.page.addInitScript(() => (navigator.storage.persist = async () => (window.askedToKeep = true)));
+  await user.page.goto(`/clients/${client.id}`);
+  await user.type('New note', 'Wrong client');
+  expect(await user.page.evaluate(() => window.askedToKeep)).toBe(true);
+  await user.page.context().setOffline(true);
+  await user.tap('Add note');
+  await user.tap('Edit pending note');
+  await user.tap('Delete note');
+  await user.tap('Delete');
+  await user.seesNo('Wrong client');
+  await user.type('New note', 'Right client');
+  await user.tap('Add note');
+  await user.page.context().setOffline(false);
+  await expect
+    .poll(async () => (await api.listNotes({ clientId: client.id })).items)
+    .toMatchObject([{ body: 'Right client' }]);
+});

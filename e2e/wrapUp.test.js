@@ -367,3 +367,39 @@ test('Back waits for the save, and stays to show a part that failed', async ({ s
     { amountMinor: 2500, method: 'card' },
   ]);
 });
+
+test('a refused measure holds the visit back, and an untouched template is no note', async ({
+  startWorking,
+}) => {
+  const { user, stored, notes } = await withVisit(await startWorking(NOON));
+  await user.tap('Mark completed');
+  await user.type('Note', '');
+  await user.tap('Template');
+  await user.tap('SOAP');
+  await user.sees('This is saved only once you add to it.');
+  await user.tap('Add a measure');
+  await user.tap(/^Pain/);
+  await user.type(/^Pain/, '11');
+  await user.tap('Complete visit');
+  await user.sees('Check the note.');
+  expect((await stored()).status).toBe('confirmed');
+  await user.type(/^Pain/, '4');
+  await finish(user);
+  await expect.poll(notes).toMatchObject([{ body: 'Pain: 4/10' }]);
+});
+
+test('a visit that arrives before its client does not call them deleted', async ({ startWorking }) => {
+  const { user, api, book } = await startWorking(NOON);
+  await user.catchesUp();
+  const sync = Promise.withResolvers();
+  await user.page.route('**/api/sync*', (route) => sync.promise.then(() => route.continue()));
+  await user.page.goto('about:blank');
+  const theo = await api.createClient({ fullName: 'Theo Lund' });
+  const visit = await book(monday('10:00'), { clientId: theo.id });
+  await user.page.goto(`/appointments/${visit.id}`);
+  await user.tap('Mark no-show');
+  await user.sees(/^Loading… · .*cannot be changed/);
+  await user.seesNo('Deleted client');
+  sync.resolve();
+  await user.sees(/^Theo Lund · .*cannot be changed/);
+});

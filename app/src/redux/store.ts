@@ -8,6 +8,7 @@ import { api } from './api';
 import { clearCacheOnSignOut, persistRecords, readRestOfCache } from './cache/persistRecords';
 import { RecordCache } from './cache/recordCache';
 import type { AppDispatch, StartListening } from './listeners';
+import { protectStorage } from './notes/protectStorage';
 import { sendQueuedNotes } from './notes/sendQueuedNotes';
 import { UnsentNoteStorage } from './notes/unsentNoteStorage';
 import { rootReducer } from './rootReducer';
@@ -30,6 +31,7 @@ const LISTENERS = [
   forgetHistoryWithRecords,
   clearCacheOnSignOut,
   sendQueuedNotes,
+  protectStorage,
   keepPushWorking,
   bannerNewAlerts,
 ];

@@ -18,6 +18,8 @@ export interface DeviceStorage {
   read(keys: string[]): Promise<(string | null | undefined)[]>;
   write(entries: [key: string, text: string][]): Promise<void>;
   remove(keys: string[]): Promise<void>;
+  /** Has it kept when space runs short. A phone's always is. With `mayAsk`, the user may be asked to allow that. */
+  protect?(options: { mayAsk: boolean }): void;
   exclusively: Exclusively;
 }
 

@@ -9,6 +9,8 @@ export interface QueuedNote extends NoteContent {
   appointmentId?: string;
   visitAt?: string | null;
   createdAt: string;
+  /** Deleted here. It says nothing any more, and waits only to have any copy on the server deleted too. */
+  withdrawn?: true;
   /** Why the server refused it. */
   refusal?: string;
   /** Set if it was corrected while an earlier version may already have reached the server. */
@@ -34,11 +36,16 @@ export interface TypedMeasure {
 export interface TypedNote {
   body: string;
   measures: TypedMeasure[];
+  /** The text that it was begun with, which is no note until something is added to it. */
+  start?: { body: string; from: 'template' | 'lastNote' };
 }
 
-/** A note that is still being typed. There is one per client. */
-export interface NoteDraft extends TypedNote {
-  clientId: string;
+/** A client, or one visit of theirs. */
+export type NoteSubject = Pick<QueuedNote, 'clientId' | 'appointmentId'>;
+
+/** A note that is still being typed. There is one per subject. */
+export interface NoteDraft extends TypedNote, NoteSubject {
+  visitAt?: string;
   /** Absent in a draft from 0.2.0. */
   clientName?: string;
   typedAt: string;

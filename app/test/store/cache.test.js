@@ -7,7 +7,7 @@ import { copyAfter } from '../../../server/test/support/syncedCopy';
 import { startServer } from '../../../server/test/support/testServer';
 import { STORAGE_MB } from '../../plugins/withLargerStorage';
 import { callApi } from '../../src/redux/api';
-import { typeDraft, writeNote } from '../../src/redux/notes/thunks';
+import { typeDraft, writeDraft, writeNote } from '../../src/redux/notes/thunks';
 import { signOut } from '../../src/redux/signIn/thunks';
 import { foregroundChanged, syncRequested } from '../../src/redux/sync/connection';
 import { pass, settle, signInOn, SimulatedDevice, startDevice, startFakeClock } from './simulatedDevice';
@@ -187,16 +187,16 @@ test('a damaged cache is rebuilt, and the note queue is untouched', async () => 
 test('a note is called queued only once it is stored', async () => {
   const { device, client } = await startDevice();
   device.faulty = (kind) => kind === 'disk';
-  device.dispatch(typeDraft(client.id, 'Precious'));
-  await expect(settle(device.dispatch(writeNote({ clientId: client.id, body: 'Precious' })))).rejects.toThrow(
+  device.dispatch(typeDraft({ clientId: client.id }, { body: 'Precious' }));
+  await expect(settle(device.dispatch(writeDraft({ clientId: client.id })))).rejects.toThrow(
     /could not be stored/,
   );
-  expect(device.state.unsent).toMatchObject({ queue: [], drafts: { [client.id]: 'Precious' } });
+  expect(device.state.unsent).toMatchObject({ queue: [], drafts: { [client.id]: { body: 'Precious' } } });
 });
 
 test('signing out offline empties the device, drops replies in flight, and tells the server later', async () => {
   const { device, db, client } = await startDevice();
-  device.dispatch(typeDraft(client.id, 'Half'));
+  device.dispatch(typeDraft({ clientId: client.id }, { body: 'Half' }));
   device.faulty = (kind) => kind === 'delay';
   const inFlight = device.dispatch(callApi('getClient', { id: client.id })).then(
     () => 'kept',

@@ -101,16 +101,21 @@ test('a draftâ€™s measures outlive a restart, and go through the queue with thei
   const weight = (value) => ({ name: 'Weight', unit: 'kg', value });
   const write = () => settle(device.dispatch(writeDraft({ clientId: client.id })));
   device.signal = false;
-  device.dispatch(typeDraft(client.id, '', [...pain(''), weight('72,500')]));
+  device.dispatch(
+    typeDraft({ clientId: client.id }, { body: '', measures: [...pain(''), weight('72,500')] }),
+  );
   await pass(200);
   device.restart();
   await pass(200);
   await expect(write()).rejects.toThrow(/two ways/);
-  expect(selectDraft(device.state, client.id).measures).toEqual([...pain(''), weight('72,500')]);
+  expect(selectDraft(device.state, { clientId: client.id }).measures).toEqual([
+    ...pain(''),
+    weight('72,500'),
+  ]);
 
-  device.dispatch(typeDraft(client.id, '', [...pain(''), weight('72,5')]));
+  device.dispatch(typeDraft({ clientId: client.id }, { body: '', measures: [...pain(''), weight('72,5')] }));
   await write();
-  expect(selectDraft(device.state, client.id)).toEqual({ body: '', measures: [] });
+  expect(selectDraft(device.state, { clientId: client.id })).toMatchObject({ body: '', measures: [] });
   expect(selectMeasureSeries(device.state, client.id)).toMatchObject([{ last: { value: 72.5 } }]);
   Object.assign(device, { signal: true }).restart();
   await pass(1000, 10);
@@ -143,14 +148,14 @@ test('after a merge elsewhere, queued notes and drafts are the remaining clientâ
   const send = device.send.bind(device);
   device.send = (name, ...rest) => (name === 'createNote' ? new Promise(() => {}) : send(name, ...rest));
   await settle(device.dispatch(writeNote({ clientId: client.id, body: 'Queued' })));
-  device.dispatch(typeDraft(client.id, 'Half a thou', pain('4')));
-  device.dispatch(typeDraft(remaining.id, 'Theirs'));
+  device.dispatch(typeDraft({ clientId: client.id }, { body: 'Half a thou', measures: pain('4') }));
+  device.dispatch(typeDraft({ clientId: remaining.id }, { body: 'Theirs' }));
   await api.mergeClient({ id: client.id, intoId: remaining.id });
 
   for (let start = 0; start < 2; start++) {
     await pass(1000, 10);
     expect(selectNotesOf(device.state, remaining.id)[0]).toMatchObject({ body: 'Queued' });
-    expect(selectDraft(device.state, remaining.id)).toEqual({
+    expect(selectDraft(device.state, { clientId: remaining.id })).toMatchObject({
       body: 'Theirs\n\nHalf a thou',
       measures: pain('4'),
     });
@@ -187,7 +192,7 @@ async function startTyping() {
   await pass(200);
   const [note] = Object.values(device.state.records.progressNotes);
   device.dispatch(typeCorrection(note, { body: 'Second try', measures: [] }));
-  device.dispatch(typeDraft(client.id, 'Half a thou', pain('4 or 5')));
+  device.dispatch(typeDraft({ clientId: client.id }, { body: 'Half a thou', measures: pain('4 or 5') }));
   await pass(200);
   return practice;
 }

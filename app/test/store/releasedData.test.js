@@ -26,5 +26,5 @@ test.each(['0.2.0', '0.3.0'])('a device last used with %s opens whole, without s
   for (const { serviceId, serviceName } of Object.values(device.state.records.appointments))
     expect(serviceName).toBe(device.state.records.services[serviceId].name);
   expect(device.state.unsent.queue).toMatchObject([{ body: 'Written offline' }]);
-  expect(Object.values(device.state.unsent.drafts)).toEqual(['Half a thou']);
+  expect(Object.values(device.state.unsent.drafts)).toMatchObject([{ body: 'Half a thou' }]);
 });

@@ -42,7 +42,7 @@ test.each(SEEDS)('seed %i: however often a wrap-up is tried, each part is writte
   const random = new Random(`wrap-up ${seed}`);
   const ids = [random.id(), random.id()];
   const booking = { id: random.id(), start: Date.parse('2030-06-17T09:00:00Z'), notifyClient: true };
-  device.dispatch(typeDraft(client.id, 'Shoulder easier'));
+  device.dispatch(typeDraft({ clientId: client.id, appointmentId: id }, { body: 'Shoulder easier' }));
   device.faulty = (kind) => random.chance(FAULT_PERCENT[kind] ?? 0);
 
   let [settling, failures] = [undefined, { untried: true }];

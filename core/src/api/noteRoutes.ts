@@ -1,7 +1,14 @@
 import { idParams, listOf, pageQuery } from '../schemas/fields';
 import { noteRevisionRecord } from '../schemas/noteHistory';
 import { noteTemplateInput, noteTemplatePatch, noteTemplateRecord } from '../schemas/noteTemplate';
-import { measurement, noteInput, notePatch, notesQuery } from '../schemas/progressNote';
+import {
+  measurement,
+  noteInput,
+  notePatch,
+  notesQuery,
+  withdrawalInput,
+  withdrawalReply,
+} from '../schemas/progressNote';
 import { givesList, givesRecord, givesWritten } from './recordReplies';
 import type { RouteTable } from './routeSpec';
 
@@ -47,6 +54,15 @@ export const noteRoutes = {
     params: idParams,
     status: 204,
     removes: 'progressNotes',
+  },
+  withdrawNotes: {
+    method: 'POST',
+    path: '/progress-notes/withdrawals',
+    summary:
+      'Give up the ids of notes that may still be on their way, so that a late request cannot add them',
+    body: withdrawalInput,
+    status: 200,
+    reply: withdrawalReply,
   },
   listNoteRevisions: {
     method: 'GET',

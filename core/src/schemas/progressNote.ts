@@ -37,6 +37,16 @@ export const notePatch = z
   })
   .partial();
 
+export const withdrawalInput = z.object({
+  ids: z.array(recordId(), 'List the ids.').max(250, 'Give at most 250 ids.'),
+});
+
+export const withdrawalReply = z.object({
+  arrivedIds: z
+    .array(z.guid())
+    .describe('The notes that were stored already. They stay until they are deleted.'),
+});
+
 export const notesQuery = pageQuery.extend({ clientId: recordId('Choose a client.') });
 
 export const noteRecord = stamped.extend({

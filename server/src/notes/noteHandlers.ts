@@ -6,7 +6,7 @@ import { writePractice } from '../base/runtime/writePractice';
 import { clients } from '../clients/clients';
 import { noteRevisions, revisionsOf } from './noteRevisions';
 import { measuredNotesAfter, notes, notesBefore } from './notes';
-import { addNote, correctNote } from './writeNotes';
+import { addNote, correctNote, withdrawNotes } from './writeNotes';
 
 export const noteHandlers = {
   async listNotes(call) {
@@ -26,6 +26,9 @@ export const noteHandlers = {
       const note = await notes.get(write, call.params.id, call.body.version);
       return notes.recordOf(await correctNote(write, note, call.body));
     }),
+
+  withdrawNotes: (call) =>
+    writePractice(call, async (write) => ({ arrivedIds: await withdrawNotes(write, call.body.ids) })),
 
   async listNoteRevisions(call) {
     const revisions = await revisionsOf(call.db, await notes.get(call, call.params.id));

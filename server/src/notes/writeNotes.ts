@@ -9,6 +9,7 @@ import {
 } from '@wellness/core';
 import { invalid, Refusal } from '../base/refusal';
 import type { Write } from '../base/runtime/write';
+import { recordDeletions, wasDeleted } from '../base/synced/deletions';
 import { clients } from '../clients/clients';
 import { mergedInto } from '../clients/merges';
 import { appointments } from '../schedule/appointments';
@@ -38,6 +39,23 @@ export async function addNote(write: Write, note: NewNote): Promise<NoteRow> {
     createdAt: Math.min(note.createdAt ? Date.parse(note.createdAt) : Infinity, write.now),
   };
   return notes.insert(write, fields, note.id);
+}
+
+/** Keeps ids from being used, and gives those that already are. A note that never arrived leaves no mark. */
+export async function withdrawNotes(write: Write, ids: string[]): Promise<string[]> {
+  const arrivedIds: string[] = [];
+  for (const id of new Set(ids)) {
+    const stored = await write.db
+      .selectFrom('progressNotes')
+      .select('practitionerId')
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (stored && stored.practitionerId !== write.practitionerId)
+      throw invalid({ ids: 'An id cannot be used.' });
+    if (stored) arrivedIds.push(id);
+    else if (!(await wasDeleted(write.db, notes.name, id))) await recordDeletions(write, notes.name, [id]);
+  }
+  return arrivedIds;
 }
 
 /** A caller may send back a body that only stated the measures of some version. That is not text of its own. */

@@ -15,14 +15,16 @@ export function NoShowButton({ appointment }: { appointment: Appointment }): Rea
   const describe = useDescribeAppointment('confirmed');
   const { shown, open, setOpen, start, change } = useStatusSheet(appointment);
   const account = useAccount(appointment);
+  const asksFee = !!appointment.clientId;
   const form = useForm({
     initial: { charge: {} as Partial<ChargeChoice> },
     schema: statusInput,
     toRequest(values) {
       const { charge } = chosenCharge(values.charge, account);
-      return { ...(!hasCharge(appointment, charge) && charge), status: 'no_show', version: shown.version };
+      const isNew = asksFee && !hasCharge(appointment, charge);
+      return { ...(isNew && charge), status: 'no_show', version: shown.version };
     },
-    check: ({ charge }) => chosenCharge(charge, account).errors,
+    check: ({ charge }) => (asksFee ? chosenCharge(charge, account).errors : {}),
     submit: change,
     onFailure: () => setOpen(true),
   });
@@ -38,7 +40,7 @@ export function NoShowButton({ appointment }: { appointment: Appointment }): Rea
       />
       <Sheet title="Mark as a no-show?" open={open} onClose={() => setOpen(false)}>
         <Text color="muted">{describe(shown)}. This cannot be changed afterwards.</Text>
-        {!!appointment.clientId && <ChargeFields account={account} form={form} noun="Fee" />}
+        {asksFee && <ChargeFields account={account} form={form} noun="Fee" />}
         <SubmitButton form={form} label="Yes, a no-show" destructive />
       </Sheet>
     </>

@@ -147,7 +147,9 @@ export function WrapUpSheet({ visit, open, waiting, setOpen, onFinished }: Props
       {/* Whatever was typed during a save would not be part of it. */}
       {!!visit.clientId && !busy && (
         <>
-          {!done.note && <NoteDraftFields label="Note" clientId={visit.clientId} />}
+          {!done.note && (
+            <NoteDraftFields label="Note" subject={{ clientId: visit.clientId, appointmentId: visit.id }} />
+          )}
           {!payment.isLocked && <PaymentChoiceFields {...payment} showErrors={wrapUp.showErrors} />}
           {!done.booking && <RebookFields visit={visit} rebooking={rebooking} />}
         </>

@@ -1,6 +1,6 @@
 import type { Appointment } from '@wellness/core';
-import { selectClientName } from '../../redux/appointments/selectors';
-import { useAppStore } from '../../redux/hooks';
+import { selectNameOfClient } from '../../redux/appointments/selectors';
+import { useAppSelector } from '../../redux/hooks';
 import { formatMoment } from '../../utils/format/dates';
 import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { STATUS_LOOK } from './statusLook';
@@ -9,11 +9,11 @@ import { STATUS_LOOK } from './statusLook';
 export function useDescribeAppointment(
   expected?: Appointment['status'],
 ): (appointment: Appointment) => string {
-  const store = useAppStore();
+  const nameOfClient = useAppSelector(selectNameOfClient);
   const { today, timeZone } = usePracticeClock();
   return ({ clientId, serviceName, startsAt, status }) =>
     [
-      selectClientName(store.getState(), clientId),
+      nameOfClient(clientId),
       serviceName,
       formatMoment(Date.parse(startsAt), timeZone, today),
       ...(status === expected ? [] : [STATUS_LOOK[status].label.toLowerCase()]),

@@ -3,9 +3,10 @@ import isEmpty from 'lodash/isEmpty';
 import pickBy from 'lodash/pickBy';
 import { useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { selectHasDraft } from '../../redux/notes/selectors';
+import { selectDraft } from '../../redux/notes/selectors';
 import { wrapUp, type Failures, type Part } from '../../redux/wrapUp/thunks';
 import { mayHaveHappened } from '../../utils/http/failures';
+import { faultIn, hasContent } from '../../utils/notes/typedNote';
 import { useLeaveGuard } from '../frame/LeaveGuard';
 import { useSettling, type SettlingState } from '../money/payments/useSettling';
 import { useRebooking, type Rebooking } from './useRebooking';
@@ -33,7 +34,10 @@ export function useWrapUp(visit: Appointment, onOutcome: (isFinished: boolean) =
   const { whileSaving } = useLeaveGuard();
   const payment = useSettling(visit);
   const rebooking = useRebooking(visit);
-  const hasDraft = useAppSelector((state) => selectHasDraft(state, visit.clientId ?? ''));
+  const draft = useAppSelector((state) =>
+    selectDraft(state, { clientId: visit.clientId ?? '', appointmentId: visit.id }),
+  );
+  const hasDraft = hasContent(draft);
   const [hadDraft, setHadDraft] = useState(false);
   const [failed, setFailed] = useState<Failures>();
   const [showErrors, setShowErrors] = useState(false);
@@ -45,7 +49,11 @@ export function useWrapUp(visit: Appointment, onOutcome: (isFinished: boolean) =
     payment: payment.isSettled,
     booking: !!rebooking.booked,
   };
-  const errors = [...(payment.isLocked ? [] : Object.values(payment.read.errors)), rebooking.error];
+  const errors = [
+    faultIn(draft),
+    ...(payment.isLocked ? [] : Object.values(payment.read.errors)),
+    rebooking.error,
+  ];
   const [complaint] = errors.filter(Boolean);
   const { charge, payments } = payment.read.settlement;
   const hasPaymentWork = payment.isLocked ? !done.payment : !!charge || payments.length > 0;

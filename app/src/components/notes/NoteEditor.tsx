@@ -4,7 +4,13 @@ import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'rea
 import { selectRemainingClientId } from '../../redux/clients/remainingClient';
 import { useApi, useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { isQueued, selectQueuedNotes } from '../../redux/notes/selectors';
-import { correctQueuedNote, loadUnsentNotes, queueNote, typeCorrection } from '../../redux/notes/thunks';
+import {
+  correctQueuedNote,
+  loadUnsentNotes,
+  queueNote,
+  typeCorrection,
+  withdrawNote,
+} from '../../redux/notes/thunks';
 import { useHistory } from '../../redux/sync/history';
 import type { ApiFailure } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
@@ -123,7 +129,16 @@ function QueuedNoteEditor({ note, resumed }: Props<QueuedNote>): ReactNode {
       leave();
     },
   });
-  return <CorrectionScreen note={note} form={{ ...form, dirty: !holds(typedNoteOf(note), form.values) }} />;
+  return (
+    <CorrectionScreen note={note} form={{ ...form, dirty: !holds(typedNoteOf(note), form.values) }}>
+      <RemoveButton
+        label="Delete note"
+        worksOffline
+        question={{ title: 'Delete this note?', message: 'This cannot be undone.' }}
+        remove={() => dispatch(withdrawNote(note))}
+      />
+    </CorrectionScreen>
+  );
 }
 
 export function EditNoteScreen({

@@ -1,12 +1,12 @@
 import { MAX_MEASURES, measureKey, timeOfNote } from '@wellness/core';
 import findLast from 'lodash/findLast';
-import isEqual from 'lodash/isEqual';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../redux/hooks';
 import { selectMeasureSeries } from '../../redux/notes/selectors';
 import type { AnyNote, TypedMeasure, TypedNote } from '../../types/notes';
 import { joinTyped } from '../../utils/notes/typedNote';
+import { holds } from '../../utils/recordSaver';
 import { Button } from '../ui/Button';
 import { FieldError } from '../ui/Field';
 import { Column, Row } from '../ui/Layout';
@@ -45,7 +45,7 @@ export function NoteFields({
   const [touched, setTouched] = useState(false);
   const [open, setOpen] = useState<'templates' | 'measures'>();
   const [added, setAdded] = useState<TypedMeasure>();
-  const [started, setStarted] = useState<{ before: TypedNote; after: TypedNote }>();
+  const [started, setStarted] = useState<Record<'before' | 'after', TypedNote>>();
   useOlderNotes(clientId, !!open || measures.length > 0);
 
   const lastOf = (measure: TypedMeasure) =>
@@ -59,7 +59,7 @@ export function NoteFields({
   };
   const startFrom = (start: TypedNote): void => {
     // A start that has not been typed in is replaced by the next.
-    const before = started && isEqual(started.after, typed) ? started.before : typed;
+    const before = started && holds(typed, started.after) ? started.before : typed;
     const after = joinTyped(before, start);
     setStarted({ before, after });
     add(after);

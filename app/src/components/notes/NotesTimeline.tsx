@@ -10,6 +10,7 @@ import { NoteComposer } from './NoteComposer';
 import { NoteList } from './NoteList';
 import { NoteSearch } from './NoteSearch';
 import { useOlderNotes } from './useOlderNotes';
+import { VisitDrafts } from './VisitDrafts';
 
 export function NotesTimeline({ client }: { client: Client }): ReactNode {
   const notes = useAppSelector((state) => selectNotesOf(state, client.id));
@@ -35,6 +36,7 @@ export function NotesTimeline({ client }: { client: Client }): ReactNode {
         ) : (
           <>
             <NoteComposer clientId={client.id} />
+            <VisitDrafts clientId={client.id} />
             <NoteList notes={notes} first={3} />
           </>
         )}

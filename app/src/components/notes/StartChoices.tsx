@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
 import { selectTemplates } from '../../redux/notes/choices';
 import { selectLastNote } from '../../redux/notes/selectors';
-import type { TypedNote } from '../../types/notes';
+import type { TypedMeasure, TypedNote } from '../../types/notes';
 import { blankMeasure } from '../../utils/notes/typedNote';
 import { Text } from '../ui/Text';
 import { Choices } from './Choices';
@@ -18,16 +18,18 @@ export function StartChoices({
 }): ReactNode {
   const last = useAppSelector((state) => selectLastNote(state, clientId));
   const templates = useAppSelector(selectTemplates).filter(({ hidden }) => !hidden);
+  const startWith = (from: 'template' | 'lastNote', body: string, measures: TypedMeasure[] = []): void =>
+    onChoose({ body, measures, start: { body, from } });
   // Stored text is trimmed, which takes away the space after a heading.
   const choices = templates.map(({ name, body }) => ({
     label: name,
-    choose: () => onChoose({ body: body.replace(/:$/gm, ': '), measures: [] }),
+    choose: () => startWith('template', body.replace(/:$/gm, ': ')),
   }));
   // Its values are left out, or an old one could pass for today's.
   if (last)
     choices.unshift({
       label: 'Start from the last note',
-      choose: () => onChoose({ body: writtenText(last), measures: last.measures.map(blankMeasure) }),
+      choose: () => startWith('lastNote', writtenText(last), last.measures.map(blankMeasure)),
     });
   return (
     <>

@@ -1,17 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
-import {
-  dateAt,
-  isOpen,
-  SLOT_BLOCKING_STATUSES,
-  type Appointment,
-  type Client,
-  type LocalDate,
-} from '@wellness/core';
+import { dateAt, isOpen, SLOT_BLOCKING_STATUSES, type Appointment, type LocalDate } from '@wellness/core';
 import { isClassEntry, type DayEntry } from '../../utils/schedule/classEntries';
 import { asItStands, type ScheduleEntry } from '../../utils/schedule/waitingMoves';
 import { sortedBy } from '../../utils/sortedBy';
 import { selectTimeZone } from '../practice/selectors';
 import type { RootState } from '../state';
+import { rowsOf } from '../sync/records';
 
 export const selectAppointmentsInOrder = createSelector(
   [(state: RootState) => state.records.appointments],
@@ -68,10 +62,22 @@ export function selectVisitBefore(state: RootState, visit: Appointment): Appoint
   return earlier.findLast(({ serviceId }) => serviceId === visit.serviceId) ?? earlier.at(-1);
 }
 
-export const nameOfClient = (client: Client | undefined): string => client?.fullName ?? 'Deleted client';
+const DELETED_CLIENT = 'Deleted client';
+
+/** A visit can arrive before its client does, so one who is missing is not taken for deleted. */
+export const selectNameOfClient = createSelector(
+  [(state: RootState) => state.records.clients, (state: RootState) => state.records.deletedIds],
+  (clients, deletedIds) =>
+    (clientId: string | null): string => {
+      if (!clientId) return DELETED_CLIENT;
+      const client =
+        clients[clientId] ?? rowsOf(clients).find(({ mergedIds }) => mergedIds.includes(clientId));
+      return client?.fullName ?? (deletedIds.has(clientId) ? DELETED_CLIENT : 'Loading…');
+    },
+);
 
 export function selectClientName(state: RootState, clientId: string | null): string {
-  return nameOfClient(state.records.clients[clientId ?? '']);
+  return selectNameOfClient(state)(clientId);
 }
 
 /** The client has never been: no visit of theirs is completed, or over and waiting to be marked. */

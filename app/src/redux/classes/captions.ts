@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { ServiceColor } from '@wellness/core';
 import { isClassEntry, type DayEntry } from '../../utils/schedule/classEntries';
-import { nameOfClient } from '../appointments/selectors';
+import { selectNameOfClient } from '../appointments/selectors';
 import type { RootState } from '../state';
 
 export interface Caption {
@@ -15,14 +15,14 @@ export interface Caption {
 /** One subscription serves a whole week of entries. */
 export const selectCaptionOf = createSelector(
   [
-    (state: RootState) => state.records.clients,
+    selectNameOfClient,
     (state: RootState) => state.records.services,
     (state: RootState) => state.records.places,
   ],
-  (clients, services, places) => {
+  (nameOfClient, services, places) => {
     const hasSeveralPlaces = Object.keys(places).length > 1;
     return (entry: DayEntry): Caption => ({
-      title: isClassEntry(entry) ? entry.serviceName : nameOfClient(clients[entry.clientId ?? '']),
+      title: isClassEntry(entry) ? entry.serviceName : nameOfClient(entry.clientId),
       color: services[entry.serviceId]?.color,
       place: hasSeveralPlaces ? places[entry.placeId ?? '']?.name : undefined,
     });

@@ -4,23 +4,22 @@ import type { NoteDraft } from '../../types/notes';
 import { BLANK_NOTE, hasContent, joinTyped, salvage } from '../../utils/notes/typedNote';
 import { selectRemainingClientId } from '../clients/remainingClient';
 import type { RootState, Thunk } from '../state';
-import { countUnsentNotes, selectDraft, selectHasDraft, selectUnsentTexts } from './selectors';
+import { countUnsentNotes, selectDraft, selectDrafts, selectUnsentTexts } from './selectors';
 import { draftTyped } from './slice';
 import { queueNote, setDraft, typeCorrection, typeDraft } from './thunks';
 
 // What becomes of typing about a client whom another device has merged away or deleted.
 
-/** A draft about a client who was merged away joins the draft about the one who remains. */
+/** A draft about a client who was merged away joins the like draft about the one who remains. */
 export function moveDraftsOfMergedClients(): Thunk<void> {
   return (dispatch, getState) => {
-    for (const clientId of Object.keys(getState().unsent.drafts)) {
-      const state = getState();
-      const remainingId = selectRemainingClientId(state, clientId);
-      if (remainingId === clientId || !selectHasDraft(state, clientId)) continue;
-      const joined = joinTyped(selectDraft(state, remainingId), selectDraft(state, clientId));
-      dispatch(draftTyped({ ...BLANK_NOTE, clientId, typedAt: isoOf(Date.now()) }));
+    for (const draft of selectDrafts(getState())) {
+      const remaining = { ...draft, clientId: selectRemainingClientId(getState(), draft.clientId) };
+      if (remaining.clientId === draft.clientId) continue;
+      const joined = joinTyped(selectDraft(getState(), remaining), draft);
+      dispatch(draftTyped({ ...draft, ...BLANK_NOTE }));
       // The stored one goes only once the joined one is safe.
-      dispatch(setDraft(remainingId, joined)).then(() => dispatch(typeDraft(clientId, '', [])), noop);
+      dispatch(setDraft(remaining, joined)).then(() => dispatch(typeDraft(draft, BLANK_NOTE)), noop);
     }
   };
 }
@@ -46,7 +45,7 @@ export function keepTextsOfDeletedClients(): Thunk {
       await dispatch(queueNote({ ...salvage(typed), id: newId(), clientId, clientName, createdAt, refusal }));
       dispatch(end);
     };
-    for (const draft of drafts.filter(hasContent)) await keep(draft, typeDraft(draft.clientId, '', []));
+    for (const draft of drafts.filter(hasContent)) await keep(draft, typeDraft(draft, BLANK_NOTE));
     for (const { note, ...typed } of corrections)
       await keep({ ...typed, clientId: note.clientId }, typeCorrection(note));
   };

@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { lastNoteOf, measureSeriesOf, orderOfNote, sameContent, type NoteContent } from '@wellness/core';
 import { shallowEqual } from 'react-redux';
-import type { AnyNote, QueuedNote, TypedNote } from '../../types/notes';
-import { hasContent, salvage } from '../../utils/notes/typedNote';
+import type { AnyNote, NoteSubject, QueuedNote, TypedNote } from '../../types/notes';
+import { BLANK_NOTE, draftKeyOf, hasContent, salvage } from '../../utils/notes/typedNote';
 import { sortedBy } from '../../utils/sortedBy';
 import { selectRemainingClientId } from '../clients/remainingClient';
 import type { RootState } from '../state';
@@ -11,6 +11,15 @@ import { rowsOf } from '../sync/records';
 export const isQueued = (note: AnyNote): note is QueuedNote => 'clientName' in note;
 
 const SAME_ITEMS = { memoizeOptions: { resultEqualityCheck: shallowEqual } };
+
+/** Every id under which the server may have it. */
+export const idsOfQueued = ({ id, corrected }: QueuedNote): string[] => [id, ...(corrected?.spareIds ?? [])];
+
+const selectWithdrawnIds = createSelector(
+  [(state: RootState) => state.unsent.queue],
+  (queue) => queue.filter(({ withdrawn }) => withdrawn).flatMap(idsOfQueued),
+  SAME_ITEMS,
+);
 
 export const selectSavedNotesOf = createSelector(
   [(state: RootState) => state.records.progressNotes, (_: RootState, clientId: string) => clientId],
@@ -25,7 +34,7 @@ export const selectQueuedNotes = createSelector(
     sortedBy(
       queue.filter((note) => {
         const saved = notes[note.id];
-        return !saved || (note.corrected && !sameContent(saved, note));
+        return !note.withdrawn && (!saved || (note.corrected && !sameContent(saved, note)));
       }),
       ({ createdAt }) => createdAt,
       'desc',
@@ -42,13 +51,11 @@ const selectQueuedNotesOf = createSelector(
 
 /** A client's notes, the latest visit's first. One that is waiting to be sent stands in for the server's copy of it. */
 export const selectNotesOf = createSelector(
-  [selectQueuedNotesOf, selectSavedNotesOf],
-  (queued, saved): AnyNote[] =>
-    sortedBy(
-      [...queued, ...saved.filter(({ id }) => !queued.some((note) => note.id === id))],
-      orderOfNote,
-      'desc',
-    ),
+  [selectQueuedNotesOf, selectSavedNotesOf, selectWithdrawnIds],
+  (queued, saved, withdrawnIds): AnyNote[] => {
+    const hiddenIds = [...withdrawnIds, ...queued.map(({ id }) => id)];
+    return sortedBy([...queued, ...saved.filter(({ id }) => !hiddenIds.includes(id))], orderOfNote, 'desc');
+  },
 );
 
 /** The note to prepare a visit with, or to start the next one from. The visit's own do not count. */
@@ -64,18 +71,13 @@ export const selectMeasureSeries = createSelector([selectNotesOf], (notes) =>
   measureSeriesOf(notes.filter((note) => !(isQueued(note) && note.refusal))),
 );
 
-const draftIn = ({ drafts, draftMeasures }: RootState['unsent'], clientId: string): TypedNote => ({
-  body: drafts[clientId] ?? '',
-  measures: draftMeasures[clientId] ?? [],
-});
+export const selectDraft = (state: RootState, subject: NoteSubject): TypedNote =>
+  state.unsent.drafts[draftKeyOf(subject)] ?? BLANK_NOTE;
 
-export const selectDraft = createSelector(
-  [(state: RootState) => state.unsent, (_: RootState, clientId: string) => clientId],
-  draftIn,
+/** Those with something in them. */
+export const selectDrafts = createSelector([(state: RootState) => state.unsent.drafts], (drafts) =>
+  Object.values(drafts).filter(hasContent),
 );
-
-export const selectHasDraft = (state: RootState, clientId: string): boolean =>
-  hasContent(selectDraft(state, clientId));
 
 export const selectCorrections = createSelector([(state: RootState) => state.corrections], (corrections) =>
   Object.values(corrections).filter((correction) => correction !== null),
@@ -93,13 +95,10 @@ export type UnsavedNotes = ReturnType<typeof selectUnsavedNotes>;
 
 /** Every note that only this device has: queued, half written, or half corrected. */
 export const selectUnsentTexts = createSelector(
-  [selectQueuedNotes, (state: RootState) => state.unsent, selectCorrections],
-  (queue, unsent, corrections): (NoteContent & { clientId: string; createdAt?: string })[] => [
+  [selectQueuedNotes, selectDrafts, selectCorrections],
+  (queue, drafts, corrections): (NoteContent & { clientId: string; createdAt?: string })[] => [
     ...queue.map(({ clientId, body, measures, createdAt }) => ({ clientId, body, measures, createdAt })),
-    ...Object.keys(unsent.drafts).flatMap((clientId) => {
-      const draft = draftIn(unsent, clientId);
-      return hasContent(draft) ? { clientId, ...salvage(draft) } : [];
-    }),
+    ...drafts.map((draft) => ({ clientId: draft.clientId, ...salvage(draft) })),
     ...corrections.map(({ note: { clientId, createdAt }, ...typed }) => ({
       clientId,
       ...salvage(typed),

@@ -11,6 +11,7 @@ import type { Thunk } from '../state';
 import { foregroundChanged } from '../sync/connection';
 import { synced } from '../sync/records';
 import { keepTextsOfDeletedClients, moveDraftsOfMergedClients } from './goneClients';
+import { idsOfQueued } from './selectors';
 import { noteQueued } from './slice';
 import { loadUnsentNotes, settleNote } from './thunks';
 
@@ -40,9 +41,20 @@ function deliver(note: QueuedNote): Thunk {
   };
 }
 
+/** A try whose reply was lost may have arrived, and one that is late may yet. */
+function takeBack(note: QueuedNote): Thunk {
+  return async (dispatch) => {
+    const { arrivedIds } = await dispatch(callApi('withdrawNotes', { ids: idsOfQueued(note) }));
+    for (const id of arrivedIds) await dispatch(callApi('deleteNote', { id }));
+  };
+}
+
 function sendNote(note: QueuedNote): Thunk {
   return async (dispatch, getState, { cache }) => {
-    const failure = await dispatch(deliver(note)).then(noop, (error: ApiFailure) => error);
+    const failure = await dispatch(note.withdrawn ? takeBack(note) : deliver(note)).then(
+      noop,
+      (error: ApiFailure) => error,
+    );
     // The visit has gone to another client meanwhile. The note is still about its own.
     if (failure?.fields?.appointmentId && note.appointmentId)
       return dispatch(sendNote({ ...note, appointmentId: undefined }));
@@ -63,9 +75,11 @@ function sendAll(justSynced: boolean): Thunk {
     // Otherwise a client may be missing only because another tab has just added them.
     if (justSynced) await dispatch(keepTextsOfDeletedClients());
     const { session, unsent } = getState();
-    for (const note of sortedBy(unsent.queue, ({ createdAt }) => createdAt)) {
+    for (const { id } of sortedBy(unsent.queue, ({ createdAt }) => createdAt)) {
       if (getState().connection.offline || getState().session !== session) return;
-      if (!note.refusal) await dispatch(sendNote(note));
+      // It may have been deleted while those before it were sent.
+      const note = getState().unsent.queue.find((each) => each.id === id);
+      if (note && !note.refusal) await dispatch(sendNote(note));
     }
   };
 }

@@ -1,18 +1,19 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { sameContent } from '@wellness/core';
 import isEqual from 'lodash/isEqual';
-import type { Correction, NoteDraft, QueuedNote, TypedMeasure, UnsentNotes } from '../../types/notes';
+import omitBy from 'lodash/omitBy';
+import type { Correction, NoteDraft, QueuedNote, UnsentNotes } from '../../types/notes';
+import { draftKeyOf } from '../../utils/notes/typedNote';
 import { signedOut } from '../session/slice';
 
 interface UnsentState {
   /** A copy of what the device has stored. */
   queue: QueuedNote[];
-  /** The text of each client's draft, and its measures. */
-  drafts: Record<string, string>;
-  draftMeasures: Record<string, TypedMeasure[]>;
+  /** By `draftKeyOf`. One that has ended stays as a blank, so that a slow read of the storage cannot bring it back. */
+  drafts: Record<string, NoteDraft>;
 }
 
-const initialState: UnsentState = { queue: [], drafts: {}, draftMeasures: {} };
+const initialState: UnsentState = { queue: [], drafts: {} };
 
 export const unsentSlice = createSlice({
   name: 'unsent',
@@ -21,14 +22,10 @@ export const unsentSlice = createSlice({
     unsentNotesLoaded(state, { payload }: PayloadAction<UnsentNotes>) {
       if (!isEqual(state.queue, payload.queue)) state.queue = payload.queue;
       // What has been typed here since is newer than what is stored.
-      for (const { clientId, body, measures } of payload.drafts) {
-        state.drafts[clientId] ??= body;
-        state.draftMeasures[clientId] ??= measures;
-      }
+      for (const draft of payload.drafts) state.drafts[draftKeyOf(draft)] ??= draft;
     },
     draftTyped(state, { payload }: PayloadAction<NoteDraft>) {
-      state.drafts[payload.clientId] = payload.body;
-      state.draftMeasures[payload.clientId] = payload.measures;
+      state.drafts[draftKeyOf(payload)] = payload;
     },
     noteQueued(state, { payload }: PayloadAction<QueuedNote>) {
       state.queue = [...state.queue.filter(({ id }) => id !== payload.id), payload];
@@ -43,8 +40,7 @@ export const unsentSlice = createSlice({
     },
     clientForgotten(state, { payload }: PayloadAction<string>) {
       state.queue = state.queue.filter(({ clientId }) => clientId !== payload);
-      delete state.drafts[payload];
-      delete state.draftMeasures[payload];
+      state.drafts = omitBy(state.drafts, ({ clientId }) => clientId === payload);
     },
   },
   extraReducers: (builder) => builder.addCase(signedOut, () => initialState),

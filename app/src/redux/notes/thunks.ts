@@ -2,8 +2,15 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 import { isoOf, noteContentOf, sameContent, type Measure, type NoteContent } from '@wellness/core';
 import isEqual from 'lodash/isEqual';
 import noop from 'lodash/noop';
-import type { AnyNote, NoteDraft, QueuedNote, TypedMeasure, TypedNote } from '../../types/notes';
-import { BLANK_NOTE, hasContent, salvage, typedNoteOf, typedNoteSchema } from '../../utils/notes/typedNote';
+import type { AnyNote, NoteDraft, NoteSubject, QueuedNote, TypedNote } from '../../types/notes';
+import {
+  BLANK_NOTE,
+  draftKeyOf,
+  faultIn,
+  hasContent,
+  salvage,
+  typedNoteOf,
+} from '../../utils/notes/typedNote';
 import { callApi } from '../api';
 import { selectRemainingClientId } from '../clients/remainingClient';
 import type { RootState, Thunk } from '../state';
@@ -38,6 +45,7 @@ function isLeftOver(draft: NoteDraft, queue: QueuedNote[], state: RootState): bo
     (note) =>
       note.createdAt >= draft.typedAt &&
       sameContent(note, content) &&
+      (!draft.appointmentId || note.appointmentId === draft.appointmentId) &&
       selectRemainingClientId(state, note.clientId) === selectRemainingClientId(state, draft.clientId),
   );
 }
@@ -72,22 +80,32 @@ export function settleNote(note: QueuedNote, refusal?: string): Thunk {
 }
 
 /** Shows a draft at once, and resolves when it is stored too. */
-export function setDraft(clientId: string, { body, measures }: TypedNote): Thunk {
+export function setDraft(
+  { clientId, appointmentId }: NoteSubject,
+  { body, measures, start }: TypedNote,
+): Thunk {
   return async (dispatch, getState, { noteStorage }) => {
-    const { session, records } = getState();
-    const clientName = records.clients[clientId]?.fullName;
-    const draft = { clientId, clientName, body, measures, typedAt: isoOf(Date.now()) };
+    const { session, records, unsent } = getState();
+    const subject = { clientId, appointmentId };
+    const draft = {
+      ...subject,
+      clientName: records.clients[clientId]?.fullName,
+      visitAt:
+        records.appointments[appointmentId ?? '']?.startsAt ?? unsent.drafts[draftKeyOf(subject)]?.visitAt,
+      body,
+      measures,
+      start: body === '' ? undefined : start,
+      typedAt: isoOf(Date.now()),
+    };
     dispatch(draftTyped(draft));
     if (session.practitionerId) await noteStorage.putDraft(session.practitionerId, draft);
   };
 }
 
-/** Left out, the draft's measures stay. */
-export function typeDraft(clientId: string, body: string, measures?: TypedMeasure[]): Thunk<void> {
+export function typeDraft(subject: NoteSubject, changes: Partial<TypedNote>): Thunk<void> {
   return (dispatch, getState) => {
-    const typed = { body, measures: measures ?? selectDraft(getState(), clientId).measures };
     // The text is still on the screen, and the next keystroke tries again.
-    dispatch(setDraft(clientId, typed)).catch(noop);
+    dispatch(setDraft(subject, { ...selectDraft(getState(), subject), ...changes })).catch(noop);
   };
 }
 
@@ -104,44 +122,40 @@ export function typeCorrection(note: AnyNote, typed?: TypedNote): Thunk<void> {
   };
 }
 
-type About = Pick<QueuedNote, 'clientId' | 'appointmentId'>;
-
-/** Every new note takes this way, online too. Rejects, leaving the draft, if the device could not store it. */
+/** Every new note takes this way, online too. Rejects if the device could not store it. */
 export function writeNote({
   clientId,
   appointmentId,
   body,
   measures,
-}: About & { body: string; measures?: Measure[] }): Thunk {
-  return async (dispatch, getState, { newId }) => {
-    const { clients, appointments } = getState().records;
-    const content = noteContentOf(body, measures);
-    const draft = selectDraft(getState(), clientId);
-    await dispatch(
+}: NoteSubject & { body: string; measures?: Measure[] }): Thunk {
+  return (dispatch, getState, { newId }) => {
+    const { records, unsent } = getState();
+    const visit = records.appointments[appointmentId ?? ''];
+    return dispatch(
       queueNote({
-        ...content,
+        ...noteContentOf(body, measures),
         id: newId(),
         clientId,
-        clientName: clients[clientId]?.fullName ?? '',
+        clientName: records.clients[clientId]?.fullName ?? '',
         appointmentId,
-        visitAt: appointments[appointmentId ?? '']?.startsAt,
+        visitAt: visit?.startsAt ?? unsent.drafts[draftKeyOf({ clientId, appointmentId })]?.visitAt,
         createdAt: isoOf(Date.now()),
       }),
     );
-    // The note may have come from elsewhere than the draft, and the user may have typed on meanwhile.
-    if (sameContent(salvage(draft), content) && isEqual(selectDraft(getState(), clientId), draft))
-      dispatch(typeDraft(clientId, '', []));
   };
 }
 
-/** Queues a client's draft, unless it is blank. Rejects, leaving it, if it is not valid or could not be stored. */
-export function writeDraft(about: About): Thunk {
+/** Ends a draft, and queues it unless it is blank. Rejects, leaving it, if it is not valid or could not be stored. */
+export function writeDraft(subject: NoteSubject): Thunk {
   return async (dispatch, getState) => {
-    const draft = selectDraft(getState(), about.clientId);
-    if (!hasContent(draft)) return;
-    const { data, error } = typedNoteSchema.safeParse(draft);
-    if (!data) throw new Error(`Check the note. ${error.issues[0]?.message}`);
-    await dispatch(writeNote({ ...about, ...data }));
+    const draft = selectDraft(getState(), subject);
+    if (draft === BLANK_NOTE) return;
+    const fault = faultIn(draft);
+    if (fault) throw new Error(fault);
+    if (hasContent(draft)) await dispatch(writeNote({ ...subject, ...salvage(draft) }));
+    // The user may have typed on meanwhile.
+    if (selectDraft(getState(), subject) === draft) dispatch(typeDraft(subject, BLANK_NOTE));
   };
 }
 
@@ -151,6 +165,17 @@ export function correctQueuedNote(note: QueuedNote, content: NoteContent): Thunk
     const earlier = [...(note.corrected?.earlier ?? []), { body: note.body, measures: note.measures }];
     const spareIds = [...(note.corrected?.spareIds ?? []), newId()];
     return dispatch(queueNote({ ...note, ...content, refusal: undefined, corrected: { earlier, spareIds } }));
+  };
+}
+
+/** Deletes a pending note. Its text leaves the device at once, and the server when that is next reached. */
+export function withdrawNote(note: QueuedNote): Thunk {
+  return async (dispatch) => {
+    const corrected = note.corrected && { ...note.corrected, earlier: [] };
+    await dispatch(
+      queueNote({ ...note, body: '', measures: [], corrected, refusal: undefined, withdrawn: true }),
+    );
+    dispatch(typeCorrection(note));
   };
 }
 

@@ -2,6 +2,7 @@ import { sameContent } from '@wellness/core';
 import type { DeviceStorage } from '../../types/device';
 import type { Correction, NoteDraft, QueuedNote, UnsentNotes } from '../../types/notes';
 import { createTurns } from '../../utils/inTurn';
+import { draftKeyOf } from '../../utils/notes/typedNote';
 import { entryText, parseEntry, type Entry } from './storedEntries';
 
 const ownerPrefix = (owner: string): string => `unsent.${owner}.`;
@@ -27,6 +28,10 @@ export class UnsentNoteStorage {
 
   private store(key: string, entry: Entry | undefined): Promise<void> {
     return entry ? this.storage.write([[key, entryText(entry)]]) : this.storage.remove([key]);
+  }
+
+  protect(options: { mayAsk: boolean }): void {
+    this.storage.protect?.(options);
   }
 
   read(owner: string): Promise<UnsentNotes> {
@@ -58,7 +63,7 @@ export class UnsentNoteStorage {
   putDraft(owner: string, draft: NoteDraft): Promise<void> {
     const isEmpty = draft.body === '' && draft.measures.length === 0;
     return this.inTurn(() =>
-      this.store(keyOf(owner, 'draft', draft.clientId), isEmpty ? undefined : { draft }),
+      this.store(keyOf(owner, 'draft', draftKeyOf(draft)), isEmpty ? undefined : { draft }),
     );
   }
 

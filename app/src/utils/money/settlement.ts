@@ -134,6 +134,8 @@ export function readChoice(choice: PaymentChoice, account: VisitAccount): ReadCh
   const { visit } = account;
   const { how, tipMethod = 'cash', paidOn } = choice;
   const texts = textsOf(choice, account);
+  // A deleted client's visit shows no choice, so whatever is usual would be recorded unseen.
+  if (!visit.clientId) return { settlement: { payments: [] }, texts, errors: {}, shortMinor: 0, summary: '' };
   const { charge, shortMinor, ...read } = isMethod(how)
     ? readPaid(how, choice, texts, account)
     : readUnpaid(choice, texts.charge, account);

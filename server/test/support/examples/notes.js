@@ -14,6 +14,7 @@ export async function furnish({ api, mark }) {
   const template = await api.createNoteTemplate({ name: mark, body: 'Seen:' });
   return {
     examples: {
+      withdrawNotes: { ids: [note.id] },
       listNoteRevisions: { id: note.id },
       listMeasures: { id: client.id, cursor: '' },
       listNoteTemplates: {},

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { selectClientName } from '../../../redux/appointments/selectors';
 import { useAppSelector } from '../../../redux/hooks';
 import { Avatar } from '../../ui/Badges';
 import { ListRow } from '../../ui/ListRow';
@@ -7,7 +8,8 @@ import { ListRow } from '../../ui/ListRow';
 export function ClientLink({ clientId }: { clientId: string | null }): ReactNode {
   const navigation = useNavigation();
   const client = useAppSelector((state) => state.records.clients[clientId ?? '']);
-  if (!client) return <ListRow title="Deleted client" />;
+  const name = useAppSelector((state) => selectClientName(state, clientId));
+  if (!client) return <ListRow title={name} />;
   return (
     <ListRow
       leading={<Avatar name={client.fullName} />}
