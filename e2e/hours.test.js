@@ -130,12 +130,17 @@ test('a series visit is cancelled with those following, and its text says so', a
   expect(await addressOpenedBy(user, 'Write it as a text')).toMatch(/Also cancelled: .*2 Jul.*9 Jul.*16 Jul/);
 });
 
-test('Book again keeps the wall clock over a clock change, or offers the nearest free time', async ({
+test('Book again keeps a visit’s own terms and wall clock, or offers the nearest free time', async ({
   startWorking,
 }) => {
   const { user, api, book, client } = await startWorking();
   const other = await api.createClient({ fullName: 'Ben Ito' });
-  const { id } = await book('2030-10-15T09:00:00Z');
+  const own = {
+    placeId: (await api.createPlace({ name: 'Garden room' })).id,
+    durationMin: 45,
+    priceMinor: 4000,
+  };
+  const { id } = await book('2030-10-15T09:00:00Z', own);
   await book('2030-10-22T08:30:00Z', { clientId: other.id });
   await book('2030-11-12T10:00:00Z');
   await user.page.goto(`/appointments/${id}`);
@@ -144,9 +149,9 @@ test('Book again keeps the wall clock over a clock change, or offers the nearest
   await user.sees('4 weeks later · Already booked');
   await user.tap(/29 Oct, 10:00.*2 weeks later · Same time/);
   await user.tap('Save');
-  const starts = async () =>
-    (await api.listAppointments({ clientId: client.id })).items.map(({ startsAt }) => startsAt);
-  await expect.poll(starts).toContain('2030-10-29T10:00:00.000Z');
+  await expect
+    .poll(async () => (await api.listAppointments({ clientId: client.id })).items)
+    .toContainEqual(expect.objectContaining({ startsAt: '2030-10-29T10:00:00.000Z', ...own }));
 });
 
 test('a seat names its class, is rebooked in one with room, and waits to be marked as one row', async ({

@@ -104,6 +104,51 @@ test('an edit changes one visit’s price and length, or moves the following too
   ]);
 });
 
+test('this and following lists every date, with a clash and one that was moved alone on top', async ({
+  startWorking,
+}) => {
+  const { user, api, book, client, service } = await startWorking();
+  const terms = { clientId: client.id, serviceId: service.id, priceMinor: 5000, durationMin: 45 };
+  const { id } = await api.createSeries({ ...terms, startsAt: at('06-11', 10), repeat: weekly(5) });
+  const standing = async () =>
+    starts((await visits(api)).filter(({ seriesId, status }) => seriesId && status !== 'cancelled'));
+  const [first, second, third] = await visits(api);
+  await api.updateAppointment({ id: third.id, version: 1, startsAt: at('06-27', 10) });
+  await book(at('07-02', 14));
+  await user.page.goto(`/appointments/${first.id}/edit`);
+  await user.choose('14:00');
+  await user.choose('This and following');
+  await user.sees('This and 3 later visits move, and 1 stays. · 1 to check');
+  await user.sees('Keeps its time, as it was moved alone');
+  await user.sees(/From Tue,? 9 Jul, 10:00/);
+  await user.tap(/^Move Tue,? 2 Jul/);
+  await user.choose('16:00');
+  await user.tap(/^Skip Tue,? 18 Jun/);
+  await user.seesNo('to check');
+  await user.tap('Save');
+  await user.seesNo('Edit appointment');
+  expect(await standing()).toEqual([
+    at('06-11', 14),
+    at('06-18', 10),
+    at('06-27', 10),
+    at('07-02', 16),
+    at('07-09', 14),
+  ]);
+
+  await user.page.goto(`/series/${id}/extend`);
+  await user.sees('45 min · £50');
+  await user.sees('Every week on Tuesday at 14:00');
+  await user.page.goto('/alerts');
+  await user.sees('Series moved: Zoë');
+
+  await user.page.goto(`/appointments/${second.id}`);
+  await user.tap('Cancel appointment');
+  await user.choose(/This and following/);
+  await user.tap(/^Keep Thu,? 27 Jun/);
+  await user.tap('Yes, cancel 3 visits');
+  await expect.poll(standing).toEqual([at('06-11', 14), at('06-27', 10)]);
+});
+
 test('free times follow classes and a service’s hours, and free time can be blocked', async ({
   startWorking,
 }) => {
@@ -142,6 +187,7 @@ test('a weekly class is scheduled, given a regular, moved and extended', async (
   await user.page.goto(`/classes/${id}/edit`);
   await user.choose('15:00');
   await user.choose('This and following');
+  await user.sees(/From Tue,? 18 Jun, 10:00/);
   await user.sees(/Email Zoë|Zoë Álvarez is not emailed/);
   await user.tap('Save');
   await user.seesNo('Edit class');

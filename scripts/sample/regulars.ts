@@ -71,7 +71,7 @@ export function addRegulars(sample: Sample, today: number): void {
     const seriesId = addSeries(sample, terms, rule, dates);
     for (const [before, seriesDate] of dates.entries()) {
       const start = startOn(seriesDate, rule, TIME_ZONE);
-      const fields = { seriesId, seriesDate, seriesPosition: before + 1 };
+      const fields = { seriesId, seriesDate, seriesStartsAt: start, seriesPosition: before + 1 };
       sample.reserve(heldInterval(start, service));
       sample.book(start, service, { client, bookedAt: first - 3 * DAY_MS, fields });
     }
@@ -123,6 +123,7 @@ export class WeeklyClass {
       seriesId: null,
       seriesPosition: null,
       seriesDate,
+      seriesStartsAt: start,
       version: 1,
     });
     sample.reserve(heldInterval(start, service));

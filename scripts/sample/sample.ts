@@ -201,7 +201,7 @@ export class Sample {
     };
     this.appointments.push(appointment);
     const about = { appointmentId: appointment.id, clientId: client.id };
-    const times = { startsAt, previousStartsAt: null };
+    const times = { startsAt, previousStartsAt: null, visits: null };
     // A series is news once.
     if ((appointment.seriesPosition ?? 1) === 1)
       this.activity.push({

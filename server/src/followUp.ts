@@ -12,6 +12,7 @@ import { skipRemindersOfArranged } from './messages/reminders';
 import { followInLedger } from './money/charges';
 import { detachNotes, redateNotes } from './notes/notes';
 import type { AppointmentEvent } from './schedule/appointments';
+import { moveSeriesToZone } from './schedule/followingRules';
 
 /** Gives the mails that it has logged. */
 async function followAppointment(write: Write, event: AppointmentEvent): Promise<ClientMailRow[]> {
@@ -54,7 +55,10 @@ async function tellEveryone(write: Write): Promise<void> {
 
 /** All that follows from a write's events, in the transaction that made them happen. */
 export async function followUp(write: Write): Promise<void> {
-  for (const event of write.events) if (event.type === 'appointment') await followInLedger(write, event);
+  for (const event of write.events) {
+    if (event.type === 'appointment') await followInLedger(write, event);
+    if (event.type === 'zoneChanged') await moveSeriesToZone(write, event.from, event.to);
+  }
   // Activity and the log of mail reach devices by sync alone, or nearly every reply would carry some.
   await tellEveryone({ ...write, written: undefined });
 }

@@ -50,6 +50,7 @@ test('capacity counts every seat that is not cancelled, and cannot drop below th
     [5],
   ]);
   expect((await api.updateClass({ id, version: 1, capacity: 1 })).fields).toHaveProperty('capacity');
+  expect(await api.updateClass({ id, version: 1, capacity: 2 })).toMatchObject({ capacity: 2 });
   expect((await api.updateService({ id: service.id, capacity: 1 })).fields).toHaveProperty('capacity');
   await api.updateService({ id: service.id, capacity: 3 });
   expect(await placesLeft()).toEqual([1, 5]);
@@ -127,6 +128,7 @@ test('a term moves onto its own times with its seats, and ends from one class on
   expect((await api.extendSeries({ ...series, count: 1 })).changes.classes).toMatchObject([
     { startsAt: '2030-07-10T09:30:00.000Z', seriesPosition: 4, capacity: 3 },
   ]);
+  expect((await api.getSeries(series)).ended).toBe(false);
 });
 
 test('several dates are booked all or none', async () => {
@@ -183,8 +185,10 @@ test('the register is marked all or none, once, and then the class has taken pla
   const { api, db, schedule, book } = await startStudio(yoga(3));
   const [past, coming] = [await schedule('2030-06-07T09:00:00Z'), await schedule(TUESDAY)];
   const [came, missed, early] = [await book(past.startsAt), await book(past.startsAt), await book(TUESDAY)];
+  const elsewhere = await book((await schedule('2030-06-06T09:00:00Z')).startsAt);
   const before = await everyRow(db);
   for (const request of [
+    { id: past.id, attended: [came.id, elsewhere.id] },
     { id: past.id, attended: [came.id, early.id] },
     { id: coming.id, attended: [early.id] },
   ])

@@ -84,7 +84,7 @@ test('this and following can take each other’s times, leaves earlier visits al
   const [, second, third] = await visits();
   await api.updateAppointment({ ...third, startsAt: '2030-06-26T14:00:00Z', priceMinor: 100 });
   const move = { id: second.id, version: 1, startsAt: '2030-06-25T09:30:00Z', practitionerNote: 'Hip' };
-  await api.updateAppointment({ ...move, scope: 'following' });
+  await api.updateAppointment({ ...move, scope: 'following', include: [third.id] });
   expect(await starts()).toEqual(['06-11T09:00', '06-25T09:30', '07-02T09:30', '07-09T09:30']);
   const extend = { id, version: (await api.getSeries({ id })).version, count: 1 };
   expect(await api.extendSeries(extend)).toMatchObject({ length: 5, lastDate: '2030-07-16' });

@@ -1,5 +1,11 @@
 import { idParams } from '../schemas/fields';
-import { extendSeriesInput, seriesInput, seriesPatch } from '../schemas/series';
+import {
+  extendSeriesInput,
+  followingPlanInput,
+  followingPlanReply,
+  seriesInput,
+  seriesPatch,
+} from '../schemas/series';
 import { givesRecord, givesWritten } from './recordReplies';
 import type { RouteTable } from './routeSpec';
 
@@ -20,6 +26,15 @@ export const seriesRoutes = {
     params: idParams,
     status: 200,
     ...givesRecord('series'),
+  },
+  planFollowing: {
+    method: 'POST',
+    path: '/series/:id/plan',
+    summary: 'List what an edit or a cancellation of “this and following” would do. Changes nothing',
+    params: idParams,
+    body: followingPlanInput,
+    status: 200,
+    reply: followingPlanReply,
   },
   extendSeries: {
     method: 'POST',

@@ -14,6 +14,9 @@ import { dateAt, instantOf, minutesAt } from '../time/wallClock';
 
 export const MAX_SERIES_VISITS = 104;
 
+/** Room for a full series, and a full extension made before it ends. It bounds "this and following". */
+export const MAX_UPCOMING_IN_SERIES = 2 * MAX_SERIES_VISITS;
+
 /** When a series meets, on the wall clock. It has no end: that is given each time that dates are asked for. */
 export interface RepeatRule {
   unit: 'week' | 'month';
@@ -24,6 +27,8 @@ export interface RepeatRule {
   weekdays: number[];
   /** Decides which weekdays share a week, when not every week is taken. */
   weekStart: number;
+  /** The weekdays that were moved apart from the others: to a time of their own, or a later week of the period. */
+  variations?: { weekday: number; startLocal: string; weeksLater: number }[];
 }
 
 export interface RepeatEnd {
@@ -37,13 +42,15 @@ export interface Occurrence {
   start: number;
 }
 
-const weekdayOf = (date: LocalDate): number => weekdayOfDayNumber(dayNumberOf(date));
+export const weekdayOf = (date: LocalDate): number => weekdayOfDayNumber(dayNumberOf(date));
 const monthNumberOf = (date: LocalDate): number => Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7));
+export const monthsBetween = (from: LocalDate, to: LocalDate): number =>
+  monthNumberOf(to) - monthNumberOf(from);
 
 /** 1 for the month's first such weekday. 5 stands for its last. */
 export const weekOfMonth = (date: LocalDate): number => Math.ceil(Number(date.slice(8)) / 7);
 
-function sameWeekdayMonthsOn(anchor: LocalDate, months: number): LocalDate {
+export function sameWeekdayMonthsOn(anchor: LocalDate, months: number): LocalDate {
   const month = addMonths(startOfMonth(anchor), months);
   const date = addDays(
     month,
@@ -68,10 +75,18 @@ export function repeatRuleOf(
   };
 }
 
-function datesOfPeriod(rule: RepeatRule, period: number): LocalDate[] {
+const variationOn = (weekday: number, { variations }: RepeatRule) =>
+  variations?.find((each) => each.weekday === weekday);
+
+/** Period 0 is the anchor's week or month. */
+export function datesOfPeriod(rule: RepeatRule, period: number): LocalDate[] {
   if (rule.unit === 'month') return [sameWeekdayMonthsOn(rule.anchorDate, period * rule.every)];
   const week = addDays(startOfWeek(rule.anchorDate, rule.weekStart), period * rule.every * 7);
-  return rule.weekdays.map((weekday) => addDays(week, (weekday - rule.weekStart + 7) % 7)).sort();
+  return rule.weekdays
+    .map((weekday) =>
+      addDays(week, ((weekday - rule.weekStart + 7) % 7) + 7 * (variationOn(weekday, rule)?.weeksLater ?? 0)),
+    )
+    .sort();
 }
 
 /** The rule's dates from its anchor on, or after a date. It stops one past the limit, so that too many can be told. */
@@ -89,8 +104,13 @@ export function repeatDates(
   }
 }
 
-export function startOn(date: LocalDate, { startLocal }: RepeatRule, timeZone: string): number {
-  return instantOf(date, minutesOfTime(startLocal), timeZone);
+/** The rule's time on a date's weekday, in minutes since midnight. */
+export function minutesOn(date: LocalDate, rule: RepeatRule): number {
+  return minutesOfTime((variationOn(weekdayOf(date), rule) ?? rule).startLocal);
+}
+
+export function startOn(date: LocalDate, rule: RepeatRule, timeZone: string): number {
+  return instantOf(date, minutesOn(date, rule), timeZone);
 }
 
 /** `first` is the chosen start, which the wall clock cannot name if it is in the second of a repeated hour. */
@@ -104,32 +124,4 @@ export function occurrencesOn(
     date,
     start: first !== undefined && date === rule.anchorDate ? first : startOn(date, rule, timeZone),
   }));
-}
-
-/** The rule once the occurrence of `from`, and all after it, have moved to `start`; and where each of its dates goes. */
-export function movedRule(
-  rule: RepeatRule,
-  from: LocalDate,
-  start: number,
-  timeZone: string,
-): { rule: RepeatRule; moveDate: (date: LocalDate) => LocalDate } {
-  const to = dateAt(start, timeZone);
-  const startLocal = timeOfMinutes(minutesAt(start, timeZone));
-  // A last Tuesday that happens to be the fourth must stay the last.
-  if (to === from) return { rule: { ...rule, startLocal }, moveDate: (date) => date };
-  const days = dayNumberOf(to) - dayNumberOf(from);
-  const moveWeekday = (weekday: number): number => ((((weekday - 1 + days) % 7) + 7) % 7) + 1;
-  return {
-    rule: {
-      ...rule,
-      anchorDate: to,
-      startLocal,
-      weekdays: rule.weekdays.map(moveWeekday).sort(),
-      weekStart: moveWeekday(rule.weekStart),
-    },
-    moveDate: (date) =>
-      rule.unit === 'week'
-        ? addDays(date, days)
-        : sameWeekdayMonthsOn(to, monthNumberOf(date) - monthNumberOf(from)),
-  };
 }

@@ -23,6 +23,10 @@ export const activityRecord = stamped.extend({
   at: z.iso.datetime(),
   startsAt: z.iso.datetime().nullable().describe('The appointment’s start as it was then.'),
   previousStartsAt: z.iso.datetime().nullable().describe('Where a move was from.'),
+  visits: z
+    .int()
+    .nullable()
+    .describe('If one action did the same to several of a client’s visits: how many.'),
   actor: party.describe('What a client did is an alert, and starts unread.'),
   read: z.boolean(),
 });

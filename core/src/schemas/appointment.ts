@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { MAX_UPCOMING_IN_SERIES } from '../scheduling/repeats';
 import { MAX_SLOT_DAYS } from '../scheduling/slots';
 import { APPOINTMENT_STATUSES } from '../scheduling/status';
 import {
@@ -24,13 +25,37 @@ export const notifyClient = flag.optional().describe('False sends the client no 
 export const seriesScope = z
   .enum(['this', 'following'], 'Choose this one, or this and following.')
   .optional()
-  .describe('`following` also changes the later ones of its series that are not over, all or none.');
+  .describe('`following` also changes those of its series that start later and are not over, all or none.');
+
+const ofFollowing = <Item extends z.ZodType>(item: Item) =>
+  z
+    .array(item, 'List the dates.')
+    .max(MAX_UPCOMING_IN_SERIES + 1, 'This is more than a series holds.')
+    .optional();
+const idAndStart = z.object({ id: recordId(), startsAt: wholeMinuteInstant('Choose a time.') });
+
+/** What is decided about single dates of "this and following". */
+export const followingChoices = z.object({
+  include: ofFollowing(recordId()).describe('Following ones that were moved alone, and are to move too.'),
+  skip: ofFollowing(recordId()).describe('Following ones that are left as they are.'),
+  moves: ofFollowing(idAndStart).describe('Following ones that go to another time than the plan’s.'),
+  listed: ofFollowing(idAndStart).describe(
+    'The plan that was shown. If it no longer holds, nothing changes.',
+  ),
+});
+export type FollowingChoices = z.output<typeof followingChoices>;
+
+export const cancelChoices = followingChoices.pick({ skip: true, listed: true });
 
 /** Where an appointment or a class stands in its series. */
 export const seriesMemberFields = {
   seriesId: z.guid().nullable(),
   seriesPosition: z.int().nullable().describe('1 is the first.'),
   seriesDate: z.iso.date().nullable().describe('Its date by the series’ rule, also if it was moved alone.'),
+  seriesStartsAt: z.iso
+    .datetime()
+    .nullable()
+    .describe('Where its series puts it. If `startsAt` differs, it was moved alone.'),
 };
 
 export const appointmentFields = z.object({
@@ -49,7 +74,9 @@ export const appointmentFields = z.object({
 
 export const appointmentInput = appointmentFields.extend({ id: recordId().optional() });
 
-export const appointmentPatch = appointmentFields.partial().extend({ version, scope: seriesScope });
+export const appointmentPatch = appointmentFields
+  .partial()
+  .extend({ version, scope: seriesScope, ...followingChoices.shape });
 
 export const appointmentsQuery = pageQuery.extend({
   from: instant().optional().describe('The earliest start.'),
@@ -76,7 +103,10 @@ export const statusInput = z.object({
   cancelReason: clearable(paragraphs(500)),
   cancelledBy: party.optional(),
   lateCancellation: flag.optional().describe('Of this appointment only, whatever the scope.'),
-  scope: seriesScope.describe('`following` also cancels the later ones of its series that are not over.'),
+  scope: seriesScope.describe(
+    '`following` also cancels those of its series that start later and are not over.',
+  ),
+  ...cancelChoices.shape,
   notifyClient: notifyClient.describe(
     'False sends the client no mail. Only so can a request whose time has passed be accepted.',
   ),

@@ -2,7 +2,9 @@ import * as z from 'zod';
 import {
   appointmentFields,
   appointmentsQuery,
+  cancelChoices,
   cancelMessage,
+  followingChoices,
   notifyClient,
   seriesMemberFields,
   seriesScope,
@@ -24,11 +26,12 @@ export const classInput = classFields.extend({
 export const classPatch = classFields
   .omit({ serviceId: true })
   .partial()
-  .extend({ version, scope: seriesScope, notifyClient });
+  .extend({ version, scope: seriesScope, ...followingChoices.shape, notifyClient });
 
 export const cancelClassInput = z.object({
   version,
   scope: seriesScope,
+  ...cancelChoices.shape,
   message: cancelMessage,
   notifyClient,
 });

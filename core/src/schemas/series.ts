@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { WEEKDAYS } from '../scheduling/hours';
 import { MAX_SERIES_VISITS } from '../scheduling/repeats';
-import { appointmentFields, appointmentInput, notifyClient } from './appointment';
-import { flag, localDate, stamped, version, wholeMinuteInstant, wholeNumber } from './fields';
+import { appointmentFields, appointmentInput, followingChoices, notifyClient } from './appointment';
+import { flag, localDate, recordId, stamped, version, wholeMinuteInstant, wholeNumber } from './fields';
 
 const unit = z.enum(['week', 'month'], 'Repeat by week or by month.');
 
@@ -56,6 +56,25 @@ export const extendSeriesInput = exceptionFields
 
 export const seriesPatch = z.object({ version: version.optional(), ended: flag });
 
+export const followingPlanInput = followingChoices.omit({ listed: true }).extend({
+  fromId: recordId().describe('The appointment or class that is edited or cancelled.'),
+  startsAt: appointmentFields.shape.startsAt.optional().describe('Its new start, if it moves.'),
+});
+
+export const followingPlanReply = z.object({
+  items: z.array(
+    z.object({
+      id: z.guid(),
+      from: z.iso.datetime(),
+      startsAt: z.iso.datetime().describe('Its start afterwards.'),
+      movedAlone: z.boolean(),
+      skipped: z.boolean(),
+    }),
+  ),
+});
+
+export type ListedDate = z.output<typeof followingPlanReply>['items'][number];
+
 /** The rule and terms by which a series is extended. Its appointments or classes are records of their own. */
 export const seriesRecord = stamped.extend({
   of: z.enum(['appointments', 'classes']),
@@ -64,6 +83,7 @@ export const seriesRecord = stamped.extend({
   placeId: z.guid().nullable(),
   durationMin: z.int().nullable().describe('Null follows the service.'),
   priceMinor: z.int().nullable().describe('Null follows the service.'),
+  currency: z.string().nullable().describe('Of `priceMinor`. An extension keeps its face value.'),
   capacity: z.int().nullable().describe('Null follows the service.'),
   unit,
   every: z.int(),
@@ -71,6 +91,9 @@ export const seriesRecord = stamped.extend({
   startLocal: z.string(),
   weekdays: z.array(z.int()),
   weekStart: z.int(),
+  variations: z
+    .array(z.object({ weekday: z.int(), startLocal: z.string(), weeksLater: z.int() }))
+    .describe('Weekdays that were moved to a time, or a week of the period, of their own.'),
   lastDate: z.iso.date().describe('An extension continues after it.'),
   lastStartsAt: z.iso.datetime(),
   length: z.int().describe('How many have been made, cancelled ones too.'),

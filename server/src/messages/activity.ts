@@ -14,6 +14,7 @@ const columns = {
   at: integer(),
   startsAt: nullable(integer()),
   previousStartsAt: nullable(integer()),
+  visits: nullable(integer()),
 };
 export type ActivityRow = SyncedRow<typeof columns>;
 
@@ -40,6 +41,7 @@ export const activity = new SyncedTable({
     at: isoOf(row.at),
     startsAt: isoOrNull(row.startsAt),
     previousStartsAt: isoOrNull(row.previousStartsAt),
+    visits: row.visits,
     actor: row.actor,
     read: !!row.read,
   }),

@@ -7,6 +7,7 @@ import type { ActivityRow } from './activity';
 export type VisitActivity = Pick<ActivityRow, 'kind' | 'detail' | 'clientId' | 'previousStartsAt'> & {
   appointmentId: string;
   startsAt: number;
+  visits?: number | null;
 };
 
 const ACTIVITY_OF = {
@@ -22,12 +23,27 @@ const ACTIVITY_OF = {
   no_show: { kind: 'changed', detail: 'no_show' },
 } satisfies Record<AppointmentChange, Pick<ActivityRow, 'kind' | 'detail'>>;
 
-export function activityOf(
-  { actor, now }: Write,
-  { change, appointment, before }: AppointmentEvent,
-): VisitActivity {
+/** On how many dates one action did the same to a client's visits. Only the first of them is told in Activity. */
+function datesChangedWith(first: AppointmentEvent, events: Write['events']): number | null {
+  const { seriesId, classId, clientId, startsAt } = first.appointment;
+  if (first.followsFirst || !(seriesId || classId)) return null;
+  const starts = new Set([startsAt]);
+  for (const event of events)
+    if (
+      event.type === 'appointment' &&
+      event.followsFirst &&
+      event.change === first.change &&
+      event.appointment.clientId === clientId
+    )
+      starts.add(event.appointment.startsAt);
+  return starts.size > 1 ? starts.size : null;
+}
+
+export function activityOf({ actor, now, events }: Write, event: AppointmentEvent): VisitActivity {
+  const { change, appointment, before } = event;
   const { id: appointmentId, clientId, startsAt, status } = appointment;
-  const item = { ...ACTIVITY_OF[change], appointmentId, clientId, startsAt, previousStartsAt: null };
+  const visits = datesChangedWith(event, events);
+  const item = { ...ACTIVITY_OF[change], appointmentId, clientId, startsAt, previousStartsAt: null, visits };
   if (change === 'oldTimeKept' && before && hasLapsed(before, now)) return { ...item, detail: 'move_lapsed' };
   if (change !== 'moved' || !before) return item;
   // A time that was only asked for was never the visit's.

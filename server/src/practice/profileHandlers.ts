@@ -12,6 +12,12 @@ import { keepFaceValues } from './services';
 import { claimSlug, newSlug } from './slug';
 import { keepWholeDays } from './timeOff';
 
+declare module '../base/runtime/write' {
+  interface PracticeEvents {
+    zoneChanged: { from: string; to: string };
+  }
+}
+
 async function updateProfile(
   write: Write,
   changes: Parsed<'updatePractitioner', 'body'>,
@@ -27,6 +33,7 @@ async function updateProfile(
   if (timeZone && timeZone !== practitioner.timeZone) {
     await keepWholeDays(write, timeZone);
     await moveCalendarsToZone(write, timeZone);
+    write.events.push({ type: 'zoneChanged', from: practitioner.timeZone, to: timeZone });
   }
   if (currency) await keepFaceValues(write, currency);
   if (bookingSlug) await claimSlug(write, bookingSlug);

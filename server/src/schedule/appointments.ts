@@ -119,6 +119,7 @@ export const appointments = new SyncedTable({
     seriesId: row.seriesId,
     seriesPosition: row.seriesPosition,
     seriesDate: row.seriesDate,
+    seriesStartsAt: isoOrNull(row.seriesStartsAt),
     placeId: row.placeId,
     serviceName: row.serviceName,
     ...lengthOf(row),
@@ -144,7 +145,7 @@ type Owner = 'practitionerId' | 'clientId';
 
 /** The first few of the owner's appointments that are still open and have not ended. */
 export function upcomingAppointments(
-  { db, now }: Write,
+  { db, now }: Pick<Write, 'db' | 'now'>,
   owner: Owner | 'placeId' | 'serviceId' | 'seriesId',
   ownerId: string,
   limit: number,

@@ -1,4 +1,4 @@
-import { dateAt, isOpen, type Parsed } from '@wellness/core';
+import { dateAt, isOpen, type FollowingChoices, type Parsed } from '@wellness/core';
 import { invalid, Refusal } from '../base/refusal';
 import type { Write } from '../base/runtime/write';
 import { checkPlace, placeAfter } from '../practice/places';
@@ -6,8 +6,10 @@ import { services } from '../practice/services';
 import { appointments, type AppointmentRow } from './appointments';
 import { changeStatus } from './changeStatus';
 import { claimTime, onEveryDate, release, seatIn } from './claims';
-import { classes, classesOfService, upcomingClasses, type ClassRow } from './classes';
-import { endSeries, planMove, withFollowing } from './following';
+import { classes, classesOfService, type ClassRow } from './classes';
+import { endSeries } from './following';
+import { planAlone, planClasses, ruleAfter, type StoredPlan } from './followingPlan';
+import { moveRegulars } from './followingRules';
 import { series } from './series';
 import { lengthOf } from './visitTimes';
 import { keepOldTime } from './waitingMoves';
@@ -56,14 +58,14 @@ async function seatsGoingAlong(
   return seats.filter(({ movedFromClassId }) => !movedFromClassId);
 }
 
-function classesInScope(
+async function planInScope(
   write: Write,
   chosen: ClassRow,
-  scope?: 'this' | 'following',
-): Promise<ClassRow[]> | ClassRow[] {
+  request: FollowingChoices & { scope?: 'this' | 'following'; startsAt?: string },
+): Promise<StoredPlan<ClassRow>> {
   if (chosen.status === 'cancelled')
     throw new Refusal('invalid_transition', 'This class has been cancelled.');
-  return scope === 'following' ? withFollowing<ClassRow>(write, chosen, upcomingClasses) : [chosen];
+  return (request.scope === 'following' ? planClasses : planAlone)(write, chosen, request);
 }
 
 /** Tells for each seat whether its client has had an earlier one, so that a term makes one line of Activity each. */
@@ -94,23 +96,22 @@ export async function editClass(
   chosen: ClassRow,
   request: Parsed<'updateClass', 'body'>,
 ): Promise<ClassRow> {
-  const { capacity, placeId, scope, overrideAvailability, notifyClient } = request;
-  const members = await classesInScope(write, chosen, scope);
+  const { capacity, placeId, overrideAvailability, notifyClient } = request;
+  const { targets, stored, move } = await planInScope(write, chosen, request);
   await checkPlace(write, placeId);
-  if (capacity) for (const member of members) await requireRoom(write, member, capacity);
-  const stored =
-    scope === 'following' && chosen.seriesId ? await series.get(write, chosen.seriesId) : undefined;
-  const { targets, ruleChanges } = planMove(write, members, request.startsAt, stored);
   const service = await services.get(write, chosen.serviceId);
-  const changing = targets
-    .filter(({ row, start }) => start !== row.startsAt || placeAfter(row, placeId, service) !== row.placeId)
+  const editing = targets.filter(({ skipped }) => !skipped);
+  if (capacity) for (const { row } of editing) await requireRoom(write, row, capacity);
+  for (const { row, place, skipped } of targets) if (skipped) await classes.update(write, row, place);
+  const changing = editing
+    .filter(({ row, from, to }) => to !== from || placeAfter(row, placeId, service) !== row.placeId)
     .map(({ row }) => row);
   const seats = changing.length > 0 ? await seatsGoingAlong(write, changing, notifyClient) : [];
   await release(write, 'appointments', seats);
   await release(write, 'classes', changing);
 
   const followsFirst = seenBefore();
-  const [edited] = await onEveryDate(targets, async ({ row, start, seriesDate }) => {
+  const [edited] = await onEveryDate(editing, async ({ row, to: start, place }) => {
     const moved = start !== row.startsAt;
     const claim = {
       start,
@@ -124,7 +125,7 @@ export async function editClass(
       status: row.status,
       capacity,
       placeId: placeAfter(row, placeId, service),
-      seriesDate,
+      ...place,
     });
     for (const before of seats.filter(({ classId }) => classId === row.id)) {
       const appointment = await appointments.revise(write, before, {
@@ -143,7 +144,15 @@ export async function editClass(
     }
     return revised;
   });
-  if (stored) await series.revise(write, stored, { ...ruleChanges, capacity, placeId });
+  if (move) await moveRegulars(write, targets, move);
+  if (stored) {
+    const starts = targets.map(({ to }) => to);
+    await series.revise(write, stored, {
+      ...ruleAfter(stored, move, starts),
+      capacity,
+      placeId: placeId === undefined ? undefined : edited?.placeId,
+    });
+  }
   return edited as ClassRow;
 }
 
@@ -170,7 +179,9 @@ export async function cancelClass(
   chosen: ClassRow,
   request: Parsed<'cancelClass', 'body'>,
 ): Promise<ClassRow> {
-  const [cancelled] = await cancelClasses(write, await classesInScope(write, chosen, request.scope), request);
+  const { targets } = await planInScope(write, chosen, request);
+  const cancelling = targets.filter(({ skipped }) => !skipped).map(({ row }) => row);
+  const [cancelled] = await cancelClasses(write, cancelling, request);
   if (request.scope === 'following') await endSeries(write, chosen);
   return cancelled as ClassRow;
 }

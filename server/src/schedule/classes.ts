@@ -1,4 +1,4 @@
-import { isoOf, LONGEST_HOLD_MS, type GroupClass, type Interval } from '@wellness/core';
+import { isoOf, isoOrNull, LONGEST_HOLD_MS, type GroupClass, type Interval } from '@wellness/core';
 import { sql } from 'kysely';
 import { initially, integer, nullable, text } from '../base/database/columns';
 import { precompiled } from '../base/database/precompiled';
@@ -45,6 +45,7 @@ export const classes = new SyncedTable({
     seriesId: row.seriesId,
     seriesPosition: row.seriesPosition,
     seriesDate: row.seriesDate,
+    seriesStartsAt: isoOrNull(row.seriesStartsAt),
     version: row.version,
   }),
 });
@@ -71,7 +72,7 @@ export const classesOfService = precompiled((db, args: Interval & { serviceId: s
 
 /** The scheduled classes that have not ended, of a service, place or series that is known to be the caller's. */
 export function upcomingClasses(
-  { db, now }: Write,
+  { db, now }: Pick<Write, 'db' | 'now'>,
   owner: 'serviceId' | 'placeId' | 'seriesId',
   ownerId: string,
   limit: number,

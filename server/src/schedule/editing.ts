@@ -14,7 +14,7 @@ export type EditRequest = Omit<Parsed<'updateAppointment', 'body'>, 'version' | 
 
 /** For one of several visits of a series that are edited together. Their times have been released. */
 export interface InSeries {
-  seriesDate: string | null;
+  place: Pick<AppointmentRow, 'seriesDate' | 'seriesStartsAt'>;
   followsFirst: boolean;
 }
 
@@ -44,7 +44,7 @@ const WITHOUT_PREVIOUS_CLIENT = {
   clientRemindedFor: null,
 } as const;
 
-const OUT_OF_SERIES = { seriesId: null, seriesPosition: null, seriesDate: null };
+const OUT_OF_SERIES = { seriesId: null, seriesPosition: null, seriesDate: null, seriesStartsAt: null };
 
 /** An edit keeps the price, length and place copied at booking, unless it changes them or the service. */
 export async function edit(
@@ -98,7 +98,7 @@ export async function edit(
   if (after.classId) requireTermsOfClass(after, request);
   const { status, movedFrom, movedFromClassId } = before;
   const appointment = await appointments.revise(write, before, {
-    ...(inSeries && { status, movedFrom, movedFromClassId, seriesDate: inSeries.seriesDate }),
+    ...(inSeries && { status, movedFrom, movedFromClassId, ...inSeries.place }),
     ...placed,
     ...(staysInClass && { placeId: newClient ? placed.placeId : before.placeId }),
     ...(newService && termsOf(write, service)),

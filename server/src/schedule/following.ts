@@ -1,75 +1,28 @@
-import { dateAt, isoOf, isOpen, movedRule, startOn, type LocalDate, type Parsed } from '@wellness/core';
+import { isoOf, isOpen, sameFaceValue, type Parsed } from '@wellness/core';
 import { invalid } from '../base/refusal';
 import type { Write } from '../base/runtime/write';
-import { upcomingAppointments, type AppointmentRow } from './appointments';
+import { appointments, type AppointmentRow } from './appointments';
 import { changeStatus } from './changeStatus';
 import { onEveryDate, release } from './claims';
 import { edit, type EditRequest } from './editing';
-import { MAX_UPCOMING_IN_SERIES } from './repeating';
-import { ruleOf, series, type Membership, type SeriesRow } from './series';
+import { planVisits, ruleAfter } from './followingPlan';
+import { series, type Membership, type SeriesRow } from './series';
 
-type Member = Membership & { id: string; startsAt: number };
+const TERMS = ['clientId', 'serviceId', 'placeId', 'durationMin', 'priceMinor'] as const;
 
-/** A member and those after it that are not over, in the series' order. */
-export async function withFollowing<Row extends Member>(
-  write: Write,
-  chosen: Row,
-  upcoming: (write: Write, owner: 'seriesId', id: string, limit: number) => Promise<Row[]>,
-): Promise<Row[]> {
-  if (!chosen.seriesId) return [chosen];
-  const positionOf = (row: Row): number => row.seriesPosition ?? 0;
-  const later = (await upcoming(write, 'seriesId', chosen.seriesId, MAX_UPCOMING_IN_SERIES))
-    .filter((row) => positionOf(row) > positionOf(chosen))
-    .sort((a, b) => positionOf(a) - positionOf(b));
-  return [chosen, ...later];
-}
-
-export interface Target<Row> {
-  row: Row;
-  /** The day of `start`, which a refusal names. */
-  date: LocalDate;
-  start: number;
-  seriesDate: string | null;
-}
-
-/**
- * Where members go when the first of them moves to `startsAt`, and how their series' rule changes. Each goes by
- * its date in the rule, so one that was moved alone rejoins the others.
- */
-export function planMove<Row extends Member>(
-  { practitioner: { timeZone } }: Write,
-  members: Row[],
-  startsAt: string | undefined,
-  stored: SeriesRow | undefined,
-): { targets: Target<Row>[]; ruleChanges?: Pick<SeriesRow, 'rule' | 'lastDate' | 'lastStartsAt'> } {
-  const [chosen] = members as [Row];
-  const start = startsAt ? Date.parse(startsAt) : chosen.startsAt;
-  const target = (row: Row, at: number, seriesDate: string | null): Target<Row> => ({
-    row,
-    date: dateAt(at, timeZone),
-    start: at,
-    seriesDate,
-  });
-  if (!stored || !chosen.seriesDate || start === chosen.startsAt)
-    return {
-      targets: members.map((row) => target(row, row === chosen ? start : row.startsAt, row.seriesDate)),
-    };
-  const { rule, moveDate } = movedRule(ruleOf(stored), chosen.seriesDate, start, timeZone);
-  const targets = members.map((row) => {
-    const date = moveDate(row.seriesDate ?? '');
-    return target(row, row === chosen ? start : startOn(date, rule, timeZone), date);
-  });
-  const lastStartsAt = Math.max(...targets.map((each) => each.start));
+/** What an extension is booked with. A new service brings its own terms, unless others are named. */
+function termsAfter(stored: SeriesRow, request: EditRequest, edited: AppointmentRow) {
+  const { clientId, serviceId = stored.serviceId, placeId, durationMin, priceMinor } = request;
+  const unnamed = serviceId === stored.serviceId ? undefined : null;
+  const ownPlaceId = edited.classId ? null : edited.placeId;
   return {
-    targets,
-    ruleChanges: { rule: JSON.stringify(rule), lastDate: moveDate(stored.lastDate), lastStartsAt },
+    clientId,
+    serviceId,
+    placeId: placeId === undefined && unnamed === undefined ? undefined : ownPlaceId,
+    durationMin: durationMin ?? unnamed,
+    priceMinor: priceMinor ?? unnamed,
+    currency: priceMinor === undefined ? undefined : edited.currency,
   };
-}
-
-/** Those that have gone to another client are no longer part of what this client's visit can change. */
-async function ownWithFollowing(write: Write, chosen: AppointmentRow): Promise<AppointmentRow[]> {
-  const members = await withFollowing(write, chosen, upcomingAppointments);
-  return members.filter(({ clientId }) => clientId === chosen.clientId);
 }
 
 /** The note is the chosen visit's alone. */
@@ -79,28 +32,38 @@ export async function editFollowing(
   request: EditRequest,
 ): Promise<AppointmentRow> {
   if (!chosen.seriesId || !isOpen(chosen.status)) return edit(write, chosen, request);
-  const stored = await series.get(write, chosen.seriesId);
-  const members = await ownWithFollowing(write, chosen);
-  const { targets, ruleChanges } = planMove(write, members, request.startsAt, stored);
-  await release(write, 'appointments', members);
-  const [edited] = await onEveryDate(targets, ({ row, start, seriesDate }, index) => {
+  const { targets, stored, move } = await planVisits(write, chosen, request);
+  const namesTerms = TERMS.some((name) => request[name] !== undefined);
+  const editing = targets.filter(
+    ({ from, to, skipped }, index) => index === 0 || to !== from || (namesTerms && !skipped),
+  );
+  for (const { row, place } of targets.filter((each) => !editing.includes(each)))
+    if (place.seriesStartsAt !== row.seriesStartsAt) await appointments.update(write, row, place);
+
+  // A series that was extended after a change of currency has visits in both.
+  const currencyOf = (row: AppointmentRow): string =>
+    (request.serviceId ?? row.serviceId) === row.serviceId ? row.currency : write.practitioner.currency;
+  const priceOf = (row: AppointmentRow): number | undefined =>
+    request.priceMinor && sameFaceValue(request.priceMinor, currencyOf(chosen), currencyOf(row));
+  const eventsBefore = write.events.length;
+  await release(
+    write,
+    'appointments',
+    editing.map(({ row }) => row),
+  );
+  const [edited] = (await onEveryDate(editing, ({ row, to, place }, index) => {
     const practitionerNote = index === 0 ? request.practitionerNote : undefined;
-    const own = { ...request, startsAt: isoOf(start), practitionerNote };
-    return edit(write, row, own, { seriesDate, followsFirst: index > 0 });
-  });
-  const { clientId, serviceId = stored.serviceId, placeId, durationMin, priceMinor } = request;
-  const usual = serviceId === stored.serviceId ? undefined : null;
-  if (stored.clientId === chosen.clientId)
+    const own = { ...request, startsAt: isoOf(to), priceMinor: priceOf(row), practitionerNote };
+    return edit(write, row, own, { place, followsFirst: write.events.length > eventsBefore });
+  })) as [AppointmentRow];
+  if (stored?.clientId === chosen.clientId) {
+    const starts = targets.map(({ to }) => to);
     await series.revise(write, stored, {
-      ...ruleChanges,
-      clientId,
-      serviceId,
-      placeId: placeId === undefined ? usual : placeId,
-      durationMin: durationMin ?? usual,
-      priceMinor: priceMinor ?? usual,
-      currency: priceMinor === undefined ? undefined : chosen.currency,
+      ...ruleAfter(stored, move, starts),
+      ...termsAfter(stored, request, edited),
     });
-  return edited as AppointmentRow;
+  }
+  return edited;
 }
 
 export async function endSeries(write: Write, { seriesId }: Membership): Promise<void> {
@@ -116,10 +79,11 @@ export async function cancelFollowing(
 ): Promise<AppointmentRow> {
   if (request.status !== 'cancelled')
     throw invalid({ scope: 'Only a cancellation can apply to the following visits.' });
-  const [, ...later] = await ownWithFollowing(write, chosen);
+  const { targets, stored } = await planVisits(write, chosen, request);
   const cancelled = await changeStatus(write, chosen, request);
-  for (const row of later)
+  for (const { row } of targets.slice(1).filter(({ skipped }) => !skipped))
     await changeStatus(write, row, { ...request, ...ONLY_FOR_THE_FIRST, followsFirst: true });
-  await endSeries(write, chosen);
+  // A series that has gone to another client goes on for them.
+  if (stored?.clientId === chosen.clientId) await endSeries(write, chosen);
   return cancelled;
 }

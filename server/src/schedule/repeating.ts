@@ -1,6 +1,7 @@
 import {
   DAY_MS,
   MAX_SERIES_VISITS,
+  MAX_UPCOMING_IN_SERIES,
   occurrencesOn,
   repeatDates,
   repeatRuleOf,
@@ -15,6 +16,7 @@ import {
 } from '@wellness/core';
 import { invalid, Refusal } from '../base/refusal';
 import type { Write } from '../base/runtime/write';
+import { isClass, services } from '../practice/services';
 import { workingHoursOf } from '../practice/weeklyHours';
 import { upcomingAppointments } from './appointments';
 import { bookerOf, type BookingRequest } from './booking';
@@ -23,13 +25,10 @@ import { upcomingClasses, type ClassRow } from './classes';
 import { classMakerOf, type ClassRequest } from './classMaker';
 import { ruleOf, series, type Membership, type SeriesRow } from './series';
 
-/** Room for a full series, and a full extension made before it ends. It bounds "this and following". */
-export const MAX_UPCOMING_IN_SERIES = 2 * MAX_SERIES_VISITS;
-
 const LAST_DATE = '2199-12-31';
 
 interface Plan {
-  occurrences: Occurrence[];
+  occurrences: (Occurrence & { usual: number })[];
   lastDate: string;
   lastStartsAt: number;
   hours: WorkingHours;
@@ -56,7 +55,7 @@ async function planOf(
   const movedTo = new Map(moves.map(({ date, startsAt }) => [date, Date.parse(startsAt)]));
   const occurrences = occurrencesOn(dates, rule, write.practitioner.timeZone, first)
     .filter(({ date }) => !skip.includes(date))
-    .map(({ date, start }) => ({ date, start: movedTo.get(date) ?? start }))
+    .map(({ date, start }) => ({ date, usual: start, start: movedTo.get(date) ?? start }))
     .sort((a, b) => a.start - b.start);
   const [earliest, latest] = [occurrences[0], occurrences.at(-1)];
   if (!earliest || !latest) throw invalid({ skip: 'Every date is skipped.' });
@@ -81,10 +80,15 @@ function makeAll<Row>(
   make: Maker<Row>,
   firstId?: string,
 ): Promise<Row[]> {
-  return onEveryDate(plan.occurrences, ({ date, start }, index) =>
+  return onEveryDate(plan.occurrences, ({ date, start, usual }, index) =>
     make(start, {
       id: index === 0 ? firstId : undefined,
-      membership: { seriesId, seriesPosition: madeBefore + index + 1, seriesDate: date },
+      membership: {
+        seriesId,
+        seriesPosition: madeBefore + index + 1,
+        seriesDate: date,
+        seriesStartsAt: usual,
+      },
       followsFirst: index > 0,
     }),
   );
@@ -104,8 +108,11 @@ async function startSeries<Row>(
   const plan = await planOf(write, rule, { ...repeat, skip, moves }, { first, field: 'repeat.until' });
   const make = await makerOf(plan.hours);
   const { lastDate, lastStartsAt, occurrences } = plan;
+  const service = await services.get(write, request.serviceId);
   const fields = {
     ...request,
+    // A seat is wherever its class is.
+    placeId: of === 'appointments' && isClass(service) ? null : (request.placeId ?? service.placeId),
     of,
     rule: JSON.stringify(rule),
     lastDate,
@@ -151,12 +158,12 @@ export async function extendSeries(
   );
   if (upcoming.length + plan.occurrences.length > MAX_UPCOMING_IN_SERIES)
     throw invalid({ count: `A series can have at most ${MAX_UPCOMING_IN_SERIES} dates ahead.` });
+  const isOfSeats = of === 'appointments' && isClass(await services.get(write, serviceId));
   const terms = {
     ...request,
     serviceId,
-    placeId,
+    ...(!isOfSeats && { placeId, durationMin: stored.durationMin ?? undefined }),
     capacity: stored.capacity ?? undefined,
-    durationMin: stored.durationMin ?? undefined,
     priceMinor:
       priceMinor === null || !currency
         ? undefined

@@ -27,6 +27,8 @@ export const memberColumns = {
   seriesId: nullable(text()),
   seriesPosition: nullable(integer()),
   seriesDate: nullable(text()),
+  /** Only a move of the series changes it, so one that starts at another time was moved alone. */
+  seriesStartsAt: nullable(integer()),
 };
 export type Membership = RowOf<typeof memberColumns>;
 
@@ -53,7 +55,9 @@ export const series = new SyncedTable({
     placeId: row.placeId,
     durationMin: row.durationMin,
     priceMinor: row.priceMinor,
+    currency: row.currency,
     capacity: row.capacity,
+    variations: [],
     ...ruleOf(row),
     lastDate: row.lastDate,
     lastStartsAt: isoOf(row.lastStartsAt),

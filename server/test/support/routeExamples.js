@@ -178,6 +178,12 @@ export async function furnishPractice(anonymous, mark) {
       moves: [{ date: '2030-08-12', startsAt: '2030-08-13T09:00:00Z' }],
     },
     getSeries: { id: series.id },
+    planFollowing: {
+      id: series.id,
+      fromId: series.changes.appointments[0].id,
+      startsAt: '2030-08-20T09:30:00Z',
+      skip: [],
+    },
     extendSeries: { id: series.id, version: 1, count: 2, skip: [], overrideAvailability: false },
     updateSeries: { id: series.id, version: 1, ended: true },
     listClasses: { from: monday('00:00'), to: '2030-07-01T00:00:00Z', cursor: '' },

@@ -33,7 +33,8 @@ const LOOKS = withFallback<Activity['kind'] | NonNullable<Activity['detail']>, L
 
 const OLD_TIME_KEPT: Look = { label: 'Old time kept', icon: 'corner-up-left', tone: 'info' };
 
-function lookOf({ kind, detail, startsAt }: Activity, appointment: Appointment | undefined): Look {
+function lookOf({ kind, detail, startsAt, visits }: Activity, appointment: Appointment | undefined): Look {
+  if (detail === 'moved' && visits) return { ...LOOKS.moved, label: 'Series moved' };
   if (kind === 'changed' && detail === 'declined') return OLD_TIME_KEPT;
   // Release 0.3.0 stored a move that still waits as `moved`.
   if (detail === 'moved' && appointment?.movedFrom && appointment.startsAt === startsAt)
@@ -61,7 +62,9 @@ export function ActivityRow({ item }: { item: Activity }): ReactNode {
     <ListRow
       leading={<IconDisc {...look} />}
       title={`${label}: ${classId ? appointment?.serviceName : clientName}`}
-      detail={[visit, formatAgo(Date.parse(item.at), now)].filter(Boolean).join(' · ')}
+      detail={[visit, item.visits && `and ${item.visits - 1} later`, formatAgo(Date.parse(item.at), now)]
+        .filter(Boolean)
+        .join(' · ')}
       trailing={item.read ? undefined : <Pill label="New" tone="accent" />}
       onPress={(appointmentId ?? clientId) ? open : undefined}
     />

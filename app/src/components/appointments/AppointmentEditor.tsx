@@ -25,9 +25,11 @@ import { useLeaveGuard } from '../frame/LeaveGuard';
 import { WhoIsTold } from '../messages/WhoIsTold';
 import { PlaceChooser } from '../places/PlaceChooser';
 import { PlanSummary } from '../series/DateList';
+import { EditedDates } from '../series/EditedDates';
 import { RepeatFields } from '../series/RepeatFields';
 import { SavedDates } from '../series/SavedDates';
-import { ScopeChooser, useScope } from '../series/ScopeChooser';
+import { ScopeChooser } from '../series/ScopeChooser';
+import { useScope } from '../series/useScope';
 import { describeService } from '../services/describeService';
 import { FirstServicePrompt } from '../services/FirstServicePrompt';
 import { SlotChooser, startAround } from '../timePickers/SlotChooser';
@@ -98,13 +100,14 @@ function AppointmentEditor({
     appointment,
     preset,
     offerFor,
-    scope: scope.value,
+    scope,
     notifyClient,
     onSaved,
   });
   const { clientId, serviceId, startsAt } = form.values;
   const offer = form.terms;
-  const freeTimes = useBookableTimes(offer ?? NO_LENGTH, [form.id, ...scope.ids], offer?.id);
+  const following = scope.following(startsAt);
+  const freeTimes = useBookableTimes(offer ?? NO_LENGTH, [form.id, ...following.ids], offer?.id);
   const servicePlaceId = useAppSelector((state) => state.records.services[offer?.id ?? '']?.placeId);
   const title = appointment ? 'Edit appointment' : 'New appointment';
   const note = (
@@ -137,10 +140,9 @@ function AppointmentEditor({
   }
 
   const start = Date.parse(startsAt);
-  const keepsTime =
-    startsAt === appointment?.startsAt &&
-    serviceId === appointment.serviceId &&
-    offer?.durationMin === appointment.durationMin;
+  const changesLength =
+    serviceId !== appointment?.serviceId || offer?.durationMin !== appointment.durationMin;
+  const keepsTime = startsAt === appointment?.startsAt && !changesLength;
   const seatClass = freeTimes.classAt?.(start);
   const usualPlaceId = form.usualPlaceId(offer?.id ?? '');
   const placeId = seatClass && !keepsTime ? seatClass.placeId : (form.values.placeId ?? usualPlaceId) || null;
@@ -161,8 +163,16 @@ function AppointmentEditor({
   const answersMove = !!appointment?.movedFrom && (!keepsTime || clientId !== appointment.clientId);
   const news = edited && clientId ? newsOfEdit(appointment, edited) : [];
   const list = { noun: 'visit' as const, freeTimes, refused: form.refused };
+  const changesTerms =
+    changesLength ||
+    clientId !== appointment.clientId ||
+    offer.priceMinor !== appointment.priceMinor ||
+    (!seatClass && placeId !== appointment.placeId);
+  const dates = (changesTerms || !keepsTime) && { following, freeTimes, changesTerms, changesLength };
   // A later visit may be news even where the first has passed.
-  const lastStart = form.plan?.dates.findLast(({ skipped }) => !skipped)?.start;
+  const lastStart =
+    form.plan?.dates.findLast(({ skipped }) => !skipped)?.start ??
+    following.changes.findLast(({ skipped }) => !skipped)?.to;
   const told =
     offer && lastStart ? news.map((visit) => ({ ...visit, ...timesFrom(isoOf(lastStart), offer) })) : news;
   const summary = edited && (
@@ -177,14 +187,7 @@ function AppointmentEditor({
           <Notice tone="warning" message={!keepsTime && !form.failure && warningFor(freeTimes, start)} />
         </>
       )}
-      {news.length > 0 && (
-        <ScopeChooser
-          scope={scope}
-          noun="visit"
-          moves={startsAt !== appointment?.startsAt}
-          unanswered={form.unanswered}
-        />
-      )}
+      {dates && <ScopeChooser {...dates} scope={scope} noun="visit" unanswered={form.unanswered} />}
       <Notice
         tone="info"
         icon="info"
@@ -259,6 +262,7 @@ function AppointmentEditor({
       )}
       {note}
       {offer && <VisitTerms form={form} offer={offer} />}
+      {dates && <EditedDates {...dates} />}
     </FormScreen>
   );
 }

@@ -1,7 +1,5 @@
 import { cutoffOf, statusInput, type Appointment, type Party } from '@wellness/core';
 import type { ReactNode } from 'react';
-import { selectLaterInSeries } from '../../redux/series/selectors';
-import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../redux/hooks';
 import { selectPractitioner } from '../../redux/practice/selectors';
 import { formatCount } from '../../utils/format/amounts';
@@ -13,6 +11,8 @@ import { useForm } from '../editing/useForm';
 import { WhoIsTold } from '../messages/WhoIsTold';
 import { CancellingNotice, ChargeFields } from '../money/payments/ChargeFields';
 import { useAccount } from '../money/payments/useAccount';
+import { CancelledDates, laterCancelled } from '../series/CancelledDates';
+import { useScope } from '../series/useScope';
 import { Chips } from '../ui/Chips';
 import { Field } from '../ui/Field';
 import type { Option } from '../ui/RadioGroup';
@@ -37,7 +37,9 @@ export function CancelButton({ appointment }: { appointment: Appointment }): Rea
   const declining = standing.status === 'requested';
   const cancelCutoffHours = useAppSelector((state) => selectPractitioner(state)?.cancelCutoffHours ?? 0);
   const now = useNow();
-  const later = useAppSelector((state) => selectLaterInSeries(state, appointment, now), shallowEqual);
+  const scope = useScope(appointment);
+  const { later } = scope;
+  const plan = scope.following();
   const insideCutoff = now >= cutoffOf(Date.parse(standing.startsAt), { cancelCutoffHours });
   const isLate = ({ cancelledBy, late = insideCutoff }: { cancelledBy: Party; late?: boolean }): boolean =>
     cancelledBy === 'client' && late;
@@ -48,22 +50,20 @@ export function CancelButton({ appointment }: { appointment: Appointment }): Rea
       late: undefined as boolean | undefined,
       charge: { kind: 'none' } as Partial<ChargeChoice>,
       notifyClient: true,
-      scope: 'this' as 'this' | 'following',
     },
     schema: statusInput,
     toRequest: (values) => ({
       ...values,
       ...(isLate(values) && chosenCharge(values.charge, account).charge),
-      scope: later.length > 0 ? values.scope : undefined,
       lateCancellation: isLate(values),
       status: 'cancelled',
       version: shown.version,
     }),
     check: (values) => (isLate(values) ? chosenCharge(values.charge, account).errors : {}),
-    submit: change,
+    submit: (request) => plan.save((following) => change({ ...request, ...following })),
     onFailure: () => setOpen(true),
   });
-  const following = form.values.scope === 'following' ? later : [];
+  const following = laterCancelled(plan);
   const yes = following.length > 0 ? `Yes, cancel ${following.length + 1} visits` : 'Yes, cancel it';
   const frees = appointment.classId
     ? 'their place in the class'
@@ -78,7 +78,7 @@ export function CancelButton({ appointment }: { appointment: Appointment }): Rea
         icon="x"
         variant="danger"
         onPress={() => {
-          form.set({ scope: 'this' });
+          scope.onChange('this');
           start();
         }}
       />
@@ -98,11 +98,12 @@ export function CancelButton({ appointment }: { appointment: Appointment }): Rea
                   { value: 'following', label: 'This and following', detail: `${later.length + 1} visits` },
                 ] as const
               }
-              value={form.values.scope}
-              onChange={(scope) => form.set({ scope })}
+              value={scope.value}
+              onChange={scope.onChange}
             />
           </Field>
         )}
+        <CancelledDates following={plan} />
         {!declining && (
           <Field label="Who cancelled?">
             <Chips

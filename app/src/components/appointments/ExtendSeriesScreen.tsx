@@ -1,4 +1,4 @@
-import { isoOf, minutesOfTime, type Series } from '@wellness/core';
+import { isoOf, sameFaceValue, type Series } from '@wellness/core';
 import { useState, type ReactNode } from 'react';
 import * as z from 'zod';
 import { selectClientName } from '../../redux/appointments/selectors';
@@ -9,8 +9,8 @@ import { latestRecord } from '../../redux/sync/catchUp';
 import { useHistory } from '../../redux/sync/history';
 import type { ApiFailure } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
-import { formatDate, formatMinutes } from '../../utils/format/dates';
-import { describeRule } from '../../utils/format/repeats';
+import { formatDate } from '../../utils/format/dates';
+import { describeRuleAndTime } from '../../utils/format/repeats';
 import { FIRST_DATES, planDates, type DatesValues } from '../../utils/repeatPlan';
 import { timesFrom } from '../../utils/schedule/waitingMoves';
 import { FormScreen } from '../editing/FormScreen';
@@ -23,6 +23,7 @@ import { EndFields } from '../series/EndFields';
 import { NotLoaded } from '../series/NotLoaded';
 import { SavedDates } from '../series/SavedDates';
 import { useRefusedStarts } from '../series/usePlanner';
+import { describeService } from '../services/describeService';
 import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { Section } from '../ui/Card';
 import { Column } from '../ui/Layout';
@@ -30,7 +31,7 @@ import { Text } from '../ui/Text';
 import { NO_LENGTH, useBookableTimes, useFreeTimes } from './useFreeTimes';
 
 function SeriesExtender({ series }: { series: Series }): ReactNode {
-  const { id, version, clientId, serviceId, placeId, lastDate } = series;
+  const { id, version, clientId, serviceId, lastDate } = series;
   const api = useApi();
   const dispatch = useAppDispatch();
   const { leave } = useLeaveGuard();
@@ -43,6 +44,12 @@ function SeriesExtender({ series }: { series: Series }): ReactNode {
   const members = useAppSelector((state) => selectMembers(state, id));
   const usual = service ?? NO_LENGTH;
   const length = { durationMin: series.durationMin ?? usual.durationMin, bufferMin: usual.bufferMin };
+  const priceMinor =
+    series.priceMinor === null
+      ? (service?.priceMinor ?? 0)
+      : sameFaceValue(series.priceMinor, series.currency ?? currency, currency);
+  const placeId = series.placeId ?? service?.placeId ?? null;
+  const placeName = useAppSelector((state) => state.records.places[placeId ?? '']?.name);
   const classTimes = useFreeTimes(length, [], serviceId);
   const visitTimes = useBookableTimes(length, [], serviceId);
   const freeTimes = ofClasses ? classTimes : visitTimes;
@@ -98,7 +105,7 @@ function SeriesExtender({ series }: { series: Series }): ReactNode {
       clientId,
       placeId,
       serviceName: service.name,
-      priceMinor: series.priceMinor ?? service.priceMinor,
+      priceMinor,
       currency,
     };
   const summary = (
@@ -110,9 +117,11 @@ function SeriesExtender({ series }: { series: Series }): ReactNode {
   return (
     <FormScreen title="Extend series" form={form} submitLabel="Add these dates" summary={summary}>
       <Section title={[clientName, service?.name].filter(Boolean).join(' · ')}>
+        <Text variant="strong">
+          {[describeService({ ...length, priceMinor }, currency), placeName].filter(Boolean).join(' · ')}
+        </Text>
         <Text color="muted">
-          {describeRule(series)} at {formatMinutes(minutesOfTime(series.startLocal))}. It goes on after{' '}
-          {formatDate(lastDate)}.
+          {describeRuleAndTime(series)}. It goes on after {formatDate(lastDate)}.
         </Text>
       </Section>
       <Column>

@@ -4,8 +4,7 @@ import type { ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
 import { selectCanExtend } from '../../redux/series/selectors';
 import { useHistory } from '../../redux/sync/history';
-import { formatLocalTime } from '../../utils/format/hours';
-import { describeRule } from '../../utils/format/repeats';
+import { describeRuleAndTime } from '../../utils/format/repeats';
 import { OnlineButton } from '../editing/OnlineButton';
 import { Detail } from '../ui/Detail';
 import { Column, Row } from '../ui/Layout';
@@ -23,7 +22,7 @@ export function SeriesDetail({ id, visit }: { id: string; visit: Appointment }):
       <Column grow>
         <Detail
           label={`Visit ${visit.seriesPosition} of ${series.length}`}
-          value={`${describeRule(series)} at ${formatLocalTime(series.startLocal)}`}
+          value={describeRuleAndTime(series)}
         />
       </Column>
       {canExtend && (

@@ -16,8 +16,8 @@ import { amountText } from '../../utils/money/typedAmount';
 import type { Plan, RepeatValues } from '../../utils/repeatPlan';
 import { useOverride } from '../editing/useOverride';
 import { useRecordForm, type RecordForm } from '../editing/useRecordForm';
-import type { Scope } from '../series/ScopeChooser';
 import { usePlanner } from '../series/usePlanner';
+import type { Scope } from '../series/useScope';
 import { useSeriesStart } from '../series/useSeriesStart';
 import { useDescribeAppointment } from './useDescribeAppointment';
 
@@ -57,7 +57,7 @@ interface Options {
   preset?: Partial<AppointmentValues>;
   /** The chosen service, or the one that counts as chosen until the user chooses one. */
   offerFor: (values: AppointmentValues) => Offer | undefined;
-  scope: Scope['value'];
+  scope: Scope;
   notifyClient: boolean;
   onSaved?: (first: { id: string }) => void;
 }
@@ -133,7 +133,7 @@ export function useAppointmentForm({
 
   const form: RecordForm<AppointmentValues> = useRecordForm({
     resource: 'appointments',
-    subject: 'This appointment',
+    subject: scope.value === 'following' ? 'This series' : 'This appointment',
     record: appointment,
     valuesOf: (stored): AppointmentValues => (stored ? valuesOf(stored) : { ...BLANK, ...preset }),
     schema: appointmentFields,
@@ -173,16 +173,18 @@ export function useAppointmentForm({
     update: ({ id, version, serviceId }, changes, fields) =>
       askingToOverride(
         (overrideAvailability) =>
-          api('updateAppointment', {
-            // A new service brings its own terms, unless those that stay are named.
-            ...(changes.serviceId && pick(fields, 'placeId', 'priceMinor', 'durationMin')),
-            ...changes,
-            id,
-            version,
-            scope,
-            overrideAvailability,
-            notifyClient,
-          }),
+          scope.following(form.values.startsAt).save((following) =>
+            api('updateAppointment', {
+              // A new service brings its own terms, unless those that stay are named.
+              ...(changes.serviceId && pick(fields, 'placeId', 'priceMinor', 'durationMin')),
+              ...changes,
+              ...following,
+              id,
+              version,
+              overrideAvailability,
+              notifyClient,
+            }),
+          ),
         isSeat(changes.serviceId ?? serviceId),
       ),
     onSaved,

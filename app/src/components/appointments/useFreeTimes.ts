@@ -29,18 +29,19 @@ export function useFreeTimes(length: VisitLength, own: Own, serviceId?: string):
   const ownIds = new Set([own].flat());
   const held = useAppSelector(selectHolds).filter(({ id }) => !ownIds.has(id));
   const { now } = usePracticeClock();
-  const problemAt = (start: number) => whyNotBookable(start, length, { held, hours }) ?? ifPast(start, now);
+  const problemAt = (start: number, lasting = length) =>
+    whyNotBookable(start, lasting, { held, hours }) ?? ifPast(start, now);
   return {
     length,
     serviceId,
     problemAt,
-    findSlots: (date, days) =>
+    findSlots: (date, days, lasting = length) =>
       // The current minute has already begun.
       freeSlots({
         ...hours,
         date,
         days,
-        service: length,
+        service: lasting,
         held: held.filter(({ end }) => end > now),
         notBefore: now + 1,
       }),

@@ -1,7 +1,6 @@
-import { cancelClassInput, isoOf } from '@wellness/core';
+import { cancelClassInput } from '@wellness/core';
 import { useState, type ReactNode } from 'react';
-import { shallowEqual } from 'react-redux';
-import { selectFollowingClasses } from '../../redux/classes/selectors';
+import { selectClassEntries } from '../../redux/classes/selectors';
 import { useApi, useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { latestRecord } from '../../redux/sync/catchUp';
 import type { ApiFailure } from '../../types/api';
@@ -13,7 +12,9 @@ import { SubmitButton } from '../editing/SubmitButton';
 import { useForm } from '../editing/useForm';
 import { WhoIsTold } from '../messages/WhoIsTold';
 import { CancellingNotice } from '../money/payments/ChargeFields';
-import { SCOPES, type Scope } from '../series/ScopeChooser';
+import { CancelledDates, laterCancelled } from '../series/CancelledDates';
+import { SCOPES } from '../series/ScopeChooser';
+import { useScope } from '../series/useScope';
 import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { Chips } from '../ui/Chips';
 import { Sheet } from '../ui/Sheet';
@@ -28,28 +29,35 @@ interface Props {
 export function CancelClassButton({ entry, onTry }: Props): ReactNode {
   const api = useApi();
   const dispatch = useAppDispatch();
-  const { now, today, timeZone } = usePracticeClock();
+  const { today, timeZone } = usePracticeClock();
   const [open, setOpen] = useState(false);
   const { id, version } = entry;
-  const following = useAppSelector((state) => selectFollowingClasses(state, entry, isoOf(now)), shallowEqual);
-  const inScope = (scope?: Scope['value']): ClassEntry[] =>
-    scope === 'following' ? [entry, ...following] : [entry];
+  const scope = useScope(useAppSelector(({ records }) => records.classes[id]));
+  const plan = scope.following();
+  const laterIds = laterCancelled(plan).map((each) => each.id);
+  const cancelling = [
+    entry,
+    ...useAppSelector(selectClassEntries).filter((each) => laterIds.includes(each.id)),
+  ];
   const afterRefusal = async (failure: ApiFailure): Promise<void> => {
     if (failure.code !== 'version_conflict') throw failure;
     if ((await dispatch(latestRecord('classes', id)))?.status !== 'cancelled')
-      throw new Error('This class changed meanwhile, and is not cancelled. Check it above before you go on.');
+      throw new Error(
+        `This ${scope.value === 'this' ? 'class' : 'series'} changed meanwhile, and is not cancelled. Check it above before you go on.`,
+      );
   };
   const form = useForm({
-    initial: { scope: 'this' as Scope['value'], message: '', notifyClient: true },
+    initial: { message: '', notifyClient: true },
     schema: cancelClassInput,
     toRequest: (values) => ({ ...values, version }),
     submit(request) {
-      onTry(inScope(request.scope), request.message ?? '');
-      return api('cancelClass', { id, ...request }).catch(afterRefusal);
+      onTry(cancelling, request.message ?? '');
+      return plan
+        .save((following) => api('cancelClass', { id, ...request, ...following }))
+        .catch(afterRefusal);
     },
     onFailure: () => setOpen(true),
   });
-  const cancelling = inScope(form.values.scope);
   const visits = visitsIn(cancelling).map(asCancelled);
   return (
     <>
@@ -59,14 +67,10 @@ export function CancelClassButton({ entry, onTry }: Props): ReactNode {
           {entry.serviceName} · {formatMoment(Date.parse(entry.startsAt), timeZone, today)} ·{' '}
           {describeSeats(entry)} booked. This cannot be undone.
         </Text>
-        {following.length > 0 && (
-          <Chips
-            label="Which classes?"
-            options={SCOPES}
-            value={form.values.scope}
-            onChange={(scope) => form.set({ scope })}
-          />
+        {scope.later.length > 0 && (
+          <Chips label="Which classes?" options={SCOPES} value={scope.value} onChange={scope.onChange} />
         )}
+        <CancelledDates following={plan} />
         <CancellingNotice visits={visits} />
         {visits.length > 0 && (
           <TextField

@@ -25,10 +25,12 @@ import { StackScreen } from '../frame/screens';
 import { WhoIsTold } from '../messages/WhoIsTold';
 import { PlaceChooser } from '../places/PlaceChooser';
 import { PlanSummary } from '../series/DateList';
+import { EditedDates } from '../series/EditedDates';
 import { NotLoaded } from '../series/NotLoaded';
 import { RepeatFields } from '../series/RepeatFields';
 import { SavedDates } from '../series/SavedDates';
-import { ScopeChooser, useScope } from '../series/ScopeChooser';
+import { ScopeChooser } from '../series/ScopeChooser';
+import { useScope } from '../series/useScope';
 import { SlotChooser } from '../timePickers/SlotChooser';
 import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { Button } from '../ui/Button';
@@ -64,11 +66,12 @@ function ClassEditor({ groupClass, preset, date, onSaved }: Props): ReactNode {
   const appointments = useAppSelector((state) => state.records.appointments);
   const [notifyClient, setNotifyClient] = useState(true);
   const scope = useScope(groupClass);
-  const form = useClassForm({ groupClass, preset, scope: scope.value, notifyClient, onSaved });
+  const form = useClassForm({ groupClass, preset, scope, notifyClient, onSaved });
   const { serviceId, startsAt, capacity, placeId, repeat } = form.values;
   const service = useAppSelector((state) => state.records.services[serviceId]);
   const length = groupClass ?? service ?? NO_LENGTH;
-  const freeTimes = useFreeTimes(length, [form.id, ...scope.ids], serviceId);
+  const following = scope.following(startsAt);
+  const freeTimes = useFreeTimes(length, [form.id, ...following.ids], serviceId);
 
   const [firstFound] = form.found;
   if (firstFound) return <SavedDates saved={form.found} onDone={async () => onSaved?.(firstFound)} />;
@@ -81,13 +84,19 @@ function ClassEditor({ groupClass, preset, date, onSaved }: Props): ReactNode {
 
   const start = Date.parse(startsAt);
   const moves = startsAt !== groupClass?.startsAt;
-  const isNews = moves || placeId !== (groupClass?.placeId ?? '');
-  const told =
-    isNews && startsAt
-      ? Object.values(appointments)
-          .filter(({ classId, status }) => scope.ids.includes(classId ?? '') && isOpen(status))
-          .map((seat) => (seat.classId === form.id ? { ...seat, ...timesFrom(startsAt, seat) } : seat))
-      : [];
+  const changesPlace = placeId !== (groupClass?.placeId ?? '');
+  const changesTerms = changesPlace || capacity !== String(groupClass?.capacity);
+  const dates = (moves || changesTerms) && { following, freeTimes, changesTerms };
+  const newStarts = new Map(
+    following.changes
+      .filter(({ from, to, skipped }) => !skipped && (to !== from || changesPlace))
+      .map(({ member, to }) => [member.id, isoOf(to)]),
+  );
+  if (startsAt && (moves || changesPlace)) newStarts.set(form.id, startsAt);
+  const told = Object.values(appointments).flatMap((seat) => {
+    const newStart = newStarts.get(seat.classId ?? '');
+    return newStart && isOpen(seat.status) ? { ...seat, ...timesFrom(newStart, seat) } : [];
+  });
   const list = { noun: 'class' as const, freeTimes, refused: form.refused };
   const summary = startsAt !== '' && (
     <>
@@ -102,9 +111,7 @@ function ClassEditor({ groupClass, preset, date, onSaved }: Props): ReactNode {
           <Notice tone="warning" message={moves && !form.failure && warningFor(freeTimes, start)} />
         </>
       )}
-      {(isNews || capacity !== String(groupClass?.capacity)) && (
-        <ScopeChooser scope={scope} noun="class" moves={moves} unanswered={form.unanswered} />
-      )}
+      {dates && <ScopeChooser {...dates} scope={scope} noun="class" unanswered={form.unanswered} />}
       <WhoIsTold
         visits={told}
         listed={uniqBy(told, 'clientId').length > MAX_CLIENTS_NAMED}
@@ -169,6 +176,7 @@ function ClassEditor({ groupClass, preset, date, onSaved }: Props): ReactNode {
           onChange={(values) => form.set({ repeat: values })}
         />
       )}
+      {dates && <EditedDates {...dates} />}
     </FormScreen>
   );
 }

@@ -6,8 +6,8 @@ import { typedNumber } from '../../utils/format/typedNumber';
 import type { Plan, RepeatValues } from '../../utils/repeatPlan';
 import { useOverride } from '../editing/useOverride';
 import { useRecordForm, type RecordForm } from '../editing/useRecordForm';
-import type { Scope } from '../series/ScopeChooser';
 import { usePlanner } from '../series/usePlanner';
+import type { Scope } from '../series/useScope';
 import { useSeriesStart } from '../series/useSeriesStart';
 import { usePracticeClock } from '../timePickers/usePracticeClock';
 
@@ -25,7 +25,7 @@ interface ClassForm extends RecordForm<ClassValues> {
 interface Options {
   groupClass?: GroupClass;
   preset?: Partial<ClassValues>;
-  scope: Scope['value'];
+  scope: Scope;
   notifyClient: boolean;
   onSaved?: (first: { id: string }) => void;
 }
@@ -45,7 +45,7 @@ export function useClassForm({ groupClass, preset, scope, notifyClient, onSaved 
   const found = useAppSelector(seriesStart.selectFound);
   const form: RecordForm<ClassValues> = useRecordForm({
     resource: 'classes',
-    subject: 'This class',
+    subject: scope.value === 'following' ? 'This series' : 'This class',
     record: groupClass,
     valuesOf: (stored): ClassValues => (stored ? valuesOf(stored) : { ...BLANK, ...preset }),
     schema: classFields,
@@ -74,7 +74,11 @@ export function useClassForm({ groupClass, preset, scope, notifyClient, onSaved 
       if (serviceId)
         throw new Error('An earlier save went through with another service, which a class cannot change.');
       return askingToOverride((overrideAvailability) =>
-        api('updateClass', { ...changes, id, version, scope, overrideAvailability, notifyClient }),
+        scope
+          .following(form.values.startsAt)
+          .save((following) =>
+            api('updateClass', { ...changes, ...following, id, version, overrideAvailability, notifyClient }),
+          ),
       );
     },
     onSaved,

@@ -1,4 +1,4 @@
-import type { Repeat, SeriesExceptions } from '@wellness/core';
+import type { Occurrence, Repeat, SeriesExceptions } from '@wellness/core';
 import { useState } from 'react';
 import { useAppSelector } from '../../redux/hooks';
 import { selectTimeZone, selectWeekStart } from '../../redux/practice/selectors';
@@ -20,7 +20,7 @@ export function repeatRequestOf({ rule, end, exceptions }: Plan): SeriesExceptio
 /** Remembers the starts that the last save was refused for. Each stays marked until its date is moved or skipped. */
 export function useRefusedStarts(): [
   number[],
-  <Saved>(plan: Plan, saving: Promise<Saved>) => Promise<Saved>,
+  <Saved>(plan: { dates: Occurrence[] }, saving: Promise<Saved>) => Promise<Saved>,
 ] {
   const [refused, setRefused] = useState<number[]>([]);
   return [

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { classesHeldBy, dateAt, type Appointment, type LocalDate } from '@wellness/core';
-import { classEntryOf, type ClassEntry, type DayEntry } from '../../utils/schedule/classEntries';
+import { classEntryOf, type DayEntry } from '../../utils/schedule/classEntries';
 import { sortedBy } from '../../utils/sortedBy';
 import {
   selectAppointmentsByDay,
@@ -58,18 +58,6 @@ export function selectNextEntry(state: RootState, nowIso: string): DayEntry | un
     ({ status, endsAt }) => endsAt > nowIso && status === 'confirmed',
   );
   return next && (!visit || next.startsAt < visit.startsAt) ? next : visit;
-}
-
-/** The later classes of its series that are not over. */
-export function selectFollowingClasses(state: RootState, chosen: ClassEntry, nowIso: string): ClassEntry[] {
-  if (!chosen.seriesId) return [];
-  return selectClassEntries(state).filter(
-    ({ seriesId, seriesPosition, status, endsAt }) =>
-      seriesId === chosen.seriesId &&
-      (seriesPosition ?? 0) > (chosen.seriesPosition ?? 0) &&
-      status !== 'cancelled' &&
-      endsAt > nowIso,
-  );
 }
 
 export const selectCancelledSeats = createSelector(

@@ -1,10 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { isOpen, type Appointment, type GroupClass } from '@wellness/core';
+import type { SeriesMember } from '@wellness/core';
 import groupBy from 'lodash/groupBy';
 import { sortedBy } from '../../utils/sortedBy';
 import type { RootState } from '../state';
 
-export type Member = Appointment | GroupClass;
+export type Member = SeriesMember;
 
 const NONE: Member[] = [];
 
@@ -28,17 +28,4 @@ export const selectClassesBySeries = createSelector([(state: RootState) => state
 export function selectMembers(state: RootState, seriesId: string | null | undefined): Member[] {
   if (!seriesId) return NONE;
   return selectClassesBySeries(state)[seriesId] ?? selectVisitsBySeries(state)[seriesId] ?? NONE;
-}
-
-const clientOf = (member: Member): string | null => ('clientId' in member ? member.clientId : null);
-
-/** Those that "this and following" changes besides the chosen one. */
-export function laterMembers<Each extends Member>(members: Each[], chosen: Member, now: number): Each[] {
-  return members.filter(
-    (each: Member) =>
-      (each.seriesPosition ?? 0) > (chosen.seriesPosition ?? 0) &&
-      (each.status === 'scheduled' || isOpen(each.status)) &&
-      Date.parse(each.endsAt) > now &&
-      clientOf(each) === clientOf(chosen),
-  );
 }

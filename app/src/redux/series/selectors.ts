@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { DAY_MS, isoOf, type Appointment, type Series } from '@wellness/core';
 import { sortedBy } from '../../utils/sortedBy';
 import type { RootState } from '../state';
-import { laterMembers, selectClassesBySeries, selectVisitsBySeries, type Member } from './members';
+import { selectClassesBySeries, selectVisitsBySeries, type Member } from './members';
 
 const NEAR_END_MS = 14 * DAY_MS;
 
@@ -10,11 +10,6 @@ const NEAR_END_MS = 14 * DAY_MS;
 export function selectOwnInSeries(state: RootState, { seriesId, clientId }: Appointment): Appointment[] {
   if (!seriesId) return [];
   return (selectVisitsBySeries(state)[seriesId] ?? []).filter((each) => each.clientId === clientId);
-}
-
-/** What "this and following" takes along. */
-export function selectLaterInSeries(state: RootState, visit: Appointment, now: number): Appointment[] {
-  return laterMembers(selectOwnInSeries(state, visit), visit, now);
 }
 
 export function selectCanExtend(
