@@ -391,8 +391,9 @@ test('a refused measure holds the visit back, and an untouched template is no no
 test('a visit that arrives before its client does not call them deleted', async ({ startWorking }) => {
   const { user, api, book } = await startWorking(NOON);
   await user.catchesUp();
-  const sync = Promise.withResolvers();
-  await user.page.route('**/api/sync*', (route) => sync.promise.then(() => route.continue()));
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await user.page.route('**/api/sync*', (route) => released.then(() => route.continue()));
   await user.page.goto('about:blank');
   const theo = await api.createClient({ fullName: 'Theo Lund' });
   const visit = await book(monday('10:00'), { clientId: theo.id });
@@ -400,6 +401,6 @@ test('a visit that arrives before its client does not call them deleted', async 
   await user.tap('Mark no-show');
   await user.sees(/^Loading… · .*cannot be changed/);
   await user.seesNo('Deleted client');
-  sync.resolve();
+  release();
   await user.sees(/^Theo Lund · .*cannot be changed/);
 });
