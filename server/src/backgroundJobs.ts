@@ -7,15 +7,16 @@ import { deliverDue } from './base/outbox/deliverDue';
 import { CHANNELS, type MessageKind } from './base/outbox/messageKind';
 import type { Context } from './base/runtime/context';
 import { RepeatingJob } from './base/runtime/repeatingJob';
-import { removeOldMailFiles } from './base/transports/mailer';
 import { finishMerges } from './clientRecord/merge/mergeClients';
 import { backUpWhenDue } from './hosting/backups/backUp';
-import { removeOldBackups } from './hosting/backups/backupFiles';
 import { watched } from './hosting/backups/backupHealth';
 import { settleAllErasures } from './hosting/backups/erasedRecords';
+import { pruneBackups } from './hosting/backups/pruneBackups';
+import { clockWarning, hasJustLeapt } from './hosting/clock/steadyClock';
+import { correctTimesAhead } from './hosting/clock/timesAhead';
 import { accountErasedMail, eraseClosedAccounts } from './hosting/eraseAccounts';
 import { listAllFacts } from './hosting/lasting/factFiles';
-import { pruneUnreadRows } from './hosting/prune';
+import { pruneMailFiles, pruneUnreadRows } from './hosting/prune';
 import { undoUnfinishedImports } from './import/unfinished';
 import { alertMail } from './messages/alertMail';
 import { pushMessage } from './messages/pushes';
@@ -39,15 +40,16 @@ const MESSAGE_KINDS: MessageKind[] = [
 ];
 
 const UPKEEP: ((context: Context, stopping: AbortSignal) => Promise<void>)[] = [
+  correctTimesAhead,
   undoUnfinishedImports,
   finishMerges,
   eraseClosedAccounts,
   pruneUnreadRows,
-  removeOldMailFiles,
+  pruneMailFiles,
   watched(settleAllErasures),
   watched(listAllFacts),
   watched(backUpWhenDue),
-  removeOldBackups,
+  watched(pruneBackups),
 ];
 
 /** All that the server does unasked. */
@@ -57,22 +59,38 @@ export class BackgroundJobs {
 
   constructor(context: Context, log: FastifyBaseLogger) {
     const report = (error: unknown): void => log.error({ err: error }, 'A background job failed');
+    const checkClock = async (): Promise<void> => {
+      const warning = clockWarning(context);
+      if (warning) log.warn(warning);
+    };
+    const unlessClockLeapt =
+      (work: (stopping: AbortSignal) => Promise<unknown>) => async (stopping: AbortSignal) =>
+        hasJustLeapt(context) || work(stopping);
     // Each channel has its own loop, so that an outage of one does not hold up another.
     this.outbox = CHANNELS.map(
       (channel) =>
         new RepeatingJob(
           OUTBOX_ROUND_MS,
-          (stopping) => deliverDue(context, MESSAGE_KINDS, channel, log, stopping),
+          unlessClockLeapt((stopping) => deliverDue(context, MESSAGE_KINDS, channel, log, stopping)),
           report,
         ),
     );
     this.all = [
+      new RepeatingJob(UPKEEP_ROUND_MS, checkClock, report),
       ...UPKEEP.map(
         (task) => new RepeatingJob(UPKEEP_ROUND_MS, (stopping) => task(context, stopping), report),
       ),
-      new RepeatingJob(REMINDER_ROUND_MS, () => settleLapsedMoves(context), report),
+      new RepeatingJob(
+        REMINDER_ROUND_MS,
+        unlessClockLeapt(() => settleLapsedMoves(context)),
+        report,
+      ),
       new RepeatingJob(JOURNAL_ROUND_MS, () => finishEmptyingJournal(context.db), report),
-      new RepeatingJob(REMINDER_ROUND_MS, () => queueDueReminders(context), report),
+      new RepeatingJob(
+        REMINDER_ROUND_MS,
+        unlessClockLeapt(() => queueDueReminders(context)),
+        report,
+      ),
       new RepeatingJob(MINUTE_MS, (stopping) => refreshDueCalendars(context, stopping), report),
       ...this.outbox,
     ];

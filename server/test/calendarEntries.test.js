@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@wellness/core';
 import { expect, test } from 'vitest';
+import { writePractice } from '../src/base/runtime/writePractice';
 import { raiseCalendarSequence } from '../src/practice/calendarSequence';
 import { calendarIn, entriesIn, FRIDAY, startWithJo, WEDNESDAY } from './support/clientMail';
 
@@ -43,9 +44,11 @@ test.each([
 });
 
 test('SEQUENCE can be raised above one that was given before, and never falls', async () => {
-  const { db, practitioner, clock, mailed } = await startAtStudio();
+  const { server, practitioner, mailed } = await startAtStudio();
   for (const given of [40, 7]) {
-    await raiseCalendarSequence({ db, practitionerId: practitioner.id, now: clock.now }, given);
+    await writePractice({ context: server.context, practitionerId: practitioner.id }, (write) =>
+      raiseCalendarSequence(write, given),
+    );
     expect((await mailed()).sequence).toBeGreaterThan(40);
   }
 });

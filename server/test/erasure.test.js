@@ -3,6 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { newPractice, PASSWORD } from './support/apiClient';
+import { textUnder } from './support/restoring';
 import { furnishPractice } from './support/routeExamples';
 import { everyRow, monday, startPractice, startServer } from './support/testServer';
 
@@ -61,4 +62,34 @@ test('deleting an account closes it at once, and erases every trace within a day
   for (const name of readdirSync(settings.dataDir).filter((file) => file.includes('sqlite'))) {
     expect(readFileSync(join(settings.dataDir, name)).includes('Sciatica')).toBe(false);
   }
+});
+
+test('mail that was only written to files goes with its client, also from before a merge, and with the account', async () => {
+  const { api, book, server, settings, email, clock } = await startPractice();
+  const add = async (fullName, time) => {
+    const client = await api.createClient({ fullName, email: `${fullName}@example.com` });
+    const visit = await book(monday(time), { clientId: client.id });
+    await server.jobs.runAll();
+    return { id: client.id, visit };
+  };
+  const [jo, joanne] = [
+    await add('josephine', '10:00'),
+    await add('joanne', '11:00'),
+    await add('theo', '12:00'),
+  ];
+  await api.mergeClient({ id: jo.id, intoId: joanne.id });
+  await api.cancelAppointments({
+    items: [jo.visit, joanne.visit].map(({ id, version }) => ({ id, version })),
+  });
+  await server.jobs.runAll();
+  const recipients = () => new Set(textUnder(join(settings.dataDir, 'mail')).match(/\w+(?=@example\.com)/g));
+  expect([...recipients()]).toEqual(expect.arrayContaining(['josephine', 'joanne', 'theo']));
+  await api.deleteClient(joanne);
+  expect(['josephine', 'joanne', 'theo'].filter((name) => recipients().has(name))).toEqual(['theo']);
+
+  await api.deleteAccount({ email });
+  await server.jobs.runAll();
+  clock.now += DAY_MS;
+  await server.jobs.runAll();
+  expect(recipients()).not.toContain('theo');
 });

@@ -37,6 +37,7 @@ export const emailCodeMail: MessageKind<CodeFor> = {
       .execute();
     await mailer({
       to: email,
+      erasedWith: [practitionerId],
       subject: 'Confirm your email',
       text: [
         `Your code is ${code}. Type it into the app, under Settings, within a day.`,

@@ -29,6 +29,7 @@ export const passwordResetMail: MessageKind<{ email: string }> = {
       if (!mayUseEmail(context.settings, practitioner)) continue;
       await context.mailer({
         to: email,
+        erasedWith: [practitioner.id],
         subject: 'Reset your password',
         text: [
           'Open this link to choose a new password. It works once, for an hour.',

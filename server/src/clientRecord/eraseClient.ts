@@ -12,14 +12,15 @@ import { eraseNameFromItems } from '../money/namesInItems';
 import { upcomingAppointments } from '../schedule/appointments';
 import { ALL_TABLES } from '../sync/allTables';
 import { SYNCED_TABLES } from '../sync/syncedRecords';
+import { noteErasedRows, noteHeldDetails, unmergedFrom } from './erasedFacts';
 import { continueMerge } from './merge/mergeClients';
 
 // Enough for nearly every client to go in one transaction.
 const ROWS_PER_STEP = 500;
 
-/** Erases up to `limit` of a table's rows about a client, as the table declares, and gives their number. */
-async function eraseFrom(write: Write, table: Table, clientId: string, limit: number): Promise<number> {
-  if (typeof table.whenClientIsErased === 'string') return 0;
+/** Erases up to `limit` of a table's rows about a client, as the table declares, and gives their keys. */
+async function eraseFrom(write: Write, table: Table, clientId: string, limit: number): Promise<string[]> {
+  if (typeof table.whenClientIsErased === 'string') return [];
   const { foundBy, erase } = table.whenClientIsErased;
   const db = untyped(write.db);
   const synced = SYNCED_TABLES.find((each) => each === table);
@@ -35,7 +36,7 @@ async function eraseFrom(write: Write, table: Table, clientId: string, limit: nu
     .limit(limit)
     .execute();
   const keys = found.map((row) => String(row[key]));
-  if (keys.length === 0) return 0;
+  if (keys.length === 0) return [];
 
   if (erase === 'row')
     await (synced?.removeAll(write, keys) ?? db.deleteFrom(table.name).where(key, 'in', keys).execute());
@@ -45,7 +46,7 @@ async function eraseFrom(write: Write, table: Table, clientId: string, limit: nu
     await (synced?.updateAll(write, keys, { ...blanks, ...revision }) ??
       db.updateTable(table.name).set(blanks).where(key, 'in', keys).execute());
   }
-  return keys.length;
+  return keys;
 }
 
 /** Says whether more is left. The client's own row goes last, so an erasure that was cut short can be repeated. */
@@ -57,11 +58,17 @@ export async function eraseSome(write: Write, clientId: string): Promise<boolean
     throw new Refusal('has_upcoming', 'This client has upcoming appointments. Cancel those first.');
   await redirectDuplicates(write, clientId);
   await eraseNameFromItems(write, client);
+  const partnerIds = await unmergedFrom(write, clientId);
+  const wasUnmerged = partnerIds.length > 0;
+  if (wasUnmerged) await noteHeldDetails(write, [clientId, ...partnerIds]);
   let room = ROWS_PER_STEP;
-  for (const table of ALL_TABLES.toReversed()) {
-    room -= await eraseFrom(write, table, clientId, room);
-    if (room === 0 && table !== clients) return true;
+  for (const table of ALL_TABLES.toReversed().filter((each) => each !== clients)) {
+    const keys = await eraseFrom(write, table, clientId, room);
+    if (wasUnmerged && 'id' in table.columns) await noteErasedRows(write, clientId, [...new Set(keys)]);
+    room -= keys.length;
+    if (room === 0) return true;
   }
+  await eraseFrom(write, clients, clientId, 1);
   return false;
 }
 

@@ -1,3 +1,4 @@
+import { keepFacts } from '../base/runtime/keepFacts';
 import type { Write } from '../base/runtime/write';
 import { clients, wantsMail, type ClientRow } from './clients';
 import { hasOptedOut, optOutHashOf, storeOptOut } from './optOuts';
@@ -34,6 +35,7 @@ export async function setOptOut(write: Write, email: string, stopped: boolean): 
   if ((await hasOptedOut(write, email)) === stopped) return;
   const addressHash = optOutHashOf(practitionerId, email);
   await storeOptOut(db, { practitionerId, addressHash, stopped: stopped ? 1 : 0, changedAt });
+  await keepFacts(write, 'optOut', [{ subject: addressHash, value: stopped ? '1' : '0' }]);
   for (const holder of await clients.select(write).where('email', '=', email).execute())
     await clients.update(write, holder, { optedOut: stopped });
 }

@@ -8,6 +8,7 @@ import type { Context } from '../base/runtime/context';
 import { UPKEEP } from '../base/runtime/heavyWork';
 import type { Write } from '../base/runtime/write';
 import { writePractice } from '../base/runtime/writePractice';
+import { removeMailFilesOf } from '../base/transports/mailer';
 import { upcomingAppointments } from '../schedule/appointments';
 import { changeStatus } from '../schedule/changeStatus';
 import { ALL_TABLES } from '../sync/allTables';
@@ -24,6 +25,7 @@ export const accountErasedMail: MessageKind<{ email: string }> = {
   send: ({ mailer }, { email }) =>
     mailer({
       to: email,
+      erasedWith: [],
       subject: 'Your account has been erased',
       text: 'As you asked, the account that you deleted has been erased, with its clients, appointments and notes. The last backups that hold them are gone within 14 days.',
     }),
@@ -58,6 +60,7 @@ async function eraseAccount(context: Context, practitionerId: string, stopping: 
     const theirs = sql<boolean>`"practitionerId" = ${practitionerId}`;
     await context.heavyWork.repeat(UPKEEP, () => deleteSome(context.db, name, theirs), stopping);
   }
+  await removeMailFilesOf(context.settings, [practitionerId]);
   await context.db.transaction().execute(async (db) => {
     const erased = await db
       .deleteFrom('practitioners')

@@ -11,6 +11,7 @@ import { reserveSlug } from '../practice/slug';
 import { markClosedAccounts } from './backups/erasedAccounts';
 import { settleErasure } from './backups/erasedRecords';
 import { cancelUpcomingOfClosed } from './eraseAccounts';
+import { removeFactsOfClosed } from './lasting/factFiles';
 
 export const erasureHandlers = {
   async deleteClient(call) {
@@ -20,10 +21,11 @@ export const erasureHandlers = {
     if (merge) throw await alreadyMerged(call, merge);
     const formerIds = (await mergesInto(call, params.id)).map(({ formerId }) => formerId);
     await eraseClient(context, practitionerId, params.id);
-    // An older backup holds those who were merged into them as clients of their own.
+    // An older backup holds those who were merged into them as clients of their own. They are listed first, since
+    // a list with only the one who remained would say that the others were not deleted.
     await settleErasure(
       context,
-      ...[params.id, ...formerIds].map((id) => ({ resource: 'clients', id, practitionerId }) as const),
+      ...[...formerIds, params.id].map((id) => ({ resource: 'clients', id, practitionerId }) as const),
     );
   },
 
@@ -51,7 +53,7 @@ export const erasureHandlers = {
     });
     // The account is closed. If either of these fails, the erasure job does it before any row goes.
     await Promise.allSettled([
-      markClosedAccounts(call.context),
+      markClosedAccounts(call.context).then(() => removeFactsOfClosed(call.context.settings)),
       cancelUpcomingOfClosed(call.context, call.practitionerId),
     ]);
   },

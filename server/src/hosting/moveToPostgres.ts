@@ -54,7 +54,7 @@ export async function moveToPostgres(settings: Settings, now: number): Promise<s
     try {
       const rows = await copyEverything(settings, now, target);
       await sql`analyze`.execute(target);
-      return `Copied ${rows} rows. Once the server runs well on PostgreSQL, delete ${file}: erasing an account no longer reaches it.`;
+      return `Copied ${rows} rows. Once the server runs well on PostgreSQL, delete ${file} and the .sqlite files among its backups. Erasing an account no longer reaches that file.`;
     } finally {
       await target.destroy();
     }

@@ -5,6 +5,8 @@ import { deleteSome } from '../base/database/batches';
 import type { Tables } from '../base/database/tables';
 import type { Context } from '../base/runtime/context';
 import { UPKEEP } from '../base/runtime/heavyWork';
+import { removeOldMailFiles } from '../base/transports/mailer';
+import { surelyPassed } from './clock/steadyClock';
 
 // By then a link can do nothing, and what was typed with the booking is no longer shown.
 const LINKS_KEPT_MS = 90 * DAY_MS;
@@ -27,7 +29,8 @@ function unreadRows(now: number): [keyof Tables, Expression<SqlBool>][] {
     ['rateLimits', sql`"resetsAt" <= ${now}`],
     ['passwordResets', sql`"expiresAt" <= ${now}`],
     ['emailCodes', sql`"expiresAt" <= ${now}`],
-    ['formLinks', sql`"expiresAt" <= ${now}`],
+    // It stopped working when it expired. The row waits, in case that was by a wrong clock.
+    ['formLinks', sql`"expiresAt" <= ${longAgo}`],
     ['endedSignIns', sql`"createdAt" <= ${now - REFRESH_LIFETIME_MS}`],
     ['tokens', sql`"createdAt" <= ${now - REFRESH_LIFETIME_MS}`],
     ['sessions', sql`not exists (select 1 from tokens where "sessionId" = sessions.id)`],
@@ -38,7 +41,12 @@ function unreadRows(now: number): [keyof Tables, Expression<SqlBool>][] {
   ];
 }
 
-export async function pruneUnreadRows({ db, now, heavyWork }: Context, stopping: AbortSignal): Promise<void> {
-  for (const [table, condition] of unreadRows(now()))
+export async function pruneUnreadRows(context: Context, stopping: AbortSignal): Promise<void> {
+  const { db, heavyWork } = context;
+  for (const [table, condition] of unreadRows(surelyPassed(context)))
     await heavyWork.repeat(UPKEEP, () => deleteSome(db, table, condition), stopping);
+}
+
+export function pruneMailFiles(context: Context): Promise<void> {
+  return removeOldMailFiles(context.settings, context.now() - surelyPassed(context));
 }

@@ -63,6 +63,7 @@ export const alertMail: MessageKind<Alert & { practitionerId: string }> = {
     ];
     await context.mailer({
       to: practitioner.email,
+      erasedWith: [practitionerId],
       ...renderMail({
         sender: practitioner.displayName,
         words: {

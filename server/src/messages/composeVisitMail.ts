@@ -21,6 +21,7 @@ import type { ClientRow } from '../clients/clients';
 import { formPathOf } from '../forms/formLinks';
 import type { AskedForm } from '../forms/formsToAsk';
 import { paymentSettingsOf } from '../money/paymentSettings';
+import { calendarRevisionOf } from '../practice/calendarSequence';
 import { isOnline } from '../practice/services';
 import type { CurrentNews } from './currentNews';
 import { renderMail, senderOf, type MailContent } from './MailLayout';
@@ -75,6 +76,7 @@ function calendarEntryOf({ booking, visit, now, to }: Parts, link: string, reply
   const { displayName } = booking.practitioner;
   const cancelled = {
     ...visit,
+    ...calendarRevisionOf(booking.practitioner, booking.appointment),
     title: `${visit.serviceName} with ${displayName}`,
     notes: null,
     location: null,

@@ -192,7 +192,11 @@ export const clientMail: MessageKind<Details> = {
     if (!prepared || prepared instanceof Deferral) context.changes.announce(details.practitionerId);
     if (prepared instanceof Deferral) throw prepared;
     if (!prepared) return;
-    await context.mailer(prepared);
+    const { practitionerId, mailIds } = details;
+    const clientId = (await clientMails.find({ db: context.db, practitionerId }, mailIds[0] ?? ''))?.clientId;
+    if (clientId) await context.mailer({ ...prepared, erasedWith: [practitionerId, clientId] });
+    // The client has been deleted. A file would reach nobody, and would still name them.
+    else if (context.settings.smtpUrl) await context.mailer({ ...prepared, erasedWith: [practitionerId] });
     // Without SMTP it has only been written to a file.
     await record(
       context,

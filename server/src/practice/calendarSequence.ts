@@ -1,7 +1,7 @@
 import { isoOf, type CalendarEvent } from '@wellness/core';
 import { sql } from 'kysely';
 import type { PractitionerRow } from '../base/database/practitioners';
-import type { Scope } from '../base/database/tables';
+import { keepCount } from '../base/runtime/keepFacts';
 import type { Write } from '../base/runtime/write';
 import { feedOf } from './calendarFeeds';
 
@@ -17,18 +17,29 @@ export function calendarRevisionOf(
 }
 
 /** Gives all of a practice's entries a SEQUENCE above `given`. After a restore, that is the highest that may be out. */
-export async function raiseCalendarSequence(
-  { db, practitionerId, now }: Scope & { now: number },
-  given = 0,
-): Promise<void> {
-  await db
+export async function raiseCalendarSequence(write: Write, given = 0): Promise<void> {
+  const { db, practitionerId, now } = write;
+  const { calendarSequence } = await db
     .updateTable('practitioners')
     .set({
       calendarSequence: sql`case when "calendarSequence" < ${given} then ${given} else "calendarSequence" + 1 end`,
       calendarRevisedAt: now,
     })
     .where('id', '=', practitionerId)
-    .execute();
+    .returning('calendarSequence')
+    .executeTakeFirstOrThrow();
+  await keepCount(write, 'calendarSequence', calendarSequence);
+}
+
+/** Follows every update of visits or classes, so that a restore knows how high a SEQUENCE may have been. */
+export async function keepHighestVersion(
+  write: Write,
+  rows: { version: number }[],
+  changed: object,
+): Promise<void> {
+  if (!('version' in changed)) return;
+  const highest = rows.reduce((most, { version }) => Math.max(most, version), 1);
+  await keepCount(write, 'entryVersion', highest);
 }
 
 /** For an edit of a record whose `shown` fields appear in calendar entries. */

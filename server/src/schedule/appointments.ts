@@ -13,6 +13,7 @@ import { precompiled } from '../base/database/precompiled';
 import { LIST_ROWS } from '../base/http/listPage';
 import type { Write } from '../base/runtime/write';
 import { SyncedTable, type SyncedRow } from '../base/synced/syncedTable';
+import { keepHighestVersion } from '../practice/calendarSequence';
 import { memberColumns } from './series';
 import { lengthOf, timeColumns } from './visitTimes';
 
@@ -101,6 +102,7 @@ export const appointments = new SyncedTable({
   noun: 'appointment',
   columns,
   limit: { rows: 1_000_000 },
+  afterUpdate: keepHighestVersion,
   whenClientIsErased: {
     foundBy: 'clientId',
     erase: ['clientId', 'clientNote', 'bookedPhone', 'practitionerNote', 'cancelReason'],

@@ -4,6 +4,7 @@ import { initially, integer, nullable, text } from '../base/database/columns';
 import { precompiled } from '../base/database/precompiled';
 import type { Write } from '../base/runtime/write';
 import { SyncedTable, type SyncedRow } from '../base/synced/syncedTable';
+import { keepHighestVersion } from '../practice/calendarSequence';
 import { memberColumns } from './series';
 import { lengthOf, timeColumns } from './visitTimes';
 
@@ -30,6 +31,7 @@ export const classes = new SyncedTable({
   noun: 'class',
   columns,
   limit: { rows: 200_000 },
+  afterUpdate: keepHighestVersion,
   whenClientIsErased: 'holds nothing of a client',
   recordOf: (row) => ({
     id: row.id,

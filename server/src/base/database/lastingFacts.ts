@@ -12,15 +12,17 @@ export type FactKind =
   | 'phone'
   /** Whether a client gets messages, by their id. */
   | 'messages'
+  /** Whether an address has asked for no mail, by its hash. */
+  | 'optOut'
   /** The client who remained, by the id of the one who was merged away. */
   | 'merged'
   /** Whose row it was, by its id. Only for a deleted client whose merge a restore had undone. */
   | 'erasedRow'
-  /** The names of the details that such a client had, by their id. */
-  | 'erasedDetails';
+  /** The names of the details that such a client, and the one parted from them, had then. By the client's id. */
+  | 'heldDetails';
 
-/** The numbers that must never be given twice. */
-export type CountName = 'receipts';
+/** The numbers that must never go back. A calendar entry's SEQUENCE is the sum of the last two. */
+export type CountName = 'receipts' | 'calendarSequence' | 'entryVersion';
 
 const columns = {
   practitionerId: text(),
@@ -30,7 +32,7 @@ const columns = {
   value: text(),
   /** The client with whom the row is erased. */
   clientId: nullable(text()),
-  /** Of two facts about one subject, the one with the higher stamp is the later, also across restores. */
+  /** Of two facts about one subject, the one with the higher stamp is the later, also across restores. Counts go by value. */
   stamp: integer(),
 };
 export type LastingFact = RowOf<typeof columns>;

@@ -15,11 +15,14 @@ export interface Mail extends Pick<
   replyTo?: string;
   /** Replaces the name in MAIL_FROM. The address stays, since only that one may send from here. */
   senderName?: string;
-  /** The ids of the account and the client that it names. If it is written to a file, that goes when either is erased. */
-  erasedWith?: string[];
 }
 
-export type Mailer = (mail: Mail) => Promise<void>;
+interface OwnedMail extends Mail {
+  /** The ids of the account and the client that it names. If it is written to a file, that goes when either is erased. */
+  erasedWith: string[];
+}
+
+export type Mailer = (mail: OwnedMail) => Promise<void>;
 
 const MAIL_FILE_LIFETIME_MS = 14 * DAY_MS;
 
@@ -55,7 +58,7 @@ const tagOf = (id: string): string => hashToken(id).slice(0, 16);
 function fileMailer(settings: Settings): Mailer {
   const transport = createTransport({ streamTransport: true, buffer: true });
   return async (mail) => {
-    const name = [`${Date.now()}-${crypto.randomUUID()}`, ...(mail.erasedWith ?? []).map(tagOf), 'eml'];
+    const name = [`${Date.now()}-${crypto.randomUUID()}`, ...mail.erasedWith.map(tagOf), 'eml'];
     const { message } = await transport.sendMail(addressed(mail, settings.mailFrom));
     await writeFile(join(await mailFolder(settings), name.join('.')), message, { mode: 0o600 });
   };
@@ -71,8 +74,12 @@ async function removeMailFiles(settings: Settings, goes: (name: string) => boole
     if (name.endsWith('.eml') && goes(name)) await rm(join(folder, name), { force: true });
 }
 
-export function removeOldMailFiles({ settings }: { settings: Settings }): Promise<void> {
-  return removeMailFiles(settings, (name) => parseInt(name, 10) < Date.now() - MAIL_FILE_LIFETIME_MS);
+/** `doubtedMs` of a file's age do not count. One that a wrong clock dated far ahead goes too, or it would stay for long. */
+export function removeOldMailFiles(settings: Settings, doubtedMs: number): Promise<void> {
+  return removeMailFiles(settings, (name) => {
+    const age = Date.now() - parseInt(name, 10);
+    return age - doubtedMs > MAIL_FILE_LIFETIME_MS || -age > MAIL_FILE_LIFETIME_MS;
+  });
 }
 
 /** Removes the files that name any of these accounts or clients. */

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Scope } from '../../base/database/tables';
 import { invalid, Refusal } from '../../base/refusal';
 import type { Context } from '../../base/runtime/context';
+import { keepFacts } from '../../base/runtime/keepFacts';
 import { noteWritten, type Write } from '../../base/runtime/write';
 import { writePractice, type Writer } from '../../base/runtime/writePractice';
 import { hashToken } from '../../base/secrets';
@@ -109,6 +110,7 @@ async function mergeFor(write: Write, { id, intoId, version, intoVersion }: Requ
     createdAt,
   };
   await write.db.insertInto('clientMerges').values(merge).execute();
+  await keepFacts(write, 'merged', [{ subject: id, value: into.id, clientId: into.id }]);
   return merge;
 }
 

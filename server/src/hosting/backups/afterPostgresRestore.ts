@@ -5,8 +5,11 @@ import { createdAt } from '../../base/database/migrate';
 import { openDatabase } from '../../base/database/openDatabase';
 import type { Database } from '../../base/database/tables';
 import type { Settings } from '../../base/settings';
+import { lossReportOf, writeLossReport } from '../losses/lossReport';
 import { backupFolder } from './backupFiles';
-import { FEEDS_ENDED, RECEIPT_NUMBERS_REPEAT, scrub } from './scrub';
+import { Hindsight } from './hindsight';
+import { offlineContext } from './offlineContext';
+import { endSignInsAndMessages, scrub, warningsOf } from './scrub';
 
 // A database is known by the millisecond at which it was first migrated, which every dump of it keeps.
 async function markOf(db: Database, { dataDir }: Settings): Promise<string> {
@@ -28,16 +31,19 @@ export async function afterPostgresRestore(settings: Settings, now: number, forc
     if (!existsSync(await markOf(restored, settings)) && !force)
       throw new Error(
         `DATA_DIR: no server has used ${settings.dataDir} with this database, so it cannot say what was erased after the backup. ` +
-          'Name the folder that the server used. If that is lost, add --force, and erased accounts, clients and notes may come back.',
+          'Name the folder that the server used. If that is lost, add --force, and erased accounts, clients and notes, revoked links and old addresses may come back.',
       );
   });
-  await scrub(db, { settings, now, backupFolders: [await backupFolder(settings)] }).finally(() =>
-    db.destroy(),
-  );
-  return [
-    'The database is ready to serve. Everyone must sign in again, with the password that they had at the backup.',
-    RECEIPT_NUMBERS_REPEAT,
-    FEEDS_ENDED,
-    'What was saved after the backup is lost, and cannot be listed. Tell every practitioner.',
-  ].join('\n');
+  try {
+    const hindsight = new Hindsight([await backupFolder(settings)]);
+    const ofScrubbing = await scrub(offlineContext(db, settings, now), hindsight);
+    await endSignInsAndMessages(db, now);
+    return [
+      'The database is ready to serve. Everyone must sign in again, with the password that they had at the backup.',
+      ...warningsOf(hindsight),
+      await writeLossReport(settings, now, await lossReportOf(db, ofScrubbing)),
+    ].join('\n');
+  } finally {
+    await db.destroy();
+  }
 }

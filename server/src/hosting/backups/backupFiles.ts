@@ -1,12 +1,9 @@
 import { DAY_MS, HOUR_MS, isoOf } from '@wellness/core';
-import { mkdir, readdir, rm } from 'node:fs/promises';
-import { join } from 'node:path';
-import type { Context } from '../../base/runtime/context';
+import { mkdir, readdir } from 'node:fs/promises';
+import { basename, dirname, join } from 'node:path';
 import type { Settings } from '../../base/settings';
 
 const KEPT_MS = 14 * DAY_MS;
-// If backups have been failing, the last good one stays for as long as the 30-day promise of erasure allows.
-const LAST_KEPT_MS = 28 * DAY_MS;
 
 /** The files that expire. Each is named by its start, the time and its end. */
 const KINDS = {
@@ -31,15 +28,17 @@ export async function backupFolder({ dataDir }: Settings): Promise<string> {
   return folder;
 }
 
+const timeInName = (time: number): string => isoOf(time).replaceAll(':', '.');
+
 export async function datedFile(settings: Settings, kind: FileKind, now: number): Promise<string> {
   const { start, end } = KINDS[kind];
-  return join(await backupFolder(settings), `${start}-${isoOf(now).replaceAll(':', '.')}${end}`);
+  return join(await backupFolder(settings), `${start}-${timeInName(now)}${end}`);
 }
 
 const DATED_NAME = /^(backup|replaced|lost-bookings)-(.{13})\.(..)\.(.{6}Z)(.+)$/;
 
 /** Newest first. */
-async function datedFiles(settings: Settings): Promise<DatedFile[]> {
+export async function datedFiles(settings: Settings): Promise<DatedFile[]> {
   const folder = await backupFolder(settings);
   const files = (await readdir(folder)).map((name) => {
     const [, start, hour, minute, second, end] = DATED_NAME.exec(name) ?? [];
@@ -51,22 +50,19 @@ async function datedFiles(settings: Settings): Promise<DatedFile[]> {
   return files.filter(({ at }) => !Number.isNaN(at)).sort((a, b) => b.at - a.at);
 }
 
-const isBackup = ({ kind }: DatedFile): boolean => !!kind && KINDS[kind].start === 'backup';
+export const isBackup = ({ kind }: DatedFile): boolean => !!kind && KINDS[kind].start === 'backup';
 
 /** Newest first. One dated in the future, by a clock that was wrong, must not hold up the next. */
 export async function backupsAt(settings: Settings, now: number): Promise<DatedFile[]> {
   return (await datedFiles(settings)).filter((file) => isBackup(file) && file.at <= now);
 }
 
-function lifetimeOf({ kind, path }: DatedFile): number {
-  if (kind) return KINDS[kind].keptMs;
-  return /\.part(-journal)?$/.test(path) ? HOUR_MS : KEPT_MS;
+/** What a file would be called, had it been made at another time. */
+export function pathAt({ path, at }: DatedFile, time: number): string {
+  return join(dirname(path), basename(path).replace(timeInName(at), timeInName(time)));
 }
 
-export async function removeOldBackups({ settings, now }: Context): Promise<void> {
-  const files = await datedFiles(settings);
-  const latest = files.find(isBackup);
-  for (const file of files)
-    if (now() - file.at >= (file === latest ? LAST_KEPT_MS : lifetimeOf(file)))
-      await rm(file.path, { force: true });
+export function lifetimeOf({ kind, path }: DatedFile): number {
+  if (kind) return KINDS[kind].keptMs;
+  return /\.part(-\w+)?$/.test(path) ? HOUR_MS : KEPT_MS;
 }

@@ -6,6 +6,7 @@ import { emptyJournal } from '../../base/database/journal';
 import type { Database } from '../../base/database/tables';
 import type { Context } from '../../base/runtime/context';
 import type { Settings } from '../../base/settings';
+import { removeMailFilesOf } from '../../base/transports/mailer';
 import { backupFolder } from './backupFiles';
 import { hasTable } from './hasTable';
 
@@ -39,6 +40,9 @@ export async function listedErasures(backups: string): Promise<Erasure[]> {
   return [...erasures.values()];
 }
 
+export const clientIdsOf = (erasures: Erasure[]): string[] =>
+  erasures.filter(({ resource }) => resource === 'clients').map(({ id }) => id);
+
 async function addToList(settings: Settings, erasures: Erasure[]): Promise<void> {
   if (erasures.length === 0) return;
   // The break comes first, so that a line which a crash cut short cannot spoil the next.
@@ -48,7 +52,11 @@ async function addToList(settings: Settings, erasures: Erasure[]): Promise<void>
 
 /** Call this once an erasure is committed. It never fails: `settleAllErasures` makes up for it. */
 export async function settleErasure({ db, settings }: Context, ...erasures: Erasure[]): Promise<void> {
-  await Promise.allSettled([addToList(settings, erasures), emptyJournal(db)]);
+  await Promise.allSettled([
+    addToList(settings, erasures),
+    emptyJournal(db),
+    removeMailFilesOf(settings, clientIdsOf(erasures)),
+  ]);
 }
 
 /** Deletions that are no erasures, by the table that tells. A merge is forgotten once the remaining client is erased. */
@@ -93,4 +101,5 @@ export async function settleAllErasures(
     await heavyWork.step('erasures', () => addToList(settings, missing));
     stopping.throwIfAborted();
   }
+  await removeMailFilesOf(settings, clientIdsOf(await listedErasures(await backupFolder(settings))));
 }

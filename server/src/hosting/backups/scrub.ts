@@ -1,35 +1,14 @@
 import { sql } from 'kysely';
 import type { Database } from '../../base/database/tables';
-import { ChangeFeed } from '../../base/runtime/changeFeed';
 import type { Context } from '../../base/runtime/context';
-import { HeavyWork } from '../../base/runtime/heavyWork';
-import type { Settings } from '../../base/settings';
-import { followUp } from '../../followUp';
 import { skipPassedReminders } from '../../messages/reminders';
-import { eraseAccountsAgain, eraseRecordsAgain } from './eraseAgain';
-import { markedAccounts } from './erasedAccounts';
-import { listedErasures } from './erasedRecords';
+import { reapplyFacts } from '../lasting/reapplyFacts';
+import type { Loss } from '../losses/lossReport';
+import { carryOver } from './carryOver';
+import { eraseAgain } from './eraseAgain';
+import type { Hindsight } from './hindsight';
 
-export const RECEIPT_NUMBERS_REPEAT = 'The numbers of receipts issued after the backup will be given again.';
-export const FEEDS_ENDED =
-  'Calendar feeds have ended. Whoever had one must make a new address and subscribe again.';
-
-/** Lets restored data be changed by the server's own operations, with nobody listening and nothing sent. */
-function contextFor(db: Database, settings: Settings, now: number): Context {
-  return {
-    db,
-    settings,
-    now: () => now,
-    changes: new ChangeFeed(),
-    heavyWork: new HeavyWork(),
-    followUp,
-    mailer: () => Promise.reject(new Error('A restore sends no mail.')),
-    publicUrl: () => settings.publicUrl ?? '',
-    wakeOutbox: () => {},
-  };
-}
-
-function endSignInsAndMessages(restored: Database, now: number): Promise<void> {
+export function endSignInsAndMessages(restored: Database, now: number): Promise<void> {
   return restored.transaction().execute(async (db) => {
     for (const table of ['sessions', 'passwordResets', 'outbox'] as const)
       await db.deleteFrom(table).execute();
@@ -43,25 +22,23 @@ function endSignInsAndMessages(restored: Database, now: number): Promise<void> {
   });
 }
 
-interface Scrubbing {
-  settings: Settings;
-  now: number;
-  /** The folders whose lists say what has been erased. */
-  backupFolders: string[];
-  /** Runs before messages are dropped, so none that it causes is sent. */
-  amend?: (restored: Context) => Promise<unknown>;
+/**
+ * Removes what must not come back with old data, and gives the addresses that it had to take from clients. It can be
+ * repeated. `endSignInsAndMessages` must follow, so that no message which it causes is sent.
+ */
+export async function scrub(restored: Context, hindsight: Hindsight): Promise<Loss[]> {
+  await eraseAgain(restored, hindsight);
+  await carryOver(restored, hindsight);
+  return reapplyFacts(restored, hindsight);
 }
 
-/** Removes what must not come back with old data. It can be repeated. */
-export async function scrub(db: Database, { settings, now, backupFolders, amend }: Scrubbing): Promise<void> {
-  const restored = contextFor(db, settings, now);
-  await db.deleteFrom('practitioners').where('deletionRequestedAt', 'is not', null).execute();
-  for (const folder of backupFolders) {
-    await eraseAccountsAgain(restored, await markedAccounts(folder));
-    await eraseRecordsAgain(restored, await listedErasures(folder));
-  }
-  // Any of these addresses may have been revoked since. `amend` puts back those that it knows to be current.
-  await db.deleteFrom('calendarFeeds').execute();
-  await amend?.(restored);
-  await endSignInsAndMessages(db, now);
+/** What the host must know of that could not be put right. */
+export function warningsOf({ unread, hasListedFacts }: Hindsight): string[] {
+  return [
+    !hasListedFacts &&
+      unread.has('receipt numbers') &&
+      'The folder lasting-facts was not beside the backup. Receipt numbers given since will be given again, and revoked links, old addresses and mail to those who opted out may come back.',
+    unread.has('calendar feeds') &&
+      'Calendar feeds have ended. Whoever had one must make a new address and subscribe again.',
+  ].filter((warning) => warning !== false);
 }

@@ -18,9 +18,18 @@ const WHOLE_LINE = /^(\d+) (\w+) (\S+) (\S*) (\S*) \.$/;
 export const keyOfFact = ({ kind, subject }: Pick<LastingFact, 'kind' | 'subject'>): string =>
   `${kind} ${subject}`;
 
-/** The latest fact about each subject, by its key. */
-export function latestFacts(facts: LastingFact[]): Map<string, LastingFact> {
-  return new Map(facts.toSorted((a, b) => a.stamp - b.stamp).map((fact) => [keyOfFact(fact), fact]));
+const orderOf = ({ kind, value, stamp }: LastingFact): number => (kind === 'count' ? Number(value) : stamp);
+
+/** The facts that are later than those known about their subjects. */
+export function laterFacts(facts: LastingFact[], known: LastingFact[]): LastingFact[] {
+  const latest = new Map(latestFacts(known).map((fact) => [keyOfFact(fact), orderOf(fact)]));
+  return facts.filter((fact) => orderOf(fact) > (latest.get(keyOfFact(fact)) ?? -1));
+}
+
+/** The latest fact about each subject. */
+export function latestFacts(facts: LastingFact[]): LastingFact[] {
+  const inOrder = facts.toSorted((a, b) => orderOf(a) - orderOf(b));
+  return [...new Map(inOrder.map((fact) => [keyOfFact(fact), fact])).values()];
 }
 
 /** Whether a server has kept facts in this folder of backups. */
@@ -54,11 +63,9 @@ export async function listFacts(
 }
 
 async function listMissingFacts({ db, settings }: Context, practitionerId: string): Promise<void> {
-  const listed = latestFacts(await listedFacts(await backupFolder(settings), practitionerId));
+  const listed = await listedFacts(await backupFolder(settings), practitionerId);
   const stored = db.selectFrom('lastingFacts').selectAll().where('practitionerId', '=', practitionerId);
-  const missing = (await stored.execute()).filter(
-    (fact) => fact.stamp > (listed.get(keyOfFact(fact))?.stamp ?? -1),
-  );
+  const missing = laterFacts(await stored.execute(), listed);
   if (missing.length > 0) await listFacts(settings, practitionerId, missing);
 }
 

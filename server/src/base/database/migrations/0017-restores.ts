@@ -11,5 +11,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     `insert into "lastingFacts" ("practitionerId", kind, subject, value, stamp)
       select id, 'count', 'receipts', cast("lastReceiptNumber" as text), "changeCounter"
       from practitioners where "lastReceiptNumber" > 0`,
+    `insert into "lastingFacts" ("practitionerId", kind, subject, value, stamp)
+      select "practitionerId", 'count', 'entryVersion', cast(max(version) as text), 0
+      from (select "practitionerId", version from appointments
+        union all select "practitionerId", version from classes) entries
+      group by "practitionerId"`,
   ]);
 }
