@@ -3,7 +3,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import { emailCodeMail } from './accounts/emailCodes';
 import { passwordResetMail } from './accounts/resetLinks';
 import { finishEmptyingJournal } from './base/database/journal';
-import { deliverDue } from './base/outbox/deliverDue';
+import { Courier } from './base/outbox/courier';
 import { CHANNELS, type MessageKind } from './base/outbox/messageKind';
 import type { Context } from './base/runtime/context';
 import { RepeatingJob } from './base/runtime/repeatingJob';
@@ -26,7 +26,6 @@ import { refreshDueCalendars } from './outsideCalendars/refresh';
 import { settleLapsedMoves } from './schedule/waitingMoves';
 
 const JOURNAL_ROUND_MS = 2000;
-const OUTBOX_ROUND_MS = 5000;
 const REMINDER_ROUND_MS = 20_000;
 const UPKEEP_ROUND_MS = 10 * MINUTE_MS;
 
@@ -54,8 +53,8 @@ const UPKEEP: ((context: Context, stopping: AbortSignal) => Promise<void>)[] = [
 
 /** All that the server does unasked. */
 export class BackgroundJobs {
-  private readonly outbox: RepeatingJob[];
-  private readonly all: RepeatingJob[];
+  private readonly outbox: Courier[];
+  private readonly all: (RepeatingJob | Courier)[];
 
   constructor(context: Context, log: FastifyBaseLogger) {
     const report = (error: unknown): void => log.error({ err: error }, 'A background job failed');
@@ -66,14 +65,10 @@ export class BackgroundJobs {
     const unlessClockLeapt =
       (work: (stopping: AbortSignal) => Promise<unknown>) => async (stopping: AbortSignal) =>
         hasJustLeapt(context) || work(stopping);
+    const isPaused = (): boolean => hasJustLeapt(context);
     // Each channel has its own loop, so that an outage of one does not hold up another.
     this.outbox = CHANNELS.map(
-      (channel) =>
-        new RepeatingJob(
-          OUTBOX_ROUND_MS,
-          unlessClockLeapt((stopping) => deliverDue(context, MESSAGE_KINDS, channel, log, stopping)),
-          report,
-        ),
+      (channel) => new Courier(context, MESSAGE_KINDS, channel, { log, report, isPaused }),
     );
     this.all = [
       new RepeatingJob(UPKEEP_ROUND_MS, checkClock, report),

@@ -5,17 +5,15 @@ import { forgetIfMistyped } from './clientRecord/mistypedClient';
 import { applyOptOuts } from './clients/mailChoice';
 import { recordActivity } from './messages/activity';
 import { activityOf, activityOfAddedDetails } from './messages/activityOfEvent';
-import type { ClientMailRow } from './messages/clientMails';
+import { logNews } from './messages/logNews';
 import { queueAlert } from './messages/pushes';
-import { logMailsOf, queueClientMails } from './messages/queueClientMail';
 import { skipRemindersOfArranged } from './messages/reminders';
 import { followInLedger } from './money/charges';
 import { detachNotes, redateNotes } from './notes/notes';
 import type { AppointmentEvent } from './schedule/appointments';
 import { moveSeriesToZone } from './schedule/followingRules';
 
-/** Gives the mails that it has logged. */
-async function followAppointment(write: Write, event: AppointmentEvent): Promise<ClientMailRow[]> {
+async function followAppointment(write: Write, event: AppointmentEvent): Promise<void> {
   const { change, appointment, before, followsFirst } = event;
   const { id: appointmentId, clientId, startsAt } = appointment;
   const item = activityOf(write, event);
@@ -28,16 +26,14 @@ async function followAppointment(write: Write, event: AppointmentEvent): Promise
     else if (before.clientId) await forgetIfMistyped(write, before.clientId);
   }
   if (before && before.startsAt !== startsAt) await redateNotes(write, appointment);
-  if (change === 'completed' || change === 'no_show') return [];
+  if (change === 'completed' || change === 'no_show') return;
   await skipRemindersOfArranged(write, event);
   if (write.actor === 'client' && !followsFirst) await queueAlert(write, item);
-  return logMailsOf(write, event);
 }
 
 async function tellEveryone(write: Write): Promise<void> {
-  const mails: ClientMailRow[] = [];
   for (const event of write.events) {
-    if (event.type === 'appointment') mails.push(...(await followAppointment(write, event)));
+    if (event.type === 'appointment') await followAppointment(write, event);
     if (event.type === 'detailsAdded') {
       const item = activityOfAddedDetails(event.appointment);
       await recordActivity(write, item);
@@ -50,7 +46,7 @@ async function tellEveryone(write: Write): Promise<void> {
       await applyOptOuts(write, [event.clientId]);
     }
   }
-  await queueClientMails(write, mails);
+  await logNews(write);
 }
 
 /** All that follows from a write's events, in the transaction that made them happen. */

@@ -127,7 +127,7 @@ test('no other process takes over a mail whose acknowledgement is slow', async (
     await expect
       .poll(() => db.selectFrom('outbox').select('dueAt').execute())
       .toEqual([{ dueAt: clock.now + CLAIM_MS }]);
-    expect(await claimDue(db, 'mail', clock.now)).toEqual([]);
+    expect(await claimDue(db, 'mail', clock.now, { total: 1, perPractice: 1, taken: [] })).toEqual([]);
   }
   acknowledge();
   await sending;

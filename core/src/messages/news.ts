@@ -1,19 +1,6 @@
 import { isOpen } from '../scheduling/status';
 import type { Appointment } from '../schemas/appointment';
-
-/** What a client can know of a visit. */
-export type VisitFacts = Pick<
-  Appointment,
-  | 'status'
-  | 'startsAt'
-  | 'endsAt'
-  | 'movedFrom'
-  | 'serviceName'
-  | 'priceMinor'
-  | 'currency'
-  | 'placeId'
-  | 'cancelledBy'
->;
+import type { ClientMail, VisitFacts } from '../schemas/clientMail';
 
 export function factsOf(visit: VisitFacts): VisitFacts {
   const { status, startsAt, endsAt, movedFrom, serviceName, priceMinor, currency, placeId, cancelledBy } =
@@ -61,4 +48,19 @@ export function isMailed(
   source: Appointment['source'],
 ): boolean {
   return !!client?.email && client.messages && (!!practice.messageClients || source === 'platform');
+}
+
+type Outcome = Pick<ClientMail, 'status' | 'reason'> & { mustBeTold: boolean | number };
+
+/** A message that should have reached its client has not: it failed, is held up, or had no way to go. */
+export function isStuck({ status, reason, mustBeTold }: Outcome): boolean {
+  if (status === 'skipped') return !!mustBeTold && reason !== 'outdated';
+  return status === 'failed' || (status === 'waiting' && !!reason);
+}
+
+/** Of one client's messages about one subject, oldest first, those left to deal with. One that was sent settles all before it. */
+export function unsettledOf<Mail extends Outcome & { dismissed: boolean | number }>(mails: Mail[]): Mail[] {
+  return mails
+    .slice(mails.map(({ status }) => status).lastIndexOf('sent') + 1)
+    .filter((mail) => isStuck(mail) && !mail.dismissed);
 }

@@ -5,9 +5,22 @@ const HEADLINES: Partial<Record<News, (count: number) => string>> = {
   requested: (count) => `Your ${count} requests have been sent`,
   confirmed: (count) => `Your ${count} bookings are confirmed`,
   declined: (count) => `${count} of your requests were declined`,
-  cancelled: (count) => `${count} of your bookings are cancelled`,
+  oldTimeStands: (count) => `${count} of your bookings stay at their old times`,
   moved: (count) => `${count} of your bookings have moved`,
 };
+
+const isOff = ({ visit }: Telling): boolean => visit.status === 'cancelled';
+
+/** Whatever else the message says, a cancellation is what must not be missed. */
+function headlineOf(tellings: Telling[], sameNews?: News): string {
+  const shared = sameNews && HEADLINES[sameNews]?.(tellings.length);
+  const cancelled = tellings.filter(isOff).length;
+  if (shared) return shared;
+  if (cancelled === 1) return 'One of your bookings is cancelled';
+  return cancelled > 0
+    ? `${cancelled} of your bookings are cancelled`
+    : `${tellings.length} of your bookings have changed`;
+}
 
 function whatHappenedToAll({ news, visit, practice }: Telling, said: string): string {
   if (news === 'declined') return `${practice.displayName} cannot take these requests.`;
@@ -27,8 +40,8 @@ export function wordVisits(tellings: [Telling, ...Telling[]], links: VisitDetail
   const said = each.map(({ paragraphs }) => paragraphs.join(' '));
   const isSameNews = tellings.every(({ news }) => news === first.news);
   const isSaidOnce = isSameNews && new Set(said).size === 1;
-  const headline =
-    (isSameNews && HEADLINES[first.news]?.(each.length)) || `${each.length} of your bookings have changed`;
+  const headline = headlineOf(tellings, isSameNews ? first.news : undefined);
+  const leading = tellings.find(isOff) ?? first;
 
   const dates = each.map(({ details }, index) => {
     const own = details.filter((detail) => detail.label === 'When' || !isShared(detail));
@@ -41,7 +54,7 @@ export function wordVisits(tellings: [Telling, ...Telling[]], links: VisitDetail
   });
   return {
     headline,
-    subject: `${headline}: from ${wordStartBriefly(Date.parse(first.visit.startsAt), first)}`,
+    subject: `${headline}: from ${wordStartBriefly(Date.parse(leading.visit.startsAt), leading)}`,
     paragraphs: [isSaidOnce ? whatHappenedToAll(first, said[0] ?? '') : '', first.message ?? ''].filter(
       Boolean,
     ),

@@ -1,10 +1,11 @@
 import { confirmedStartOf } from '../scheduling/status';
+import type { VisitFacts } from '../schemas/clientMail';
 import { publicPlaceOf, type Place, type PublicPlace } from '../schemas/place';
 import type { PublicProfile } from '../schemas/portal';
 import { MINUTE_MS } from '../time/calendar';
 import { offsetAt } from '../time/zones';
 import { wordMoment, wordPrice, wordZone, type Clock } from './clock';
-import type { News, VisitFacts } from './news';
+import type { News } from './news';
 
 export interface Telling {
   news: News;
@@ -60,23 +61,27 @@ function whatHappened({
   const at = (time: string): string => wordMoment(Date.parse(time), clock);
   const price = (facts: VisitFacts): string =>
     wordPrice(facts.priceMinor, facts.currency, clock.locale).replace('Free', 'free');
+  const from = known?.movedFrom ?? known?.startsAt;
+  const askedFor = known?.movedFrom ? known.startsAt : null;
   if (news === 'declined') return [`${displayName} cannot take this request.`];
+  if (news === 'cancelled' && visit.cancelledBy === 'client') return ['It is cancelled, as you asked.'];
   if (news === 'cancelled')
     return [
-      visit.cancelledBy === 'client'
-        ? 'It is cancelled, as you asked.'
-        : `${displayName} has had to cancel it.`,
+      `${displayName} has had to cancel it.`,
+      !!from && from !== visit.startsAt && `This is the booking that you had for ${at(from)}.`,
+      askedFor &&
+        askedFor !== visit.startsAt &&
+        `You had asked to move it to ${at(askedFor)}. That time is not booked either.`,
     ];
   if (news === 'reminder')
     return [
       visit.movedFrom && `You have asked to move it to ${at(visit.startsAt)}. That is not confirmed yet.`,
     ];
-  const from = known?.movedFrom ?? known?.startsAt;
   return [
     visit.status === 'requested' &&
       `This is not confirmed yet. You will hear from us when ${displayName} answers.`,
     visit.movedFrom && `Until then, your booking on ${at(visit.movedFrom)} stands.`,
-    news === 'oldTimeStands' && known && `It was not moved to ${at(known.startsAt)}.`,
+    !visit.movedFrom && askedFor && askedFor !== visit.startsAt && `It was not moved to ${at(askedFor)}.`,
     !visit.movedFrom && !!from && from !== visit.startsAt && `It has moved from ${at(from)}.`,
     known &&
       known.serviceName !== visit.serviceName &&

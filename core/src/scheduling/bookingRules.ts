@@ -21,3 +21,16 @@ export function cutoffOf(
 ): number {
   return start - cancelCutoffHours * HOUR_MS;
 }
+
+/**
+ * How long before a visit its client is reminded. A reminder is when people find that they cannot come, so one that
+ * would arrive at or after the cut-off comes before it instead. One chosen for the last hours stays a last nudge.
+ */
+export function reminderLeadHours({
+  clientReminderHours: chosen,
+  cancelCutoffHours: cutoff,
+}: Pick<BookingRules, 'cancelCutoffHours'> & { clientReminderHours: number }): number {
+  const notice = Math.min(chosen, 24);
+  const isLastNudge = chosen < 24 && chosen < cutoff;
+  return chosen === 0 || isLastNudge || chosen >= cutoff + notice / 2 ? chosen : cutoff + notice;
+}

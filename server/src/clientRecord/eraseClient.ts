@@ -8,6 +8,7 @@ import { writePractice } from '../base/runtime/writePractice';
 import { clients } from '../clients/clients';
 import { redirectDuplicates } from '../clients/duplicates';
 import { mergesInto } from '../clients/merges';
+import { queueLastMail } from '../messages/lastMail';
 import { eraseNameFromItems } from '../money/namesInItems';
 import { upcomingAppointments } from '../schedule/appointments';
 import { ALL_TABLES } from '../sync/allTables';
@@ -50,12 +51,13 @@ async function eraseFrom(write: Write, table: Table, clientId: string, limit: nu
 }
 
 /** Says whether more is left. The client's own row goes last, so an erasure that was cut short can be repeated. */
-export async function eraseSome(write: Write, clientId: string): Promise<boolean> {
+export async function eraseSome(write: Write, clientId: string, sendsLastMail = false): Promise<boolean> {
   const client = await clients.get(write, clientId);
   // Or what an unfinished merge has yet to bring would be left behind.
   for (const merge of await mergesInto(write, clientId)) if (await continueMerge(write, merge)) return true;
   if ((await upcomingAppointments(write, 'clientId', clientId, 1)).length > 0)
     throw new Refusal('has_upcoming', 'This client has upcoming appointments. Cancel those first.');
+  if (sendsLastMail) await queueLastMail(write, client);
   await redirectDuplicates(write, clientId);
   await eraseNameFromItems(write, client);
   const partnerIds = await unmergedFrom(write, clientId);
@@ -73,8 +75,13 @@ export async function eraseSome(write: Write, clientId: string): Promise<boolean
 }
 
 /** The client's notes go with them. Their past appointments stay, with no name and no free text. */
-export function eraseClient(context: Context, practitionerId: string, clientId: string): Promise<void> {
+export function eraseClient(
+  context: Context,
+  practitionerId: string,
+  clientId: string,
+  { sendsLastMail = false } = {},
+): Promise<void> {
   return context.heavyWork.repeat(practitionerId, () =>
-    writePractice({ context, practitionerId }, (write) => eraseSome(write, clientId)),
+    writePractice({ context, practitionerId }, (write) => eraseSome(write, clientId, sendsLastMail)),
   );
 }

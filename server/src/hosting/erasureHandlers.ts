@@ -20,7 +20,7 @@ export const erasureHandlers = {
     const merge = await findMerge(call, params.id);
     if (merge) throw await alreadyMerged(call, merge);
     const formerIds = (await mergesInto(call, params.id)).map(({ formerId }) => formerId);
-    await eraseClient(context, practitionerId, params.id);
+    await eraseClient(context, practitionerId, params.id, { sendsLastMail: true });
     // An older backup holds those who were merged into them as clients of their own. They are listed first, since
     // a list with only the one who remained would say that the others were not deleted.
     await settleErasure(

@@ -1,6 +1,7 @@
-import { isoOf, isoOrNull, type ClientMail, type Party } from '@wellness/core';
+import { isoOf, isoOrNull, type ClientMail, type Party, type VisitFacts } from '@wellness/core';
 import { flagColumn, initially, integer, nullable, text } from '../base/database/columns';
 import type { Scope } from '../base/database/tables';
+import type { Write } from '../base/runtime/write';
 import { SyncedTable, type SyncedRow } from '../base/synced/syncedTable';
 
 const columns = {
@@ -9,7 +10,8 @@ const columns = {
   paymentId: nullable(text()),
   periodFrom: nullable(text()),
   periodTo: nullable(text()),
-  clientId: text(),
+  /** Null once they are deleted, which only a cancellation on its way outlasts. */
+  clientId: nullable(text()),
   about: text<ClientMail['about']>(),
   status: initially('waiting', text<ClientMail['status']>()),
   reason: nullable(text<NonNullable<ClientMail['reason']>>()),
@@ -19,6 +21,7 @@ const columns = {
   sequence: integer(),
   /** JSON: the visit as it was before the change. Null if it is new to this client. */
   known: nullable(text()),
+  mustBeTold: flagColumn(false),
   /** The practitioner's words. */
   message: nullable(text()),
   startsAt: integer(),
@@ -38,6 +41,9 @@ declare module '../base/database/tables' {
   }
 }
 
+export const knownBefore = ({ known }: Pick<ClientMailRow, 'known'>): VisitFacts | null =>
+  known ? (JSON.parse(known) as VisitFacts) : null;
+
 export const clientMails = new SyncedTable({
   name: 'clientMails',
   noun: 'mail',
@@ -55,6 +61,9 @@ export const clientMails = new SyncedTable({
     about: row.about,
     status: row.status,
     reason: row.reason,
+    mustBeTold: !!row.mustBeTold,
+    known: knownBefore(row),
+    message: row.message,
     startsAt: isoOf(row.startsAt),
     createdAt: isoOf(row.createdAt),
     sentAt: isoOrNull(row.sentAt),
@@ -73,4 +82,21 @@ export async function mailsAbout(
     .where('appointmentId', '=', appointmentId)
     .execute();
   return rows.filter((row) => row.clientId === clientId).sort((a, b) => a.sequence - b.sequence);
+}
+
+export function waitingMailsTo({ db }: Scope, clientId: string): Promise<ClientMailRow[]> {
+  return db
+    .selectFrom('clientMails')
+    .selectAll()
+    .where('clientId', '=', clientId)
+    .where('status', '=', 'waiting')
+    .execute();
+}
+
+/** A client's mails leave in order, so one that the mail server does not take holds up the rest. Their entries say so. */
+export async function markHeldUp(write: Write, clientId: string): Promise<void> {
+  const waiting = await waitingMailsTo(write, clientId);
+  const behind = waiting.filter(({ reason }) => !reason).map(({ id }) => id);
+  if (behind.length > 0 && waiting.some(({ reason }) => reason === 'mail_server'))
+    await clientMails.updateAll(write, behind, { reason: 'mail_server' });
 }

@@ -28,14 +28,18 @@ import { renderMail, senderOf, type MailContent } from './MailLayout';
 
 export interface MailedVisit extends CurrentNews {
   booking: LoadedBooking;
-  token: string;
+  /** A client who has been deleted gets no link. */
+  token?: string;
+  /** False if it has gone to another client. The first then learns nothing of what it has become. */
+  isOwn: boolean;
 }
 
 interface Envelope {
-  client: ClientRow;
+  client?: ClientRow;
   to: string;
   message: string | null;
   forms: AskedForm[];
+  rebookingPath?: string;
   publicUrl: string;
   now: number;
 }
@@ -44,19 +48,6 @@ type Parts = Envelope & MailedVisit;
 
 // A calendar sends its answer to the practitioner's mailbox, where nothing acts on it.
 const CALENDAR_WARNING = 'Declining or deleting a visit in your calendar does not cancel it.';
-
-function rebookingOf(
-  { booking: { service, practitioner }, publicUrl }: Parts,
-  isOwn: boolean,
-): MailContent['action'] {
-  const slug = openSlugOf(practitioner);
-  return slug
-    ? {
-        label: 'Book another time',
-        href: `${publicUrl}/book/${slug}${isOwn && isOnline(service) ? `/${service.id}` : ''}`,
-      }
-    : undefined;
-}
 
 function smallPrintOf({ booking, visit, now }: Parts, clock: Clock, isOnlyVisit: boolean): string[] {
   const { displayName, phone, policy, cancelCutoffHours } = booking.practitioner;
@@ -72,7 +63,11 @@ function smallPrintOf({ booking, visit, now }: Parts, clock: Clock, isOnlyVisit:
   return [cancelCutoffHours > 0 ? limit : '', CALENDAR_WARNING, policy ?? '', contact].filter(Boolean);
 }
 
-function calendarEntryOf({ booking, visit, now, to }: Parts, link: string, replyTo: string): CalendarEvent {
+function calendarEntryOf(
+  { booking, visit, now, to }: Parts,
+  link: string | undefined,
+  replyTo: string,
+): CalendarEvent {
   const { displayName } = booking.practitioner;
   const cancelled = {
     ...visit,
@@ -106,9 +101,9 @@ function attachmentsOf(events: CalendarEvent[]): Pick<Mail, 'icalEvent' | 'attac
 function cancellationCostOf(all: Parts[], { locale }: Clock): { sentences: string[]; owes: boolean } {
   const owed = new Map<string, number>();
   let fromPacks = 0;
-  for (const { booking, client } of all) {
-    const { status, clientId, currency, packId } = booking.appointment;
-    if (status !== 'cancelled' || clientId !== client.id) continue;
+  for (const { booking, isOwn } of all) {
+    const { status, currency, packId } = booking.appointment;
+    if (status !== 'cancelled' || !isOwn) continue;
     const owedMinor = owedForVisit(booking.appointment);
     if (owedMinor > 0) owed.set(currency, (owed.get(currency) ?? 0) + owedMinor);
     if (packId) fromPacks++;
@@ -128,18 +123,21 @@ function linkLabelOf({ booking, now }: Parts): string {
 
 /** Nothing that a visitor typed goes into it, so the booking form cannot carry a message to a stranger. */
 export function composeVisitMail(envelope: Envelope, visits: [MailedVisit, ...MailedVisit[]]): Mail {
-  const { client, to, publicUrl } = envelope;
+  const { client, to, publicUrl, rebookingPath } = envelope;
   const all = visits.map((each) => ({ ...envelope, ...each }));
   const first = { ...envelope, ...visits[0] };
-  const { practitioner, service } = first.booking;
-  // A client whose booking went to someone else learns nothing of what it has become.
-  const isOwn = first.booking.appointment.clientId === client.id;
-  const clock = clockOf(isOwn ? first.booking : { ...first.booking, chosen: undefined });
-  const isOn = first.visit.status !== 'cancelled';
+  const { practitioner } = first.booking;
+  const clock = clockOf(first.isOwn ? first.booking : { ...first.booking, chosen: undefined });
+  const firstOn = all.find(({ visit }) => visit.status !== 'cancelled');
   const isOnlyVisit = all.length === 1;
-  const linkOf = ({ token }: Parts): string => `${publicUrl}/book/manage/${token}`;
-  const actionOf = (parts: Parts): MailContent['action'] =>
-    parts.visit.status === 'cancelled' ? undefined : { label: linkLabelOf(parts), href: linkOf(parts) };
+  const linkOf = ({ token }: Parts): string | undefined => token && `${publicUrl}/book/manage/${token}`;
+  const actionOf = (parts: Parts): MailContent['action'] => {
+    const href = parts.visit.status !== 'cancelled' && linkOf(parts);
+    return href ? { label: linkLabelOf(parts), href } : undefined;
+  };
+  const rebooking = rebookingPath
+    ? { label: 'Book another time', href: publicUrl + rebookingPath }
+    : undefined;
   const tellingOf = (parts: Parts): Telling => ({
     ...parts,
     practice: practitioner,
@@ -156,9 +154,10 @@ export function composeVisitMail(envelope: Envelope, visits: [MailedVisit, ...Ma
     })),
   );
   // Families share a mailbox. A name is given only if the practitioner typed it.
-  if (!client.platformClientId) words.details.unshift({ label: 'For', text: client.fullName });
-  if (isOn && service.instructions) words.details.push({ label: 'Good to know', text: service.instructions });
-  const stop = { label: 'Stop these emails', href: `${linkOf(first)}/emails` };
+  if (client && !client.platformClientId) words.details.unshift({ label: 'For', text: client.fullName });
+  const instructions = firstOn?.booking.service.instructions;
+  if (instructions) words.details.push({ label: 'Good to know', text: instructions });
+  const stop = first.token ? { label: 'Stop these emails', href: `${linkOf(first)}/emails` } : undefined;
   const cost = cancellationCostOf(all, clock);
   words.paragraphs.push(...cost.sentences);
   const { senderName, replyTo } = senderOf(practitioner);
@@ -168,11 +167,11 @@ export function composeVisitMail(envelope: Envelope, visits: [MailedVisit, ...Ma
       sender: practitioner.displayName,
       words,
       howToPay: cost.owes ? paymentSettingsOf(practitioner).instructions : null,
-      action: isOn ? (isOnlyVisit ? actionOf(first) : undefined) : rebookingOf(first, isOwn),
+      action: rebooking ?? (isOnlyVisit ? actionOf(first) : undefined),
       footer: [
-        ...smallPrintOf(first, clock, isOnlyVisit).map((text) => ({ text })),
+        ...smallPrintOf(firstOn ?? first, clock, isOnlyVisit).map((text) => ({ text })),
         {
-          text: isOn
+          text: firstOn
             ? 'The links in this email are private to you.'
             : 'You get this email as a client of the practice.',
           link: stop,
@@ -182,7 +181,10 @@ export function composeVisitMail(envelope: Envelope, visits: [MailedVisit, ...Ma
     to,
     senderName,
     replyTo,
-    headers: { 'List-Unsubscribe': `<${stop.href}>`, 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' },
+    headers: stop && {
+      'List-Unsubscribe': `<${stop.href}>`,
+      'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+    },
     ...attachmentsOf(events),
   };
 }

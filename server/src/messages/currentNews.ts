@@ -1,35 +1,56 @@
-import { confirmedStartOf, isoOf, newsOf, type News, type VisitFacts } from '@wellness/core';
+import { confirmedStartOf, isoOf, newsOf, unsettledOf, type News, type VisitFacts } from '@wellness/core';
 import type { Write } from '../base/runtime/write';
 import { appointments, type AppointmentRow } from '../schedule/appointments';
-import { clientMails, mailsAbout, type ClientMailRow } from './clientMails';
+import { clientMails, knownBefore, mailsAbout, type ClientMailRow } from './clientMails';
 
 /** What a mail says now that its turn has come. */
 export interface CurrentNews {
+  /** Its entry, with what it has taken over from earlier ones. */
+  mail: ClientMailRow;
   news: News;
   visit: VisitFacts;
   known: VisitFacts | null;
 }
 
-const knownBefore = ({ known }: ClientMailRow): VisitFacts | null =>
-  known ? (JSON.parse(known) as VisitFacts) : null;
-
 /**
  * Of several mails about one visit that are waiting, as after an outage, only the last is sent. It tells the
  * difference between now and what the client last knew, which includes whatever they did themselves.
  */
-async function foldWaitingMails(write: Write, mail: ClientMailRow): Promise<ClientMailRow | undefined> {
-  const waiting = (await mailsAbout(write, mail)).filter(
-    ({ status, about }) => status === 'waiting' && about !== 'reminder',
+export async function foldWaitingMails(
+  write: Write,
+  mail: ClientMailRow,
+  visit: VisitFacts,
+): Promise<ClientMailRow | undefined> {
+  const all = (await mailsAbout(write, mail)).filter(
+    ({ about, status }) => about !== 'reminder' || status === 'sent',
   );
+  const waiting = all.filter(({ status }) => status === 'waiting');
   const last = waiting.pop();
-  if (!last || waiting.length === 0) return last;
-  for (const overtaken of waiting)
-    await clientMails.update(write, overtaken, { status: 'skipped', reason: 'outdated' });
-  const first = waiting[waiting.findLastIndex(({ actor }) => actor === 'client') + 1] ?? last;
-  // A visit that was booked and cancelled before the client heard of it needs no mail at all.
-  if (first.about === 'confirmation' && !first.known && last.about === 'cancellation')
-    return void (await clientMails.update(write, last, { status: 'skipped', reason: 'outdated' }));
-  return clientMails.update(write, last, { known: first.known });
+  if (!last) return undefined;
+  const untold = unsettledOf(all).filter(({ mustBeTold }) => mustBeTold);
+  const earlier = all.filter(
+    (each) => each.sequence < last.sequence && (waiting.includes(each) || untold.includes(each)),
+  );
+  if (earlier.length === 0) return last;
+  for (const overtaken of earlier)
+    await clientMails.update(
+      write,
+      overtaken,
+      overtaken.status === 'waiting' ? { status: 'skipped', reason: 'outdated' } : { dismissed: true },
+    );
+
+  const unheard = [...earlier.slice(earlier.findLastIndex(({ actor }) => actor === 'client') + 1), last];
+  const [first = last] = unheard;
+  // A client who booked by phone knows the time that was agreed, although its confirmation was held up.
+  const agreed = first.reason || last.about === 'cancellation' ? unheard.find(({ known }) => known) : first;
+  // Undoing a change that no mail carried is still confirmed, since the client may have heard of it some other way.
+  const needsConfirming =
+    (first.status !== 'waiting' || !first.known) && !newsOf(knownBefore(agreed ?? first), visit);
+  return clientMails.update(write, last, {
+    known: needsConfirming ? null : (agreed?.known ?? null),
+    message: unheard.findLast(({ message }) => message)?.message,
+    mustBeTold: unheard.some(({ mustBeTold }) => mustBeTold),
+  });
 }
 
 function asCancelled(visit: VisitFacts | null): VisitFacts | null {
@@ -44,7 +65,9 @@ function reminderOf(mail: ClientMailRow, appointment: AppointmentRow, now: numbe
     appointment.clientId === mail.clientId &&
     confirmedStartOf(appointment) === mail.startsAt &&
     now < mail.startsAt;
-  return isStillOn ? { news: 'reminder', visit: appointments.recordOf(appointment), known: null } : undefined;
+  return isStillOn
+    ? { mail, news: 'reminder', visit: appointments.recordOf(appointment), known: null }
+    : undefined;
 }
 
 /** Gives nothing if the mail is no longer true, or another will say it. */
@@ -54,7 +77,7 @@ export async function currentNewsOf(
   appointment: AppointmentRow,
 ): Promise<CurrentNews | undefined> {
   if (queued.about === 'reminder') return reminderOf(queued, appointment, write.now);
-  const mail = await foldWaitingMails(write, queued);
+  const mail = await foldWaitingMails(write, queued, appointments.recordOf(appointment));
   if (mail?.id !== queued.id) return undefined;
   const known = knownBefore(mail);
   // Once it is another client's, the first learns nothing of it but that their own booking is off.
@@ -65,5 +88,5 @@ export async function currentNewsOf(
   // It may have been cancelled or given away with the wish that the client is not told.
   if (!visit || (visit.status === 'cancelled') !== (mail.about === 'cancellation')) return undefined;
   const news = newsOf(known, visit);
-  return news ? { news, visit, known } : undefined;
+  return news ? { mail, news, visit, known } : undefined;
 }

@@ -1,87 +1,67 @@
-import { confirmedStartOf, factsOf, isMailed, isWorthTelling, type Parsed } from '@wellness/core';
+import {
+  confirmedStartOf,
+  factsOf,
+  isStuck,
+  isWorthTelling,
+  newsOf,
+  unsettledOf,
+  type Parsed,
+} from '@wellness/core';
 import { enqueue } from '../base/outbox/store';
 import { Refusal } from '../base/refusal';
 import type { Write } from '../base/runtime/write';
 import { hashToken } from '../base/secrets';
 import { clients, wantsMail, type ClientRow } from '../clients/clients';
-import { appointments, type AppointmentEvent, type AppointmentRow } from '../schedule/appointments';
-import { atOldTime } from '../schedule/waitingMoves';
-import { clientMails, mailsAbout, type ClientMailRow } from './clientMails';
+import { appointments, type AppointmentRow } from '../schedule/appointments';
+import { clientMails, knownBefore, mailsAbout, markHeldUp, type ClientMailRow } from './clientMails';
 import { clientMail } from './sendClientMail';
+
+export const knownAs = (visit: AppointmentRow): string =>
+  JSON.stringify(factsOf(appointments.recordOf(visit)));
 
 export function logMail(
   write: Write,
   { id: appointmentId, startsAt }: AppointmentRow,
-  mail: Pick<ClientMailRow, 'clientId' | 'about'> & { before?: AppointmentRow; message?: string | null },
+  mail: Pick<ClientMailRow, 'clientId' | 'about'> &
+    Partial<Pick<ClientMailRow, 'known' | 'message' | 'status' | 'reason'> & { mustBeTold: boolean }>,
 ): Promise<ClientMailRow> {
   const { actor, stamp: sequence, now: createdAt } = write;
-  const known = mail.before && JSON.stringify(factsOf(appointments.recordOf(mail.before)));
-  return clientMails.insert(write, {
-    ...mail,
-    appointmentId,
-    known,
-    actor,
-    sequence,
-    startsAt,
-    createdAt,
-  });
+  return clientMails.insert(write, { ...mail, appointmentId, actor, sequence, startsAt, createdAt });
 }
+
+/** One client's mails go out one after another, in the order of what happened. The lane must not name them, since it outlives their deletion. */
+export const laneOf = (clientId: string): string => hashToken(clientId);
 
 /** What one write has logged for a client goes out as one mail, so a series of 52 is not 52. */
 export async function queueClientMails(write: Write, logged: ClientMailRow[]): Promise<void> {
-  for (const clientId of new Set(logged.map((mail) => mail.clientId))) {
-    const mailIds = logged.filter((mail) => mail.clientId === clientId).map(({ id }) => id);
-    // One client's mails go out one after another, in the order of what happened. The lane must not name them,
-    // since it outlives their deletion.
-    await enqueue(write, clientMail, { practitionerId: write.practitionerId, mailIds }, hashToken(clientId));
+  for (const clientId of new Set(logged.flatMap((mail) => mail.clientId ?? []))) {
+    const theirs = logged.filter((mail) => mail.clientId === clientId);
+    const details = { practitionerId: write.practitionerId, mailIds: theirs.map(({ id }) => id) };
+    await enqueue(write, clientMail, details, laneOf(clientId));
+    if (theirs.some(({ mustBeTold }) => mustBeTold)) await markHeldUp(write, clientId);
   }
 }
 
-function aboutOf({ status, movedFrom }: AppointmentRow, before?: AppointmentRow): ClientMailRow['about'] {
+export function aboutOf(
+  { status, movedFrom }: AppointmentRow,
+  before?: AppointmentRow,
+): ClientMailRow['about'] {
   if (status === 'cancelled') return 'cancellation';
   if (status === 'requested' && (!before || movedFrom !== null)) return 'request';
   return !before || (status === 'confirmed' && confirmedStartOf(before) === null) ? 'confirmation' : 'change';
 }
 
-async function tellClient(
-  write: Write,
-  appointment: AppointmentRow,
-  before?: AppointmentRow,
-  message?: string | null,
-): Promise<ClientMailRow[]> {
-  const { clientId, source } = appointment;
-  if (!clientId || !isWorthTelling(appointments.recordOf(appointment), write.now)) return [];
-  const client = await clients.find(write, clientId);
-  if (!isMailed(write.practitioner, client && clients.recordOf(client), source)) return [];
-  return [
-    await logMail(write, appointment, { clientId, about: aboutOf(appointment, before), before, message }),
-  ];
-}
-
-export async function logMailsOf(
-  write: Write,
-  { appointment, before, notifyClient = true, message }: AppointmentEvent,
-): Promise<ClientMailRow[]> {
-  if (!notifyClient) return [];
-  if (!before || before.clientId === appointment.clientId)
-    return tellClient(write, appointment, before, message);
-  // Given to another client: for the first it is cancelled, and for the second it is new.
-  return [
-    ...(await tellClient(write, { ...before, ...atOldTime(before), status: 'cancelled' }, before)),
-    ...(await tellClient(write, appointment)),
-  ];
-}
-
-/** Marks a failure as dealt with, for every visit that the same mail was about. Gives those entries. */
+/** Marks a message that did not go as dealt with, for every visit that it was about. Gives those entries. */
 export async function dismissFailure(write: Write, mail: ClientMailRow): Promise<ClientMailRow[]> {
   const together = await write.db
     .selectFrom('clientMails')
-    .select('id')
-    .where('clientId', '=', mail.clientId)
+    .selectAll()
     .where('sequence', '=', mail.sequence)
-    .where('status', '=', 'failed')
+    .where('clientId', mail.clientId ? '=' : 'is', mail.clientId)
     .execute();
-  return clientMails.updateAll(write, [mail.id, ...together.map(({ id }) => id)], { dismissed: 1 });
+  return clientMails.updateAll(write, [mail.id, ...together.filter(isStuck).map(({ id }) => id)], {
+    dismissed: 1,
+  });
 }
 
 /** For mail at the practitioner's wish, which goes out also in a practice that does not mail unasked. */
@@ -97,8 +77,9 @@ async function getRecipient(
   return client;
 }
 
-type MailedDocument = Pick<ClientMailRow, 'about' | 'clientId'> &
-  Partial<Pick<ClientMailRow, 'paymentId' | 'periodFrom' | 'periodTo'>>;
+type MailedDocument = Pick<ClientMailRow, 'about'> & { clientId: string } & Partial<
+    Pick<ClientMailRow, 'paymentId' | 'periodFrom' | 'periodTo'>
+  >;
 
 /** Queues a receipt or a statement, unless the same one is waiting. It settles earlier failures to send it. */
 export async function mailDocument(
@@ -130,27 +111,48 @@ export async function mailDocument(
   return mail;
 }
 
+/** Tells the client how a visit stands, from what they last knew of it. */
+function logAgain(
+  write: Write,
+  visit: AppointmentRow,
+  clientId: string,
+  { untold, message }: { untold?: ClientMailRow; message?: string | null },
+): Promise<ClientMailRow> {
+  const isNews = !!untold && !!newsOf(knownBefore(untold), appointments.recordOf(visit));
+  const about = aboutOf(visit);
+  return logMail(write, visit, {
+    clientId,
+    about: isNews && about === 'confirmation' && untold.about === 'change' ? 'change' : about,
+    known: isNews ? untold.known : null,
+    message,
+    mustBeTold: !!untold,
+  });
+}
+
 export async function mailAgain(write: Write, appointment: AppointmentRow): Promise<ClientMailRow> {
   const client = await getRecipient(write, appointment.clientId);
   if (!isWorthTelling(appointments.recordOf(appointment), write.now))
     throw new Refusal('invalid_transition', 'This appointment’s time has passed.');
   const earlier = await mailsAbout(write, { appointmentId: appointment.id, clientId: client.id });
-  const others = new Set<string>();
-  for (const failed of earlier.filter(({ status, dismissed }) => status === 'failed' && !dismissed))
-    for (const { appointmentId } of await dismissFailure(write, failed))
-      if (appointmentId) others.add(appointmentId);
   const waiting = earlier.findLast(({ status }) => status === 'waiting');
+  const unsent = earlier.filter((mail) => mail.status !== 'waiting' && isStuck(mail) && !mail.dismissed);
+  // The other visits of a mail that did not go are told again with it.
+  const others = new Map<string, ClientMailRow>();
+  for (const mail of unsent.toReversed())
+    for (const other of await dismissFailure(write, mail))
+      if (other.appointmentId && other.appointmentId !== appointment.id)
+        others.set(other.appointmentId, other);
+
+  const untold = unsettledOf(earlier).find(({ mustBeTold }) => mustBeTold);
   const message = earlier.at(-1)?.message;
-  const log = (visit: AppointmentRow): Promise<ClientMailRow> =>
-    logMail(write, visit, { clientId: client.id, about: aboutOf(visit), message });
-  const own = waiting ?? (await log(appointment));
+  const own = waiting ?? (await logAgain(write, appointment, client.id, { untold, message }));
   const logged = waiting ? [] : [own];
-  // The other visits of a mail that failed are told again with it.
-  others.delete(appointment.id);
-  for (const id of others) {
+  for (const [id, mail] of others) {
     const other = await appointments.get(write, id);
     if (other.clientId === client.id && isWorthTelling(appointments.recordOf(other), write.now))
-      logged.push(await log(other));
+      logged.push(
+        await logAgain(write, other, client.id, { untold: mail.mustBeTold ? mail : undefined, message }),
+      );
   }
   await queueClientMails(write, logged);
   return own;

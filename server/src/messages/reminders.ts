@@ -40,7 +40,7 @@ const PRACTITIONERS: Reminder = {
 
 const CLIENTS: Reminder = {
   doneFor: 'clientRemindedFor',
-  leadMs: sql`"messageClients" * "clientReminderHours" * ${sql.lit(HOUR_MS)}`,
+  leadMs: sql`"messageClients" * "clientLeadHours" * cast(${sql.lit(HOUR_MS)} as bigint)`,
   wanted: sql`exists (select 1 from clients where clients.id = "clientId" and clients.email is not null and messages = 1 and "optedOut" = 0)`,
   async queue(write, appointment, startsAt) {
     const mail = { clientId: appointment.clientId ?? '', about: 'reminder' } as const;
@@ -79,7 +79,7 @@ export async function skipRemindersOfArranged(
   const isNew = !before || start !== confirmedStartOf(before) || appointment.clientId !== before.clientId;
   const longestLead = Math.max(
     practitioner.reminderMinutes * MINUTE_MS,
-    practitioner.clientReminderHours * HOUR_MS,
+    practitioner.clientLeadHours * HOUR_MS,
   );
   if (start !== null && isNew && start - longestLead <= now)
     await skipPassedReminders(db, now, sql`id = ${appointment.id}`);

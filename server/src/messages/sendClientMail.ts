@@ -1,6 +1,4 @@
-import { DAY_MS, HOUR_MS, isWorthTelling } from '@wellness/core';
-import { mayUseEmail } from '../accounts/practitioners';
-import { waitAfterAttempt } from '../base/limits/rateLimits';
+import { DAY_MS, isWorthTelling } from '@wellness/core';
 import { Deferral } from '../base/outbox/deferral';
 import type { MessageKind } from '../base/outbox/messageKind';
 import type { Context } from '../base/runtime/context';
@@ -14,10 +12,12 @@ import { readStatement, type Statement } from '../documents/statement';
 import { formsToAsk } from '../forms/formsToAsk';
 import { payments } from '../money/payments';
 import type { SteppedScope } from '../reports/batches';
-import { clientMails, mailsAbout, type ClientMailRow } from './clientMails';
+import { clientMails, markHeldUp, type ClientMailRow } from './clientMails';
 import { composeReceiptMail, composeStatementMail } from './composeDocumentMail';
 import { composeVisitMail, type MailedVisit } from './composeVisitMail';
 import { currentNewsOf, type CurrentNews } from './currentNews';
+import { holdUpOf } from './mailCaps';
+import { rebookingPathOf } from './rebooking';
 
 type Reason = NonNullable<ClientMailRow['reason']>;
 
@@ -25,58 +25,33 @@ interface Details {
   practitionerId: string;
   /** The log's entries that go out as one mail, to one client. */
   mailIds: string[];
-}
-
-/** Calling a visit off is never held back from someone who was told that it is on. Each is called off only once. */
-async function mustArrive(write: Write, mail: ClientMailRow): Promise<boolean> {
-  if (mail.about !== 'cancellation' || mail.actor !== 'practitioner') return false;
-  if ((await mailsAbout(write, mail)).some(({ about, counted }) => about === 'cancellation' && counted))
-    return false;
-  const mailed = write.db
-    .selectFrom('manageTokens')
-    .select('channel')
-    .where('appointmentId', '=', mail.appointmentId)
-    .where('channel', '<>', 'screen');
-  return !!(await mailed.limit(1).executeTakeFirst());
-}
-
-/** Why the mail cannot go yet, and for how long. */
-async function holdUpOf(
-  write: Write,
-  mail: ClientMailRow,
-  to: string,
-): Promise<{ reason: Reason; waitMs: number } | undefined> {
-  // Confirming the email releases it sooner.
-  if (!mayUseEmail(write.settings, write.practitioner))
-    return { reason: 'email_unconfirmed', waitMs: HOUR_MS };
-  if (mail.counted || (await mustArrive(write, mail))) return undefined;
-  const cause = mail.actor === 'client' ? 'visitor' : 'practice';
-  const waitMs =
-    (await waitAfterAttempt(write, `${cause}MailByRecipient`, `${write.practitionerId} ${to}`)) ||
-    (await waitAfterAttempt(write, `${cause}MailByPractice`, write.practitionerId));
-  return waitMs > 0 ? { reason: 'daily_limit', waitMs } : undefined;
+  /** All that is left of a client who was deleted while this waited. */
+  deleted?: { to: string; message: string | null };
 }
 
 /** Whom the entries of one mail go to. Gives nothing if they are closed instead, and a deferral if they must wait. */
 async function admit(
   write: Write,
-  first: ClientMailRow,
-  ids: string[],
-): Promise<{ client: ClientRow; to: string } | Deferral | void> {
-  const client = await clients.get(write, first.clientId);
-  if (!client.email || !(wantsMail(client) || first.despiteOptOut)) {
+  mails: [ClientMailRow, ...ClientMailRow[]],
+  deleted?: Details['deleted'],
+): Promise<{ client?: ClientRow; to: string } | Deferral | void> {
+  const [{ clientId, appointmentId, despiteOptOut }] = mails;
+  const ids = mails.map(({ id }) => id);
+  const client = clientId ? await clients.get(write, clientId) : undefined;
+  const to = client ? client.email : deleted?.to;
+  if (!to || (client && !wantsMail(client) && !despiteOptOut)) {
     // The practitioner asked for a document, and must hear that it did not go.
-    const status = first.appointmentId ? 'skipped' : 'failed';
+    const status = appointmentId ? 'skipped' : 'failed';
     return void (await clientMails.updateAll(write, ids, { status, reason: 'not_wanted', dismissed: 0 }));
   }
-  const holdUp = await holdUpOf(write, first, client.email);
+  const holdUp = await holdUpOf(write, mails, to);
   await clientMails.updateAll(write, ids, holdUp ? { reason: holdUp.reason } : { counted: 1 });
-  return holdUp ? new Deferral(holdUp.waitMs) : { client, to: client.email };
+  return holdUp ? new Deferral(holdUp.waitMs) : { client, to };
 }
 
 type Prepared = Mail | Deferral | void;
 
-type Due = CurrentNews & { mail: ClientMailRow; booking: LoadedBooking };
+type Due = CurrentNews & { booking: LoadedBooking };
 
 /** What an entry has to say now. One that has nothing is closed, with the reason. */
 async function dueOf(write: Write, mailId: string): Promise<Due | void> {
@@ -90,54 +65,65 @@ async function dueOf(write: Write, mailId: string): Promise<Due | void> {
     ? current.news !== 'reminder' && !isWorthTelling(current.visit, write.now)
     : mail.about === 'reminder' && mail.startsAt <= write.now;
   if (isTooLate) return end('failed', mail.reason ?? 'mail_server');
-  return current ? { ...current, mail, booking } : end('skipped', 'outdated');
+  return current ? { ...current, booking } : end('skipped', 'outdated');
 }
 
-async function prepareVisits(write: Write, mailIds: string[], publicUrl: string): Promise<Prepared> {
+async function prepareVisits(
+  write: Write,
+  { mailIds, deleted }: Details,
+  publicUrl: string,
+): Promise<Prepared> {
   const due: Due[] = [];
   for (const mailId of mailIds) {
     const each = await dueOf(write, mailId);
-    if (each) due.push(each);
+    // The entries of a client who has been deleted since belong to the last mail, which was queued then.
+    if (each && (each.mail.clientId || deleted)) due.push(each);
   }
-  const first = due[0]?.mail;
+  const [first, ...others] = due.map(({ mail }) => mail);
   if (!first) return;
-  const ids = due.map(({ mail }) => mail.id);
-  const recipient = await admit(write, first, ids);
+  const recipient = await admit(write, [first, ...others], deleted);
   if (!recipient || recipient instanceof Deferral) return recipient;
   const { client, to } = recipient;
   const visits: MailedVisit[] = [];
   for (const each of due.sort((a, b) => a.visit.startsAt.localeCompare(b.visit.startsAt))) {
-    const link = {
-      appointmentId: each.booking.appointment.id,
-      clientId: client.id,
-      channel: 'mail',
-    } as const;
-    visits.push({ ...each, token: await issueLink(write, link) });
+    const { id: appointmentId, clientId } = each.booking.appointment;
+    const token = client && (await issueLink(write, { appointmentId, clientId: client.id, channel: 'mail' }));
+    visits.push({ ...each, token, isOwn: clientId === each.mail.clientId });
   }
-  const forms = await formsToAsk(write, client, visits);
-  const envelope = { client, to, message: first.message, forms, publicUrl, now: write.now };
+  const lost = visits.filter(({ visit }) => visit.status === 'cancelled');
+  const lostServiceIds = lost.filter(({ isOwn }) => isOwn).map(({ booking }) => booking.service.id);
+  const envelope = {
+    client,
+    to,
+    message: deleted?.message ?? due.find(({ mail }) => mail.message)?.mail.message ?? null,
+    forms: client ? await formsToAsk(write, client, visits) : [],
+    rebookingPath: lost.length > 0 ? await rebookingPathOf(write, lostServiceIds) : undefined,
+    publicUrl,
+    now: write.now,
+  };
   return composeVisitMail(envelope, visits as [MailedVisit, ...MailedVisit[]]);
 }
 
 async function prepareDocument(write: Write, mailId: string, statement?: Statement): Promise<Prepared> {
   const mail = await clientMails.find(write, mailId);
-  if (mail?.status !== 'waiting') return;
+  if (mail?.status !== 'waiting' || !mail.clientId) return;
   // A merge has come between reading the statement and now.
   if (statement && statement.client.id !== mail.clientId) return new Deferral(0);
   const payment = mail.paymentId ? await payments.get(write, mail.paymentId) : undefined;
   // It was voided after the mail was asked for.
   if (payment?.voidedAt && payment.stamp > mail.sequence)
     return void (await clientMails.update(write, mail, { status: 'skipped', reason: 'outdated' }));
-  const recipient = await admit(write, mail, [mail.id]);
+  const recipient = await admit(write, [mail]);
   if (!recipient || recipient instanceof Deferral) return recipient;
   const document = payment
-    ? composeReceiptMail(write.practitioner, recipient.client, payment)
+    ? composeReceiptMail(write.practitioner, recipient.client as ClientRow, payment)
     : composeStatementMail(statement as Statement);
   return { ...document, to: recipient.to };
 }
 
 /** Decides under the practice's lock, so that the address, the links and the facts are all of one moment. */
-async function prepare(context: Context, { practitionerId, mailIds }: Details): Promise<Prepared> {
+async function prepare(context: Context, details: Details): Promise<Prepared> {
+  const { practitionerId, mailIds } = details;
   const scope: SteppedScope = {
     db: context.db,
     practitionerId,
@@ -145,18 +131,19 @@ async function prepare(context: Context, { practitionerId, mailIds }: Details): 
   };
   const first = await clientMails.find(scope, mailIds[0] ?? '');
   // A statement can take several steps to read, which no lock may span.
-  const statement = first?.periodTo
-    ? await readStatement(scope, {
-        clientId: first.clientId,
-        from: first.periodFrom,
-        to: first.periodTo,
-        now: context.now(),
-      })
-    : undefined;
+  const statement =
+    first?.periodTo && first.clientId
+      ? await readStatement(scope, {
+          clientId: first.clientId,
+          from: first.periodFrom,
+          to: first.periodTo,
+          now: context.now(),
+        })
+      : undefined;
   return writePractice({ context, practitionerId, evenIfClosed: true, quietly: true }, (write) =>
     first?.appointmentId === null
       ? prepareDocument(write, first.id, statement)
-      : prepareVisits(write, mailIds, context.publicUrl()),
+      : prepareVisits(write, details, context.publicUrl()),
   );
 }
 
@@ -178,6 +165,8 @@ function record(
         // It may have been dismissed while it waited, but a failure is news.
         { ...outcome, ...(outcome.status === 'failed' && { dismissed: 0 }) },
       );
+    const clientId = waiting[0]?.clientId;
+    if (clientId && outcome.status === 'waiting') await markHeldUp(write, clientId);
   });
 }
 

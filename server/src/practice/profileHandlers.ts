@@ -1,4 +1,4 @@
-import type { Parsed } from '@wellness/core';
+import { reminderLeadHours, type Parsed } from '@wellness/core';
 import { getPractitioner, updatePractitioner } from '../accounts/practitioners';
 import type { PractitionerRow } from '../base/database/practitioners';
 import type { Handlers } from '../base/http/handler';
@@ -42,6 +42,10 @@ async function updateProfile(
     ...changes,
     // The first link is made once, so that a change of name does not break it.
     bookingSlug: bookingSlug ?? practitioner.bookingSlug ?? (displayName && newSlug(displayName)),
+    clientLeadHours: reminderLeadHours({
+      clientReminderHours: changes.clientReminderHours ?? practitioner.clientReminderHours,
+      cancelCutoffHours: changes.cancelCutoffHours ?? practitioner.cancelCutoffHours,
+    }),
     askAboutMessages: messageClients === undefined ? undefined : false,
     stamp,
     version: practitioner.version + 1,

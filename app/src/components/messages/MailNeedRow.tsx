@@ -25,7 +25,7 @@ interface Props {
 
 function StuckRow({ mails, mail, about, onPress, children }: PropsWithChildren<Props>): ReactNode {
   const name = useAppSelector((state) => selectClientName(state, mail.clientId));
-  const email = useAppSelector((state) => state.records.clients[mail.clientId]?.email);
+  const email = useAppSelector((state) => state.records.clients[mail.clientId ?? '']?.email);
   return (
     <ActionRow
       leading={<IconDisc {...mailLookOf(mail)} />}
@@ -63,7 +63,8 @@ function VisitsRow({ mails }: { mails: StuckMail }): ReactNode {
 function DocumentRow({ mails }: { mails: StuckMail }): ReactNode {
   const navigation = useNavigation();
   const mail = mails.at(-1) ?? mails[0];
-  const { clientId, paymentId, period } = mail;
+  const { paymentId, period } = mail;
+  const clientId = mail.clientId ?? '';
   const number = useAppSelector((state) => state.records.payments[paymentId ?? '']?.receiptNumber);
   return (
     <StuckRow
@@ -76,7 +77,7 @@ function DocumentRow({ mails }: { mails: StuckMail }): ReactNode {
           : navigation.navigate('Statement', { id: clientId })
       }
     >
-      <SendDocumentButton document={mail} />
+      <SendDocumentButton document={{ clientId, paymentId, period }} />
     </StuckRow>
   );
 }

@@ -43,6 +43,9 @@ const REASONS = withFallback<NonNullable<ClientMail['reason']>, string>(
     outdated: 'It was overtaken by a later change.',
     not_wanted: 'The client had no email by then, or had turned them off.',
     restored: 'The server was restored from a backup first.',
+    no_email: 'There was no email on record.',
+    off_for_practice: 'Emails to clients were off.',
+    off_this_time: 'You chose not to email them.',
   },
   () => 'The server gave a reason that this app does not know.',
 );

@@ -7,15 +7,10 @@ import type { RootState } from '../state';
 const NO_MAILS: ClientMail[] = [];
 
 /** A client's receipt or statement. */
-export type MailedDocument = Pick<ClientMail, 'clientId' | 'paymentId' | 'period'>;
+export type MailedDocument = Pick<ClientMail, 'paymentId' | 'period'> & { clientId: string };
 
 /** The same for all mail about one appointment, with one receipt, or with one statement. */
-export const subjectOf = ({
-  appointmentId,
-  paymentId,
-  clientId,
-  period,
-}: MailedDocument & Partial<ClientMail>): string =>
+export const subjectOf = ({ appointmentId, paymentId, clientId, period }: Partial<ClientMail>): string =>
   appointmentId ?? (period ? `${clientId} ${period.from} ${period.to}` : `receipt ${paymentId}`);
 
 const selectMailsBySubject = createSelector([(state: RootState) => state.records.clientMails], (mails) =>

@@ -44,6 +44,8 @@ const columns = {
   messageClients: flagColumn(true),
   askAboutMessages: flagColumn(false),
   clientReminderHours: initially(24, integer()),
+  /** What `reminderLeadHours` makes of that and the cut-off, for the query that finds due reminders. */
+  clientLeadHours: initially(24, integer()),
 
   hoursStamp: initially(0, integer()),
   hoursVersion: initially(1, integer()),

@@ -45,6 +45,9 @@ const LIMITS = {
   visitorMailByRecipient: { max: 20, windowMs: DAY_MS },
   practiceMailByPractice: { max: 300, windowMs: DAY_MS },
   practiceMailByRecipient: { max: 50, windowMs: DAY_MS },
+  // Past those two, for changes to visits that are too near to wait.
+  urgentMailByPractice: { max: 300, windowMs: DAY_MS },
+  urgentMailByRecipient: { max: 20, windowMs: DAY_MS },
   alertMailByPractice: { max: 100, windowMs: DAY_MS },
 } as const;
 

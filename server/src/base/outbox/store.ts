@@ -30,10 +30,10 @@ declare module '../database/tables' {
 export const outbox = declareTable({
   name: 'outbox',
   columns,
+  // But for the address of a deleted client's last mail, which is here so that it goes with that mail.
   whenClientIsErased: 'holds nothing of a client',
 });
 
-const BATCH = 10;
 // A claim is renewed while its delivery lasts. If the process dies, the message falls due again after this.
 export const CLAIM_MS = 2 * MINUTE_MS;
 
@@ -64,22 +64,51 @@ export async function enqueue<Details extends object>(
   from.wakeOutbox();
 }
 
+export interface Room {
+  /** How many more messages can be sent at once. */
+  total: number;
+  perPractice: number;
+  /** The practice of each message that is being sent. */
+  taken: OutboxRow['practitionerId'][];
+}
+
+function fitting(due: Pick<OutboxRow, 'id' | 'practitionerId'>[], room: Room): string[] {
+  const taken = [...room.taken];
+  const ids = [];
+  for (const { id, practitionerId } of due) {
+    if (isFull({ ...room, taken }, practitionerId)) continue;
+    taken.push(practitionerId);
+    ids.push(id);
+  }
+  return ids;
+}
+
+const isFull = ({ taken, perPractice }: Room, practitionerId: string | null): boolean =>
+  taken.filter((each) => each === practitionerId).length >= perPractice;
+
 /** Takes due messages for this process. The update checks again that they are due, so only one claim wins. */
-export async function claimDue(db: Database, channel: Channel, now: number): Promise<OutboxRow[]> {
+export async function claimDue(
+  db: Database,
+  channel: Channel,
+  now: number,
+  room: Room,
+): Promise<OutboxRow[]> {
+  const full = [...new Set(room.taken)].filter((each) => isFull(room, each)).map((each) => each ?? '');
   const due = await db
     .selectFrom('outbox')
-    .select('id')
+    .select(['id', 'practitionerId'])
     .where('channel', '=', channel)
     .where('dueAt', '<=', now)
+    .$if(full.length > 0, (query) => query.where(sql`coalesce("practitionerId", '')`, 'not in', full))
     // One that is deferred holds nothing up. One that is due, being sent or to be tried again does.
     .where(
       sql<boolean>`not exists (select 1 from outbox as earlier where earlier.lane = outbox.lane
         and earlier.position < outbox.position and (earlier.attempts > 0 or earlier."dueAt" <= ${now}))`,
     )
     .orderBy('dueAt')
-    .limit(BATCH)
+    .limit(room.total)
     .execute();
-  const ids = due.map(({ id }) => id);
+  const ids = fitting(due, room);
   if (ids.length === 0) return [];
   return db
     .updateTable('outbox')

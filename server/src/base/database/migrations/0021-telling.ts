@@ -1,6 +1,6 @@
 import { sql, type Kysely } from 'kysely';
 import { hash } from 'node:crypto';
-import { runStatements } from './statements';
+import { runsOnPostgres, runStatements } from './statements';
 
 /**
  * 0.3.0 did not store who had turned a client's mail off. It becomes the address's opt-out if a mail gave them the link
@@ -28,6 +28,20 @@ async function giveOptOutsToAddresses(db: Kysely<unknown>): Promise<void> {
   }
 }
 
+// SQLite cannot make a column optional in place.
+const OPTIONAL_CLIENT_ON_SQLITE = [
+  `alter table "clientMails" add column recipient text references clients (id) on delete cascade`,
+  `update "clientMails" set recipient = "clientId"`,
+  `drop index client_mails_by_client`,
+  `alter table "clientMails" drop column "clientId"`,
+  `alter table "clientMails" rename column recipient to "clientId"`,
+  `create index client_mails_by_client on "clientMails" ("clientId")`,
+];
+
+const REMINDER = '"clientReminderHours"';
+const CUTOFF = '"cancelCutoffHours"';
+const NOTICE = `(case when ${REMINDER} < 24 then ${REMINDER} else 24 end)`;
+
 export async function up(db: Kysely<unknown>): Promise<void> {
   await runStatements(db, [
     `create table "optOuts" (
@@ -37,6 +51,17 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     `alter table clients add column "optedOut" integer not null default 0`,
     `alter table practitioners add column "calendarSequence" bigint not null default 0`,
     `alter table practitioners add column "calendarRevisedAt" bigint not null default 0`,
+    `alter table practitioners add column "clientLeadHours" integer not null default 24`,
+    `update practitioners set "clientLeadHours" = case
+      when ${REMINDER} = 0 or (${REMINDER} < 24 and ${REMINDER} < ${CUTOFF}) or 2 * ${REMINDER} >= 2 * ${CUTOFF} + ${NOTICE}
+      then ${REMINDER} else ${CUTOFF} + ${NOTICE} end`,
+
+    ...(runsOnPostgres(db)
+      ? [`alter table "clientMails" alter column "clientId" drop not null`]
+      : OPTIONAL_CLIENT_ON_SQLITE),
+    `alter table "clientMails" add column "mustBeTold" integer not null default 0`,
+    `update "clientMails" set "mustBeTold" = 1
+      where status in ('waiting', 'failed') and actor = 'practitioner' and known is not null`,
   ]);
   await giveOptOutsToAddresses(db);
 }

@@ -3,8 +3,8 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { Context } from '../runtime/context';
 import { DeliveryFailure } from '../transports/deliveryFailure';
 import { Deferral } from './deferral';
-import type { Channel, MessageKind } from './messageKind';
-import { CLAIM_MS, claimDue, defer, postpone, removeMessage, type OutboxRow } from './store';
+import type { MessageKind } from './messageKind';
+import { CLAIM_MS, defer, postpone, removeMessage, type OutboxRow } from './store';
 
 const FIRST_RETRY_MS = 10_000;
 
@@ -24,21 +24,21 @@ async function whileClaimed({ db, now }: Context, id: string, delivery: Promise<
   });
 }
 
-async function deliver(
+/** One try at a claimed message, which is then removed, or falls due again. */
+export async function deliver(
   context: Context,
   kinds: MessageKind[],
   row: OutboxRow,
   log: FastifyBaseLogger,
 ): Promise<void> {
   const message = JSON.parse(row.message) as { kind: string };
-  const kind = kinds.find(({ name }) => name === message.kind);
+  const kind = kinds.find(({ name }) => name === message.kind) as MessageKind;
   try {
     if (row.expiresAt <= context.now())
       throw new DeliveryFailure('It is too late to send it.', { permanent: true });
-    if (!kind) throw new DeliveryFailure('Only a newer release can send it.');
     await whileClaimed(context, row.id, kind.send(context, message as never));
   } catch (error) {
-    if (error instanceof Deferral && kind)
+    if (error instanceof Deferral)
       return defer(context.db, row.id, context.now() + error.waitMs, kind.lifetimeMs);
     const advice = error instanceof DeliveryFailure ? error.advice : {};
     const { permanent, retryAfterMs = 0 } = advice;
@@ -46,23 +46,9 @@ async function deliver(
       { err: error, kind: message.kind, attempts: row.attempts },
       permanent ? 'A message was dropped' : 'A message will be tried again',
     );
-    await kind?.onFailure?.(context, message as never, advice);
+    await kind.onFailure?.(context, message as never, advice);
     if (!permanent)
       return postpone(context.db, row.id, context.now() + Math.max(retryAfterMs, backOff(row.attempts)));
   }
   await removeMessage(context.db, row.id);
-}
-
-export async function deliverDue(
-  context: Context,
-  kinds: MessageKind[],
-  channel: Channel,
-  log: FastifyBaseLogger,
-  stopping: AbortSignal,
-): Promise<void> {
-  while (!stopping.aborted) {
-    const claimed = await claimDue(context.db, channel, context.now());
-    if (claimed.length === 0) return;
-    await Promise.all(claimed.map((row) => deliver(context, kinds, row, log)));
-  }
 }
