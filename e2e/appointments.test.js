@@ -61,7 +61,7 @@ test('a returning client is booked in five taps or fewer, and moved in four', as
   await user.catchesUp();
   await user.tab('Schedule');
   user.taps = 1;
-  await user.press(user.control('button', /^Free Mon/), { position: { x: 100, y: 2 * 72 + 10 } });
+  await user.control('button', /^Free Mon/).click({ position: { x: 100, y: 2 * 72 + 10 } });
   await user.tap(/Zoë Álvarez/);
   await user.tap('Save');
   await user.sees('Confirmed');

@@ -86,7 +86,7 @@ test(
     await openJoanne(user);
     await user.sees('6 visits');
     await user.control('button', 'Edit note').waitFor();
-    await user.press(user.page.getByRole('button', { name: 'Edit note' }).nth(2));
+    await user.page.getByRole('button', { name: 'Edit note' }).nth(2).click();
     await user.type(/^Pain/, '4');
     await user.tap('Save');
     await user.sees('Edited');

@@ -114,6 +114,28 @@ test('a merge is previewed either way round, and another device follows it', asy
   await user.seesNo('Same person?');
 });
 
+test('a merge finds an archived record among others, and keeps the current one’s details', async ({
+  startWorking,
+}) => {
+  const { user, api } = await startWorking();
+  const john = await api.createClient({ fullName: 'John Reed', phone: '07700 900111' });
+  const johnny = await api.createClient({ fullName: 'Johnny Reed', phone: '07700 900222' });
+  await api.updateClient({ id: johnny.id, version: johnny.version, archived: true });
+  await api.createClient({ fullName: 'John Other' });
+  await user.catchesUp();
+  await user.page.goto(`/clients/${john.id}/merge`);
+  await user.type('Search by name or phone', 'John');
+  await user.seesNo('Zoë Álvarez');
+  await user.tap(/^Johnny Reed/);
+  await user.tap('Merge');
+  await user.sees('Progress notes');
+  expect(await api.getClient(john)).toMatchObject({
+    fullName: 'John Reed',
+    phone: john.phone,
+    archived: false,
+  });
+});
+
 test('a merge whose answer is lost shows that it was made', async ({ startWorking }) => {
   const practice = await startWorking(ONLINE);
   const { user, api } = practice;

@@ -51,10 +51,10 @@ test('an update waits until it is asked for, and a draft outlasts it', async ({ 
   await user.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   const isWaiting = async () => !!(await navigator.serviceWorker.ready).waiting;
   await expect.poll(() => user.page.evaluate(isWaiting)).toBe(true);
-  expect(await user.page.title()).toBe('Wellness');
+  expect(await user.page.title()).toBe('Client · Wellness');
   await user.tap('Back');
   await user.tap('Update');
-  await expect.poll(() => user.page.title().catch(String)).toBe('Newer Wellness');
+  await expect.poll(() => user.page.title().catch(String)).toBe('Dashboard · Newer Wellness');
   await user.tap(/New client: Zoë/);
   await expect.poll(() => user.field('New note').inputValue()).toBe('Half a thou');
 });

@@ -9,7 +9,7 @@ const overlap = (a, b) =>
 
 /** Taps the free stretch with that name, so many hours after its start. */
 const tapFree = (user, name, hours) =>
-  user.press(user.control('button', name), { position: { x: 100, y: hours * HOUR_HEIGHT + 5 } });
+  user.control('button', name).click({ position: { x: 100, y: hours * HOUR_HEIGHT + 5 } });
 
 test('time off is named in every view and in the editor', async ({ startWorking }) => {
   const { user, api } = await startWorking();

@@ -92,6 +92,32 @@ test('a day that looks empty points to its evening', async ({ startWorking }) =>
     .toBeLessThan(760);
 });
 
+test('late in the day, tomorrow’s morning is in view, and today’s is pointed to', async ({
+  startWorking,
+}) => {
+  const { user, book } = await startWorking({
+    device: { viewport: { width: 390, height: 600 }, now: Date.parse(monday('16:20')) },
+  });
+  await book(monday('10:00'));
+  await book('2030-06-11T08:00:00Z');
+  await user.catchesUp();
+  const isInView = (time) =>
+    user.control('button', time).evaluate((block) => {
+      const { x, y } = block.getBoundingClientRect();
+      return block.contains(document.elementFromPoint(x + 8, y + 8));
+    });
+  await user.tab('Schedule');
+  await user.sees('1 earlier');
+  expect(await isInView(/10:00 – 11:00/)).toBe(false);
+  await user.tap('Next day');
+  await expect.poll(() => isInView(/09:00 – 10:00/)).toBe(true);
+  await user.tap('Today');
+  await user.tap('1 earlier');
+  await expect.poll(() => isInView(/10:00 – 11:00/)).toBe(true);
+  await user.choose('Week');
+  await expect.poll(() => isInView(/09:00 – 10:00/)).toBe(true);
+});
+
 test('a first service is held at the only place, and its class is given an evening time at once', async ({
   startProduct,
 }) => {

@@ -29,10 +29,10 @@ test('the client list stands beside the open client, and keeps its search and it
   await user.type(SEARCH, 'guest');
   await row(10).hover();
   await user.page.mouse.wheel(0, 1200);
-  await user.press(row(34));
+  await row(34).click();
   await showsClient(34);
   const place = await row(34).boundingBox();
-  await user.press(row(35));
+  await row(35).click();
   await showsClient(35);
 
   await user.page.goBack();
@@ -61,12 +61,12 @@ test('leaving a changed form by the list or the sidebar asks first', async ({ st
     await user.type('Full name', 'Someone Else');
   };
   await user.tab('Clients');
-  await user.press(row(10));
+  await row(10).click();
   await change();
-  await user.press(row(11));
+  await row(11).click();
   await user.tap('Keep editing');
   expect(await user.field('Full name').inputValue()).toBe('Someone Else');
-  await user.press(row(11));
+  await row(11).click();
   await user.tap('Discard');
   await showsClient(11);
 

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import {
   clientFields,
+  keptFirst,
   MAX_NOTE_LENGTH,
   mayBeSamePerson,
   mergeDetails,
@@ -21,6 +22,20 @@ const client = (fields) => ({
 const merge = (from, into) => mergeDetails(client(from), client(into), 'GB');
 
 describe('a merge', () => {
+  const online = { platformClientId: 'typed online', visitCount: 0, email: 'typed@example.com' };
+  const archived = { archived: true, email: 'known@example.com' };
+  test.each([
+    ['into', {}, {}],
+    ['from', {}, archived],
+    ['into', archived, {}],
+    ['into', archived, archived],
+    ['into', online, archived],
+    ['from', { ...online, visitCount: 1 }, archived],
+    ['from', { ...online, email: archived.email }, archived],
+  ])('suggests the details of %s, for %j into %j', (kept, from, into) => {
+    expect(keptFirst(client({ ...from, id: 'from' }), client({ ...into, id: 'into' }))[0].id).toBe(kept);
+  });
+
   test('fills blanks, and leaves over what differs', () => {
     const merged = merge(
       { fullName: 'Joanne Smith', email: 'j.o@example.com', birthDate: '1980-02-03' },

@@ -27,6 +27,12 @@ test('an email is found whole, by its start or by its domain, but not by stray l
   expect([...hits, 'ex', 'com', 'ana@example.com'].filter(finds(person, 'GB'))).toEqual(hits);
 });
 
+test('an email is found by any part before its @, with or without its dots', () => {
+  const hits = ['smith82', 'SMITH82 ', 'jsmith', 'j.smith82', 'th8', 'gmail', 'smith82@gm'];
+  const misses = ['82', 'smith83', 'mail', 'gma', '82gmail', 'smi*'];
+  expect([...hits, ...misses].filter(finds({ email: 'j.smith82@gmail.com' }, 'GB'))).toEqual(hits);
+});
+
 const prefixesOf = (text) => [...text].map((_, index) => text.slice(0, index + 1));
 
 test.each([

@@ -36,7 +36,10 @@ const LISTENERS = [
   bannerNewAlerts,
 ];
 
-export function createStore(device: Device, transport = createTransport(device.apiUrl)): AppStore {
+export function createStore(
+  device: Device,
+  transport = createTransport(device.apiUrl, device.uploadFile),
+): AppStore {
   // The whole cache replaces its first part, and would take with it whatever a reply had brought.
   const send: Transport = (...request) => cacheRead.then(() => transport(...request));
   const services: Services = {

@@ -49,6 +49,19 @@ export interface Updates {
   apply(): void;
 }
 
+export interface FileRequest {
+  method: string;
+  url: string;
+  headers: Record<string, string>;
+  file: Uint8Array;
+  signal: AbortSignal;
+  /** Told how much of the file has left the device, from 0 to 1. */
+  onSent(share: number): void;
+}
+
+/** Sends a file as a request's body. Rejects only if no reply came. */
+export type UploadFile = (request: FileRequest) => Promise<{ status: number; body: string }>;
+
 /** What the store needs from the device that it runs on. */
 export interface Device {
   apiUrl: string;
@@ -57,6 +70,8 @@ export interface Device {
   newId(): string;
   /** Absent in a browser, and in a build without Firebase. */
   push?: Push;
+  /** Absent where a file can be sent like any other body. */
+  uploadFile?: UploadFile;
   watchNetwork(listener: () => void): StopWatching;
   watchForeground(listener: (inFront: boolean) => void): StopWatching;
 }

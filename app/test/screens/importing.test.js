@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
-import { files } from 'expo-file-system';
+import { File, files } from 'expo-file-system';
 import { dayFromNow } from '../support/days';
 import { control, sees, startWorking, tab, tap } from '../support/phone';
 
@@ -17,6 +17,7 @@ test('a list and a diary are imported from the system’s picker, and one is und
   getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
   await tap('Choose a file of appointments');
 
+  const upload = jest.spyOn(File.prototype, 'upload');
   await chooseFile('clients', 'Name;Date of birth;Insurer', 'Chloé Moreau;03/04/1990;AXA');
   await tap(/Day first/);
   await sees(/Born 3 Apr 1990/);
@@ -24,6 +25,10 @@ test('a list and a diary are imported from the system’s picker, and one is und
   expect(files.size).toBe(0);
   await tap('Import 1 client');
   await tap('Import another file');
+  // The system sent the file, for the preview and for the import.
+  expect(new Set(upload.mock.calls.map(([url]) => new URL(url).pathname))).toEqual(
+    new Set(['/api/imports/preview', '/api/imports']),
+  );
   expect((await api.listClients()).items.at(-1)).toMatchObject({
     fullName: 'Chloé Moreau',
     birthDate: '1990-04-03',

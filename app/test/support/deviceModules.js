@@ -12,10 +12,25 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => {
   const files = new Map();
-  class File {
+  class Entry {
     constructor(...parts) {
-      this.uri = parts.join('/');
+      this.uri = parts.map((part) => part.uri ?? part).join('/');
+      this.name = this.uri.split('/').at(-1);
     }
+  }
+  class Directory extends Entry {
+    paths() {
+      return [...files.keys()].filter((uri) => uri.startsWith(`${this.uri}/`));
+    }
+    list() {
+      const names = new Set(this.paths().map((uri) => uri.slice(this.uri.length + 1).split('/')[0]));
+      return [...names].map((name) => new (files.has(`${this.uri}/${name}`) ? File : Directory)(this, name));
+    }
+    delete() {
+      for (const uri of this.paths()) files.delete(uri);
+    }
+  }
+  class File extends Entry {
     get size() {
       return files.get(this.uri).length;
     }
@@ -24,6 +39,13 @@ jest.mock('expo-file-system', () => {
     }
     async move({ uri }) {
       files.set(uri, files.get(this.uri)).delete(this.uri);
+    }
+    async upload(url, { httpMethod: method, headers, signal, onProgress }) {
+      const data = Buffer.from(files.get(this.uri));
+      const request = { url, method, headers, data, signal, responseType: 'text', validateStatus: null };
+      const { status, data: body } = await require('axios').request(request);
+      onProgress({ bytesSent: data.length, totalBytes: data.length });
+      return { status, body, headers: {} };
     }
     get exists() {
       return files.has(this.uri);
@@ -35,7 +57,7 @@ jest.mock('expo-file-system', () => {
       files.delete(this.uri);
     }
   }
-  return { files, File, Paths: { cache: 'cache' } };
+  return { files, File, Directory, Paths: { cache: new Directory('cache') } };
 });
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -84,7 +106,7 @@ jest.mock('@gorhom/bottom-sheet', () => {
     ),
     BottomSheetFooter: View,
     BottomSheetScrollView: ScrollView,
-    BottomSheetTextInput: TextInput,
+    BottomSheetTextInput: (props) => <TextInput testID="sheet-input" {...props} />,
   };
 });
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

@@ -50,6 +50,20 @@ function cutTo(maxLength: number, text: string): string {
   return text.slice(0, maxLength - CUT_SHORT.length).replace(/\p{Cs}$/u, '') + CUT_SHORT;
 }
 
+/** Anyone can book under a client's name, so what was typed online proves nothing until they have come. */
+export function isUnproven({ platformClientId, visitCount }: Client): boolean {
+  return !!platformClientId && visitCount === 0;
+}
+
+/**
+ * Two records to merge, led by the one whose details to suggest. That is the one merged into, unless it is archived
+ * and so likely out of date. An unproven email never replaces a known one by default.
+ */
+export function keptFirst(from: Client, into: Client): [Client, Client] {
+  const wouldLoseEmail = isUnproven(from) && !!into.email && into.email !== from.email;
+  return into.archived && !from.archived && !wouldLoseEmail ? [from, into] : [into, from];
+}
+
 /** Decides a merge, for its preview and on the server alike. `country` is the practice's. */
 export function mergeDetails(from: Merging, into: Merging, country: string | null): Merge {
   const texts = {} as Record<ClientDetail, string | null>;

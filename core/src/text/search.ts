@@ -33,12 +33,15 @@ export function foldText(text: string): string {
     .trim();
 }
 
+const lettersOf = (word: string): string[] =>
+  [...word].map((letter) => letter.replace(/[$()*+?[\\\]^{|}]/, '\\$&'));
+
 /** A test for folded text that holds every typed word, in any order. */
 export function wordsMatcher(query: string): (folded: string) => boolean {
   const patterns = foldText(query)
     .split(' ')
     .map((word) => {
-      const letters = [...word].map((letter) => letter.replace(/[$()*+?[\\\]^{|}]/, '\\$&'));
+      const letters = lettersOf(word);
       // A word may run across spaces, as "maryjane" does, but only from the start of a name.
       return new RegExp(`${letters.join('')}|(?:^| )${letters.join(' ?')}`);
     });
@@ -55,6 +58,17 @@ export function searchKeyOf(name: string, phone?: string | null): SearchKey {
   return { name: foldText(name), phone: (phone && phonePartsOf(phone)?.number) ?? '' };
 }
 
+function emailMatcher(query: string): (email: string) => boolean {
+  const typed = canonicalEmail(query);
+  if (/[@.]/.test(typed)) return (email) => email.includes(typed);
+  // A letter or two would be found in most addresses.
+  if (typed.length < 3) return (email) => email.startsWith(typed);
+  // Few remember where the dots go. A domain counts only by its whole name, or "mail" would find all of Gmail.
+  const letters = lettersOf(typed);
+  const pattern = new RegExp(`^[^@]*${letters.join('[._+-]?')}|@${letters.join('')}\\.`);
+  return (email) => pattern.test(email);
+}
+
 /** A test for people whose name, phone or stored email holds what was typed by someone in `country`. */
 export function searchMatcher(
   query: string,
@@ -63,9 +77,7 @@ export function searchMatcher(
   const hasWords = wordsMatcher(query);
   const number = phonePartsOf(query)?.number;
   const hasNumber = number === undefined ? () => false : phoneMatcher(number, country);
-  const address = canonicalEmail(query);
-  // A letter or two would be found in every "gmail.com".
-  const matchEmail = /[@.]/.test(address) ? 'includes' : 'startsWith';
+  const hasEmail = emailMatcher(query);
   return ({ name, phone }, email) =>
-    hasWords(name) || (phone !== '' && hasNumber(phone)) || !!email?.[matchEmail](address);
+    hasWords(name) || (phone !== '' && hasNumber(phone)) || (!!email && hasEmail(email));
 }

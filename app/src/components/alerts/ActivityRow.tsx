@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Activity, Appointment } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { registerOf } from '../../redux/activity/selectors';
@@ -7,6 +6,7 @@ import { useAppSelector } from '../../redux/hooks';
 import { formatAgo, formatMoment } from '../../utils/format/dates';
 import { withFallback } from '../../utils/withFallback';
 import { plainLook, STATUS_LOOK, type Look } from '../appointments/statusLook';
+import { useLinkTo } from '../frame/useLinkTo';
 import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { IconDisc, Pill } from '../ui/Badges';
 import { ListRow } from '../ui/ListRow';
@@ -43,7 +43,7 @@ function lookOf({ kind, detail, startsAt, visits }: Activity, appointment: Appoi
 }
 
 export function ActivityRow({ item }: { item: Activity }): ReactNode {
-  const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const { now, today, timeZone } = usePracticeClock();
   const clientName = useAppSelector((state) => selectClientName(state, item.clientId));
   const { appointmentId, clientId } = item;
@@ -54,10 +54,9 @@ export function ActivityRow({ item }: { item: Activity }): ReactNode {
     time ? formatMoment(Date.parse(time), timeZone, today) : [],
   );
   const visit = times.length === 1 ? `${times[0]} ${classId ? 'class' : 'visit'}` : times.join(' → ');
-  const open = (): void =>
-    appointmentId
-      ? navigation.navigate(classId ? 'Class' : 'Appointment', { id: classId ?? appointmentId })
-      : navigation.navigate('Client', { id: clientId ?? '' });
+  const link = appointmentId
+    ? linkTo(classId ? 'Class' : 'Appointment', { id: classId ?? appointmentId })
+    : clientId && linkTo('Client', { id: clientId });
   return (
     <ListRow
       leading={<IconDisc {...look} />}
@@ -66,7 +65,7 @@ export function ActivityRow({ item }: { item: Activity }): ReactNode {
         .filter(Boolean)
         .join(' · ')}
       trailing={item.read ? undefined : <Pill label="New" tone="accent" />}
-      onPress={(appointmentId ?? clientId) ? open : undefined}
+      {...link}
     />
   );
 }

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
 import { formatMoment, formatTimeRange } from '../../utils/format/dates';
 import { standingOf } from '../../utils/money/standing';
 import type { ScheduleEntry } from '../../utils/schedule/waitingMoves';
+import { useLinkTo } from '../frame/useLinkTo';
 import { useAccount } from '../money/payments/useAccount';
 import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { IconDisc } from '../ui/Badges';
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function AppointmentRow({ appointment, withDate, withoutClient }: Props): ReactNode {
-  const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const { today, timeZone } = usePracticeClock();
   const { clientName, serviceName } = useAppointmentNames(appointment);
   const seriesLength = useAppSelector(({ records }) => records.series[appointment.seriesId ?? '']?.length);
@@ -43,7 +43,7 @@ export function AppointmentRow({ appointment, withDate, withoutClient }: Props):
       leading={<IconDisc icon={icon} tone={tone} label={missed ? undefined : label} />}
       title={title}
       detail={details.join(' · ')}
-      onPress={() => navigation.navigate('Appointment', { id: appointment.id })}
+      {...linkTo('Appointment', { id: appointment.id })}
     />
   );
 }

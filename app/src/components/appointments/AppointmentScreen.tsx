@@ -13,6 +13,7 @@ import { ActionButton } from '../editing/ActionButton';
 import { OnlineButton } from '../editing/OnlineButton';
 import { VisitForms } from '../forms/VisitForms';
 import { StackScreen } from '../frame/screens';
+import { useLinkTo } from '../frame/useLinkTo';
 import { VisitMessages } from '../messages/VisitMessages';
 import { ClientBalance, StandingPill, VisitMoney } from '../money/payments/VisitMoney';
 import { UnfinishedNotes } from '../notes/UnfinishedNotes';
@@ -44,6 +45,7 @@ import { WrapUpProvider } from './WrapUpProvider';
 
 function AppointmentDetail({ appointment }: { appointment: Appointment }): ReactNode {
   const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const { id, status, cancelledBy } = appointment;
   const timeZone = useAppSelector(selectTimeZone);
   const client = useAppSelector((state) => state.records.clients[appointment.clientId ?? '']);
@@ -81,7 +83,7 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }): React
             <StandingPill visit={appointment} />
           </Row>
           {client ? (
-            <Touchable onPress={() => navigation.navigate('Client', { id: client.id })}>
+            <Touchable {...linkTo('Client', { id: client.id })}>
               <Row gap="xs" style={{ minHeight: MIN_TARGET }}>
                 {name}
                 <Icon name="chevron-right" />

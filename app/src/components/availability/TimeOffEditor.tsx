@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { intersects, intervalOf, localDate, timeOffInput, type TimeOff } from '@wellness/core';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { selectOpenAppointments } from '../../redux/appointments/selectors';
 import { inOrderOfStart, selectClassEntries } from '../../redux/classes/selectors';
 import { useApi, useAppSelector } from '../../redux/hooks';
 import { selectCancellable } from '../../redux/sickDay/selectors';
 import type { ScreenProps } from '../../types/navigation';
+import { formatCount } from '../../utils/format/amounts';
 import { countEntries, isClassEntry } from '../../utils/schedule/classEntries';
 import {
   daysOfTimeOff,
@@ -13,6 +14,7 @@ import {
   newTimeOffDays,
   spanOfTimeOff,
 } from '../../utils/schedule/timeOffDays';
+import { countDays, lastDayFor } from '../../utils/schedule/timeOffLength';
 import { asItStands } from '../../utils/schedule/waitingMoves';
 import { EntryRow } from '../classes/EntryRow';
 import { FormScreen } from '../editing/FormScreen';
@@ -67,6 +69,9 @@ function TimeOffEditor({
     form.submit();
   };
   const { values, set, errorOf } = form;
+  const [opened] = useState(values);
+  const [chosenLastDay, setChosenLastDay] = useState<string>();
+  const days = countDays(values);
   const span = intervalOf(spanOfTimeOff(values, timeZone));
   const visits = useAppSelector(selectOpenAppointments)
     .filter(({ classId }) => !classId)
@@ -106,9 +111,7 @@ function TimeOffEditor({
             label="First day"
             error={errorOf('startsAt')}
             value={values.firstDay}
-            onChange={(firstDay) =>
-              set({ firstDay, lastDay: firstDay > values.lastDay ? firstDay : values.lastDay })
-            }
+            onChange={(firstDay) => set({ firstDay, lastDay: lastDayFor(firstDay, opened, chosenLastDay) })}
           />
           {!values.wholeDays && (
             <PickerField
@@ -128,8 +131,12 @@ function TimeOffEditor({
             mode="date"
             label="Last day"
             error={errorOf('endsAt')}
+            hint={values.wholeDays && days > 0 ? `${formatCount(days, 'day')} off` : undefined}
             value={values.lastDay}
-            onChange={(lastDay) => set({ lastDay })}
+            onChange={(lastDay) => {
+              setChosenLastDay(lastDay);
+              set({ lastDay });
+            }}
           />
           {!values.wholeDays && (
             <PickerField

@@ -8,6 +8,7 @@ import { describeTimeOff } from '../../utils/schedule/timeOffDays';
 import { OnlineButton } from '../editing/OnlineButton';
 import { AddButton } from '../frame/AddButton';
 import { StackScreen } from '../frame/screens';
+import { useLinkTo } from '../frame/useLinkTo';
 import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { Section } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
@@ -15,6 +16,7 @@ import { GrowingList } from '../ui/GrowingList';
 import { ListRow } from '../ui/ListRow';
 
 export function TimeOffScreen({ navigation }: ScreenProps<'TimeOff'>): ReactNode {
+  const linkTo = useLinkTo();
   const { now, timeZone } = usePracticeClock();
   const [planned, past] = partition(useAppSelector(selectTimeOff), ({ endsAt }) => endsAt > isoOf(now));
   const add = (): void => navigation.navigate('NewTimeOff');
@@ -23,7 +25,7 @@ export function TimeOffScreen({ navigation }: ScreenProps<'TimeOff'>): ReactNode
       key={timeOff.id}
       title={describeTimeOff(timeOff, timeZone)}
       detail={timeOff.reason}
-      onPress={() => navigation.navigate('EditTimeOff', { id: timeOff.id })}
+      {...linkTo('EditTimeOff', { id: timeOff.id })}
     />
   );
   return (

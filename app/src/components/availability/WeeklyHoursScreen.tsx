@@ -3,12 +3,12 @@ import isEqual from 'lodash/isEqual';
 import type { ReactNode } from 'react';
 import { useApi, useAppSelector } from '../../redux/hooks';
 import { selectDateHours } from '../../redux/practice/selectors';
-import type { ScreenProps } from '../../types/navigation';
 import { formatCount } from '../../utils/format/amounts';
 import { formatWeekday } from '../../utils/format/dates';
 import { formatRanges } from '../../utils/format/hours';
 import { FormScreen } from '../editing/FormScreen';
 import { useRecordForm } from '../editing/useRecordForm';
+import { useLinkTo } from '../frame/useLinkTo';
 import { HoursFields } from '../timePickers/HoursFields';
 import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { RowGroup } from '../ui/Card';
@@ -26,7 +26,8 @@ function describeHoursOn(week: Week, weekday: number): string {
   return `${formatWeekday(weekday)} is ${formatRanges(hoursOn(week, weekday)) || 'off'}`;
 }
 
-export function WeeklyHoursScreen({ navigation }: ScreenProps<'WeeklyHours'>): ReactNode {
+export function WeeklyHoursScreen(): ReactNode {
+  const linkTo = useLinkTo();
   const { today } = usePracticeClock();
   const ownDates = useAppSelector(selectDateHours).filter(({ date }) => date >= today).length;
   const api = useApi();
@@ -55,7 +56,7 @@ export function WeeklyHoursScreen({ navigation }: ScreenProps<'WeeklyHours'>): R
         <ListRow
           title="Hours for one date"
           detail={ownDates > 0 ? `${formatCount(ownDates, 'date')} coming` : 'Such as an open Saturday'}
-          onPress={() => navigation.navigate('DateHours')}
+          {...linkTo('DateHours')}
         />
       </RowGroup>
     </FormScreen>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { selectCaptionOf } from '../../redux/classes/captions';
 import { useAppSelector } from '../../redux/hooks';
@@ -10,13 +9,14 @@ import {
   type DayEntry,
 } from '../../utils/schedule/classEntries';
 import { AppointmentRow } from '../appointments/AppointmentRow';
+import { useLinkTo } from '../frame/useLinkTo';
 import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { IconDisc } from '../ui/Badges';
 import { ListRow } from '../ui/ListRow';
 import { lookOfClass } from './classLook';
 
 function ClassRow({ entry, withDate }: { entry: ClassEntry; withDate?: boolean }): ReactNode {
-  const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const { today, timeZone } = usePracticeClock();
   const { label, icon, tone } = lookOfClass(entry);
   const { place } = useAppSelector(selectCaptionOf)(entry);
@@ -29,7 +29,7 @@ function ClassRow({ entry, withDate }: { entry: ClassEntry; withDate?: boolean }
       leading={<IconDisc icon={icon} tone={tone} label={cancelled ? undefined : label} />}
       title={entry.serviceName}
       detail={[time, cancelled ? 'Class cancelled' : describeSeats(entry), place].filter(Boolean).join(' · ')}
-      onPress={() => navigation.navigate('Class', { id: entry.id })}
+      {...linkTo('Class', { id: entry.id })}
     />
   );
 }

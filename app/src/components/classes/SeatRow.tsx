@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Appointment } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
@@ -13,6 +12,7 @@ import { STATUS_LOOK } from '../appointments/statusLook';
 import { useAppointmentNames } from '../appointments/useAppointmentNames';
 import { ClientAlert } from '../clients/ClientAlert';
 import { FormWarnings, useFormWarnings } from '../forms/FormWarnings';
+import { useLinkTo } from '../frame/useLinkTo';
 import { useAccount } from '../money/payments/useAccount';
 import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { ActionRow } from '../ui/ActionRow';
@@ -46,7 +46,7 @@ function describeAtTheDoor(account: VisitAccount, isAbsent: boolean): (string | 
 }
 
 export function SeatRow({ seat, classId, absence, takingPayments }: Props): ReactNode {
-  const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const styles = useStyles();
   const { today, timeZone } = usePracticeClock();
   const { clientName } = useAppointmentNames(seat);
@@ -79,7 +79,7 @@ export function SeatRow({ seat, classId, absence, takingPayments }: Props): Reac
       leading={!(isConfirmed && absence) && <IconDisc icon={icon} tone={tone} />}
       title={clientName}
       detail={details.filter(Boolean).join(' · ')}
-      onPress={() => navigation.navigate('Appointment', { id: seat.id })}
+      {...linkTo('Appointment', { id: seat.id })}
       beside={
         isConfirmed && (
           <Row gap="xxs">

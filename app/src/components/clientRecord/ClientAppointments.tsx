@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { isoOf, isOpen, type Appointment } from '@wellness/core';
 import partition from 'lodash/partition';
 import type { ReactNode } from 'react';
@@ -8,6 +7,7 @@ import { useHistory } from '../../redux/sync/history';
 import { formatMoment } from '../../utils/format/dates';
 import { STATUS_LOOK } from '../appointments/statusLook';
 import { HistoryNotice } from '../frame/HistoryNotice';
+import { useLinkTo } from '../frame/useLinkTo';
 import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { IconDisc } from '../ui/Badges';
 import { RowGroup, Section } from '../ui/Card';
@@ -24,7 +24,7 @@ function useVisits(clientId: string): { upcoming: Appointment[]; past: Appointme
 }
 
 export function NextVisit({ clientId }: { clientId: string }): ReactNode {
-  const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const { now, today, timeZone } = usePracticeClock();
   const [next] = useVisits(clientId).upcoming;
   if (!next) return <Text color="muted">No visit is booked.</Text>;
@@ -36,7 +36,7 @@ export function NextVisit({ clientId }: { clientId: string }): ReactNode {
         leading={<IconDisc icon={icon} tone={tone} />}
         title={`${start <= now ? 'Now' : 'Next'}: ${formatMoment(start, timeZone, today)}`}
         detail={`${next.serviceName} · ${label}`}
-        onPress={() => navigation.navigate('Appointment', { id: next.id })}
+        {...linkTo('Appointment', { id: next.id })}
       />
     </RowGroup>
   );

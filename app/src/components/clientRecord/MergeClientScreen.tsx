@@ -1,6 +1,7 @@
-import type { Client } from '@wellness/core';
+import { keptFirst, type Client } from '@wellness/core';
 import { useMemo, type ReactNode } from 'react';
 import {
+  selectArchivedClients,
   selectClientsByName,
   selectLikelyDuplicate,
   selectRemainingClient,
@@ -22,12 +23,14 @@ import { MergePreview } from './MergePreview';
 
 function ChooseOther({ client, onChosen }: { client: Client; onChosen: (id: string) => void }): ReactNode {
   const clients = useAppSelector(selectClientsByName);
+  const archived = useAppSelector(selectArchivedClients);
   const likely = useAppSelector((state) =>
     selectLikelyDuplicate(state, { ...clientValuesOf(client), id: client.id }),
   );
+  // A duplicate has often been archived, to get it out of the way.
   const likelyFirst = useMemo(
-    () => (likely ? [likely, ...clients.filter((each) => each !== likely)] : clients),
-    [likely, clients],
+    () => [...new Set([...(likely ? [likely] : []), ...clients, ...archived])],
+    [likely, clients, archived],
   );
   const { found, box } = useClientSearch(likelyFirst);
   return (
@@ -62,7 +65,7 @@ export function MergeClientScreen({ navigation, route }: ScreenProps<'MergeClien
   if (other !== client)
     return (
       <MergePreview
-        pair={[other, client]}
+        pair={keptFirst(client, other)}
         onMerged={open}
         onChooseAnother={() => navigation.setParams({ intoId: undefined })}
       />

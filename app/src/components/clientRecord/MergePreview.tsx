@@ -1,4 +1,4 @@
-import { isOpen, mergeDetails, type Client } from '@wellness/core';
+import { isOpen, isUnproven, mergeDetails, type Client } from '@wellness/core';
 import { useState, type ReactNode } from 'react';
 import { selectAppointmentsOfClient } from '../../redux/appointments/selectors';
 import { useApi, useAppSelector } from '../../redux/hooks';
@@ -45,14 +45,13 @@ function SharedClassNotice({ pair }: Pick<Props, 'pair'>): ReactNode {
 function EmailNotices({ from, into }: { from: Client; into: Client }): ReactNode {
   const [giver, other] = into.email ? [into, from] : [from, into];
   if (!giver.email || giver.email === other.email) return null;
-  // Mail to a record's address tells of its visits and money, and anyone can book under a client's name.
-  const isUnproven = giver.platformClientId && giver.visitCount === 0;
+  // Mail to a record's address tells of its visits and money.
   return (
     <>
       <Notice
         tone="warning"
         message={
-          isUnproven &&
+          isUnproven(giver) &&
           `${giver.email} was typed online, and becomes their email. Make sure that it is theirs.`
         }
       />

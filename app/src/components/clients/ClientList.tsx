@@ -8,6 +8,7 @@ import {
 import { useAppSelector } from '../../redux/hooks';
 import { OnlineButton } from '../editing/OnlineButton';
 import { AddButton } from '../frame/AddButton';
+import { useLinkTo } from '../frame/useLinkTo';
 import { EmptyState } from '../ui/EmptyState';
 import { LongList } from '../ui/LongList';
 import type { ScreenLayout } from '../ui/Screen';
@@ -33,7 +34,7 @@ export function NobodyMatches(): ReactNode {
     <EmptyState
       icon="search"
       title="Nobody matches"
-      message="Try part of the name, the last digits of the phone, or the start of the email."
+      message="Try part of the name or email, or the last digits of the phone."
     />
   );
 }
@@ -78,6 +79,7 @@ export function ClientList({ Frame, openId, onOpen, onAdd }: Props): ReactNode {
   const order = chosen === 'archived' && !hasArchived ? 'name' : chosen;
   const clients = useAppSelector(LISTS[order]);
   const { found, box } = useClientSearch(clients);
+  const linkTo = useLinkTo();
   const hasAny = clients.length > 0 || hasArchived;
   const Row = order === 'name' ? ClientRow : LastVisitRow;
   return (
@@ -104,7 +106,12 @@ export function ClientList({ Frame, openId, onOpen, onAdd }: Props): ReactNode {
         keyOf={({ id }) => id}
         view={`${order} ${box.value}`}
         renderItem={(client) => (
-          <Row client={client} isOpen={client.id === openId} onPress={() => onOpen(client.id)} />
+          <Row
+            client={client}
+            isOpen={client.id === openId}
+            href={linkTo('Client', { id: client.id }).href}
+            onPress={() => onOpen(client.id)}
+          />
         )}
         empty={hasAny && box.value !== '' ? <NobodyMatches /> : <NoClients hasArchived={hasArchived} />}
       />

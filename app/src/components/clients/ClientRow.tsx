@@ -13,6 +13,7 @@ interface Props {
   detail?: string;
   trailing?: ReactNode;
   onPress?: () => void;
+  href?: string;
   isOpen?: boolean;
 }
 

@@ -6,6 +6,7 @@ import type { EndingSeries } from '../../redux/series/selectors';
 import { formatMoment } from '../../utils/format/dates';
 import { ActionButton } from '../editing/ActionButton';
 import { OnlineButton } from '../editing/OnlineButton';
+import { useLinkTo } from '../frame/useLinkTo';
 import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { ActionRow } from '../ui/ActionRow';
 import { IconDisc } from '../ui/Badges';
@@ -16,6 +17,7 @@ const DISC = <IconDisc icon="repeat" tone="info" />;
 function SeriesRow({ series: { id, version, clientId }, last }: EndingSeries): ReactNode {
   const api = useApi();
   const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const { now, today, timeZone } = usePracticeClock();
   const start = Date.parse(last.startsAt);
   const name = useAppSelector((state) => (clientId ? selectClientName(state, clientId) : last.serviceName));
@@ -24,7 +26,7 @@ function SeriesRow({ series: { id, version, clientId }, last }: EndingSeries): R
       leading={DISC}
       title={`${start <= now ? 'Series ended' : 'Series ending'}: ${name}`}
       detail={`${clientId ? `${last.serviceName} · Last visit` : 'Last class'}: ${formatMoment(start, timeZone, today)}`}
-      onPress={() => navigation.navigate(clientId ? 'Appointment' : 'Class', { id: last.id })}
+      {...linkTo(clientId ? 'Appointment' : 'Class', { id: last.id })}
     >
       <ActionButton
         label="Let go"

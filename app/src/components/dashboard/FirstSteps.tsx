@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 import { selectFirstSteps, type FirstStep } from '../../redux/attention/firstSteps';
 import { useAppSelector } from '../../redux/hooks';
 import { selectActiveServices } from '../../redux/services/selectors';
+import { useLinkTo } from '../frame/useLinkTo';
 import { FirstServicePrompt } from '../services/FirstServicePrompt';
 import { IconDisc } from '../ui/Badges';
 import { RowGroup, Section } from '../ui/Card';
@@ -33,7 +33,7 @@ const STEPS = {
 
 /** What a new practice has yet to do. Any practice without a service is asked for one. */
 export function FirstSteps(): ReactNode {
-  const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const now = useNow();
   const steps = useAppSelector((state) => selectFirstSteps(state, now), shallowEqual);
   const prompt = useAppSelector((state) => selectActiveServices(state).length === 0) && (
@@ -46,14 +46,7 @@ export function FirstSteps(): ReactNode {
       <RowGroup>
         {steps.map((step) => {
           const { icon, to, ...words } = STEPS[step];
-          return (
-            <ListRow
-              key={step}
-              {...words}
-              leading={<IconDisc icon={icon} />}
-              onPress={() => navigation.navigate(to as never)}
-            />
-          );
+          return <ListRow key={step} {...words} leading={<IconDisc icon={icon} />} {...linkTo(to)} />;
         })}
       </RowGroup>
     </Section>

@@ -13,6 +13,7 @@ import { useAppointmentNames } from '../appointments/useAppointmentNames';
 import { DuplicateNeedRow } from '../clientRecord/DuplicateNeedRow';
 import { ActionButton } from '../editing/ActionButton';
 import { FormNeedRow } from '../forms/FormNeedRow';
+import { useLinkTo } from '../frame/useLinkTo';
 import { ImportNeedRow } from '../import/ImportNeedRow';
 import { MailNeedRow } from '../messages/MailNeedRow';
 import { CalendarNeedRow } from '../outsideCalendars/CalendarNeedRow';
@@ -38,7 +39,7 @@ function useMoment(): (instant: string) => string {
 
 /** It is answered on its own screen, which shows the client's note and who will be told. */
 function RequestRow({ visit }: { visit: Appointment }): ReactNode {
-  const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const moment = useMoment();
   const { id, startsAt, movedFrom } = visit;
   const hasPassed = Date.parse(startsAt) <= useNow();
@@ -57,13 +58,13 @@ function RequestRow({ visit }: { visit: Appointment }): ReactNode {
           Answer
         </Text>
       }
-      onPress={() => navigation.navigate('Appointment', { id })}
+      {...linkTo('Appointment', { id })}
     />
   );
 }
 
 function UnmarkedRow({ visit }: { visit: Appointment }): ReactNode {
-  const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const moment = useMoment();
   const { clientName } = useAppointmentNames(visit);
   return (
@@ -71,7 +72,7 @@ function UnmarkedRow({ visit }: { visit: Appointment }): ReactNode {
       leading={<IconDisc icon="clipboard" tone="neutral" />}
       title={clientName}
       detail={`${moment(visit.startsAt)} · Not marked`}
-      onPress={() => navigation.navigate('Appointment', { id: visit.id })}
+      {...linkTo('Appointment', { id: visit.id })}
       beside={
         <CompleteButton
           appointment={visit}
@@ -85,7 +86,7 @@ function UnmarkedRow({ visit }: { visit: Appointment }): ReactNode {
 }
 
 function RegisterRow({ classId, seats }: { classId: string; seats: Appointment[] }): ReactNode {
-  const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const moment = useMoment();
   const [{ serviceName, startsAt }] = seats as [Appointment];
   return (
@@ -93,7 +94,7 @@ function RegisterRow({ classId, seats }: { classId: string; seats: Appointment[]
       leading={<IconDisc icon="users" tone="neutral" />}
       title={serviceName}
       detail={`${moment(startsAt)} · ${formatCount(seats.length, 'client')} not marked yet`}
-      onPress={() => navigation.navigate('Class', { id: classId })}
+      {...linkTo('Class', { id: classId })}
     />
   );
 }

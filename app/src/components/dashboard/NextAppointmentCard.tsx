@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { dateAt, isoOf, timeOfNote, type Appointment } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -10,6 +9,7 @@ import { describeBalances } from '../../utils/format/balances';
 import { formatRelativeDay, formatTimeRange } from '../../utils/format/dates';
 import { describeSeats, isClassEntry, type DayEntry } from '../../utils/schedule/classEntries';
 import { ClientAlertLine } from '../clients/ClientAlert';
+import { useLinkTo } from '../frame/useLinkTo';
 import { NoteBody } from '../notes/NoteBody';
 import { useDayOf } from '../notes/useDayOf';
 import { usePracticeClock } from '../timePickers/usePracticeClock';
@@ -36,7 +36,7 @@ function useAlert(entry: DayEntry): string {
 }
 
 function Summary({ entry }: { entry: DayEntry }): ReactNode {
-  const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const styles = useStyles();
   const { now, today, timeZone } = usePracticeClock();
   const { title, place } = useAppSelector(selectCaptionOf)(entry);
@@ -44,7 +44,7 @@ function Summary({ entry }: { entry: DayEntry }): ReactNode {
   const start = Date.parse(entry.startsAt);
   return (
     <Touchable
-      onPress={() => navigation.navigate(isClassEntry(entry) ? 'Class' : 'Appointment', { id: entry.id })}
+      {...linkTo(isClassEntry(entry) ? 'Class' : 'Appointment', { id: entry.id })}
       style={styles.summary}
     >
       <Row gap="sm">

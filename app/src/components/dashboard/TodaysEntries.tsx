@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { daysFrom, startOfWeek } from '@wellness/core';
 import sumBy from 'lodash/sumBy';
 import { memo, type ReactNode } from 'react';
@@ -12,6 +11,7 @@ import { formatHours } from '../../utils/format/amounts';
 import { formatTime } from '../../utils/format/dates';
 import { countEntries, describeSeats, isClassEntry, type DayEntry } from '../../utils/schedule/classEntries';
 import { STATUS_LOOK } from '../appointments/statusLook';
+import { useLinkTo } from '../frame/useLinkTo';
 import { ServiceMark } from '../services/ServiceMark';
 import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { Card, RowGroup, Section } from '../ui/Card';
@@ -31,7 +31,7 @@ interface RowProps {
 }
 
 const TodayRow = memo(function TodayRow({ entry, timeZone, isOver }: RowProps) {
-  const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const { title, color, place } = useAppSelector(selectCaptionOf)(entry);
   const start = formatTime(Date.parse(entry.startsAt), timeZone);
   const status = entry.status === 'confirmed' ? undefined : STATUS_LOOK[entry.status];
@@ -61,7 +61,7 @@ const TodayRow = memo(function TodayRow({ entry, timeZone, isOver }: RowProps) {
           <ServiceMark color={color ?? null} />
         )
       }
-      onPress={() => navigation.navigate(isClassEntry(entry) ? 'Class' : 'Appointment', { id: entry.id })}
+      {...linkTo(isClassEntry(entry) ? 'Class' : 'Appointment', { id: entry.id })}
     />
   );
 });

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Client } from '@wellness/core';
 import { useState, type ReactNode } from 'react';
 import { selectForms, selectResponsesOf } from '../../redux/forms/selectors';
@@ -6,6 +5,7 @@ import { useAppSelector } from '../../redux/hooks';
 import { useHistory } from '../../redux/sync/history';
 import { OnlineButton } from '../editing/OnlineButton';
 import { HistoryNotice } from '../frame/HistoryNotice';
+import { useLinkTo } from '../frame/useLinkTo';
 import { IconDisc, Pill } from '../ui/Badges';
 import { Section } from '../ui/Card';
 import { Chips } from '../ui/Chips';
@@ -41,7 +41,7 @@ function SendFormButton({ client }: { client: Client }): ReactNode {
 }
 
 export function ClientForms({ client }: { client: Client }): ReactNode {
-  const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const sentOn = useSentOn();
   const hasForms = useAppSelector((state) => selectForms(state).length > 0);
   const responses = useAppSelector((state) => selectResponsesOf(state, client.id));
@@ -70,7 +70,7 @@ export function ClientForms({ client }: { client: Client }): ReactNode {
                   </Row>
                 )
               }
-              onPress={() => navigation.navigate('FormResponse', { id })}
+              {...linkTo('FormResponse', { id })}
             />
           );
         }}

@@ -1,16 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { selectClientName } from '../../redux/appointments/selectors';
 import type { FormNeed } from '../../redux/forms/needs';
 import { useAppSelector } from '../../redux/hooks';
 import { formatAgo } from '../../utils/format/dates';
+import { useLinkTo } from '../frame/useLinkTo';
 import { IconDisc } from '../ui/Badges';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { useNow } from '../ui/useNow';
 
 export function FormNeedRow({ need }: { need: FormNeed }): ReactNode {
-  const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const now = useNow();
   const { id, clientId, formName, createdAt } = need.response;
   const name = useAppSelector((state) => selectClientName(state, clientId));
@@ -24,7 +24,7 @@ export function FormNeedRow({ need }: { need: FormNeed }): ReactNode {
           Read
         </Text>
       }
-      onPress={() => navigation.navigate('FormResponse', { id })}
+      {...linkTo('FormResponse', { id })}
     />
   );
 }

@@ -9,6 +9,7 @@ import { formatCount } from '../../utils/format/amounts';
 import { OnlineButton } from '../editing/OnlineButton';
 import { AddButton } from '../frame/AddButton';
 import { StackScreen } from '../frame/screens';
+import { useLinkTo } from '../frame/useLinkTo';
 import { IconDisc } from '../ui/Badges';
 import { RowGroup } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
@@ -16,6 +17,7 @@ import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
 
 export function FormsScreen({ navigation }: ScreenProps<'Forms'>): ReactNode {
+  const linkTo = useLinkTo();
   const forms = useAppSelector(selectForms);
   const services = useAppSelector(selectActiveServices);
   const ownType = useAppSelector((state) => selectPractitioner(state)?.practiceType);
@@ -48,7 +50,7 @@ export function FormsScreen({ navigation }: ScreenProps<'Forms'>): ReactNode {
               leading={<IconDisc icon="clipboard" />}
               title={form.name}
               detail={describe(form)}
-              onPress={() => navigation.navigate('EditForm', { id: form.id })}
+              {...linkTo('EditForm', { id: form.id })}
             />
           ))}
         </RowGroup>

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { dateAt, type Import } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
 import { isUnderWay, selectImports } from '../../redux/import/selectors';
 import { selectTimeZone } from '../../redux/practice/selectors';
 import { formatDate, formatTime } from '../../utils/format/dates';
+import { useLinkTo } from '../frame/useLinkTo';
 import { ActionRow } from '../ui/ActionRow';
 import { Section } from '../ui/Card';
 import { GrowingList } from '../ui/GrowingList';
@@ -24,7 +24,7 @@ export function describeWhen({ createdAt }: Import, timeZone: string): string {
 }
 
 export function EarlierImports(): ReactNode {
-  const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const imports = useAppSelector(selectImports);
   const timeZone = useAppSelector(selectTimeZone);
   if (imports.length === 0) return null;
@@ -39,7 +39,7 @@ export function EarlierImports(): ReactNode {
             detail={[describeWhen(record, timeZone), STATE_NAMES[record.state]].filter(Boolean).join(' · ')}
             extra={isUnderWay(record) && <ImportBar record={record} />}
             beside={record.state === 'done' && <UndoButton record={record} short />}
-            onPress={() => navigation.navigate('ImportResult', { id: record.id })}
+            {...linkTo('ImportResult', { id: record.id })}
           />
         )}
       />

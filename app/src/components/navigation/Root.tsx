@@ -1,10 +1,13 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import lowerCase from 'lodash/lowerCase';
+import upperFirst from 'lodash/upperFirst';
 import type { ComponentType, PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useAppSelector } from '../../redux/hooks';
 import { selectStage } from '../../redux/signIn/selectors';
 import type { StackParams } from '../../types/navigation';
+import { showTitle } from '../../utils/device/browserTab';
 import { CreateAccountScreen } from '../account/CreateAccountScreen';
 import { ForgotPasswordScreen } from '../account/ForgotPasswordScreen';
 import { ResetPasswordScreen } from '../account/ResetPasswordScreen';
@@ -16,10 +19,12 @@ import { LeaveGuardProvider } from '../frame/LeaveGuard';
 import { OnboardingScreen } from '../onboarding/OnboardingScreen';
 import { useColors } from '../ui/theme';
 import { AfterCacheIsRead } from './AfterCacheIsRead';
+import { keepingHistory } from './keepingHistory';
 import { linking } from './linking';
 import { WithSidebar } from './Sidebar';
 import { StartingScreen } from './StartingScreen';
 import { Tabs } from './Tabs';
+import { useAddressThroughSignIn } from './useAddressThroughSignIn';
 import { WORKING_SCREENS } from './workingScreens';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -64,15 +69,27 @@ function guardedScreen({ route, children }: PropsWithChildren<{ route: { name: s
 export function Root(): ReactNode {
   const stage = useAppSelector(selectStage);
   const colors = useColors();
+  const container = useNavigationContainerRef();
+  useAddressThroughSignIn();
+  // A browser keeps titles in its history, so they say what kind of screen it is, and never whose.
+  const nameTab = (): void => showTitle(upperFirst(lowerCase(container.getCurrentRoute()?.name)));
   // Navigation starts only when the right screens exist, or a reloaded address would be lost.
   if (stage === 'starting') return <StartingScreen />;
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } };
   return (
-    <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={container}
+      onReady={nameTab}
+      onStateChange={nameTab}
+      linking={linking}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator
         layout={(props) => <WithSidebar {...props} />}
         screenLayout={guardedScreen}
         screenOptions={OPTIONS}
+        UNSTABLE_router={keepingHistory}
       >
         {SCREENS[stage]}
         <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />

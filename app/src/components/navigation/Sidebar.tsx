@@ -9,13 +9,14 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppSelector } from '../../redux/hooks';
 import { selectPractitioner } from '../../redux/practice/selectors';
-import type { ScreenTable, StackParams } from '../../types/navigation';
+import type { ScreenTable, StackParams, TabParams } from '../../types/navigation';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { MIN_TARGET, radius, space, themedStyles } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import { useWindowFits } from '../ui/useWindowFits';
 import { ClientsPane } from './ClientsPane';
+import { TAB_PATHS } from './linking';
 import { TAB_ICONS } from './tabIcons';
 import { WORKING_SCREENS } from './workingScreens';
 
@@ -56,6 +57,7 @@ function Sidebar({ state, navigation }: Props): ReactNode {
             <Touchable
               key={tab}
               role="tab"
+              href={`/${TAB_PATHS[tab as keyof TabParams]}`}
               aria-selected={selected}
               onPress={() => open(tab)}
               style={[styles.tab, selected && styles.selected]}

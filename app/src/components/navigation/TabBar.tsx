@@ -9,6 +9,7 @@ import { Text } from '../ui/Text';
 import { prepareStyles, radius, readableColumn, space, themedStyles } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import { useWindowFits } from '../ui/useWindowFits';
+import { TAB_PATHS } from './linking';
 import { TAB_ICONS } from './tabIcons';
 
 // Drawn just after the first screen, so that even the first switch to them is quick.
@@ -21,8 +22,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const cacheIsRead = useCacheIsRead();
   useEffect(() => {
     if (!cacheIsRead) return undefined;
-    const timers = HEAVY_TABS.map((name, index) =>
-      setTimeout(() => navigation.preload(name), PRELOAD_GAP_MS * (index + 1)),
+    // Preloading replaces a tab's parameters, which hold the Schedule's view and date.
+    const preload = (tab: string): void =>
+      navigation.preload(tab, navigation.getState().routes.find(({ name }) => name === tab)?.params);
+    const timers = HEAVY_TABS.map((tab, index) =>
+      setTimeout(() => preload(tab), PRELOAD_GAP_MS * (index + 1)),
     );
     timers.push(setTimeout(prepareStyles, PRELOAD_GAP_MS / 2));
     return () => timers.forEach(clearTimeout);
@@ -38,6 +42,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             <Touchable
               key={key}
               role="tab"
+              href={`/${TAB_PATHS[name as keyof TabParams]}`}
               aria-selected={selected}
               onPress={() => navigation.navigate(name, params)}
               style={styles.tab}

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import type { TabParams } from '../../types/navigation';
 import { useOpenTappedAlert } from '../alerts/useOpenTappedAlert';
 import { ClientsScreen } from '../clients/ClientsScreen';
@@ -14,11 +15,14 @@ import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
+// A browser's Back retraces every step. Android's visits each tab once, and then leaves.
+const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'history';
+
 export function Tabs(): ReactNode {
   useOpenTappedAlert();
   return (
     <Tab.Navigator
-      backBehavior="history"
+      backBehavior={BACK_BEHAVIOR}
       screenLayout={({ route, children }) => (
         <HiddenWhenCovered>
           <FaultBoundary>

@@ -1,7 +1,15 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import mapValues from 'lodash/mapValues';
-import type { StackParams } from '../../types/navigation';
+import type { StackParams, TabParams } from '../../types/navigation';
 import { WORKING_SCREENS } from './workingScreens';
+
+export const TAB_PATHS: Record<keyof TabParams, string> = {
+  Dashboard: '',
+  Schedule: 'schedule',
+  Clients: 'clients',
+  Services: 'services',
+  Settings: 'settings',
+};
 
 /** Gives each screen an address, so that Back and reload work in a browser. */
 export const linking: LinkingOptions<StackParams> = {
@@ -14,15 +22,7 @@ export const linking: LinkingOptions<StackParams> = {
       ForgotPassword: 'forgot-password',
       ResetPassword: 'reset-password',
       Onboarding: 'welcome',
-      Tabs: {
-        screens: {
-          Dashboard: '',
-          Schedule: 'schedule',
-          Clients: 'clients',
-          Services: 'services',
-          Settings: 'settings',
-        },
-      },
+      Tabs: { screens: TAB_PATHS },
       ...mapValues(WORKING_SCREENS, 'path'),
     },
   },

@@ -4,6 +4,7 @@ import { selectTemplates } from '../../redux/notes/choices';
 import type { ScreenProps } from '../../types/navigation';
 import { AddButton } from '../frame/AddButton';
 import { StackScreen } from '../frame/screens';
+import { useLinkTo } from '../frame/useLinkTo';
 import { RowGroup } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
@@ -16,6 +17,7 @@ function previewOf(body: string): string {
 }
 
 export function NoteTemplatesScreen({ navigation }: ScreenProps<'NoteTemplates'>): ReactNode {
+  const linkTo = useLinkTo();
   const templates = useAppSelector(selectTemplates);
   return (
     <StackScreen
@@ -32,7 +34,7 @@ export function NoteTemplatesScreen({ navigation }: ScreenProps<'NoteTemplates'>
             key={id}
             title={name}
             detail={hidden ? 'Hidden' : previewOf(body)}
-            onPress={() => navigation.navigate('EditNoteTemplate', { id })}
+            {...linkTo('EditNoteTemplate', { id })}
           />
         ))}
       </RowGroup>

@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { CalendarNeed } from '../../redux/outsideCalendars/needs';
+import { useLinkTo } from '../frame/useLinkTo';
 import { ActionRow } from '../ui/ActionRow';
 import { IconDisc } from '../ui/Badges';
 import { ListRow } from '../ui/ListRow';
@@ -9,9 +9,9 @@ import { CheckButton } from './CheckButton';
 import { CoveredRow } from './CoveredRow';
 
 export function CalendarNeedRow({ need }: { need: CalendarNeed }): ReactNode {
-  const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const { calendar } = need;
-  const open = (): void => navigation.navigate('Calendar', { id: calendar.id });
+  const link = linkTo('Calendar', { id: calendar.id });
   switch (need.about) {
     case 'booking':
       return <CoveredRow calendar={calendar} booking={need.booking} />;
@@ -21,7 +21,7 @@ export function CalendarNeedRow({ need }: { need: CalendarNeed }): ReactNode {
           leading={<IconDisc icon="alert-circle" tone="warning" />}
           title={`${need.count} bookings clash`}
           detail={`You are busy at their times in ${calendar.name}`}
-          onPress={open}
+          {...link}
         />
       );
     case 'problem':
@@ -30,7 +30,7 @@ export function CalendarNeedRow({ need }: { need: CalendarNeed }): ReactNode {
           leading={<IconDisc icon="calendar" tone="warning" />}
           title={`${nameProblem(calendar)}: ${calendar.name}`}
           detail={explainProblem(calendar)}
-          onPress={open}
+          {...link}
         >
           <CheckButton calendar={calendar} />
         </ActionRow>

@@ -5,6 +5,7 @@ import { selectCalendars } from '../../redux/outsideCalendars/selectors';
 import type { ScreenProps } from '../../types/navigation';
 import { OnlineButton } from '../editing/OnlineButton';
 import { StackScreen } from '../frame/screens';
+import { useLinkTo } from '../frame/useLinkTo';
 import { IconDisc } from '../ui/Badges';
 import { RowGroup, Section } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
@@ -12,6 +13,7 @@ import { Text } from '../ui/Text';
 import { describeStatus } from './calendarWords';
 
 export function CalendarsScreen({ navigation }: ScreenProps<'Calendars'>): ReactNode {
+  const linkTo = useLinkTo();
   const calendars = useAppSelector(selectCalendars);
   return (
     <StackScreen title="Other calendars">
@@ -34,7 +36,7 @@ export function CalendarsScreen({ navigation }: ScreenProps<'Calendars'>): React
                 }
                 title={calendar.name}
                 detail={describeStatus(calendar)}
-                onPress={() => navigation.navigate('Calendar', { id: calendar.id })}
+                {...linkTo('Calendar', { id: calendar.id })}
               />
             ))}
           </RowGroup>
@@ -58,7 +60,7 @@ export function CalendarsScreen({ navigation }: ScreenProps<'Calendars'>): React
             leading={<IconDisc icon="rss" />}
             title="Subscription address"
             detail="Shows your visits and classes in Google, Apple or Outlook"
-            onPress={() => navigation.navigate('CalendarFeed')}
+            {...linkTo('CalendarFeed')}
           />
         </RowGroup>
       </Section>

@@ -7,6 +7,7 @@ import type { CoveredBooking } from '../../redux/outsideCalendars/needs';
 import { formatMoment } from '../../utils/format/dates';
 import { ActionButton } from '../editing/ActionButton';
 import { OnlineButton } from '../editing/OnlineButton';
+import { useLinkTo } from '../frame/useLinkTo';
 import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { ActionRow } from '../ui/ActionRow';
 import { IconDisc } from '../ui/Badges';
@@ -21,6 +22,7 @@ export function CoveredRow({
 }): ReactNode {
   const api = useApi();
   const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const { today, timeZone } = usePracticeClock();
   const isVisit = 'clientId' in booking;
   const name = useAppSelector((state) =>
@@ -32,7 +34,7 @@ export function CoveredRow({
       leading={<IconDisc icon="alert-circle" tone="warning" />}
       title={`Clash: ${name}`}
       detail={`${formatMoment(Date.parse(booking.startsAt), timeZone, today)} · You are busy then in ${calendar.name}`}
-      onPress={() => navigation.navigate(isVisit ? 'Appointment' : 'Class', { id })}
+      {...linkTo(isVisit ? 'Appointment' : 'Class', { id })}
     >
       <ActionButton
         label="Keep it"

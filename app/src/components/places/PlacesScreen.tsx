@@ -5,6 +5,7 @@ import type { ScreenProps } from '../../types/navigation';
 import { OnlineButton } from '../editing/OnlineButton';
 import { AddButton } from '../frame/AddButton';
 import { StackScreen } from '../frame/screens';
+import { useLinkTo } from '../frame/useLinkTo';
 import { IconDisc } from '../ui/Badges';
 import { RowGroup } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
@@ -12,6 +13,7 @@ import { ListRow } from '../ui/ListRow';
 import { describePlace } from './describePlace';
 
 export function PlacesScreen({ navigation }: ScreenProps<'Places'>): ReactNode {
+  const linkTo = useLinkTo();
   const places = useAppSelector(selectPlaces);
   return (
     <StackScreen
@@ -34,7 +36,7 @@ export function PlacesScreen({ navigation }: ScreenProps<'Places'>): ReactNode {
               leading={<IconDisc icon={place.videoUrl ? 'video' : 'map-pin'} />}
               title={place.name}
               detail={describePlace(place)}
-              onPress={() => navigation.navigate('EditPlace', { id: place.id })}
+              {...linkTo('EditPlace', { id: place.id })}
             />
           ))}
         </RowGroup>

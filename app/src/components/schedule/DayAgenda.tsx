@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { LocalDate } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { selectEntriesByDay } from '../../redux/classes/selectors';
@@ -11,10 +12,11 @@ import { DayActions } from './DayActions';
 
 /** The day that is chosen in the month, as a list. */
 export function DayAgenda({ date }: { date: LocalDate }): ReactNode {
+  const navigation = useNavigation();
   const entries = useAppSelector(selectEntriesByDay).get(date);
   return (
     <Section title={formatLongDay(date)}>
-      <AwayNotices date={date} />
+      <AwayNotices date={date} onEdit={(id) => navigation.navigate('EditTimeOff', { id })} />
       {entries ? (
         <RowGroup>
           {entries.map((entry, index) => (

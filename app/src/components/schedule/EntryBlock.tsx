@@ -5,6 +5,7 @@ import { formatTimeRange } from '../../utils/format/dates';
 import { describeSeats, isClassEntry, type DayEntry } from '../../utils/schedule/classEntries';
 import type { Block } from '../../utils/schedule/dayLayout';
 import { RESERVED_LOOK, STATUS_LOOK } from '../appointments/statusLook';
+import type { Link } from '../frame/useLinkTo';
 import { useServiceEdges } from '../services/ServiceMark';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -19,13 +20,12 @@ const HALF_CLEAR = '80';
 /** A day has the whole width. A week's column holds a whole name in a wide window, and a first name on a phone. */
 export type Room = 'day' | 'wholeName' | 'firstName';
 
-interface Props {
+interface Props extends Link {
   block: Block;
   caption: Caption;
   origin: number;
   timeZone: string;
   room: Room;
-  onPress: (entry: DayEntry) => void;
 }
 
 function describe(entry: DayEntry): string {
@@ -35,7 +35,7 @@ function describe(entry: DayEntry): string {
 }
 
 /** A week draws about fifty of these, so the buffer is a shadow and the service's mark a border. */
-export function EntryBlock({ block, caption, origin, timeZone, room, onPress }: Props): ReactNode {
+export function EntryBlock({ block, caption, origin, timeZone, room, href, onPress }: Props): ReactNode {
   const { entry, lane, lanes } = block;
   const { title, place } = caption;
   const colors = useColors();
@@ -64,7 +64,9 @@ export function EntryBlock({ block, caption, origin, timeZone, room, onPress }: 
   return (
     <Touchable
       aria-label={room === 'day' ? undefined : `${title}, ${detail}, ${status.label}`}
-      onPress={() => onPress(entry)}
+      purpose={entry.id}
+      href={href}
+      onPress={onPress}
       style={[styles.block, styles[room], ground, status === RESERVED_LOOK && styles.reserved, edge, placed]}
     >
       {room === 'day' && (

@@ -7,11 +7,12 @@ import { DayActions } from './DayActions';
 import { DayAgenda } from './DayAgenda';
 import { MonthGrid } from './MonthGrid';
 import { Timeline } from './Timeline';
+import type { ViewName } from './useSchedulePage';
 
 const PANE_WIDTH = 340;
 
 interface Props {
-  view: 'day' | 'week' | 'month';
+  view: ViewName;
   date: LocalDate;
   dates: LocalDate[];
   today: LocalDate;

@@ -1,5 +1,5 @@
-import { addDays, addMonths, daysFrom, localDate, startOfWeek, type LocalDate } from '@wellness/core';
-import { useEffect, useState, type ReactNode } from 'react';
+import { addDays, addMonths, daysFrom, startOfWeek, type LocalDate } from '@wellness/core';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { countedVisits } from '../../redux/appointments/selectors';
 import { selectEntriesByDay } from '../../redux/classes/selectors';
@@ -23,6 +23,7 @@ import { monthGridOf } from './MonthGrid';
 import { ScheduleBody } from './ScheduleBody';
 import { GUTTER_WIDTH } from './timelineScale';
 import { useOldAppointments } from './useOldAppointments';
+import { useSchedulePage, type ViewName } from './useSchedulePage';
 
 const weekOf = (date: LocalDate, weekStart: number): LocalDate[] => daysFrom(startOfWeek(date, weekStart), 7);
 
@@ -38,36 +39,20 @@ const VIEWS = {
   month: { label: 'Month', datesOf: monthGridOf, step: addMonths, describe: formatLongDay },
 };
 
-const ADDRESS_DELAY_MS = 300;
-
-type ViewName = keyof typeof VIEWS;
-
 const VIEW_OPTIONS = Object.entries(VIEWS).map(([value, { label }]) => ({ value: value as ViewName, label }));
 
-export function ScheduleScreen({ navigation, route }: TabProps<'Schedule'>): ReactNode {
+export function ScheduleScreen(props: TabProps<'Schedule'>): ReactNode {
   const { today } = usePracticeClock();
   const wide = useWindowFits('twoPanes');
   const byDay = useAppSelector(selectEntriesByDay);
   const weekStart = useAppSelector(selectWeekStart);
-  const [view, setView] = useState(
-    VIEW_OPTIONS.find(({ value }) => value === route.params?.view)?.value ?? 'day',
-  );
-  // Until a date is chosen, the schedule follows today past midnight.
-  const [chosen, setDate] = useState(localDate.safeParse(route.params?.date).data);
+  const [{ view, date: chosen }, show] = useSchedulePage(props);
   const date = chosen ?? today;
-  // The address lets a reload stay here. It follows a moment later, since changing it redraws the navigators.
-  useEffect(() => {
-    const timer = setTimeout(() => navigation.setParams({ view, date: chosen }), ADDRESS_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [navigation, view, chosen]);
+  const setDate = (day: LocalDate | undefined): void => show({ date: day });
   const { datesOf, step, describe } = VIEWS[view];
   const dates = datesOf(date, weekStart);
   const page = (direction: number): void => setDate(step(date, direction));
   const history = useOldAppointments(date, dates[0] ?? date);
-  const openDay = (day: LocalDate): void => {
-    setDate(day);
-    setView('day');
-  };
   return (
     <TabScreen
       title={formatShortMonth(date)}
@@ -79,7 +64,7 @@ export function ScheduleScreen({ navigation, route }: TabProps<'Schedule'>): Rea
           {date !== today && <Button label="Today" variant="plain" onPress={() => setDate(undefined)} />}
           <AddButton
             label="New appointment"
-            onPress={() => navigation.navigate('NewAppointment', { date })}
+            onPress={() => props.navigation.navigate('NewAppointment', { date })}
           />
         </>
       }
@@ -87,7 +72,12 @@ export function ScheduleScreen({ navigation, route }: TabProps<'Schedule'>): Rea
         <>
           <DatePager unit={view} date={date} onChange={setDate} onStep={page}>
             <View style={styles.views}>
-              <Segments label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
+              <Segments
+                label="View"
+                options={VIEW_OPTIONS}
+                value={view}
+                onChange={(next) => show({ view: next })}
+              />
             </View>
           </DatePager>
           {(view === 'week' || (view === 'day' && !wide)) && (
@@ -96,7 +86,7 @@ export function ScheduleScreen({ navigation, route }: TabProps<'Schedule'>): Rea
                 date={date}
                 today={today}
                 describe={(day) => countEntries(countedVisits(byDay.get(day)))}
-                onChange={openDay}
+                onChange={(day) => show({ view: 'day', date: day })}
                 onStep={(weeks) => setDate(VIEWS.week.step(date, weeks))}
               />
             </View>

@@ -5,9 +5,10 @@ import { selectCaptionOf } from '../../redux/classes/captions';
 import { selectEntriesByDay } from '../../redux/classes/selectors';
 import { useAppSelector, useOffline } from '../../redux/hooks';
 import { selectTimeOffOn, selectWorkingHours } from '../../redux/practice/selectors';
-import { isClassEntry, type DayEntry } from '../../utils/schedule/classEntries';
-import { layOutDay, visibleMinutes } from '../../utils/schedule/dayLayout';
+import { isClassEntry } from '../../utils/schedule/classEntries';
+import { layOutDay, openingMinute, visibleMinutes } from '../../utils/schedule/dayLayout';
 import { nameTimeOff } from '../../utils/schedule/timeOffDays';
+import { useLinkTo } from '../frame/useLinkTo';
 import { Swipeable } from '../timePickers/Swipeable';
 import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { View } from '../ui/elements';
@@ -39,8 +40,7 @@ export function Timeline({ dates, wide, onStep }: Props): ReactNode {
   const byDay = useAppSelector(selectEntriesByDay);
   const timeOffOn = useAppSelector(selectTimeOffOn);
   const captionOf = useAppSelector(selectCaptionOf);
-  const openEntry = (entry: DayEntry): void =>
-    navigation.navigate(isClassEntry(entry) ? 'Class' : 'Appointment', { id: entry.id });
+  const linkTo = useLinkTo();
   const book = (date: LocalDate, time: string): void => navigation.navigate('NewAppointment', { date, time });
 
   const days = dates.map((date) =>
@@ -66,7 +66,6 @@ export function Timeline({ dates, wide, onStep }: Props): ReactNode {
   const nowMinute = minutesAt(now, timeZone);
   const nowInView = nowMinute >= visible.start && nowMinute <= visible.end;
   const topOf = (minute: number): number => (minute - visible.start) * POINTS_PER_MINUTE;
-  const hourBefore = nowMinute - (nowMinute % 60) - 60;
 
   return (
     <>
@@ -76,7 +75,8 @@ export function Timeline({ dates, wide, onStep }: Props): ReactNode {
         </Text>
       )}
       <TimelineScroll
-        firstOffset={nowInView && dates.includes(today) ? topOf(hourBefore) : 0}
+        page={dates.join()}
+        opensAt={topOf(openingMinute(days, visible, today, nowMinute))}
         days={days.map(({ blocks }) =>
           blocks.map(({ start, end }) => ({ start: topOf(start), end: topOf(end) })),
         )}
@@ -88,7 +88,14 @@ export function Timeline({ dates, wide, onStep }: Props): ReactNode {
             {days.map(({ date, away, free, blocks }, column) => (
               <View key={column} style={[styles.day, column > 0 && styles.nextDay]}>
                 {away.map((band, index) => (
-                  <AwayBand key={index} band={band} visible={visible} narrow={room === 'firstName'} />
+                  <AwayBand
+                    key={index}
+                    date={date}
+                    band={band}
+                    visible={visible}
+                    narrow={room === 'firstName'}
+                    link={band.timeOff && linkTo('EditTimeOff', { id: band.timeOff.id })}
+                  />
                 ))}
                 {date === today && nowInView && (
                   <View style={[styles.nowLine, { top: topOf(nowMinute) }]}>
@@ -113,7 +120,7 @@ export function Timeline({ dates, wide, onStep }: Props): ReactNode {
                     origin={visible.start}
                     timeZone={timeZone}
                     room={room}
-                    onPress={openEntry}
+                    {...linkTo(isClassEntry(block.entry) ? 'Class' : 'Appointment', { id: block.entry.id })}
                   />
                 ))}
               </View>

@@ -5,6 +5,7 @@ import { useAppSelector } from '../../redux/hooks';
 import { selectCurrency } from '../../redux/practice/selectors';
 import { selectHasUpcomingClass } from '../../redux/services/selectors';
 import { OnlineButton } from '../editing/OnlineButton';
+import { useLinkTo } from '../frame/useLinkTo';
 import { ActionRow } from '../ui/ActionRow';
 import { useNow } from '../ui/useNow';
 import { describeService } from './describeService';
@@ -12,6 +13,7 @@ import { ServiceMark } from './ServiceMark';
 
 export function ServiceRow({ service }: { service: Service }): ReactNode {
   const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const nowIso = isoOf(useNow());
   const currency = useAppSelector(selectCurrency);
   const { id, name, capacity, hours, archived, bookableOnline } = service;
@@ -31,7 +33,7 @@ export function ServiceRow({ service }: { service: Service }): ReactNode {
         details.filter(Boolean).join(' · ') +
         (unscheduled ? '\nNobody can book it until a class is scheduled.' : '')
       }
-      onPress={() => navigation.navigate('EditService', { id })}
+      {...linkTo('EditService', { id })}
     >
       {schedulable && (
         <OnlineButton

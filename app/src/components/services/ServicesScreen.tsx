@@ -8,6 +8,7 @@ import { selectServices } from '../../redux/services/selectors';
 import { sortedBy } from '../../utils/sortedBy';
 import { AddButton } from '../frame/AddButton';
 import { TabScreen } from '../frame/screens';
+import { useLinkTo } from '../frame/useLinkTo';
 import { IconDisc } from '../ui/Badges';
 import { RowGroup, Section } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
@@ -27,6 +28,7 @@ function ServiceGroup({ title, services }: { title?: string | null; services: Se
 
 export function ServicesScreen(): ReactNode {
   const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const [archived, active] = partition(useAppSelector(selectServices), (service) => service.archived);
   const categories = sortedBy(
     Object.entries(groupBy(active, ({ category }) => foldText(category ?? ''))),
@@ -51,7 +53,7 @@ export function ServicesScreen(): ReactNode {
                 ? 'Share its link or QR code'
                 : 'Let clients book these themselves'
             }
-            onPress={() => navigation.navigate('OnlineBooking')}
+            {...linkTo('OnlineBooking')}
           />
         </RowGroup>
       )}

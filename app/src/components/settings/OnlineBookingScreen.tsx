@@ -4,13 +4,13 @@ import { Linking } from 'react-native';
 import { useApi, useAppSelector } from '../../redux/hooks';
 import { selectPractitioner } from '../../redux/practice/selectors';
 import { selectActiveServices } from '../../redux/services/selectors';
-import type { ScreenProps } from '../../types/navigation';
 import { bookingLinkOf } from '../../utils/bookingLink';
 import { shareLink, SHARING } from '../../utils/device/shareLink';
 import { formatCount } from '../../utils/format/amounts';
 import { ActionButton } from '../editing/ActionButton';
 import { InstantToggle } from '../editing/InstantToggle';
 import { StackScreen } from '../frame/screens';
+import { useLinkTo } from '../frame/useLinkTo';
 import { Button } from '../ui/Button';
 import { Card, RowGroup, Section } from '../ui/Card';
 import { Detail } from '../ui/Detail';
@@ -60,7 +60,8 @@ function describeRules({ noticeHours, horizonDays, cancelCutoffHours }: BookingR
   return `From ${formatCount(noticeHours, 'hour')} to ${formatCount(horizonDays, 'day')} ahead${cutoff}`;
 }
 
-export function OnlineBookingScreen({ navigation }: ScreenProps<'OnlineBooking'>): ReactNode {
+export function OnlineBookingScreen(): ReactNode {
+  const linkTo = useLinkTo();
   const api = useApi();
   const practitioner = useAppSelector(selectPractitioner);
   const services = useAppSelector(selectActiveServices);
@@ -100,19 +101,15 @@ export function OnlineBookingScreen({ navigation }: ScreenProps<'OnlineBooking'>
         />
       </Card>
       <RowGroup>
-        <ListRow
-          title="Booking rules"
-          detail={describeRules(practitioner)}
-          onPress={() => navigation.navigate('BookingRules')}
-        />
+        <ListRow title="Booking rules" detail={describeRules(practitioner)} {...linkTo('BookingRules')} />
         <ListRow
           title="Contact details"
           detail={
             [phone, contactEmail].filter(Boolean).join(' · ') || 'Your page does not say how to reach you yet'
           }
-          onPress={() => navigation.navigate('Profile')}
+          {...linkTo('Profile')}
         />
-        <ListRow title="Link name" detail={bookingSlug} onPress={() => navigation.navigate('BookingLink')} />
+        <ListRow title="Link name" detail={bookingSlug} {...linkTo('BookingLink')} />
       </RowGroup>
     </StackScreen>
   );

@@ -1,13 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { selectUnreadAlerts } from '../../redux/alerts/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { selectPractitioner } from '../../redux/practice/selectors';
-import type { Screens } from '../../types/navigation';
+import type { Screens, ScreenTable } from '../../types/navigation';
 import { describeTimeZone } from '../../utils/format/regions';
 import { DownloadDataButton } from '../account/DownloadDataButton';
 import { SignOutButton } from '../account/SignOutButton';
 import { TabScreen } from '../frame/screens';
+import { useLinkTo } from '../frame/useLinkTo';
 import { Avatar, IconDisc } from '../ui/Badges';
 import { RowGroup, Section } from '../ui/Card';
 import type { IconName } from '../ui/Icon';
@@ -15,7 +15,7 @@ import { ListRow } from '../ui/ListRow';
 import type { Tone } from '../ui/theme';
 
 interface LinkProps {
-  to: { [Name in keyof Screens]: undefined extends Screens[Name] ? Name : never }[keyof Screens];
+  to: { [Name in keyof ScreenTable]: undefined extends Screens[Name] ? Name : never }[keyof ScreenTable];
   icon: IconName;
   tone?: Tone;
   title: string;
@@ -23,18 +23,12 @@ interface LinkProps {
 }
 
 function Link({ to, icon, tone, ...words }: LinkProps): ReactNode {
-  const navigation = useNavigation();
-  return (
-    <ListRow
-      {...words}
-      leading={<IconDisc icon={icon} tone={tone} />}
-      onPress={() => navigation.navigate(to as never)}
-    />
-  );
+  const linkTo = useLinkTo();
+  return <ListRow {...words} leading={<IconDisc icon={icon} tone={tone} />} {...linkTo(to)} />;
 }
 
 export function SettingsScreen(): ReactNode {
-  const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const practitioner = useAppSelector(selectPractitioner);
   const unread = useAppSelector((state) => selectUnreadAlerts(state).length);
   if (!practitioner) return null;
@@ -46,7 +40,7 @@ export function SettingsScreen(): ReactNode {
           leading={<Avatar name={displayName} />}
           title={displayName}
           detail="Your profile"
-          onPress={() => navigation.navigate('Profile')}
+          {...linkTo('Profile')}
         />
         <Link
           to="Profile"

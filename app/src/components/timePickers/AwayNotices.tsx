@@ -6,10 +6,17 @@ import { selectTimeOffOn, selectTimeZone } from '../../redux/practice/selectors'
 import { formatTimeRange } from '../../utils/format/dates';
 import { busyOn } from '../../utils/schedule/dayLayout';
 import { describeTimeOff, nameTimeOff } from '../../utils/schedule/timeOffDays';
+import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 
+interface Props {
+  date: LocalDate;
+  /** Without it, time off is only named. */
+  onEdit?: (timeOffId: string) => void;
+}
+
 /** Names each time off that touches a date and says how long it lasts, and lists the date's busy times. */
-export function AwayNotices({ date }: { date: LocalDate }): ReactNode {
+export function AwayNotices({ date, onEdit }: Props): ReactNode {
   const timeZone = useAppSelector(selectTimeZone);
   const day = spanOfDays(date, 1, timeZone);
   const busy = busyOn(day, useAppSelector(selectBusy));
@@ -25,7 +32,9 @@ export function AwayNotices({ date }: { date: LocalDate }): ReactNode {
           tone="neutral"
           icon="sun"
           message={`${nameTimeOff([timeOff])} · ${describeTimeOff(timeOff, timeZone)}`}
-        />
+        >
+          {onEdit && <Button label="Edit time off" variant="plain" onPress={() => onEdit(timeOff.id)} />}
+        </Notice>
       ))}
       <Notice
         tone="neutral"

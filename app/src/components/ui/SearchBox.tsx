@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { use, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { IconButton } from './Button';
 import { View } from './elements';
 import { useInputStyles } from './Field';
 import { Icon } from './Icon';
+import { InputContext } from './TextField';
 import { MIN_TARGET, space, useColors } from './theme';
 
 interface Props {
@@ -13,11 +14,12 @@ interface Props {
 }
 
 export function SearchBox({ label, value, onChangeText }: Props): ReactNode {
+  const { Input } = use(InputContext);
   const inputStyles = useInputStyles();
   const colors = useColors();
   return (
     <View style={styles.frame}>
-      <TextInput
+      <Input
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.muted}

@@ -11,6 +11,7 @@ import type { Option } from './RadioGroup';
 import { Screen } from './Screen';
 import { SearchBox } from './SearchBox';
 import { Text } from './Text';
+import { InputContext, PLAIN_INPUT } from './TextField';
 import { Touchable } from './Touchable';
 
 type Search = (query: string) => Option<string>[];
@@ -93,7 +94,10 @@ export function SearchSelect(props: Props): ReactNode {
       </Touchable>
       {open && (
         <Modal aria-label={props.label} onRequestClose={close}>
-          <OptionList {...props} onClose={close} />
+          {/* Opened from a sheet, the list covers it, so its search must not move the sheet. */}
+          <InputContext value={PLAIN_INPUT}>
+            <OptionList {...props} onClose={close} />
+          </InputContext>
         </Modal>
       )}
     </Field>

@@ -4,8 +4,10 @@ import { Field, useInputStyles, type FieldProps } from './Field';
 import { linesFor } from './linesFor';
 import { useColors } from './theme';
 
+export const PLAIN_INPUT = { Input: TextInput };
+
 /** A bottom sheet supplies an input of its own, so that it can rise with the keyboard. */
-export const InputContext = createContext<{ Input: ComponentType<TextInputProps> }>({ Input: TextInput });
+export const InputContext = createContext<{ Input: ComponentType<TextInputProps> }>(PLAIN_INPUT);
 
 export function TextField({
   label,

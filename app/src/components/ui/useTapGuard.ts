@@ -45,11 +45,7 @@ export function useTapGuard(purpose?: string): (event?: GestureResponderEvent) =
     // A key or a screen reader presses without a place. A browser then counts no clicks in `detail`.
     if (x === undefined || y === undefined || detail === 0) return true;
     const tap = { control: control.current, x, y, at: performance.now() };
-    if (lastTap && landsOnNewcomer(tap, lastTap)) {
-      // The browser tests tap faster than a person can, and read this to know when to tap again.
-      console.debug('Ignored a double tap.');
-      return false;
-    }
+    if (lastTap && landsOnNewcomer(tap, lastTap)) return false;
     lastTap = tap;
     return true;
   };

@@ -1,7 +1,7 @@
-import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { fileToShare } from './sharedFile';
 
-let shared: File | undefined;
+export { forgetSharedFile as forgetSavedFile } from './sharedFile';
 
 /** Hands a file to the share sheet, from which it can be saved or sent. */
 export async function saveFile(
@@ -9,13 +9,7 @@ export async function saveFile(
   mimeType: string,
   content: string | Uint8Array<ArrayBuffer>,
 ): Promise<void> {
-  forgetSavedFile();
-  shared = new File(Paths.cache, name);
-  shared.write(content);
-  await shareAsync(shared.uri, { mimeType });
-}
-
-/** Android's receiving app reads the file after the sheet has closed, so it cannot be deleted any sooner. */
-export function forgetSavedFile(): void {
-  if (shared?.exists) shared.delete();
+  const file = fileToShare(name);
+  file.write(content);
+  await shareAsync(file.uri, { mimeType });
 }

@@ -7,10 +7,11 @@ import {
   type RouteReply,
   type RouteSpec,
 } from '@wellness/core';
-import axios, { type AxiosProgressEvent } from 'axios';
+import axios, { type AxiosAdapter } from 'axios';
 import attempt from 'lodash/attempt';
 import * as z from 'zod';
 import type { ApiFailure, ApiResult } from '../../types/api';
+import type { FileRequest, UploadFile } from '../../types/device';
 
 const TIMEOUT_MS = 10_000;
 
@@ -47,7 +48,23 @@ export type Transport = <Name extends RouteName>(
   options?: SendOptions,
 ) => Promise<ApiResult<RouteReply<Name>>>;
 
-export function createTransport(baseURL: string): Transport {
+/** Has the device send a file, in place of axios's own request. */
+function sendingBy(
+  uploadFile: UploadFile,
+  request: Pick<FileRequest, 'file' | 'signal' | 'onSent'>,
+): AxiosAdapter {
+  return async (config) => {
+    const { status, body } = await uploadFile({
+      ...request,
+      method: String(config.method).toUpperCase(),
+      url: axios.getUri(config),
+      headers: config.headers.toJSON(true) as Record<string, string>,
+    });
+    return { status, statusText: '', data: body, headers: {}, config };
+  };
+}
+
+export function createTransport(baseURL: string, uploadFile?: UploadFile): Transport {
   const http = axios.create({ baseURL, validateStatus: null });
   return async (name, routeArguments, options = {}) => {
     const { accessToken, signal, holdMs = SLOW_ROUTES[name] ?? 0, onSent } = options;
@@ -67,7 +84,7 @@ export function createTransport(baseURL: string): Transport {
       clearTimeout(silence);
       silence = setTimeout(abort, ms);
     };
-    const onUpload = ({ progress = 0 }: AxiosProgressEvent): void => {
+    const onUpload = (progress: number): void => {
       // The system's buffers take a file in bursts, and the server's work begins only after its last byte.
       allowSilence(progress < 1 ? 3 * TIMEOUT_MS : TIMEOUT_MS + holdMs);
       onSent?.(progress);
@@ -84,7 +101,9 @@ export function createTransport(baseURL: string): Transport {
         headers,
         signal: request.signal,
         onDownloadProgress: () => allowSilence(TIMEOUT_MS),
-        onUploadProgress: file && onUpload,
+        onUploadProgress: file && (({ progress = 0 }) => onUpload(progress)),
+        adapter:
+          file && uploadFile && sendingBy(uploadFile, { file, signal: request.signal, onSent: onUpload }),
       })
       .catch(() => null);
     clearTimeout(silence);

@@ -104,20 +104,34 @@ export function layOutDay(
   };
 }
 
+/** Where time away begins or ends within its day. Drawing it through to midnight would only make the day long. */
+function edgesOf({ start, end }: Interval): Interval[] {
+  return [
+    ...(start > 0 ? [{ start, end: start + SHORTEST_BLOCK_MIN }] : []),
+    ...(end < DAY_MINUTES ? [{ start: end - SHORTEST_BLOCK_MIN, end }] : []),
+  ];
+}
+
 /** The whole hours to draw: the usual working day, stretched to hold everything on these days. */
 export function visibleMinutes(days: readonly DayLayout[]): Interval {
-  // What runs through midnight would only stretch the day to its full length.
-  const isBusyWithinDay = ({ start, end, timeOff }: DayLayout['away'][number]): boolean =>
-    !timeOff && start > 0 && end < DAY_MINUTES;
-  const used = days.flatMap(({ open, blocks, away }) => [
-    ...open,
-    ...blocks,
-    ...away.filter(isBusyWithinDay),
-  ]);
+  const used = days.flatMap(({ open, blocks, away }) => [...open, ...blocks, ...away.flatMap(edgesOf)]);
   const first = Math.min(9 * 60, ...used.map(({ start }) => start));
   const last = Math.max(17 * 60, ...used.map(({ end }) => end));
   return {
     start: Math.max(0, Math.ceil(first / 60 - 1) * 60),
     end: Math.min(DAY_MINUTES, Math.floor(last / 60 + 1) * 60),
   };
+}
+
+/** The minute at the top when these days are opened: an hour before now, unless that would hide a visit to come. */
+export function openingMinute(
+  days: readonly DayLayout[],
+  visible: Interval,
+  today: LocalDate,
+  nowMinute: number,
+): number {
+  if (nowMinute > visible.end || !days.some(({ date }) => date === today)) return visible.start;
+  const coming = days.filter(({ date }) => date > today).flatMap(({ blocks }) => blocks);
+  const first = Math.min(nowMinute, ...coming.map(({ start }) => start));
+  return Math.max(visible.start, first - (first % 60) - 60);
 }

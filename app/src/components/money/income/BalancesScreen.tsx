@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectBalances, type ClientBalance } from '../../../redux/money/income/selectors';
@@ -6,6 +5,7 @@ import { describeBalance } from '../../../utils/format/balances';
 import { formatTotals } from '../../../utils/money/totals';
 import { ClientRow } from '../../clients/ClientRow';
 import { StackScreen } from '../../frame/screens';
+import { useLinkTo } from '../../frame/useLinkTo';
 import { RowGroup } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListRow } from '../../ui/ListRow';
@@ -26,7 +26,7 @@ function summaryOf(balances: ClientBalance[]): string[] {
 
 /** As things stand now, whatever days are on show. */
 export function BalancesRow(): ReactNode {
-  const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const [title, credit] = summaryOf(useAppSelector(selectBalances));
   if (!title) return null;
   return (
@@ -34,14 +34,14 @@ export function BalancesRow(): ReactNode {
       <ListRow
         title={title}
         detail={['As of now', credit].filter(Boolean).join(' · ')}
-        onPress={() => navigation.navigate('MoneyBalances')}
+        {...linkTo('MoneyBalances')}
       />
     </RowGroup>
   );
 }
 
 export function BalancesScreen(): ReactNode {
-  const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const balances = useAppSelector(selectBalances);
   const hasAny = balances.length > 0;
   return (
@@ -58,7 +58,7 @@ export function BalancesScreen(): ReactNode {
           <ClientRow
             client={balance.client}
             detail={describeBalance(balance)}
-            onPress={() => navigation.navigate('ClientMoney', { id: balance.client.id })}
+            {...linkTo('ClientMoney', { id: balance.client.id })}
           />
         )}
         empty={

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { periodUnitOf, type DayRange, type Income, type PaymentFilter } from '@wellness/core';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,6 +5,7 @@ import { formatMoney } from '../../../utils/format/amounts';
 import { formatShortDay } from '../../../utils/format/dates';
 import { METHOD_NAMES } from '../../../utils/format/payments';
 import { formatDayRange } from '../../../utils/format/ranges';
+import { useLinkTo, type Link } from '../../frame/useLinkTo';
 import { Button } from '../../ui/Button';
 import { RowGroup, Section } from '../../ui/Card';
 import { GrowingList } from '../../ui/GrowingList';
@@ -44,17 +44,17 @@ const figureOfPeriod = ({ from, to, receivedMinor }: Income['byPeriod'][number])
 
 /** What came in, in one currency. */
 export function IncomeSections({ income, range }: { income: Income; range: DayRange }): ReactNode {
-  const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const [isListed, setListed] = useState(false);
   const { currency } = income;
-  const open = (filter: Figure['filter']): void =>
-    navigation.navigate('MoneyPayments', { ...range, currency, part: 'received', ...filter });
+  const linkToRows = (filter: Figure['filter']): Link =>
+    linkTo('MoneyPayments', { ...range, currency, part: 'received', ...filter });
   const rowOf = ({ minor, filter, ...words }: Figure): ReactNode => (
     <FigureRow
       key={JSON.stringify(filter)}
       {...words}
       figure={formatMoney(minor, currency)}
-      onPress={() => open(filter)}
+      {...linkToRows(filter)}
     />
   );
   const breakdowns: Record<string, Figure[]> = {
@@ -81,7 +81,7 @@ export function IncomeSections({ income, range }: { income: Income; range: DayRa
     <>
       <Column>
         <RowGroup>
-          <Touchable onPress={() => open({})} style={styles.total}>
+          <Touchable {...linkToRows({})} style={styles.total}>
             <Row>
               <Column grow gap="xxs">
                 <Text variant="label" color="muted">

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { DayRange, IncomeReport } from '@wellness/core';
 import { useState, type ReactNode } from 'react';
 import { useAppSelector } from '../../../redux/hooks';
@@ -8,6 +7,7 @@ import type { ScreenProps } from '../../../types/navigation';
 import { formatMoney } from '../../../utils/format/amounts';
 import { formatMoment } from '../../../utils/format/dates';
 import { StackScreen } from '../../frame/screens';
+import { useLinkTo } from '../../frame/useLinkTo';
 import { faultOfRange, RangeFields } from '../../timePickers/RangeFields';
 import { usePracticeClock } from '../../timePickers/usePracticeClock';
 import { Button } from '../../ui/Button';
@@ -48,7 +48,7 @@ interface FiguresProps {
 }
 
 function Figures({ report: { items, visits }, range, currency, setCurrency }: FiguresProps): ReactNode {
-  const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const recordsMoney = useAppSelector(selectRecordsMoney);
 
   const income = items.find((each) => each.currency === currency) ?? items[0];
@@ -69,7 +69,7 @@ function Figures({ report: { items, visits }, range, currency, setCurrency }: Fi
           <ListRow
             title="All receipts"
             detail="With refunds and voids, to read or download"
-            onPress={() => navigation.navigate('MoneyPayments', range)}
+            {...linkTo('MoneyPayments', range)}
           />
         </RowGroup>
       )}

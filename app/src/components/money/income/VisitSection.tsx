@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { DayRange, VisitFilter, VisitTotals } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { formatHours } from '../../../utils/format/amounts';
+import { useLinkTo } from '../../frame/useLinkTo';
 import { usePracticeClock } from '../../timePickers/usePracticeClock';
 import { RowGroup, Section } from '../../ui/Card';
 import { FigureRow } from '../payments/FigureRow';
@@ -14,7 +14,7 @@ export const VISIT_FIGURES = {
 } satisfies Record<NonNullable<VisitFilter['status']>, string>;
 
 export function VisitSection({ visits, range }: { visits: VisitTotals; range: DayRange }): ReactNode {
-  const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const { today } = usePracticeClock();
   if (range.from > today) return null;
   const { completed, noShows, cancelled, bookedMinutes, openMinutes } = visits;
@@ -24,7 +24,7 @@ export function VisitSection({ visits, range }: { visits: VisitTotals; range: Da
       title={VISIT_FIGURES[status]}
       detail={detail}
       figure={figure}
-      onPress={() => navigation.navigate('MoneyVisits', { from: range.from, to, status })}
+      {...linkTo('MoneyVisits', { from: range.from, to, status })}
     />
   );
   const percent = (part: number, whole: number): string => `${Math.round((100 * part) / whole)}%`;

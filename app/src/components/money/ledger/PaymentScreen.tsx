@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { dateAt, isRefund, type Payment } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { useApi, useAppSelector } from '../../../redux/hooks';
@@ -10,6 +9,7 @@ import { describePayment, METHOD_NAMES } from '../../../utils/format/payments';
 import { ActionButton } from '../../editing/ActionButton';
 import { HistoryNotice } from '../../frame/HistoryNotice';
 import { MissingScreen, StackScreen } from '../../frame/screens';
+import { useLinkTo } from '../../frame/useLinkTo';
 import { usePracticeClock } from '../../timePickers/usePracticeClock';
 import { IconDisc } from '../../ui/Badges';
 import { Card, RowGroup } from '../../ui/Card';
@@ -23,7 +23,7 @@ import { ClientLink } from './ClientLink';
 
 function PaymentDetail({ payment }: { payment: Payment }): ReactNode {
   const api = useApi();
-  const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const { timeZone } = usePracticeClock();
   const { id, appointmentId, packId, currency, voidedAt, tipMinor, taxName, taxRate } = payment;
   const noun = isRefund(payment) ? 'refund' : 'payment';
@@ -53,9 +53,7 @@ function PaymentDetail({ payment }: { payment: Payment }): ReactNode {
             leading={<IconDisc icon={packId ? 'layers' : 'calendar'} />}
             title={payment.item}
             detail={payment.visitOn ? formatDate(payment.visitOn) : 'Pack'}
-            onPress={() =>
-              navigation.navigate(packId ? 'Pack' : 'Appointment', { id: packId ?? appointmentId ?? '' })
-            }
+            {...linkTo(packId ? 'Pack' : 'Appointment', { id: packId ?? appointmentId ?? '' })}
           />
         </RowGroup>
         <Card>

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Appointment } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { formatMoment } from '../../../utils/format/dates';
 import { standingOf } from '../../../utils/money/standing';
+import { useLinkTo } from '../../frame/useLinkTo';
 import { usePracticeClock } from '../../timePickers/usePracticeClock';
 import { ActionRow } from '../../ui/ActionRow';
 import { PaymentButton } from '../payments/PaymentButton';
@@ -14,7 +14,7 @@ const NOT_HELD: Partial<Record<Appointment['status'], string>> = {
 };
 
 export function VisitRow({ visit }: { visit: Appointment }): ReactNode {
-  const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const { today, timeZone } = usePracticeClock();
   const { id, serviceName, startsAt, status, packId } = visit;
   const standing = standingOf(useAccount(visit));
@@ -23,7 +23,7 @@ export function VisitRow({ visit }: { visit: Appointment }): ReactNode {
     <ActionRow
       title={when}
       detail={[serviceName, NOT_HELD[status], !packId && standing?.label].filter(Boolean).join(' · ')}
-      onPress={() => navigation.navigate('Appointment', { id })}
+      {...linkTo('Appointment', { id })}
       beside={
         standing?.isOwed && (
           <PaymentButton item={visit} label="Settle" fullLabel={`Settle: ${when}`} variant="soft" />

@@ -11,13 +11,14 @@ interface Props {
   detail?: string;
   figure: string;
   isVoid?: boolean;
+  href?: string;
   onPress: () => void;
 }
 
 /** A figure that opens what is behind it. A long one moves under its title, so that no number is broken. */
-export function FigureRow({ title, detail, figure, isVoid, onPress }: Props): ReactNode {
+export function FigureRow({ title, detail, figure, isVoid, href, onPress }: Props): ReactNode {
   return (
-    <Touchable onPress={() => onPress()} style={styles.row}>
+    <Touchable purpose={title} href={href} onPress={() => onPress()} style={styles.row}>
       <Row grow wrap gap="xs">
         <Column gap="xxs" style={styles.words}>
           <Text variant="strong">{title}</Text>

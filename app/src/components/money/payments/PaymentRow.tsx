@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { AMOUNT_IN, isRefund, type Payment, type PaymentPart } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { formatMoney } from '../../../utils/format/amounts';
 import { formatRelativeDay } from '../../../utils/format/dates';
 import { METHOD_NAMES } from '../../../utils/format/payments';
+import { useLinkTo } from '../../frame/useLinkTo';
 import { usePracticeClock } from '../../timePickers/usePracticeClock';
 import { FigureRow } from './FigureRow';
 
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function PaymentRow({ payment, titledBy = 'item', part = 'received' }: Props): ReactNode {
-  const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const { today } = usePracticeClock();
   const { id, clientName, item, method, tipMinor, currency, paidOn, voidedAt } = payment;
   const names = [clientName ?? 'Deleted client', item, METHOD_NAMES[method]];
@@ -35,7 +35,7 @@ export function PaymentRow({ payment, titledBy = 'item', part = 'received' }: Pr
       detail={details.filter(Boolean).join(' · ')}
       figure={formatMoney(AMOUNT_IN[part](payment), currency)}
       isVoid={!!voidedAt}
-      onPress={() => navigation.navigate('Payment', { id })}
+      {...linkTo('Payment', { id })}
     />
   );
 }

@@ -1,0 +1,2 @@
+// A browser is handed its files from memory.
+export function clearCachedFiles(): void {}
