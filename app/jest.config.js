@@ -15,6 +15,8 @@ const COMPILED = [
   '@gorhom',
   'standard-navigation',
   'country-to-currency',
+  '@formatjs',
+  'intl-messageformat',
 ];
 
 const project = (platform) => ({

@@ -1,4 +1,5 @@
-import type { Issuer } from '@wellness/core';
+import { PLAIN_LOCALE, type Issuer } from '@wellness/core';
+import { wordsIn } from '@wellness/core/words';
 import type { ComponentChildren, VNode } from 'preact';
 import { render } from 'preact-render-to-string';
 import { STYLES } from './styles';
@@ -13,13 +14,14 @@ export interface Letterhead {
 /** The practice's details, a line each, after its name. */
 export function issuerLines(issuer: Issuer): string[] {
   const { name, practitionerName, address, phone, email, registration, taxNumber } = issuer;
+  const say = wordsIn(PLAIN_LOCALE);
   return [
     practitionerName !== name && practitionerName,
     address,
     phone,
     email,
-    registration && `Registration: ${registration}`,
-    taxNumber && `Tax number: ${taxNumber}`,
+    registration && say('document.registration', { number: registration }),
+    taxNumber && say('document.taxNumber', { number: taxNumber }),
   ].filter((line): line is string => !!line);
 }
 
