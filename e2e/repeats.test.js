@@ -88,7 +88,7 @@ test('an edit changes one visit’s price and length, or moves the following too
   await user.tap('Change price or length');
   await user.type('Price (GBP)', '£42,50');
   await user.type('Duration (minutes)', '90 min');
-  await user.sees('Only this visit changes.');
+  await user.sees('Only this visit changes');
   await user.tap('Save');
   await user.seesNo('Edit appointment');
   await user.page.goto(`/appointments/${second.id}/edit`);
@@ -118,7 +118,7 @@ test('this and following lists every date, with a clash and one that was moved a
   await user.page.goto(`/appointments/${first.id}/edit`);
   await user.choose('14:00');
   await user.choose('This and following');
-  await user.sees('This and 3 later visits move, and 1 stays. · 1 to check');
+  await user.sees('This and 3 later visits move, and 1 stays · 1 to check');
   await user.sees('Keeps its time, as it was moved alone');
   await user.sees(/From Tue,? 9 Jul, 10:00/);
   await user.tap(/^Move Tue,? 2 Jul/);
@@ -138,7 +138,7 @@ test('this and following lists every date, with a clash and one that was moved a
   await user.page.goto(`/series/${id}/extend`);
   await user.sees('45 min · £50');
   await user.sees('Every week on Tuesday at 14:00');
-  await user.page.goto('/alerts');
+  await user.page.goto('/');
   await user.sees('Series moved: Zoë');
 
   await user.page.goto(`/appointments/${second.id}`);

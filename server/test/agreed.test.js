@@ -67,3 +67,21 @@ test('after a class’s service changes, each page sells the length and hall tha
   expect((await formFor(FRIDAY)).text).toMatch(/90 min.*New hall/s);
   expect((await formFor(WEDNESDAY, FRIDAY)).text).toMatch(/10:00 – 11:00.*10:00 – 11:30 · New hall/s);
 });
+
+test('a series is extended at the place that it was booked at, or the service’s once that is deleted', async () => {
+  const { api, client, service, changeService, oldHall, newHall } = await startWithHalls();
+  await changeService({ placeId: oldHall.id });
+  const repeat = { unit: 'week', every: 1, count: 1 };
+  const { id } = await api.createSeries({
+    clientId: client.id,
+    serviceId: service.id,
+    startsAt: '2030-05-21T09:00:00Z',
+    repeat,
+  });
+  const extend = async () =>
+    (await api.extendSeries({ ...(await api.getSeries({ id })), count: 1 })).changes?.appointments;
+  await changeService({ placeId: newHall.id });
+  expect(await extend()).toMatchObject([{ placeId: oldHall.id }]);
+  await api.deletePlace(oldHall);
+  expect(await extend()).toMatchObject([{ placeId: newHall.id }]);
+});

@@ -8,7 +8,7 @@ import { changeStatus } from './changeStatus';
 import { claimTime, onEveryDate, release, seatIn } from './claims';
 import { classes, classesOfService, type ClassRow } from './classes';
 import { endSeries } from './following';
-import { planAlone, planClasses, ruleAfter, type StoredPlan } from './followingPlan';
+import { hoursFor, planAlone, planClasses, ruleAfter, type StoredPlan } from './followingPlan';
 import { moveRegulars } from './followingRules';
 import { series } from './series';
 import { lengthOf } from './visitTimes';
@@ -110,6 +110,7 @@ export async function editClass(
   await release(write, 'appointments', seats);
   await release(write, 'classes', changing);
 
+  const hours = await hoursFor(write, editing);
   const followsFirst = seenBefore();
   const [edited] = await onEveryDate(editing, async ({ row, to: start, place }) => {
     const moved = start !== row.startsAt;
@@ -117,6 +118,7 @@ export async function editClass(
       start,
       service,
       length: lengthOf(row),
+      hours,
       overrideAvailability: overrideAvailability || !moved,
     };
     const times = changing.includes(row) && (await claimTime(write, claim));

@@ -1,4 +1,4 @@
-import { confirmedStartOf, isOpen, type Parsed } from '@wellness/core';
+import { confirmedStartOf, isOpen, type Parsed, type WorkingHours } from '@wellness/core';
 import { Refusal } from '../base/refusal';
 import type { Write } from '../base/runtime/write';
 import { clientToBook } from '../clients/clients';
@@ -15,6 +15,7 @@ export type EditRequest = Omit<Parsed<'updateAppointment', 'body'>, 'version' | 
 /** For one of several visits of a series that are edited together. Their times have been released. */
 export interface InSeries {
   place: Pick<AppointmentRow, 'seriesDate' | 'seriesStartsAt'>;
+  hours: WorkingHours;
   followsFirst: boolean;
 }
 
@@ -85,6 +86,7 @@ export async function edit(
     length: { durationMin: durationMin ?? usual.durationMin, bufferMin: usual.bufferMin },
     overrideAvailability: request.overrideAvailability || !newTime,
     moving: inSeries ? undefined : before,
+    hours: inSeries?.hours,
   };
   const staysInClass = !moved && !newService && before.classId;
   const placed = {

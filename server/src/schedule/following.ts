@@ -5,7 +5,7 @@ import { appointments, type AppointmentRow } from './appointments';
 import { changeStatus } from './changeStatus';
 import { onEveryDate, release } from './claims';
 import { edit, type EditRequest } from './editing';
-import { planVisits, ruleAfter } from './followingPlan';
+import { hoursFor, planVisits, ruleAfter } from './followingPlan';
 import { series, type Membership, type SeriesRow } from './series';
 
 const TERMS = ['clientId', 'serviceId', 'placeId', 'durationMin', 'priceMinor'] as const;
@@ -45,6 +45,7 @@ export async function editFollowing(
     (request.serviceId ?? row.serviceId) === row.serviceId ? row.currency : write.practitioner.currency;
   const priceOf = (row: AppointmentRow): number | undefined =>
     request.priceMinor && sameFaceValue(request.priceMinor, currencyOf(chosen), currencyOf(row));
+  const hours = await hoursFor(write, editing);
   const eventsBefore = write.events.length;
   await release(
     write,
@@ -54,7 +55,7 @@ export async function editFollowing(
   const [edited] = (await onEveryDate(editing, ({ row, to, place }, index) => {
     const practitionerNote = index === 0 ? request.practitionerNote : undefined;
     const own = { ...request, startsAt: isoOf(to), priceMinor: priceOf(row), practitionerNote };
-    return edit(write, row, own, { place, followsFirst: write.events.length > eventsBefore });
+    return edit(write, row, own, { place, hours, followsFirst: write.events.length > eventsBefore });
   })) as [AppointmentRow];
   if (stored?.clientId === chosen.clientId) {
     const starts = targets.map(({ to }) => to);

@@ -1,5 +1,6 @@
 import {
   dateAt,
+  DAY_MS,
   isoOf,
   MAX_UPCOMING_IN_SERIES,
   movedRule,
@@ -10,10 +11,12 @@ import {
   type PlannedChange,
   type SeriesMember,
   type SeriesMove,
+  type WorkingHours,
 } from '@wellness/core';
 import type { PractitionerRow } from '../base/database/practitioners';
 import type { Scope } from '../base/database/tables';
 import { invalid, Refusal } from '../base/refusal';
+import { workingHoursOf } from '../practice/weeklyHours';
 import { appointments, upcomingAppointments, type AppointmentRow } from './appointments';
 import { classes, upcomingClasses, type ClassRow } from './classes';
 import { ruleOf, series, type Membership, type SeriesRow } from './series';
@@ -87,6 +90,12 @@ function plannerOf<Row extends Membership & { id: string; startsAt: number }>(
 
 export const planVisits = plannerOf<AppointmentRow>(appointments, upcomingAppointments);
 export const planClasses = plannerOf<ClassRow>(classes, upcomingClasses);
+
+/** The working hours for all of a plan's dates, so that they are read once. */
+export function hoursFor({ db, practitioner }: Reading, targets: Target<unknown>[]): Promise<WorkingHours> {
+  const starts = targets.map(({ to }) => to);
+  return workingHoursOf(db, practitioner, { start: Math.min(...starts), end: Math.max(...starts) + DAY_MS });
+}
 
 /** The columns by which a series goes on from where its dates have moved to. */
 export function ruleAfter(

@@ -23,7 +23,7 @@ export function CancelledDates({
   const [chosen] = changes;
   if (!chosen) return null;
   const rowOf = (change: PlannedChange): ReactNode => {
-    const { member, from, usual, movedAlone, skipped } = change;
+    const { member, from, movedAlone, skipped } = change;
     const outcome = skipped ? 'Kept' : 'To cancel';
     const toggle = (): void => choose({ ...choices, skip: xor(choices.skip, [member.id]) });
     return (
@@ -31,7 +31,7 @@ export function CancelledDates({
         key={member.id}
         name={nameOfDate(dateAt(from, timeZone), today)}
         title={nameOfStart(from, timeZone, today)}
-        detail={movedAlone ? `${outcome} · moved alone from ${nameOfStart(usual, timeZone, today)}` : outcome}
+        detail={movedAlone ? `${outcome} · has a time of its own` : outcome}
         actions={change === chosen ? {} : { [skipped ? 'Undo' : 'Keep']: toggle }}
       />
     );

@@ -23,10 +23,10 @@ function summaryOf({ following: { changes }, changesTerms, noun }: Props): strin
   const later = changes.slice(1);
   const moving = later.filter(({ from, to }) => from !== to).length;
   const changing = changesTerms ? later.filter(({ skipped }) => !skipped).length : moving;
-  if (changing === 0) return `Only this ${noun} changes.`;
+  if (changing === 0) return `Only this ${noun} changes`;
   const all = `This and ${countOf(changing, noun).replace(' ', ' later ')} ${changing === moving ? 'move' : 'change'}`;
   const staying = later.length - changing;
-  return staying === 0 ? `${all}.` : `${all}, and ${staying} ${staying === 1 ? 'stays' : 'stay'}.`;
+  return staying === 0 ? all : `${all}, and ${staying} ${staying === 1 ? 'stays' : 'stay'}`;
 }
 
 /** Asks how much of a series an edit changes. Nothing is shown if no later one is left. */
