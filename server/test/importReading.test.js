@@ -268,6 +268,7 @@ test.each([
   [{ Price: '45 euros' }, 4500, 'EUR'],
   [{ Price: 'US$85' }, 8500, 'USD'],
   [{ Price: '45 USD' }, 4500, 'USD'],
+  [{ Price: '45 usd.' }, 4500, 'USD'],
   [{ Price: '$45 CAD' }, 4500, 'CAD'],
   [{ Price: 'JPY 4,500' }, 4500, 'JPY'],
   [{ Price: 'Fr. 120.–' }, 12_000, 'CHF'],
@@ -286,6 +287,8 @@ test.each([
   ['$45', 'EUR'],
   ['450 kr', 'GBP'],
   ['45p', 'GBP'],
+  ['45 pesos', 'EUR'],
+  ['45 XYZ', 'EUR'],
   ['€45 USD', 'EUR'],
 ])('the price %s is not guessed where the currency is %s', async (Price, currency) => {
   expect(await visitOf({ Price }, { currency })).toMatchObject({
@@ -315,6 +318,9 @@ test.each([
     'Keine bekannt',
     'FALSE',
     'Not known',
+    'N/K',
+    'Not aware of any',
+    'I have no allergies',
   ].map((cell) => [cell, null]),
   ...['No nuts', 'NKDA, latex', 'None known but asthma', 'Nickel', 'Yes'].map((cell) => [
     cell,
@@ -322,6 +328,13 @@ test.each([
   ]),
 ])('the allergies “%s” give the alert %j', async (cell, alert) => {
   expect(await clientsIn(csv('Name,Allergies', quoted(['Ada', cell])))).toMatchObject([{ alert }]);
+});
+
+test.each(['501', '00501', '501.0'])('the id %s is 501', async (id) => {
+  expect(await visitOf({ 'Appointment ID': id, 'Client ID': id })).toMatchObject({
+    ref: '501',
+    person: { ref: '501' },
+  });
 });
 
 test('the order of day and month is asked only if nothing in the file shows it', async () => {

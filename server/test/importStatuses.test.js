@@ -32,6 +32,9 @@ test.each([
     'confirmed',
   ),
   ...each('Status', ['Nicht erledigt', 'No realizada', 'Non honoré', 'Not seen'], 'no_show', 'confirmed'),
+  ...each('Status', ['Yet to arrive', 'Awaiting arrival', 'To be completed'], 'no_show', 'confirmed'),
+  ...each('Status', ['Postponed', 'Termin verschoben', 'Called off'], 'cancelled', 'cancelled'),
+  [{ 'Did they attend?': 'No' }, 'no_show', 'confirmed'],
   ...each('Attended', ['No', 'FALSE', '0', '✗'], 'no_show', 'confirmed'),
   ...each('Attended?', ['Yes', 'x', '✓', '1', ''], 'completed', 'confirmed'),
   [{ Attendance: 'Late cancel' }, 'cancelled', 'cancelled'],
@@ -52,6 +55,17 @@ test.each([
   });
   expect(await visitOf(columns)).toMatchObject({ status: future });
 });
+
+test.each(['Abandoned', 'Sick', 'Termin offen'])(
+  'a past visit that is “%s” is left to be marked',
+  async (Status) => {
+    expect(await visitOf({ Status, Start: '2030-05-01 10:00' })).toMatchObject({
+      status: 'confirmed',
+      note: `Status: ${Status}`,
+      warnings: [{ reason: expect.stringContaining('not known') }],
+    });
+  },
+);
 
 test('in a column of ticks, a blank is an absence, and only a tick says that a visit took place', async () => {
   const file = csv(
@@ -78,7 +92,7 @@ test('the preview shows what each word becomes, and the import follows what is c
   );
   const preview = (statuses) => api.previewImport({ kind: 'appointments', file, statuses });
   expect((await preview()).statuses).toEqual([
-    { word: 'Ill, phoned', isKnown: false, rows: 1, becomes: { completed: 1 }, chosen: null },
+    { word: 'Ill, phoned', isKnown: false, rows: 1, becomes: { confirmed: 1 }, chosen: null },
     { word: 'Not completed', isKnown: true, rows: 2, becomes: { no_show: 1, confirmed: 1 }, chosen: null },
     { word: '', isKnown: true, rows: 1, becomes: { completed: 1 }, chosen: null },
     { word: 'Wait list', isKnown: true, rows: 1, becomes: { skip: 1 }, chosen: null },

@@ -62,6 +62,7 @@ test.each([
     'Address (work)',
     'GP postcode',
   ),
+  ...under(PHONE, 'Contact 2 phone'),
   ...under('Nuts', 'Allergies (child)'),
 ])('“%s” is not the client’s own, and is kept', async (heading, cell) => {
   expect(await clientsIn(csv(`${heading},Name`, `${cell},Bob`))).toMatchObject([

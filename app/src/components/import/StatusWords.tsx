@@ -56,7 +56,7 @@ export function StatusWords({ words, onChoose }: Props): ReactNode {
             <Select
               key={word}
               label={word ? `“${word}”` : 'No status'}
-              hint={isKnown || chosen ? count : `${count}. This word is not known, so check the guess.`}
+              hint={isKnown || chosen ? count : `${count}. This word is not known. Say what it means.`}
               options={OPTIONS}
               value={outcomeOf(each)}
               onChange={(choice) => change(each, choice)}

@@ -37,12 +37,13 @@ export const HEADINGS: Record<Exclude<ColumnMeaning, 'ignore' | 'detail'>, strin
   address: `address streetaddress addressline street streetline aptsuite apt suite city town suburb state province
     region county zip zipcode postal postalcode postcode country homeaddress homestreet homecity homestate
     homepostalcode homecountryregion addressstreet addresscity addressregion addresspostalcode addresscountry
-    mailingaddress adresse anschrift strasse plz ort rue codepostal ville direccion ciudad codigopostal indirizzo citta
+    towncity citytown stateprovince countystate statecounty zippostalcode postcodezip postaladdress residentialaddress
+    fulladdress mailingaddress adresse anschrift strasse plz ort rue codepostal ville direccion ciudad codigopostal indirizzo citta
     endereco morada cidade adres straat woonplaats адрес 住所`,
   emergencyContact: `emergencycontact emergencycontactname emergencycontactphone emergencycontactrelationship
     emergencyphone emergency nextkin notfallkontakt contacturgence contactoemergencia`,
   alert: `alert alerts medicalalert staffalert redalert allergies allergy contraindications allergien alergias
-    allergie`,
+    allergie medicalalerts knownallergies anyallergies doyouhaveanyallergies drugallergies allergiessensitivities`,
   preferences: 'preferences preference',
   messages: 'getsemails',
   noMessages: 'donotemail donotcontact',
@@ -64,7 +65,7 @@ export const HEADINGS: Record<Exclude<ColumnMeaning, 'ignore' | 'detail'>, strin
     session item itemname description activity subject`,
   status: 'status statut etat estado stato situacao статус ? state outcome',
   attended: `attended attendance showed showedup turnedup arrived arrivedat checkedin signedin present completed
-    anwesend erschienen teilgenommen asistio asistencia presente presence compareceu aanwezig`,
+    attend didattend didtheyattend hasattended attendancestatus anwesend erschienen teilgenommen asistio asistencia presente presence compareceu aanwezig`,
   price: `price serviceprice fee cost rate preis prix tarif precio prezzo preco valor prijs pris cena цена totalprice
     amount netsales grosssales total betrag montant importe charge`,
   staff: `staff staffmember staffname staffmembername teammember practitioner practitionername therapist provider

@@ -48,6 +48,8 @@ const ASIDES = /[([（][^)\]）]*[)\]）]/g;
 const DATE_PATTERN = /^(?:dd|mm|yy|tt|jj|aa)+$/;
 /** "Secondary contact" is as often a second person as a second number. */
 const SECOND_CONTACT = /(?:second|other|alt|additional)\w*contact/;
+/** "Contact 2 email" is that of one of several people around the client. */
+const NUMBERED_CONTACT = /contact[\s_#-]*\d+[\s_:-]*\p{L}/iu;
 const PERSONAL: ColumnMeaning[] = [...PERSON_MEANINGS, 'address'];
 const CONTACTS = ['mobile', 'email', 'phone'] as const;
 
@@ -126,6 +128,7 @@ function detailGuesses(heading: string, kind: ImportKind): Guess[] {
 /** What a heading may mean in this kind of file, the likeliest first. */
 export function guessesFor(cell: string, kind: ImportKind): Guess[] {
   const heading = cell.slice(0, 200);
+  if (NUMBERED_CONTACT.test(heading) && !/emergency/i.test(heading)) return detailGuesses(heading, kind);
   const listed = listedGuesses(heading, kind);
   if (listed.length > 0) return listed;
   const own = ownContactIn(heading);

@@ -12,7 +12,7 @@ import { isOwnLabel } from './headings';
 import { hasDate, momentIn } from './moments';
 import { wordsOf } from './qualifiers';
 import { labelled, type Cell, type RowReader } from './rowReader';
-import { cutTo, isBlank, oneLine } from './values';
+import { cutTo, isBlank, oneLine, refIn } from './values';
 
 export const MOST_WARNINGS_EACH = 10;
 const LONGEST_NAME = 100;
@@ -164,7 +164,7 @@ export function readPerson(reader: RowReader): Person | undefined {
     reader.warn('This name is too long, so all of it is kept in a note.', fullName);
   }
   for (const [reason, cell] of findings.warnings) reader.warn(reason, fullName, cell);
-  const ref = reader.text('clientRef').slice(0, 100).toLowerCase() || null;
+  const ref = refIn(reader.text('clientRef'));
   const [{ notes }, warnings = []] = [findings, reader.takeWarnings()];
   return { row: reader.row, fullName, phone, email, birthDate, ref, hasNamesake: false, notes, warnings };
 }

@@ -8,7 +8,7 @@ const SPELLINGS: Record<string, string> = {
   AU$: 'AUD',
   S$: 'SGD',
   'euro euros': 'EUR',
-  'pound pounds': 'GBP',
+  'pound pounds quid': 'GBP',
   'fr sfr franken': 'CHF',
   'yen 円': 'JPY',
   'rmb 元': 'CNY',
@@ -18,6 +18,8 @@ const SPELLINGS: Record<string, string> = {
   'руб р': 'RUB',
   грн: 'UAH',
   tl: 'TRY',
+  rand: 'ZAR',
+  'peso pesos': 'MXN ARS CLP COP UYU DOP PHP',
 };
 
 function currenciesBySign(): Map<string, string[]> {
@@ -31,7 +33,7 @@ function currenciesBySign(): Map<string, string[]> {
     }
   for (const [signs, codes] of Object.entries(SPELLINGS))
     for (const sign of signs.split(' ')) for (const code of codes.split(' ')) add(sign, code);
-  for (const word of ['dollar', 'dollars']) bySign.set(word, bySign.get('$') ?? []);
+  for (const word of ['dollar', 'dollars', 'bucks']) bySign.set(word, bySign.get('$') ?? []);
   return bySign;
 }
 
@@ -49,7 +51,9 @@ function currencyOf(sign: string, usual: string | null): string | null | undefin
   return codes.length === 1 && !/^[a-z]$/i.test(sign) ? codes[0] : null;
 }
 
-const SIGNS = /[\p{L}\p{Sc}]+\.?/gu;
+const SIGNS = /[\p{L}\p{Sc}]+/gu;
+/** Any other word beside an amount may be a currency that is not known. */
+const PLAIN_WORDS = /\b(?:each|ea|pp|per (?:person|session|visit)|cash|card|paid|net|gross|total)\b\.?/gi;
 
 /** The currency that a cell names, or else `usual`. Null if that cannot be told. */
 export function currencyIn(text: string, usual: string | null): string | null {
@@ -73,14 +77,15 @@ export interface Price {
 
 /** Null for a negative amount, one that can be read in two ways, or one whose currency cannot be told. */
 export function priceIn(cell: string, usual: string | null): Price | null {
-  const text = plainText(cell.slice(0, 40));
+  const text = plainText(cell.slice(0, 40)).replace(PLAIN_WORDS, '').trim();
   const currency = currencyIn(text, usual);
   if (!currency) return null;
   if (/^(free|gratis|gratuit|kostenlos)$/i.test(text)) return { minor: 0, currency };
   const amount = text
-    .replace(SIGNS, (sign) => (currencyOf(sign, currency) ? ' ' : sign))
+    .replace(/([\p{L}\p{Sc}]+)\.?/gu, (whole, sign: string) => (currencyOf(sign, currency) ? ' ' : whole))
     .trim()
-    .replace(/^\p{L}{1,3}\.? ?|(?:[.,][-–]+)? ?(?:\p{L}{1,5}\.?)?$/gu, '');
+    .replace(/[.,][-–]+$/, '');
+  if (/\p{L}/u.test(amount)) return null;
   const price = parsePrice(amount, currency);
   return 'minor' in price ? { minor: price.minor, currency } : null;
 }

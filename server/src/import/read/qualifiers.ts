@@ -17,7 +17,7 @@ export const ROLES = setOf(
 
 /** What a form or a sheet adds to explain a field, as in "Date of birth (dd/mm/yyyy)". */
 export const HINTS = setOf(
-  `optional required if any known s full legal first last and dd mm mmm yy yyyy d m y tt jj jjjj aaaa ddmmyyyy mmddyyyy
+  `optional required please enter if any known s full legal first last and dd mm mmm yy yyyy d m y tt jj jjjj aaaa ddmmyyyy mmddyyyy
   yyyymmdd with incl including country area code international formatted`,
 );
 

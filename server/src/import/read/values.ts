@@ -27,6 +27,12 @@ export function cutNote(text: string, warn: (reason: string) => void): string {
   return cutTo(LONGEST_NOTE_TEXT, text);
 }
 
+/** A file's own id. A spreadsheet that saves it again may write 00501 as 501 or 501.0. */
+export const refIn = (cell: string): string | null =>
+  oneLine(cell.slice(0, 100))
+    .toLowerCase()
+    .replace(/^0*(\d+)(?:\.0+)?$/, '$1') || null;
+
 /** What people and exports write for "nothing". */
 export const isBlank = (cell: string): boolean =>
   /^(?:|[-–—?.]+|n\/?a|none|null|unknown|#n\/a|0+([-/.])0+\1(?:0+))$/i.test(cell);
@@ -45,11 +51,11 @@ export function isYes(cell: string): boolean | undefined {
 const ALLERGIES =
   '(?:(?:drug|food|medical|other) )?(?:allerg\\p{L}+|alergias?|alerts?|contraindications?|conditions?|issues)';
 const KNOWN =
-  '(?:known|reported|noted|stated|declared|recorded|listed|disclosed|given|identified|applicable|aware|that i know of|to report|bekannte?n?|connues?|conocidas?|conhecidas?|not[ae]|bekende?)';
+  '(?:known|reported|noted|stated|declared|recorded|listed|disclosed|given|identified|applicable|aware(?: of(?: any)?)?|that i know of|to my knowledge|to report|at present|currently|so far|yet|bekannte?n?|connues?|conocidas?|conhecidas?|not[ae]|bekende?)';
 const NONE =
-  '(?:no|not|non|none|nil|nothing|nope|denies|denied|keine?|aucune?|ningun[ao]?|sin|nessuna?|nenhuma?|geen|ingen|inga|brak|нет|なし|無)';
+  '(?:(?:i have |has )?no|not|non|none|nill?|nada|nothing|nope|denies|denied|keine?|aucune?|ningun[ao]?|sin|nessuna?|nenhuma?|geen|ingen|inga|brak|нет|なし|無)';
 const NOTHING_TO_WATCH = new RegExp(
-  `^(?:(?:nk[df]?a|nk|n ?a|ras|${NONE}(?: ${KNOWN})?(?: ${ALLERGIES})?(?: ${KNOWN})?)(?: |$))+$`,
+  `^(?:(?:nk[df]?a|n ?[ka]|ras|${NONE}(?: ${KNOWN})?(?: ${ALLERGIES})?(?: ${KNOWN})?)(?: |$))+$`,
   'u',
 );
 

@@ -13,7 +13,7 @@ import type { Person, VisitEntry } from '../entries';
 import { MOST_WARNINGS_EACH, People, readPerson } from './people';
 import { currencyIn, currencyOfHeading, priceIn, type Price } from './prices';
 import { labelled, type RowReader } from './rowReader';
-import { cutNote, cutTo, isBlank, oneLine, remembered, storable } from './values';
+import { cutNote, cutTo, isBlank, oneLine, refIn, remembered, storable } from './values';
 import { VisitStatuses } from './visitStatuses';
 import { VisitTimes } from './visitTimes';
 
@@ -82,7 +82,11 @@ class VisitReader {
       keep('duration', 'This length cannot be read, so it is kept in the note and the service’s is used.');
     if (unknown) {
       notes.push(labelled(unknown));
-      reader.warn('This status is not known, so it is kept in the note.', person?.fullName, unknown.text);
+      reader.warn(
+        'This status is not known, so it is kept in the note and the visit is left for you to mark.',
+        person?.fullName,
+        unknown.text,
+      );
     }
     const isCancelled = status === 'cancelled';
     let overflow: string | undefined;
@@ -97,7 +101,7 @@ class VisitReader {
     };
     return {
       row: reader.row,
-      ref: oneLine(reader.text('visitRef').slice(0, 100)).toLowerCase() || null,
+      ref: refIn(reader.text('visitRef')),
       person,
       serviceName: this.nameIn(reader.text('service')) || UNNAMED_SERVICE,
       start: time.start,

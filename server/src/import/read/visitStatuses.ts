@@ -117,7 +117,8 @@ export class VisitStatuses {
     const { says, cell } = statement;
     const word = this.shorten(statement.word);
     const choice = this.chosen.get(this.keyOf(word));
-    const written = says ?? 'booked';
+    // A final status cannot be taken back, so a word that is not known leaves its visit to be marked.
+    const written = says ?? 'open';
     const rule = choice
       ? RULE_OF_CHOICE[choice]
       : (traits.isOwnExport && RULE_IN_OWN_EXPORT[written]) || written;
