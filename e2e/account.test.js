@@ -49,7 +49,9 @@ test('without SMTP the reset screen promises no mail', async ({ startProduct }) 
   await user.sees('No email was sent');
 });
 
-test('a mistyped email is pointed out, changed and confirmed', async ({ startWorking }) => {
+test('a mistyped email is pointed out and corrected, and a confirmed one stays until the next is confirmed', async ({
+  startWorking,
+}) => {
   const smtp = await startSmtpServer();
   const { user, api } = await startWorking({
     server: { env: { ...smtp.env, PUBLIC_URL: 'http://practice.test' } },
@@ -64,6 +66,25 @@ test('a mistyped email is pointed out, changed and confirmed', async ({ startWor
   await user.tap('Confirm');
   await user.sees(/^Confirmed/);
   expect(await api.getPractitioner()).toMatchObject({ email: 'right@example.com', emailConfirmed: true });
+
+  const askFor = async (email) => {
+    await user.tap('Change email');
+    await user.type('New email', email);
+    await user.type('Password', PASSWORD);
+    await user.tap('Save');
+    await user.sees(`To change it to ${email}`);
+  };
+  await askFor('wrong@example.com');
+  await user.sees('right@example.com');
+  await user.tap('Keep my present email');
+  await user.seesNo('wrong@example.com');
+  await askFor('next@example.com');
+  const codeMail = () => smtp.received.find(({ to }) => to.text === 'next@example.com');
+  await expect.poll(codeMail).toBeDefined();
+  await user.type('Code', codeIn(codeMail()));
+  await user.tap('Confirm');
+  await user.seesNo('right@example.com');
+  expect(await api.getPractitioner()).toMatchObject({ email: 'next@example.com', pendingEmail: null });
 });
 
 test('changing the password signs other devices out', async ({ startWorking }) => {

@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { PASSWORD } from '../server/test/support/apiClient';
+import { ONLINE, PASSWORD } from '../server/test/support/apiClient';
 import { monday } from '../server/test/support/testServer';
 import { test } from './support/browserTest';
 import { addressOpenedBy, startMailed } from './support/mailedProduct';
@@ -46,6 +46,22 @@ test('a class is one entry, empty or not, and counts once', async ({ startWorkin
   await user.tap(/^Yoga, 10:00 – 11:00 · 2 of 12/);
   await user.tap(/^Ben Ode/);
   await user.control('heading', 'Appointment').waitFor();
+});
+
+test('the register points out one person who holds several places', async ({ startWorking }) => {
+  const { user, api, client, schedule, seat, bookOnline } = await withYoga(await startWorking(ONLINE));
+  const yoga = await schedule(monday('15:00'));
+  const { serviceId } = yoga;
+  await api.updateService({ id: serviceId, bookableOnline: true });
+  await seat(yoga, client);
+  await bookOnline(monday('15:00'), { serviceId, fullName: 'Mara Lind' });
+  await user.page.goto(`/classes/${yoga.id}`);
+  await user.sees('2 of 12 booked');
+  await user.seesNo(/\d places/);
+  for (const fullName of ['mara lind', 'Theo Lind'])
+    await bookOnline(monday('15:00'), { serviceId, fullName });
+  await user.sees('Mara Lind has 2 places.');
+  await user.sees('3 places were booked online by lind@example.com.');
 });
 
 test('a term of a weekly class is run through the register', async ({ startWorking }) => {

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@wellness/core';
 import type { FastifyBaseLogger } from 'fastify';
+import { emailChangeMail } from './accounts/emailChangeMail';
 import { emailCodeMail } from './accounts/emailCodes';
 import { passwordResetMail } from './accounts/resetLinks';
 import { finishEmptyingJournal } from './base/database/journal';
@@ -32,6 +33,7 @@ const UPKEEP_ROUND_MS = 10 * MINUTE_MS;
 const MESSAGE_KINDS: MessageKind[] = [
   passwordResetMail,
   emailCodeMail,
+  emailChangeMail,
   accountErasedMail,
   clientMail,
   alertMail,

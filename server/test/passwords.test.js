@@ -79,6 +79,17 @@ test('repeating a change of password succeeds, and other devices are told why th
   expect(await anonymous.refresh(other)).toMatchObject({ status: 401, reason: 'password_changed' });
 });
 
+test('a wrong current password is refused, also when the new one is the one in use', async () => {
+  const { anonymous, api, email } = await startPractice();
+  const other = anonymous.as(await anonymous.login({ email, password: PASSWORD }));
+  const faultsOf = async (currentPassword, password) =>
+    (await api.changePassword({ currentPassword, password })).fields;
+  expect(await faultsOf('not the password', PASSWORD)).toHaveProperty('currentPassword');
+  expect((await other.getPractitioner()).email).toBe(email);
+  await api.changePassword({ currentPassword: PASSWORD, password: 'cedar and sage' });
+  expect(await faultsOf('not the password', 'cedar and sage')).toHaveProperty('currentPassword');
+});
+
 test('the host can print a reset link, also for an unconfirmed email', async () => {
   const { anonymous, settings, email, clock } = await startMailedPractice({ confirmed: false });
   const text = await printResetLink(settings, ` ${email.toUpperCase()}`, clock.now);

@@ -94,8 +94,15 @@ export const accountRoutes = {
   changeEmail: {
     method: 'POST',
     path: '/account/email',
-    summary: 'Change the account’s email, and mail a code to it',
+    summary: 'Ask to change the account’s email, and mail a code to the new one',
     body: loginInput,
+    status: 200,
+    ...givesWritten('practitioner'),
+  },
+  cancelEmailChange: {
+    method: 'POST',
+    path: '/account/email/cancel',
+    summary: 'Keep the account’s email, and drop the one that waits for its code',
     status: 200,
     ...givesWritten('practitioner'),
   },

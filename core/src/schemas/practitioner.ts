@@ -80,6 +80,10 @@ export const practitionerRecord = stamped.extend({
   emailConfirmed: z
     .boolean()
     .describe('Until it is, a server that sends mail sends no reset link, and none to clients.'),
+  pendingEmail: z
+    .string()
+    .nullable()
+    .describe('Replaces `email` once the code that was mailed to it is given.'),
   displayName: z.string(),
   practiceType,
   timeZone: z.string(),

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@wellness/core';
 import { randomInt } from 'node:crypto';
+import type { PractitionerRow } from '../base/database/practitioners';
 import { countAttempt, waitAfterAttempt } from '../base/limits/rateLimits';
 import { Deferral } from '../base/outbox/deferral';
 import type { MessageKind } from '../base/outbox/messageKind';
@@ -19,14 +20,19 @@ interface CodeFor {
 const hashOf = ({ practitionerId, email }: CodeFor, code: string): string =>
   hashToken(`${practitionerId} ${email} ${code}`);
 
+/** The address that waits for its code, if any does. */
+export function emailToConfirm({ email, emailConfirmed, pendingEmail }: PractitionerRow): string | null {
+  return emailConfirmed ? pendingEmail : email;
+}
+
 export const emailCodeMail: MessageKind<CodeFor> = {
   name: 'emailCode',
   channel: 'mail',
   lifetimeMs: 3 * DAY_MS,
   async send(context, codeFor) {
     const { db, now, mailer } = context;
-    const { id: practitionerId, email, emailConfirmed } = await getPractitioner({ db, ...codeFor });
-    if (emailConfirmed || email !== codeFor.email) return;
+    const { practitionerId, email } = codeFor;
+    if (email !== emailToConfirm(await getPractitioner({ db, practitionerId }))) return;
     // Past an address's daily cap the code waits, so that nobody can flood a stranger by opening accounts.
     const waitMs = await waitAfterAttempt(context, 'codesByEmail', email);
     if (waitMs > 0) throw new Deferral(waitMs);
@@ -54,10 +60,11 @@ export async function queueEmailCode(write: Write, email: string): Promise<void>
 }
 
 export async function isMailedCode(
-  { db, practitionerId, practitioner, now }: Write,
+  { db, practitionerId, now }: Write,
+  email: string,
   code: string,
 ): Promise<boolean> {
-  const codeHash = hashOf({ practitionerId, email: practitioner.email }, code);
+  const codeHash = hashOf({ practitionerId, email }, code);
   return !!(await db
     .selectFrom('emailCodes')
     .select('expiresAt')

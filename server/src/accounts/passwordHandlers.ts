@@ -1,3 +1,4 @@
+import type { Database } from '../base/database/tables';
 import type { Handlers } from '../base/http/handler';
 import { countAttempt } from '../base/limits/rateLimits';
 import { enqueue } from '../base/outbox/store';
@@ -7,6 +8,16 @@ import { hashPassword, passwordMatches } from '../base/secrets';
 import { getPractitioner, updatePractitioner } from './practitioners';
 import { ownerOfResetLink, passwordResetMail } from './resetLinks';
 import { endAllSessions } from './sessions';
+
+/** As after a lost reply. The change still stands, since a later one from elsewhere would have ended this sign-in. */
+async function repeatsLastChange(db: Database, sessionId: string, change: string): Promise<boolean> {
+  const session = await db
+    .selectFrom('sessions')
+    .select('passwordChangeHash')
+    .where('id', '=', sessionId)
+    .executeTakeFirst();
+  return !!session?.passwordChangeHash && passwordMatches(session.passwordChangeHash, change);
+}
 
 export const passwordHandlers = {
   async requestPasswordReset({ context, body: { email }, ip }) {
@@ -27,24 +38,33 @@ export const passwordHandlers = {
     await writePractice({ context, practitionerId }, async (write) => {
       // Again under the lock, so that only one of two simultaneous uses counts.
       await ownerOfResetLink(write.db, token, write.now);
-      await updatePractitioner(write, { passwordHash });
+      // A change of email may have been asked for by whoever knew the old password.
+      await updatePractitioner(write, { passwordHash, pendingEmail: null, stamp: write.stamp });
       await endAllSessions(write, 'password_changed');
     });
   },
 
   async changePassword(call) {
-    const { context, practitionerId, body } = call;
+    const { context, practitionerId, sessionId, body } = call;
     await countAttempt(context, 'passwordCheckByAccount', practitionerId);
     const practitioner = await getPractitioner(call);
-    const isCurrent = (typed: string): Promise<boolean> => passwordMatches(practitioner.passwordHash, typed);
-    // If the new one is already current, this repeats a change whose reply was lost.
-    if (!(await isCurrent(body.currentPassword)) && !(await isCurrent(body.password))) {
+    const change = JSON.stringify([body.currentPassword, body.password]);
+    if (!(await passwordMatches(practitioner.passwordHash, body.currentPassword))) {
+      if (await repeatsLastChange(context.db, sessionId, change)) return;
       throw invalid({ currentPassword: 'This is not your current password.' });
     }
-    const passwordHash = await hashPassword(body.password);
+    const [passwordHash, passwordChangeHash] = await Promise.all([
+      hashPassword(body.password),
+      hashPassword(change),
+    ]);
     await writePractice(call, async (write) => {
       await updatePractitioner(write, { passwordHash });
-      await endAllSessions(write, 'password_changed', call.sessionId);
+      await write.db
+        .updateTable('sessions')
+        .set({ passwordChangeHash })
+        .where('id', '=', sessionId)
+        .execute();
+      await endAllSessions(write, 'password_changed', sessionId);
     });
   },
 } satisfies Partial<Handlers>;

@@ -13,6 +13,7 @@ export function profileOf(row: PractitionerRow): Practitioner {
     stamp: row.stamp,
     email: row.email,
     emailConfirmed: !!row.emailConfirmed,
+    pendingEmail: row.pendingEmail,
     ...publicProfileOf(row),
     practiceType: row.practiceType,
     currency: row.currency,

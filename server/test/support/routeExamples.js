@@ -131,6 +131,7 @@ export async function furnishPractice(anonymous, mark) {
     describeServer: {},
     checkResetLink: { token: 'unknown' },
     changeEmail: { email: newEmail(), password: PASSWORD },
+    cancelEmailChange: {},
     requestEmailCode: {},
     confirmEmail: { code: '000000' },
     register: { email: newEmail(), password: PASSWORD },

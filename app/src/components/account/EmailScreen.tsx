@@ -33,7 +33,7 @@ export function UnconfirmedEmailNotice(): ReactNode {
   );
 }
 
-function CodeForm(): ReactNode {
+function CodeForm({ prompt }: { prompt: string }): ReactNode {
   const api = useApi();
   const [askedAgain, setAskedAgain] = useState(false);
   const form = useForm({
@@ -43,7 +43,7 @@ function CodeForm(): ReactNode {
   });
   return (
     <Column gap="lg">
-      <Text>Type in the code from the email to this address. {UNTIL_CONFIRMED}</Text>
+      <Text>{prompt}</Text>
       <TextField
         label="Code"
         required
@@ -68,7 +68,8 @@ function CodeForm(): ReactNode {
 }
 
 export function EmailScreen({ navigation }: ScreenProps<'Email'>): ReactNode {
-  const { email, emailConfirmed } = useAppSelector(selectPractitioner) ?? {};
+  const api = useApi();
+  const { email, emailConfirmed, pendingEmail } = useAppSelector(selectPractitioner) ?? {};
   const mustConfirm = useAppSelector(selectMustConfirmEmail);
   const sendsMail = useAppSelector((state) => state.server.sendsMail);
   return (
@@ -90,7 +91,22 @@ export function EmailScreen({ navigation }: ScreenProps<'Email'>): ReactNode {
           onPress={() => navigation.navigate('ChangeEmail')}
         />
       </Card>
-      {mustConfirm && <CodeForm />}
+      {mustConfirm && (
+        <CodeForm prompt={`Type in the code from the email to this address. ${UNTIL_CONFIRMED}`} />
+      )}
+      {!!pendingEmail && (
+        <>
+          <CodeForm
+            key={pendingEmail}
+            prompt={`To change it to ${pendingEmail}, type in the code from the email to that address.`}
+          />
+          <ActionButton
+            label="Keep my present email"
+            variant="plain"
+            action={() => api('cancelEmailChange', {})}
+          />
+        </>
+      )}
       {sendsMail === false && (
         <Text color="muted">This server is not set up to send email, to you or to your clients.</Text>
       )}

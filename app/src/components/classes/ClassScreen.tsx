@@ -44,6 +44,7 @@ import { CancelledClients } from './CancelledClients';
 import { lookOfClass } from './classLook';
 import { MarkAttendance } from './MarkAttendance';
 import { SeatRow } from './SeatRow';
+import { SeveralPlacesNotice } from './SeveralPlacesNotice';
 import { useCancelledHere } from './useCancelledHere';
 
 function ClassHeading({ entry, place }: { entry: ClassEntry; place?: Place }): ReactNode {
@@ -126,6 +127,7 @@ function Register({ entry }: { entry: ClassEntry }): ReactNode {
             )
           }
         >
+          <SeveralPlacesNotice seats={seats} />
           {seats.length > 0 ? (
             <RowGroup>
               {byName(seats).map((seat) => (

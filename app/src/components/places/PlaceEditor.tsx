@@ -75,7 +75,7 @@ function PlaceEditor({ place }: { place?: Place }): ReactNode {
         <TextField label="Address" multiline {...form.text('address')} />
         <Toggle
           label="Private address"
-          hint="For your home: only a confirmed booking is shown the address and directions."
+          hint="For your home: the address and directions go only by email, to a confirmed booking."
           value={form.values.private}
           onChange={(on) => form.set({ private: on })}
         />
@@ -90,7 +90,7 @@ function PlaceEditor({ place }: { place?: Place }): ReactNode {
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}
-          hint="Only a confirmed booking is shown it."
+          hint="It goes only by email, to a confirmed booking."
           {...form.text('videoUrl')}
         />
         {!place && homeless.length > 0 && (

@@ -8,6 +8,8 @@ async function carryOverSignIns(db: Database, hindsight: Hindsight): Promise<voi
   const accounts = await hindsight.readReplaced('newer passwords and emails', 'practitioners', (replaced) =>
     replaced.selectFrom('practitioners').selectAll().execute(),
   );
+  // A change of email that waited for its code may have been stopped since.
+  await db.updateTable('practitioners').set({ pendingEmail: null }).execute();
   for (const { id, passwordHash, email, emailConfirmed } of accounts) {
     const account = db.updateTable('practitioners').where('id', '=', id);
     await account.set({ passwordHash }).execute();
