@@ -231,3 +231,16 @@ test('the register shows a refusal to be touched and a missing form, and nothing
   await user.tap('Save');
   await expect.poll(async () => (await api.listForms()).items[0].questions[1].watchFor).toEqual(['No']);
 });
+
+test('a missing form is emailed from its appointment, which shows that it went', async ({ startWorking }) => {
+  const { user, book, newMail } = await withForm(await startMailed(startWorking));
+  const visit = await book(FRIDAY, { notifyClient: false });
+  await user.catchesUp();
+  await user.page.goto(`/appointments/${visit.id}`);
+  await user.sees('An email goes to zoe@example.com');
+  await user.tap('Email link');
+  await user.sees('Form waiting');
+  expect(await newMail()).toMatchObject([{ text: expect.stringContaining('/book/f/') }]);
+  await user.sees('Form sent');
+  await user.control('button', 'Email again').waitFor();
+});

@@ -160,3 +160,46 @@ test('booking and mailing a service without a form asks nothing about forms', as
   await api.updateService({ id: service.id, formId: null });
   expect(await askedOnBooking(THURSDAY)).toEqual([]);
 });
+
+test('a form is emailed without a visit, once however often it is asked for', async () => {
+  const { api, jo, form, mailAt, answer, responses } = await start();
+  const request = { id: crypto.randomUUID(), formId: form.id, clientId: jo.id };
+  const mail = await api.mailForm(request);
+  expect(mail).toMatchObject({ about: 'form', formId: form.id, appointmentId: null });
+  const other = await api.createForm({ name: '<b>Consent</b>', questions: form.questions });
+  await api.mailForm({ formId: other.id, clientId: jo.id });
+  const mails = await mailAt();
+  expect(headlines(mails)).toEqual(Array(2).fill('Please fill in a form for Maya Okafor'));
+  expect(mails[1].html).not.toContain('<b>');
+  expect(await api.mailForm(request)).toMatchObject({ id: mail.id, status: 'sent' });
+  expect(await mailAt()).toEqual([]);
+  await answer(formLinksIn(mails[0])[0]);
+  expect(await responses()).toMatchObject([{ clientId: jo.id, formId: form.id }]);
+});
+
+test('an emailed form needs an address that takes mail, and its link ends with that address', async () => {
+  const { api, jo, form, mailAt, works } = await start();
+  const send = (fields) => api.mailForm({ formId: form.id, clientId: jo.id, ...fields });
+  const { id: clientId } = await api.createClient({ fullName: 'No Address' });
+  expect((await send({ clientId })).status).toBe(409);
+  await api.updateClient({ id: jo.id, messages: false });
+  expect((await send()).status).toBe(409);
+  await send({ despiteOptOut: true });
+  const [link] = (await mailAt()).flatMap(formLinksIn);
+  expect(await works(link)).toBe(true);
+  await api.updateClient({ id: jo.id, email: 'right@example.com' });
+  expect(await works(link)).toBe(false);
+});
+
+test.each([
+  ['deleted', ({ api, form }) => api.deleteForm(form)],
+  ['filled in', async ({ answer, newLink, jo }) => answer(await newLink({ clientId: jo.id }))],
+])('a form that is %s while its mail waits is not asked for', async (_, overtake) => {
+  const practice = await start();
+  const { api, jo, form, clock, mailAt } = practice;
+  await api.mailForm({ formId: form.id, clientId: jo.id });
+  clock.now += 1000;
+  await overtake(practice);
+  expect(await mailAt()).toEqual([]);
+  expect((await api.sync()).changes.clientMails).toMatchObject([{ status: 'skipped', reason: 'outdated' }]);
+});

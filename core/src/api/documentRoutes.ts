@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { documentMailInput, statementMailInput, statementQuery } from '../schemas/document';
+import { documentMailInput, formMailInput, statementMailInput, statementQuery } from '../schemas/document';
 import { idParams, recordId } from '../schemas/fields';
 import { givesWritten } from './recordReplies';
 import type { RouteTable } from './routeSpec';
@@ -42,5 +42,15 @@ export const documentRoutes = {
     status: 200,
     ...givesWritten('clientMails'),
     errors: ['invalid_transition', 'too_large'],
+  },
+  mailForm: {
+    method: 'POST',
+    path: '/forms/:formId/mail',
+    summary: 'Mail a client a private link to a form, unless that mail is already waiting',
+    params: z.object({ formId: recordId() }),
+    body: formMailInput,
+    status: 200,
+    ...givesWritten('clientMails'),
+    errors: ['invalid_transition'],
   },
 } as const satisfies RouteTable;

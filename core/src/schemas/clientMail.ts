@@ -18,8 +18,9 @@ export type VisitFacts = z.infer<typeof visitFacts>;
 
 /** One message that a client was to get, about an appointment or with a document, and what became of it. */
 export const clientMailRecord = stamped.extend({
-  appointmentId: z.guid().nullable().describe('Null for a receipt or a statement.'),
+  appointmentId: z.guid().nullable().describe('Null for a receipt, a statement or a form.'),
   paymentId: z.guid().nullable().describe('Set for a receipt.'),
+  formId: z.guid().nullable().describe('Set for a link to a form, which may have been deleted since.'),
   period: z
     .object({ from: z.iso.date().nullable(), to: z.iso.date() })
     .nullable()
@@ -28,7 +29,16 @@ export const clientMailRecord = stamped.extend({
     .guid()
     .nullable()
     .describe('Null for a cancellation that was still waiting when its client was deleted.'),
-  about: z.enum(['confirmation', 'request', 'change', 'cancellation', 'reminder', 'receipt', 'statement']),
+  about: z.enum([
+    'confirmation',
+    'request',
+    'change',
+    'cancellation',
+    'reminder',
+    'receipt',
+    'statement',
+    'form',
+  ]),
   status: z
     .enum(['waiting', 'sent', 'failed', 'skipped'])
     .describe('`sent` means that the mail server took it.'),

@@ -16,4 +16,6 @@ export const documentMailInput = z.object({
     .describe('Send it although the client’s emails are turned off, as when they have asked for it.'),
 });
 
+export const formMailInput = documentMailInput.extend({ clientId: recordId('Choose a client.') });
+
 export const statementMailInput = documentMailInput.extend(periodFields).check(daysInOrder);

@@ -7,7 +7,7 @@ import { hashToken, newToken } from '../base/secrets';
 import { clients, type ClientRow } from '../clients/clients';
 import { forms, formWordings, type FormRow, type WordingRow } from './forms';
 
-const LIFETIME_MS = 30 * DAY_MS;
+export const FORM_LINK_DAYS = 30;
 /** For one client, form and channel. A further link ends the oldest. */
 const MAX_LINKS = 10;
 
@@ -75,7 +75,7 @@ export async function issueFormLink(
   { client, form, channel, neededAt = now }: LinkRequest,
 ): Promise<{ formToken: string; expiresAt: number }> {
   const formToken = newToken();
-  const expiresAt = neededAt + LIFETIME_MS;
+  const expiresAt = neededAt + FORM_LINK_DAYS * DAY_MS;
   const key = { clientId: client.id, formId: form.id, channel };
   const earlier = await db
     .selectFrom('formLinks')

@@ -5,9 +5,10 @@ import type { Write } from '../base/runtime/write';
 import { SyncedTable, type SyncedRow } from '../base/synced/syncedTable';
 
 const columns = {
-  // It is about an appointment, or it is a payment's receipt, or the statement of a period.
+  // It is about an appointment, or it is a payment's receipt, a link to a form, or the statement of a period.
   appointmentId: nullable(text()),
   paymentId: nullable(text()),
+  formId: nullable(text()),
   periodFrom: nullable(text()),
   periodTo: nullable(text()),
   /** Null once they are deleted, which only a cancellation on its way outlasts. */
@@ -56,6 +57,7 @@ export const clientMails = new SyncedTable({
     stamp: row.stamp,
     appointmentId: row.appointmentId,
     paymentId: row.paymentId,
+    formId: row.formId,
     period: row.periodTo === null ? null : { from: row.periodFrom, to: row.periodTo },
     clientId: row.clientId,
     about: row.about,

@@ -1,9 +1,11 @@
 import type { Handlers } from '../base/http/handler';
 import { Refusal } from '../base/refusal';
 import { writePractice } from '../base/runtime/writePractice';
+import { clients } from '../clients/clients';
 import { receiptPage } from '../documents/receiptPage';
 import { readStatement } from '../documents/statement';
 import { statementPage } from '../documents/statementPage';
+import { forms } from '../forms/forms';
 import { payments } from '../money/payments';
 import { clientMails } from './clientMails';
 import { mailDocument } from './queueClientMail';
@@ -39,4 +41,13 @@ export const documentHandlers = {
       ),
     );
   },
+
+  mailForm: (call) =>
+    writePractice(call, async (write) => {
+      const { id: formId } = await forms.get(write, call.params.formId);
+      const { id: clientId } = await clients.referencedBy('clientId', write, call.body.clientId);
+      return clientMails.createOnce(write, call.body.id, () =>
+        mailDocument(write, { about: 'form', clientId, formId }, call.body),
+      );
+    }),
 } satisfies Partial<Handlers>;

@@ -78,16 +78,16 @@ async function getRecipient(
 }
 
 type MailedDocument = Pick<ClientMailRow, 'about'> & { clientId: string } & Partial<
-    Pick<ClientMailRow, 'paymentId' | 'periodFrom' | 'periodTo'>
+    Pick<ClientMailRow, 'paymentId' | 'formId' | 'periodFrom' | 'periodTo'>
   >;
 
-/** Queues a receipt or a statement, unless the same one is waiting. It settles earlier failures to send it. */
+/** Queues a receipt, a statement or a form, unless the same one is waiting. It settles earlier failures to send it. */
 export async function mailDocument(
   write: Write,
   document: MailedDocument,
   { id, despiteOptOut }: Parsed<'mailReceipt', 'body'>,
 ): Promise<ClientMailRow> {
-  const { clientId, about, paymentId = null, periodFrom = null, periodTo = null } = document;
+  const { clientId, about, paymentId = null, formId = null, periodFrom = null, periodTo = null } = document;
   await getRecipient(write, clientId, despiteOptOut);
   const unsent = await write.db
     .selectFrom('clientMails')
@@ -97,7 +97,11 @@ export async function mailDocument(
     .where('status', 'in', ['waiting', 'failed'])
     .execute();
   const same = unsent.filter(
-    (mail) => mail.paymentId === paymentId && mail.periodFrom === periodFrom && mail.periodTo === periodTo,
+    (mail) =>
+      mail.paymentId === paymentId &&
+      mail.formId === formId &&
+      mail.periodFrom === periodFrom &&
+      mail.periodTo === periodTo,
   );
   const { actor, stamp: sequence, now } = write;
   const waiting = same.find(({ status }) => status === 'waiting');

@@ -9,11 +9,15 @@ import { loadBooking, type LoadedBooking } from '../bookingLinks/bookingView';
 import { issueLink } from '../bookingLinks/links';
 import { clients, wantsMail, type ClientRow } from '../clients/clients';
 import { readStatement, type Statement } from '../documents/statement';
+import { formPathOf, issueFormLink } from '../forms/formLinks';
+import { lastAnsweredAt } from '../forms/formResponses';
+import { forms } from '../forms/forms';
 import { formsToAsk } from '../forms/formsToAsk';
 import { payments } from '../money/payments';
 import type { SteppedScope } from '../reports/batches';
 import { clientMails, markHeldUp, type ClientMailRow } from './clientMails';
 import { composeReceiptMail, composeStatementMail } from './composeDocumentMail';
+import { composeFormMail } from './composeFormMail';
 import { composeVisitMail, type MailedVisit } from './composeVisitMail';
 import { currentNewsOf, type CurrentNews } from './currentNews';
 import { holdUpOf } from './mailCaps';
@@ -121,6 +125,21 @@ async function prepareDocument(write: Write, mailId: string, statement?: Stateme
   return { ...document, to: recipient.to };
 }
 
+async function prepareForm(write: Write, mailId: string, publicUrl: string): Promise<Prepared> {
+  const mail = await clientMails.find(write, mailId);
+  if (mail?.status !== 'waiting' || !mail.clientId || !mail.formId) return;
+  const form = await forms.find(write, mail.formId);
+  const answeredAt = await lastAnsweredAt(write.db, { clientId: mail.clientId, formId: mail.formId });
+  if (!form || (answeredAt ?? 0) > mail.createdAt)
+    return void (await clientMails.update(write, mail, { status: 'skipped', reason: 'outdated' }));
+  const recipient = await admit(write, [mail]);
+  if (!recipient || recipient instanceof Deferral) return recipient;
+  const client = recipient.client as ClientRow;
+  const { formToken } = await issueFormLink(write, { client, form, channel: 'mail' });
+  const request = composeFormMail(write.practitioner, client, form, publicUrl + formPathOf(formToken));
+  return { ...request, to: recipient.to };
+}
+
 /** Decides under the practice's lock, so that the address, the links and the facts are all of one moment. */
 async function prepare(context: Context, details: Details): Promise<Prepared> {
   const { practitionerId, mailIds } = details;
@@ -140,11 +159,12 @@ async function prepare(context: Context, details: Details): Promise<Prepared> {
           now: context.now(),
         })
       : undefined;
-  return writePractice({ context, practitionerId, evenIfClosed: true, quietly: true }, (write) =>
-    first?.appointmentId === null
+  return writePractice({ context, practitionerId, evenIfClosed: true, quietly: true }, (write) => {
+    if (first?.formId) return prepareForm(write, first.id, context.publicUrl());
+    return first?.appointmentId === null
       ? prepareDocument(write, first.id, statement)
-      : prepareVisits(write, details, context.publicUrl()),
-  );
+      : prepareVisits(write, details, context.publicUrl());
+  });
 }
 
 function record(

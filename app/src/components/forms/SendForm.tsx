@@ -2,11 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { Client, IntakeForm } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { useApi, useAppSelector } from '../../redux/hooks';
+import { selectWhyNoDocument } from '../../redux/messages/reach';
+import { selectMailsWith } from '../../redux/messages/selectors';
 import { selectPractitioner } from '../../redux/practice/selectors';
 import { contact } from '../../utils/device/contact';
 import { ActionButton } from '../editing/ActionButton';
 import { OnlineButton } from '../editing/OnlineButton';
-import { Row } from '../ui/Layout';
+import { SendDocumentButton, WhereDocumentGoes } from '../messages/DocumentMail';
+import { MailLog } from '../messages/MailLog';
+import { Column, Row } from '../ui/Layout';
 
 interface Props {
   client: Client;
@@ -20,6 +24,9 @@ export function SendForm({ client: { id: clientId, phone }, form, onLeave }: Pro
   const api = useApi();
   const navigation = useNavigation();
   const displayName = useAppSelector((state) => selectPractitioner(state)?.displayName);
+  const document = { clientId, formId: form.id, paymentId: null, period: null };
+  const mails = useAppSelector((state) => selectMailsWith(state, document));
+  const canMail = useAppSelector((state) => !selectWhyNoDocument(state, clientId));
   const text = async (to: string): Promise<void> => {
     const { url } = await api('createFormLink', { clientId, formId: form.id, channel: 'text' });
     await contact('text', to, `${displayName} asks you to fill in “${form.name}”: ${url}`);
@@ -29,18 +36,23 @@ export function SendForm({ client: { id: clientId, phone }, form, onLeave }: Pro
     navigation.navigate('FormCode', { clientId, formId: form.id });
   };
   return (
-    <Row wrap gap="sm" style={{ alignItems: 'flex-start' }}>
-      {!!phone && (
-        <ActionButton
-          grow
-          onlyReads
-          label="Text link"
-          icon="message-circle"
-          variant="soft"
-          action={() => text(phone)}
-        />
-      )}
-      <OnlineButton grow label="QR code" icon="grid" variant="soft" onPress={showCode} />
-    </Row>
+    <Column gap="sm">
+      <Row wrap gap="sm" style={{ alignItems: 'flex-start' }}>
+        {!!phone && (
+          <ActionButton
+            grow
+            onlyReads
+            label="Text link"
+            icon="message-circle"
+            variant="soft"
+            action={() => text(phone)}
+          />
+        )}
+        <OnlineButton grow label="QR code" icon="grid" variant="soft" onPress={showCode} />
+      </Row>
+      <SendDocumentButton document={document} labels={{ first: 'Email link', again: 'Email again' }} />
+      {canMail && <WhereDocumentGoes clientId={clientId} />}
+      <MailLog mails={mails} clientId={clientId} />
+    </Column>
   );
 }

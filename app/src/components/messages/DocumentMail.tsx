@@ -36,8 +36,13 @@ function SendOnce({ document, client, label }: Props & { client: Client; label: 
   );
 }
 
+const LABELS = { first: 'Send by email', again: 'Send again' };
+
 /** Absent while that document waits, and where no mail can be sent. */
-export function SendDocumentButton({ document }: Props): ReactNode {
+export function SendDocumentButton({
+  document,
+  labels = LABELS,
+}: Props & { labels?: typeof LABELS }): ReactNode {
   const client = useAppSelector((state) => state.records.clients[document.clientId]);
   const why = useAppSelector((state) => selectWhyNoDocument(state, document.clientId));
   const mails = useAppSelector((state) => selectMailsWith(state, document));
@@ -48,7 +53,7 @@ export function SendDocumentButton({ document }: Props): ReactNode {
       key={`${subjectOf(document)} ${mails.length}`}
       document={document}
       client={client}
-      label={mails.length > 0 ? 'Send again' : 'Send by email'}
+      label={mails.length > 0 ? labels.again : labels.first}
     />
   );
 }

@@ -82,6 +82,25 @@ function DocumentRow({ mails }: { mails: StuckMail }): ReactNode {
   );
 }
 
+function FormRow({ mails }: { mails: StuckMail }): ReactNode {
+  const navigation = useNavigation();
+  const mail = mails.at(-1) ?? mails[0];
+  const { clientId, formId } = mail;
+  const form = useAppSelector((state) => state.records.forms[formId ?? '']);
+  if (!clientId) return null;
+  return (
+    <StuckRow
+      mails={mails}
+      mail={mail}
+      about={form?.name}
+      onPress={() => navigation.navigate('Client', { id: clientId })}
+    >
+      {form && <SendDocumentButton document={{ ...mail, clientId }} />}
+    </StuckRow>
+  );
+}
+
 export function MailNeedRow({ mails }: { mails: StuckMail }): ReactNode {
+  if (mails[0].formId) return <FormRow mails={mails} />;
   return mails[0].appointmentId ? <VisitsRow mails={mails} /> : <DocumentRow mails={mails} />;
 }

@@ -24,6 +24,7 @@ const MAIL_NAMES = withFallback<ClientMail['about'], string>(
     reminder: 'Reminder',
     receipt: 'Receipt',
     statement: 'Statement',
+    form: 'Form',
   },
   () => 'Email',
 );

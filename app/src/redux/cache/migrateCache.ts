@@ -52,7 +52,8 @@ const STEPS: Record<number, (tables: Tables) => Partial<Tables>> = {
       serviceName: services[each.serviceId]?.name ?? '',
     })),
   }),
-  2: ({ progressNotes }) => ({
+  2: ({ progressNotes, clientMails }) => ({
+    clientMails: mapValues(clientMails, (each) => ({ ...each, formId: null })),
     progressNotes: mapValues(progressNotes, (each) => ({ ...each, kind: kindOfNote(each.body) })),
   }),
 };

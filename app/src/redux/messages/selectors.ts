@@ -6,12 +6,23 @@ import type { RootState } from '../state';
 
 const NO_MAILS: ClientMail[] = [];
 
-/** A client's receipt or statement. */
-export type MailedDocument = Pick<ClientMail, 'paymentId' | 'period'> & { clientId: string };
+/** A client's receipt or statement, or their link to a form. */
+export type MailedDocument = Pick<ClientMail, 'paymentId' | 'period'> & {
+  clientId: string;
+  formId?: string | null;
+};
 
-/** The same for all mail about one appointment, with one receipt, or with one statement. */
-export const subjectOf = ({ appointmentId, paymentId, clientId, period }: Partial<ClientMail>): string =>
-  appointmentId ?? (period ? `${clientId} ${period.from} ${period.to}` : `receipt ${paymentId}`);
+/** The same for all mail about one appointment, or with one document. */
+export function subjectOf({
+  appointmentId,
+  paymentId,
+  formId,
+  clientId,
+  period,
+}: Partial<ClientMail>): string {
+  if (formId) return `${clientId} ${formId}`;
+  return appointmentId ?? (period ? `${clientId} ${period.from} ${period.to}` : `receipt ${paymentId}`);
+}
 
 const selectMailsBySubject = createSelector([(state: RootState) => state.records.clientMails], (mails) =>
   groupBy(mails, subjectOf),

@@ -4,13 +4,12 @@ import type { Thunk } from '../state';
 import type { MailedDocument } from './selectors';
 
 export function mailDocument(
-  { clientId, paymentId, period }: MailedDocument,
+  { clientId, paymentId, formId, period }: MailedDocument,
   request: { id: string; despiteOptOut: boolean },
 ): Thunk<Promise<ClientMail>> {
-  return (dispatch) =>
-    dispatch(
-      paymentId
-        ? callApi('mailReceipt', { ...request, paymentId })
-        : callApi('mailStatement', { ...request, clientId, ...period }),
-    );
+  return (dispatch) => {
+    if (paymentId) return dispatch(callApi('mailReceipt', { ...request, paymentId }));
+    if (formId) return dispatch(callApi('mailForm', { ...request, clientId, formId }));
+    return dispatch(callApi('mailStatement', { ...request, clientId, ...period }));
+  };
 }

@@ -8,6 +8,8 @@ export async function furnish({ api, mark, service }) {
   const pay = () => api.createPayment({ appointmentId: visit.id, amountMinor: 1500, method: 'cash' });
   const [payment, mailed] = [await pay(), await pay()];
   const mail = await api.mailReceipt({ paymentId: mailed.id });
+  const questions = [{ id: 'reason', kind: 'text', label: 'Why?' }];
+  const form = await api.createForm({ name: 'Mailed', questions });
   const period = { from: '2030-01-01', to: '2030-12-31' };
   return {
     examples: {
@@ -15,8 +17,9 @@ export async function furnish({ api, mark, service }) {
       mailReceipt: { paymentId: payment.id, despiteOptOut: false },
       getStatement: { id: clientId, ...period },
       mailStatement: { clientId, ...period, despiteOptOut: false },
+      mailForm: { formId: form.id, clientId, despiteOptOut: false },
     },
-    takenIds: { mailReceipt: mail.id, mailStatement: mail.id },
+    takenIds: { mailForm: mail.id, mailReceipt: mail.id, mailStatement: mail.id },
   };
 }
 

@@ -50,6 +50,6 @@ async function watchForRefusedTouch(db: Kysely<unknown>, name: string): Promise<
 }
 
 export async function up(db: Kysely<unknown>): Promise<void> {
-  await runStatements(db, NOTE_KINDS);
+  await runStatements(db, [...NOTE_KINDS, `alter table "clientMails" add column "formId" text`]);
   for (const table of ['forms', 'formWordings']) await watchForRefusedTouch(db, table);
 }
