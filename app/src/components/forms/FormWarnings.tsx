@@ -1,4 +1,5 @@
 import type { Appointment } from '@wellness/core';
+import truncate from 'lodash/truncate';
 import type { ReactNode } from 'react';
 import { selectLatestAnswersOf, selectMissingForm } from '../../redux/forms/selectors';
 import { useAppSelector } from '../../redux/hooks';
@@ -10,6 +11,9 @@ import { radius, space, themedStyles } from '../ui/theme';
 import { useNow } from '../ui/useNow';
 import { useSentOn } from './useSentOn';
 
+// A long question or consent would push its answer out of the lines that are shown.
+const SHORT_LABEL = { length: 80, separator: ' ', omission: '…' };
+
 /** What to know before a visit, a line each: the answers that are watched for, and a form that is missing. */
 export function useFormWarnings(visit: Appointment): string[] {
   const now = useNow();
@@ -17,6 +21,7 @@ export function useFormWarnings(visit: Appointment): string[] {
   const missing = useAppSelector((state) => !!visit.clientId && selectMissingForm(state, visit, now));
   const watched = useAppSelector((state) => selectLatestAnswersOf(state, visit.clientId))
     .flatMap(({ flagged }) => flagged.filter(isWatched))
+    .map((answer) => ({ ...answer, label: truncate(answer.label, SHORT_LABEL) }))
     .map(
       (answer) =>
         wordWatched(answer) + (answer.earlierAt ? ` (${sentOn({ createdAt: answer.earlierAt })})` : ''),
