@@ -2,6 +2,8 @@ import { DAY_MS } from '@wellness/core';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
+import { writePractice } from '../src/base/runtime/writePractice';
+import { notes } from '../src/notes/notes';
 import { newPractice, PASSWORD } from './support/apiClient';
 import { textUnder } from './support/restoring';
 import { furnishPractice } from './support/routeExamples';
@@ -92,4 +94,19 @@ test('mail that was only written to files goes with its client, also from before
   clock.now += DAY_MS;
   await server.jobs.runAll();
   expect(recipients()).not.toContain('theo');
+});
+
+test.each([499, 500])('a client with %i notes, which just fill a step, is erased whole', async (count) => {
+  const { api, server, db, client, practitioner } = await startPractice();
+  await writePractice({ context: server.context, practitionerId: practitioner.id }, async (write) => {
+    for (let index = 0; index < count; index++)
+      await notes.insert(write, {
+        clientId: client.id,
+        kind: 'details',
+        body: 'Sciatica',
+        createdAt: write.now,
+      });
+  });
+  expect(await api.deleteClient(client)).toEqual({ status: 204 });
+  expect(await everyRow(db)).toMatchObject({ clients: [], progressNotes: [] });
 });
