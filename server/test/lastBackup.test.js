@@ -5,7 +5,18 @@ import { syncBuiltinESMExports } from 'node:module';
 import { expect, test, vi } from 'vitest';
 import { restore } from '../src/hosting/backups/restore';
 import { newPractice } from './support/apiClient';
-import { damagePageWith, FATES, filesIn, liveFile, restart, restored, start } from './support/restoring';
+import { FRIDAY, startWithJo } from './support/clientMail';
+import {
+  backUpNow,
+  damagePageWith,
+  FATES,
+  filesIn,
+  liveFile,
+  restart,
+  restored,
+  start,
+} from './support/restoring';
+import { SQLITE } from './support/testServer';
 
 async function startBackedUp() {
   const practice = await start({ LOG_LEVEL: 'silent' });
@@ -69,6 +80,22 @@ test('the last good backup outlives its age, with what was deleted erased from i
   expect((await anonymous.backupHealth()).status).toBe(503);
   const { api } = await restored(practice, backup);
   expect((await api.listNotes({ clientId: practice.client.id })).items).toMatchObject([{ body: 'Sciatica' }]);
+});
+
+test('the last good backup does not keep the address of a deleted client whose cancellation was waiting', async () => {
+  const practice = await startWithJo({ server: { env: { ...SQLITE, LOG_LEVEL: 'silent' } } });
+  const { api, jo, bookJo, change, mailAt, server, settings, clock } = practice;
+  const visit = await bookJo(FRIDAY);
+  await mailAt();
+  await change(visit, 'setAppointmentStatus', { status: 'cancelled' });
+  await api.deleteClient(jo);
+  const backup = await backUpNow(practice);
+  const holdsAddress = () => readFileSync(backup).includes(jo.email);
+  expect(holdsAddress()).toBe(true);
+  rmSync(liveFile(settings));
+  clock.now += 15 * DAY_MS;
+  await server.jobs.runAll();
+  expect(holdsAddress()).toBe(false);
 });
 
 test('a backup that has been spoiled does not count as the newest good one', async () => {

@@ -9,6 +9,7 @@ import { eraseAgain } from './eraseAgain';
 import { hasTable } from './hasTable';
 import { Hindsight } from './hindsight';
 import { offlineContext } from './offlineContext';
+import { endSignInsAndMessages } from './scrub';
 import { verifiedCopy } from './verifiedCopy';
 
 const IDS_PER_QUERY = 500;
@@ -24,6 +25,13 @@ async function holdsAny(db: Database, table: string, column: string, ids: string
   return false;
 }
 
+/** A cancellation that waits for a deleted client keeps their address. */
+async function holdsLastMail(db: Database): Promise<boolean> {
+  if (!(await hasTable(db, 'clientMails'))) return false;
+  const waiting = db.selectFrom('clientMails').select('id').where('status', '=', 'waiting');
+  return !!(await waiting.where('clientId', 'is', null).limit(1).executeTakeFirst());
+}
+
 /** Whether a copy of the database has an account, a client or a note that has been deleted since. */
 export async function holdsErased(settings: Settings, file: string): Promise<boolean> {
   const hindsight = new Hindsight([await backupFolder(settings)]);
@@ -35,6 +43,7 @@ export async function holdsErased(settings: Settings, file: string): Promise<boo
     for (const table of new Set(erasures.map(({ resource }) => resource)))
       if (await holdsAny(copy, table, 'id', idsOf(table))) return true;
     return (
+      (await holdsLastMail(copy)) ||
       (await holdsAny(copy, 'clientMerges', 'formerId', idsOf('clients'))) ||
       (await holdsAny(copy, 'practitioners', 'id', await hindsight.erasedAccounts()))
     );
@@ -50,7 +59,9 @@ export async function eraseInBackup(settings: Settings, now: number, backup: str
     await verifiedCopy(backup, copy);
     const db = await openMigrated(sqliteDialect(copy));
     const hindsight = new Hindsight([await backupFolder(settings)]);
-    await eraseAgain(offlineContext(db, settings, now), hindsight).finally(() => db.destroy());
+    await eraseAgain(offlineContext(db, settings, now), hindsight)
+      .then(() => endSignInsAndMessages(db, now))
+      .finally(() => db.destroy());
     await verifiedCopy(copy, backup);
   } catch (error) {
     const { message } = error as Error;
