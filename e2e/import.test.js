@@ -44,7 +44,7 @@ test('a first list takes five taps from the empty Clients screen, and accounts f
 
   await user.page.goto('/settings/import');
   await chooseFile(user, 'clients', LIST);
-  await user.sees('This file has nothing new.');
+  await user.sees('this file has nothing new.');
   await user.tap('Choose another file');
   await user.tap('Undo: 2 clients');
   await user.tap('Undo import');

@@ -42,7 +42,6 @@ const MESSAGE_KINDS: MessageKind[] = [
 
 const UPKEEP: ((context: Context, stopping: AbortSignal) => Promise<void>)[] = [
   correctTimesAhead,
-  undoUnfinishedImports,
   finishMerges,
   eraseClosedAccounts,
   pruneUnreadRows,
@@ -77,6 +76,7 @@ export class BackgroundJobs {
       ...UPKEEP.map(
         (task) => new RepeatingJob(UPKEEP_ROUND_MS, (stopping) => task(context, stopping), report),
       ),
+      new RepeatingJob(MINUTE_MS, () => undoUnfinishedImports(context), report),
       new RepeatingJob(
         REMINDER_ROUND_MS,
         unlessClockLeapt(() => settleLapsedMoves(context)),

@@ -71,6 +71,7 @@ test('a visit that has been used since is spared, with its client, service and c
       'Bo,2030-06-20 10:00,Yoga',
       'Cy,2030-06-21 10:00,Yoga',
     ),
+    { classes: 'yoga' },
   );
   const imported = await visits();
   for (const visit of imported.slice(0, 4)) expect((await uses[visit.name](visit)).code).toBeUndefined();
@@ -157,4 +158,35 @@ test('a client who is merged or deleted between two batches does not fail the im
   expect([added + skippedCount, skippedCount > 0]).toEqual([300, true]);
   expect((await visits()).filter(({ clientId }) => clientId === second.id)).toHaveLength(200);
   expect((await api.getClient(second)).visitCount).toBe(200);
+});
+
+test.each([
+  ['merged away', (imported, own) => ({ id: imported.id, intoId: own.id })],
+  ['merged into', (imported, own) => ({ id: own.id, intoId: imported.id })],
+])('the visits of a client who has since been %s are spared', async (_, mergeOf) => {
+  const { api, client, importVisits, clientNamed, visits } = await startImporting();
+  const rows = ['Zoe A,2030-06-03 10:00', 'Zoe A,2030-06-12 10:00', 'Bo,2030-06-13 10:00'];
+  const report = await importVisits(csv('Client,Start', ...rows));
+  const merge = mergeOf(await clientNamed('Zoe A'), client);
+  await api.mergeClient(merge);
+  await api.undoImport(report);
+  expect((await visits()).map(({ clientId }) => clientId)).toEqual([merge.intoId, merge.intoId]);
+});
+
+test('a record of any kind that was only edited is spared', async () => {
+  const { api, importClients, importVisits, clientNamed, visits, names } = await startImporting();
+  const list = await importClients(csv('Name,Notes', 'Ada,', 'Bo,Knee'));
+  const diary = await importVisits(
+    csv('Client,Start,Service', 'Zoë Álvarez,2030-06-12 10:00,Deep tissue', 'Cy,2030-06-13 10:00,Reiki'),
+  );
+  const [edited, { serviceId }] = await visits();
+  const [note] = (await api.listNotes({ clientId: (await clientNamed('Bo')).id })).items;
+  await api.updateAppointment({ id: edited.id, version: 1, priceMinor: 100 });
+  await api.updateService({ id: serviceId, priceMinor: 100 });
+  await api.updateClient({ id: (await clientNamed('Ada')).id, alert: 'Latex' });
+  await api.updateNote({ id: note.id, body: 'Hip' });
+  for (const each of [diary, list]) await api.undoImport(each);
+  expect(await visits()).toMatchObject([{ id: edited.id }]);
+  expect(await names()).toEqual(['Ada', 'Bo', 'Zoë Álvarez']);
+  expect((await api.listServices()).items.map(({ id }) => id)).toContain(serviceId);
 });

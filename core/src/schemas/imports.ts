@@ -101,6 +101,10 @@ export const importChoices = z.object({
     .pipe(wholeNumber(0, 1000, 'rows'))
     .optional()
     .describe('The row with the headings, or 0 if there is none.'),
+  classes: line(5000)
+    .optional()
+    .describe('The `sharedServices` that are classes, by `key` and between commas.'),
+  oneToOne: line(5000).optional().describe('Those that are not. Their shared visits get a second service.'),
   sheet: line(100).optional().describe('Of a workbook.'),
   encoding: line(40).optional().describe('Such as windows-1250, if names come out garbled.'),
 });
@@ -121,10 +125,12 @@ export const importPatch = z.object({
 const counts = {
   added: z.int(),
   existing: z.int().describe('Rows that were already there.'),
+  changed: z.int().describe('Of those, the rows that changed their record.'),
+  notApplied: z.int().describe('Records for which the file has a change that was only listed.'),
   skippedCount: z.int(),
   warningCount: z.int(),
   clientsAdded: z.int(),
-  clientsFilled: z.int().describe('Clients of an earlier import who got details that they lacked.'),
+  clientsFilled: z.int().describe('Clients of an earlier import who got new or changed details.'),
   servicesAdded: z.int(),
   classesAdded: z.int(),
   upcoming: z.int().describe('Visits added that are still to come.'),
@@ -157,6 +163,33 @@ const remarks = { skipped: z.array(rowRemark), warnings: z.array(rowRemark) };
 export const importReport = importRecord.extend(remarks);
 export type ImportReport = z.infer<typeof importReport>;
 
+const fieldChange = z.object({
+  field: z.enum([
+    'fullName',
+    'phone',
+    'email',
+    'birthDate',
+    'address',
+    'emergencyContact',
+    'alert',
+    'preferences',
+    'messages',
+    'archived',
+    'note',
+    'client',
+    'startsAt',
+    'durationMin',
+    'serviceName',
+    'status',
+    'priceMinor',
+    'clientNote',
+  ]),
+  from: z.string().nullable().describe('What is stored. A long text is cut.'),
+  to: z.string().nullable().describe('What the file says.'),
+  applied: z.boolean(),
+});
+export type FieldChange = z.infer<typeof fieldChange>;
+
 const previewRow = z.object({
   row: z.int(),
   outcome: z.enum(['added', 'existing', 'skipped']),
@@ -164,7 +197,10 @@ const previewRow = z.object({
   phone: z.string().nullable(),
   email: z.string().nullable(),
   birthDate: z.iso.date().nullable(),
+  alert: z.string().nullable(),
+  address: z.string().nullable(),
   note: z.string().nullable(),
+  changes: z.array(fieldChange),
   visit: z
     .object({
       serviceName: z.string(),
@@ -206,5 +242,19 @@ const fileLayout = z.object({
 });
 export type FileLayout = z.infer<typeof fileLayout>;
 
-export const importPreview = fileLayout.extend({ ...counts, ...remarks, rows: z.array(previewRow) });
+const sharedService = z.object({
+  key: z.string(),
+  name: z.string(),
+  mostAtOnce: z.int(),
+  isClass: z.boolean(),
+  isUnsure: z.boolean().describe('The file does not show which it is, and no choice has said.'),
+});
+export type SharedService = z.infer<typeof sharedService>;
+
+export const importPreview = fileLayout.extend({
+  ...counts,
+  ...remarks,
+  rows: z.array(previewRow).describe('Those that change a record come first, then those that add one.'),
+  sharedServices: z.array(sharedService).describe('The new services that have several clients at one time.'),
+});
 export type ImportPreview = z.infer<typeof importPreview>;

@@ -9,6 +9,7 @@ import { clients } from '../clients/clients';
 import { redirectDuplicates } from '../clients/duplicates';
 import { mergesInto } from '../clients/merges';
 import { queueLastMail } from '../messages/lastMail';
+import { keepOutOfImports } from '../import/deletedClients';
 import { eraseNameFromItems } from '../money/namesInItems';
 import { upcomingAppointments } from '../schedule/appointments';
 import { ALL_TABLES } from '../sync/allTables';
@@ -60,6 +61,7 @@ export async function eraseSome(write: Write, clientId: string, sendsLastMail = 
   if (sendsLastMail) await queueLastMail(write, client);
   await redirectDuplicates(write, clientId);
   await eraseNameFromItems(write, client);
+  await keepOutOfImports(write, client);
   const partnerIds = await unmergedFrom(write, clientId);
   const wasUnmerged = partnerIds.length > 0;
   if (wasUnmerged) await noteHeldDetails(write, [clientId, ...partnerIds]);

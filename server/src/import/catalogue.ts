@@ -1,4 +1,4 @@
-import { foldText } from '@wellness/core';
+import { foldText, type ImportChoices, type SharedService } from '@wellness/core';
 import type { Scope } from '../base/database/tables';
 import { places } from '../practice/places';
 import { services, type ServiceRow } from '../practice/services';
@@ -17,6 +17,9 @@ const OTHER_SERVICES: ServiceSketch = {
   isClass: false,
 };
 
+/** Two clients at once may be a couple or a parent and child. */
+const SMALLEST_SURE_CLASS = 3;
+
 export type Service = Pick<
   ServiceRow,
   'id' | 'name' | 'durationMin' | 'priceMinor' | 'bufferMin' | 'capacity' | 'placeId'
@@ -32,7 +35,16 @@ export class Catalogue {
   private readonly keys = new Map<string, string>();
   private made = 0;
 
-  constructor(private readonly run: ImportRun) {}
+  /** Whether a service is a class, where the practitioner has said. */
+  private readonly answers = new Map<string, boolean>();
+
+  constructor(
+    private readonly run: ImportRun,
+    { classes = '', oneToOne = '' }: ImportChoices,
+  ) {
+    for (const name of classes.split(',')) this.answers.set(this.keyOf(name), true);
+    for (const name of oneToOne.split(',')) this.answers.set(this.keyOf(name), false);
+  }
 
   async load(scope: Scope): Promise<void> {
     for (const map of [this.services, this.places, this.unstored]) map.clear();
@@ -49,6 +61,16 @@ export class Catalogue {
     );
   }
 
+  /** The new services that have several clients at one time. */
+  shared(): SharedService[] {
+    return [...(this.sketches ?? [])].flatMap(([key, sketch]) => {
+      const { name, capacity: mostAtOnce } = sketch;
+      if (!mostAtOnce) return [];
+      const isUnsure = !this.answers.has(key) && !this.isSurelyClass(sketch);
+      return { key, name, mostAtOnce, isClass: this.isClass(sketch), isUnsure };
+    });
+  }
+
   keyOf(name: string): string {
     let key = this.keys.get(name);
     if (key === undefined) this.keys.set(name, (key = foldText(name) || name));
@@ -63,9 +85,17 @@ export class Catalogue {
       const name = `${[...serviceName].slice(0, 36).join('')} (group)`;
       const group = this.services.get(this.keyOf(name));
       if (group) return group;
-      if (sketch && !sketch.isClass) return this.planned({ ...sketch, name, isClass: true });
+      if (sketch && !this.isClass(sketch)) return this.planned({ ...sketch, name, isClass: true });
     }
-    return this.services.get(key) ?? this.planned(sketch ?? OTHER_SERVICES);
+    return (
+      this.services.get(key) ??
+      this.planned(sketch ? { ...sketch, isClass: this.isClass(sketch) } : OTHER_SERVICES)
+    );
+  }
+
+  /** The practice's own spelling, where the two are one name. */
+  nameOf({ serviceName }: VisitEntry, { name }: Service): string {
+    return this.keyOf(name) === this.keyOf(serviceName) && !this.run.reading.isOwnExport ? name : serviceName;
   }
 
   /** Call this for a service that a stored visit refers to. */
@@ -85,6 +115,15 @@ export class Catalogue {
       this.places.set(this.keyOf(place), id);
     }
     return this.places.get(this.keyOf(place)) ?? service.placeId;
+  }
+
+  private isSurelyClass({ isClass, capacity }: ServiceSketch): boolean {
+    return isClass && (this.run.hasColumn('capacity') || capacity! >= SMALLEST_SURE_CLASS);
+  }
+
+  /** Unanswered, a doubt leaves it one to one: as a class, it could no longer be booked at any free time. */
+  private isClass(sketch: ServiceSketch): boolean {
+    return !!sketch.capacity && (this.answers.get(this.keyOf(sketch.name)) ?? this.isSurelyClass(sketch));
   }
 
   private planned({ isClass, capacity, ...terms }: ServiceSketch): Service {

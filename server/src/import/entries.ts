@@ -115,8 +115,6 @@ export interface FileReading {
   rows: number;
   /** Rows that repeat an earlier one. */
   repeats: number;
-  /** The rows that a preview shows. */
-  firstRows: number[];
   skipped: Remarks;
   warnings: Remarks;
 }

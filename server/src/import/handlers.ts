@@ -5,12 +5,13 @@ import { countAttempt } from '../base/limits/rateLimits';
 import { invalid, Refusal } from '../base/refusal';
 import { runReader } from '../base/runtime/readerPool';
 import { imports } from '../importHistory/imports';
+import type { ImportRequest } from './planner';
 import { setReminders } from './reminders';
 import { reportOf } from './reports';
-import { runImport, tryImport, type ImportRequest } from './runImport';
+import { runImport, tryImport } from './runImport';
 import { admitted, whenFree } from './turns';
 import { undoImport } from './undo';
-import { undoUnfinishedOf } from './unfinished';
+import { leftUnfinished, undoUnfinishedOf } from './unfinished';
 
 const READING_LIMITS = {
   heapMb: 1024,
@@ -33,34 +34,26 @@ function withFile<Result>(
       currency,
       now: context.now(),
     });
-    return work({ context, practitionerId, reading });
+    return work({ context, practitionerId, reading, choices: query });
   });
 }
 
 export const importHandlers = {
   previewImport: (call) =>
     withFile(call, async (request) => {
-      const run = await tryImport(request);
-      const rows = run.shown.sort((a, b) => a.row - b.row);
-      return { ...request.reading.layout, ...run.totals(), ...run.remarks(), rows };
+      const { run, catalogue } = await tryImport(request);
+      const shown = { rows: run.shown.all(), sharedServices: catalogue.shared() };
+      return { ...request.reading.layout, ...run.totals(), ...run.remarks(), ...shown };
     }),
 
   createImport: (call) =>
     withFile(call, async (request) => {
-      const { id, dryRun, kind } = call.query;
+      const { id, dryRun } = call.query;
       const { question } = request.reading.layout;
       if (question) throw invalid({ [question.field]: question.message });
       if (!dryRun) return runImport(request, id);
-      const run = await tryImport(request);
-      const { lastStartsAt, now: createdAt } = run;
-      const row = imports.wholeRow({
-        ...run.totals(),
-        kind,
-        idPrefix: '',
-        fileHash: '',
-        lastStartsAt,
-        createdAt,
-      });
+      const { run } = await tryImport(request);
+      const row = { ...run.firstRow(), ...run.totals(), lastStartsAt: run.lastStartsAt };
       const unstored = { id: id ?? crypto.randomUUID(), practitionerId: call.practitionerId, stamp: 0 };
       return { ...imports.recordOf({ ...row, ...unstored, state: 'done', percent: 100 }), ...run.remarks() };
     }),
@@ -79,7 +72,10 @@ export const importHandlers = {
     await admitted(context, practitionerId, () =>
       whenFree(context, practitionerId, async () => {
         await undoUnfinishedOf(context, practitionerId);
-        await undoImport(context, await imports.get(call, params.id));
+        await undoImport(context, await imports.get(call, params.id)).catch(async (error: unknown) => {
+          const hasBegun = (await imports.get(call, params.id)).state === 'undoing';
+          throw hasBegun ? leftUnfinished(error, 'Undoing stopped halfway.') : error;
+        });
       }),
     );
   },

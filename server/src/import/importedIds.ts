@@ -8,6 +8,10 @@ const PREFIX_LENGTH = 24;
 
 const hex = (number: number, digits: number): string => number.toString(16).padStart(digits, '0');
 
+/** An id of a change ends in one of these. A row of a diary can change both its visit and its client. */
+const CHANGE_PARTS = { client: 0, visit: 1, move: 2 };
+export type ChangeKind = keyof typeof CHANGE_PARTS;
+
 export const NO_MARK = '000';
 
 /** Three digits, which are enough among namesakes and say nothing of a person. */
@@ -26,6 +30,14 @@ export class ImportedIds {
     return new ImportedIds(timeOrderedId(now).slice(0, PREFIX_LENGTH));
   }
 
+  static prefixOf(id: string): string {
+    return id.slice(0, PREFIX_LENGTH);
+  }
+
+  static rowOfVisit(id: string): number {
+    return parseInt(id.slice(-5), 16);
+  }
+
   /** The start at which a visit was imported. */
   static startOf(id: string): number {
     return parseInt(id.slice(PREFIX_LENGTH, -5), 16) * MINUTE_MS;
@@ -34,6 +46,15 @@ export class ImportedIds {
   /** `part` tells apart the records that one row adds to one table. */
   ofRow(row: number, part = 0): string {
     return this.prefix + hex(row, 9) + hex(part, 3);
+  }
+
+  ofChange(row: number, kind: ChangeKind): string {
+    return this.ofRow(row, CHANGE_PARTS[kind]);
+  }
+
+  /** A condition on the `id` of a query's nearest table, which is that of changes. */
+  ownsChanges(kind: ChangeKind, after = ''): RawBuilder<boolean> {
+    return sql`(${this.owns(after)} and id like ${`%${hex(CHANGE_PARTS[kind], 3)}`})`;
   }
 
   /** It ends in a mark of their number in the old product, by which its diary tells two namesakes apart. */

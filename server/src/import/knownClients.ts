@@ -1,59 +1,70 @@
+import { sql } from 'kysely';
 import { LIST_START, rowsAfter, type Position } from '../base/database/paging';
 import type { Scope } from '../base/database/tables';
-import { wasDeleted } from '../base/synced/deletions';
-import type { ClientRow } from '../clients/clients';
 import { mergedInto } from '../clients/merges';
-import type { Contact, Person } from './entries';
-import { markOf, NO_MARK } from './importedIds';
-import type { ImportRun } from './importRun';
-import { identityOf, isBare, likenessOf, Namesakes, type Identity } from './namesakes';
-import { remarkOn } from './remarks';
+import { identitiesIn } from './clientSources';
+import { pushTo } from './groupBy';
+import { identityOf, Namesakes, withoutMiddle, type Identity } from './namesakes';
 
 const ROWS_PER_STEP = 1000;
 const COLUMNS = ['id', 'fullName', 'phone', 'email', 'birthDate', 'createdAt'] as const;
 
-interface Known {
-  /** Null once they have been deleted. */
+/** A client, or one who was merged away, whom a file can still name apart. */
+export interface Known {
+  firstId: string;
+  /** Under which they are kept now. Null once they have been deleted. */
   id: string | null;
-  identity: Identity;
+  /** As they are here, and then as files have had them. */
+  identities: Identity[];
+  /** Their ids in the products that wrote those files. */
+  refs: string[];
   /** Two people of one file are never the same client. */
   isTaken?: boolean;
 }
 
-/** A client's id, or null for one whom this file brought before, and who has been deleted since. */
-export type Match = string | null | undefined;
+export interface Alias {
+  known: Known;
+  identity: Identity;
+}
 
-/** Many diaries leave out the middle names that the list of clients has. */
-const withoutMiddle = (name: string): string => name.replace(/ .* /, ' ');
+const isAlike = (one: Identity, other: Identity): boolean =>
+  one.name === other.name &&
+  one.email === other.email &&
+  one.phoneEnding === other.phoneEnding &&
+  one.birthDate === other.birthDate;
 
-/** The practice's clients, archived and merged ones too, held for the length of one import. */
+const searchKeysOf = ({ name, email, phoneEnding }: Identity): string[] =>
+  [...name.split(' '), email, phoneEnding].flatMap((key) => key ?? []);
+
+/** The practice's clients, archived and merged ones too, under all that they have been called. Held for one import. */
 export class KnownClients {
-  private readonly namesakes = new Namesakes<Known>();
-  private readonly byId = new Map<string, Known>();
-  /** By the person's row. */
-  private readonly matches = new Map<number, Known | null | undefined>();
-  private loadedTo: Position = LIST_START;
-
-  constructor(private readonly run: ImportRun) {}
+  readonly byId = new Map<string, Known>();
+  readonly byRef = new Map<string, Known[]>();
+  /** Those who were imported and then edited before sources were kept, so that their first name is not known. */
+  readonly untraced = new Set<Known>();
+  private readonly untracedByKey = new Map<string, Known[]>();
+  private readonly namesakes = new Namesakes<Alias>();
+  private clientsAfter: Position | null = LIST_START;
+  private sourcesAfter = '';
 
   /** Says whether more are left. */
-  async loadSome({ db, practitionerId }: Scope): Promise<boolean> {
+  async loadSome(scope: Scope): Promise<boolean> {
+    if (!this.clientsAfter) return this.loadSources(scope);
+    const { db, practitionerId } = scope;
     const own = db.selectFrom('clients').select(COLUMNS).where('practitionerId', '=', practitionerId);
-    const rows = await rowsAfter(own, 'createdAt', this.loadedTo, ROWS_PER_STEP).execute();
-    for (const row of rows) this.remember(row.id, row);
+    const rows = await rowsAfter(own, 'createdAt', this.clientsAfter, ROWS_PER_STEP).execute();
+    for (const row of rows) this.remember(row.id, identityOf(row));
     const last = rows[ROWS_PER_STEP - 1];
-    if (last) {
-      this.loadedTo = { time: last.createdAt, id: last.id };
-      return true;
-    }
+    this.clientsAfter = last ? { time: last.createdAt, id: last.id } : null;
+    if (last) return true;
     const merges = await db
       .selectFrom('clientMerges')
       .selectAll()
       .where('practitionerId', '=', practitionerId)
       .execute();
     for (const { formerId, clientId, fullName, email } of merges)
-      this.remember(formerId, { fullName, email, phone: null, birthDate: null }).id = clientId;
-    return false;
+      this.remember(formerId, identityOf({ fullName, email, phone: null, birthDate: null })).id = clientId;
+    return this.loadSources(scope);
   }
 
   /** Takes in the clients that were added, merged or deleted by others after a stamp. */
@@ -65,7 +76,7 @@ export class KnownClients {
         .where('practitionerId', '=', practitionerId)
         .where('stamp', '>', stamp);
     for (const row of await since('clients').select(COLUMNS).execute())
-      if (!this.byId.has(row.id)) this.remember(row.id, row);
+      if (!this.byId.has(row.id)) this.remember(row.id, identityOf(row));
     for (const { id } of await since('deletions').select('id').execute()) {
       if (!this.byId.has(id)) continue;
       const remaining = await mergedInto(scope, id);
@@ -74,87 +85,47 @@ export class KnownClients {
     }
   }
 
-  nameOf(id: string): string | undefined {
-    return this.byId.get(id)?.identity.name;
+  /** Those of a person's name, with or without a middle one, the first added first. */
+  namesakesOf(identity: Identity): Alias[] {
+    return this.namesakes.of(identity, withoutMiddle(identity.name)).filter(({ known }) => known.id);
   }
 
-  /** Undefined for somebody new. */
-  async find(scope: Scope, person: Person): Promise<Match> {
-    if (!this.matches.has(person.row)) this.matches.set(person.row, await this.search(scope, person));
-    return this.found(person);
+  /** The untraced clients who share a word of their name, or an address, with somebody. */
+  untracedLike(identity: Identity): Known[] {
+    return [...new Set(searchKeysOf(identity).flatMap((key) => this.untracedByKey.get(key) ?? []))];
   }
 
-  /** For a person whom `find` has been asked about. */
-  found(person: Person): Match {
-    const known = this.matches.get(person.row);
-    return known && known.id;
+  private async loadSources({ db, practitionerId }: Scope): Promise<boolean> {
+    const sources = await db
+      .selectFrom('clientSources')
+      .selectAll()
+      .where('practitionerId', '=', practitionerId)
+      .where('id', '>', this.sourcesAfter)
+      .orderBy('id')
+      .limit(sql.lit(ROWS_PER_STEP))
+      .execute();
+    for (const source of sources) {
+      const known = this.byId.get(source.firstClientId);
+      if (!known) continue;
+      for (const identity of identitiesIn(source)) this.remember(known.firstId, { ...identity, ref: null });
+      if (source.ref && !known.refs.includes(source.ref)) {
+        known.refs.push(source.ref);
+        pushTo(this.byRef, source.ref, known);
+      }
+      if (source.firstCalled !== null) continue;
+      this.untraced.add(known);
+      for (const key of searchKeysOf(known.identities[0]!)) pushTo(this.untracedByKey, key, known);
+    }
+    this.sourcesAfter = sources[ROWS_PER_STEP - 1]?.id ?? '';
+    return this.sourcesAfter !== '';
   }
 
-  /** Whether somebody who is not in the file has this person's name. */
-  hasStoredNamesake(person: Person): boolean {
-    const identity = identityOf(person);
-    const namesakes = this.namesakes.of(identity, withoutMiddle(identity.name));
-    return !person.hasNamesake && namesakes.some((each) => each.id && each.identity.name === identity.name);
-  }
-
-  added(person: Person, id: ClientRow['id']): void {
-    const known = { id, identity: identityOf(person), isTaken: true };
+  private remember(id: string, identity: Identity): Known {
+    const known = this.byId.get(id) ?? { firstId: id, id, identities: [], refs: [] };
     this.byId.set(id, known);
-    this.matches.set(person.row, known);
-  }
-
-  private remember(id: string, contact: Contact): Known {
-    const known: Known = { id, identity: identityOf(contact) };
-    this.byId.set(id, known);
-    this.namesakes.add(known, withoutMiddle(known.identity.name));
+    if (known.identities.some((other) => isAlike(other, identity))) return known;
+    known.identities.push(identity);
+    this.namesakes.add({ known, identity }, withoutMiddle(identity.name));
     return known;
-  }
-
-  private async search(scope: Scope, person: Person): Promise<Known | null | undefined> {
-    const { ofSameFile } = this.run;
-    const ids = [person.ref ?? '', ...ofSameFile.map((earlier) => earlier.ids.ofClient(person))];
-    const known = ids.map((id) => this.byId.get(id)).find(Boolean) ?? this.namesakeOf(person);
-    if (known) return Object.assign(known, { isTaken: true });
-    for (const earlier of ofSameFile)
-      if (earlier.stands && (await wasDeleted(scope.db, 'clients', earlier.ids.ofClient(person))))
-        return null;
-    return undefined;
-  }
-
-  private namesakeOf(person: Person): Known | undefined {
-    const identity = identityOf(person);
-    const short = withoutMiddle(identity.name);
-    const namesakes = this.namesakes.of(identity, short).filter(({ id, isTaken }) => id && !isTaken);
-    const mark = namesakes.length > 0 ? markOf(person.ref) : NO_MARK;
-    const isMarked = ({ id }: Known): boolean =>
-      mark !== NO_MARK && this.run.wasImported(id!) && !id!.endsWith(NO_MARK);
-    const marked = namesakes.filter((each) => isMarked(each) && each.id!.endsWith(mark));
-    if (marked.length === 1) return marked[0];
-
-    // Two numbers can have one mark, and then the details decide.
-    const free =
-      marked.length > 0 ? marked : namesakes.filter((each) => !(person.hasNamesake && isMarked(each)));
-    const named = free.filter((each) => each.identity.name === identity.name);
-    const same = named.find((each) => likenessOf(each.identity, identity) === 'same');
-    if (same) return same;
-
-    const isDiary = this.run.reading.kind === 'appointments';
-    const lacksMiddle = (each: Known): boolean =>
-      isDiary ? identity.name === short : each.identity.name === short && isBare(each.identity);
-    const possible = (named.length > 0 ? named : free.filter(lacksMiddle)).filter(
-      (each) =>
-        likenessOf(each.identity, identity) !== 'different' &&
-        // This client's details may be those of the file's other person of that name.
-        !(person.hasNamesake && !isBare(identity) && !isBare(each.identity)),
-    );
-    if (new Set(possible.map(({ id }) => id)).size > 1 && isDiary)
-      this.run.warn(
-        remarkOn(
-          person.row,
-          'Several clients have this name. The one added first was taken.',
-          person.fullName,
-        ),
-      );
-    return possible[0];
   }
 }

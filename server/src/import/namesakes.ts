@@ -75,3 +75,22 @@ export class Namesakes<Item extends { identity: Identity }> {
     return [...namesakes, ...keysOf(identity).flatMap((key) => this.byDetail.get(key) ?? [])];
   }
 }
+
+/** Many diaries leave out the middle names that the list of clients has. */
+export const withoutMiddle = (name: string): string => name.replace(/ .* /, ' ');
+
+/** Whether two names differ by no more than a slip or two of the fingers. */
+export function isSpelledAlike(one: string, other: string, slips = one.length < 8 ? 1 : 2): boolean {
+  if (one === other) return true;
+  if (slips === 0 || Math.abs(one.length - other.length) > slips) return false;
+  let same = 0;
+  while (one[same] === other[same]) same++;
+  const without = (ofOne: number, ofOther: number): boolean =>
+    isSpelledAlike(one.slice(same + ofOne), other.slice(same + ofOther), slips - 1);
+  return without(1, 1) || without(1, 0) || without(0, 1);
+}
+
+export function shareAWord(one: string, other: string): boolean {
+  const words = one.split(' ');
+  return other.split(' ').some((word) => word.length > 1 && words.includes(word));
+}

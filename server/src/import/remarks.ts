@@ -3,16 +3,15 @@ import type { Remarks } from './entries';
 
 const LONGEST_QUOTE = 120;
 
+/** As much of a text as a preview shows, without half a character at its end. */
+export const excerptOf = (text: string, length = 200): string =>
+  text.slice(0, length).replace(/\p{Cs}/gu, '');
+
 export const noRemarks = (): Remarks => ({ listed: [], count: 0 });
 
 /** The reason is stored, so it must not quote the file. That is for `about`. */
 export function remarkOn(row: number, reason: string, ...about: (string | undefined)[]): RowRemark {
-  const quoted = about
-    .filter(Boolean)
-    .join(' · ')
-    .slice(0, LONGEST_QUOTE)
-    .replace(/\p{Cs}/gu, '');
-  return { row, reason, about: quoted || undefined };
+  return { row, reason, about: excerptOf(about.filter(Boolean).join(' · '), LONGEST_QUOTE) || undefined };
 }
 
 export function addRemarks(remarks: Remarks, ...added: RowRemark[]): void {

@@ -8,35 +8,27 @@ import { writePractice } from '../base/runtime/writePractice';
 import { recountClients } from '../clients/totals';
 import { imports, type ImportRow } from '../importHistory/imports';
 import { warnOfClashes } from '../outsideCalendars/covered';
-import type { FileReading } from './entries';
-import type { ImportRun } from './importRun';
-import { Planner } from './planner';
+import { Planner, type ImportRequest } from './planner';
 import { reportOf, storeRemarks } from './reports';
 import { requireServing, whenFree } from './turns';
 import { undoImport } from './undo';
-import { undoUnfinishedOf } from './unfinished';
+import { leftUnfinished, undoUnfinishedOf } from './unfinished';
 import { needsSnapshot } from './visitWriter';
 
 const CLIENTS_PER_RECOUNT = 200;
 const PERCENT_FOR_ROWS = 90;
 const BATCHES_BEFORE_STATISTICS = [16, 256];
 
-export interface ImportRequest {
-  context: Context;
-  practitionerId: string;
-
-  reading: FileReading;
-}
-
-export async function tryImport({ context, practitionerId, reading }: ImportRequest): Promise<ImportRun> {
-  const planner = await Planner.load(context, practitionerId, reading);
-  for (const batch of reading.batches) {
+export async function tryImport(request: ImportRequest): Promise<Planner> {
+  const { context, practitionerId } = request;
+  const planner = await Planner.load(request, true);
+  for (const step of planner.steps) {
     requireServing(context);
     await context.heavyWork.step(practitionerId, () =>
-      planner.plan({ db: context.db, practitionerId }, batch),
+      planner.plan({ db: context.db, practitionerId }, step),
     );
   }
-  return planner.run;
+  return planner;
 }
 
 async function writeRows(
@@ -57,13 +49,14 @@ async function writeRows(
       }),
     );
 
-  const { batches } = run.reading;
-  for (const [index, batch] of batches.entries()) {
-    if (BATCHES_BEFORE_STATISTICS.includes(index)) await refreshStatistics(context.db, run.reading.kind);
+  const { steps } = planner;
+  for (const [index, next] of steps.entries()) {
+    if (BATCHES_BEFORE_STATISTICS.includes(next.adds ?? 0))
+      await refreshStatistics(context.db, run.reading.kind);
     await step(async (write) => {
       await planner.catchUp(write);
-      await (await planner.plan(write, batch)).store(write);
-      const percent = Math.floor((PERCENT_FOR_ROWS * (index + 1)) / batches.length);
+      await (await planner.plan(write, next)).store(write);
+      const percent = Math.floor((PERCENT_FOR_ROWS * (index + 1)) / steps.length);
       await imports.update(
         write,
         { id },
@@ -82,7 +75,10 @@ async function writeRows(
 
   return step(async (write) => {
     await storeRemarks(write, id, run.remarks());
-    await warnOfClashes(write, (bookingId) => bookingId.startsWith(run.ids.prefix));
+    await warnOfClashes(
+      write,
+      (bookingId) => bookingId.startsWith(run.ids.prefix) || run.movedIds.has(bookingId),
+    );
     if (needsSnapshot(run) && run.counts.added > 0)
       await write.db
         .updateTable('practitioners')
@@ -106,17 +102,16 @@ async function undoIfRunning(context: Context, scope: Scope, id: string, prefix:
 
 /** One import of a practice runs at a time, so a second upload of a file finds all that the first has added. */
 export function runImport(request: ImportRequest, chosenId?: string): Promise<ImportReport> {
-  const { context, practitionerId, reading } = request;
-  const { kind, fileHash } = reading;
+  const { context, practitionerId } = request;
   const scope = { db: context.db, practitionerId };
   return whenFree(context, practitionerId, async () => {
     await undoUnfinishedOf(context, practitionerId);
     const earlierTry = chosenId ? await imports.find(scope, chosenId) : undefined;
     if (earlierTry && earlierTry.state !== 'failed') return reportOf(scope, earlierTry);
 
-    const planner = await Planner.load(context, practitionerId, reading);
-    const { ids, now } = planner.run;
-    const fields = imports.wholeRow({ kind, idPrefix: ids.prefix, fileHash, createdAt: now });
+    const planner = await Planner.load(request, false);
+    const { ids } = planner.run;
+    const fields = planner.run.firstRow();
     const { id } = await writePractice({ context, practitionerId }, async (write) =>
       earlierTry
         ? imports.update(write, earlierTry, fields)
@@ -125,9 +120,11 @@ export function runImport(request: ImportRequest, chosenId?: string): Promise<Im
     try {
       return { ...imports.recordOf(await writeRows(request, planner, id)), ...planner.run.remarks() };
     } catch (error) {
-      // If this fails too, the upkeep job makes up for it.
-      await undoIfRunning(context, scope, id, ids.prefix).catch(() => {});
-      throw error;
+      const isUndone = await undoIfRunning(context, scope, id, ids.prefix).then(
+        () => true,
+        () => false,
+      );
+      throw isUndone ? error : leftUnfinished(error, 'The import stopped halfway.');
     }
   });
 }

@@ -7,13 +7,15 @@ import { clients } from '../clients/clients';
 import { redirectDuplicates } from '../clients/duplicates';
 import { recountClients } from '../clients/totals';
 import { imports, type ImportRow } from '../importHistory/imports';
+import type { ImportChange } from '../importHistory/sources';
 import { notes } from '../notes/notes';
 import { places } from '../practice/places';
 import { services } from '../practice/services';
 import { appointments } from '../schedule/appointments';
 import { classes } from '../schedule/classes';
-import { ImportedIds } from './importedIds';
+import { ImportedIds, type ChangeKind } from './importedIds';
 import { requireServing } from './turns';
+import { undoClientChange, undoVisitChanges } from './undoChanges';
 import { isOwnNote, isUnused, type Undone } from './unused';
 
 const ROWS_PER_STEP = 200;
@@ -26,7 +28,7 @@ interface Progress {
   kept: number;
 }
 
-type Stage = (write: Write, ids: ImportedIds, after: string) => Promise<Progress>;
+type Stage = (write: Write, imported: ImportRow, after: string) => Promise<Progress>;
 
 async function removeOwnNotes(
   write: Write,
@@ -58,7 +60,8 @@ async function forgetAsDuplicates(write: Write, clientIds: string[]): Promise<vo
 
 const removingUnused =
   (name: Undone): Stage =>
-  async (write, ids, after) => {
+  async (write, imported, after) => {
+    const ids = new ImportedIds(imported.idPrefix);
     const clientId = name === 'appointments' ? sql`"clientId"` : sql`null`;
     // By the primary key alone, which no planner can mistake for a walk through the practice.
     const { rows } = await sql<{
@@ -67,7 +70,7 @@ const removingUnused =
       clientId: string | null;
       unused: number;
     }>`
-      select id, "practitionerId", ${clientId} as "clientId", case when ${isUnused(name, ids)} then 1 else 0 end as unused
+      select id, "practitionerId", ${clientId} as "clientId", case when ${isUnused(name, imported)} then 1 else 0 end as unused
       from ${sql.table(name)} as own where ${ids.owns(after)} order by id limit ${sql.lit(ROWS_PER_STEP)}`.execute(
       write.db,
     );
@@ -82,7 +85,7 @@ const removingUnused =
       }
       await TABLES[name].removeAll(write, goneIds);
     }
-    // Those of spared visits too, which an import that was cut short has never counted.
+    // The clients of spared visits are recounted too, since an import that was cut short has never counted them.
     await recountClients(write, [...new Set(own.flatMap((row) => row.clientId ?? []))]);
     const isCounted = name === 'appointments' || name === 'clients';
     return {
@@ -92,32 +95,36 @@ const removingUnused =
     };
   };
 
-/** A client who has been edited since keeps the details, which the practitioner has then seen and saved. */
-const emptyingFilledDetails: Stage = async (write, ids) => {
-  const { db, practitionerId } = write;
-  const filled = await db
-    .selectFrom('filledDetails')
-    .selectAll()
-    .where('practitionerId', '=', practitionerId)
-    .where(ids.owns())
-    .limit(ROWS_PER_STEP)
-    .execute();
-  for (const { id, clientId, fields } of filled) {
-    if ((await clients.get(write, clientId)).version === 1) {
-      // Whether they want mail is theirs to say, so an opt-out stays.
-      const blanks = fields.split(',').filter((field) => field && field !== 'messages');
-      await clients.updateAll(write, [clientId], Object.fromEntries(blanks.map((field) => [field, null])));
-      if (blanks.includes('email')) write.events.push({ type: 'clientEmailChanged', clientId });
-      await removeOwnNotes(write, ids, 'clientId', [clientId]);
+async function undoClientChanges(write: Write, changes: ImportChange[]): Promise<ImportChange[]> {
+  const done = [];
+  for (const change of changes) if (await undoClientChange(write, change)) done.push(change);
+  return done;
+}
+
+const takingBack =
+  (kind: ChangeKind): Stage =>
+  async (write, imported, after) => {
+    const { db, practitionerId } = write;
+    const ids = new ImportedIds(imported.idPrefix);
+    const own = db.selectFrom('importChanges').selectAll().where('practitionerId', '=', practitionerId);
+    // Moves go back all at once, since one may need the time of another.
+    const changes = await own
+      .where(ids.ownsChanges(kind, after))
+      .orderBy('id')
+      .$if(kind !== 'move', (query) => query.limit(ROWS_PER_STEP))
+      .execute();
+    const done = new Set(await (kind === 'client' ? undoClientChanges : undoVisitChanges)(write, changes));
+    for (const change of changes) {
+      const { id, clientId, appointmentId } = change;
+      if (!appointmentId) await removeOwnNotes(write, ids, 'clientId', [clientId]);
+      else if (done.has(change)) await removeOwnNotes(write, ids, 'appointmentId', [appointmentId]);
+      // One that could not be taken back stays, for when what is in its way has gone.
+      if (done.has(change)) await db.deleteFrom('importChanges').where('id', '=', id).execute();
     }
-    await db.deleteFrom('filledDetails').where('id', '=', id).execute();
-  }
-  await recountClients(
-    write,
-    filled.map(({ clientId }) => clientId),
-  );
-  return { next: filled[ROWS_PER_STEP - 1]?.id, seen: 0, kept: 0 };
-};
+    await recountClients(write, [...new Set(changes.map(({ clientId }) => clientId))]);
+    const next = kind === 'move' ? undefined : changes[ROWS_PER_STEP - 1]?.id;
+    return { next, seen: changes.length, kept: changes.length - done.size };
+  };
 
 async function markAsUndoing({ db, practitionerId, stamp }: Write): Promise<void> {
   const own = db.selectFrom('deletions').select('id').where('practitionerId', '=', practitionerId);
@@ -125,18 +132,18 @@ async function markAsUndoing({ db, practitionerId, stamp }: Write): Promise<void
     await db.insertInto('undoStamps').values({ practitionerId, stamp }).execute();
 }
 
+// What was added goes first, to free the old times. A class that a seat was moved into can go only afterwards.
 const STAGES: Stage[] = [
   ...(['appointments', 'classes'] as const).map(removingUnused),
-  emptyingFilledDetails,
-  ...(['clients', 'services', 'places'] as const).map(removingUnused),
+  ...(['move', 'visit', 'client'] as const).map(takingBack),
+  ...(['classes', 'clients', 'services', 'places'] as const).map(removingUnused),
 ];
 
-/** Takes back what an import added and nobody has used. The caller has the practice's turn. It can be repeated. */
+/** Takes back what an import added or changed and nobody has used. The caller has the practice's turn. It can be repeated. */
 export async function undoImport(context: Context, row: ImportRow): Promise<void> {
-  const { practitionerId, kind, added, clientsAdded, finishedAt } = row;
-  const ids = new ImportedIds(row.idPrefix);
+  const { practitionerId, kind, added, changed, clientsAdded, finishedAt } = row;
   const writer = { context, practitionerId, evenIfClosed: true };
-  const total = Math.max(1, added + (kind === 'appointments' ? clientsAdded : 0));
+  const total = Math.max(1, added + changed + (kind === 'appointments' ? clientsAdded : 0));
   let [seen, kept] = [0, 0];
 
   await writePractice(writer, (write) => imports.update(write, row, { state: 'undoing', percent: 0 }));
@@ -145,7 +152,7 @@ export async function undoImport(context: Context, row: ImportRow): Promise<void
     await context.heavyWork.repeat(practitionerId, () =>
       writePractice({ ...writer, quietly: true }, async (write) => {
         requireServing(context);
-        const progress = await stage(write, ids, after);
+        const progress = await stage(write, row, after);
         [after, seen, kept] = [progress.next ?? '', seen + progress.seen, kept + progress.kept];
         await markAsUndoing(write);
         await imports.update(write, row, { percent: Math.min(99, Math.floor((100 * seen) / total)) });

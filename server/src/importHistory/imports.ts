@@ -11,8 +11,15 @@ const columns = {
   /** How the id of every row that it adds begins. */
   idPrefix: text(),
   fileHash: text(),
+  /** The practice's zone and latest stamp when it began. */
+  timeZone: text(),
+  startStamp: integer(),
+  /** Not set for an import of 0.3.0, whose visits have no sources, and whose zone is only presumed. */
+  keptSources: initially(1, integer()),
   added: count,
   existing: count,
+  changed: count,
+  notApplied: count,
   skippedCount: count,
   warningCount: count,
   clientsAdded: count,
@@ -50,6 +57,8 @@ export const imports = new SyncedTable({
     percent: row.percent,
     added: row.added,
     existing: row.existing,
+    changed: row.changed,
+    notApplied: row.notApplied,
     skippedCount: row.skippedCount,
     warningCount: row.warningCount,
     clientsAdded: row.clientsAdded,

@@ -1,5 +1,6 @@
 import { integer, text, type RowOf } from '../base/database/columns';
 import { declareTable, type Table } from '../base/database/tables';
+import { clientSources, importChanges, visitSources } from './sources';
 
 const remarkColumns = {
   importId: text(),
@@ -8,21 +9,11 @@ const remarkColumns = {
   remarks: text(),
 };
 
-const detailColumns = {
-  id: text(),
-  practitionerId: text(),
-  clientId: text(),
-  /** The names of the columns that were filled, between commas. */
-  fields: text(),
-};
-export type FilledDetailsRow = RowOf<typeof detailColumns>;
-
 const stampColumns = { practitionerId: text(), stamp: integer() };
 
 declare module '../base/database/tables' {
   interface Tables {
     importRemarks: RowOf<typeof remarkColumns>;
-    filledDetails: FilledDetailsRow;
     undoStamps: RowOf<typeof stampColumns>;
   }
 }
@@ -33,13 +24,6 @@ const importRemarks = declareTable({
   whenClientIsErased: 'holds nothing of a client',
 });
 
-/** What an import added to a client whom an earlier one had brought, so that undoing it can take that back. */
-export const filledDetails = declareTable({
-  name: 'filledDetails',
-  columns: detailColumns,
-  whenClientIsErased: { foundBy: 'clientId', erase: 'row' },
-});
-
 /** The writes that undid imports. What they deleted was not erased at anyone's wish, so no restore repeats it. */
 const undoStamps = declareTable({
   name: 'undoStamps',
@@ -47,4 +31,4 @@ const undoStamps = declareTable({
   whenClientIsErased: 'holds nothing of a client',
 });
 
-export const IMPORT_TABLES: Table[] = [importRemarks, filledDetails, undoStamps];
+export const IMPORT_TABLES: Table[] = [importRemarks, clientSources, visitSources, importChanges, undoStamps];

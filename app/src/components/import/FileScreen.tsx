@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ColumnMeaning } from '@wellness/core';
 import { useState, type ReactNode } from 'react';
 import { changesAnything } from '../../redux/import/selectors';
-import { formatCount } from '../../utils/format/amounts';
 import { mayHaveHappened } from '../../utils/http/failures';
 import { OnlineButton } from '../editing/OnlineButton';
 import { StackScreen } from '../frame/screens';
@@ -10,11 +9,12 @@ import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { ImportOutcome } from './ImportOutcome';
 import { SendingProgress } from './ImportProgress';
-import { describeDetails, describeLeftOut, describeUndoing, NOUNS } from './importWords';
+import { describeDetails, describeLeftOut, describeUndoing, labelOf } from './importWords';
 import { PreviewRows } from './PreviewRows';
 import { Question } from './Question';
 import { EncodingField, ReadingChoices } from './ReadingChoices';
 import { RowAccount } from './RowAccount';
+import { SharedServices } from './SharedServices';
 import { StatusWords } from './StatusWords';
 import { useFileImport, type ChosenFile, type FileImport } from './useFileImport';
 
@@ -62,9 +62,6 @@ export function FileScreen({ file, onClose }: { file: ChosenFile; onClose: () =>
     draft?.sheet === preview?.sheet && draft?.meanings.length === found.length ? draft.meanings : found;
   const awaitsColumns = meanings.join() !== found.join() || preview?.question?.field === 'columns';
   const canAdd = isRead && changesAnything(preview);
-  const label = preview?.added
-    ? `Import ${formatCount(preview.added, NOUNS[file.kind])}`
-    : 'Add the missing details';
   return (
     <StackScreen
       {...frame}
@@ -76,7 +73,7 @@ export function FileScreen({ file, onClose }: { file: ChosenFile; onClose: () =>
             onPress={() => choose({ columns: meanings.join() })}
           />
         ) : canAdd ? (
-          <OnlineButton label={label} onPress={flow.start} />
+          <OnlineButton label={labelOf(file.kind, preview)} onPress={flow.start} />
         ) : (
           <Button label="Choose another file" variant="soft" onPress={onClose} />
         )
@@ -91,6 +88,7 @@ export function FileScreen({ file, onClose }: { file: ChosenFile; onClose: () =>
       {preview?.question && !isLoading && <Question preview={preview} onChoose={choose} />}
       {isRead && (
         <RowAccount kind={file.kind} counts={preview} remarks={preview} isPreview>
+          <SharedServices services={preview.sharedServices} choices={choices} onChoose={choose} />
           <Notice tone="neutral" icon="columns" message={describeLeftOut(preview)} />
           <Notice tone="neutral" icon="users" message={describeDetails(preview)} />
           <StatusWords words={preview.statuses} onChoose={choose} />

@@ -57,12 +57,13 @@ export function RowAccount({
   isPreview,
   children,
 }: PropsWithChildren<Props>): ReactNode {
-  const { added, existing, skippedCount, warningCount } = counts;
+  const { added, existing, changed, skippedCount, warningCount } = counts;
   const totals: [number, string][] = [
     [added, isPreview ? 'to add' : 'added'],
-    [existing, 'already here'],
+    [existing - changed, 'already here'],
     [skippedCount, isPreview ? 'to skip' : 'skipped'],
   ];
+  if (changed > 0) totals.splice(1, 0, [changed, isPreview ? 'to change' : 'changed']);
   const extras = describeExtras(kind, counts);
   return (
     <>

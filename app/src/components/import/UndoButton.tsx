@@ -21,7 +21,7 @@ export function UndoButton({ record, short }: { record: Import; short?: boolean 
       question={{
         title: 'Undo this import?',
         message:
-          'What it added is deleted. Whatever you have since edited, booked, charged or written a note on is kept. No client is told.',
+          'What it added is deleted, and what it changed is put back. Whatever you have since edited, booked, charged, merged or written a note on is kept. No client is told.',
         yes: 'Undo import',
         destructive: true,
       }}

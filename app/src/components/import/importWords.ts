@@ -1,4 +1,5 @@
 import type { ColumnMeaning, Import, ImportKind, ImportPreview } from '@wellness/core';
+import { changesAnything } from '../../redux/import/selectors';
 import { formatCount } from '../../utils/format/amounts';
 
 export const NOUNS: Record<ImportKind, string> = { clients: 'client', appointments: 'appointment' };
@@ -14,7 +15,7 @@ export const MEANING_NAMES: Record<ColumnMeaning, string> = {
   phone: 'Phone',
   email: 'Email',
   birthDate: 'Date of birth',
-  clientRef: 'Client number, to tell namesakes apart',
+  clientRef: 'Client number',
   detail: 'Other detail, kept in their notes',
   note: 'Note',
   address: 'Address',
@@ -43,7 +44,7 @@ export const MEANING_NAMES: Record<ColumnMeaning, string> = {
   noShow: 'No-show',
   cancelledBy: 'Cancelled by',
   cancelReason: 'Reason for cancelling',
-  visitRef: 'Booking number, to tell repeats apart',
+  visitRef: 'Booking number',
 };
 
 export const ENCODINGS = [
@@ -66,23 +67,46 @@ export const ENCODINGS = [
   { value: 'Big5', label: 'Traditional Chinese' },
 ];
 
-/** What the three totals of a file do not say. */
-export function describeExtras(kind: ImportKind, counts: Import | ImportPreview): string | null {
-  const { added, existing, clientsAdded, clientsFilled, servicesAdded, classesAdded } = counts;
+type Counts = Import | ImportPreview;
+
+/** What the totals of a file do not say. */
+export function describeExtras(kind: ImportKind, counts: Counts): string | null {
+  const { existing, notApplied, clientsAdded, clientsFilled, servicesAdded, classesAdded } = counts;
+  const isDiary = kind === 'appointments';
   const parts = [
-    kind === 'appointments' && clientsAdded > 0 && formatCount(clientsAdded, 'new client'),
+    isDiary && clientsAdded > 0 && formatCount(clientsAdded, 'new client'),
     servicesAdded > 0 && formatCount(servicesAdded, 'new service'),
     classesAdded > 0 && `${classesAdded} ${classesAdded === 1 ? 'class' : 'classes'}`,
-    clientsFilled > 0 && `missing details for ${formatCount(clientsFilled, 'client')}`,
+    isDiary && clientsFilled > 0 && `new details for ${formatCount(clientsFilled, 'client')}`,
   ].filter(Boolean);
-  if (parts.length === 0) return added === 0 && existing > 0 ? 'This file has nothing new.' : null;
-  return `With ${[parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ')}.`;
+  const sentences = [
+    parts.length > 0 &&
+      `With ${[parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ')}.`,
+    notApplied > 0 && `Changes to ${formatCount(notApplied, 'record')} are listed below, and not applied.`,
+  ].filter(Boolean);
+  if (sentences.length > 0) return sentences.join(' ');
+  if (existing === 0 || changesAnything(counts)) return null;
+  return counts.skippedCount > 0
+    ? 'Apart from what is skipped, this file has nothing new.'
+    : 'This file has nothing new.';
 }
 
-export function titleOf({ kind, state, added, clientsFilled }: Import): string {
+function describeChanged(kind: ImportKind, { changed, clientsFilled }: Counts): string {
+  return changed > 0 ? formatCount(changed, NOUNS[kind]) : formatCount(clientsFilled, 'client');
+}
+
+/** For the button that starts an import. */
+export function labelOf(kind: ImportKind, preview: ImportPreview): string {
+  const { added, changed } = preview;
+  if (added === 0) return `Update ${describeChanged(kind, preview)}`;
+  return `Import ${formatCount(added, NOUNS[kind])}${changed > 0 ? `, update ${changed}` : ''}`;
+}
+
+export function titleOf(record: Import): string {
+  const { kind, state, added } = record;
   if (state === 'running') return `Importing ${kind}`;
   if (state === 'failed') return `Import of ${kind}`;
-  return added > 0 ? formatCount(added, NOUNS[kind]) : `Details of ${formatCount(clientsFilled, 'client')}`;
+  return added > 0 ? formatCount(added, NOUNS[kind]) : `Update of ${describeChanged(kind, record)}`;
 }
 
 export function describeUndoing({ state, kept }: Import): string | null {

@@ -5,8 +5,8 @@ import type { RootState } from '../state';
 
 export const isUnderWay = ({ state }: Import): boolean => state === 'running' || state === 'undoing';
 
-export const changesAnything = ({ added, clientsFilled }: Pick<Import, 'added' | 'clientsFilled'>): boolean =>
-  added + clientsFilled > 0;
+export const changesAnything = (counts: Pick<Import, 'added' | 'changed' | 'clientsFilled'>): boolean =>
+  counts.added + counts.changed + counts.clientsFilled > 0;
 
 export const selectImport = (state: RootState, id?: string): Import | undefined =>
   id ? state.records.imports[id] : undefined;

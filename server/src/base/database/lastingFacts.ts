@@ -18,6 +18,8 @@ export type FactKind =
   | 'merged'
   /** Whose row it was, by its id. Only for a deleted client whose merge a restore had undone. */
   | 'erasedRow'
+  /** Hashes of what files have called a deleted client, so that no import adds them again. */
+  | 'deletedImport'
   /** The names of the details that such a client, and the one parted from them, had then. By the client's id. */
   | 'heldDetails';
 

@@ -4,6 +4,9 @@ const UNREACHABLE_CODE =
 // The pg driver gives these no code.
 const UNREACHABLE_TEXT = /Connection terminated|not queryable|timeout exceeded when trying to connect/;
 
+export const isDiskFault = (error: unknown): boolean =>
+  DISK_FAULT.test((error as { code?: string }).code ?? '');
+
 /** What to tell the user, if an error is an outage that passes by itself and not a fault in the code. */
 export function describeOutage({
   code = '',

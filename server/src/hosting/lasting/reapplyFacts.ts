@@ -35,7 +35,7 @@ async function raise(
 /** Gives a line for whatever the practitioner must now ask a client for. */
 type Reapply = (write: Write, news: News, latest: LatestClients) => Promise<string[] | void>;
 
-/** What a restore does about each kind of fact, in order. Null is for those that only explain others. */
+/** What a restore does about each kind of fact, in order. Null is for those that need only be stored. */
 const REAPPLY: Record<FactKind, Reapply | null> = {
   async count(write, news) {
     for (const { subject, value } of news.of('count')) {
@@ -68,6 +68,7 @@ const REAPPLY: Record<FactKind, Reapply | null> = {
   merged: null,
   erasedRow: null,
   heldDetails: null,
+  deletedImport: null,
 };
 
 function storedFacts({ db, practitionerId }: Scope): Promise<LastingFact[]> {

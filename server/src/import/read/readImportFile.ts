@@ -15,7 +15,6 @@ import { surveyOf, type Survey } from './survey';
 import { cutTo, oneLine } from './values';
 import { readVisits } from './visitRows';
 
-const ROWS_SHOWN = 5;
 const MOST_CHOICES = 50;
 const MOST_SERVICES = 1000;
 const CLIENTS_PER_BATCH = 300;
@@ -69,29 +68,24 @@ function batchesOfClients(entries: ClientEntry[]): ClientEntry[][] {
   return batches;
 }
 
-type Rows = Pick<FileReading, 'batches' | 'services' | 'repeats' | 'firstRows'> &
-  Partial<Pick<FileLayout, 'statuses'>>;
+type Rows = Pick<FileReading, 'batches' | 'services' | 'repeats'> & Partial<Pick<FileLayout, 'statuses'>>;
 
 function readRows(reader: RowReader, warn: (reason: string) => void): Rows {
-  const firstRowsOf = (entries: { row: number }[]): number[] =>
-    entries.slice(0, ROWS_SHOWN).map(({ row }) => row);
   const packed = (batches: object[][]): Uint8Array[] => batches.map((batch) => serialize(batch));
   if (reader.request.kind === 'clients') {
     const { entries, repeats } = readClients(reader);
     return {
-      firstRows: firstRowsOf(entries),
       batches: packed(batchesOfClients(entries)),
       services: [],
       repeats,
     };
   }
   const { entries, repeats, statuses } = readVisits(reader);
-  const firstRows = firstRowsOf(entries);
   if (entries.length > 0 && entries.every(({ durationMin }) => durationMin === undefined))
     warn('The file gives no lengths, so each visit gets its service’s, or an hour.');
   const batches = packed(batchesOfVisits(entries, reader.skipped));
   const services = sketchServices(entries, reader.request.currency).slice(0, MOST_SERVICES);
-  return { firstRows, batches, services, repeats, statuses };
+  return { batches, services, repeats, statuses };
 }
 
 /** Runs in a reader's process. It knows nothing of what the practice has stored. */
@@ -120,7 +114,7 @@ export async function readImportFile(file: Uint8Array, request: ReadRequest): Pr
     warn('Only one of the workbook’s sheets was read.', sheet.name);
   const short = (text = ''): string => cutTo(60, oneLine(text.slice(0, 200)));
   const { statuses = [], ...rows }: Rows = question
-    ? { firstRows: [], batches: [], services: [], repeats: 0 }
+    ? { batches: [], services: [], repeats: 0 }
     : readRows(reader, warn);
   return {
     ...rows,
