@@ -90,7 +90,8 @@ test('a client without a visit is texted a form, or scans it, and the code gives
   const { user, client, answer } = await withForm(await startWorking());
   await user.page.goto(`/clients/${client.id}`);
   await user.tap('Send a form');
-  expect(await addressOpenedBy(user, 'Text link')).toMatch(
+  await user.tap('Text link');
+  expect(await addressOpenedBy(user, 'Open the text')).toMatch(
     /^sms:\+12025550143\?&body=Maya Okafor asks you to fill in “Massage intake”: http.*\/book\/f\/[\w-]{43}$/,
   );
   await user.tap('QR code');

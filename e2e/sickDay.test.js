@@ -51,6 +51,14 @@ test.for([
     expect(await addressOpenedBy(user, 'Text Client 7')).toMatch(
       new RegExp(`^sms:07700900107.*${MESSAGE}.*/book/${slug}$`, 's'),
     );
+
+    await user.page.goto('/');
+    await user.tap(/2 clients have not been told/);
+    expect(await addressOpenedBy(user, 'Text Client 6')).toContain(MESSAGE);
+    await user.tap('Mark as told: Client 6');
+    await user.seesNo('Tell Client 6');
+    await user.tap('Mark as told: Client 7');
+    await user.seesNo('Tell Client 7');
   },
 );
 

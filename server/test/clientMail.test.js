@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, isoOf, MINUTE_MS } from '@wellness/core';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { everyDay, newPractice, ONLINE } from './support/apiClient';
 import { calendarIn, FRIDAY, headlines, linkIn, startWithJo, TUESDAY, WEDNESDAY } from './support/clientMail';
 import { codeIn } from './support/mailedPractice';
@@ -321,4 +321,35 @@ test('a practitioner whom no push reaches is mailed about requests and cancellat
   await api.updateNotificationPrefs({ newBooking: false });
   await bookOnline(FRIDAY);
   expect(await own()).toEqual([]);
+});
+
+test('mails whose answers are slow hold up no other practice’s', async () => {
+  const { anonymous, api, server, smtp, book, newMail } = await startWithJo({ smtp: {} });
+  const neighbour = await newPractice(anonymous, ONLINE);
+  await neighbour.api.confirmEmail({ code: codeIn((await newMail())[0]) });
+  let answer;
+  const answered = new Promise((resolve) => (answer = resolve));
+  onTestFinished(answer);
+  smtp.beforeAcknowledging = () => smtp.received.at(-1).to.text.startsWith('slow') && answered;
+  for (let index = 0; index < 14; index++) {
+    const client = await api.createClient({ fullName: 'Slow', email: `slow${index}@example.com` });
+    await book(hourly(index), { clientId: client.id, overrideAvailability: true });
+  }
+  const sending = [server.jobs.runAll()];
+  await expect.poll(() => smtp.received.length).toBeGreaterThan(0);
+  await neighbour.bookOnline(FRIDAY, { email: 'quick@example.com' });
+  sending.push(server.jobs.runAll());
+  await expect.poll(() => smtp.received.map(({ to }) => to.text)).toContain('quick@example.com');
+  answer();
+  await Promise.all(sending);
+  expect(smtp.received.filter(({ to }) => to.text.startsWith('slow'))).toHaveLength(14);
+});
+
+test('someone who takes a second place in a class is told how many they have', async () => {
+  const { api, service, bookJo, mailAt } = await startWithJo({ service: { capacity: 3 } });
+  await api.createClass({ serviceId: service.id, startsAt: FRIDAY });
+  await bookJo(FRIDAY);
+  expect((await mailAt())[0].text).not.toContain('places');
+  await bookJo(FRIDAY);
+  expect((await mailAt())[0].text).toContain('You have 2 places in this class.');
 });

@@ -84,3 +84,22 @@ test('each reminder is sent once across a restart, and by two servers that run a
     [0, 1, 2, 3, 4, 5, 6].map((hour) => `to${hour}@example.com`),
   );
 });
+
+test.for([
+  [24, 24, 48],
+  [24, 48, 72],
+  [24, 12, 24],
+  [48, 24, 48],
+  [2, 2, 4],
+  [2, 24, 2],
+])('a reminder of %i hours with a cut-off of %i comes %i hours ahead', async ([chosen, cutoff, hours]) => {
+  const { api, bookJo, mailAt } = await startWithJo();
+  await bookJo(FRIDAY);
+  await api.updatePractitioner({ clientReminderHours: chosen });
+  await api.updatePractitioner({ cancelCutoffHours: cutoff });
+  await mailAt();
+  expect(await mailAt(isoOf(Date.parse(FRIDAY) - hours * HOUR_MS - 1))).toEqual([]);
+  const mails = await mailAt(1);
+  expect(headlines(mails)).toEqual(REMINDER);
+  expect(mails[0].text.includes('You can move or cancel online until')).toBe(hours > cutoff);
+});

@@ -46,6 +46,28 @@ test('a client without email is reminded by text, and told by text of a sick day
   expect((await api.listTimeOff()).items).toMatchObject([{ startsAt: londonTime(dayFromNow(1), '00:00') }]);
 });
 
+test('a moved class names who gets no email, and they wait in Needs you until marked as told', async () => {
+  const { api, book, service } = await startWorking({ service: { name: 'Yoga', capacity: 5 } });
+  const startsAt = londonTime(dayFromNow(3), '10:00');
+  const { id } = await api.createClass({ serviceId: service.id, startsAt });
+  await book(startsAt);
+  for (const fullName of ['Ann Lee', 'Bo Chen'])
+    await book(startsAt, { clientId: (await api.createClient({ fullName })).id });
+  const { version } = await api.getClass({ id });
+  await api.updateClass({ id, version, startsAt: londonTime(dayFromNow(3), '14:00') });
+  await tap(/3 clients have not been told/);
+  expect(await textOpenedBy('Text Zoë Álvarez')).toMatch(/^Your booking has moved.*moved from.*10:00/s);
+  await tap('Mark as told: Zoë Álvarez');
+  await sees('2 clients have not been told');
+
+  await tab('Schedule');
+  await pick('Go to date', `${dayFromNow(3)}T12:00`);
+  await tap(/Yoga/);
+  await sees('Tell Ann Lee');
+  await tap('Cancel class');
+  await sees(/3 clients will get no email: .*Bo Chen/);
+});
+
 test('a client’s move is answered from Needs you by keeping the old time', async () => {
   const { api, bookOnline } = await startWorking(ONLINE);
   const startsAt = londonTime(dayFromNow(3), '10:00');

@@ -32,6 +32,8 @@ export interface MailedVisit extends CurrentNews {
   token?: string;
   /** False if it has gone to another client. The first then learns nothing of what it has become. */
   isOwn: boolean;
+  /** How many places the client has in its class. */
+  seats: number;
 }
 
 interface Envelope {
@@ -160,6 +162,7 @@ export function composeVisitMail(envelope: Envelope, visits: [MailedVisit, ...Ma
   const stop = first.token ? { label: 'Stop these emails', href: `${linkOf(first)}/emails` } : undefined;
   const cost = cancellationCostOf(all, clock);
   words.paragraphs.push(...cost.sentences);
+  if (isOnlyVisit && first.seats > 1) words.paragraphs.push(`You have ${first.seats} places in this class.`);
   const { senderName, replyTo } = senderOf(practitioner);
   const events = all.map((parts) => calendarEntryOf(parts, linkOf(parts), replyTo));
   return {

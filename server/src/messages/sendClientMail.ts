@@ -7,6 +7,7 @@ import { writePractice } from '../base/runtime/writePractice';
 import type { Mail } from '../base/transports/mailer';
 import { loadBooking, type LoadedBooking } from '../bookingLinks/bookingView';
 import { issueLink } from '../bookingLinks/links';
+import { countSeatsOfClient } from '../bookingLinks/seatsOfClient';
 import { clients, wantsMail, type ClientRow } from '../clients/clients';
 import { readStatement, type Statement } from '../documents/statement';
 import { formPathOf, issueFormLink } from '../forms/formLinks';
@@ -23,7 +24,7 @@ import { currentNewsOf, type CurrentNews } from './currentNews';
 import { holdUpOf } from './mailCaps';
 import { rebookingPathOf } from './rebooking';
 
-type Reason = NonNullable<ClientMailRow['reason']>;
+const idsOf = (mails: ClientMailRow[]): string[] => mails.map(({ id }) => id);
 
 interface Details {
   practitionerId: string;
@@ -33,6 +34,17 @@ interface Details {
   deleted?: { to: string; message: string | null };
 }
 
+/** Ends entries unsent. That is news again after a dismissal, unless the practitioner has told the client herself. */
+async function giveUp(
+  write: Write,
+  mails: ClientMailRow[],
+  outcome: Partial<Pick<ClientMailRow, 'status' | 'reason'>>,
+): Promise<void> {
+  await clientMails.updateAll(write, idsOf(mails), outcome);
+  const dismissed = mails.filter((mail) => mail.dismissed && !mail.mustBeTold);
+  if (dismissed.length > 0) await clientMails.updateAll(write, idsOf(dismissed), { dismissed: 0 });
+}
+
 /** Whom the entries of one mail go to. Gives nothing if they are closed instead, and a deferral if they must wait. */
 async function admit(
   write: Write,
@@ -40,16 +52,15 @@ async function admit(
   deleted?: Details['deleted'],
 ): Promise<{ client?: ClientRow; to: string } | Deferral | void> {
   const [{ clientId, appointmentId, despiteOptOut }] = mails;
-  const ids = mails.map(({ id }) => id);
   const client = clientId ? await clients.get(write, clientId) : undefined;
   const to = client ? client.email : deleted?.to;
   if (!to || (client && !wantsMail(client) && !despiteOptOut)) {
     // The practitioner asked for a document, and must hear that it did not go.
     const status = appointmentId ? 'skipped' : 'failed';
-    return void (await clientMails.updateAll(write, ids, { status, reason: 'not_wanted', dismissed: 0 }));
+    return giveUp(write, mails, { status, reason: 'not_wanted' });
   }
   const holdUp = await holdUpOf(write, mails, to);
-  await clientMails.updateAll(write, ids, holdUp ? { reason: holdUp.reason } : { counted: 1 });
+  await clientMails.updateAll(write, idsOf(mails), holdUp ? { reason: holdUp.reason } : { counted: 1 });
   return holdUp ? new Deferral(holdUp.waitMs) : { client, to };
 }
 
@@ -61,15 +72,13 @@ type Due = CurrentNews & { booking: LoadedBooking };
 async function dueOf(write: Write, mailId: string): Promise<Due | void> {
   const mail = await clientMails.find(write, mailId);
   if (mail?.status !== 'waiting' || !mail.appointmentId) return;
-  const end = async (status: 'skipped' | 'failed', reason: Reason): Promise<void> =>
-    void (await clientMails.update(write, mail, { status, reason, dismissed: false }));
   const booking = await loadBooking(write, mail.appointmentId);
   const current = await currentNewsOf(write, mail, booking.appointment);
   const isTooLate = current
     ? current.news !== 'reminder' && !isWorthTelling(current.visit, write.now)
     : mail.about === 'reminder' && mail.startsAt <= write.now;
-  if (isTooLate) return end('failed', mail.reason ?? 'mail_server');
-  return current ? { ...current, booking } : end('skipped', 'outdated');
+  if (isTooLate) return giveUp(write, [mail], { status: 'failed', reason: mail.reason ?? 'mail_server' });
+  return current ? { ...current, booking } : giveUp(write, [mail], { status: 'skipped', reason: 'outdated' });
 }
 
 async function prepareVisits(
@@ -92,7 +101,9 @@ async function prepareVisits(
   for (const each of due.sort((a, b) => a.visit.startsAt.localeCompare(b.visit.startsAt))) {
     const { id: appointmentId, clientId } = each.booking.appointment;
     const token = client && (await issueLink(write, { appointmentId, clientId: client.id, channel: 'mail' }));
-    visits.push({ ...each, token, isOwn: clientId === each.mail.clientId });
+    const isOwn = clientId === each.mail.clientId;
+    const seats = isOwn ? await countSeatsOfClient(write.db, each.booking.appointment) : 0;
+    visits.push({ ...each, token, isOwn, seats });
   }
   const lost = visits.filter(({ visit }) => visit.status === 'cancelled');
   const lostServiceIds = lost.filter(({ isOwn }) => isOwn).map(({ booking }) => booking.service.id);
@@ -178,13 +189,9 @@ function record(
       .where('id', 'in', mailIds)
       .where('status', '=', 'waiting')
       .execute();
-    if (waiting.length > 0)
-      await clientMails.updateAll(
-        write,
-        waiting.map(({ id }) => id),
-        // It may have been dismissed while it waited, but a failure is news.
-        { ...outcome, ...(outcome.status === 'failed' && { dismissed: 0 }) },
-      );
+    if (waiting.length === 0) return;
+    if (outcome.status === 'failed') await giveUp(write, waiting, outcome);
+    else await clientMails.updateAll(write, idsOf(waiting), outcome);
     const clientId = waiting[0]?.clientId;
     if (clientId && outcome.status === 'waiting') await markHeldUp(write, clientId);
   });

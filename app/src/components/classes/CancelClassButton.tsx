@@ -23,7 +23,7 @@ import { TextField } from '../ui/TextField';
 
 interface Props {
   entry: ClassEntry;
-  onTry: (cancelling: ClassEntry[], message: string) => void;
+  onTry: (cancelling: ClassEntry[]) => void;
 }
 
 export function CancelClassButton({ entry, onTry }: Props): ReactNode {
@@ -51,7 +51,7 @@ export function CancelClassButton({ entry, onTry }: Props): ReactNode {
     schema: cancelClassInput,
     toRequest: (values) => ({ ...values, version }),
     submit(request) {
-      onTry(cancelling, request.message ?? '');
+      onTry(cancelling);
       return plan
         .save((following) => api('cancelClass', { id, ...request, ...following }))
         .catch(afterRefusal);

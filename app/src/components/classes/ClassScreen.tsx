@@ -28,6 +28,7 @@ import { VisitPlace } from '../appointments/VisitPlace';
 import { OnlineButton } from '../editing/OnlineButton';
 import { HistoryNotice } from '../frame/HistoryNotice';
 import { StackScreen } from '../frame/screens';
+import { MailedClients, UntoldClients } from '../messages/WhoWasTold';
 import { ClashNotices } from '../outsideCalendars/ClashNotices';
 import { NotLoaded } from '../series/NotLoaded';
 import { usePracticeClock } from '../timePickers/usePracticeClock';
@@ -40,7 +41,6 @@ import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { AddToClass } from './AddToClass';
 import { CancelClassButton } from './CancelClassButton';
-import { CancelledClients } from './CancelledClients';
 import { lookOfClass } from './classLook';
 import { MarkAttendance } from './MarkAttendance';
 import { SeatRow } from './SeatRow';
@@ -84,7 +84,6 @@ function Register({ entry }: { entry: ClassEntry }): ReactNode {
   const clients = useAppSelector((state) => state.records.clients);
   const cancelledSeats = useAppSelector((state) => selectCancelledSeats(state, id));
   const [absentIds, setAbsentIds] = useState<string[]>([]);
-  const [message, setMessage] = useState('');
   const cancelled = useCancelledHere();
   // From its own day on, a class that is usually paid for opens ready for that.
   const isUsuallyPaid = useAppSelector((state) => selectTakesPaymentFor(state, entry.serviceId));
@@ -111,6 +110,10 @@ function Register({ entry }: { entry: ClassEntry }): ReactNode {
     >
       <ClassHeading entry={entry} place={place} />
       <ClashNotices bookingId={id} />
+      {!isOn && cancelled.entries.length > 0 && (
+        <Notice urgent tone="accent" icon="check" message={`${countEntries(cancelled.entries)} cancelled.`} />
+      )}
+      <UntoldClients about={(visit) => visit.classId === id || cancelled.visits.includes(visit)} />
       {/* A call is joined before the register is taken. An address can wait until after it. */}
       {!!place?.videoUrl && placeCard}
       <HistoryNotice status={history} noun="registers" />
@@ -153,17 +156,7 @@ function Register({ entry }: { entry: ClassEntry }): ReactNode {
           <AddToClass entry={entry} />
         </Section>
       )}
-      {!isOn && cancelled.entries.length > 0 && (
-        <>
-          <Notice
-            urgent
-            tone="accent"
-            icon="check"
-            message={`${countEntries(cancelled.entries)} cancelled.`}
-          />
-          <CancelledClients visits={cancelled.visits} message={message} />
-        </>
-      )}
+      {!isOn && <MailedClients cancelled={cancelled.visits} />}
       {cancelledBefore.length > 0 && (
         <Section title="Cancelled places">
           <GrowingList
@@ -175,13 +168,7 @@ function Register({ entry }: { entry: ClassEntry }): ReactNode {
       )}
       {!place?.videoUrl && placeCard}
       {isOn && hasSeats && !hasTakenPlace(entry) && (
-        <CancelClassButton
-          entry={entry}
-          onTry={(classes, typed) => {
-            cancelled.willCancel(classes);
-            setMessage(typed);
-          }}
-        />
+        <CancelClassButton entry={entry} onTry={cancelled.willCancel} />
       )}
     </StackScreen>
   );

@@ -3,6 +3,7 @@ import type { Client } from '@wellness/core';
 import { useState, type ReactNode } from 'react';
 import { selectHasAny } from '../../redux/clients/holdings';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { selectUntold } from '../../redux/messages/untold';
 import { countUnsentNotes } from '../../redux/notes/selectors';
 import { deleteClient } from '../../redux/notes/thunks';
 import { formatCount } from '../../utils/format/amounts';
@@ -21,6 +22,7 @@ function WhatIsErased({ client: { id, noteCount, balances } }: { client: Client 
   const hasForms = useAppSelector((state) => selectHasAny(state, 'formResponses', id));
   const hasPacks = useAppSelector((state) => selectHasAny(state, 'packs', id));
   const hasPayments = useAppSelector((state) => selectHasAny(state, 'payments', id));
+  const untold = useAppSelector((state) => selectUntold(state).find(({ clientId }) => clientId === id));
   const lines = [
     `This erases their details and ${formatCount(notes, 'note')}, and cannot be undone.`,
     hasForms && 'Their forms and signed consents are erased too.',
@@ -35,6 +37,12 @@ function WhatIsErased({ client: { id, noteCount, balances } }: { client: Client 
       <Notice
         tone="warning"
         message={balances.length > 0 && `${describeBalances(balances)}. This is forgotten with them.`}
+      />
+      <Notice
+        tone="warning"
+        message={
+          !!untold && 'They have not been told of a change to a visit. Tell them first, from Needs you.'
+        }
       />
     </>
   );

@@ -29,6 +29,7 @@ import { useNow } from '../ui/useNow';
 import { EndingSeriesRow } from './EndingSeriesRow';
 import { TomorrowsTextsRow } from './TomorrowsTextsRow';
 import { UnsavedNotesRow } from './UnsavedNotesRow';
+import { UntoldNeedRow } from './UntoldNeedRow';
 
 const FIRST_SHOWN = 4;
 
@@ -157,6 +158,8 @@ function rowFor(need: Need): ReactNode {
       return <DuplicateNeedRow key={need.key} need={need} />;
     case 'import':
       return <ImportNeedRow key={need.key} need={need} />;
+    case 'untold':
+      return <UntoldNeedRow key={need.key} clients={need.clients} />;
     case 'mail':
       return <MailNeedRow key={need.key} mails={need.mails} />;
   }

@@ -5,11 +5,10 @@ import { useApi, useAppSelector } from '../../redux/hooks';
 import { selectWhyNoDocument } from '../../redux/messages/reach';
 import { selectMailsWith } from '../../redux/messages/selectors';
 import { selectPractitioner } from '../../redux/practice/selectors';
-import { contact } from '../../utils/device/contact';
-import { ActionButton } from '../editing/ActionButton';
 import { OnlineButton } from '../editing/OnlineButton';
 import { SendDocumentButton, WhereDocumentGoes } from '../messages/DocumentMail';
 import { MailLog } from '../messages/MailLog';
+import { TextLinkButton } from '../messages/TextLinkButton';
 import { Column, Row } from '../ui/Layout';
 
 interface Props {
@@ -27,9 +26,9 @@ export function SendForm({ client: { id: clientId, phone }, form, onLeave }: Pro
   const document = { clientId, formId: form.id, paymentId: null, period: null };
   const mails = useAppSelector((state) => selectMailsWith(state, document));
   const canMail = useAppSelector((state) => !selectWhyNoDocument(state, clientId));
-  const text = async (to: string): Promise<void> => {
+  const write = async (): Promise<string> => {
     const { url } = await api('createFormLink', { clientId, formId: form.id, channel: 'text' });
-    await contact('text', to, `${displayName} asks you to fill in “${form.name}”: ${url}`);
+    return `${displayName} asks you to fill in “${form.name}”: ${url}`;
   };
   const showCode = (): void => {
     onLeave?.();
@@ -38,16 +37,7 @@ export function SendForm({ client: { id: clientId, phone }, form, onLeave }: Pro
   return (
     <Column gap="sm">
       <Row wrap gap="sm" style={{ alignItems: 'flex-start' }}>
-        {!!phone && (
-          <ActionButton
-            grow
-            onlyReads
-            label="Text link"
-            icon="message-circle"
-            variant="soft"
-            action={() => text(phone)}
-          />
-        )}
+        {!!phone && <TextLinkButton key={`${clientId} ${form.id} ${phone}`} phone={phone} write={write} />}
         <OnlineButton grow label="QR code" icon="grid" variant="soft" onPress={showCode} />
       </Row>
       <SendDocumentButton document={document} labels={{ first: 'Email link', again: 'Email again' }} />

@@ -1,6 +1,7 @@
 import type { ClientMail } from '@wellness/core';
 import uniqBy from 'lodash/uniqBy';
 import type { ReactNode } from 'react';
+import { selectClientName } from '../../redux/appointments/selectors';
 import { useApi, useAppSelector } from '../../redux/hooks';
 import { selectCanMailNow } from '../../redux/messages/selectors';
 import { ActionButton } from '../editing/ActionButton';
@@ -11,9 +12,15 @@ interface Props {
   /** Nothing is shown unless the appointment is still theirs. */
   clientId: string | null;
   label?: string;
+  fullLabel?: string;
 }
 
-export function SendMailButton({ appointmentId, clientId, label = 'Send again' }: Props): ReactNode {
+export function SendMailButton({
+  appointmentId,
+  clientId,
+  label = 'Send again',
+  fullLabel,
+}: Props): ReactNode {
   const api = useApi();
   const now = useNow();
   const canMail = useAppSelector((state) => {
@@ -24,6 +31,7 @@ export function SendMailButton({ appointmentId, clientId, label = 'Send again' }
   return (
     <ActionButton
       label={label}
+      fullLabel={fullLabel}
       icon="send"
       variant="soft"
       action={() => api('mailAppointment', { id: appointmentId })}
@@ -34,11 +42,20 @@ export function SendMailButton({ appointmentId, clientId, label = 'Send again' }
 /** For one client's mail. The server dismisses a mail about several visits as a whole. */
 export function DismissMailButton({ mails }: { mails: ClientMail[] }): ReactNode {
   const api = useApi();
+  const name = useAppSelector((state) => selectClientName(state, mails[0]?.clientId ?? null));
+  const mustBeTold = mails.some((mail) => mail.mustBeTold);
   return (
     <ActionButton
-      label="Dismiss"
+      label={mustBeTold ? 'Mark as told' : 'Dismiss'}
+      fullLabel={mustBeTold ? `Mark as told: ${name}` : undefined}
       variant="plain"
-      action={() => Promise.all(uniqBy(mails, 'createdAt').map(({ id }) => api('dismissClientMail', { id })))}
+      action={() =>
+        Promise.all(
+          uniqBy(mails, ({ createdAt, stamp }) => `${createdAt} ${stamp}`).map(({ id }) =>
+            api('dismissClientMail', { id }),
+          ),
+        )
+      }
     />
   );
 }

@@ -1,8 +1,7 @@
-import type { ClientMail } from '@wellness/core';
+import { isStuck, type ClientMail } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { selectClientName } from '../../redux/appointments/selectors';
 import { useAppSelector } from '../../redux/hooks';
-import { isStuck } from '../../redux/messages/selectors';
 import { formatMoment } from '../../utils/format/dates';
 import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { ActionRow } from '../ui/ActionRow';

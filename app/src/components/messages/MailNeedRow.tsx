@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ClientMail } from '@wellness/core';
 import uniqBy from 'lodash/uniqBy';
 import type { PropsWithChildren, ReactNode } from 'react';
@@ -7,6 +6,7 @@ import { useAppSelector } from '../../redux/hooks';
 import type { StuckMail } from '../../redux/messages/selectors';
 import { formatMoment } from '../../utils/format/dates';
 import { sortedBy } from '../../utils/sortedBy';
+import { useLinkTo, type Link } from '../frame/useLinkTo';
 import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { ActionRow } from '../ui/ActionRow';
 import { IconDisc } from '../ui/Badges';
@@ -20,10 +20,10 @@ interface Props {
   /** The one that the row describes. */
   mail: ClientMail;
   about: string | null | undefined;
-  onPress: () => void;
+  link: Link;
 }
 
-function StuckRow({ mails, mail, about, onPress, children }: PropsWithChildren<Props>): ReactNode {
+function StuckRow({ mails, mail, about, link, children }: PropsWithChildren<Props>): ReactNode {
   const name = useAppSelector((state) => selectClientName(state, mail.clientId));
   const email = useAppSelector((state) => state.records.clients[mail.clientId ?? '']?.email);
   return (
@@ -31,7 +31,7 @@ function StuckRow({ mails, mail, about, onPress, children }: PropsWithChildren<P
       leading={<IconDisc {...mailLookOf(mail)} />}
       title={`${nameOutcome(mail)}: ${name}`}
       detail={[about, email, explainOutcome(mail)].filter(Boolean).join(' · ')}
-      onPress={onPress}
+      {...link}
     >
       <DismissMailButton mails={mails} />
       {children}
@@ -40,7 +40,7 @@ function StuckRow({ mails, mail, about, onPress, children }: PropsWithChildren<P
 }
 
 function VisitsRow({ mails }: { mails: StuckMail }): ReactNode {
-  const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const { today, timeZone } = usePracticeClock();
   const now = useNow();
   const visits = sortedBy(uniqBy([...mails].reverse(), 'appointmentId'), ({ startsAt }) => startsAt);
@@ -53,7 +53,7 @@ function VisitsRow({ mails }: { mails: StuckMail }): ReactNode {
       mails={mails}
       mail={mail}
       about={`${formatMoment(Date.parse(mail.startsAt), timeZone, today)} visit${others}`}
-      onPress={() => navigation.navigate('Appointment', { id })}
+      link={linkTo('Appointment', { id })}
     >
       <SendMailButton appointmentId={id} clientId={mail.clientId} />
     </StuckRow>
@@ -61,7 +61,7 @@ function VisitsRow({ mails }: { mails: StuckMail }): ReactNode {
 }
 
 function DocumentRow({ mails }: { mails: StuckMail }): ReactNode {
-  const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const mail = mails.at(-1) ?? mails[0];
   const { paymentId, period } = mail;
   const clientId = mail.clientId ?? '';
@@ -71,11 +71,7 @@ function DocumentRow({ mails }: { mails: StuckMail }): ReactNode {
       mails={mails}
       mail={mail}
       about={period ? describePeriod(period) : number ? `Receipt ${number}` : null}
-      onPress={() =>
-        paymentId
-          ? navigation.navigate('Payment', { id: paymentId })
-          : navigation.navigate('Statement', { id: clientId })
-      }
+      link={paymentId ? linkTo('Payment', { id: paymentId }) : linkTo('Statement', { id: clientId })}
     >
       <SendDocumentButton document={{ clientId, paymentId, period }} />
     </StuckRow>
@@ -83,18 +79,13 @@ function DocumentRow({ mails }: { mails: StuckMail }): ReactNode {
 }
 
 function FormRow({ mails }: { mails: StuckMail }): ReactNode {
-  const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const mail = mails.at(-1) ?? mails[0];
   const { clientId, formId } = mail;
   const form = useAppSelector((state) => state.records.forms[formId ?? '']);
   if (!clientId) return null;
   return (
-    <StuckRow
-      mails={mails}
-      mail={mail}
-      about={form?.name}
-      onPress={() => navigation.navigate('Client', { id: clientId })}
-    >
+    <StuckRow mails={mails} mail={mail} about={form?.name} link={linkTo('Client', { id: clientId })}>
       {form && <SendDocumentButton document={{ ...mail, clientId }} />}
     </StuckRow>
   );

@@ -6,6 +6,7 @@ import { useAppSelector } from '../../redux/hooks';
 import { selectWhyNoMail } from '../../redux/messages/reach';
 import { isOnItsWay, selectCanMailNow, selectMailsOf } from '../../redux/messages/selectors';
 import { selectLatestNews, selectLostVisit } from '../../redux/messages/texts';
+import { selectUntoldNews } from '../../redux/messages/untold';
 import { Section } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { useNow } from '../ui/useNow';
@@ -25,7 +26,10 @@ export function VisitMessages({ appointment }: { appointment: Appointment }): Re
   const client = useAppSelector((state) => state.records.clients[clientId ?? '']);
   const why = useAppSelector((state) => selectWhyNoMail(state, appointment, now));
   const canMail = useAppSelector((state) => selectCanMailNow(state, appointment, now));
-  const news = useAppSelector((state) => selectLatestNews(state, appointment), isEqual);
+  const news = useAppSelector(
+    (state) => selectUntoldNews(state, appointment) ?? selectLatestNews(state, appointment),
+    isEqual,
+  );
   const lost = useAppSelector((state) => selectLostVisit(state, appointment), shallowEqual);
   const loser = useAppSelector((state) => state.records.clients[lost?.clientId ?? '']);
 
@@ -51,7 +55,11 @@ export function VisitMessages({ appointment }: { appointment: Appointment }): Re
             .join(' ')}
         </Text>
       )}
-      <SendMailButton appointmentId={id} clientId={clientId} label={last ? 'Send again' : 'Send by email'} />
+      <SendMailButton
+        appointmentId={id}
+        clientId={clientId}
+        label={last && last.status !== 'skipped' ? 'Send again' : 'Send by email'}
+      />
       {canText && <TextButton {...news} label="Write it as a text" />}
       {canTextLoser && (
         <TextButton visit={lost} news="cancelled" label={`Text ${loser.fullName} that it is off`} />

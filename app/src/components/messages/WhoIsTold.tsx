@@ -15,10 +15,17 @@ import { WHY_NO_MAIL } from './mailWords';
 interface Props {
   /** Each visit as it will be once the action is taken. */
   visits: ClientsVisit[];
-  /** The screen lists the clients itself, so here they are only counted. */
+  /** For many clients. Those who are emailed are only counted, and the others named without the reason. */
   listed?: boolean;
   notify: boolean;
   onChange: (notify: boolean) => void;
+}
+
+const MOST_NAMED = 12;
+
+function nameSome(names: string[]): string {
+  const rest = names.length - MOST_NAMED;
+  return names.slice(0, MOST_NAMED).join(', ') + (rest > 0 ? ` and ${rest} more` : '');
 }
 
 /** Says before an action who will be emailed and who will not, with the switch to tell nobody this time. */
@@ -57,7 +64,7 @@ export function WhoIsTold({ visits, listed, notify, onChange }: Props): ReactNod
   };
   const notMailed = !listed
     ? left.map(({ client, why }) => `${client.fullName} is not emailed: ${WHY_NO_MAIL[why]}.`).join(' ')
-    : `${formatCount(left.length, 'client')} will get no email.`;
+    : `${formatCount(left.length, 'client')} will get no email: ${nameSome(left.map(({ client }) => client.fullName))}.`;
   return (
     <Column gap="xs">
       {recipients.length > 0 && (

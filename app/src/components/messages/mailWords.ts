@@ -1,4 +1,4 @@
-import type { ClientMail, StatementPeriod } from '@wellness/core';
+import type { ClientMail, News, StatementPeriod } from '@wellness/core';
 import type { WhyNoMail } from '../../redux/messages/reach';
 import { formatDate } from '../../utils/format/dates';
 import { formatDayRange } from '../../utils/format/ranges';
@@ -13,6 +13,20 @@ export const WHY_NO_MAIL: Record<WhyNoMail, string> = {
   off_for_practice: 'emails to clients are off',
   off_for_client: 'their emails are turned off',
   time_passed: 'this time has passed',
+};
+
+/** Each is followed by the visit's time as it now is. */
+export const NEWS_NAMES: Record<News, string> = {
+  requested: 'Requested',
+  confirmed: 'Confirmed',
+  declined: 'Declined',
+  cancelled: 'Cancelled',
+  moved: 'New time',
+  requestMoved: 'New time',
+  moveRequested: 'Asks for',
+  oldTimeStands: 'Old time kept',
+  changed: 'Changed',
+  reminder: 'Reminder',
 };
 
 const MAIL_NAMES = withFallback<ClientMail['about'], string>(
@@ -42,7 +56,7 @@ const REASONS = withFallback<NonNullable<ClientMail['reason']>, string>(
     address_refused: 'The address was refused. Check it in the client’s record.',
     no_mail_server: 'This server is not set up to send email.',
     outdated: 'It was overtaken by a later change.',
-    not_wanted: 'The client had no email by then, or had turned them off.',
+    not_wanted: 'Their emails were turned off, or they had no address by then.',
     restored: 'The server was restored from a backup first.',
     no_email: 'There was no email on record.',
     off_for_practice: 'Emails to clients were off.',

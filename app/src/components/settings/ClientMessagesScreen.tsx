@@ -1,3 +1,4 @@
+import { reminderLeadHours } from '@wellness/core';
 import union from 'lodash/union';
 import type { ReactNode } from 'react';
 import { useApi, useAppSelector, useOffline } from '../../redux/hooks';
@@ -23,11 +24,16 @@ function describeLead(hours: number): string {
 export function ClientMessagesScreen(): ReactNode {
   const api = useApi();
   const offline = useOffline();
-  const { messageClients = false, clientReminderHours = 0 } = useAppSelector(selectPractitioner) ?? {};
+  const {
+    messageClients = false,
+    clientReminderHours = 0,
+    cancelCutoffHours = 0,
+  } = useAppSelector(selectPractitioner) ?? {};
   const sendsMail = useAppSelector((state) => state.server.sendsMail);
   const { values, change, failure } = useInstantSetting({ messageClients, clientReminderHours }, (changes) =>
     api('updatePractitioner', changes),
   );
+  const lead = reminderLeadHours({ ...values, cancelCutoffHours });
   return (
     <StackScreen title="Emails to clients">
       <Notice
@@ -59,6 +65,12 @@ export function ClientMessagesScreen(): ReactNode {
               value={values.clientReminderHours}
               onChange={(hours) => change({ clientReminderHours: hours })}
             />
+            {lead !== values.clientReminderHours && (
+              <Text variant="small" color="muted">
+                It goes out {describeLead(lead)} ahead, so that they have it before your cut-off of{' '}
+                {describeLead(cancelCutoffHours)} for moving or cancelling.
+              </Text>
+            )}
           </Field>
         )}
         <Notice urgent message={failure} />

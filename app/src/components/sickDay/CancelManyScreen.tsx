@@ -1,5 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { intervalOf, localDate, spanOfDays, type Appointment, type Interval } from '@wellness/core';
+import {
+  intersects,
+  intervalOf,
+  localDate,
+  spanOfDays,
+  type Appointment,
+  type Interval,
+} from '@wellness/core';
 import type { ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 import { inOrderOfStart } from '../../redux/classes/selectors';
@@ -13,12 +20,12 @@ import { describeTimeOff } from '../../utils/schedule/timeOffDays';
 import { asCancelled } from '../../utils/schedule/waitingMoves';
 import { AppointmentRow } from '../appointments/AppointmentRow';
 import { useAppointmentNames } from '../appointments/useAppointmentNames';
-import { CancelledClients } from '../classes/CancelledClients';
 import { EntryRow } from '../classes/EntryRow';
 import { FormScreen } from '../editing/FormScreen';
 import { MissingScreen, StackScreen } from '../frame/screens';
 import { WHY_NO_MAIL } from '../messages/mailWords';
 import { WhoIsTold } from '../messages/WhoIsTold';
+import { MailedClients, UntoldClients } from '../messages/WhoWasTold';
 import { CancellingNotice } from '../money/payments/ChargeFields';
 import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { Button } from '../ui/Button';
@@ -74,11 +81,12 @@ function CancelMany({ span, when, blocksIt = false }: Props): ReactNode {
   const navigation = useNavigation();
   const now = useNow();
   const { form, booked, cancelled } = useCancelMany(span, blocksIt);
-  const { message, notifyClient } = form.values;
+  const { notifyClient } = form.values;
   const done = cancelled.entries.length > 0 && `${countEntries(cancelled.entries)} cancelled.`;
   const others = (
     <>
-      <CancelledClients visits={cancelled.visits} message={message.trim()} />
+      <UntoldClients about={(visit) => visit.status === 'cancelled' && intersects(intervalOf(visit), span)} />
+      <MailedClients cancelled={cancelled.visits} />
       <MovingInto span={span} />
     </>
   );

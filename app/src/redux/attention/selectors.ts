@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { addDays, dateAt, DAY_MS, isoOf, type Appointment } from '@wellness/core';
+import { addDays, dateAt, DAY_MS, isoOf, isStuck, type Appointment } from '@wellness/core';
 import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
 import { shallowEqual } from 'react-redux';
@@ -15,7 +15,8 @@ import { selectDuplicateNeeds, type DuplicateNeed } from '../clients/needs';
 import { selectFormNeeds, type FormNeed } from '../forms/needs';
 import { selectImportNeeds, type ImportNeed } from '../import/needs';
 import { selectWhyNoMail } from '../messages/reach';
-import { isStuck, selectMailsOf, selectStuckMail, type StuckMail } from '../messages/selectors';
+import { selectMailsOf, selectStuckMail, type StuckMail } from '../messages/selectors';
+import { selectUntold, type Untold } from '../messages/untold';
 import { selectUnsavedNotes } from '../notes/selectors';
 import { selectCalendarNeeds, type CalendarNeed } from '../outsideCalendars/needs';
 import { selectPractitioner, selectTimeZone } from '../practice/selectors';
@@ -37,6 +38,7 @@ export type Need =
   | { kind: 'register'; key: string; classId: string; seats: Appointment[] }
   | { kind: 'texts'; key: string; visits: ScheduleEntry[] }
   | { kind: 'seriesEnding'; key: string; endings: EndingSeries[] }
+  | { kind: 'untold'; key: string; clients: Untold[] }
   | { kind: 'mail'; key: string; mails: StuckMail };
 
 const selectNow = (_: RootState, now: number): number => now;
@@ -55,12 +57,13 @@ const selectSetupNeeds = createSelector(
   (...kinds): Need[] => kinds.flatMap((kind) => (kind ? { kind, key: kind } : [])),
 );
 
-const selectMailNeeds = createSelector([selectStuckMail], (stuck): Need[] =>
-  stuck
-    // The row about the unconfirmed email speaks for all the mail that it holds up.
+const selectMailNeeds = createSelector([selectUntold, selectStuckMail], (clients, stuck): Need[] => [
+  ...(clients.length > 0 ? [{ kind: 'untold', key: 'untold', clients } as const] : []),
+  ...stuck
+    // The row about the unconfirmed email speaks for the mail that it holds up.
     .filter(([{ status, reason }]) => status !== 'waiting' || reason !== 'email_unconfirmed')
-    .map((mails) => ({ kind: 'mail', key: mails[0].id, mails })),
-);
+    .map((mails): Need => ({ kind: 'mail', key: mails[0].id, mails })),
+]);
 
 /** Tomorrow's confirmed visits of which no mail reminds the client. */
 const selectUnreminded = createSelector(
@@ -71,7 +74,7 @@ const selectUnreminded = createSelector(
     const isReminded = (visit: ScheduleEntry): boolean => {
       if (!reminds || selectWhyNoMail(state, visit, now)) return false;
       const last = selectMailsOf(state, visit.id).findLast(({ clientId }) => clientId === visit.clientId);
-      return !last || !isStuck(last);
+      return !last || last.status === 'skipped' || !isStuck(last);
     };
     const tomorrow = addDays(dateAt(now, selectTimeZone(state)), 1);
     return (selectAppointmentsByDay(state).get(tomorrow) ?? []).filter(

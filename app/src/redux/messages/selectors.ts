@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { isWorthTelling, type Appointment, type ClientMail } from '@wellness/core';
+import { isStuck, isWorthTelling, unsettledOf, type Appointment, type ClientMail } from '@wellness/core';
 import groupBy from 'lodash/groupBy';
 import { sortedBy } from '../../utils/sortedBy';
 import type { RootState } from '../state';
@@ -49,10 +49,6 @@ export const selectMailedStatements = createSelector(
     inOrder(Object.values(mails).filter((mail) => mail.period && mail.clientId === clientId)),
 );
 
-/** It failed, or something is holding it up. */
-export const isStuck = ({ status, reason }: ClientMail): boolean =>
-  status === 'failed' || (status === 'waiting' && !!reason);
-
 /** It has left, or is about to. */
 export const isOnItsWay = (mail: ClientMail): boolean =>
   mail.status === 'sent' || (mail.status === 'waiting' && !isStuck(mail));
@@ -60,24 +56,23 @@ export const isOnItsWay = (mail: ClientMail): boolean =>
 /** What is stuck of one client's mail about one subject, or about visits that were mailed together. Oldest first. */
 export type StuckMail = [ClientMail, ...ClientMail[]];
 
-/** Once a later mail has reached the client, an earlier one needs nothing more. */
-const selectStuckBySubject = createSelector([selectMailsBySubject], (bySubject) =>
+export const selectUnsettledBySubject = createSelector([selectMailsBySubject], (bySubject) =>
   Object.values(bySubject)
     .filter((mails) => mails.some(isStuck))
     .flatMap((mails) => Object.values(groupBy(inOrder(mails), 'clientId')))
-    .map((mails) =>
-      mails
-        .slice(mails.findLastIndex(({ status }) => status === 'sent') + 1)
-        .filter((mail) => isStuck(mail) && !mail.dismissed),
-    )
+    .map(unsettledOf)
     .filter((mails): mails is StuckMail => mails.length > 0),
 );
 
-/** Mail that the practitioner has yet to deal with. A mail has a record for each visit that it is about. */
-export const selectStuckMail = createSelector([selectStuckBySubject], (bySubject) => {
+/** It holds news that the client cannot do without. */
+export const isOwed = (mails: StuckMail): boolean => mails.some(({ mustBeTold }) => mustBeTold);
+
+/** Other mail that did not go, such as a reminder or a receipt. A mail has a record for each visit that it is about. */
+export const selectStuckMail = createSelector([selectUnsettledBySubject], (bySubject) => {
   const sentAs = (mails: StuckMail): string =>
     mails[0].appointmentId ? `${mails[0].clientId} ${mails.at(-1)?.createdAt}` : subjectOf(mails[0]);
-  return Object.values(groupBy(bySubject, sentAs)).map((together) => inOrder(together.flat()) as StuckMail);
+  const others = bySubject.filter((mails) => !isOwed(mails));
+  return Object.values(groupBy(others, sentAs)).map((together) => inOrder(together.flat()) as StuckMail);
 });
 
 /** Whether asking for a mail would send one. That works also in a practice that mails nobody unasked. */

@@ -12,6 +12,7 @@ import {
   type Telling,
   type VisitDetail,
 } from '@wellness/core';
+import groupBy from 'lodash/groupBy';
 import { bookingLinkOf } from '../../utils/bookingLink';
 import { asCancelled, timesFrom } from '../../utils/schedule/waitingMoves';
 import { selectActivityNewestFirst } from '../activity/selectors';
@@ -27,6 +28,8 @@ const MOST_DATES = 8;
 export interface TextNews extends Partial<Pick<Telling, 'known' | 'message'>> {
   visit: Appointment;
   news: News;
+  /** More for the same text. Without it, the visits of its series that changed with it. */
+  others?: TextNews[];
 }
 
 const selectHistoryOf = createSelector(
@@ -63,28 +66,35 @@ export function selectLostVisit(state: RootState, appointment: Appointment): App
 const ALSO: Partial<Record<News, string>> = {
   confirmed: 'Also booked',
   cancelled: 'Also cancelled',
+  declined: 'Also declined',
   moved: 'Later visits are now',
   changed: 'Also changed',
 };
 
-/** The later visits of a series that the same write changed. A text names them briefly, where a mail lists each. */
-function selectAlsoChanged(state: RootState, { visit, news }: TextNews, clock: Clock): VisitDetail[] {
-  const label = ALSO[news];
-  const dates = selectOwnInSeries(state, visit)
+function selectChangedInSeries(state: RootState, { visit, news }: TextNews): TextNews[] {
+  if (!ALSO[news]) return [];
+  return selectOwnInSeries(state, visit)
     .filter(
       ({ stamp, status, startsAt }) =>
         stamp === visit.stamp && status === visit.status && startsAt > visit.startsAt,
     )
-    .map(({ startsAt }) => wordMoment(Date.parse(startsAt), clock, 'shortDay'));
-  if (!label || dates.length === 0) return [];
-  const shown =
-    dates.length > MOST_DATES
-      ? [
-          ...dates.slice(0, MOST_DATES - 1),
-          `and ${dates.length - MOST_DATES + 1} more, up to ${dates.at(-1)}`,
-        ]
-      : dates;
-  return [{ label, text: shown.join('; ') }];
+    .map((later) => ({ visit: later, news }));
+}
+
+/** A text names further visits briefly, where a mail lists each. */
+function wordOthers(others: TextNews[], clock: Clock): VisitDetail[] {
+  const labelOf = ({ news }: TextNews): string | undefined => ALSO[news] ?? ALSO.changed;
+  return Object.entries(groupBy(others, labelOf)).map(([label, alike]) => {
+    const dates = alike.map(({ visit }) => wordMoment(Date.parse(visit.startsAt), clock, 'shortDay'));
+    const shown =
+      dates.length > MOST_DATES
+        ? [
+            ...dates.slice(0, MOST_DATES - 1),
+            `and ${dates.length - MOST_DATES + 1} more, up to ${dates.at(-1)}`,
+          ]
+        : dates;
+    return { label, text: shown.join('; ') };
+  });
 }
 
 /** The words of the mail, for the phone's own messages. */
@@ -100,6 +110,10 @@ export function selectTextOf(state: RootState, { known = null, ...news }: TextNe
   const rebook = canRebook ? [{ label: 'Book another time', text: bookingLinkOf(practice.bookingSlug) }] : [];
   return plainTextOf({
     ...words,
-    details: [...words.details, ...selectAlsoChanged(state, news, clock), ...rebook],
+    details: [
+      ...words.details,
+      ...wordOthers(news.others ?? selectChangedInSeries(state, news), clock),
+      ...rebook,
+    ],
   });
 }

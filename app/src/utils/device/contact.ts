@@ -16,6 +16,9 @@ const LINKS = {
   email: (email: string) => `mailto:${email.split('@').map(encodeURIComponent).join('@')}`,
 };
 
+/** Safari blocks a link to another app unless the tap itself opens it, with nothing awaited in between. */
+export const OPENS_ONLY_ON_A_TAP = Platform.OS === 'web';
+
 export type ContactWay = keyof typeof LINKS;
 
 /** Opens the device's own app, with `body` typed into a text. Whether anything is then sent, it never says. */
