@@ -19,18 +19,17 @@ test('a double tap takes a payment, and does not undo it', async () => {
   await tap('Take payments');
   let now = performance.now() + 1000;
   const clock = jest.spyOn(performance, 'now').mockImplementation(() => now);
-  const tapAtOnePlace = async (name) =>
-    fireEvent.press(await control('button', name), { nativeEvent: { pageX: 300, pageY: 400 } });
-  await tapAtOnePlace(/^Cash: Zoë/);
-  await control('button', /^Undo/);
+  const tapAtOnePlace = (button) => fireEvent.press(button, { nativeEvent: { pageX: 300, pageY: 400 } });
+  tapAtOnePlace(await control('button', /^Cash: Zoë/));
+  const undo = await control('button', /^Undo/);
   now += 200;
-  await tapAtOnePlace(/^Undo/);
-  expect(await control('button', /^Undo/)).not.toBeBusy();
+  tapAtOnePlace(undo);
+  expect(undo).not.toBeBusy();
   expect((await api.listPayments()).items).toMatchObject([{ amountMinor: 1400, voidedAt: null }]);
 
   now += 300;
-  await tapAtOnePlace(/^Undo/);
-  expect(await control('button', /^Undo/)).toBeBusy();
+  tapAtOnePlace(undo);
+  expect(undo).toBeBusy();
   clock.mockRestore();
   await waitFor(() => expect(screen.queryByRole('button', { name: /^Undo/ })).not.toBeOnTheScreen());
 });

@@ -1,9 +1,13 @@
 import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { MINUTE_MS } from '@wellness/core';
 import axios from 'axios';
+import { Agent } from 'node:http';
 import { apiClient, newPractice, PASSWORD } from '../../../server/test/support/apiClient';
 import { App } from '../../App';
 import { dayFromNow, londonTime } from './days';
+
+// Compiling a screen can block Jest for longer than the server keeps an idle connection open.
+axios.defaults.httpAgent = new Agent({ keepAlive: false });
 
 configure({ asyncUtilTimeout: 45_000 });
 // A real server answers when it likes, not inside act().
