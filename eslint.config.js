@@ -138,6 +138,14 @@ const missingOnHermes = [
   })),
 ].map((entry) => ({ ...entry, message: 'Hermes lacks this.' }));
 
+const NOT_WORDS = 'JSXAttribute[name.name=/^(className|layout|style|content)$/] *';
+const looseText = [
+  'JSXText[value=/[A-Za-z]/]',
+  // A capitalised word, or two words in a row. The names of headers and zones are neither.
+  `Literal[value=/^[A-Z][a-z]+(?![\\w\\x2f-])|[a-z] [a-z]{2}/]:not(${NOT_WORDS})`,
+  `TemplateElement[value.raw=/^[A-Z][a-z]+ |^[^<;]* [a-z]{2,}([ .,][^<;]*)?$/]:not(${NOT_WORDS})`,
+].map((selector) => ({ selector, message: 'Words that reach a client belong in core/src/words.' }));
+
 const hookRules = expo
   .flatMap(({ rules }) => Object.keys(rules ?? {}))
   .filter((rule) => rule.startsWith('react-hooks/'));
@@ -196,6 +204,15 @@ export default defineConfig([
         },
       ],
     },
+  },
+  {
+    files: [
+      'server/src/portal/pages/**',
+      'server/src/documents/*{.tsx,ords.ts}',
+      'server/src/messages/{compose*,severalVisits.ts,MailLayout.tsx}',
+    ],
+    ignores: ['server/src/portal/pages/{styles,zoneScript}.ts'],
+    rules: { 'no-restricted-syntax': ['error', ...looseText] },
   },
   phoneRules,
 ]);

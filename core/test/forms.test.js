@@ -11,6 +11,7 @@ import {
   STARTER_FORMS,
   wordAnswer,
 } from '../src';
+import { inEnglish } from '../src/words';
 
 const TODAY = '2030-06-10';
 
@@ -90,7 +91,7 @@ function answer(kind, sent, fields) {
   const given = sent === undefined ? {} : { constructor: sent };
   const { answers, errors } = checkAnswers([question], { answers: given, signature }, TODAY);
   return (
-    errors?.['answers.constructor'] ??
+    errors?.['answers.constructor'](inEnglish) ??
     wordAnswer(inWording({ answers }, { questions: [question] }).answers[0], (date) => date)
   );
 }
@@ -135,10 +136,11 @@ test('a consent is signed with a name and today’s date, in whichever order tha
       guardian: false,
     });
   expect(sign(true, { name: 'Jo', date: '9 June 2030' }).signature.date).toBe('2030-06-09');
-  expect(sign(true, { name: '-', date: '27 March 1990' }).errors).toEqual({
-    'signature.name': 'Type your full name.',
-    'signature.date': 'Enter today’s date, 10 June 2030.',
-  });
+  const { errors } = sign(true, { name: '-', date: '27 March 1990' });
+  expect(Object.entries(errors).map(([field, fault]) => [field, fault(inEnglish)])).toEqual([
+    ['signature.name', 'Type your full name.'],
+    ['signature.date', 'Enter today’s date, 10 June 2030.'],
+  ]);
   expect(sign(false, { name: '', date: TODAY }).signature).toBeNull();
 });
 

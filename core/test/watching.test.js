@@ -8,6 +8,7 @@ import {
   STARTER_FORMS,
   watchedIn,
 } from '../src';
+import { inEnglish } from '../src/words';
 
 const asked = (type, id) => STARTER_FORMS[type].questions.find((question) => question.id === id);
 const yesNo = (label, watchFor) => ({ id: 'q', kind: 'yesNo', label, flagged: true, watchFor });
@@ -47,8 +48,8 @@ test.each([
   [{ choices: ['Asthma', 'No appetite'] }, false],
 ])('of %j, the last rules out the first: %s', (fields, isRefused) => {
   const check = (q) => checkAnswers([several(fields)], { answers: { q } }, '2030-06-10');
-  expect(check(fields.choices).errors).toEqual(
-    isRefused ? { 'answers.q': expect.stringContaining(`“${fields.choices[1]}” cannot go with`) } : undefined,
+  expect(check(fields.choices).errors?.['answers.q'](inEnglish)).toEqual(
+    isRefused ? expect.stringContaining(`“${fields.choices[1]}” cannot go with`) : undefined,
   );
   expect(check([fields.choices[1]]).answers).toEqual({ q: [fields.choices[1]] });
 });

@@ -58,7 +58,8 @@ export function addForms(sample: Sample, showcase: boolean): void {
     const date = dateAt(createdAt, TIME_ZONE);
     const sent = { answers: answersOf(random, client), signature: { name: client.fullName, date } };
     const checked = checkAnswers(questions, sent, date);
-    if ('errors' in checked) throw new Error(`A sample answer is wrong: ${JSON.stringify(checked.errors)}`);
+    if ('errors' in checked)
+      throw new Error(`A sample answer is wrong: ${Object.keys(checked.errors).join(', ')}`);
     sample.rowsOf('formResponses').push({
       ...sample.owned(),
       ...formResponses.wholeRow({

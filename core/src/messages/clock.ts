@@ -2,9 +2,10 @@ import { formatPrice } from '../money/prices';
 import { DAY_MS, type LocalDate } from '../time/calendar';
 import { countryOfTimeZone } from '../time/countries';
 import { wallClockAt } from '../time/wallClock';
-import { repeatedTimeMark } from '../time/zones';
+import { offsetAt, repeatedTimeMark } from '../time/zones';
+import { visitWordsIn } from '../words/ofVisits';
 
-/** How a client reads times. The words are English; the locale decides the clock and the order of a date. */
+/** How a client reads times. The locale decides the words, the clock and the order of a date. */
 export interface Clock {
   timeZone: string;
   locale: string;
@@ -68,12 +69,24 @@ export function wordTime(instant: number, { timeZone, locale }: Clock): string {
   return mark ? `${time} ${mark}` : time;
 }
 
-export function wordMoment(instant: number, clock: Clock, day: 'day' | 'shortDay' = 'day'): string {
-  return `${wordWallClock(wallClockAt(instant, clock.timeZone), day, clock.locale)} at ${wordTime(instant, clock)}`;
+export function wordMoment(instant: number, clock: Clock, style: 'day' | 'shortDay' = 'day'): string {
+  const day = wordWallClock(wallClockAt(instant, clock.timeZone), style, clock.locale);
+  return visitWordsIn(clock.locale)('visit.moment', { day, time: wordTime(instant, clock) });
 }
 
-export const wordZone = (timeZone: string): string => `${timeZone.replace(/_/g, ' ')} time`;
+export const zoneName = (timeZone: string): string => timeZone.replace(/_/g, ' ');
+
+export function wordZone({ timeZone, locale }: Clock): string {
+  return visitWordsIn(locale)('visit.zone', { zone: zoneName(timeZone) });
+}
+
+/** The same moment on the practice's clock, if that reads differently from the client's. */
+export function wordAtPractice(instant: number, clock: Clock, practiceZone: string): string | null {
+  if (offsetAt(instant, clock.timeZone) === offsetAt(instant, practiceZone)) return null;
+  const moment = wordMoment(instant, { ...clock, timeZone: practiceZone }, 'shortDay');
+  return visitWordsIn(clock.locale)('visit.atPractice', { moment });
+}
 
 export function wordPrice(priceMinor: number, currency: string, locale: string): string {
-  return priceMinor === 0 ? 'Free' : formatPrice(priceMinor, currency, locale);
+  return priceMinor === 0 ? visitWordsIn(locale)('visit.free') : formatPrice(priceMinor, currency, locale);
 }

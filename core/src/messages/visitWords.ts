@@ -3,8 +3,8 @@ import type { VisitFacts } from '../schemas/clientMail';
 import { publicPlaceOf, type Place, type PublicPlace } from '../schemas/place';
 import type { PublicProfile } from '../schemas/portal';
 import { MINUTE_MS } from '../time/calendar';
-import { offsetAt } from '../time/zones';
-import { wordMoment, wordPrice, wordZone, type Clock } from './clock';
+import { visitWordsIn, type VisitSay } from '../words/ofVisits';
+import { wordAtPractice, wordMoment, wordPrice, wordZone, type Clock } from './clock';
 import type { News } from './news';
 
 export interface Telling {
@@ -21,6 +21,8 @@ export interface Telling {
 export interface VisitDetail {
   label: string;
   text: string;
+  /** Set on the one that says when the visit is. */
+  isTime?: true;
   /** Set if the text is itself an address. */
   href?: string;
   /** Follows the text. */
@@ -35,107 +37,86 @@ export interface VisitWords {
   details: VisitDetail[];
 }
 
-const HEADLINES: Record<News, string> = {
-  requested: 'Your request has been sent',
-  confirmed: 'Your booking is confirmed',
-  declined: 'Your request was declined',
-  cancelled: 'Your booking is cancelled',
-  moved: 'Your booking has moved',
-  requestMoved: 'Your request has a new time',
-  moveRequested: 'You have asked for another time',
-  oldTimeStands: 'Your booking stays at its old time',
-  changed: 'Your booking has changed',
-  reminder: 'Your visit is coming up',
-};
-
 const minutesOf = ({ startsAt, endsAt }: VisitFacts): number =>
   (Date.parse(endsAt) - Date.parse(startsAt)) / MINUTE_MS;
 
-function whatHappened({
-  news,
-  visit,
-  known,
-  practice: { displayName },
-  clock,
-}: Telling): (string | false | null)[] {
-  const at = (time: string): string => wordMoment(Date.parse(time), clock);
-  const price = (facts: VisitFacts): string =>
-    wordPrice(facts.priceMinor, facts.currency, clock.locale).replace('Free', 'free');
+function wordNewPrice(known: VisitFacts, visit: VisitFacts, { locale }: Clock): string | null {
+  const say = visitWordsIn(locale);
+  const was = wordPrice(known.priceMinor, known.currency, locale);
+  const price = wordPrice(visit.priceMinor, visit.currency, locale);
+  if (price === was) return null;
+  if (visit.priceMinor === 0) return say('news.nowFree', { was });
+  return known.priceMinor === 0 ? say('news.noLongerFree', { price }) : say('news.newPrice', { price, was });
+}
+
+function whatHappened({ news, visit, known, practice, clock }: Telling): (string | false | null)[] {
+  const say = visitWordsIn(clock.locale);
+  const at = (time: string): { moment: string } => ({ moment: wordMoment(Date.parse(time), clock) });
+  const by = { practice: practice.displayName };
   const from = known?.movedFrom ?? known?.startsAt;
   const askedFor = known?.movedFrom ? known.startsAt : null;
-  if (news === 'declined') return [`${displayName} cannot take this request.`];
-  if (news === 'cancelled' && visit.cancelledBy === 'client') return ['It is cancelled, as you asked.'];
+  if (news === 'declined') return [say('news.declined', by)];
+  if (news === 'cancelled' && visit.cancelledBy === 'client') return [say('news.cancelledAsAsked')];
   if (news === 'cancelled')
     return [
-      `${displayName} has had to cancel it.`,
-      !!from && from !== visit.startsAt && `This is the booking that you had for ${at(from)}.`,
-      askedFor &&
-        askedFor !== visit.startsAt &&
-        `You had asked to move it to ${at(askedFor)}. That time is not booked either.`,
+      say('news.cancelled', by),
+      !!from && from !== visit.startsAt && say('news.wasBookedFor', at(from)),
+      askedFor && askedFor !== visit.startsAt && say('news.moveIsOffToo', at(askedFor)),
     ];
-  if (news === 'reminder')
-    return [
-      visit.movedFrom && `You have asked to move it to ${at(visit.startsAt)}. That is not confirmed yet.`,
-    ];
+  if (news === 'reminder') return [visit.movedFrom && say('news.moveWaits', at(visit.startsAt))];
   return [
-    visit.status === 'requested' &&
-      `This is not confirmed yet. You will hear from us when ${displayName} answers.`,
-    visit.movedFrom && `Until then, your booking on ${at(visit.movedFrom)} stands.`,
-    !visit.movedFrom && askedFor && askedFor !== visit.startsAt && `It was not moved to ${at(askedFor)}.`,
-    !visit.movedFrom && !!from && from !== visit.startsAt && `It has moved from ${at(from)}.`,
+    visit.status === 'requested' && say('news.notConfirmed', by),
+    visit.movedFrom && say('news.oldTimeStands', at(visit.movedFrom)),
+    !visit.movedFrom && askedFor && askedFor !== visit.startsAt && say('news.notMoved', at(askedFor)),
+    !visit.movedFrom && !!from && from !== visit.startsAt && say('news.movedFrom', at(from)),
     known &&
       known.serviceName !== visit.serviceName &&
-      `It is now ${visit.serviceName}, and no longer ${known.serviceName}.`,
-    known && minutesOf(known) !== minutesOf(visit) && `It now takes ${minutesOf(visit)} min.`,
-    known && price(known) !== price(visit) && `The price is now ${price(visit)}. It was ${price(known)}.`,
-    known && known.placeId !== visit.placeId && 'The place has changed.',
+      say('news.newService', { service: visit.serviceName, was: known.serviceName }),
+    known && minutesOf(known) !== minutesOf(visit) && say('news.newLength', { minutes: minutesOf(visit) }),
+    known && wordNewPrice(known, visit, clock),
+    known && known.placeId !== visit.placeId && say('news.newPlace'),
   ];
 }
 
-function placeDetails({
-  name,
-  address,
-  directions,
-  videoUrl,
-  isVideo,
-  withheld,
-}: PublicPlace): VisitWords['details'] {
-  const later = withheld && `You get the ${isVideo ? 'link' : 'address'} once this is confirmed.`;
+function placeDetails(say: VisitSay, place: PublicPlace): VisitDetail[] {
+  const { name, address, directions, videoUrl, isVideo, withheld } = place;
+  const later = withheld && say(isVideo ? 'visit.linkLater' : 'visit.addressLater');
   return [
-    { label: 'Where', text: [name, address, later].filter(Boolean).join('\n') },
-    ...(videoUrl ? [{ label: 'Join the call', text: videoUrl, href: videoUrl }] : []),
-    ...(directions ? [{ label: 'Directions', text: directions }] : []),
+    { label: say('visit.where'), text: [name, address, later].filter(Boolean).join('\n') },
+    ...(videoUrl ? [{ label: say('visit.join'), text: videoUrl, href: videoUrl }] : []),
+    ...(directions ? [{ label: say('visit.directions'), text: directions }] : []),
   ];
 }
 
 /** For a subject line. Whoever joins a call may be anywhere, so its time names its zone. */
 export function wordStartBriefly(start: number, { clock, place }: Telling): string {
   const moment = wordMoment(start, clock, 'shortDay');
-  return place?.videoUrl ? `${moment} (${wordZone(clock.timeZone)})` : moment;
+  return place?.videoUrl ? `${moment} (${wordZone(clock)})` : moment;
 }
 
 /** The one wording of news about a visit. It holds nothing that a visitor typed, and none of the practitioner's notes. */
 export function wordVisit(telling: Telling): VisitWords {
   const { news, visit, practice, place, clock, message } = telling;
+  const say = visitWordsIn(clock.locale);
   const start = Date.parse((news === 'reminder' && visit.movedFrom) || visit.startsAt);
-  const differs = offsetAt(start, clock.timeZone) !== offsetAt(start, practice.timeZone);
-  const atPractice =
-    differs && `${wordMoment(start, { ...clock, timeZone: practice.timeZone }, 'shortDay')} at the practice`;
+  const when = [
+    `${wordMoment(start, clock)} (${wordZone(clock)})`,
+    wordAtPractice(start, clock, practice.timeZone),
+  ];
+  const what = { service: visit.serviceName, practice: practice.displayName, minutes: minutesOf(visit) };
   const isOn = visit.status !== 'cancelled';
+  const headline = say(`headline.${news}`);
   return {
-    headline: HEADLINES[news],
-    subject: `${HEADLINES[news]}: ${wordStartBriefly(start, telling)}`,
+    headline,
+    subject: say('visit.subject', { headline, moment: wordStartBriefly(start, telling) }),
     paragraphs: [whatHappened(telling).filter(Boolean).join(' '), message ?? ''].filter(Boolean),
     details: [
-      { label: 'What', text: `${visit.serviceName} with ${practice.displayName}, ${minutesOf(visit)} min` },
-      {
-        label: 'When',
-        text: [`${wordMoment(start, clock)} (${wordZone(clock.timeZone)})`, atPractice]
-          .filter(Boolean)
-          .join('\n'),
-      },
-      ...(isOn && place ? placeDetails(publicPlaceOf(place, confirmedStartOf(visit) !== null)) : []),
-      ...(isOn ? [{ label: 'Price', text: wordPrice(visit.priceMinor, visit.currency, clock.locale) }] : []),
+      { label: say('visit.what'), text: say('visit.summary', what) },
+      { label: say('visit.when'), text: when.filter(Boolean).join('\n'), isTime: true },
+      ...(isOn && place ? placeDetails(say, publicPlaceOf(place, confirmedStartOf(visit) !== null)) : []),
+      ...(isOn
+        ? [{ label: say('visit.price'), text: wordPrice(visit.priceMinor, visit.currency, clock.locale) }]
+        : []),
     ],
   };
 }

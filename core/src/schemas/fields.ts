@@ -12,7 +12,10 @@ export function paragraphs(maxLength: number, missing = 'Enter some text.'): z.Z
     .string(missing)
     .overwrite(tidyText)
     .max(maxLength, `Use at most ${maxLength} characters.`)
-    .refine((text) => !UNSTORABLE.test(text), 'This holds a hidden control character. Type it again.');
+    .refine((text) => !UNSTORABLE.test(text), {
+      error: 'This holds a hidden control character. Type it again.',
+      params: { isUnstorable: true },
+    });
 }
 
 /** Tidied text on one line, with single spaces. */

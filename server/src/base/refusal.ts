@@ -1,4 +1,5 @@
 import { fieldErrorsOf, MINUTE_MS, type ErrorCode, type FieldErrors, type LocalDate } from '@wellness/core';
+import { inEnglish, type Phrase, type Words } from '@wellness/core/words';
 import type * as z from 'zod';
 
 /** An answer of "no" that the caller can act on, as opposed to a fault of the server. */
@@ -15,6 +16,31 @@ export class Refusal extends Error {
   ) {
     super(message);
   }
+}
+
+/** A refusal that a client can meet. The API gives it in English, and a page in its reader's language. */
+export class ClientRefusal extends Refusal {
+  constructor(
+    code: ErrorCode,
+    private readonly phrase: Phrase,
+    private readonly given: { faults?: Record<string, Phrase>; retryAfterS?: number } = {},
+  ) {
+    super(code, phrase(inEnglish), detailsIn(inEnglish, given));
+  }
+
+  inWords(say: Words): Refusal {
+    return new Refusal(this.code, this.phrase(say), { ...this.details, ...detailsIn(say, this.given) });
+  }
+}
+
+function detailsIn(say: Words, { faults, retryAfterS }: ClientRefusal['given']): Refusal['details'] {
+  const fields = faults && Object.entries(faults).map(([field, fault]) => [field, fault(say)]);
+  return { retryAfterS, ...(fields && { fields: Object.fromEntries(fields) }) };
+}
+
+/** As `invalid`, for what a client has sent. */
+export function faulty(faults: Record<string, Phrase>): ClientRefusal {
+  return new ClientRefusal('invalid', (say) => Object.values(faults)[0]?.(say) ?? '', { faults });
 }
 
 export function invalid(fields: FieldErrors): Refusal {

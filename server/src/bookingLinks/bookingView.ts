@@ -10,6 +10,7 @@ import {
   type Place,
   type PublicPlace,
 } from '@wellness/core';
+import { wordsIn } from '@wellness/core/words';
 import { getPractitioner } from '../accounts/practitioners';
 import type { PractitionerRow } from '../base/database/practitioners';
 import type { Scope } from '../base/database/tables';
@@ -107,11 +108,12 @@ export function calendarEventOf(booking: LoadedBooking, now: number, url?: strin
     ...(confirmed && { status: 'confirmed' }),
   });
   const shown = shownPlaceOf(booking, now);
+  const say = wordsIn(clockOf(booking).locale);
   return {
     ...held,
     ...calendarRevisionOf(practitioner, appointment),
-    title: `${appointment.serviceName} with ${practitioner.displayName}`,
-    notes: [shown?.directions, service.instructions, url && `Your booking: ${url}`]
+    title: say('calendar.title', { service: appointment.serviceName, practice: practitioner.displayName }),
+    notes: [shown?.directions, service.instructions, url && say('calendar.link', { url })]
       .filter(Boolean)
       .join('\n\n'),
     location: locationOf(shown),

@@ -2,10 +2,12 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import { integer, text, type RowOf } from '../base/database/columns';
 import { precompiledInsert } from '../base/database/precompiled';
 import { declareTable, type Database } from '../base/database/tables';
-import { notFound } from '../base/refusal';
+import { ClientRefusal, type Refusal } from '../base/refusal';
 import { keepFacts } from '../base/runtime/keepFacts';
 import type { Write } from '../base/runtime/write';
 import { hashToken, newToken } from '../base/secrets';
+
+export const noSuchBooking = (): Refusal => new ClientRefusal('not_found', (say) => say('refusal.noBooking'));
 
 const columns = {
   tokenHash: text(),
@@ -49,7 +51,7 @@ export async function getLink(db: Database, token: string): Promise<LinkRow> {
     .selectAll()
     .where('tokenHash', '=', hashToken(token))
     .executeTakeFirst();
-  if (!link) throw notFound('booking');
+  if (!link) throw noSuchBooking();
   return link;
 }
 

@@ -1,8 +1,8 @@
-import { PLAIN_LOCALE, type Issuer } from '@wellness/core';
-import { wordsIn } from '@wellness/core/words';
+import type { Issuer } from '@wellness/core';
 import type { ComponentChildren, VNode } from 'preact';
 import { render } from 'preact-render-to-string';
 import { STYLES } from './styles';
+import { say } from './words';
 
 export interface Letterhead {
   /** Also the name that a browser proposes for the PDF. */
@@ -14,7 +14,7 @@ export interface Letterhead {
 /** The practice's details, a line each, after its name. */
 export function issuerLines(issuer: Issuer): string[] {
   const { name, practitionerName, address, phone, email, registration, taxNumber } = issuer;
-  const say = wordsIn(PLAIN_LOCALE);
+
   return [
     practitionerName !== name && practitionerName,
     address,

@@ -2,6 +2,7 @@ import type { VNode } from 'preact';
 import type { PaymentRow } from '../money/payments';
 import { Described, Facts, printable } from './printable';
 import { wordReceipt, type ReceiptWords } from './receiptWords';
+import { say } from './words';
 
 function Receipt({ warning, facts, lines }: ReceiptWords): VNode {
   return (
@@ -12,8 +13,8 @@ function Receipt({ warning, facts, lines }: ReceiptWords): VNode {
       <table>
         <thead>
           <tr>
-            <th>Description</th>
-            <th className="amount">Amount</th>
+            <th>{say('document.description')}</th>
+            <th className="amount">{say('receipt.amount')}</th>
           </tr>
         </thead>
         <tbody>

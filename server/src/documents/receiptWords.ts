@@ -1,7 +1,7 @@
 import { dateOfDayNumber, isRefund, type Issuer } from '@wellness/core';
 import type { PaymentRow } from '../money/payments';
 import type { Letterhead } from './printable';
-import { FEE_NAMES, METHOD_NAMES, wordDate, wordMoney, wordVisitCount, type AmountLine } from './words';
+import { say, wordDate, wordFee, wordMoney, type AmountLine } from './words';
 
 export interface ReceiptWords extends Letterhead {
   warning: string | null;
@@ -10,16 +10,17 @@ export interface ReceiptWords extends Letterhead {
 }
 
 function whatItIsFor({ visitOn, durationMin, feeFor, packVisits, paidDay }: PaymentRow): string {
-  if (!visitOn) return packVisits ? `Pack of ${wordVisitCount(packVisits)}` : 'Pack of visits';
+  if (!visitOn) return packVisits ? say('document.packOf', { count: packVisits }) : say('receipt.pack');
   const what =
-    FEE_NAMES[feeFor ?? ''] ?? (dateOfDayNumber(paidDay) < visitOn ? 'In advance of a visit' : 'Visit');
-  return `${what} on ${wordDate(visitOn)}, ${durationMin} min`;
+    wordFee(feeFor) ?? say(dateOfDayNumber(paidDay) < visitOn ? 'receipt.inAdvance' : 'document.visit');
+  return say('document.visitOn', { what, date: wordDate(visitOn), minutes: durationMin ?? 0 });
 }
 
 /** Reads nothing but the payment, whose facts were copied when it was made. That is why a receipt never changes. */
 export function wordReceipt(payment: PaymentRow): ReceiptWords {
   const { receiptNumber, amountMinor, tipMinor, taxMinor, taxName, taxThousandths, currency } = payment;
-  const [name, done] = isRefund(payment) ? ['Refund receipt', 'refunded'] : ['Receipt', 'paid'];
+  const kind = isRefund(payment) ? 'refund' : 'payment';
+  const tax = taxName ?? '';
   const isVoid = payment.voidedAt !== null;
   const line = (text: string, minor: number, more?: Partial<AmountLine>): AmountLine => ({
     text,
@@ -27,22 +28,22 @@ export function wordReceipt(payment: PaymentRow): ReceiptWords {
     ...more,
   });
   const taxLines = (thousandths: number): AmountLine[] => [
-    line(`${taxName} at ${thousandths / 1000}%, included`, taxMinor),
-    line(`Amount without ${taxName}${tipMinor ? ' or tip' : ''}`, amountMinor - taxMinor),
+    line(say('receipt.tax', { tax, rate: thousandths / 1000 }), taxMinor),
+    line(say(tipMinor ? 'receipt.withoutTaxOrTip' : 'receipt.withoutTax', { tax }), amountMinor - taxMinor),
   ];
   return {
-    title: `${name} ${receiptNumber}${isVoid ? ' (void)' : ''}`,
+    title: say(`receipt.${kind}.${isVoid ? 'voidTitle' : 'title'}`, { number: receiptNumber }),
     issuer: JSON.parse(payment.issuer) as Issuer,
-    warning: isVoid ? `Void. This was recorded by mistake, and is no proof that anything was ${done}.` : null,
+    warning: isVoid ? say(`receipt.${kind}.void`) : null,
     facts: [
-      ['Client', payment.clientName ?? ''],
-      [`Date ${done}`, wordDate(dateOfDayNumber(payment.paidDay))],
-      ['Method', METHOD_NAMES[payment.method]],
+      [say('document.client'), payment.clientName ?? ''],
+      [say(`receipt.${kind}.date`), wordDate(dateOfDayNumber(payment.paidDay))],
+      [say('receipt.method'), say(`document.method.${payment.method}`)],
     ],
     lines: [
       line(payment.item, amountMinor, { detail: whatItIsFor(payment) }),
-      ...(tipMinor ? [line('Tip', tipMinor)] : []),
-      line(`Total ${done} (${currency})`, amountMinor + tipMinor, { isTotal: true }),
+      ...(tipMinor ? [line(say('receipt.tip'), tipMinor)] : []),
+      line(say(`receipt.${kind}.total`, { currency }), amountMinor + tipMinor, { isTotal: true }),
       ...(taxThousandths && amountMinor ? taxLines(taxThousandths) : []),
     ],
   };

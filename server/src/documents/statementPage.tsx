@@ -4,8 +4,8 @@ import type { SteppedScope } from '../reports/batches';
 import { linkedText } from './linkedText';
 import { Described, Facts, printable } from './printable';
 import type { Account, Statement } from './statement';
-import { describeEntry, NO_ENTRIES, wordBalance, wordStatement, type StatementWords } from './statementWords';
-import { wordMoney, wordShortDate } from './words';
+import { describeEntry, wordBalance, wordStatement, type StatementWords } from './statementWords';
+import { say, wordMoney, wordShortDate } from './words';
 
 const ROWS_PER_STEP = 400;
 
@@ -19,17 +19,17 @@ function AccountPart({ account, start }: { account: Account; start: number }): V
     <table>
       <thead>
         <tr>
-          <th>Date</th>
-          <th className="wide">Description</th>
-          <th className="amount">Charged</th>
-          <th className="amount">Paid</th>
-          <th className="amount">Balance</th>
+          <th>{say('statement.date')}</th>
+          <th className="wide">{say('document.description')}</th>
+          <th className="amount">{say('statement.charged')}</th>
+          <th className="amount">{say('statement.paid')}</th>
+          <th className="amount">{say('statement.balance')}</th>
         </tr>
       </thead>
       <tbody>
         {start === 0 && (
           <tr>
-            <td colSpan={4}>Opening balance</td>
+            <td colSpan={4}>{say('statement.opening')}</td>
             {balance(account.openingMinor)}
           </tr>
         )}
@@ -44,7 +44,7 @@ function AccountPart({ account, start }: { account: Account; start: number }): V
         ))}
         {start + ROWS_PER_STEP >= entries.length && (
           <tr className="total">
-            <td colSpan={2}>Totals and closing balance</td>
+            <td colSpan={2}>{say('statement.totals')}</td>
             {amount(account.chargedMinor)}
             {amount(account.paidMinor)}
             {balance(account.closingMinor)}
@@ -60,12 +60,12 @@ function Summary({ statement, words }: { statement: Statement; words: StatementW
     <>
       <Facts
         facts={[
-          ['Client', statement.client.fullName],
-          ['Balance', <strong key="standing">{words.standing}</strong>],
-          ['How to pay', words.howToPay && linkedText(words.howToPay)],
+          [say('document.client'), statement.client.fullName],
+          [say('statement.balance'), <strong key="standing">{words.standing}</strong>],
+          [say('document.howToPay'), words.howToPay && linkedText(words.howToPay)],
         ]}
       />
-      {statement.accounts.length === 0 && <p>{NO_ENTRIES}</p>}
+      {statement.accounts.length === 0 && <p>{say('statement.empty')}</p>}
     </>
   );
 }
@@ -77,7 +77,8 @@ async function* partsOf(
 ): AsyncIterable<VNode> {
   yield <Summary statement={statement} words={words} />;
   for (const account of statement.accounts) {
-    if (statement.accounts.length > 1) yield <h2>In {account.currency}</h2>;
+    if (statement.accounts.length > 1)
+      yield <h2>{say('statement.inCurrency', { currency: account.currency })}</h2>;
     for (let start = 0; start === 0 || start < account.entries.length; start += ROWS_PER_STEP)
       yield await heavy(async () => <AccountPart account={account} start={start} />);
   }

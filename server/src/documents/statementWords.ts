@@ -3,15 +3,7 @@ import { issuerOf, paymentSettingsOf } from '../money/paymentSettings';
 import type { Letterhead } from './printable';
 import type { Statement } from './statement';
 import type { Entry, ListedPayment } from './statementEntries';
-import {
-  FEE_NAMES,
-  METHOD_NAMES,
-  wordDate,
-  wordMoney,
-  wordShortDate,
-  wordVisitCount,
-  type AmountLine,
-} from './words';
+import { say, wordDate, wordFee, wordMoney, wordShortDate, type AmountLine } from './words';
 
 type Description = Pick<AmountLine, 'text' | 'detail'>;
 
@@ -24,26 +16,29 @@ const wordPaidFor = ({ item, visitOn, paidDay }: ListedPayment): string =>
   visitOn && visitOn !== dateOfDayNumber(paidDay) ? `${item}, ${wordShortDate(visitOn)}` : item;
 
 function describePayment(payment: ListedPayment): Description {
-  const { receiptNumber, amountMinor, tipMinor, currency, method } = payment;
-  const name = isRefund(payment) ? 'Refund' : 'Payment';
-  const how = method !== 'other' && METHOD_NAMES[method];
+  const { receiptNumber: number, amountMinor, tipMinor, currency, method } = payment;
+  const kind = isRefund(payment) ? 'refund' : 'payment';
+  const how = method !== 'other' && say(`document.method.${method}`);
   const money = (minor: number): string => wordMoney(Math.abs(minor), currency);
   if (payment.voidedAt !== null)
     return described(
-      `Void: receipt ${receiptNumber}`,
-      `${name} of ${money(amountMinor + tipMinor)}, not counted`,
+      say('statement.void', { number }),
+      say(`statement.${kind}.void`, { amount: money(amountMinor + tipMinor) }),
     );
-  const tip = tipMinor !== 0 && `Tip of ${money(tipMinor)}, not counted`;
-  return described(`${name}, receipt ${receiptNumber}`, how, wordPaidFor(payment), tip);
+  const tip = tipMinor !== 0 && say('statement.tip', { amount: money(tipMinor) });
+  return described(say(`statement.${kind}`, { number }), how, wordPaidFor(payment), tip);
 }
 
 function describeVisit({ visit, visitDay, day, pack }: Entry & { kind: 'visit' }): Description {
-  const what = FEE_NAMES[visit.status] ?? (visit.status === 'completed' ? 'Visit' : 'Booking');
-  const when = visitDay === day ? '' : ` on ${wordShortDate(dateOfDayNumber(visitDay))}`;
+  const what =
+    wordFee(visit.status) ?? say(visit.status === 'completed' ? 'document.visit' : 'statement.booking');
+  const minutes = (visit.endsAt - visit.startsAt) / MINUTE_MS;
   return described(
     visit.serviceName,
-    `${what}${when}, ${(visit.endsAt - visit.startsAt) / MINUTE_MS} min`,
-    pack && `Uses a visit of ${pack.name}`,
+    visitDay === day
+      ? say('statement.visitThatDay', { what, minutes })
+      : say('document.visitOn', { what, date: wordShortDate(dateOfDayNumber(visitDay)), minutes }),
+    pack && say('statement.usesPack', { pack: pack.name ?? say('statement.pack') }),
   );
 }
 
@@ -51,10 +46,8 @@ export function describeEntry(entry: Entry): Description {
   switch (entry.kind) {
     case 'pack':
       return described(
-        entry.pack.name ?? 'Pack',
-        entry.pack.opening
-          ? `${wordVisitCount(entry.visits)} left of an earlier pack`
-          : `Pack of ${wordVisitCount(entry.visits)}`,
+        entry.pack.name ?? say('statement.pack'),
+        say(entry.pack.opening ? 'statement.earlierPack' : 'document.packOf', { count: entry.visits }),
       );
     case 'visit':
       return describeVisit(entry);
@@ -62,32 +55,36 @@ export function describeEntry(entry: Entry): Description {
       return describePayment(entry.payment);
     case 'lowering': {
       const { visitsReturned } = entry.payment;
-      const returned = visitsReturned > 0 && `${wordVisitCount(visitsReturned)} returned`;
-      return described('Charge lowered', wordPaidFor(entry.payment), returned);
+      const returned = visitsReturned > 0 && say('statement.returned', { count: visitsReturned });
+      return described(say('statement.lowered'), wordPaidFor(entry.payment), returned);
     }
   }
 }
 
 function wordPeriod({ from, to }: StatementPeriod): string {
-  return from ? `${wordDate(from)} to ${wordDate(to)}` : `Up to ${wordDate(to)}`;
+  return from
+    ? say('statement.fromTo', { from: wordDate(from), to: wordDate(to) })
+    : say('statement.upTo', { to: wordDate(to) });
 }
 
 export function wordBalance(minor: number, currency: string): string {
-  return `${wordMoney(Math.abs(minor), currency)}${minor < 0 ? ' credit' : ''}`;
+  const amount = wordMoney(Math.abs(minor), currency);
+  return minor < 0 ? say('statement.credit', { amount }) : amount;
 }
 
-/** Such as "£50.00 is owed, and €10.00 is in credit." */
-function wordStanding(balances: Balance[]): string {
+/** Such as "As of 3 June 2030, £50.00 is owed, and €10.00 is in credit." */
+function wordStanding(balances: Balance[], date: string): string {
   const open = balances
     .filter(({ owedMinor }) => owedMinor !== 0)
-    .map(
-      ({ currency, owedMinor }) =>
-        `${wordMoney(Math.abs(owedMinor), currency)} is ${owedMinor > 0 ? 'owed' : 'in credit'}`,
+    .map(({ currency, owedMinor }) =>
+      say(owedMinor > 0 ? 'statement.owed' : 'statement.inCredit', {
+        amount: wordMoney(Math.abs(owedMinor), currency),
+      }),
     );
-  return open.join(', and ') || 'nothing is owed';
+  if (open.length === 0) return say('statement.settled', { date });
+  const standing = open.reduce((one, other) => say('statement.both', { one, other }));
+  return say('statement.standing', { date, standing });
 }
-
-export const NO_ENTRIES = 'There were no charges or payments in this period.';
 
 export interface StatementWords extends Letterhead {
   subtitle: string;
@@ -99,10 +96,10 @@ export interface StatementWords extends Letterhead {
 export function wordStatement({ practitioner, period, today, accounts }: Statement): StatementWords {
   const balances = accounts.map(({ currency, todayMinor }) => ({ currency, owedMinor: todayMinor }));
   return {
-    title: 'Statement',
+    title: say('statement.title'),
     subtitle: wordPeriod(period),
     issuer: issuerOf(practitioner),
-    standing: `As of ${wordDate(today)}, ${wordStanding(balances)}.`,
+    standing: wordStanding(balances, wordDate(today)),
     howToPay: balances.some(({ owedMinor }) => owedMinor > 0)
       ? paymentSettingsOf(practitioner).instructions
       : null,

@@ -1,7 +1,7 @@
 import { DAY_MS, dialledPartsOf } from '@wellness/core';
 import { integer, nullable, text, type RowOf } from '../base/database/columns';
 import { declareTable, type Database } from '../base/database/tables';
-import { Refusal } from '../base/refusal';
+import { ClientRefusal, type Refusal } from '../base/refusal';
 import type { Write } from '../base/runtime/write';
 import { hashToken, newToken } from '../base/secrets';
 import { clients, type ClientRow } from '../clients/clients';
@@ -119,7 +119,7 @@ export interface FollowedLink {
 }
 
 export const linkHasEnded = (): Refusal =>
-  new Refusal('not_found', 'This link to a form no longer works. Ask the practice for a new one.');
+  new ClientRefusal('not_found', (say) => say('refusal.formLinkEnded'));
 
 /**
  * A link works only while the client's record has the address that it went to, which may have been a stranger's.

@@ -1,4 +1,5 @@
 import { plainTextOf, type VisitWords } from '@wellness/core';
+import type { Words } from '@wellness/core/words';
 import type { ComponentChildren, VNode } from 'preact';
 import { render } from 'preact-render-to-string';
 import type { PractitionerRow } from '../base/database/practitioners';
@@ -12,6 +13,7 @@ interface AmountTable {
 }
 
 export interface MailContent {
+  say: Words;
   /** Above the headline. */
   sender: string;
   words: VisitWords;
@@ -37,12 +39,15 @@ const [GROUND, SURFACE, LINE, INK, MUTED, ACCENT] = [
 const TEXT = { margin: '0 0 16px', overflowWrap: 'anywhere', wordBreak: 'break-word' };
 
 const LABEL = { color: MUTED, fontSize: '14px', fontWeight: 600 };
-const [HOW_TO_PAY, STILL_OWED] = ['How to pay', 'Still owed on your account'];
 
 const lines = (text: string, show = (line: string): ComponentChildren => line): ComponentChildren =>
   text.split('\n').map((each, index) => [index > 0 && <br key={index} />, show(each)]);
 
-function Details({ details, howToPay }: Pick<VisitWords, 'details'> & Pick<MailContent, 'howToPay'>): VNode {
+function Details({
+  say,
+  details,
+  howToPay,
+}: Pick<VisitWords, 'details'> & Pick<MailContent, 'say' | 'howToPay'>): VNode {
   return (
     <div
       style={{
@@ -73,7 +78,7 @@ function Details({ details, howToPay }: Pick<VisitWords, 'details'> & Pick<MailC
       ))}
       {howToPay && (
         <p style={TEXT}>
-          <span style={LABEL}>{HOW_TO_PAY}</span>
+          <span style={LABEL}>{say('document.howToPay')}</span>
           <br />
           {lines(howToPay, (line) => linkedText(line, { color: ACCENT }))}
         </p>
@@ -108,7 +113,7 @@ function Amounts({ heading, lines: rows }: AmountTable): VNode {
   );
 }
 
-function MailLayout({ sender, words, howToPay, tables, stillOwed, action, footer }: MailContent): VNode {
+function MailLayout({ say, sender, words, howToPay, tables, stillOwed, action, footer }: MailContent): VNode {
   return (
     <html lang="en">
       <head>
@@ -132,11 +137,17 @@ function MailLayout({ sender, words, howToPay, tables, stillOwed, action, footer
               {lines(paragraph)}
             </p>
           ))}
-          <Details details={words.details} howToPay={stillOwed ? null : howToPay} />
+          <Details say={say} details={words.details} howToPay={stillOwed ? null : howToPay} />
           {tables?.map((table, index) => (
             <Amounts key={index} {...table} />
           ))}
-          {stillOwed && <Details details={[{ label: STILL_OWED, text: stillOwed }]} howToPay={howToPay} />}
+          {stillOwed && (
+            <Details
+              say={say}
+              details={[{ label: say('mail.stillOwed'), text: stillOwed }]}
+              howToPay={howToPay}
+            />
+          )}
           {action && (
             <p style={{ margin: '0 0 24px' }}>
               <a
@@ -187,14 +198,14 @@ function plainTableOf({ heading, lines: rows }: AmountTable): string {
 
 /** The same content as HTML and as text. */
 export function renderMail(content: MailContent): Pick<Mail, 'subject' | 'html' | 'text'> {
-  const { words, howToPay, tables = [], stillOwed, action, footer } = content;
+  const { say, words, howToPay, tables = [], stillOwed, action, footer } = content;
   const linked = (link?: { label: string; href: string }): string =>
     link ? `${link.label}:\n${link.href}` : '';
   const parts = [
     plainTextOf(words),
     ...tables.map(plainTableOf),
-    stillOwed && `${STILL_OWED}: ${stillOwed}`,
-    howToPay && `${HOW_TO_PAY}:\n${howToPay}`,
+    stillOwed && `${say('mail.stillOwed')}: ${stillOwed}`,
+    howToPay && `${say('document.howToPay')}:\n${howToPay}`,
     linked(action),
     ...footer.map(({ text, link }) => `${text} ${linked(link)}`.trim()),
   ];

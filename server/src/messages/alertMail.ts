@@ -7,6 +7,7 @@ import {
   wordMoment,
   type ALERT_TOGGLES,
 } from '@wellness/core';
+import { inEnglish } from '@wellness/core/words';
 import { getPractitioner, mayUseEmail } from '../accounts/practitioners';
 import { waitAfterAttempt } from '../base/limits/rateLimits';
 import { Deferral } from '../base/outbox/deferral';
@@ -65,6 +66,7 @@ export const alertMail: MessageKind<Alert & { practitionerId: string }> = {
       to: practitioner.email,
       erasedWith: [practitionerId],
       ...renderMail({
+        say: inEnglish,
         sender: practitioner.displayName,
         words: {
           headline,

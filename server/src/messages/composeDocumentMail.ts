@@ -5,8 +5,8 @@ import { clients, type ClientRow } from '../clients/clients';
 import { issuerLines } from '../documents/printable';
 import { wordReceipt } from '../documents/receiptWords';
 import type { Account, Statement } from '../documents/statement';
-import { describeEntry, NO_ENTRIES, wordBalance, wordStatement } from '../documents/statementWords';
-import { wordMoney, wordShortDate, type AmountLine } from '../documents/words';
+import { describeEntry, wordBalance, wordStatement } from '../documents/statementWords';
+import { say, wordMoney, wordShortDate, type AmountLine } from '../documents/words';
 import type { PaymentRow } from '../money/payments';
 import { paymentSettingsOf } from '../money/paymentSettings';
 import { renderMail, senderOf, type MailContent } from './MailLayout';
@@ -17,15 +17,13 @@ export type DocumentMail = Omit<Mail, 'to'>;
 function documentMail(
   practitioner: PractitionerRow,
   issuer: Issuer,
-  content: Omit<MailContent, 'sender' | 'footer'>,
+  content: Omit<MailContent, 'say' | 'sender' | 'footer'>,
 ): DocumentMail {
   const footer = [
     { text: [issuer.name, ...issuerLines(issuer)].join('\n') },
-    {
-      text: `${practitioner.displayName} sent you this. If you have a question, or it is not for you, reply to this email.`,
-    },
+    { text: say('mail.sentBy', { practice: practitioner.displayName }) },
   ];
-  return { ...renderMail({ ...content, sender: issuer.name, footer }), ...senderOf(practitioner) };
+  return { ...renderMail({ ...content, say, sender: issuer.name, footer }), ...senderOf(practitioner) };
 }
 
 /** What is still owed is no part of the receipt, which never changes, so only the mail says it. */
@@ -39,13 +37,15 @@ export function composeReceiptMail(
   return documentMail(practitioner, issuer, {
     words: {
       headline: title,
-      subject: `${title} from ${issuer.name}`,
+      subject: say('document.from', { title, issuer: issuer.name }),
       paragraphs: warning ? [warning] : [],
       details: facts.map(([label, text]) => ({ label, text })),
     },
     tables: [{ lines }],
     ...(debts.length > 0 && {
-      stillOwed: debts.map(({ owedMinor, currency }) => wordMoney(owedMinor, currency)).join(' and '),
+      stillOwed: debts
+        .map(({ owedMinor, currency }) => wordMoney(owedMinor, currency))
+        .reduce((one, other) => say('document.both', { one, other })),
       howToPay: paymentSettingsOf(practitioner).instructions,
     }),
   });
@@ -54,7 +54,7 @@ export function composeReceiptMail(
 /** A phone's width has room for one column of amounts: what each entry adds to the balance. */
 function linesOf({ currency, entries, ...sums }: Account): AmountLine[] {
   return [
-    { text: 'Opening balance', amount: wordBalance(sums.openingMinor, currency) },
+    { text: say('statement.opening'), amount: wordBalance(sums.openingMinor, currency) },
     ...entries.map((entry) => {
       const { text, detail } = describeEntry(entry);
       const owedMinor = entry.chargedMinor - entry.paidMinor;
@@ -65,8 +65,11 @@ function linesOf({ currency, entries, ...sums }: Account): AmountLine[] {
       };
     }),
     {
-      text: 'Closing balance',
-      detail: `${wordMoney(sums.chargedMinor, currency)} charged, ${wordMoney(sums.paidMinor, currency)} paid`,
+      text: say('statement.closing'),
+      detail: say('statement.sums', {
+        charged: wordMoney(sums.chargedMinor, currency),
+        paid: wordMoney(sums.paidMinor, currency),
+      }),
       amount: wordBalance(sums.closingMinor, currency),
       isTotal: true,
     },
@@ -78,16 +81,16 @@ export function composeStatementMail(statement: Statement): DocumentMail {
   const { subtitle, issuer, standing, howToPay } = wordStatement(statement);
   return documentMail(practitioner, issuer, {
     words: {
-      headline: 'Your statement',
-      subject: `Your statement from ${issuer.name}`,
-      paragraphs: [standing, ...(accounts.length === 0 ? [NO_ENTRIES] : [])],
+      headline: say('statement.yours'),
+      subject: say('statement.subject', { issuer: issuer.name }),
+      paragraphs: [standing, ...(accounts.length === 0 ? [say('statement.empty')] : [])],
       details: [
-        { label: 'Client', text: client.fullName },
-        { label: 'Period', text: subtitle },
+        { label: say('document.client'), text: client.fullName },
+        { label: say('statement.period'), text: subtitle },
       ],
     },
     tables: accounts.map((account) => ({
-      heading: accounts.length > 1 ? `In ${account.currency}` : undefined,
+      heading: accounts.length > 1 ? say('statement.inCurrency', { currency: account.currency }) : undefined,
       lines: linesOf(account),
     })),
     howToPay,

@@ -1,3 +1,5 @@
+import { practiceClock } from '@wellness/core';
+import { wordsIn } from '@wellness/core/words';
 import type { PractitionerRow } from '../base/database/practitioners';
 import type { ClientRow } from '../clients/clients';
 import { FORM_LINK_DAYS } from '../forms/formLinks';
@@ -11,23 +13,21 @@ export function composeFormMail(
   form: FormRow,
   url: string,
 ): DocumentMail {
-  const { displayName } = practitioner;
+  const { displayName: practice, timeZone } = practitioner;
+  const say = wordsIn(practiceClock(timeZone).locale);
   // Families share a mailbox. A name that a visitor typed is left out, since it could be a message to a stranger.
-  const whose = client.platformClientId ? [] : [{ label: 'For', text: client.fullName }];
+  const whose = client.platformClientId ? [] : [{ label: say('booking.holder'), text: client.fullName }];
   const mail = renderMail({
-    sender: displayName,
+    say,
+    sender: practice,
     words: {
-      headline: 'Please fill in a form',
-      subject: `Please fill in a form for ${displayName}`,
-      paragraphs: [`The link is private to you, and works for ${FORM_LINK_DAYS} days.`],
-      details: [...whose, { label: 'Form', text: form.name }],
+      headline: say('mail.formHeadline'),
+      subject: say('mail.formSubject', { practice }),
+      paragraphs: [say('mail.formLink', { days: FORM_LINK_DAYS })],
+      details: [...whose, { label: say('mail.form'), text: form.name }],
     },
-    action: { label: 'Fill in the form', href: url },
-    footer: [
-      {
-        text: `${displayName} sent you this. If you have a question, or it is not for you, reply to this email.`,
-      },
-    ],
+    action: { label: say('mail.fillIn'), href: url },
+    footer: [{ text: say('mail.sentBy', { practice }) }],
   });
   return { ...mail, ...senderOf(practitioner) };
 }

@@ -4,11 +4,11 @@ import {
   formatPrice,
   owedForVisit,
   wordMoment,
-  wordVisits,
   type CalendarEvent,
   type Clock,
   type Telling,
 } from '@wellness/core';
+import { wordsIn, type Words } from '@wellness/core/words';
 import type { Mail } from '../base/transports/mailer';
 import {
   calendarEventOf,
@@ -25,6 +25,7 @@ import { calendarRevisionOf } from '../practice/calendarSequence';
 import { isOnline } from '../practice/services';
 import type { CurrentNews } from './currentNews';
 import { renderMail, senderOf, type MailContent } from './MailLayout';
+import { wordVisits } from './severalVisits';
 
 export interface MailedVisit extends CurrentNews {
   booking: LoadedBooking;
@@ -48,24 +49,24 @@ interface Envelope {
 
 type Parts = Envelope & MailedVisit;
 
-// A calendar sends its answer to the practitioner's mailbox, where nothing acts on it.
-const CALENDAR_WARNING = 'Declining or deleting a visit in your calendar does not cancel it.';
-
 function smallPrintOf({ booking, visit, now }: Parts, clock: Clock, isOnlyVisit: boolean): string[] {
-  const { displayName, phone, policy, cancelCutoffHours } = booking.practitioner;
-  if (!openSlugOf(booking.practitioner)) return [`${displayName} no longer takes bookings here.`];
-  const contact = `To reach ${displayName}, reply to this email${phone ? ` or call ${phone}` : ''}.`;
+  const say = wordsIn(clock.locale);
+  const { displayName: practice, phone, policy, cancelCutoffHours: hours } = booking.practitioner;
+  if (!openSlugOf(booking.practitioner)) return [say('practice.closed', { practice })];
+  const contact = phone ? say('mail.replyOrCall', { practice, phone }) : say('mail.reply', { practice });
   if (visit.status === 'cancelled') return [contact];
   const cutoff = cutoffOf(Date.parse(visit.movedFrom ?? visit.startsAt), booking.practitioner);
   const limit = !isOnlyVisit
-    ? `You can move or cancel each online until ${cancelCutoffHours} ${cancelCutoffHours === 1 ? 'hour' : 'hours'} before it starts.`
+    ? say('policy.eachUntil', { hours })
     : now < cutoff
-      ? `You can move or cancel online until ${wordMoment(cutoff, clock, 'shortDay')}.`
-      : 'It is now too close to the visit to move or cancel online.';
-  return [cancelCutoffHours > 0 ? limit : '', CALENDAR_WARNING, policy ?? '', contact].filter(Boolean);
+      ? say('policy.changeUntil', { moment: wordMoment(cutoff, clock, 'shortDay') })
+      : say('policy.tooClose');
+  // A calendar sends its answer to the practitioner's mailbox, where nothing acts on it.
+  return [hours > 0 ? limit : '', say('mail.calendarCancelsNothing'), policy ?? '', contact].filter(Boolean);
 }
 
 function calendarEntryOf(
+  say: Words,
   { booking, visit, now, to }: Parts,
   link: string | undefined,
   replyTo: string,
@@ -74,7 +75,7 @@ function calendarEntryOf(
   const cancelled = {
     ...visit,
     ...calendarRevisionOf(booking.practitioner, booking.appointment),
-    title: `${visit.serviceName} with ${displayName}`,
+    title: say('calendar.title', { service: visit.serviceName, practice: displayName }),
     notes: null,
     location: null,
     url: undefined,
@@ -101,6 +102,7 @@ function attachmentsOf(events: CalendarEvent[]): Pick<Mail, 'icalEvent' | 'attac
 
 /** What the visits that are off still cost. One that has gone to another client says nothing of that one's money. */
 function cancellationCostOf(all: Parts[], { locale }: Clock): { sentences: string[]; owes: boolean } {
+  const say = wordsIn(locale);
   const owed = new Map<string, number>();
   let fromPacks = 0;
   for (const { booking, isOwn } of all) {
@@ -110,17 +112,16 @@ function cancellationCostOf(all: Parts[], { locale }: Clock): { sentences: strin
     if (owedMinor > 0) owed.set(currency, (owed.get(currency) ?? 0) + owedMinor);
     if (packId) fromPacks++;
   }
-  const sentences = [...owed].map(
-    ([currency, minor]) => `${formatPrice(minor, currency, locale)} is owed as a cancellation fee.`,
+  const sentences = [...owed].map(([currency, minor]) =>
+    say('mail.feeOwed', { amount: formatPrice(minor, currency, locale) }),
   );
-  if (fromPacks > 0)
-    sentences.push(`This uses ${fromPacks === 1 ? 'one visit' : `${fromPacks} visits`} of your pack.`);
+  if (fromPacks > 0) sentences.push(say('mail.usesPack', { count: fromPacks }));
   return { sentences, owes: owed.size > 0 };
 }
 
-function linkLabelOf({ booking, now }: Parts): string {
-  if (!canChangeByLink(booking, now)) return 'View your booking';
-  return isOnline(booking.service) ? 'View, move or cancel' : 'View or cancel';
+function linkLabelOf(say: Words, { booking, now }: Parts): string {
+  if (!canChangeByLink(booking, now)) return say('mail.view');
+  return isOnline(booking.service) ? say('mail.viewMoveCancel') : say('mail.viewCancel');
 }
 
 /** Nothing that a visitor typed goes into it, so the booking form cannot carry a message to a stranger. */
@@ -130,15 +131,16 @@ export function composeVisitMail(envelope: Envelope, visits: [MailedVisit, ...Ma
   const first = { ...envelope, ...visits[0] };
   const { practitioner } = first.booking;
   const clock = clockOf(first.isOwn ? first.booking : { ...first.booking, chosen: undefined });
+  const say = wordsIn(clock.locale);
   const firstOn = all.find(({ visit }) => visit.status !== 'cancelled');
   const isOnlyVisit = all.length === 1;
   const linkOf = ({ token }: Parts): string | undefined => token && `${publicUrl}/book/manage/${token}`;
   const actionOf = (parts: Parts): MailContent['action'] => {
     const href = parts.visit.status !== 'cancelled' && linkOf(parts);
-    return href ? { label: linkLabelOf(parts), href } : undefined;
+    return href ? { label: linkLabelOf(say, parts), href } : undefined;
   };
   const rebooking = rebookingPath
-    ? { label: 'Book another time', href: publicUrl + rebookingPath }
+    ? { label: say('visit.bookAnother'), href: publicUrl + rebookingPath }
     : undefined;
   const tellingOf = (parts: Parts): Telling => ({
     ...parts,
@@ -150,23 +152,25 @@ export function composeVisitMail(envelope: Envelope, visits: [MailedVisit, ...Ma
   const words = wordVisits([tellingOf(first), ...all.slice(1).map(tellingOf)], all.map(actionOf));
   words.details.unshift(
     ...envelope.forms.map(({ name, formToken }) => ({
-      label: 'Before your visit',
-      text: `Please fill in “${name}”.`,
-      link: { label: 'Fill in the form', href: publicUrl + formPathOf(formToken) },
+      label: say('mail.beforeVisit'),
+      text: say('mail.pleaseFillIn', { form: name }),
+      link: { label: say('mail.fillIn'), href: publicUrl + formPathOf(formToken) },
     })),
   );
   // Families share a mailbox. A name is given only if the practitioner typed it.
-  if (client && !client.platformClientId) words.details.unshift({ label: 'For', text: client.fullName });
+  if (client && !client.platformClientId)
+    words.details.unshift({ label: say('booking.holder'), text: client.fullName });
   const instructions = firstOn?.booking.service.instructions;
-  if (instructions) words.details.push({ label: 'Good to know', text: instructions });
-  const stop = first.token ? { label: 'Stop these emails', href: `${linkOf(first)}/emails` } : undefined;
+  if (instructions) words.details.push({ label: say('booking.instructions'), text: instructions });
+  const stop = first.token ? { label: say('emails.stop'), href: `${linkOf(first)}/emails` } : undefined;
   const cost = cancellationCostOf(all, clock);
   words.paragraphs.push(...cost.sentences);
-  if (isOnlyVisit && first.seats > 1) words.paragraphs.push(`You have ${first.seats} places in this class.`);
+  if (isOnlyVisit && first.seats > 1) words.paragraphs.push(say('mail.severalSeats', { count: first.seats }));
   const { senderName, replyTo } = senderOf(practitioner);
-  const events = all.map((parts) => calendarEntryOf(parts, linkOf(parts), replyTo));
+  const events = all.map((parts) => calendarEntryOf(say, parts, linkOf(parts), replyTo));
   return {
     ...renderMail({
+      say,
       sender: practitioner.displayName,
       words,
       howToPay: cost.owes ? paymentSettingsOf(practitioner).instructions : null,
@@ -174,9 +178,7 @@ export function composeVisitMail(envelope: Envelope, visits: [MailedVisit, ...Ma
       footer: [
         ...smallPrintOf(firstOn ?? first, clock, isOnlyVisit).map((text) => ({ text })),
         {
-          text: firstOn
-            ? 'The links in this email are private to you.'
-            : 'You get this email as a client of the practice.',
+          text: firstOn ? say('mail.privateLinks') : say('mail.why'),
           link: stop,
         },
       ],

@@ -1,5 +1,5 @@
 import { isOpen, MAX_CLIENT_NOTE } from '@wellness/core';
-import { invalid, Refusal } from '../base/refusal';
+import { ClientRefusal, faulty, type Refusal } from '../base/refusal';
 import type { Write } from '../base/runtime/write';
 import { passLinksTo } from '../bookingLinks/links';
 import { services, type ServiceRow } from '../practice/services';
@@ -23,8 +23,8 @@ function noteAfter(stored: string | null, sent?: string | null): string | null {
   if ((BREAK + stored + BREAK).includes(BREAK + sent + BREAK)) return stored;
   const both = stored + BREAK + sent;
   if (both.length <= MAX_CLIENT_NOTE) return both;
-  throw invalid({
-    clientNote: 'This is too long to add to the note that you sent before. Your booking stands.',
+  throw faulty({
+    clientNote: (say) => say('refusal.noteTooLong'),
   });
 }
 
@@ -40,10 +40,7 @@ const isToCome = ({ status, startsAt }: AppointmentRow, now: number): boolean =>
   isOpen(status) && now < startsAt;
 
 const tooLate = (): Refusal =>
-  new Refusal(
-    'invalid_transition',
-    'This form has been sent before, and its details can no longer be changed here. Nothing has changed. Contact the practice.',
-  );
+  new ClientRefusal('invalid_transition', (say) => say('refusal.tooLateToAmend'));
 
 /** Changes nothing for a true repeat. */
 export async function addDetails(

@@ -2,7 +2,7 @@ import { checkAnswers, dateAt, isoOrNull, type AnswersInput, type PublicForm } f
 import { getPractitioner } from '../accounts/practitioners';
 import type { PractitionerRow } from '../base/database/practitioners';
 import { countAttempt } from '../base/limits/rateLimits';
-import { invalid, Refusal } from '../base/refusal';
+import { ClientRefusal, faulty } from '../base/refusal';
 import type { Context } from '../base/runtime/context';
 import type { Write } from '../base/runtime/write';
 import { writePractice } from '../base/runtime/writePractice';
@@ -48,19 +48,18 @@ async function addResponse(write: Write, formToken: string, sent: AnswersInput):
   const { db, now, practitioner } = write;
   const { link } = await followFormLink(db, formToken, now);
   const wording = await wordingShownBy(db, link, sent.version);
-  if (!wording) throw new Refusal('version_conflict', 'This form has changed since it was opened.');
+  if (!wording) throw new ClientRefusal('version_conflict', (say) => say('refusal.formChanged'));
   const { questions } = formWordings.recordOf(wording);
   const checked = checkAnswers(questions, sent, dateAt(now, practitioner.timeZone));
-  if ('errors' in checked) throw invalid(checked.errors);
+  if ('errors' in checked) throw faulty(checked.errors);
 
   // A repeat is dropped only while what it repeats is still the client's latest response.
   const hashAt = (time: number): string => hashToken(JSON.stringify([formToken, time, wording.id, checked]));
   const last = (await lastAnsweredAt(db, link)) ?? 0;
   if (hashAt(last) === link.lastSentHash) return;
   if (link.responses >= MAX_RESPONSES_PER_LINK)
-    throw new Refusal(
-      'invalid_transition',
-      `This link has been used ${MAX_RESPONSES_PER_LINK} times. Ask the practice for a new one.`,
+    throw new ClientRefusal('invalid_transition', (say) =>
+      say('refusal.formLinkUsedUp', { count: MAX_RESPONSES_PER_LINK }),
     );
   // The latest response is found by its time, so no two share one.
   const createdAt = Math.max(now, last + 1);

@@ -1,6 +1,6 @@
 import { dateAt, isoOf, PLAIN_LOCALE, wordPrice, type RouteReply } from '@wellness/core';
 import { countAttempt } from '../base/limits/rateLimits';
-import { invalid, Refusal } from '../base/refusal';
+import { ClientRefusal, faulty, Refusal } from '../base/refusal';
 import type { Context } from '../base/runtime/context';
 import type { Write } from '../base/runtime/write';
 import { writePractice } from '../base/runtime/writePractice';
@@ -25,10 +25,10 @@ async function serviceAsShown(write: Write, request: TypedRequest): Promise<Serv
   const service = await getOnlineService(write, request.serviceId);
   const { priceMinor } = service;
   if (request.alsoAt?.length && !isClass(service))
-    throw invalid({ alsoAt: 'Only classes can be booked for several dates at once.' });
+    throw faulty({ alsoAt: (say) => say('refusal.onlyClassesAtOnce') });
   if ((request.priceMinor ?? priceMinor) !== priceMinor || (request.currency ?? currency) !== currency) {
     const price = wordPrice(priceMinor, currency, localeIn(request) ?? PLAIN_LOCALE);
-    throw invalid({ priceMinor: `The price has just changed, to ${price}. Nothing is booked yet.` });
+    throw faulty({ priceMinor: (say) => say('refusal.newPrice', { price }) });
   }
   return service;
 }
@@ -73,10 +73,7 @@ async function withNewLink(write: Write, appointmentId: string): Promise<Reply> 
 
 /** As an overlap, a full class would be told as "nothing is booked". */
 const noRoomForAnother = (): Refusal =>
-  new Refusal(
-    'invalid_transition',
-    'This class has no room for another person. The place that this form booked before stands, under the name given then.',
-  );
+  new ClientRefusal('invalid_transition', (say) => say('refusal.noRoomForAnother'));
 
 /** `otherPlaces` are those in the same class that the form has booked for other people, under the same email. */
 async function bookDate(

@@ -1,7 +1,7 @@
 import type { PublicBooking } from '@wellness/core';
 import type { Database } from '../base/database/tables';
 import { countAttempt } from '../base/limits/rateLimits';
-import { Refusal } from '../base/refusal';
+import { ClientRefusal } from '../base/refusal';
 import type { Context } from '../base/runtime/context';
 import type { Write } from '../base/runtime/write';
 import { writePractice } from '../base/runtime/writePractice';
@@ -21,10 +21,7 @@ async function changeAsClient(
   const openIfAllowed = async (db: Database): Promise<OpenedBooking> => {
     const loaded = await openBooking(db, manageToken);
     if (publicBookingOf(loaded, context.now())[may]) return loaded;
-    throw new Refusal(
-      'invalid_transition',
-      'This booking can no longer be changed here. Contact the practice.',
-    );
+    throw new ClientRefusal('invalid_transition', (say) => say('refusal.tooLateToChange'));
   };
   const { practitionerId } = (await openIfAllowed(context.db)).appointment;
   return writePractice({ context, practitionerId, actor: 'client' }, async (write) => {

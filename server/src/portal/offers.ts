@@ -1,7 +1,7 @@
 import { dateAt, heldInterval, onlineBookingWindow } from '@wellness/core';
 import type { PractitionerRow } from '../base/database/practitioners';
 import type { Scope } from '../base/database/tables';
-import { invalid, Refusal } from '../base/refusal';
+import { ClientRefusal, faulty } from '../base/refusal';
 import type { Write } from '../base/runtime/write';
 import { isClass, isOnline, services, type ServiceRow } from '../practice/services';
 import { findClasses, findSlots, type SlotSearch } from '../schedule/findSlots';
@@ -11,7 +11,7 @@ export type Days = Pick<SlotSearch, 'date' | 'days'>;
 
 export async function getOnlineService(scope: Scope, serviceId: string): Promise<ServiceRow> {
   const service = await services.find(scope, serviceId);
-  if (!service || !isOnline(service)) throw invalid({ serviceId: 'This service cannot be booked online.' });
+  if (!service || !isOnline(service)) throw faulty({ serviceId: (say) => say('refusal.notOnline') });
   return service;
 }
 
@@ -35,11 +35,11 @@ export async function requireOffered(
   const day = offered({ ...search, date: dateAt(start, practitioner.timeZone), days: 1 }, practitioner, now);
   if (isClass(search.service)) {
     if ((await findClasses(db, practitioner, day)).some((each) => each.startsAt === start)) return;
-    throw new Refusal('outside_availability', 'This class is no longer available. Choose another.');
+    throw new ClientRefusal('outside_availability', (say) => say('refusal.classGone'));
   }
   if ((await findSlots(db, practitioner, day)).includes(start)) return;
   const clashes = await clashesWith(write, heldInterval(start, search.service), search.moving);
   throw clashes.length > 0
-    ? new Refusal('overlap', 'Someone else has just taken this time. Choose another.')
-    : new Refusal('outside_availability', 'This time is no longer available. Choose another.');
+    ? new ClientRefusal('overlap', (say) => say('refusal.timeTaken'))
+    : new ClientRefusal('outside_availability', (say) => say('refusal.timeGone'));
 }

@@ -1,6 +1,5 @@
 import { isoOrNull, publicVisit, type PublicBooking } from '@wellness/core';
 import type { Database, Scope } from '../base/database/tables';
-import { notFound } from '../base/refusal';
 import {
   canChangeByLink,
   loadBooking,
@@ -8,7 +7,7 @@ import {
   shownPlaceOf,
   type LoadedBooking,
 } from '../bookingLinks/bookingView';
-import { getLink } from '../bookingLinks/links';
+import { getLink, noSuchBooking } from '../bookingLinks/links';
 import { clients } from '../clients/clients';
 import { publicProfileOf } from '../practice/profile';
 import { isOnline } from '../practice/services';
@@ -23,7 +22,7 @@ export interface OpenedBooking extends LoadedBooking {
 /** For whoever typed a booking, who sees nothing but what they typed and what is public. */
 export async function openAsTyped(scope: Scope, appointmentId: string): Promise<OpenedBooking> {
   const booking = await loadBooking(scope, appointmentId);
-  if (!booking.typed) throw notFound('booking');
+  if (!booking.typed) throw noSuchBooking();
   return { ...booking, holder: booking.typed, isReaderUnproven: true };
 }
 
@@ -39,7 +38,7 @@ export async function openBooking(db: Database, manageToken: string): Promise<Op
   const booking = await (channel === 'mail'
     ? openAsClient(scope, appointmentId, clientId)
     : openAsTyped(scope, appointmentId));
-  if (booking.appointment.clientId !== clientId) throw notFound('booking');
+  if (booking.appointment.clientId !== clientId) throw noSuchBooking();
   return booking;
 }
 

@@ -1,5 +1,5 @@
 import { foldText, isOpen } from '@wellness/core';
-import { Refusal } from '../base/refusal';
+import { ClientRefusal } from '../base/refusal';
 import type { Write } from '../base/runtime/write';
 import { hashToken } from '../base/secrets';
 import { onlineBookingsWithHash, type OnlineBookingRow } from '../bookingLinks/onlineBookings';
@@ -66,10 +66,6 @@ export async function takeAsRepeat(
   const corrected = open.find(hasName) ?? (inTheWay && hasEmail(inTheWay) ? inTheWay : undefined);
   if (corrected) return (await correctBooker(write, corrected.appointment, request)).id;
   // With neither in common it may be the next person at a shared screen, who must not take over the booking.
-  if (inTheWay)
-    throw new Refusal(
-      'overlap',
-      'This form has already booked this time, under another name and email. That booking stands. Choose another time, or cancel it first.',
-    );
+  if (inTheWay) throw new ClientRefusal('overlap', (say) => say('refusal.bookedUnderOtherName'));
   return undefined;
 }

@@ -4,7 +4,7 @@ import { nullable, text, type RowOf } from '../base/database/columns';
 import type { PractitionerRow } from '../base/database/practitioners';
 import { precompiled } from '../base/database/precompiled';
 import { declareTable, type Database, type Scope } from '../base/database/tables';
-import { invalid, notFound } from '../base/refusal';
+import { ClientRefusal, invalid } from '../base/refusal';
 import type { Write } from '../base/runtime/write';
 import { hashToken } from '../base/secrets';
 
@@ -89,6 +89,7 @@ export async function getPractitionerBySlug(db: Database, slug: string): Promise
       .selectAll('practitioners')
       .where('slugHash', '=', hashToken(slug))
       .executeTakeFirst());
-  if (!row || row.deletionRequestedAt !== null) throw notFound('booking page');
+  if (!row || row.deletionRequestedAt !== null)
+    throw new ClientRefusal('not_found', (say) => say('refusal.noPractice'));
   return row;
 }

@@ -4,13 +4,12 @@ import {
   visitInterval,
   whyNotBookable,
   type BookingProblem,
-  type ErrorCode,
   type LocalDate,
   type VisitLength,
   type WorkingHours,
 } from '@wellness/core';
 import { untyped } from '../base/database/tables';
-import { invalid, Refusal } from '../base/refusal';
+import { ClientRefusal, invalid, Refusal } from '../base/refusal';
 import type { Write } from '../base/runtime/write';
 import { isClass, serviceHoursOf, type ServiceRow } from '../practice/services';
 import { workingHoursOf } from '../practice/weeklyHours';
@@ -29,21 +28,22 @@ export interface Claim {
   hours?: WorkingHours;
 }
 
-const OUTSIDE = 'This time is outside your working hours, or in your time off.';
+const outside = (message: string) => (): Refusal => new Refusal('outside_availability', message);
+const outsideHours = outside('This time is outside your working hours, or in your time off.');
 
-const REFUSALS: Record<BookingProblem, [ErrorCode, string]> = {
-  taken: ['overlap', 'This time overlaps another appointment. Choose another time.'],
-  full: ['overlap', 'This class is full.'],
-  noClass: ['outside_availability', 'There is no such class at this time.'],
-  completed: ['outside_availability', 'This time overlaps a completed visit.'],
-  busy: ['outside_availability', 'You are busy at this time in another calendar.'],
-  timeOff: ['outside_availability', OUTSIDE],
-  outsideServiceHours: ['outside_availability', 'This time is outside this service’s hours.'],
-  outsideHours: ['outside_availability', OUTSIDE],
+const REFUSALS: Record<BookingProblem, () => Refusal> = {
+  taken: () => new Refusal('overlap', 'This time overlaps another appointment. Choose another time.'),
+  full: () => new ClientRefusal('overlap', (say) => say('refusal.classFull')),
+  noClass: outside('There is no such class at this time.'),
+  completed: outside('This time overlaps a completed visit.'),
+  busy: outside('You are busy at this time in another calendar.'),
+  timeOff: outsideHours,
+  outsideServiceHours: outside('This time is outside this service’s hours.'),
+  outsideHours,
 };
 
 function refuse(problem: BookingProblem | undefined, { overrideAvailability }: Claim): void {
-  if (problem && !(overrideAvailability && canOverride(problem))) throw new Refusal(...REFUSALS[problem]);
+  if (problem && !(overrideAvailability && canOverride(problem))) throw REFUSALS[problem]();
 }
 
 /** Time for an appointment or a class, which nothing else may overlap. */
@@ -140,11 +140,15 @@ export async function onEveryDate<Item extends { date: LocalDate }, Result>(
   if (!worst) return results;
   const { code, message } = worst.refusal;
   const dates = refused.map(({ date }) => date);
+  if (items.length === 1) {
+    worst.refusal.details.dates = dates;
+    throw worst.refusal;
+  }
   const named = dates.slice(0, DATES_NAMED).join(', ') + (dates.length > DATES_NAMED ? ' and more' : '');
   // What lies outside the hours can be saved all the same, so it is put as a finding and not as a failure.
   const summary =
     code === 'overlap'
       ? `Nothing was saved, because of ${named}. ${message}`
       : `${message} That applies to ${named}.`;
-  throw new Refusal(code, items.length === 1 ? message : summary, { dates });
+  throw new Refusal(code, summary, { dates });
 }

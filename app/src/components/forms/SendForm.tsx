@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Client, IntakeForm } from '@wellness/core';
 import type { ReactNode } from 'react';
-import { useApi, useAppSelector } from '../../redux/hooks';
+import { useApi, useAppSelector, useAppStore } from '../../redux/hooks';
 import { selectWhyNoDocument } from '../../redux/messages/reach';
 import { selectMailsWith } from '../../redux/messages/selectors';
-import { selectPractitioner } from '../../redux/practice/selectors';
+import { selectFormText } from '../../redux/messages/texts';
 import { OnlineButton } from '../editing/OnlineButton';
 import { SendDocumentButton, WhereDocumentGoes } from '../messages/DocumentMail';
 import { MailLog } from '../messages/MailLog';
@@ -22,13 +22,13 @@ interface Props {
 export function SendForm({ client: { id: clientId, phone }, form, onLeave }: Props): ReactNode {
   const api = useApi();
   const navigation = useNavigation();
-  const displayName = useAppSelector((state) => selectPractitioner(state)?.displayName);
+  const store = useAppStore();
   const document = { clientId, formId: form.id, paymentId: null, period: null };
   const mails = useAppSelector((state) => selectMailsWith(state, document));
   const canMail = useAppSelector((state) => !selectWhyNoDocument(state, clientId));
   const write = async (): Promise<string> => {
     const { url } = await api('createFormLink', { clientId, formId: form.id, channel: 'text' });
-    return `${displayName} asks you to fill in “${form.name}”: ${url}`;
+    return selectFormText(store.getState(), form.name, url);
   };
   const showCode = (): void => {
     onLeave?.();

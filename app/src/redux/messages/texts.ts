@@ -3,6 +3,7 @@ import {
   newsOf,
   plainTextOf,
   practiceClock,
+  visitWordsIn,
   wordMoment,
   wordVisit,
   type Activity,
@@ -63,16 +64,18 @@ export function selectLostVisit(state: RootState, appointment: Appointment): App
   return asCancelled({ ...appointment, ...timesFrom(startsAt, appointment), clientId, movedFrom: null });
 }
 
-const ALSO: Partial<Record<News, string>> = {
-  confirmed: 'Also booked',
-  cancelled: 'Also cancelled',
-  declined: 'Also declined',
-  moved: 'Later visits are now',
-  changed: 'Also changed',
-};
+const ALSO = {
+  confirmed: 'text.alsoBooked',
+  cancelled: 'text.alsoCancelled',
+  declined: 'text.alsoDeclined',
+  moved: 'text.alsoMoved',
+  changed: 'text.alsoChanged',
+} as const satisfies Partial<Record<News, string>>;
+
+const coversSeries = (news: News): news is keyof typeof ALSO => news in ALSO;
 
 function selectChangedInSeries(state: RootState, { visit, news }: TextNews): TextNews[] {
-  if (!ALSO[news]) return [];
+  if (!coversSeries(news)) return [];
   return selectOwnInSeries(state, visit)
     .filter(
       ({ stamp, status, startsAt }) =>
@@ -83,14 +86,15 @@ function selectChangedInSeries(state: RootState, { visit, news }: TextNews): Tex
 
 /** A text names further visits briefly, where a mail lists each. */
 function wordOthers(others: TextNews[], clock: Clock): VisitDetail[] {
-  const labelOf = ({ news }: TextNews): string | undefined => ALSO[news] ?? ALSO.changed;
+  const say = visitWordsIn(clock.locale);
+  const labelOf = ({ news }: TextNews): string => say(ALSO[coversSeries(news) ? news : 'changed']);
   return Object.entries(groupBy(others, labelOf)).map(([label, alike]) => {
     const dates = alike.map(({ visit }) => wordMoment(Date.parse(visit.startsAt), clock, 'shortDay'));
     const shown =
       dates.length > MOST_DATES
         ? [
             ...dates.slice(0, MOST_DATES - 1),
-            `and ${dates.length - MOST_DATES + 1} more, up to ${dates.at(-1)}`,
+            say('text.moreDates', { count: dates.length - MOST_DATES + 1, moment: dates.at(-1) ?? '' }),
           ]
         : dates;
     return { label, text: shown.join('; ') };
@@ -107,7 +111,8 @@ export function selectTextOf(state: RootState, { known = null, ...news }: TextNe
   const canRebook =
     news.visit.status === 'cancelled' &&
     selectActiveServices(state).some(({ bookableOnline }) => bookableOnline);
-  const rebook = canRebook ? [{ label: 'Book another time', text: bookingLinkOf(practice.bookingSlug) }] : [];
+  const label = visitWordsIn(clock.locale)('visit.bookAnother');
+  const rebook = canRebook ? [{ label, text: bookingLinkOf(practice.bookingSlug) }] : [];
   return plainTextOf({
     ...words,
     details: [
@@ -116,4 +121,9 @@ export function selectTextOf(state: RootState, { known = null, ...news }: TextNe
       ...rebook,
     ],
   });
+}
+
+export function selectFormText(state: RootState, form: string, url: string): string {
+  const { displayName = '', timeZone = 'UTC' } = selectPractitioner(state) ?? {};
+  return visitWordsIn(practiceClock(timeZone).locale)('text.fillIn', { practice: displayName, form, url });
 }

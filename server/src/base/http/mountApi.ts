@@ -77,7 +77,6 @@ function addRoute(server: FastifyInstance, context: Context, api: Api, name: str
     method: spec.method,
     url: spec.path,
     bodyLimit: spec.takesFile && spec.takesFile.maxMb * 1024 * 1024,
-    config: { sizeLimit: spec.takesFile && `A file may be at most ${spec.takesFile.maxMb} MB.` },
     // Before the body is read, so that nobody can upload without being signed in.
     preParsing: spec.public
       ? []

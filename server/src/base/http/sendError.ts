@@ -4,20 +4,15 @@ import { describeOutage } from '../database/outage';
 import { MAX_BODY_KB } from '../limits/sizes';
 import { Refusal } from '../refusal';
 
-declare module 'fastify' {
-  interface FastifyContextConfig {
-    /** How a route with a limit of its own words it. */
-    sizeLimit?: string;
-  }
+function wordSizeLimit({ routeOptions: { bodyLimit } }: FastifyRequest): string {
+  return bodyLimit > MAX_BODY_KB * 1024
+    ? `A file may be at most ${bodyLimit / 1024 / 1024} MB.`
+    : `A request may be at most ${MAX_BODY_KB} KB.`;
 }
 
 export function refusalFor(error: FastifyError | Refusal, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
-  if (error.statusCode === 413)
-    return new Refusal(
-      'too_large',
-      request.routeOptions.config.sizeLimit ?? `A request may be at most ${MAX_BODY_KB} KB.`,
-    );
+  if (error.statusCode === 413) return new Refusal('too_large', wordSizeLimit(request));
   if (error.statusCode && error.statusCode < 500)
     return new Refusal('malformed', 'This request cannot be read.');
   request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');

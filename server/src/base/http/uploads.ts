@@ -22,15 +22,16 @@ export function limitUploads(server: FastifyInstance): void {
     const declared = headers['transfer-encoding'] ? Infinity : Number(headers['content-length'] ?? 0);
     // A request that a test has injected came over no socket, and has no `complete`.
     if (declared === 0 || raw.complete !== false) return done();
-    const { config, url, bodyLimit = 0 } = declared > MAX_BODY_KB * 1024 ? request.routeOptions : {};
+    const { url, bodyLimit = 0 } = declared > MAX_BODY_KB * 1024 ? request.routeOptions : {};
+    const takesMore = bodyLimit > MAX_BODY_KB * 1024;
     // The API takes files, from those who are signed in. A page takes a long form, from anyone.
-    const isFile = config?.sizeLimit && url?.startsWith('/api/');
+    const isFile = takesMore && url?.startsWith('/api/');
 
     const timer = setTimeout(() => {
       if (!raw.complete && (!isFile || reply.sent)) raw.socket.destroy();
     }, SLOWEST_REQUEST_MS).unref();
     raw.once('close', () => clearTimeout(timer));
-    if (!config?.sizeLimit) return done();
+    if (!takesMore) return done();
 
     const upload = {
       sender: isFile ? headers.authorization : visitorOf(request.ip),

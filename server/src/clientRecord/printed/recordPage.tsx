@@ -4,6 +4,7 @@ import {
   isoOrNull,
   measureKey,
   orderOfNote,
+  PLAIN_LOCALE,
   wordZone,
   type ClientDetail,
 } from '@wellness/core';
@@ -162,7 +163,7 @@ export async function recordPage(call: SignedInCall, clientId: string): Promise<
   const { timeZone } = practitioner;
   const letterhead = {
     title: `Record of ${client.fullName}`,
-    subtitle: `Confidential · As of ${dayAt(call.context.now(), timeZone)} · ${wordZone(timeZone)}`,
+    subtitle: `Confidential · As of ${dayAt(call.context.now(), timeZone)} · ${wordZone({ timeZone, locale: PLAIN_LOCALE })}`,
     issuer: issuerOf(practitioner),
   };
   return printable(letterhead, partsOf(client, { call, clientId, timeZone }));

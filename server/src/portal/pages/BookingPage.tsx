@@ -6,15 +6,15 @@ import { withQuery } from './pageRequests';
 import { Contact, PlaceLines, Policy, type PlaceProps } from './practiceParts';
 import { When } from './When';
 
-export const STAGES = {
-  requested: { label: 'Requested', title: 'Your request has been sent', isOn: true },
-  moveRequested: { label: 'Move requested', title: 'You have asked for another time', isOn: true },
-  confirmed: { label: 'Confirmed', title: 'Your booking is confirmed', isOn: true },
-  unanswered: { label: 'Not confirmed in time', title: 'This request’s time has passed', isOn: false },
-  declined: { label: 'Declined', title: 'Your request was declined', isOn: false },
-  cancelled: { label: 'Cancelled', title: 'Your booking is cancelled', isOn: false },
-  past: { label: 'In the past', title: 'This booking is in the past', isOn: false },
-};
+const STAGES = {
+  requested: { title: 'headline.requested', isOn: true },
+  moveRequested: { title: 'headline.moveRequested', isOn: true },
+  confirmed: { title: 'headline.confirmed', isOn: true },
+  unanswered: { title: 'booking.unansweredTitle', isOn: false },
+  declined: { title: 'headline.declined', isOn: false },
+  cancelled: { title: 'headline.cancelled', isOn: false },
+  past: { title: 'booking.pastTitle', isOn: false },
+} as const;
 type Stage = keyof typeof STAGES;
 
 export function stageOf({ booking, now }: OwnBooking): Stage {
@@ -34,16 +34,16 @@ function deliveryOf(own: OwnBooking): PlaceProps['delivery'] {
 }
 
 /** Entries of a `dl`, by which a visitor sees what was stored. */
-export function TypedFacts({ booking, loaded }: OwnBooking): VNode {
+export function TypedFacts({ booking, loaded, say }: OwnBooking): VNode {
   return (
     <>
-      <Fact label="For">
+      <Fact label={say('booking.holder')}>
         <p>{booking.fullName}</p>
         <p className="hint">{booking.email}</p>
       </Fact>
       {/* A mailed link leaves it out, or the form could carry a message to anyone's address. */}
       {loaded.isReaderUnproven && booking.clientNote && (
-        <Fact label="Your note">
+        <Fact label={say('booking.note')}>
           <p className="text">{booking.clientNote}</p>
         </Fact>
       )}
@@ -52,7 +52,7 @@ export function TypedFacts({ booking, loaded }: OwnBooking): VNode {
 }
 
 export function Summary(own: OwnBooking): VNode {
-  const { booking, clock } = own;
+  const { booking, clock, say } = own;
   const { isOn } = STAGES[stageOf(own)];
   const minutes = (Date.parse(booking.endsAt) - Date.parse(booking.startsAt)) / MINUTE_MS;
   return (
@@ -60,26 +60,29 @@ export function Summary(own: OwnBooking): VNode {
       <div className="service">
         <h2>{booking.serviceName}</h2>
         <p className="price">
-          {minutes} min · {wordPrice(booking.priceMinor, booking.currency, clock.locale)}
+          {say('page.terms', {
+            minutes,
+            price: wordPrice(booking.priceMinor, booking.currency, clock.locale),
+          })}
         </p>
       </div>
       <dl>
-        <Fact label={booking.movedFrom ? 'Still booked' : 'When'}>
+        <Fact label={booking.movedFrom ? say('booking.stillBooked') : say('visit.when')}>
           <When start={heldStartOf(booking)} clock={clock} practiceZone={booking.timeZone} />
         </Fact>
         {booking.movedFrom && (
-          <Fact label="Asked for">
+          <Fact label={say('booking.askedFor')}>
             <When start={Date.parse(booking.startsAt)} clock={clock} practiceZone={booking.timeZone} />
           </Fact>
         )}
         {booking.place && (
-          <Fact label="Where">
-            <PlaceLines place={booking.place} delivery={deliveryOf(own)} />
+          <Fact label={say('visit.where')}>
+            <PlaceLines say={say} place={booking.place} delivery={deliveryOf(own)} />
           </Fact>
         )}
         <TypedFacts {...own} />
         {isOn && booking.instructions && (
-          <Fact label="Good to know">
+          <Fact label={say('booking.instructions')}>
             <p className="text">{booking.instructions}</p>
           </Fact>
         )}
@@ -89,10 +92,8 @@ export function Summary(own: OwnBooking): VNode {
 }
 
 /** Everyone reads the same condition, so that it tells nobody whether this client has turned emails off. */
-export function wordAnswer({ booking: { displayName }, sendsMail }: OwnBooking): string {
-  return sendsMail
-    ? `We will email you when ${displayName} answers, unless emails are turned off for you. This page will show the answer too.`
-    : `Come back to this page to see the answer from ${displayName}.`;
+export function wordAnswer({ booking, sendsMail, say }: OwnBooking): string {
+  return say(sendsMail ? 'booking.answerByEmail' : 'booking.answerHere', { practice: booking.displayName });
 }
 
 /** The practice's first page, while it has one. */
@@ -102,47 +103,45 @@ export function homeOf({ booking, clock }: OwnBooking): string | null {
 }
 
 function standingOf(stage: Stage, own: OwnBooking): string | undefined {
-  const { booking, clock } = own;
+  const { booking, clock, say } = own;
   const answer = wordAnswer(own);
-  if (stage === 'requested') return `It is not confirmed yet. ${answer}`;
+  if (stage === 'requested') return `${say('booking.notConfirmed')} ${answer}`;
   if (stage === 'moveRequested')
-    return `The new time is not confirmed yet. Until it is, your booking on ${wordMoment(heldStartOf(booking), clock)} stands. ${answer}`;
-  if (stage === 'declined')
-    return `${booking.displayName} could not take this booking, so nothing is booked.`;
-  return stage === 'unanswered' ? 'It was not confirmed in time.' : undefined;
+    return `${say('booking.moveWaits', { moment: wordMoment(heldStartOf(booking), clock) })} ${answer}`;
+  if (stage === 'declined') return say('booking.declined', { practice: booking.displayName });
+  return stage === 'unanswered' ? say('booking.unanswered') : undefined;
 }
 
-function RefusedMove({ booking, clock }: OwnBooking): VNode | null {
+function RefusedMove({ booking, clock, say }: OwnBooking): VNode | null {
   if (!booking.refusedStartsAt) return null;
   return (
     <p className="notice">
-      Your request to move to {wordMoment(Date.parse(booking.refusedStartsAt), clock)} was not accepted. Your
-      booking is on {wordMoment(heldStartOf(booking), clock)}.
+      {say('booking.moveRefused', {
+        asked: wordMoment(Date.parse(booking.refusedStartsAt), clock),
+        held: wordMoment(heldStartOf(booking), clock),
+      })}{' '}
     </p>
   );
 }
 
 /** Why a change that the client may want has to go through the practice. */
-function reasonToGetInTouch({ booking }: OwnBooking): string | undefined {
-  if (!booking.canCancel) return 'It is now too close to the visit to move or cancel online.';
-  return booking.canMove ? undefined : 'This booking cannot be moved online.';
+function reasonToGetInTouch({ booking, say }: OwnBooking): string | undefined {
+  if (!booking.canCancel) return say('policy.tooClose');
+  return booking.canMove ? undefined : say('booking.cannotMove');
 }
 
-function deadlineOf({ booking, clock }: OwnBooking): string | null {
+function deadlineOf({ booking, clock, say }: OwnBooking): string | null {
   if (!booking.canCancel || booking.cancelCutoffHours === 0) return null;
   const cutoff = wordMoment(cutoffOf(heldStartOf(booking), booking), clock, 'shortDay');
-  return `You can ${booking.canMove ? 'move or cancel' : 'cancel'} online until ${cutoff}.`;
+  return say(booking.canMove ? 'policy.changeUntil' : 'policy.cancelUntil', { moment: cutoff });
 }
 
-function PrivateLink({ path, link, sendsMail }: OwnBooking): VNode {
+function PrivateLink({ path, link, sendsMail, say }: OwnBooking): VNode {
   return (
     <section className={sendsMail ? 'card' : 'card notice'}>
-      <h2>{sendsMail ? 'Your private link' : 'Save your private link'}</h2>
+      <h2>{sendsMail ? say('booking.link') : say('booking.saveLink')}</h2>
       <p>
-        {sendsMail
-          ? 'Keep it to come back to this booking.'
-          : 'Bookmark this page or copy its link now. It is your only way back to this booking.'}{' '}
-        Anyone who has it can see and change the booking.
+        {sendsMail ? say('booking.keepLink') : say('booking.onlyWayBack')} {say('booking.linkOpensIt')}
       </p>
       <a href={path}>{link}</a>
     </section>
@@ -150,7 +149,7 @@ function PrivateLink({ path, link, sendsMail }: OwnBooking): VNode {
 }
 
 export function BookingPage({ alert, ...own }: OwnBooking & { alert?: string }): VNode {
-  const { booking, path, sendsMail } = own;
+  const { booking, path, sendsMail, say } = own;
   const { displayName, canCancel, canMove } = booking;
   const stage = stageOf(own);
   const { title, isOn } = STAGES[stage];
@@ -159,7 +158,7 @@ export function BookingPage({ alert, ...own }: OwnBooking & { alert?: string }):
   const home = homeOf(own);
   return (
     <Page
-      title={title}
+      title={say(title)}
       site={displayName}
       {...(home ? { back: { href: home, label: displayName } } : { above: displayName })}
       alert={alert}
@@ -167,41 +166,38 @@ export function BookingPage({ alert, ...own }: OwnBooking & { alert?: string }):
       {standing && <p>{standing}</p>}
       {stage === 'confirmed' && <RefusedMove {...own} />}
       {isOn && own.seatsOfClient > 1 && (
-        <p className="notice">
-          You have {own.seatsOfClient} places in this class. This link is for one of them. If you do not need
-          it, please cancel it.
-        </p>
+        <p className="notice">{say('booking.severalSeats', { count: own.seatsOfClient })} </p>
       )}
       {isOn && !sendsMail && <PrivateLink {...own} />}
       <Summary {...own} />
       {isOn && (
         <div className="actions">
           <a className="button soft long" href={`${path}/booking.ics`}>
-            Add to calendar
+            {say('booking.addToCalendar')}
           </a>
           {canMove && (
             <a className="button soft" href={`${path}/move`}>
-              Move
+              {say('booking.move')}
             </a>
           )}
           {canCancel && (
             <a className="button danger" href={`${path}/cancel`}>
-              Cancel
+              {say('booking.cancel')}
             </a>
           )}
         </div>
       )}
       {!isOn && home && (
         <a className="button" href={home}>
-          Book another visit
+          {say('booking.bookAnother')}
         </a>
       )}
       {home ? (
-        <Contact practice={booking} reason={reason} />
+        <Contact say={say} practice={booking} reason={reason} />
       ) : (
-        <p className="muted">{displayName} no longer takes bookings here.</p>
+        <p className="muted">{say('practice.closed', { practice: displayName })}</p>
       )}
-      {isOn && <Policy practice={booking} rule={deadlineOf(own)} />}
+      {isOn && <Policy say={say} practice={booking} rule={deadlineOf(own)} />}
       {isOn && sendsMail && <PrivateLink {...own} />}
     </Page>
   );

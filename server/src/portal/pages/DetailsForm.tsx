@@ -1,4 +1,5 @@
 import type { FieldErrors } from '@wellness/core';
+import type { Words } from '@wellness/core/words';
 import type { ComponentChildren, VNode } from 'preact';
 import type { Fields } from './pageRequests';
 
@@ -29,6 +30,7 @@ export function Field({ name, label, errors, control }: FieldProps): VNode {
 }
 
 interface Props {
+  say: Words;
   action: string;
   typed: Fields;
   errors: FieldErrors;
@@ -39,19 +41,19 @@ interface Props {
   children: ComponentChildren;
 }
 
-export function DetailsForm({ action, typed, errors, submitLabel, terms, children }: Props): VNode {
+export function DetailsForm({ say, action, typed, errors, submitLabel, terms, children }: Props): VNode {
   return (
     <form method="post" action={action}>
       {children}
       <Field
         name="fullName"
-        label="Your name (required)"
+        label={say('details.name')}
         errors={errors}
         control={(field) => <input {...field} required autoComplete="name" value={typed.fullName} />}
       />
       <Field
         name="email"
-        label="Email (required)"
+        label={say('details.email')}
         errors={errors}
         control={(field) => (
           <input
@@ -66,19 +68,19 @@ export function DetailsForm({ action, typed, errors, submitLabel, terms, childre
       />
       <Field
         name="phone"
-        label="Phone"
+        label={say('details.phone')}
         errors={errors}
         control={(field) => <input {...field} type="tel" autoComplete="tel" value={typed.phone} />}
       />
       <Field
         name="clientNote"
-        label="Note"
+        label={say('details.note')}
         errors={errors}
         control={(field) => <textarea {...field} rows={3} value={typed.clientNote} />}
       />
       {terms}
       <button className="button">{submitLabel}</button>
-      <p className="hint">Your details go to the practice, to arrange your visit. You need no account.</p>
+      <p className="hint">{say('details.privacy')}</p>
     </form>
   );
 }

@@ -5,7 +5,7 @@ import type { OnlineService } from '../onlineServices';
 import { DetailsForm } from './DetailsForm';
 import { HiddenFields, Page } from './Page';
 import type { Fields } from './pageRequests';
-import { Contact, Policy, wordHours } from './practiceParts';
+import { Contact, Policy, spanOf } from './practiceParts';
 import { wordTerms, type Site } from './site';
 
 const requestIdField = recordId();
@@ -34,7 +34,7 @@ interface Props {
 /** The page on which a visitor gives their details, for a visit or for classes. */
 export function DetailsLayout(props: Props): VNode {
   const { site, service, typed, refusal, alert, back, starts, facts, submitLabel, terms, children } = props;
-  const { practitioner, clock, now } = site;
+  const { practitioner, clock, now, say } = site;
   const { displayName, cancelCutoffHours } = practitioner;
   const hidden = {
     requestId: requestIdField.safeParse(typed.requestId).data ?? crypto.randomUUID(),
@@ -51,19 +51,19 @@ export function DetailsLayout(props: Props): VNode {
   const isSoon = cancelCutoffHours > 0 && starts.some((start) => cutoffOf(start, practitioner) <= now);
   return (
     <Page
-      title="Your details"
+      title={say('details.title')}
       site={displayName}
       back={back}
-      below={<p>Booking with {displayName}</p>}
+      below={<p>{say('details.with', { practice: displayName })}</p>}
       alert={alert}
       aside={
         <>
-          <Policy practice={practitioner} />
-          {!isCapped && <Contact practice={practitioner} />}
+          <Policy say={say} practice={practitioner} />
+          {!isCapped && <Contact say={say} practice={practitioner} />}
         </>
       }
     >
-      {isCapped && <Contact practice={practitioner} reason="Nothing is booked yet." />}
+      {isCapped && <Contact say={say} practice={practitioner} reason={say('details.nothingYet')} />}
       <section className="card">
         <div className="service">
           <h2>{service.name}</h2>
@@ -72,6 +72,7 @@ export function DetailsLayout(props: Props): VNode {
         <dl>{facts}</dl>
       </section>
       <DetailsForm
+        say={say}
         action={`${site.path}/${service.id}/details`}
         typed={typed}
         errors={refusal?.details.fields ?? {}}
@@ -80,14 +81,17 @@ export function DetailsLayout(props: Props): VNode {
           <>
             {hasNewPrice && (
               <p className="notice">
-                The price is now {wordPrice(service.priceMinor, practitioner.currency, clock.locale)}.
+                {say('details.newPrice', {
+                  price: wordPrice(service.priceMinor, practitioner.currency, clock.locale),
+                })}
               </p>
             )}
             {isSoon && (
               <p className="notice">
-                {starts.length > 1
-                  ? `You will not be able to move or cancel online a class that starts within ${wordHours(cancelCutoffHours)}.`
-                  : `This visit starts within ${wordHours(cancelCutoffHours)}, so you will not be able to move or cancel it online.`}
+                {say(
+                  starts.length > 1 ? 'details.classIsSoon' : 'details.visitIsSoon',
+                  spanOf(cancelCutoffHours),
+                )}{' '}
               </p>
             )}
             {terms}

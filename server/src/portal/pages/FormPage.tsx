@@ -1,4 +1,5 @@
 import { dateAt, wordDate, wordMoment, type Clock, type FieldErrors, type PublicForm } from '@wellness/core';
+import type { Words } from '@wellness/core/words';
 import type { VNode } from 'preact';
 import type { Refusal } from '../../base/refusal';
 import type { OpenedForm } from '../answerForm';
@@ -12,6 +13,7 @@ export interface ShownForm extends OpenedForm {
   /** Where its answers go. A preview has none. */
   path?: string;
   clock: Clock;
+  say: Words;
   now: number;
 }
 
@@ -23,15 +25,15 @@ interface Attempt {
 
 export const fieldOf = ({ id }: { id: string }): string => `answers.${id}`;
 
-function Faults({ form, errors }: { form: PublicForm; errors: FieldErrors }): VNode | null {
+function Faults({ say, form, errors }: { say: Words; form: PublicForm; errors: FieldErrors }): VNode | null {
   const faults = [
     ...form.questions.map((question) => ({ name: fieldOf(question), label: question.label })),
-    { name: 'signature.name', label: 'Your full name' },
-    { name: 'signature.date', label: 'Today’s date' },
+    { name: 'signature.name', label: say('form.signedName') },
+    { name: 'signature.date', label: say('form.signedOn') },
   ].filter(({ name }) => errors[name]);
   if (faults.length === 0) return null;
   return (
-    <nav className="faults" aria-label="Answers to check">
+    <nav className="faults" aria-label={say('form.faults')}>
       {faults.map(({ name, label }) => (
         <a key={name} href={`#${name}`}>
           {label}
@@ -41,27 +43,27 @@ function Faults({ form, errors }: { form: PublicForm; errors: FieldErrors }): VN
   );
 }
 
-function SignatureFields({ form, clock, now, typed, refusal }: ShownForm & Attempt): VNode {
+function SignatureFields({ form, clock, say, now, typed, refusal }: ShownForm & Attempt): VNode {
   const errors = refusal?.details.fields ?? {};
   const sent = textFields(typed);
   const today = wordDate(dateAt(now, clock.timeZone), clock.locale);
   return (
     <section className="question signature">
-      <h2>Signature</h2>
-      <p className="hint">Typing your name signs what you have agreed to above.</p>
+      <h2>{say('form.signature')}</h2>
+      <p className="hint">{say('form.typingSigns')}</p>
       <Field
         name="signature.name"
-        label="Your full name"
+        label={say('form.signedName')}
         errors={errors}
         control={(field) => <input {...field} autoCapitalize="words" value={sent['signature.name']} />}
       />
       <label className="option">
         <input type="checkbox" name="signature.guardian" value="yes" checked={!!sent['signature.guardian']} />
-        <span>I am signing as the parent or guardian of {form.fullName}</span>
+        <span>{say('form.asGuardian', { client: form.fullName })}</span>
       </label>
       <Field
         name="signature.date"
-        label="Today’s date"
+        label={say('form.signedOn')}
         errors={errors}
         control={(field) => <input {...field} value={sent['signature.date'] ?? today} />}
       />
@@ -69,13 +71,13 @@ function SignatureFields({ form, clock, now, typed, refusal }: ShownForm & Attem
   );
 }
 
-function alertOf({ code, message, details: { fields } }: Refusal): string {
-  if (code === 'version_conflict') return `Not sent yet. ${message} Read it through, and send it again.`;
-  return `Not sent yet. ${fields ? (fields.answers ?? 'Check these answers, and send it again.') : message}`;
+function alertOf(say: Words, { code, message, details: { fields } }: Refusal): string {
+  if (code === 'version_conflict') return say('form.readAgain', { reason: message });
+  return say('form.notSent', { reason: fields ? (fields.answers ?? say('form.checkAnswers')) : message });
 }
 
 export function FormPage(props: ShownForm & Attempt): VNode {
-  const { form, path, typed = {}, refusal } = props;
+  const { form, path, say, typed = {}, refusal } = props;
   const { name, intro, questions, version, displayName, fullName } = form;
   const errors = refusal?.details.fields ?? {};
   return (
@@ -83,14 +85,12 @@ export function FormPage(props: ShownForm & Attempt): VNode {
       above={displayName}
       site={displayName}
       title={name}
-      below={<p>For {fullName}</p>}
-      alert={refusal && alertOf(refusal)}
+      below={<p>{say('form.for', { client: fullName })}</p>}
+      alert={refusal && alertOf(say, refusal)}
     >
-      <Faults form={form} errors={errors} />
-      {!path && <p className="notice">This is a preview. Nothing that you fill in here is sent or kept.</p>}
-      {form.answeredAt && (
-        <p className="notice">Answer every question again. Nothing is carried over from last time.</p>
-      )}
+      <Faults say={say} form={form} errors={errors} />
+      {!path && <p className="notice">{say('form.preview')}</p>}
+      {form.answeredAt && <p className="notice">{say('form.answerAgain')}</p>}
       {intro && <p className="text">{intro}</p>}
       {/* The browser must not remember answers, since the next person may use the same device. */}
       <form method="post" action={path} autoComplete="off" noValidate>
@@ -99,14 +99,21 @@ export function FormPage(props: ShownForm & Attempt): VNode {
           const field = fieldOf(question);
           const answer = [typed[field] ?? []].flat().filter((each) => typeof each === 'string');
           return (
-            <FormQuestion key={field} question={question} name={field} typed={answer} error={errors[field]} />
+            <FormQuestion
+              key={field}
+              say={say}
+              question={question}
+              name={field}
+              typed={answer}
+              error={errors[field]}
+            />
           );
         })}
         {questions.some(({ kind }) => kind === 'consent') && <SignatureFields {...props} />}
         <button className="button" disabled={!path}>
-          Send
+          {say('form.send')}
         </button>
-        <p className="hint">Your answers go to {displayName}. They are never emailed or shown here again.</p>
+        <p className="hint">{say('form.privacy', { practice: displayName })}</p>
       </form>
     </Page>
   );
@@ -117,22 +124,21 @@ export function FormSentPage({
   practitioner,
   path,
   clock,
+  say,
   sentAt,
 }: ShownForm & { sentAt: string }): VNode {
   const { name, displayName, fullName } = form;
   return (
-    <Page above={displayName} site={displayName} title="Thank you">
+    <Page above={displayName} site={displayName} title={say('form.thanks')}>
       <section className="card">
         <h2>{name}</h2>
-        <p>
-          The answers for {fullName} were sent on {wordMoment(Date.parse(sentAt), clock)}.
-        </p>
-        <p className="muted">To keep them private, they are not shown here. You can close this page.</p>
+        <p>{say('form.sent', { client: fullName, moment: wordMoment(Date.parse(sentAt), clock) })}</p>
+        <p className="muted">{say('form.notShown')}</p>
       </section>
       <a className="button soft" href={`${path}?again=1`}>
-        Something changed? Fill it in again
+        {say('form.fillInAgain')}
       </a>
-      <Contact practice={practitioner} />
+      <Contact say={say} practice={practitioner} />
     </Page>
   );
 }

@@ -1,7 +1,9 @@
 import { possibleValuesOf, SCALE_TOP, type PublicForm, type QuestionKind } from '@wellness/core';
+import type { Words } from '@wellness/core/words';
 import type { VNode } from 'preact';
 
 interface Props {
+  say: Words;
   question: PublicForm['questions'][number];
   /** Of its control, which is also the key of its error. */
   name: string;
@@ -9,11 +11,11 @@ interface Props {
   error?: string;
 }
 
-function Wording({ question: { label, required } }: Props): VNode {
+function Wording({ say, question: { label, required } }: Props): VNode {
   return (
     <>
       <span className="text">{label}</span>
-      {required && <small> (required)</small>}
+      {required && <small> {say('form.required')}</small>}
     </>
   );
 }
@@ -44,7 +46,7 @@ function Typed(props: Props): VNode {
       <label htmlFor={control.id}>
         <Wording {...props} />
       </label>
-      <Remarks {...props} hint={isDate ? 'Such as 27 March 1990' : undefined} />
+      <Remarks {...props} hint={isDate ? props.say('form.dateHint') : undefined} />
       {isDate ? <input {...control} /> : <textarea {...control} rows={2} />}
     </>
   );
@@ -78,7 +80,7 @@ function Choice(props: Props & Options): VNode {
       {type === 'radio' && !question.required && (
         <label className="option blank">
           <input type="radio" name={name} value="" />
-          <span>Leave blank</span>
+          <span>{props.say('form.leaveBlank')}</span>
         </label>
       )}
     </fieldset>
@@ -94,7 +96,7 @@ function Consent(props: Props): VNode {
       <Remarks {...props} />
       <label className="option">
         <input {...controlOf(props)} type="checkbox" value="yes" checked={props.typed.includes('yes')} />
-        <span>I agree</span>
+        <span>{props.say('form.agree')}</span>
       </label>
     </fieldset>
   );
@@ -102,16 +104,16 @@ function Consent(props: Props): VNode {
 
 const asOptions = (words: string[] = []): Options['options'] => words.map((each) => [each, each]);
 const SCALE = asOptions(possibleValuesOf({ kind: 'scale' }));
-const YES_OR_NO: Options['options'] = [
-  ['yes', 'Yes'],
-  ['no', 'No'],
+const yesOrNo = (say: Words): Options['options'] => [
+  ['yes', say('form.yes')],
+  ['no', say('form.no')],
 ];
 
 const CONTROLS: Record<QuestionKind, (props: Props) => VNode> = {
   text: Typed,
   date: Typed,
   consent: Consent,
-  yesNo: (props) => <Choice {...props} type="radio" layout="options paired" options={YES_OR_NO} />,
+  yesNo: (props) => <Choice {...props} type="radio" layout="options paired" options={yesOrNo(props.say)} />,
   oneOf: (props) => (
     <Choice {...props} type="radio" layout="options" options={asOptions(props.question.choices)} />
   ),
@@ -121,7 +123,7 @@ const CONTROLS: Record<QuestionKind, (props: Props) => VNode> = {
       type="checkbox"
       layout="options"
       options={asOptions(props.question.choices)}
-      hint="Tick all that apply"
+      hint={props.say('form.tickAll')}
     />
   ),
   scale(props) {

@@ -16,7 +16,7 @@ interface Props {
 
 /** What surrounds a service's free times or its timetable. */
 export function ServicePage({ site, service, alert, whyNothing, children }: Props): VNode {
-  const { practitioner, clock } = site;
+  const { practitioner, clock, say } = site;
   const { displayName } = practitioner;
   return (
     <Page
@@ -30,11 +30,11 @@ export function ServicePage({ site, service, alert, whyNothing, children }: Prop
       {service.instructions && <p className="muted text about">{service.instructions}</p>}
       {children}
       <div className="pair">
-        <Contact practice={practitioner} reason={whyNothing} />
+        <Contact say={say} practice={practitioner} reason={whyNothing} />
         {service.place && (
           <section className="card">
-            <h2>Where</h2>
-            <PlaceLines place={service.place} />
+            <h2>{say('visit.where')}</h2>
+            <PlaceLines say={say} place={service.place} />
           </section>
         )}
       </div>

@@ -9,6 +9,7 @@ import {
   wordWallClock,
   type LocalDate,
 } from '@wellness/core';
+import { wordsIn } from '@wellness/core/words';
 import type { VNode } from 'preact';
 import { daysIn, type MonthOfSlots } from './monthOfSlots';
 import { HiddenFields } from './Page';
@@ -29,15 +30,16 @@ interface Props extends MonthOfSlots {
 }
 
 const PARTS_OF_DAY = [
-  { name: 'Morning', untilHour: 12 },
-  { name: 'Afternoon', untilHour: 17 },
-  { name: 'Evening', untilHour: 24 },
-];
+  { name: 'times.morning', untilHour: 12 },
+  { name: 'times.afternoon', untilHour: 17 },
+  { name: 'times.evening', untilHour: 24 },
+] as const;
 
 const wordDate = (day: LocalDate, style: 'day' | 'month' | 'weekday', { locale }: VisitorClock): string =>
   wordWallClock(dayNumberOf(day) * DAY_MS, style, locale);
 
 function Calendar({ month, date, slotsByDay, earlier, later, weekStart, clock, path }: Props): VNode {
+  const say = wordsIn(clock.locale);
   const linkTo = (day: LocalDate): string => withQuery(path, { date: day, timeZone: clock.chosenZone });
   const firstCell = startOfWeek(month, weekStart);
   const arrow = (to: LocalDate | undefined, label: string, glyph: string): VNode =>
@@ -49,11 +51,11 @@ function Calendar({ month, date, slotsByDay, earlier, later, weekStart, clock, p
       <span className="link" />
     );
   return (
-    <section className="card calendar" aria-label="Choose a day">
+    <section className="card calendar" aria-label={say('times.chooseDay')}>
       <div className="spread">
-        {arrow(earlier, 'Previous month', '←')}
+        {arrow(earlier, say('times.previousMonth'), '←')}
         <h2>{wordDate(month, 'month', clock)}</h2>
-        {arrow(later, 'Next month', '→')}
+        {arrow(later, say('times.nextMonth'), '→')}
       </div>
       <div className="month">
         {daysFrom(firstCell, 7).map((day) => (
@@ -83,6 +85,7 @@ function Calendar({ month, date, slotsByDay, earlier, later, weekStart, clock, p
 }
 
 function TimesOfDay({ date, slotsByDay, clock, path, next, current }: Props & { date: LocalDate }): VNode {
+  const say = wordsIn(clock.locale);
   const times = slotsByDay.get(date) ?? [];
   const partOf = times.map((start) => {
     const hour = minutesAt(start, clock.timeZone) / 60;
@@ -95,20 +98,20 @@ function TimesOfDay({ date, slotsByDay, clock, path, next, current }: Props & { 
         {times.length > 0 ? (
           <ZoneNote path={path} date={date} clock={clock} times={times} />
         ) : (
-          <p className="muted">There are no free times on this day. Choose another.</p>
+          <p className="muted">{say('times.noneThatDay')}</p>
         )}
       </div>
       <HiddenFields fields={{ ...next.fields, timeZone: clock.chosenZone }} />
       {PARTS_OF_DAY.filter((part) => partOf.includes(part)).map((part) => (
         <fieldset key={part.name}>
-          <legend>{part.name}</legend>
+          <legend>{say(part.name)}</legend>
           <div className="times">
             {times
               .filter((_, index) => partOf[index] === part)
               .map((start) => (
                 <button key={start} name="startsAt" value={isoOf(start)} disabled={start === current}>
                   {wordTime(start, clock)}
-                  {start === current && <small> Yours</small>}
+                  {start === current && <small> {say('times.yours')}</small>}
                 </button>
               ))}
           </div>
@@ -125,7 +128,7 @@ export function TimeChooser(props: Props): VNode {
       {props.date ? (
         <TimesOfDay {...props} date={props.date} />
       ) : (
-        <p className="muted">There are no free times in this month.</p>
+        <p className="muted">{wordsIn(props.clock.locale)('times.noneThatMonth')}</p>
       )}
     </div>
   );

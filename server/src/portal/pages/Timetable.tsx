@@ -7,6 +7,7 @@ import {
   type Clock,
   type LocalDate,
 } from '@wellness/core';
+import { wordsIn, type Words } from '@wellness/core/words';
 import type { VNode } from 'preact';
 import { hasRoom, type ListedClass } from '../timetable';
 import { withQuery } from './pageRequests';
@@ -15,14 +16,9 @@ import type { VisitorClock } from './visitorClock';
 // Keeps a page light, however far ahead a daily class is scheduled.
 const DAYS_LISTED = 30;
 
-export function wordPlacesLeft(placesLeft: number): string {
-  if (placesLeft === 0) return 'Full';
-  return placesLeft === 1 ? '1 place left' : `${placesLeft} places left`;
-}
-
 /** Why none of a service's classes can be booked. */
-export const wordNoRoom = (classes: unknown[]): string =>
-  classes.length > 0 ? 'Every class is full just now.' : 'No classes are open for booking just now.';
+export const wordNoRoom = (say: Words, classes: unknown[]): string =>
+  classes.length > 0 ? say('classes.allFull') : say('classes.noneOpen');
 
 export interface TimetablePart {
   listed: ListedClass[];
@@ -60,6 +56,8 @@ interface Props {
 
 function Row({ each, clock, ticked, current }: Omit<Props, 'listed'> & { each: ListedClass }): VNode {
   const { start, end, place, isElsewhere, placesLeft } = each;
+  const say = wordsIn(clock.locale);
+  const room = placesLeft === 0 ? say('classes.full') : say('classes.placesLeft', { count: placesLeft });
   const choice = { name: 'startsAt', value: isoOf(start), disabled: !hasRoom(each) || start === current };
   const words = (
     <>
@@ -70,7 +68,7 @@ function Row({ each, clock, ticked, current }: Omit<Props, 'listed'> & { each: L
           {isElsewhere && place && ` · ${place.name}`}
         </small>
       </span>{' '}
-      <span className="left">{start === current ? 'Yours' : wordPlacesLeft(placesLeft)}</span>
+      <span className="left">{start === current ? say('times.yours') : room}</span>
     </>
   );
   return ticked ? (
@@ -109,6 +107,7 @@ export function Timetable({ listed, ...row }: Props): VNode {
 
 export function OtherDates(props: TimetablePart & { path: string; clock: VisitorClock }): VNode | null {
   const { earlier, later, path, clock } = props;
+  const say = wordsIn(clock.locale);
   const link = (date: LocalDate | undefined, label: string): VNode | null =>
     date ? (
       <a className="link" href={withQuery(path, { date, timeZone: clock.chosenZone })}>
@@ -117,8 +116,8 @@ export function OtherDates(props: TimetablePart & { path: string; clock: Visitor
     ) : null;
   return earlier || later ? (
     <div className="spread">
-      {link(earlier, 'Earlier dates')}
-      {link(later, 'Later dates')}
+      {link(earlier, say('classes.earlier'))}
+      {link(later, say('classes.later'))}
     </div>
   ) : null;
 }

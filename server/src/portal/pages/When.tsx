@@ -1,4 +1,4 @@
-import { offsetAt, wordMoment, wordZone, type Clock } from '@wellness/core';
+import { wordAtPractice, wordMoment, wordZone, type Clock } from '@wellness/core';
 import type { VNode } from 'preact';
 
 interface Props {
@@ -9,15 +9,11 @@ interface Props {
 
 /** A visit's start on the client's clock, and on the practice's too if that reads differently. */
 export function When({ start, clock, practiceZone }: Props): VNode {
-  const differs = offsetAt(start, clock.timeZone) !== offsetAt(start, practiceZone);
+  const hints = [wordZone(clock), wordAtPractice(start, clock, practiceZone)];
   return (
     <>
       <p className="strong">{wordMoment(start, clock)}</p>
-      <p className="hint">
-        {wordZone(clock.timeZone)}
-        {differs &&
-          ` · ${wordMoment(start, { ...clock, timeZone: practiceZone }, 'shortDay')} at the practice`}
-      </p>
+      <p className="hint">{hints.filter(Boolean).join(' · ')} </p>
     </>
   );
 }

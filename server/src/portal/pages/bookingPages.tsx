@@ -1,8 +1,7 @@
 import { bookingInput, isoOf, recordId, slugParams } from '@wellness/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { refusalFor } from '../../base/http/sendError';
 import { visitorOf } from '../../base/limits/visitorOf';
-import { parseOrRefuse, Refusal } from '../../base/refusal';
+import { Refusal } from '../../base/refusal';
 import type { Context } from '../../base/runtime/context';
 import { isClass } from '../../practice/services';
 import { bookOnline } from '../bookOnline';
@@ -10,6 +9,7 @@ import { findOnlineService, type OnlineService } from '../onlineServices';
 import { classDetailsPage } from './classDetailsPage';
 import { detailsPage } from './detailsPage';
 import { homePage } from './homePage';
+import { parseForm, refusalIn } from './pageRefusals';
 import { dateIn, paramsOf, sendPage, startIn, startsIn, textFields, withQuery } from './pageRequests';
 import { pathOfSeveral } from './severalBookings';
 import { openSite, type Site } from './site';
@@ -36,7 +36,7 @@ export function addBookingPages(pages: FastifyInstance, context: Context): void 
       const site = await openSite(context, request);
       const service = await findOnlineService(site, serviceId);
       if (service) return send(site, service, request, reply);
-      const gone = new Refusal('not_found', 'That service can no longer be booked online.');
+      const gone = new Refusal('not_found', site.say('refusal.serviceGone'));
       return sendPage(reply, await homePage(site, gone.message), gone);
     };
 
@@ -75,7 +75,7 @@ export function addBookingPages(pages: FastifyInstance, context: Context): void 
     ofService(async (site, service, request, reply) => {
       const { startsAt, requestId } = textFields(request.query);
       const ticked = startsIn(request.query);
-      const alert = faultOfTicks(ticked);
+      const alert = faultOfTicks(site.say, ticked);
       if (isClass(service) && alert)
         return sendPage(reply, await timetablePage(site, service, { ticked, alert }));
       if (!isClass(service) && startIn({ startsAt }) === undefined)
@@ -98,7 +98,7 @@ export function addBookingPages(pages: FastifyInstance, context: Context): void 
     const starts = startsIn(request.body);
     const [startsAt = typed.startsAt, ...alsoAt] = starts.map(isoOf);
     try {
-      const body = parseOrRefuse(bookingInput, {
+      const body = parseForm(bookingInput, {
         ...typed,
         serviceId,
         startsAt,
@@ -114,8 +114,8 @@ export function addBookingPages(pages: FastifyInstance, context: Context): void 
       const tokens = [manageToken, ...[...others, ...otherPlaces].map((other) => other.manageToken)];
       return reply.redirect(tokens.length > 1 ? pathOfSeveral(tokens) : `/book/manage/${manageToken}`, 303);
     } catch (error) {
-      const refusal = refusalFor(error as Refusal, request);
       return ofService(async (site, service) => {
+        const refusal = refusalIn(site.say, error, request);
         const page = isClass(service)
           ? classDetailsPage(site, service, typed, starts, refusal)
           : detailsPage(site, service, typed, refusal);

@@ -1,4 +1,4 @@
-import { dateAt, isoOf, wordMoment, wordPrice, wordTime, wordZone } from '@wellness/core';
+import { dateAt, isoOf, wordMoment, wordPrice, wordTime, wordZone, zoneName } from '@wellness/core';
 import type { VNode } from 'preact';
 import type { Refusal } from '../../base/refusal';
 import type { OnlineService } from '../onlineServices';
@@ -15,13 +15,16 @@ import { When } from './When';
 
 /** A refusal names days of the practice, which the visitor may call otherwise, and which may have two classes. */
 function wordLoss(site: Site, asked: number[], timetable: ListedClass[], refusal: Refusal): string {
+  const { clock, say } = site;
   const lost = asked.flatMap((start) => {
     const listed = timetable.find((each) => each.start === start);
     const isNamed = refusal.details.dates?.includes(dateAt(start, site.practitioner.timeZone));
     if (!isNamed || (listed && hasRoom(listed))) return [];
-    return `${wordMoment(start, site.clock, 'shortDay')} is ${listed ? 'full' : 'no longer available'}.`;
+    return say(listed ? 'classes.dateFull' : 'classes.dateGone', {
+      moment: wordMoment(start, clock, 'shortDay'),
+    });
   });
-  return `Nothing is booked. ${lost.join(' ') || 'The timetable has just changed.'}`;
+  return say('classes.nothingBooked', { reason: lost.join(' ') || say('classes.changed') });
 }
 
 function Dates({ site, starts, chosen }: { site: Site; starts: number[]; chosen: ListedClass[] }): VNode {
@@ -41,18 +44,18 @@ function Dates({ site, starts, chosen }: { site: Site; starts: number[]; chosen:
           </p>
         );
       })}
-      <p className="hint">{wordZone(clock.timeZone)}</p>
+      <p className="hint">{wordZone(clock)}</p>
     </>
   );
 }
 
-function wordApproval({ practitioner, clock }: Site, classes: ListedClass[]): string | undefined {
+function wordApproval({ practitioner, clock, say }: Site, classes: ListedClass[]): string | undefined {
   const requests = classes.filter(({ isRequest }) => isRequest);
   if (requests.length === 0) return undefined;
-  const start = `${practitioner.displayName} has to confirm your place`;
-  if (requests.length === classes.length) return `${start}.`;
-  const dates = requests.map((each) => wordMoment(each.start, clock, 'shortDay'));
-  return `${start} on ${dates.join('; ')}. Other dates are booked at once.`;
+  const practice = practitioner.displayName;
+  if (requests.length === classes.length) return say('classes.toConfirm', { practice });
+  const dates = requests.map((each) => wordMoment(each.start, clock, 'shortDay')).join('; ');
+  return say('classes.someToConfirm', { practice, dates });
 }
 
 /**
@@ -66,11 +69,11 @@ export async function classDetailsPage(
   asked: number[],
   refusal?: Refusal,
 ): Promise<VNode> {
-  const { practitioner, clock } = site;
+  const { practitioner, clock, say } = site;
   const timetable = await loadTimetable(site, service);
   const fault =
-    refusal && isLostTime(refusal) ? wordLoss(site, asked, timetable, refusal) : faultOfTicks(asked);
-  if (fault && !timetable.some(hasRoom)) return homePage(site, `${fault} ${wordNoRoom(timetable)}`);
+    refusal && isLostTime(refusal) ? wordLoss(site, asked, timetable, refusal) : faultOfTicks(say, asked);
+  if (fault && !timetable.some(hasRoom)) return homePage(site, `${fault} ${wordNoRoom(say, timetable)}`);
 
   const date = asked[0] === undefined ? undefined : dateAt(asked[0], clock.timeZone);
   const starts = fault ? [] : asked;
@@ -96,24 +99,24 @@ export async function classDetailsPage(
           timeZone: clock.chosenZone,
           startsAt: asked.map(isoOf),
         }),
-        label: 'Timetable',
+        label: say('classes.timetable'),
       }}
       facts={
         <>
           {starts.length > 0 && (
-            <Fact label="When">
+            <Fact label={say('visit.when')}>
               <Dates site={site} starts={starts} chosen={classes} />
             </Fact>
           )}
           {shownPlaces.length > 0 && (
-            <Fact label="Where">
+            <Fact label={say('visit.where')}>
               {shownPlaces.map((place, index) => (
-                <PlaceLines key={index} place={{ ...place, directions: null }} />
+                <PlaceLines say={say} key={index} place={{ ...place, directions: null }} />
               ))}
             </Fact>
           )}
           {several && service.priceMinor > 0 && (
-            <Fact label="In all">
+            <Fact label={say('classes.total')}>
               <p>{wordPrice(service.priceMinor * starts.length, practitioner.currency, clock.locale)}</p>
             </Fact>
           )}
@@ -121,16 +124,14 @@ export async function classDetailsPage(
       }
       submitLabel={
         several
-          ? `${isRequest ? 'Request' : 'Book'} ${starts.length} dates`
-          : isRequest
-            ? 'Request booking'
-            : 'Book'
+          ? say(isRequest ? 'classes.requestDates' : 'classes.bookDates', { count: starts.length })
+          : say(isRequest ? 'details.request' : 'details.book')
       }
       terms={
         <>
           {approval && <p>{approval}</p>}
           {/* Said to everyone, since a word only for those who have a place would tell a stranger who attends. */}
-          <p className="hint">If you have already booked a class, booking it again takes another place.</p>
+          <p className="hint">{say('classes.againTakesAnother')}</p>
         </>
       }
     >
@@ -138,7 +139,7 @@ export async function classDetailsPage(
       {fault && (
         <>
           <p className="hint">
-            Check your dates, and send the form again. Times are in {wordZone(clock.timeZone)}.
+            {say('classes.checkDates')} {say('zone.shown', { zone: zoneName(clock.timeZone) })}
           </p>
           <Timetable listed={listed} clock={clock} ticked={asked} />
         </>

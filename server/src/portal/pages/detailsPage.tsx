@@ -38,13 +38,13 @@ export async function detailsPage(
   typed: Fields,
   refusal?: Refusal,
 ): Promise<VNode> {
-  const { practitioner, clock } = site;
+  const { practitioner, clock, say } = site;
   const path = `${site.path}/${service.id}`;
   const asked = startIn(typed);
   const start = isLostTime(refusal) ? undefined : asked;
   const alternatives = start === undefined ? await alternativesTo(asked, site, service) : [];
   if (start === undefined && alternatives.length === 0)
-    return homePage(site, `Nothing is booked: ${service.name} has no free times left.`);
+    return homePage(site, say('details.noTimesLeft', { service: service.name }));
 
   const date = asked === undefined ? undefined : dateAt(asked, clock.timeZone);
   const starts = start === undefined ? [] : [start];
@@ -52,33 +52,33 @@ export async function detailsPage(
     <DetailsLayout
       {...{ site, service, typed, refusal, starts }}
       alert={refusal?.message}
-      back={{ href: withQuery(path, { date, timeZone: clock.chosenZone }), label: 'Times' }}
+      back={{ href: withQuery(path, { date, timeZone: clock.chosenZone }), label: say('times.title') }}
       facts={
         <>
           {start !== undefined && (
-            <Fact label="When">
+            <Fact label={say('visit.when')}>
               <When start={start} clock={clock} practiceZone={practitioner.timeZone} />
             </Fact>
           )}
           {service.place && (
-            <Fact label="Where">
-              <PlaceLines place={{ ...service.place, directions: null }} />
+            <Fact label={say('visit.where')}>
+              <PlaceLines say={say} place={{ ...service.place, directions: null }} />
             </Fact>
           )}
         </>
       }
-      submitLabel={practitioner.autoConfirm ? 'Book' : 'Request booking'}
+      submitLabel={practitioner.autoConfirm ? say('details.book') : say('details.request')}
     >
       <HiddenFields fields={{ startsAt: starts.map(isoOf) }} />
       {start === undefined && (
         <Field
           name="startsAt"
-          label="Another time"
+          label={say('details.anotherTime')}
           errors={refusal?.details.fields ?? {}}
           control={(field) => (
             <select {...field} required>
-              <option value="">Choose a time</option>
-              <optgroup label={wordZone(clock.timeZone)}>
+              <option value="">{say('details.chooseTime')}</option>
+              <optgroup label={wordZone(clock)}>
                 {alternatives.map((slot) => (
                   <option key={slot} value={isoOf(slot)}>
                     {wordMoment(slot, clock, 'shortDay')}

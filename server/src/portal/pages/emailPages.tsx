@@ -1,3 +1,5 @@
+import { practiceClock } from '@wellness/core';
+import { wordsIn } from '@wellness/core/words';
 import type { FastifyInstance } from 'fastify';
 import type { VNode } from 'preact';
 import type { Context } from '../../base/runtime/context';
@@ -8,21 +10,19 @@ import { manageTokenOf, sendPage, textFields } from './pageRequests';
 import { Contact } from './practiceParts';
 
 function EmailsPage({ practitioner, messages, changed }: MailPreference & { changed?: boolean }): VNode {
-  const { displayName } = practitioner;
-  const titleWhenOn = changed ? 'Emails are turned on' : 'Stop these emails?';
+  const { displayName, timeZone } = practitioner;
+  const say = wordsIn(practiceClock(timeZone).locale);
+  const titleWhenOn = changed ? say('emails.on') : say('emails.question');
   return (
-    <Page above={displayName} site={displayName} title={messages ? titleWhenOn : 'Emails are turned off'}>
-      <p>
-        {messages ? 'If you stop them, you' : 'You'} get no confirmations, reminders or news of changes from{' '}
-        {displayName} through this site, not even if a visit is cancelled. Your bookings stay as they are.
-      </p>
+    <Page above={displayName} site={displayName} title={messages ? titleWhenOn : say('emails.off')}>
+      <p>{say(messages ? 'emails.ifStopped' : 'emails.stopped', { practice: displayName })} </p>
       <form method="post">
         <HiddenFields fields={{ messages: messages ? 'off' : 'on' }} />
         <button className={messages && !changed ? 'button' : 'button soft'}>
-          {messages ? 'Stop these emails' : 'Turn emails on again'}
+          {messages ? say('emails.stop') : say('emails.restart')}
         </button>
       </form>
-      {openSlugOf(practitioner) && <Contact practice={practitioner} />}
+      {openSlugOf(practitioner) && <Contact say={say} practice={practitioner} />}
     </Page>
   );
 }

@@ -1,19 +1,19 @@
 import { answersInput, formLinkParams, idParams, type AnswersInput, type PublicForm } from '@wellness/core';
+import { wordsIn } from '@wellness/core/words';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { refusalFor } from '../../base/http/sendError';
 import { visitorOf } from '../../base/limits/visitorOf';
-import type { Refusal } from '../../base/refusal';
 import type { Context } from '../../base/runtime/context';
 import { formPathOf } from '../../forms/formLinks';
 import { forms } from '../../forms/forms';
 import { answerForm, openForm } from '../answerForm';
 import { fieldOf, FormPage, FormSentPage, type ShownForm } from './FormPage';
+import { refusalIn } from './pageRefusals';
 import { paramsOf, sendPage, textFields, type SentFields } from './pageRequests';
 import { openSite } from './site';
 import { visitorClockOf } from './visitorClock';
 
 // A browser sends up to nine bytes a character, and answers that are too long must come back to be shortened.
-const ROOMY = { bodyLimit: 1024 * 1024, config: { sizeLimit: 'A form’s answers may be at most 1 MB.' } };
+const ROOMY = { bodyLimit: 1024 * 1024 };
 
 const tokenOf = (request: FastifyRequest): string => paramsOf(formLinkParams, request).formToken;
 
@@ -39,7 +39,13 @@ export function addFormPages(pages: FastifyInstance, context: Context): void {
   async function show(request: FastifyRequest, version?: number): Promise<Required<ShownForm>> {
     const opened = await openForm(context, tokenOf(request), version);
     const clock = visitorClockOf(request, opened.practitioner.timeZone);
-    return { ...opened, clock, path: formPathOf(tokenOf(request)), now: context.now() };
+    return {
+      ...opened,
+      clock,
+      say: wordsIn(clock.locale),
+      path: formPathOf(tokenOf(request)),
+      now: context.now(),
+    };
   }
 
   // It holds the questions alone, and no public page gives away a form's id.
@@ -48,7 +54,7 @@ export function addFormPages(pages: FastifyInstance, context: Context): void {
     const form = {
       ...forms.recordOf(await forms.get(site, paramsOf(idParams, request).id)),
       displayName: site.practitioner.displayName,
-      fullName: 'your client',
+      fullName: site.say('form.sampleClient'),
       answeredAt: null,
     };
     return sendPage(reply, <FormPage {...site} path={undefined} form={form} />);
@@ -70,7 +76,7 @@ export function addFormPages(pages: FastifyInstance, context: Context): void {
       return reply.redirect(shown.path, 303);
     } catch (error) {
       const kept = shown.form.version === version ? typed : withoutConsents(typed, shown.form);
-      const refusal = refusalFor(error as Refusal, request);
+      const refusal = refusalIn(shown.say, error, request);
       return sendPage(reply, <FormPage {...shown} typed={kept} refusal={refusal} />, refusal);
     }
   });

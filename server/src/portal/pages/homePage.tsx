@@ -6,9 +6,9 @@ import {
   wallClockAt,
   wordTime,
   wordWallClock,
-  type PracticeType,
   type PublicPlace,
 } from '@wellness/core';
+import type { Words } from '@wellness/core/words';
 import { Fragment, type VNode } from 'preact';
 import { isClass } from '../../practice/services';
 import { nextOffers } from '../nextOffers';
@@ -18,7 +18,7 @@ import { HiddenFields, Page } from './Page';
 import { withQuery } from './pageRequests';
 import { Contact, emailLinkOf, phoneLinkOf, PlaceLines, Policy } from './practiceParts';
 import { wordTerms, type Site } from './site';
-import { wordNoRoom, wordPlacesLeft } from './Timetable';
+import { wordNoRoom } from './Timetable';
 import { ZoneNote } from './zoneChoice';
 
 const NEXT_TIMES = 3;
@@ -28,15 +28,6 @@ const EXCERPT_LENGTH = 160;
 const MOST_SERVICES_WITH_TEXT = 30;
 const MOST_PLACES = 6;
 const MOST_PLACES_WITH_DIRECTIONS = 3;
-
-const KINDS: Record<PracticeType, string | undefined> = {
-  massage: 'Massage therapy',
-  yoga: 'Yoga',
-  nutrition: 'Nutrition',
-  physiotherapy: 'Physiotherapy',
-  alternative: 'Alternative healing',
-  other: undefined,
-};
 
 function excerpt(text: string): string {
   const letters = [...text];
@@ -54,7 +45,7 @@ async function withNextTimes(
   site: Site,
   services: OnlineService[],
 ): Promise<(NextTimes & { service: OnlineService })[]> {
-  const { db, practitioner, clock, now } = site;
+  const { db, practitioner, clock, now, say } = site;
   const nextFrom = (start: number): number =>
     spanOfDays(dateAt(start, clock.timeZone), 1, clock.timeZone).end;
   const oneToOne = services.filter((service) => !isClass(service));
@@ -65,11 +56,11 @@ async function withNextTimes(
         return {
           service,
           times: startsOf(service).map((start) => ({ start })),
-          none: 'No free times just now.',
+          none: say('home.noTimes'),
         };
       const classes = await loadTimetable(site, service);
       const times = classes.filter(hasRoom).slice(0, NEXT_TIMES);
-      return { service: asScheduled(service, classes), times, none: wordNoRoom(classes) };
+      return { service: asScheduled(service, classes), times, none: wordNoRoom(say, classes) };
     }),
   );
 }
@@ -83,7 +74,7 @@ interface CardProps extends NextTimes {
 }
 
 function ServiceCard({ site, service, times, none, requestId, withPlace, withText }: CardProps): VNode {
-  const { clock } = site;
+  const { clock, say } = site;
   const path = `${site.path}/${service.id}`;
   const timesPage = withQuery(path, { timeZone: clock.chosenZone });
   return (
@@ -103,10 +94,10 @@ function ServiceCard({ site, service, times, none, requestId, withPlace, withTex
             <button key={start} name="startsAt" value={isoOf(start)}>
               <small>{wordWallClock(wallClockAt(start, clock.timeZone), 'shortDay', clock.locale)} </small>
               {wordTime(start, clock)}
-              {placesLeft && <small> {wordPlacesLeft(placesLeft)}</small>}
+              {placesLeft && <small> {say('classes.placesLeft', { count: placesLeft })}</small>}
             </button>
           ))}
-          <a href={timesPage}>{isClass(service) ? 'Timetable' : 'All times'}</a>
+          <a href={timesPage}>{isClass(service) ? say('classes.timetable') : say('home.allTimes')}</a>
         </div>
       ) : (
         <p className="hint">{none}</p>
@@ -115,23 +106,23 @@ function ServiceCard({ site, service, times, none, requestId, withPlace, withTex
   );
 }
 
-function Places({ places }: { places: PublicPlace[] }): VNode | null {
+function Places({ say, places }: { say: Words; places: PublicPlace[] }): VNode | null {
   if (places.length === 0) return null;
   const brief = places.length > MOST_PLACES_WITH_DIRECTIONS;
   return (
     <section id="where" className="card">
-      <h2>Where</h2>
+      <h2>{say('visit.where')}</h2>
       {places.slice(0, MOST_PLACES).map((place, index) => (
-        <PlaceLines key={index} place={brief ? { ...place, directions: null } : place} />
+        <PlaceLines say={say} key={index} place={brief ? { ...place, directions: null } : place} />
       ))}
-      {places.length > MOST_PLACES && <p className="hint">There are more. Each service shows its own.</p>}
+      {places.length > MOST_PLACES && <p className="hint">{say('home.morePlaces')}</p>}
     </section>
   );
 }
 
 /** Who, where, and each service with its next times. */
 export async function homePage(site: Site, alert?: string): Promise<VNode> {
-  const { practitioner, clock } = site;
+  const { practitioner, clock, say } = site;
   const { displayName, practiceType, about, phone, contactEmail } = practitioner;
   const services = await listOnlineServices(site);
   const offers = await withNextTimes(site, services);
@@ -147,16 +138,16 @@ export async function homePage(site: Site, alert?: string): Promise<VNode> {
   };
   return (
     <Page
-      above={KINDS[practiceType] ?? 'Book a visit with'}
+      above={say(`practice.kind.${practiceType}`)}
       title={displayName}
       below={
         <>
           {about && <p className="text about">{about}</p>}
           {(phone || contactEmail) && (
             <p className="pills">
-              {phone && <a href={phoneLinkOf(phone)}>Call</a>}
-              {contactEmail && <a href={emailLinkOf(contactEmail)}>Email</a>}
-              {places.length > 0 && <a href="#where">Where</a>}
+              {phone && <a href={phoneLinkOf(phone)}>{say('home.call')}</a>}
+              {contactEmail && <a href={emailLinkOf(contactEmail)}>{say('home.email')}</a>}
+              {places.length > 0 && <a href="#where">{say('visit.where')}</a>}
             </p>
           )}
         </>
@@ -165,9 +156,9 @@ export async function homePage(site: Site, alert?: string): Promise<VNode> {
       aside={
         services.length > 0 ? (
           <>
-            <Places places={places} />
-            {allTimes.length > 0 && <Contact practice={practitioner} />}
-            <Policy practice={practitioner} />
+            <Places say={say} places={places} />
+            {allTimes.length > 0 && <Contact say={say} practice={practitioner} />}
+            <Policy say={say} practice={practitioner} />
           </>
         ) : undefined
       }
@@ -175,11 +166,13 @@ export async function homePage(site: Site, alert?: string): Promise<VNode> {
       {allTimes.length > 0 ? (
         <ZoneNote path={site.path} clock={clock} times={allTimes} />
       ) : (
-        <Contact practice={practitioner} reason="Nothing can be booked online just now." />
+        <Contact say={say} practice={practitioner} reason={say('home.nothingOnline')} />
       )}
       {offers.map(({ service, ...next }, index) => (
         <Fragment key={service.id}>
-          {headings[index] !== headings[index - 1] && <h2>{service.category ?? 'Choose a service'}</h2>}
+          {headings[index] !== headings[index - 1] && (
+            <h2>{service.category ?? say('home.chooseService')}</h2>
+          )}
           <ServiceCard {...card} service={service} {...next} />
         </Fragment>
       ))}

@@ -1,13 +1,12 @@
 import { calendarFile } from '@wellness/core';
 import type { FastifyInstance } from 'fastify';
-import { refusalFor } from '../../base/http/sendError';
-import type { Refusal } from '../../base/refusal';
 import type { Context } from '../../base/runtime/context';
 import { calendarEventOf } from '../../bookingLinks/bookingView';
 import { cancelByLink } from '../manageBooking';
 import { BookingPage, Summary } from './BookingPage';
 import { openOwnBooking } from './ownBooking';
 import { Page } from './Page';
+import { refusalIn } from './pageRefusals';
 import { manageTokenOf, sendPage } from './pageRequests';
 import { Policy } from './practiceParts';
 
@@ -25,18 +24,18 @@ export function addManagePages(pages: FastifyInstance, context: Context): void {
   // Mail scanners open links, so only a POST changes anything.
   pages.get('/manage/:manageToken/cancel', async (request, reply) => {
     const own = await openOwnBooking(context, request);
-    const { booking, path, back } = own;
+    const { booking, path, back, say } = own;
     if (!booking.canCancel) return reply.redirect(path, 303);
     return sendPage(
       reply,
-      <Page title="Cancel this booking?" site={booking.displayName} back={back}>
+      <Page title={say('cancel.title')} site={booking.displayName} back={back}>
         <Summary {...own} />
-        {booking.movedFrom && <p>This cancels your booking, and not only the move that you asked for.</p>}
-        <Policy practice={booking} rule={null} />
+        {booking.movedFrom && <p>{say('cancel.notOnlyMove')}</p>}
+        <Policy say={say} practice={booking} rule={null} />
         <form className="actions" method="post">
-          <button className="button danger">Yes, cancel it</button>
+          <button className="button danger">{say('cancel.yes')}</button>
           <a className="button soft" href={path}>
-            Keep it
+            {say('cancel.no')}
           </a>
         </form>
       </Page>,
@@ -48,12 +47,12 @@ export function addManagePages(pages: FastifyInstance, context: Context): void {
     try {
       await cancelByLink(context, manageToken);
     } catch (error) {
-      const refusal = refusalFor(error as Refusal, request);
       const own = await openOwnBooking(context, request);
+      const refusal = refusalIn(own.say, error, request);
       if (own.booking.status !== 'cancelled')
         return sendPage(
           reply,
-          <BookingPage {...own} alert={`It is not cancelled. ${refusal.message}`} />,
+          <BookingPage {...own} alert={own.say('cancel.refused', { reason: refusal.message })} />,
           refusal,
         );
     }

@@ -1,6 +1,7 @@
+import { PLAIN_LOCALE } from '@wellness/core';
+import { wordsIn } from '@wellness/core/words';
 import formBody from '@fastify/formbody';
 import type { FastifyError, FastifyInstance } from 'fastify';
-import { refusalFor } from '../../base/http/sendError';
 import { notFound } from '../../base/refusal';
 import type { Context } from '../../base/runtime/context';
 import { addBookingPages } from './bookingPages';
@@ -9,20 +10,23 @@ import { addFormPages } from './formPages';
 import { addManagePages } from './managePages';
 import { addMovePages } from './movePages';
 import { Page } from './Page';
+import { refusalIn } from './pageRefusals';
 import { sendPage } from './pageRequests';
 import { addSeveralBookingsPage } from './severalBookings';
+import { localeOf } from './visitorClock';
 
 /** The pages on which clients book. They need no script and no account. */
 export async function mountPages(pages: FastifyInstance, context: Context): Promise<void> {
   await pages.register(formBody);
   pages.setErrorHandler((error: FastifyError, request, reply) => {
-    const refusal = refusalFor(error, request);
+    const say = wordsIn(localeOf(request) ?? PLAIN_LOCALE);
+    const refusal = refusalIn(say, error, request);
     const page = (
       <Page
-        title={refusal.code === 'not_found' ? 'Nothing here' : 'That did not work'}
+        title={refusal.code === 'not_found' ? say('page.notFound') : say('page.failed')}
         alert={refusal.message}
       >
-        <p className="muted">Check the link, go back and try again, or contact the practice.</p>
+        <p className="muted">{say('page.tryAgain')}</p>
       </Page>
     );
     return sendPage(reply, page, refusal);

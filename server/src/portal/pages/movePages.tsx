@@ -1,8 +1,7 @@
 import { cutoffOf, dateAt, isoOf, moveInput, startOfMonth, wordMoment, type LocalDate } from '@wellness/core';
 import type { FastifyInstance } from 'fastify';
 import type { VNode } from 'preact';
-import { refusalFor } from '../../base/http/sendError';
-import { parseOrRefuse, Refusal } from '../../base/refusal';
+import { Refusal } from '../../base/refusal';
 import type { Context } from '../../base/runtime/context';
 import { isClass } from '../../practice/services';
 import { moveByLink, slotsToMoveTo } from '../manageBooking';
@@ -12,8 +11,9 @@ import { BookingPage } from './BookingPage';
 import { freeDayNear, loadMonth } from './monthOfSlots';
 import { heldStartOf, openOwnBooking, type OwnBooking } from './ownBooking';
 import { Fact, HiddenFields, Page } from './Page';
+import { parseForm, refusalIn } from './pageRefusals';
 import { dateIn, manageTokenOf, sendPage, startIn, textFields, withQuery } from './pageRequests';
-import { Contact, PlaceLines, wordHours } from './practiceParts';
+import { Contact, PlaceLines, spanOf } from './practiceParts';
 import { TimeChooser } from './TimeChooser';
 import { OtherDates, partOf, Timetable } from './Timetable';
 import { When } from './When';
@@ -26,17 +26,17 @@ const timetableOf = ({ db }: Context, { loaded, now }: OwnBooking): Promise<List
   loadTimetable({ db, practitioner: loaded.practitioner, now }, loaded.service, loaded.appointment);
 
 async function classChooser(context: Context, own: OwnBooking, wanted?: LocalDate): Promise<VNode> {
-  const { booking, clock } = own;
+  const { booking, clock, say } = own;
   const path = `${own.path}/move`;
   const current = Date.parse(booking.startsAt);
   const timetable = await timetableOf(context, own);
   if (!timetable.some((each) => hasRoom(each) && each.start !== current))
-    return <p className="muted">No other class has a place left just now.</p>;
+    return <p className="muted">{say('move.noOtherClass')}</p>;
   const part = partOf(timetable, clock, wanted ?? dayOf(heldStartOf(booking), own));
   return (
     <form className="timetable" action={`${path}/confirm`}>
       <div className="lines">
-        <h2>Choose another class</h2>
+        <h2>{say('move.chooseClass')}</h2>
         <ZoneNote path={path} date={wanted} clock={clock} times={part.listed.map(({ start }) => start)} />
       </div>
       <HiddenFields fields={{ timeZone: clock.chosenZone }} />
@@ -77,27 +77,25 @@ async function movePage(
   wanted?: LocalDate,
   refusal?: Refusal,
 ): Promise<VNode> {
-  const { loaded, booking, back, clock } = own;
+  const { loaded, booking, back, clock, say } = own;
   const held = heldStartOf(booking);
   const chooser = isClass(loaded.service) ? classChooser : timeChooser;
+  const isRequest = booking.status === 'requested' && !booking.movedFrom;
   const isCapped = refusal?.code === 'rate_limited';
   return (
     <Page
-      title={`Move your ${booking.serviceName}`}
+      title={say('move.title', { service: booking.serviceName })}
       site={booking.displayName}
       back={back}
       below={
-        <p>
-          {booking.status === 'requested' && !booking.movedFrom ? 'Requested' : 'Booked'} for{' '}
-          {wordMoment(held, clock)}
-        </p>
+        <p>{say(isRequest ? 'move.requestedFor' : 'move.bookedFor', { moment: wordMoment(held, clock) })}</p>
       }
       alert={refusal?.message}
       wide
     >
       {!isCapped && (await chooser(context, own, wanted))}
       <div className="pair">
-        <Contact practice={booking} reason="If you cannot move it here, ask the practice." />
+        <Contact say={say} practice={booking} reason={say('move.askPractice')} />
       </div>
     </Page>
   );
@@ -107,21 +105,21 @@ type Target = Pick<ListedClass, 'start' | 'isRequest' | 'place'>;
 
 /** Gives a refusal for a time that is not on offer. Only a class has a place of its own. */
 async function targetAt(context: Context, own: OwnBooking, start: number): Promise<Target | Refusal> {
-  const { loaded, booking } = own;
+  const { loaded, booking, say } = own;
   if (isClass(loaded.service)) {
     const listed = (await timetableOf(context, own)).find((each) => each.start === start);
     if (listed && hasRoom(listed)) return listed;
-    const state = listed ? 'full' : 'no longer available';
-    return new Refusal('outside_availability', `This class is ${state}. Choose another.`);
+
+    return new Refusal('outside_availability', say(listed ? 'move.classFull' : 'refusal.classGone'));
   }
   const day = { date: dateAt(start, booking.timeZone), days: 1 };
   return (await slotsToMoveTo(context, loaded, day)).includes(start)
     ? { start, isRequest: !loaded.practitioner.autoConfirm, place: null }
-    : new Refusal('outside_availability', 'This time is no longer available. Choose another.');
+    : new Refusal('outside_availability', say('refusal.timeGone'));
 }
 
 function ConfirmMove({ start, isRequest, place, own }: Target & { own: OwnBooking }): VNode {
-  const { booking, path, clock, now } = own;
+  const { booking, path, clock, now, say } = own;
   const { displayName, timeZone, status, movedFrom, cancelCutoffHours } = booking;
   const held = heldStartOf(booking);
   const isConfirmed = status === 'confirmed' || !!movedFrom;
@@ -129,44 +127,42 @@ function ConfirmMove({ start, isRequest, place, own }: Target & { own: OwnBookin
   const times = withQuery(`${path}/move`, { date: dayOf(start, own), timeZone: clock.chosenZone });
   return (
     <Page
-      title={isWithdrawal ? 'Keep your old time?' : 'Move this booking?'}
+      title={isWithdrawal ? say('move.keepQuestion') : say('move.question')}
       site={displayName}
-      back={{ href: times, label: 'Times' }}
+      back={{ href: times, label: say('times.title') }}
     >
       <section className="card">
         <h2>{booking.serviceName}</h2>
         <dl>
           {!isWithdrawal && (
-            <Fact label="From">
+            <Fact label={say('move.from')}>
               <When start={held} clock={clock} practiceZone={timeZone} />
             </Fact>
           )}
-          <Fact label={isWithdrawal ? 'When' : 'To'}>
+          <Fact label={isWithdrawal ? say('visit.when') : say('move.to')}>
             <When start={start} clock={clock} practiceZone={timeZone} />
           </Fact>
           {place && !isWithdrawal && (
-            <Fact label="Where">
-              <PlaceLines place={{ ...place, directions: null }} />
+            <Fact label={say('visit.where')}>
+              <PlaceLines say={say} place={{ ...place, directions: null }} />
             </Fact>
           )}
         </dl>
       </section>
       {!isWithdrawal && isRequest && (
         <p>
-          {displayName} has to confirm the new time.{isConfirmed && ' Until then, your old time stands.'}
+          {say('move.toConfirm', { practice: displayName })}
+          {isConfirmed && ` ${say('move.oldTimeStands')}`}
         </p>
       )}
       {cutoffOf(start, booking) <= now && (
-        <p className="notice">
-          The new time is within {wordHours(cancelCutoffHours)}. Once it is yours, you will not be able to
-          move or cancel it online.
-        </p>
+        <p className="notice">{say('move.isSoon', spanOf(cancelCutoffHours))} </p>
       )}
       <form className="actions" method="post" action={`${path}/move`}>
         <HiddenFields fields={{ startsAt: isoOf(start), timeZone: clock.chosenZone }} />
-        <button className="button">{isWithdrawal ? 'Yes, keep it' : 'Yes, move it'}</button>
+        <button className="button">{isWithdrawal ? say('move.yesKeep') : say('move.yes')}</button>
         <a className="button soft" href={path}>
-          Not now
+          {say('move.no')}
         </a>
       </form>
     </Page>
@@ -205,10 +201,10 @@ export function addMovePages(pages: FastifyInstance, context: Context): void {
     const manageToken = manageTokenOf(request);
     const typed = textFields(request.body);
     try {
-      await moveByLink(context, manageToken, parseOrRefuse(moveInput, typed).startsAt);
+      await moveByLink(context, manageToken, parseForm(moveInput, typed).startsAt);
     } catch (error) {
-      const refusal = refusalFor(error as Refusal, request);
       const own = await openOwnBooking(context, request);
+      const refusal = refusalIn(own.say, error, request);
       const start = startIn(typed);
       if (own.booking.canMove)
         return sendPage(reply, await movePage(context, own, dayOf(start, own), refusal), refusal);
@@ -216,7 +212,7 @@ export function addMovePages(pages: FastifyInstance, context: Context): void {
       if (start !== Date.parse(own.booking.startsAt))
         return sendPage(
           reply,
-          <BookingPage {...own} alert={`It is not moved. ${refusal.message}`} />,
+          <BookingPage {...own} alert={own.say('move.refused', { reason: refusal.message })} />,
           refusal,
         );
     }

@@ -1,4 +1,5 @@
 import { isMailed, type PublicBooking } from '@wellness/core';
+import { wordsIn, type Words } from '@wellness/core/words';
 import type { FastifyRequest } from 'fastify';
 import { mayUseEmail } from '../../accounts/practitioners';
 import type { Context } from '../../base/runtime/context';
@@ -17,6 +18,7 @@ export interface OwnBooking {
   link: string;
   back: { href: string; label: string };
   clock: VisitorClock;
+  say: Words;
   now: number;
   /** Whether the practice mails about such a booking. It never depends on the client's record, which it would give away. */
   sendsMail: boolean;
@@ -34,13 +36,16 @@ export async function openOwnBooking(
   const { practitioner, appointment, holder } = loaded;
   const now = context.now();
   const path = `/book/manage/${manageToken}`;
+  const clock = withChosenZone(clockOf(loaded), request);
+  const say = wordsIn(clock.locale);
   return {
     loaded,
     booking: publicBookingOf(loaded, now),
     path,
     link: context.publicUrl() + path,
-    back: { href: path, label: 'Your booking' },
-    clock: withChosenZone(clockOf(loaded), request),
+    back: { href: path, label: say('booking.title') },
+    clock,
+    say,
     now,
     sendsMail:
       !!settings.smtpUrl &&

@@ -1,9 +1,11 @@
-import { foldText, MAX_DATES_AT_ONCE, wordMoment, wordZone } from '@wellness/core';
+import { foldText, MAX_DATES_AT_ONCE, wordMoment, zoneName } from '@wellness/core';
+import type { Words } from '@wellness/core/words';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { VNode } from 'preact';
-import { notFound, Refusal } from '../../base/refusal';
+import { Refusal } from '../../base/refusal';
 import type { Context } from '../../base/runtime/context';
-import { homeOf, stageOf, STAGES, TypedFacts, wordAnswer } from './BookingPage';
+import { noSuchBooking } from '../../bookingLinks/links';
+import { homeOf, stageOf, TypedFacts, wordAnswer } from './BookingPage';
 import { heldStartOf, openOwnBooking, type OwnBooking } from './ownBooking';
 import { Page } from './Page';
 import { sendPage, textFields } from './pageRequests';
@@ -35,51 +37,48 @@ async function openSeveral(context: Context, request: FastifyRequest): Promise<O
 const isForSeveralPeople = (all: OwnBooking[]): boolean =>
   new Set(all.map(({ booking }) => foldText(booking.fullName))).size > 1;
 
-function titleOf(all: OwnBooking[]): string {
-  if (isForSeveralPeople(all)) return 'Your places';
+function titleOf(say: Words, all: OwnBooking[]): string {
+  if (isForSeveralPeople(all)) return say('dates.seatsTitle');
   const stages = new Set(all.map(stageOf));
-  if (all.length === 1 || stages.size > 1) return 'Your dates';
-  if (stages.has('confirmed')) return `Your ${all.length} dates are confirmed`;
-  return stages.has('requested') ? `Your request for ${all.length} dates has been sent` : 'Your dates';
+  if (all.length === 1 || stages.size > 1) return say('dates.title');
+  if (stages.has('confirmed')) return say('dates.confirmed', { count: all.length });
+  return stages.has('requested') ? say('dates.requested', { count: all.length }) : say('dates.title');
 }
 
 function SeveralBookings({ first, all }: { first: OwnBooking; all: OwnBooking[] }): VNode {
-  const { booking, clock, sendsMail } = first;
+  const { booking, clock, sendsMail, say } = first;
   const { displayName } = booking;
   const home = homeOf(first);
   const namesPeople = isForSeveralPeople(all);
   return (
     <Page
-      title={titleOf(all)}
+      title={titleOf(say, all)}
       site={displayName}
       {...(home ? { back: { href: home, label: displayName } } : { above: displayName })}
     >
-      {namesPeople && (
-        <p className="notice">
-          You have booked more than one place in a class: one for each name below. If you only meant to
-          correct a name, open the wrong one’s link and cancel it.
+      {namesPeople && <p className="notice">{say('dates.severalPeople')}</p>}
+      {all.some((own) => stageOf(own) === 'requested') && (
+        <p>
+          {say('dates.someRequested')} {wordAnswer(first)}
         </p>
       )}
-      {all.some((own) => stageOf(own) === 'requested') && (
-        <p>A date that is marked “Requested” is not confirmed yet. {wordAnswer(first)}</p>
-      )}
       <section className={sendsMail ? 'card' : 'card notice'}>
-        <h2>{sendsMail ? 'Your private links' : 'Save your private links'}</h2>
+        <h2>{sendsMail ? say('dates.links') : say('dates.saveLinks')}</h2>
         <p>
-          Each booking has its own link, to add it to your calendar, move it or cancel it.{' '}
-          {!sendsMail && 'Bookmark this page or copy the links now. They are your only way back. '}
-          Anyone who has this page or a link can see and change those bookings.
+          {[say('dates.ownLinks'), !sendsMail && say('dates.onlyWayBack'), say('dates.linksOpenThem')]
+            .filter(Boolean)
+            .join(' ')}{' '}
         </p>
       </section>
       <section className="card">
         <h2>{booking.serviceName}</h2>
-        <p className="hint">Times are in {wordZone(clock.timeZone)}.</p>
+        <p className="hint">{say('zone.shown', { zone: zoneName(clock.timeZone) })}</p>
         {all.map((own) => (
           <div key={own.path} className="lines">
             <p className="strong">{wordMoment(heldStartOf(own.booking), clock)}</p>
             {namesPeople && <p>{own.booking.fullName}</p>}
             <p className="muted">
-              {[STAGES[stageOf(own)].label, own.booking.place?.name].filter(Boolean).join(' · ')}
+              {[say(`booking.stage.${stageOf(own)}`), own.booking.place?.name].filter(Boolean).join(' · ')}
             </p>
             <a className="own" href={own.path}>
               {own.link}
@@ -94,8 +93,8 @@ function SeveralBookings({ first, all }: { first: OwnBooking; all: OwnBooking[] 
           </dl>
         </section>
       )}
-      {home && <Contact practice={booking} />}
-      <Policy practice={booking} />
+      {home && <Contact say={say} practice={booking} />}
+      <Policy say={say} practice={booking} />
     </Page>
   );
 }
@@ -103,7 +102,7 @@ function SeveralBookings({ first, all }: { first: OwnBooking; all: OwnBooking[] 
 export function addSeveralBookingsPage(pages: FastifyInstance, context: Context): void {
   pages.get('/manage/dates', async (request, reply) => {
     const all = await openSeveral(context, request);
-    if (!all[0]) throw notFound('booking');
+    if (!all[0]) throw noSuchBooking();
     return sendPage(reply, <SeveralBookings first={all[0]} all={all} />);
   });
 }

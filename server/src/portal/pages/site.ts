@@ -1,4 +1,5 @@
 import { slugParams, wordPrice, type VisitLength } from '@wellness/core';
+import { wordsIn, type Words } from '@wellness/core/words';
 import type { FastifyRequest } from 'fastify';
 import type { PractitionerRow } from '../../base/database/practitioners';
 import type { Scope } from '../../base/database/tables';
@@ -13,24 +14,30 @@ export interface Site extends Scope {
   /** Of the first page. */
   path: string;
   clock: VisitorClock;
+  say: Words;
   now: number;
 }
 
 export async function openSite({ db, now }: Context, request: FastifyRequest): Promise<Site> {
   const practitioner = await getPractitionerBySlug(db, paramsOf(slugParams, request).slug);
+  const clock = visitorClockOf(request, practitioner.timeZone);
   return {
     db,
     practitionerId: practitioner.id,
     practitioner,
     path: `/book/${practitioner.bookingSlug}`,
-    clock: visitorClockOf(request, practitioner.timeZone),
+    clock,
+    say: wordsIn(clock.locale),
     now: now(),
   };
 }
 
 export function wordTerms(
   { durationMin, priceMinor }: VisitLength & { priceMinor: number },
-  { practitioner, clock }: Site,
+  { practitioner, clock, say }: Site,
 ): string {
-  return `${durationMin} min · ${wordPrice(priceMinor, practitioner.currency, clock.locale)}`;
+  return say('page.terms', {
+    minutes: durationMin,
+    price: wordPrice(priceMinor, practitioner.currency, clock.locale),
+  });
 }

@@ -9,17 +9,13 @@ import type { Site } from './site';
 import { TimeChooser } from './TimeChooser';
 
 export async function timesPage(site: Site, service: OnlineService, wanted?: LocalDate): Promise<VNode> {
-  const { db, practitioner, clock, now } = site;
+  const { db, practitioner, clock, now, say } = site;
   const path = `${site.path}/${service.id}`;
   const listSlots = (days: Days): Promise<number[]> =>
     findSlots(db, practitioner, offered({ ...days, service }, practitioner, now));
   const month = await loadMonth({ listSlots, practitioner, timeZone: clock.timeZone, now }, wanted);
   return (
-    <ServicePage
-      site={site}
-      service={service}
-      whyNothing={month ? undefined : 'There are no free times just now.'}
-    >
+    <ServicePage site={site} service={service} whyNothing={month ? undefined : say('times.none')}>
       {month && (
         <TimeChooser
           {...month}

@@ -1,4 +1,5 @@
 import { MAX_DATES_AT_ONCE, type LocalDate } from '@wellness/core';
+import type { Words } from '@wellness/core/words';
 import type { VNode } from 'preact';
 import type { OnlineService } from '../onlineServices';
 import { asScheduled, hasRoom, loadTimetable } from '../timetable';
@@ -9,10 +10,10 @@ import { OtherDates, partOf, Timetable, wordNoRoom } from './Timetable';
 import { ZoneNote } from './zoneChoice';
 
 /** What is wrong with the number of dates ticked, if anything. */
-export function faultOfTicks({ length }: number[]): string | undefined {
-  if (length === 0) return 'Tick at least one date.';
+export function faultOfTicks(say: Words, { length }: number[]): string | undefined {
+  if (length === 0) return say('classes.noneTicked');
   if (length <= MAX_DATES_AT_ONCE) return undefined;
-  return `Book at most ${MAX_DATES_AT_ONCE} dates at once. You have ticked ${length}.`;
+  return say('classes.tooManyTicked', { most: MAX_DATES_AT_ONCE, count: length });
 }
 
 interface Choice {
@@ -26,7 +27,7 @@ export async function timetablePage(
   service: OnlineService,
   { wanted, ticked, alert }: Choice,
 ): Promise<VNode> {
-  const { clock } = site;
+  const { clock, say } = site;
   const path = `${site.path}/${service.id}`;
   const timetable = await loadTimetable(site, service);
   const part = partOf(timetable, clock, wanted, ticked);
@@ -37,12 +38,12 @@ export async function timetablePage(
       site={site}
       service={asScheduled(service, timetable)}
       alert={alert}
-      whyNothing={timetable.some(hasRoom) ? undefined : wordNoRoom(timetable)}
+      whyNothing={timetable.some(hasRoom) ? undefined : wordNoRoom(say, timetable)}
     >
       {listed.length > 0 && (
         <form className="timetable" action={`${path}/details`}>
           <div className="lines">
-            <h2>{canBook ? 'Choose one date or several' : 'These classes are full'}</h2>
+            <h2>{canBook ? say('classes.choose') : say('classes.theseFull')}</h2>
             <ZoneNote path={path} date={wanted} clock={clock} times={listed.map(({ start }) => start)} />
           </div>
           <HiddenFields fields={{ requestId: crypto.randomUUID(), timeZone: clock.chosenZone }} />
@@ -50,7 +51,7 @@ export async function timetablePage(
           <OtherDates {...part} path={path} clock={clock} />
           {canBook && (
             <div className="onward">
-              <button className="button">Continue</button>
+              <button className="button">{say('classes.onward')}</button>
             </div>
           )}
         </form>

@@ -1,4 +1,5 @@
-import { inhabitedTimeZones, MINUTE_MS, offsetAt, wordZone, type Clock } from '@wellness/core';
+import { inhabitedTimeZones, MINUTE_MS, offsetAt, zoneName, type Clock } from '@wellness/core';
+import { wordsIn } from '@wellness/core/words';
 import type { VNode } from 'preact';
 import { HiddenFields, Page } from './Page';
 import { withQuery } from './pageRequests';
@@ -14,6 +15,7 @@ interface Listing {
 /** Names the zone of the times listed, and offers the visitor's own if any of them would read differently there. */
 export function ZoneNote({ path, date, clock, times }: Listing & { times: number[] }): VNode {
   const { timeZone } = clock;
+  const say = wordsIn(clock.locale);
   const offsets = [Math.min(...times), Math.max(...times)].map((at) => [
     at,
     offsetAt(at, timeZone) / MINUTE_MS,
@@ -21,8 +23,8 @@ export function ZoneNote({ path, date, clock, times }: Listing & { times: number
   return (
     <div className="zone">
       <p className="hint">
-        Times are in {wordZone(timeZone)}.{' '}
-        <a href={withQuery(`${path}/zone`, { date, timeZone })}>Change time zone</a>
+        {say('zone.shown', { zone: zoneName(timeZone) })}{' '}
+        <a href={withQuery(`${path}/zone`, { date, timeZone })}>{say('zone.change')}</a>
       </p>
       <a
         className="button soft"
@@ -31,7 +33,7 @@ export function ZoneNote({ path, date, clock, times }: Listing & { times: number
         data-zone={timeZone}
         data-offsets={JSON.stringify(offsets)}
       >
-        Show times in my time zone
+        {say('zone.useMine')}
       </a>
       <script dangerouslySetInnerHTML={{ __html: ZONE_SCRIPT }} />
     </div>
@@ -40,7 +42,7 @@ export function ZoneNote({ path, date, clock, times }: Listing & { times: number
 
 // The city comes first, so that typing its name finds it in the list.
 function labelOf(zone: string): string {
-  const [city, ...regions] = zone.replace(/_/g, ' ').split('/').reverse();
+  const [city, ...regions] = zoneName(zone).split('/').reverse();
   return regions.length > 0 ? `${city} (${regions.join(', ')})` : zone;
 }
 
@@ -53,17 +55,18 @@ interface PageProps extends Listing {
 /** A page of its own, since the list is larger than any page that links to it. */
 export function ZonePage({ path, date, clock, practice }: PageProps): VNode {
   zonesByCity ??= inhabitedTimeZones().sort((a, b) => labelOf(a).localeCompare(labelOf(b)));
+  const say = wordsIn(clock.locale);
   const zones = new Set([practice.timeZone, clock.timeZone, ...zonesByCity]);
   return (
     <Page
-      title="Choose a time zone"
+      title={say('zone.choose')}
       site={practice.displayName}
-      back={{ href: withQuery(path, { date, timeZone: clock.timeZone }), label: 'Times' }}
+      back={{ href: withQuery(path, { date, timeZone: clock.timeZone }), label: say('times.title') }}
     >
       <form action={path}>
         <HiddenFields fields={{ date }} />
         <div className="field">
-          <label htmlFor="timeZone">Time zone</label>
+          <label htmlFor="timeZone">{say('zone.label')}</label>
           <select id="timeZone" name="timeZone">
             {[...zones].map((zone) => (
               <option key={zone} value={zone} selected={zone === clock.timeZone}>
@@ -71,9 +74,9 @@ export function ZonePage({ path, date, clock, practice }: PageProps): VNode {
               </option>
             ))}
           </select>
-          <p className="hint">The practice keeps {wordZone(practice.timeZone)}.</p>
+          <p className="hint">{say('zone.ofPractice', { zone: zoneName(practice.timeZone) })}</p>
         </div>
-        <button className="button">Show times</button>
+        <button className="button">{say('zone.show')}</button>
       </form>
     </Page>
   );
