@@ -103,13 +103,16 @@ test('a link gives the questions, and neither answers nor flags, and is not stor
   expect((await anonymous.getPublicForm(await newLink())).answeredAt).toBeNull();
 });
 
-test('a link lasts 30 days, and is then pruned', async () => {
+test('a link lasts 30 days, and is pruned 90 days later', async () => {
   const { db, server, newLink, answer, works, wait } = await start();
   const link = await newLink();
   await wait(29);
   expect(await works(link)).toBe(true);
   await wait(1);
   expect([await works(link), (await answer(link)).status]).toEqual([false, 404]);
+  await server.jobs.runAll();
+  expect((await everyRow(db)).formLinks).toHaveLength(1);
+  await wait(90);
   await server.jobs.runAll();
   expect((await everyRow(db)).formLinks).toEqual([]);
 });

@@ -49,9 +49,12 @@ test('every row that names a client goes to the other as it is, and no other row
     const moved = before[name].map((row) => (isTheirs(row) ? { ...row, clientId: into.id } : row));
     expect(comparable(after[name]), name).toEqual(comparable(moved));
   }
-  expect(JSON.stringify(others), 'a client is named only in columns called clientId').not.toContain(
-    former.clientId,
-  );
+  // An import's sources remember whom the file meant, so that a newer file is not taken to name someone else.
+  const withoutSources = (key, value) => (['firstClientId', 'namedClientId'].includes(key) ? null : value);
+  expect(
+    JSON.stringify(others, withoutSources),
+    'a client is named only in columns called clientId',
+  ).not.toContain(former.clientId);
   expect(clients.map(({ id }) => id)).not.toContain(former.clientId);
   expect(deletions.map(({ id }) => id)).toContain(former.clientId);
 });

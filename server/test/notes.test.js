@@ -1,6 +1,7 @@
 import { isoOf, MINUTE_MS } from '@wellness/core';
 import { describe, expect, test } from 'vitest';
-import { eraseRecordsAgain } from '../src/hosting/backups/eraseAgain';
+import { eraseAgain } from '../src/hosting/backups/eraseAgain';
+import { Hindsight } from '../src/hosting/backups/hindsight';
 import { newPractice } from './support/apiClient';
 import { everyRow, monday, startPractice } from './support/testServer';
 
@@ -125,7 +126,8 @@ describe('corrections', () => {
     await correct({ body: 'Right' });
     const erasure = { resource: 'progressNotes', id, practitionerId: practitioner.id, at: clock.now };
     clock.now += MINUTE_MS;
-    await eraseRecordsAgain(server.context, [erasure, erasure]);
+    const hindsight = Object.assign(new Hindsight([]), { erasures: async () => [erasure, erasure] });
+    await eraseAgain(server.context, hindsight);
     expect(await api.exportAccount()).toMatchObject({
       progressNotes: [],
       noteRevisions: [],

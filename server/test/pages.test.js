@@ -2,7 +2,7 @@ import { gzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { everyDay } from './support/apiClient';
 import { withoutZoneScript } from './support/pageVisitor';
-import { monday, startPractice } from './support/testServer';
+import { monday, startPractice, toClients } from './support/testServer';
 
 const MARKUP = '"><script>alert(1)</script>';
 
@@ -20,7 +20,7 @@ test('every page is small, private, and keeps people’s text as text', async ()
   const place = await api.createPlace({ name: MARKUP, address: MARKUP, directions: MARKUP });
   await api.updateService({ id: service.id, placeId: place.id, category: MARKUP });
   const { manageToken } = await bookOnline(monday('10:00'), { fullName: MARKUP, clientNote: MARKUP });
-  const [mail] = await newMail();
+  const [mail] = toClients(await newMail());
   const [page, manage] = [`/book/${slug}/${service.id}`, `/book/manage/${manageToken}`];
   const typed = new URLSearchParams({
     startsAt: monday('10:00'),

@@ -62,7 +62,7 @@ test.each([
   [{ address: 'Alder Lane', directions: 'Gate' }, true],
   [{ address: 'Alder Lane', directions: 'Gate', private: true }, false],
   [{ videoUrl: 'https://meet.example.com/alder', directions: 'Gate' }, false],
-])('the place %j is shown before confirming: %s', async (fields, isPublic) => {
+])('the place %j is shown to whoever typed a booking: %s', async (fields, isPublic) => {
   const { anonymous, api, slug, service, bookOnline } = await startPractice(ONLINE);
   await api.updateService({
     id: service.id,
@@ -74,7 +74,7 @@ test.each([
     Array(4).fill(isPublic),
   );
   await api.setAppointmentStatus({ id: booking.id, version: 1, status: 'confirmed' });
-  expect(shown(await anonymous.getBooking(booking))).toEqual([true, true]);
+  expect(shown(await anonymous.getBooking(booking))).toEqual([isPublic, isPublic]);
   await anonymous.cancelBooking(booking);
   expect(shown(await anonymous.getBooking(booking))).toEqual([isPublic, isPublic]);
 });

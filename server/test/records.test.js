@@ -36,7 +36,11 @@ test('deleting a client waits for their upcoming visits, erases their notes and 
   await api.deleteClient(client);
 
   const { changes, deleted } = await api.sync({ cursor });
-  expect(deleted).toEqual({ clients: [client.id], progressNotes: [note.id] });
+  expect(deleted).toEqual({
+    clients: [client.id],
+    progressNotes: [note.id],
+    clientMails: [expect.any(String)],
+  });
   expect(changes.appointments).toMatchObject([{ id, clientId: null }]);
   expect(JSON.stringify(await api.exportAccount())).not.toMatch(new RegExp(`Private|${client.id}`));
   expect((await api.createClient({ id: client.id, fullName: 'Again' })).fields).toHaveProperty('id');

@@ -22,4 +22,6 @@ export async function addToFormerClient({ api, mark, clientId }) {
   await api.createImport({ kind: 'clients', file: csv('Name,Phone', `${mark} newcomer,07700 900777`) });
   const newcomer = (await api.listClients()).items.find(({ fullName }) => fullName === `${mark} newcomer`);
   await api.mergeClient({ id: newcomer.id, intoId: clientId });
+  const visit = `${mark} name,${mark}@example.com,2030-05-07,10:00`;
+  await api.createImport({ kind: 'appointments', file: csv('Client,Email,Date,Time', visit) });
 }
