@@ -14,7 +14,8 @@ function needsSignIn(address: string): boolean {
 /** Someone whom the sign-in stopped on their way to an address, or whose sign-in ran out there, goes on to it. */
 export function useAddressThroughSignIn(): void {
   const { status, notice } = useAppSelector((state) => state.session);
-  const previous = useRef(status);
+  // The sign-in may have been read before this is first drawn, since the fonts load meanwhile.
+  const previous = useRef<typeof status>('starting');
   // A layout effect, since the navigator's own effects replace the address.
   useLayoutEffect(() => {
     const before = previous.current;
