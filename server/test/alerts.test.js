@@ -131,3 +131,88 @@ test('a hanging FCM holds up neither bookings nor mail', async () => {
   // Only the push that hangs is left.
   await expect.poll(() => db.selectFrom('outbox').select('channel').execute()).toEqual([{ channel: 'push' }]);
 });
+
+test('a restart loses no message', async () => {
+  const { fcm, server, settings, bookOnline } = await startWithPhone();
+  await bookOnline(monday('10:00'));
+  await server.close();
+  const restarted = await startServer({
+    env: { ...fcm.env, DATA_DIR: settings.dataDir, DATABASE_URL: settings.databaseUrl },
+  });
+  expect([(await restarted.newMail()).length, fcm.received.length]).toEqual([1, 1]);
+});
+
+test('Activity and a late push keep the words for what a client asked, whatever became of it', async () => {
+  const { api, anonymous, bookOnline, fcm, server, clock } = await startWithPhone();
+  const { id, manageToken } = await bookOnline(monday('14:00'));
+  await api.setAppointmentStatus({ id, version: 1, status: 'confirmed' });
+  const ask = (time) => anonymous.moveBooking({ manageToken, startsAt: monday(time) });
+  await api.keepOldTime(await ask('15:00'));
+  await server.jobs.runAll();
+  expect(fcm.received.map(({ notification }) => notification.title).sort()).toEqual([
+    'A client asks for another time',
+    'New request',
+  ]);
+
+  for (const time of ['11:00', '12:00', '14:00', '09:00']) await ask(time);
+  clock.now = Date.parse(monday('09:00'));
+  await server.jobs.runAll();
+  const { items } = await api.as(await api.refresh(api.tokens)).listActivity();
+  const changes = items.filter(({ kind }) => kind === 'changed').reverse();
+  expect(
+    changes.map(({ detail, previousStartsAt, startsAt }) => [detail, previousStartsAt, startsAt]),
+  ).toEqual([
+    ['accepted', null, monday('14:00')],
+    ['move_requested', monday('14:00'), monday('15:00')],
+    ['declined', null, monday('14:00')],
+    ['move_requested', monday('14:00'), monday('11:00')],
+    ['move_requested', monday('14:00'), monday('12:00')],
+    ['move_withdrawn', null, monday('14:00')],
+    ['move_requested', monday('14:00'), monday('09:00')],
+    ['move_lapsed', null, monday('14:00')],
+  ]);
+});
+
+const mailTo = async ({ newMail, email }) => (await newMail()).filter(({ to }) => to.text === email);
+
+test('with no push, a booking and a move that confirm themselves come by mail, unless they are turned off', async () => {
+  const practice = await startPractice({ ...ONLINE, profile: { autoConfirm: true } });
+  const { api, anonymous, bookOnline } = practice;
+  const { manageToken } = await bookOnline(monday('10:00'));
+  const [booked] = await mailTo(practice);
+  expect(booked.subject).toMatch(/^New booking: .*10:00/);
+  expect(booked.text).toContain('It is confirmed, and needs no answer.');
+  expect(booked.text).not.toMatch(/Mara|Lind/);
+
+  await anonymous.moveBooking({ manageToken, startsAt: monday('11:00') });
+  expect(await mailTo(practice)).toMatchObject([
+    {
+      subject: expect.stringMatching(/^A booking was moved: .*11:00/),
+      text: expect.stringMatching(/Instead of.*10:00/s),
+    },
+  ]);
+  await api.updateNotificationPrefs({ newBooking: false, change: false });
+  await anonymous.moveBooking({ manageToken, startsAt: monday('12:00') });
+  await bookOnline(monday('14:00'));
+  expect(await mailTo(practice)).toEqual([]);
+});
+
+test('a move that is refused before its mail has left is not mailed as a move', async () => {
+  const practice = await startPractice(ONLINE);
+  const { api, anonymous, bookOnline } = practice;
+  const { id, manageToken } = await bookOnline(monday('10:00'));
+  await api.setAppointmentStatus({ id, version: 1, status: 'confirmed' });
+  await api.keepOldTime(await anonymous.moveBooking({ manageToken, startsAt: monday('11:00') }));
+  expect(await mailTo(practice)).toEqual([]);
+});
+
+test.each(['UNREGISTERED', 'INVALID_ARGUMENT'])(
+  'an alert whose only push ends in %s comes by mail',
+  async (errorCode) => {
+    const practice = await startWithPhone();
+    practice.fcm.failures.push({ errorCode });
+    await practice.bookOnline(monday('10:00'));
+    const mails = [...(await mailTo(practice)), ...(await mailTo(practice))];
+    expect(mails).toMatchObject([{ subject: expect.stringMatching(/^New request/) }]);
+  },
+);
