@@ -245,3 +245,17 @@ test('a missing form is emailed from its appointment, which shows that it went',
   await user.sees('Form sent');
   await user.control('button', 'Email again').waitFor();
 });
+
+test('a form whose mail is refused waits in Needs you, and is sent again from there', async ({
+  startWorking,
+}) => {
+  const { user, api, client, form, smtp, newMail } = await withForm(await startMailed(startWorking));
+  smtp.refuseWith = 550;
+  await api.mailForm({ formId: form.id, clientId: client.id });
+  await user.sees('Form not sent: Zoë Álvarez');
+  await user.sees(`${form.name} · zoe@example.com · The address was refused`);
+  smtp.refuseWith = undefined;
+  await user.tap('Send again');
+  await user.seesNo('Form not sent');
+  expect(await newMail()).toMatchObject([{ text: expect.stringContaining('/book/f/') }]);
+});
