@@ -1,6 +1,6 @@
 import { HOUR_MS, isoOf, MINUTE_MS, unsettledOf } from '@wellness/core';
 import { expect, test } from 'vitest';
-import { everyDay } from './support/apiClient';
+import { everyDay, ONLINE } from './support/apiClient';
 import { FRIDAY, headlines, startWithJo, TUESDAY, WEDNESDAY } from './support/clientMail';
 import { everyRow, monday, startPractice } from './support/testServer';
 
@@ -71,6 +71,29 @@ test('nobody is untold of a booking, a note, or a change that was agreed with th
   await edit(visit, { notes: 'Bring a towel' });
   await edit(visit, { startsAt: FRIDAY, notifyClient: false });
   expect(await untoldIn(practice)).toEqual([]);
+});
+
+test('without SMTP, accepting a request leaves its client untold only if its place is private', async () => {
+  const practice = await startPractice(ONLINE);
+  const { api, service, bookOnline } = practice;
+  const accept = ({ id, version }) => api.setAppointmentStatus({ id, version, status: 'confirmed' });
+  await accept(await bookOnline(TUESDAY));
+  expect(await untoldIn(practice)).toEqual([]);
+  const place = await api.createPlace({ name: 'Home', address: '1 Mill Lane', private: true });
+  await api.updateService({ id: service.id, placeId: place.id });
+  const { id } = await accept(await bookOnline(FRIDAY));
+  expect(await untoldIn(practice)).toMatchObject([{ appointmentId: id, about: 'confirmation' }]);
+});
+
+test('a request at a private place that its client’s move confirms is untold without a mail', async () => {
+  const practice = await startPractice(ONLINE);
+  const { api, anonymous, service, bookOnline } = practice;
+  const place = await api.createPlace({ name: 'Home', address: '1 Mill Lane', private: true });
+  await api.updateService({ id: service.id, placeId: place.id });
+  const { id, manageToken } = await bookOnline(TUESDAY);
+  await api.updatePractitioner({ autoConfirm: true });
+  expect((await anonymous.moveBooking({ manageToken, startsAt: FRIDAY })).status).toBe('confirmed');
+  expect(await untoldIn(practice)).toMatchObject([{ appointmentId: id }]);
 });
 
 test('a mail to an address that was added since tells the move, and settles it', async () => {

@@ -50,7 +50,7 @@ export const alertMail: MessageKind<Alert & { practitionerId: string }> = {
     if (!isStillNews(alert, visit) || startsAt <= context.now() || practitioner.deletionRequestedAt !== null)
       return;
     if (!mayUseEmail(context.settings, practitioner)) throw new Deferral(HOUR_MS);
-    // Counted apart, so that a class that fills holds up no request and no cancellation.
+    // Alerts about confirmed bookings are counted apart, so that a class that fills holds up no request and no cancellation.
     const counted = status === 'confirmed' ? `${practitionerId} confirmed` : practitionerId;
     const waitMs = await waitAfterAttempt(context, 'alertMailByPractice', counted);
     if (waitMs > 0) throw new Deferral(waitMs);

@@ -1,4 +1,4 @@
-import { isMailed, isWorthTelling, newsOf, publicPlaceOf } from '@wellness/core';
+import { confirmedStartOf, isMailed, isWorthTelling, newsOf, publicPlaceOf } from '@wellness/core';
 import type { Write } from '../base/runtime/write';
 import { clients, wantsMail, type ClientRow } from '../clients/clients';
 import { places } from '../practice/places';
@@ -33,8 +33,16 @@ function forEachClient(change: Change): Change[] {
 /** Only a mail gives someone who booked online a private address or a video link. */
 async function needsPlaceMailed(write: Write, { appointment, before }: Change): Promise<boolean> {
   const { status, placeId } = appointment;
-  if (status !== 'confirmed' || !placeId || before?.placeId === placeId) return false;
+  const wasGiven = before?.placeId === placeId && confirmedStartOf(before) !== null;
+  if (status !== 'confirmed' || !placeId || wasGiven) return false;
   return publicPlaceOf(places.recordOf(await places.get(write, placeId)), false).withheld;
+}
+
+/** Without a mail server, a request's page says to come back for the answer, so accepting it leaves nothing to tell. */
+function isAcceptedOnPage({ settings }: Write, { appointment, before }: Change): boolean {
+  const isAccepted =
+    aboutOf(appointment, before) === 'confirmation' && before?.startsAt === appointment.startsAt;
+  return isAccepted && !settings.smtpUrl;
 }
 
 /**
@@ -46,6 +54,7 @@ function mustBeTold(write: Write, change: Change): boolean | Promise<boolean> {
   if (write.actor === 'client') return needsPlaceMailed(write, change);
   if (!before || appointment.cancelledBy === 'client') return false;
   if (notifyClient === false && !write.events.some(({ type }) => type === 'changedForAll')) return false;
+  if (isAcceptedOnPage(write, change)) return needsPlaceMailed(write, change);
   return !!newsOf(appointments.recordOf(before), appointments.recordOf(appointment));
 }
 

@@ -32,7 +32,7 @@ export function logMail(
 /** One client's mails go out one after another, in the order of what happened. The lane must not name them, since it outlives their deletion. */
 export const laneOf = (clientId: string): string => hashToken(clientId);
 
-/** What one write has logged for a client goes out as one mail, so a series of 52 is not 52. */
+/** What one write has logged for a client goes out as one mail, so that a series does not send one for each visit. */
 export async function queueClientMails(write: Write, logged: ClientMailRow[]): Promise<void> {
   for (const clientId of new Set(logged.flatMap((mail) => mail.clientId ?? []))) {
     const theirs = logged.filter((mail) => mail.clientId === clientId);
@@ -105,7 +105,7 @@ export async function mailDocument(
   );
   const { actor, stamp: sequence, now } = write;
   const waiting = same.find(({ status }) => status === 'waiting');
-  // It now stands for this request, so a receipt that was voided before it is sent as void.
+  // The waiting mail takes this request's stamp, so that a receipt which was voided in between still goes, marked void.
   if (waiting)
     return clientMails.update(write, waiting, { sequence, despiteOptOut: despiteOptOut || undefined });
   for (const failed of same.filter(({ dismissed }) => !dismissed)) await dismissFailure(write, failed);

@@ -34,7 +34,7 @@ interface Details {
   deleted?: { to: string; message: string | null };
 }
 
-/** Ends entries unsent. That is news again after a dismissal, unless the practitioner has told the client herself. */
+/** Closes entries unsent. One that was dismissed while it waited returns to Needs you, unless it was marked as told. */
 async function giveUp(
   write: Write,
   mails: ClientMailRow[],
@@ -204,7 +204,7 @@ export const clientMail: MessageKind<Details> = {
 
   async send(context, details) {
     const prepared = await prepare(context, details);
-    // Otherwise devices hear of it when the outcome is recorded.
+    // Preparing wakes no device. For a mail that goes out, recording its outcome does.
     if (!prepared || prepared instanceof Deferral) context.changes.announce(details.practitionerId);
     if (prepared instanceof Deferral) throw prepared;
     if (!prepared) return;
