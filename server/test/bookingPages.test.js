@@ -273,3 +273,15 @@ describe('the details', () => {
     expect(refused.text).toMatch(/from this network.*07700 900100.*Your name/);
   });
 });
+
+test('a visitor is sent to a practice whose list of clients is full, and not told to type less', async () => {
+  const { db, practitioner, formAt } = await startSite();
+  await db
+    .updateTable('practitioners')
+    .set({ recordCounts: JSON.stringify({ clients: 100_000 }) })
+    .where('id', '=', practitioner.id)
+    .execute();
+  const send = async (typed) => (await (await formAt('10:00')).press('Request booking', typed)).text;
+  expect(await send(MARA)).toContain('This cannot be done online just now. Contact the practice.');
+  expect(await send({ ...MARA, clientNote: 'x'.repeat(70_000) })).toContain('may be at most 64 KB');
+});

@@ -1,4 +1,5 @@
 export const refusals = {
+  'refusal.askPractice': 'This cannot be done online just now. Contact the practice.',
   'refusal.bookedUnderOtherName':
     'This form has already booked this time, under another name and email. That booking stands. Choose another time, or cancel it first.',
   'refusal.busyPractice':

@@ -5,7 +5,7 @@ import type * as z from 'zod';
 import { refusalFor } from '../../base/http/sendError';
 import { ClientRefusal, faulty, Refusal } from '../../base/refusal';
 
-function wordCode(say: Words, { code, details }: Refusal, request: FastifyRequest): string {
+function wordCode(say: Words, { code, details }: Refusal): string {
   const minutes = Math.ceil((details.retryAfterS ?? 0) / 60);
   switch (code) {
     case 'not_found':
@@ -17,15 +17,15 @@ function wordCode(say: Words, { code, details }: Refusal, request: FastifyReques
       return minutes > 90
         ? say('refusal.waitHours', { hours: Math.ceil(minutes / 60) })
         : say('refusal.waitMinutes', { minutes });
-    case 'too_large':
-      return say('refusal.tooLarge', { size: request.routeOptions.bodyLimit / 1024 });
     case 'malformed':
     case 'invalid':
       return say('refusal.unreadable');
     case 'unavailable':
       return say('refusal.unavailable');
-    default:
+    case 'internal':
       return say('refusal.internal');
+    default:
+      return say('refusal.askPractice');
   }
 }
 
@@ -33,10 +33,12 @@ function wordCode(say: Words, { code, details }: Refusal, request: FastifyReques
 export function refusalIn(say: Words, error: unknown, request: FastifyRequest): Refusal {
   const refusal = refusalFor(error as Refusal, request);
   if (refusal instanceof ClientRefusal) return refusal.inWords(say);
-  return new Refusal(refusal.code, wordCode(say, refusal, request), {
-    ...refusal.details,
-    fields: undefined,
-  });
+  // A practice's full list has the same code as a request that is too large, which is the only one a visitor can mend.
+  const message =
+    refusal.code === 'too_large' && !(error instanceof Refusal)
+      ? say('refusal.tooLarge', { size: request.routeOptions.bodyLimit / 1024 })
+      : wordCode(say, refusal);
+  return new Refusal(refusal.code, message, { ...refusal.details, fields: undefined });
 }
 
 const WHEN_FAULTY: Partial<Record<string, (issue: z.core.$ZodIssue) => Phrase>> = {
