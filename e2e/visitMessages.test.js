@@ -116,7 +116,8 @@ test('a client with only a phone gets the same words as a text, which is never s
   expect(await addressOpenedBy(user, 'Write it as a text')).toMatch(
     /has moved from Tuesday.*at 10:00.*at 14:00/s,
   );
-  await user.seesNo(/\bsent\b/);
+  await user.sees('Change not sent');
+  await user.seesNo(/(?<!not )\bsent\b/);
 
   const theo = await api.createClient({ fullName: 'Theo Lind', phone: '07700 900123' });
   await api.updateAppointment({ id, version: version + 1, clientId: theo.id });
@@ -245,4 +246,19 @@ test('a new phone is offered for the record, and a cancellation inside the cut-o
   await user.sees('Cancelled by the client');
   await user.sees('Late cancellation');
   expect((await api.getAppointment(other)).lateCancellation).toBe(true);
+});
+
+test('one text about unrelated visits says which of them has moved, and from when', async ({
+  startWorking,
+}) => {
+  const { user, api, book } = await startWorking();
+  const stones = await api.createService({ name: 'Stones', durationMin: 60, priceMinor: 0 });
+  const off = await book(monday('10:00'));
+  const moved = await book(tuesday('10:00'), { serviceId: stones.id });
+  await api.setAppointmentStatus({ id: off.id, version: off.version, status: 'cancelled' });
+  await api.updateAppointment({ id: moved.id, version: moved.version, startsAt: tuesday('14:00') });
+  await user.sees('Cancelled: Today, 10:00, and 1 other change');
+  expect(await addressOpenedBy(user, 'Text Zoë Álvarez')).toMatch(
+    /is cancelled.*Deep tissue.*Stones, Tue 11 Jun at 14:00 \(was Tue 11 Jun at 10:00\)/s,
+  );
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { selectClientName } from '../../redux/appointments/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import type { Untold } from '../../redux/messages/untold';
+import { formatCount } from '../../utils/format/amounts';
 import { formatMoment } from '../../utils/format/dates';
 import { useLinkTo } from '../frame/useLinkTo';
 import { usePracticeClock } from '../timePickers/usePracticeClock';
@@ -24,10 +25,13 @@ export function UntoldRow({ untold: { clientId, mails, news } }: { untold: Untol
   const { id, startsAt } = first.visit;
   const last = mails.at(-1) ?? mails[0];
   const when = formatMoment(Date.parse(startsAt), timeZone, today);
+  const more = others.every((other) => other.news === first.news)
+    ? `${others.length} more`
+    : formatCount(others.length, 'other change');
   const detail = [
-    `${NEWS_NAMES[first.news]}: ${when}${others.length > 0 ? `, and ${others.length} more` : ''}`,
-    explainOutcome(last),
+    `${NEWS_NAMES[first.news]}: ${when}${others.length > 0 ? `, and ${more}` : ''}`,
     client && !client.phone && 'No phone on record',
+    explainOutcome(last),
   ];
   return (
     <ActionRow

@@ -84,12 +84,23 @@ function selectChangedInSeries(state: RootState, { visit, news }: TextNews): Tex
     .map((later) => ({ visit: later, news }));
 }
 
+/** Names a further visit so that its client knows which it is: by the time that they knew, and its service if that differs. */
+function wordOther({ visit, known }: TextNews, first: Appointment, clock: Clock): string {
+  const say = visitWordsIn(clock.locale);
+  const at = (time: string): string => wordMoment(Date.parse(time), clock, 'shortDay');
+  const moment = at(visit.startsAt);
+  const was = known ? at(known.movedFrom ?? known.startsAt) : moment;
+  const when = was === moment ? moment : say('text.insteadOf', { moment, was });
+  const service = visit.serviceName;
+  return service === first.serviceName ? when : say('text.ofService', { service, when });
+}
+
 /** A text names further visits briefly, where a mail lists each. */
-function wordOthers(others: TextNews[], clock: Clock): VisitDetail[] {
+function wordOthers(others: TextNews[], first: Appointment, clock: Clock): VisitDetail[] {
   const say = visitWordsIn(clock.locale);
   const labelOf = ({ news }: TextNews): string => say(ALSO[coversSeries(news) ? news : 'changed']);
   return Object.entries(groupBy(others, labelOf)).map(([label, alike]) => {
-    const dates = alike.map(({ visit }) => wordMoment(Date.parse(visit.startsAt), clock, 'shortDay'));
+    const dates = alike.map((other) => wordOther(other, first, clock));
     const shown =
       dates.length > MOST_DATES
         ? [
@@ -117,7 +128,7 @@ export function selectTextOf(state: RootState, { known = null, ...news }: TextNe
     ...words,
     details: [
       ...words.details,
-      ...wordOthers(news.others ?? selectChangedInSeries(state, news), clock),
+      ...wordOthers(news.others ?? selectChangedInSeries(state, news), news.visit, clock),
       ...rebook,
     ],
   });

@@ -50,5 +50,7 @@ export const visits = {
   'text.alsoDeclined': 'Also declined',
   'text.alsoMoved': 'Later visits are now',
   'text.fillIn': '{practice} asks you to fill in “{form}”: {url}',
+  'text.insteadOf': '{moment} (was {was})',
   'text.moreDates': 'and {count} more, up to {moment}',
+  'text.ofService': '{service}, {when}',
 } as const;
