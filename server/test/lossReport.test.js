@@ -70,6 +70,16 @@ test('nothing is called lost when a practice with one of everything is restored 
   expect((await restored(practice, backup)).printed).toContain('Nor was any other record or setting.');
 });
 
+test('what the reading of a calendar notes for itself is no loss', async () => {
+  const practice = await start();
+  await furnishPractice(practice.anonymous, 'Mine');
+  await practice.newMail();
+  const backup = await backUpNow(practice);
+  const reading = practice.db.updateTable('calendars').set({ clockLeaptAt: 1, copiedTimes: '[[1,2]]' });
+  expect(await reading.returning('id').execute()).not.toEqual([]);
+  expect((await restored(practice, backup)).printed).toContain('Nor was any other record or setting.');
+});
+
 test('a damaged table is named, and the rest is still listed', async () => {
   const practice = await start();
   const backup = await backUpNow(practice);

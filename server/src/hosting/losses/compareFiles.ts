@@ -25,7 +25,10 @@ const DERIVED: { [R in Resource & keyof Tables]?: true | (keyof Tables[R] & stri
     'readAt',
     'digest',
     'acceptedBroken',
+    'copiedTimes',
+    'clockLeaptAt',
   ],
+  imports: ['lastStartsAt'],
   clients: [
     'balances',
     'lastVisitAt',
