@@ -72,6 +72,24 @@ test('a diary asks whose and which dates, names a clash, and leaves reminders to
   expect((await api.sync()).changes.imports).toMatchObject([{ reminders: true }]);
 });
 
+test('a newer diary shows its changes above its status words, and asks about a couple’s visit', async ({
+  startWorking,
+}) => {
+  const { user, api, importVisits } = await openImport(startWorking);
+  const diary = (...rows) => csv('Booking ID,Client,Start,Service,Status', ...rows);
+  await importVisits(diary('1,Ada,2030-06-12 10:00,Reiki,Confirmed'));
+  const couple = ['2,Bo', '3,Cy'].map((who) => `${who},2030-06-20 10:00,Duo,Confirmed`);
+  await chooseFile(user, 'appointments', diary('1,Ada,2030-06-19 10:00,Reiki,Confirmed', ...couple));
+  await user.sees('Class or one to one?');
+  const topOf = async (words) => (await user.page.getByText(words).boundingBox()).y;
+  expect(await topOf('Time: 12 Jun 2030, 10:00 → 19 Jun 2030, 10:00')).toBeLessThan(
+    await topOf('What each status becomes'),
+  );
+  await user.tap('Import 2 appointments, update 1');
+  await user.tap('Done');
+  expect((await api.listServices()).items.map(({ name }) => name)).toContain('Duo (group)');
+});
+
 test('columns and the encoding can be changed, and a file that cannot be read says why', async ({
   startWorking,
 }) => {

@@ -91,8 +91,9 @@ export function FileScreen({ file, onClose }: { file: ChosenFile; onClose: () =>
           <SharedServices services={preview.sharedServices} choices={choices} onChoose={choose} />
           <Notice tone="neutral" icon="columns" message={describeLeftOut(preview)} />
           <Notice tone="neutral" icon="users" message={describeDetails(preview)} />
+          <PreviewRows rows={preview.rows.filter(({ changes }) => changes.length > 0)} />
           <StatusWords words={preview.statuses} onChoose={choose} />
-          <PreviewRows rows={preview.rows} />
+          <PreviewRows rows={preview.rows.filter(({ changes }) => changes.length === 0)} />
         </RowAccount>
       )}
       {preview ? (

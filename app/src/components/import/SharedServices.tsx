@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { Section } from '../ui/Card';
 import { Chips } from '../ui/Chips';
 import { GrowingList } from '../ui/GrowingList';
+import { Column } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
+import { space } from '../ui/theme';
 import type { Choices } from './useFileImport';
 
 const ANSWERS = [
@@ -42,12 +44,14 @@ export function SharedServices({ services, choices, onChoose }: Props): ReactNod
             title={name}
             detail={`Up to ${mostAtOnce} clients at one time`}
             extra={
-              <Chips
-                label={name}
-                options={ANSWERS}
-                value={isClass ? 'classes' : 'oneToOne'}
-                onChange={(chosen) => answer(key, chosen)}
-              />
+              <Column style={{ marginTop: space.sm }}>
+                <Chips
+                  label={name}
+                  options={ANSWERS}
+                  value={isClass ? 'classes' : 'oneToOne'}
+                  onChange={(chosen) => answer(key, chosen)}
+                />
+              </Column>
             }
           />
         )}

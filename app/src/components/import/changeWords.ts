@@ -40,6 +40,7 @@ const FIELDS: Record<FieldChange['field'], [name: string, format?: Format]> = {
 export function describeChange({ field, from, to, applied }: FieldChange, setting: Setting): string {
   const [name, format = (value: string) => value] = FIELDS[field];
   const [stored, filed] = [from, to].map((value) => value && format(value, setting));
+  if (applied && !filed) return `${name}: “${stored}” is removed`;
   if (applied) return `${name}: ${stored ? `${stored} → ` : ''}${filed}`;
   const inFile = filed ? `“${filed}” in the file` : 'none in the file';
   return `${name}: ${inFile}, ${stored ? `“${stored}” stays` : 'not applied'}`;
