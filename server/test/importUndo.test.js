@@ -181,7 +181,7 @@ test('a record of any kind that was only edited is spared', async () => {
   );
   const [edited, { serviceId }] = await visits();
   const [note] = (await api.listNotes({ clientId: (await clientNamed('Bo')).id })).items;
-  await api.updateAppointment({ id: edited.id, version: 1, priceMinor: 100 });
+  await api.updateAppointment({ id: edited.id, version: 1, practitionerNote: 'Side door' });
   await api.updateService({ id: serviceId, priceMinor: 100 });
   await api.updateClient({ id: (await clientNamed('Ada')).id, alert: 'Latex' });
   await api.updateNote({ id: note.id, body: 'Hip' });

@@ -108,6 +108,53 @@ describe('a newer diary', () => {
     expect(await booked()).toEqual(before);
   });
 
+  test.each(['Booking Reference', 'Appointment #', 'Appointment Number', 'Booking No.', 'Confirmation code'])(
+    'moves a visit by its “%s”',
+    async (heading) => {
+      const { importVisits, booked } = await start();
+      for (const day of [12, 19])
+        await importVisits(csv(`${heading},Client,Start`, `501,Ada,2030-06-${day} 10:00`));
+      expect(await booked()).toEqual([['Ada', at(19)]]);
+    },
+  );
+
+  test('lists a visit that the same product has both moved and put under another name', async () => {
+    const { importVisits, booked } = await start();
+    await importVisits(diary(row(1, 'Ada Byrne', 12), row(2, 'Bo', 13)));
+    const report = await importVisits(diary(row(1, 'Ada Stone', 19), row(2, 'Bo', 13)));
+    expect(report).toMatchObject({ added: 0, notApplied: 1 });
+    expect(report.rows[0].changes).toMatchObject([{ field: 'startsAt' }, { field: 'client' }]);
+    expect(await booked()).toHaveLength(2);
+  });
+
+  test('knows a service that was renamed here', async () => {
+    const { api, importVisits, visits } = await start();
+    await importVisits(diary(row(1, 'Ada', 12)));
+    const [{ serviceId }] = await visits();
+    await api.updateService({ id: serviceId, name: 'Energy healing' });
+    const report = await importVisits(diary(row(1, 'Ada', 12), row(2, 'Bo', 13)));
+    expect(report).toMatchObject({ added: 1, changed: 0, servicesAdded: 0 });
+    expect((await visits())[1]).toMatchObject({ serviceId, serviceName: 'Energy healing' });
+  });
+
+  test('moves a class a second time, and each undo takes it back', async () => {
+    const { api, importVisits, booked } = await start();
+    const yogaOn = (day) =>
+      diary(...['Ada', 'Bo', 'Cy'].map((name, id) => row(id + 1, name, day, { service: 'Yoga' })));
+    const classStarts = async () =>
+      (await api.listClasses({ from: at(10), to: at(30) })).items.map(({ startsAt }) => startsAt);
+    const reports = [];
+    for (const day of [12, 19, 26]) {
+      reports.unshift(await importVisits(yogaOn(day)));
+      expect(await classStarts()).toEqual([at(day)]);
+    }
+    for (const left of [[at(19)], [at(12)], []]) {
+      await api.undoImport(reports.shift());
+      expect(await classStarts()).toEqual(left);
+    }
+    expect(await booked()).toEqual([]);
+  });
+
   test('leaves a visit alone whose id another product gave to somebody else', async () => {
     const { importVisits, booked } = await start();
     await importVisits(diary(row(1, 'Ada', 12)));
@@ -183,6 +230,19 @@ describe('a client', () => {
     expect((await clientNamed('Ada')).alert).toBe('Flag: Pacemaker');
   });
 
+  test('loses an email that the same file is now read to give to somebody else, until that is undone', async () => {
+    const { api, importClients, clientNamed } = await start();
+    const file = csv('Name,Email,GP Email', 'Bob Brown,,surgery@example.com');
+    await importClients(file, { columns: 'name,ignore,email' });
+    const report = await importClients(file);
+    expect(await clientNamed('Bob Brown')).toMatchObject({
+      email: null,
+      notes: expect.stringContaining('GP Email: surgery@example.com'),
+    });
+    await api.undoImport(report);
+    expect((await clientNamed('Bob Brown')).email).toBe('surgery@example.com');
+  });
+
   test('who was deleted stays out of any later file, and only hashes are left', async () => {
     const { api, db, importClients, importVisits, clientNamed, names } = await start();
     await importClients(list('K77,Ada Quill,quill@example.com,'));
@@ -196,6 +256,16 @@ describe('a client', () => {
     expect((await importVisits(diary(row('V88', 'Ada Quill', '03'), row(9, 'Ada Quill', 12)))).added).toBe(0);
     expect(await names()).toEqual(['Bo', 'Zoë Álvarez']);
     expect((await importClients(list('3,Ada Quill,other@example.com,'))).added).toBe(1);
+  });
+
+  test('who was deleted and added by hand gets new visits, and no old one twice', async () => {
+    const { api, importVisits, clientNamed, visits } = await start();
+    const past = row(1, 'Ada Byrne', '03');
+    await importVisits(diary(past));
+    await api.deleteClient(await clientNamed('Ada Byrne'));
+    await api.createClient({ fullName: 'Ada Byrne' });
+    expect(await importVisits(diary(past, row(2, 'Ada Byrne', 19)))).toMatchObject({ added: 1, existing: 1 });
+    expect((await visits()).map(({ name }) => name)).toEqual([undefined, 'Ada Byrne']);
   });
 
   test('keeps their last real note as the latest when a file brings one', async () => {

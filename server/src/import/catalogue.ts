@@ -4,6 +4,7 @@ import { places } from '../practice/places';
 import { services, type ServiceRow } from '../practice/services';
 import type { Additions } from './additions';
 import type { ServiceSketch, VisitEntry } from './entries';
+import { ImportedIds } from './importedIds';
 import type { ImportRun } from './importRun';
 
 /** Left free, so that an import never stops the practitioner from adding a service. */
@@ -16,6 +17,8 @@ const OTHER_SERVICES: ServiceSketch = {
   capacity: null,
   isClass: false,
 };
+
+const GROUP_ENDING = ' (group)';
 
 /** Two clients at once may be a couple or a parent and child. */
 const SMALLEST_SURE_CLASS = 3;
@@ -52,6 +55,7 @@ export class Catalogue {
     // Of two with one name, the one in use wins.
     for (const service of stored.sort((a, b) => b.archived - a.archived))
       this.services.set(this.keyOf(service.name), service);
+    for (const service of stored) await this.addFirstName(scope, service);
     for (const { id, name } of await places.select(scope).execute()) this.places.set(this.keyOf(name), id);
     this.sketches ??= new Map(
       this.run.reading.services
@@ -82,7 +86,7 @@ export class Catalogue {
     const key = this.keyOf(serviceName);
     const sketch = this.sketches?.get(key);
     if (capacity) {
-      const name = `${[...serviceName].slice(0, 36).join('')} (group)`;
+      const name = [...serviceName].slice(0, 36).join('') + GROUP_ENDING;
       const group = this.services.get(this.keyOf(name));
       if (group) return group;
       if (sketch && !this.isClass(sketch)) return this.planned({ ...sketch, name, isClass: true });
@@ -93,9 +97,10 @@ export class Catalogue {
     );
   }
 
-  /** The practice's own spelling, where the two are one name. */
-  nameOf({ serviceName }: VisitEntry, { name }: Service): string {
-    return this.keyOf(name) === this.keyOf(serviceName) && !this.run.reading.isOwnExport ? name : serviceName;
+  /** The practice's own name for the service that a row names. */
+  nameOf({ serviceName }: VisitEntry, service: Service): string {
+    const isItsName = this.services.get(this.keyOf(serviceName)) === service;
+    return isItsName && !this.run.reading.isOwnExport ? service.name : serviceName;
   }
 
   /** Call this for a service that a stored visit refers to. */
@@ -115,6 +120,22 @@ export class Catalogue {
       this.places.set(this.keyOf(place), id);
     }
     return this.places.get(this.keyOf(place)) ?? service.placeId;
+  }
+
+  /** A newer file still has an imported service under the name that its first visits have kept. */
+  private async addFirstName({ db }: Scope, service: ServiceRow): Promise<void> {
+    const origin = service.version > 1 && this.run.importOf(service.id);
+    // The visits of these two kinds are named after other services.
+    if (!origin || service.name === OTHER_SERVICES.name || service.name.endsWith(GROUP_ENDING)) return;
+    const visit = await db
+      .selectFrom('appointments')
+      .select('serviceName')
+      .where('serviceId', '=', service.id)
+      .where(new ImportedIds(origin.idPrefix).owns())
+      .limit(1)
+      .executeTakeFirst();
+    const key = visit && this.keyOf(visit.serviceName);
+    if (key && !this.services.has(key)) this.services.set(key, service);
   }
 
   private isSurelyClass({ isClass, capacity }: ServiceSketch): boolean {

@@ -54,6 +54,19 @@ function verdictOn(
   return mayChange && others.some((other) => is(other[field], stored)) ? 'apply' : 'list';
 }
 
+/** Whether an email or phone that this very file once gave the client is now read as somebody else's. */
+function wasMisread(
+  run: ImportRun,
+  field: ClientField,
+  stored: string | null,
+  person: Described,
+  { said, mayChange }: History,
+): boolean {
+  const isFromFile = mayChange && run.ofSameFile.length > 0 && !!stored && said[field] === stored;
+  const isContact = field === 'email' || field === 'phone';
+  return isContact && isFromFile && person.notes.some((note) => note.toLowerCase().includes(stored));
+}
+
 export type DetailChange = FieldChange & { field: ClientField };
 
 /**
@@ -70,7 +83,10 @@ export function compareDetails(
   const said = { ...history.said };
   for (const field of CLIENT_FIELDS) {
     const [from, to] = [detailOf(client, field), detailOf(person, field)];
-    const verdict = verdictOn(run, field, [from, to], history);
+    const verdict =
+      to === null && wasMisread(run, field, from, person, history)
+        ? 'apply'
+        : verdictOn(run, field, [from, to], history);
     if (verdict === 'agree' || verdict === 'apply') said[field] = to;
     if (verdict === 'apply' || verdict === 'list')
       changes.push({ field, from, to, applied: verdict === 'apply' });

@@ -53,6 +53,11 @@ export class ClientMatches {
     return this.matches.get(person.row);
   }
 
+  /** Whether a person is a client who was deleted, and has been added by hand again. */
+  hasReturned(person: Person): boolean {
+    return !!this.of(person)?.id && !!this.deleted.likenessTo(person);
+  }
+
   /** Whether somebody who is not in the file has this person's name. */
   hasStoredNamesake(person: Person): boolean {
     const identity = identityOf(person);

@@ -37,6 +37,8 @@ export class VisitMatches {
   private readonly matchedRows = new Set<number>();
   /** The earlier imports that this file has visits of. */
   private readonly overlapped = new Set<ImportRow | undefined>();
+  /** Those of them whose ids the file repeats for the same clients, so that one product wrote both files. */
+  private readonly ofSameProduct = new Set<ImportRow | undefined>();
   private readonly span = { first: Infinity, last: -Infinity };
 
   constructor(
@@ -83,11 +85,17 @@ export class VisitMatches {
         return all.length === 1 ? all : live.length === 1 ? live : [];
       };
     const isAlone: Sign = ({ capacity }, { visit }) => !capacity && !visit.classId && !!visit.clientId;
+    // A deleted client's visits stay without a name, and would be counted twice.
+    const isFromBeforeDeletion: Sign = ({ person }, { visit }) =>
+      !visit.clientId && !!person && this.clients.hasReturned(person);
+    const isOfSameProduct: Sign = (_, { origin }) => this.ofSameProduct.has(origin);
     return [
       ...this.match(entries, onlyOne(isTheirs), []),
       ...this.match(entries, onlyOne(isTheirs, isSameService), []),
       ...[imported, present].flatMap((among) => this.match(entries, among, [isTheirs])),
       ...this.match(entries, imported, [hasSameRef, isAlone], 'client'),
+      ...this.match(entries, imported, [isFromBeforeDeletion, isCancelledAlike, isSameService]),
+      ...this.match(entries, onlyOne(), [isOfSameProduct, isSameService, isAlone], 'client'),
       ...(await this.withoutRef(scope, entries)),
     ];
   }
@@ -111,6 +119,7 @@ export class VisitMatches {
       this.claimed.add(stored.visit.id);
       this.matchedRows.add(entry.row);
       this.overlapped.add(stored.origin);
+      if (!differs && hasSameRef(entry, stored)) this.ofSameProduct.add(stored.origin);
       matches.push({ ...stored, entry, differs });
     }
     return matches;

@@ -29,8 +29,8 @@ export const HEADINGS: Record<Exclude<ColumnMeaning, 'ignore' | 'detail'>, strin
   birthDate: `datebirth dob birthdate birthday bday born birth geburtsdatum geburtstag geb gebdatum datenaissance
     naissance nele neele anniversaire fechanacimiento nacimiento cumpleanos datanascita datanascimento nascimento aniversario
     geboortedatum fodelsedatum fodselsdato dataurodzenia датарождения 生年月日 生日 생년월일`,
-  clientRef:
-    'clientid customerid patientid patientguid patientnumber clientnumber customernumber kundennummer',
+  clientRef: `clientid customerid patientid patientguid patientnumber clientnumber customernumber kundennummer patientno
+    clientno customerno patientref clientref customerref patientreference clientreference customerreference`,
   note: `notes note notestext comments comment memo remarks remark staffnotes internalnotes privatenotes notiz notizen
     bemerkung bemerkungen anmerkungen kommentar remarques commentaire commentaires notas nota observaciones comentarios
     observacoes opmerkingen notities anteckningar uwagi notatki заметки примечание 備考 メモ 备注`,
@@ -82,5 +82,7 @@ export const HEADINGS: Record<Exclude<ColumnMeaning, 'ignore' | 'detail'>, strin
   noShow: 'noshow noshowat didnotarrive didnotattend failedtoattend dna missed absent',
   cancelledBy: 'cancelledby canceledby',
   cancelReason: 'cancelreason cancellationreason cancelledreason canceledreason',
-  visitRef: 'appointmentid apptid apptref bookingid bookingref id',
+  visitRef: `appointmentid apptid apptref bookingid bookingref appointmentref appointmentreference bookingreference
+    bookingnumber bookingno bookingcode appointmentnumber appointmentno apptno appointmentguid visitid eventuuid
+    reservationid confirmationcode confirmationnumber buchungsnummer terminid id`,
 };

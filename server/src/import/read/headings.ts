@@ -94,6 +94,7 @@ function listedGuesses(heading: string, kind: ImportKind): Guess[] {
     );
   // "Client #" is their number, not their name.
   if (/^(client|customer|patient) ?#$/i.test(heading)) return lookUp(['clientnumber']);
+  if (/^(appointment|appt|booking) ?#$/i.test(heading)) return lookUp(['bookingnumber']);
   const words = wordsOf(heading.replace(ASIDES, ' '));
   const bare = words.filter((word) => !isFiller(word));
   const spellings = [wordsOf(heading), words, bare, bare.filter((word) => !DATE_PATTERN.test(word))];
