@@ -29,6 +29,9 @@ test('a first day that was a month out leaves one day off once it is corrected',
   await user.type('First day', '2030-07-14');
   await user.type('First day', '2030-06-14');
   await user.sees('1 day off');
+  await user.type('First day', '2030-07-14');
+  await user.type('Last day', '2030-07-14');
+  await user.type('First day', '2030-06-14');
   await user.tap('Save');
   await expect
     .poll(async () => (await api.listTimeOff()).items)

@@ -70,7 +70,7 @@ function TimeOffEditor({
   };
   const { values, set, errorOf } = form;
   const [opened] = useState(values);
-  const [chosenLastDay, setChosenLastDay] = useState<string>();
+  const [chosen, setChosen] = useState<typeof values>();
   const days = countDays(values);
   const span = intervalOf(spanOfTimeOff(values, timeZone));
   const visits = useAppSelector(selectOpenAppointments)
@@ -111,7 +111,7 @@ function TimeOffEditor({
             label="First day"
             error={errorOf('startsAt')}
             value={values.firstDay}
-            onChange={(firstDay) => set({ firstDay, lastDay: lastDayFor(firstDay, opened, chosenLastDay) })}
+            onChange={(firstDay) => set({ firstDay, lastDay: lastDayFor(firstDay, opened, chosen) })}
           />
           {!values.wholeDays && (
             <PickerField
@@ -134,7 +134,7 @@ function TimeOffEditor({
             hint={values.wholeDays && days > 0 ? `${formatCount(days, 'day')} off` : undefined}
             value={values.lastDay}
             onChange={(lastDay) => {
-              setChosenLastDay(lastDay);
+              setChosen({ ...values, lastDay });
               set({ lastDay });
             }}
           />
