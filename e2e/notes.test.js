@@ -23,6 +23,18 @@ test('a past visit shows its own note, and a coming one the latest', async ({ st
   }
 });
 
+test('a late write-up is not called the latest beside an open visit’s own note', async ({ startWorking }) => {
+  const { user, api, book, client } = await startWorking({ server: { now: monday('16:00') } });
+  const [lastWeek, today] = [await book('2030-06-03T09:00:00Z'), await book(monday('14:00'))];
+  await api.createNote({ clientId: client.id, appointmentId: lastWeek.id, body: 'Do not run' });
+  await user.page.goto(`/appointments/${today.id}`);
+  await user.sees('Latest progress note');
+  await user.type('New note', 'Cleared to run');
+  await user.tap('Add note');
+  await user.sees('Previous progress note');
+  await user.seesNo('Latest progress note');
+});
+
 test('a correction outlives the app’s closing, and still notices another device’s', async ({
   startWorking,
 }) => {

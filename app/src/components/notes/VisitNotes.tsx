@@ -1,4 +1,4 @@
-import { isOpen, syncWindowStart, type Appointment, type Client } from '@wellness/core';
+import { isOpen, orderOfNote, syncWindowStart, type Appointment, type Client } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
 import { selectLastNote, selectNotesOf } from '../../redux/notes/selectors';
@@ -15,6 +15,7 @@ export function VisitNotes({ client, appointment }: { client: Client; appointmen
   const notes = useAppSelector((state) => selectNotesOf(state, client.id));
   const own = notes.filter(({ appointmentId }) => appointmentId === appointment.id);
   const latest = useAppSelector((state) => selectLastNote(state, client.id, appointment.id));
+  const isOwnNewer = !!latest && own.some((note) => orderOfNote(note) > orderOfNote(latest));
   const isToCome = isOpen(appointment.status);
   const isOld = Date.parse(appointment.startsAt) < syncWindowStart(now);
   // The one old note that a device keeps of a client may be this visit's own.
@@ -22,7 +23,7 @@ export function VisitNotes({ client, appointment }: { client: Client; appointmen
   return (
     <>
       {latest && isToCome && (
-        <Section title="Latest progress note">
+        <Section title={isOwnNewer ? 'Previous progress note' : 'Latest progress note'}>
           <NoteList notes={[latest]} />
         </Section>
       )}
