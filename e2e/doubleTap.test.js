@@ -3,13 +3,16 @@ import { monday } from '../server/test/support/testServer';
 import { test } from './support/browserTest';
 import { holdCall } from './support/network';
 
-/** A finger over the middle of a control. The page's clock stands still, so only `waits` lets time pass. */
-async function fingerOver({ page }, control) {
+/** A finger over a control. The page's clock stands still, so only `waits` lets time pass. */
+async function fingerOver({ page }, control, across = 0.5) {
   await control.click({ trial: true });
   const { x, y, width, height } = await control.boundingBox();
+  const point = [x + width * across, y + height / 2];
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
   return {
-    taps: () => page.touchscreen.tap(x + width / 2, y + height / 2),
+    isOver: (other) =>
+      other.evaluate((element, at) => element.contains(document.elementFromPoint(...at)), point),
+    taps: () => page.touchscreen.tap(...point),
     waits: (ms) => page.clock.runFor(ms),
   };
 }
@@ -71,4 +74,25 @@ test('quick taps on one control all count, and so do keys', async ({ startWorkin
   await user.control('button', 'Today').press('Enter');
   await user.control('button', 'Previous week').press('Enter');
   await user.sees('3 Jun – 9 Jun');
+});
+
+test('a double tap on a register’s payment does not undo it', async ({ startWorking }) => {
+  const { user, api, book, service } = await startWorking({
+    service: { capacity: 5 },
+    server: { now: monday('12:00') },
+  });
+  const { id } = await api.createClass({ serviceId: service.id, startsAt: monday('11:00') });
+  await book(monday('11:00'));
+  await user.catchesUp();
+  await user.page.goto(`/classes/${id}`);
+  await user.tap('Take payments');
+  const finger = await fingerOver(user, user.control('button', /^Transfer: Zoë/), 0.9);
+  await finger.taps();
+  const undo = user.control('button', /^Undo “Transfer”/);
+  await expect.poll(() => finger.waits(1).then(() => undo.isVisible())).toBe(true);
+  expect(await finger.isOver(undo)).toBe(true);
+  await finger.taps();
+  await finger.waits(1000);
+  expect(await undo.isEnabled()).toBe(true);
+  expect((await api.listPayments()).items).toMatchObject([{ method: 'transfer', voidedAt: null }]);
 });
