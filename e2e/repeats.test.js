@@ -149,6 +149,82 @@ test('this and following lists every date, with a clash and one that was moved a
   await expect.poll(standing).toEqual([at('06-11', 14), at('06-27', 10)]);
 });
 
+test('a new price for the following points out a visit that has its own, which can be skipped', async ({
+  startWorking,
+}) => {
+  const { user, api, client, service } = await startWorking();
+  await api.createSeries({
+    clientId: client.id,
+    serviceId: service.id,
+    startsAt: at('06-11', 10),
+    repeat: weekly(3),
+  });
+  const [first, second] = await visits(api);
+  await api.updateAppointment({ id: second.id, version: 1, priceMinor: 3000, durationMin: 30 });
+  await user.catchesUp();
+  await user.page.goto(`/appointments/${first.id}/edit`);
+  await user.tap('Change price or length');
+  await user.type('Price (GBP)', '70');
+  await user.control('radio', /60 min · £70/).waitFor();
+  await user.choose('This and following');
+  await user.sees('Check these first');
+  await user.sees(/^Keeps its time · Loses its own price$/);
+  await user.tap(/^Skip Tue,? 18 Jun/);
+  await user.tap('Save');
+  await user.seesNo('Edit appointment');
+  expect((await visits(api)).map(({ priceMinor }) => priceMinor)).toEqual([7000, 3000, 7000]);
+});
+
+test('a visit from before its series moved says that it has', async ({ startWorking }) => {
+  const { user, api, client, service } = await startWorking();
+  await api.createSeries({
+    clientId: client.id,
+    serviceId: service.id,
+    startsAt: at('06-11', 10),
+    repeat: weekly(3),
+  });
+  const [first, second] = await visits(api);
+  await api.updateAppointment({ id: second.id, version: 1, startsAt: at('06-18', 14), scope: 'following' });
+  await user.catchesUp();
+  await user.page.goto(`/appointments/${first.id}`);
+  await user.sees('The series has moved to every week on Tuesday at 14:00');
+  await user.page.goto(`/appointments/${second.id}`);
+  await user.sees(/^Every week on Tuesday at 14:00/);
+});
+
+test.for([
+  { kind: 'appointments', button: 'Cancel appointment', route: 'status', call: 'setAppointmentStatus' },
+  { kind: 'classes', button: 'Cancel class', route: 'cancel', call: 'cancelClass' },
+])(
+  'later $kind that stand, since the first was cancelled elsewhere, are pointed out',
+  async ({ kind, button, route, call }, { startWorking }) => {
+    const { user, api, client, service } = await startWorking({ service: kind === 'classes' ? YOGA : {} });
+    const repeating = {
+      clientId: client.id,
+      serviceId: service.id,
+      startsAt: at('06-11', 10),
+      repeat: weekly(3),
+    };
+    await (kind === 'classes' ? api.createClass : api.createSeries)(repeating);
+    const [first, second] = kind === 'classes' ? (await api.listClasses()).items : await visits(api);
+    await user.catchesUp();
+    await user.page.goto(`/${kind}/${first.id}`);
+    await user.tap(button);
+    await user.choose(/This and following/);
+    await interceptNext(user, `**/api/${kind}/*/${route}`, async (held) => {
+      await api[call]({ id: first.id, version: 1, status: 'cancelled' });
+      await held.continue();
+    });
+    await user.tap(/^Yes, cancel 3/);
+    await user.sees(/^2 (visits|classes) not cancelled/);
+    await user.tap('Open the next one');
+    await user.page.waitForURL(`**/${kind}/${second.id}`);
+    await user.tap(button);
+    await user.choose(/This and following/);
+    await user.control('button', /^Yes, cancel 2/).waitFor();
+  },
+);
+
 test('free times follow classes and a service’s hours, and free time can be blocked', async ({
   startWorking,
 }) => {

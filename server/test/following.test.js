@@ -124,6 +124,8 @@ describe.each(['visits', 'classes'])('in a series of %s', (kind) => {
       '01-23T10:00',
     ]);
     expect((await series()).weekdays).toEqual([2, 4]);
+    await move(5, '01-23T14:00', FOLLOWING);
+    expect(await series()).toMatchObject({ weekdays: [4], startLocal: '14:00' });
   });
 
   test('a date that clashes is skipped or moved, and one can be kept from a cancellation', async () => {

@@ -57,7 +57,7 @@ export function movedRule(soFar: RuleSoFar, move: SeriesMove): RuleSoFar {
   const { rule } = soFar;
   const moved = lastDatesOf(soFar)
     .map((date) => move.apply({ date, minutes: minutesOn(date, rule) }))
-    .sort((a, b) => dayNumberOf(a.date) - dayNumberOf(b.date));
+    .sort((a, b) => dayNumberOf(a.date) - dayNumberOf(b.date) || a.minutes - b.minutes);
   // A rule meets once a day, so of two that have come to share a weekday the later goes on.
   const days = [...new Map(moved.map((each) => [weekdayOf(each.date), each]))];
   const [[, first]] = days as [[number, WallTime]];

@@ -168,7 +168,12 @@ function AppointmentEditor({
     clientId !== appointment.clientId ||
     offer.priceMinor !== appointment.priceMinor ||
     (!seatClass && placeId !== appointment.placeId);
-  const dates = (changesTerms || !keepsTime) && { following, freeTimes, changesTerms, changesLength };
+  const terms = {
+    serviceId,
+    priceMinor: offer?.priceMinor,
+    ...(!offer?.isClass && { durationMin: offer?.durationMin, placeId }),
+  };
+  const dates = (changesTerms || !keepsTime) && { following, freeTimes, terms, changesTerms, changesLength };
   // A later visit may be news even where the first has passed.
   const lastStart =
     form.plan?.dates.findLast(({ skipped }) => !skipped)?.start ??
@@ -215,7 +220,7 @@ function AppointmentEditor({
             options={offers.map((each) => ({
               value: each.id,
               label: each.name,
-              detail: describeService(each, each.currency),
+              detail: describeService(each.id === offer?.id ? offer : each, each.currency),
             }))}
             value={offer?.id}
             onChange={(chosen) =>

@@ -13,6 +13,7 @@ import { CancellingNotice, ChargeFields } from '../money/payments/ChargeFields';
 import { useAccount } from '../money/payments/useAccount';
 import { CancelledDates, laterCancelled } from '../series/CancelledDates';
 import { useScope } from '../series/useScope';
+import { useWarnOfUncancelled } from '../series/useWarnOfUncancelled';
 import { Chips } from '../ui/Chips';
 import { Field } from '../ui/Field';
 import type { Option } from '../ui/RadioGroup';
@@ -40,6 +41,7 @@ export function CancelButton({ appointment }: { appointment: Appointment }): Rea
   const scope = useScope(appointment);
   const { later } = scope;
   const plan = scope.following();
+  const warnOfUncancelled = useWarnOfUncancelled(plan);
   const insideCutoff = now >= cutoffOf(Date.parse(standing.startsAt), { cancelCutoffHours });
   const isLate = ({ cancelledBy, late = insideCutoff }: { cancelledBy: Party; late?: boolean }): boolean =>
     cancelledBy === 'client' && late;
@@ -60,7 +62,7 @@ export function CancelButton({ appointment }: { appointment: Appointment }): Rea
       version: shown.version,
     }),
     check: (values) => (isLate(values) ? chosenCharge(values.charge, account).errors : {}),
-    submit: (request) => plan.save((following) => change({ ...request, ...following })),
+    submit: (request) => plan.save((following) => change({ ...request, ...following }, warnOfUncancelled)),
     onFailure: () => setOpen(true),
   });
   const following = laterCancelled(plan);

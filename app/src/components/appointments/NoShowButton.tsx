@@ -25,7 +25,7 @@ export function NoShowButton({ appointment }: { appointment: Appointment }): Rea
       return { ...(isNew && charge), status: 'no_show', version: shown.version };
     },
     check: ({ charge }) => (asksFee ? chosenCharge(charge, account).errors : {}),
-    submit: change,
+    submit: (request) => change(request),
     onFailure: () => setOpen(true),
   });
   return (

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Appointment } from '@wellness/core';
+import { dateAt, startOn, usualStartOf, weekdayOf, type Appointment } from '@wellness/core';
+import lowerFirst from 'lodash/lowerFirst';
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../redux/hooks';
+import { selectTimeZone } from '../../redux/practice/selectors';
 import { selectCanExtend } from '../../redux/series/selectors';
 import { useHistory } from '../../redux/sync/history';
 import { describeRuleAndTime } from '../../utils/format/repeats';
@@ -15,14 +17,20 @@ export function SeriesDetail({ id, visit }: { id: string; visit: Appointment }):
   const canExtend = useAppSelector(
     (state) => !!series && series.clientId === visit.clientId && selectCanExtend(state, series),
   );
+  const timeZone = useAppSelector(selectTimeZone);
   useHistory('getSeries', !series && { id });
   if (!series) return <Detail label="Series" value={`Visit ${visit.seriesPosition}`} />;
+  // The rule describes the series' last visits, which may have moved without this one.
+  const usual = usualStartOf(visit);
+  const date = dateAt(usual, timeZone);
+  const fitsRule = series.weekdays.includes(weekdayOf(date)) && startOn(date, series, timeZone) === usual;
+  const rule = describeRuleAndTime(series);
   return (
     <Row gap="sm">
       <Column grow>
         <Detail
           label={`Visit ${visit.seriesPosition} of ${series.length}`}
-          value={describeRuleAndTime(series)}
+          value={fitsRule ? rule : `The series has moved to ${lowerFirst(rule)}`}
         />
       </Column>
       {canExtend && (

@@ -10,7 +10,11 @@ interface StatusSheet {
   open: boolean;
   setOpen: (open: boolean) => void;
   start: () => void;
-  change: (request: Omit<RouteArguments<'setAppointmentStatus'>, 'id'>) => Promise<unknown>;
+  /** `ifDoneAlready` runs when an earlier try or another device has given it that status. */
+  change: (
+    request: Omit<RouteArguments<'setAppointmentStatus'>, 'id'>,
+    ifDoneAlready?: () => Promise<void>,
+  ) => Promise<unknown>;
 }
 
 /** The state of a sheet that gives an appointment a final status. */
@@ -28,12 +32,12 @@ export function useStatusSheet(appointment: Appointment): StatusSheet {
       setShown(appointment);
       setOpen(true);
     },
-    change: (request) =>
+    change: (request, ifDoneAlready) =>
       api('setAppointmentStatus', { id, ...request }).catch(async (failure: ApiFailure) => {
         const latest =
           failure.code === 'version_conflict' && (await dispatch(latestRecord('appointments', id)));
         if (!latest) throw failure;
-        if (latest.status === request.status) return;
+        if (latest.status === request.status) return ifDoneAlready?.();
         setShown(latest);
         throw new Error(`${failure.message}. Check it above before you go on.`);
       }),

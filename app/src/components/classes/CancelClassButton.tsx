@@ -15,6 +15,7 @@ import { CancellingNotice } from '../money/payments/ChargeFields';
 import { CancelledDates, laterCancelled } from '../series/CancelledDates';
 import { SCOPES } from '../series/ScopeChooser';
 import { useScope } from '../series/useScope';
+import { useWarnOfUncancelled } from '../series/useWarnOfUncancelled';
 import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { Chips } from '../ui/Chips';
 import { Sheet } from '../ui/Sheet';
@@ -34,6 +35,7 @@ export function CancelClassButton({ entry, onTry }: Props): ReactNode {
   const { id, version } = entry;
   const scope = useScope(useAppSelector(({ records }) => records.classes[id]));
   const plan = scope.following();
+  const warnOfUncancelled = useWarnOfUncancelled(plan);
   const laterIds = laterCancelled(plan).map((each) => each.id);
   const cancelling = [
     entry,
@@ -45,6 +47,7 @@ export function CancelClassButton({ entry, onTry }: Props): ReactNode {
       throw new Error(
         `This ${scope.value === 'this' ? 'class' : 'series'} changed meanwhile, and is not cancelled. Check it above before you go on.`,
       );
+    await warnOfUncancelled();
   };
   const form = useForm({
     initial: { message: '', notifyClient: true },

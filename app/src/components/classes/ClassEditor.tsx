@@ -86,7 +86,8 @@ function ClassEditor({ groupClass, preset, date, onSaved }: Props): ReactNode {
   const moves = startsAt !== groupClass?.startsAt;
   const changesPlace = placeId !== (groupClass?.placeId ?? '');
   const changesTerms = changesPlace || capacity !== String(groupClass?.capacity);
-  const dates = (moves || changesTerms) && { following, freeTimes, changesTerms };
+  const terms = { capacity: parseInt(capacity), placeId: placeId || null };
+  const dates = (moves || changesTerms) && { following, freeTimes, terms, changesTerms };
   const newStarts = new Map(
     following.changes
       .filter(({ from, to, skipped }) => !skipped && (to !== from || changesPlace))

@@ -4,6 +4,7 @@ import without from 'lodash/without';
 import { useState, type ReactNode } from 'react';
 import type { FreeTimes } from '../../types/freeTimes';
 import { nameOfDate, nameOfStart } from '../../utils/format/repeats';
+import { replacedTerms, type SeriesTerms } from '../../utils/schedule/replacedTerms';
 import { usePracticeClock } from '../timePickers/usePracticeClock';
 import { DateRow, markAt, MoveDateSheet, type Mark, type Obstacles } from './DateRow';
 import { PlannedDates } from './PlannedDates';
@@ -15,6 +16,8 @@ export interface EditedDatesProps {
   freeTimes: FreeTimes;
   /** Whether the edit changes more than the start. */
   changesTerms: boolean;
+  /** The chosen one's terms once it is saved. */
+  terms: SeriesTerms;
   /** Whether it gives each date the length of `freeTimes`. */
   changesLength?: boolean;
 }
@@ -47,7 +50,7 @@ export function markOfChange(
 
 /** Every date of an edit of "this and following", from and to. Each later one can be skipped or moved. */
 export function EditedDates(props: EditedDatesProps): ReactNode {
-  const { following, changesTerms } = props;
+  const { following, changesTerms, terms } = props;
   const { changes, proposed, choices, choose } = following;
   const { include, skip, moves } = choices;
   const { today, timeZone } = usePracticeClock();
@@ -56,10 +59,17 @@ export function EditedDates(props: EditedDatesProps): ReactNode {
   if (!chosen) return null;
   const nameOf = ({ from }: PlannedChange): string => nameOfDate(dateAt(from, timeZone), today);
 
-  function detailOf({ from, to, skipped, movedAlone }: PlannedChange): string {
-    if (skipped) return 'Skipped: it stays as it is';
+  const lostBy = ({ member }: PlannedChange): string =>
+    replacedTerms(member, chosen.member, terms).join(', ');
+
+  function timeOf({ from, to, movedAlone }: PlannedChange): string {
     if (to !== from) return `From ${nameOfStart(from, timeZone, today)}`;
     return movedAlone ? 'Keeps its time, as it was moved alone' : 'Keeps its time';
+  }
+
+  function detailOf(change: PlannedChange): string {
+    if (change.skipped) return 'Skipped: it stays as it is';
+    return lostBy(change) ? `${timeOf(change)} · Loses its own ${lostBy(change)}` : timeOf(change);
   }
 
   function actionsOf(change: PlannedChange): Record<string, () => void> {
@@ -99,6 +109,7 @@ export function EditedDates(props: EditedDatesProps): ReactNode {
     changes,
     (each) =>
       (each.movedAlone && each !== chosen) ||
+      !!lostBy(each) ||
       wereMarked.includes(each.member.id) ||
       !!markOfChange(props, each),
   );

@@ -15,7 +15,7 @@ export const SCOPES = [
 interface Props extends EditedDatesProps {
   scope: Scope;
   noun: Noun;
-  /** A second try only sends what the first did not store, so it could not reach further than the first. */
+  /** Locks the scope after a lost reply: if that save moved one date, a retry has no move left for the later ones. */
   unanswered: boolean;
 }
 
