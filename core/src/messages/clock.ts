@@ -1,5 +1,5 @@
 import { formatPrice } from '../money/prices';
-import { DAY_MS, type LocalDate } from '../time/calendar';
+import type { LocalDate } from '../time/calendar';
 import { countryOfTimeZone } from '../time/countries';
 import { wallClockAt } from '../time/wallClock';
 import { offsetAt, repeatedTimeMark } from '../time/zones';
@@ -37,26 +37,17 @@ const STYLES = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 const TWELVE_HOUR = { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' } as const;
 
-const WORDS_KEPT = 2000;
-// A page of times words the same days and times for every visitor, and Intl would be most of its cost.
-const wordings = new Map<string, { format: Intl.DateTimeFormat; known: Map<number, string> }>();
+// Making a format costs far more than using one.
+const formats = new Map<string, Intl.DateTimeFormat>();
 
 /** Words a wall-clock reading. Intl is never asked for a zone's offset, since its data can be stale. */
 export function wordWallClock(wallClock: number, style: keyof typeof STYLES, locale: string): string {
-  let wording = wordings.get(style + locale);
-  if (!wording) {
+  let format = formats.get(style + locale);
+  if (!format) {
     const options = style === 'time' && locale !== PLAIN_LOCALE ? TWELVE_HOUR : STYLES[style];
-    const format = new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
-    wordings.set(style + locale, (wording = { format, known: new Map() }));
+    formats.set(style + locale, (format = new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' })));
   }
-  const { format, known } = wording;
-  const key = style === 'time' ? wallClock % DAY_MS : Math.floor(wallClock / DAY_MS);
-  let words = known.get(key);
-  if (words === undefined) {
-    if (known.size >= WORDS_KEPT) known.clear();
-    known.set(key, (words = format.format(wallClock)));
-  }
-  return words;
+  return format.format(wallClock);
 }
 
 export function wordDate(date: LocalDate, locale: string): string {

@@ -45,11 +45,6 @@ export type RowChanges<Of extends Columns> = Partial<Given<Of>>;
 export type NewRow<Of extends Columns> = RowChanges<Of> &
   Pick<Given<Of>, { [Name in keyof Of]: Of[Name] extends { initial: unknown } ? never : Name }[keyof Of]>;
 
-/** A row to copy. It goes through JSON, since V8 keeps an object that grew key by key as a slow dictionary. */
-export function blankRow(entries: [string, unknown][]): object {
-  return JSON.parse(JSON.stringify(Object.fromEntries(entries))) as object;
-}
-
 function store(row: Record<string, unknown>, columns: Columns, given: Record<string, unknown>): object {
   for (const name in given) {
     const value = given[name];
@@ -64,14 +59,9 @@ export function storedValues<Of extends Columns>(columns: Of, given: RowChanges<
   return store({}, columns, given);
 }
 
-const initialRows = new WeakMap<Columns, object>();
-
 /** A row with every declared column. */
 export function wholeRow<Of extends Columns>(columns: Of, given: NewRow<Of>): RowOf<Of> {
-  let initialRow = initialRows.get(columns);
-  if (!initialRow) {
-    initialRow = blankRow(Object.entries(columns).map(([name, { initial = null }]) => [name, initial]));
-    initialRows.set(columns, initialRow);
-  }
-  return store({ ...initialRow }, columns, given) as RowOf<Of>;
+  const row: Record<string, unknown> = {};
+  for (const [name, { initial = null }] of Object.entries(columns)) row[name] = initial;
+  return store(row, columns, given) as RowOf<Of>;
 }

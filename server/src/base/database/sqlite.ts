@@ -11,7 +11,6 @@ import {
   type TransactionSettings,
 } from 'kysely';
 import { closeSync, openSync } from 'node:fs';
-import { blankRow } from './columns';
 import type { Database } from './tables';
 
 const MAX_CACHED_STATEMENTS = 500;
@@ -61,7 +60,7 @@ class LockingDriver extends SqliteDriver {
 function withQuickRows(statement: Sqlite.Statement): SqliteStatement {
   if (!statement.reader) return statement;
   const names = statement.columns().map(({ name }) => name);
-  const empty = blankRow(names.map((name) => [name, null]));
+  const empty = Object.fromEntries(names.map((name) => [name, null]));
   const rowOf = (values: unknown): object => {
     const row: Record<string, unknown> = { ...empty };
     for (let index = 0; index < names.length; index++) {
