@@ -22,7 +22,7 @@ import { serviceRecord } from './schemas/service';
 import { timeOffRecord } from './schemas/timeOff';
 import { DAY_MS } from './time/calendar';
 
-/** The one that was made last, or those that `lastNoteOf` and `responsesWithLatestAnswers` choose. */
+/** Which of a client's old records a device keeps: the newest, or what `lastNoteOf` or `responsesWithLatestAnswers` chooses. */
 export type KeptOfClient = 'newest' | 'lastNote' | 'latestAnswers';
 
 interface RecordDeclaration<Schema extends z.ZodObject> {

@@ -14,10 +14,10 @@ import type { AppointmentEvent } from './schedule/appointments';
 import { moveSeriesToZone } from './schedule/followingRules';
 
 async function followAppointment(write: Write, event: AppointmentEvent): Promise<void> {
-  const { change, appointment, before, followsFirst } = event;
+  const { change, appointment, before, isLaterInBatch } = event;
   const { id: appointmentId, clientId, startsAt } = appointment;
   const item = activityOf(write, event);
-  if (!followsFirst) await recordActivity(write, item);
+  if (!isLaterInBatch) await recordActivity(write, item);
   await recordRefusedStart(write, event);
   if (before && before.clientId !== clientId) {
     await detachNotes(write, before);
@@ -28,7 +28,7 @@ async function followAppointment(write: Write, event: AppointmentEvent): Promise
   if (before && before.startsAt !== startsAt) await redateNotes(write, appointment);
   if (change === 'completed' || change === 'no_show') return;
   await skipRemindersOfArranged(write, event);
-  if (write.actor === 'client' && !followsFirst) await queueAlert(write, item);
+  if (write.actor === 'client' && !isLaterInBatch) await queueAlert(write, item);
 }
 
 async function tellEveryone(write: Write): Promise<void> {

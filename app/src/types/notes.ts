@@ -28,7 +28,7 @@ export interface TypedMeasure {
   name: string;
   unit: string;
   value: string;
-  /** Its name and unit are being typed too. */
+  /** True for a new measure, whose name and unit are being typed too. */
   isNew?: boolean;
 }
 
@@ -53,7 +53,7 @@ export interface NoteDraft extends TypedNote, NoteSubject {
 
 /** A correction that is still being typed. There is one per note. */
 export interface Correction extends TypedNote {
-  /** As it was when the correction began. */
+  /** The note as it was when the correction began. */
   note: AnyNote;
   clientName: string;
 }

@@ -18,7 +18,7 @@ export function possibleValuesOf({ kind, choices = [] }: Asked): string[] {
   return kind === 'scale' ? Array.from({ length: SCALE_TOP + 1 }, (_, step) => String(step)) : choices;
 }
 
-/** The one of several choices that rules out the others. */
+/** The choice, such as "None of these", that rules out a question's other choices. */
 export function noneChoiceOf({ kind, choices = [], noneChoice }: Asked): string | undefined {
   if (kind !== 'anyOf') return undefined;
   return noneChoice === undefined ? choices.find(isDenial) : (noneChoice ?? undefined);

@@ -31,7 +31,7 @@ export function wordAnswer({ kind, values, low, high }: Answer, wordDay: DateWor
   return `${value} of ${SCALE_TOP}${ends && ` (${ends})`}`;
 }
 
-/** The rest of a list that was ticked from, without which "None of these" says nothing. */
+/** Words the choices that were left unticked, without which "None of these" says nothing. */
 export function wordUnticked({ kind, choices = [], values }: Answer): string | null {
   const unticked = kind === 'anyOf' ? choices.filter((choice) => !values.includes(choice)) : [];
   return unticked.length > 0 ? `Not ticked: ${unticked.join(' · ')}` : null;

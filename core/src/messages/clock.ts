@@ -22,7 +22,7 @@ export function englishLocaleFor(tag: string | null | undefined): string {
   return region && TWELVE_HOUR_REGIONS.includes(region) ? `en-${region}` : PLAIN_LOCALE;
 }
 
-/** For a client of whom nothing else is known. */
+/** The practice's own clock, for a client whose zone and locale are not known. */
 export function practiceClock(timeZone: string): Clock {
   return { timeZone, locale: englishLocaleFor(countryOfTimeZone(timeZone)) };
 }

@@ -58,7 +58,7 @@ export function isStuck({ status, reason, mustBeTold }: Outcome): boolean {
   return status === 'failed' || (status === 'waiting' && !!reason);
 }
 
-/** Of one client's messages about one subject, oldest first, those left to deal with. One that was sent settles all before it. */
+/** The messages left to deal with, among one client's about one subject, oldest first. A sent message settles all before it. */
 export function unsettledOf<Mail extends Outcome & { dismissed: boolean | number }>(mails: Mail[]): Mail[] {
   return mails
     .slice(mails.map(({ status }) => status).lastIndexOf('sent') + 1)

@@ -19,7 +19,7 @@ export const usualStartOf = ({ seriesStartsAt, startsAt }: SeriesMember): number
 export const wasMovedAlone = (member: SeriesMember): boolean =>
   usualStartOf(member) !== Date.parse(member.startsAt);
 
-/** Those of a series that come later in time than the chosen one, are not over, and have not gone to another client. */
+/** The members of a series that come later in time than the chosen one, are not over, and have not gone to another client. */
 export function laterMembers<Member extends SeriesMember>(
   members: readonly Member[],
   chosen: SeriesMember,
@@ -45,7 +45,7 @@ export interface PlannedChange<Member = SeriesMember> {
   /** Where its series puts it afterwards. If that is not `to`, it counts as moved alone from then on. */
   usual: number;
   movedAlone: boolean;
-  /** It is left wholly as it is. */
+  /** True if the plan leaves this member wholly as it is. */
   skipped: boolean;
 }
 

@@ -57,7 +57,6 @@ const publicService = serviceRecord
     instructions: true,
   })
   .extend({ place: publicPlace.nullable() });
-export type PublicService = z.infer<typeof publicService>;
 
 const publicProfile = practitionerRecord.pick({
   displayName: true,

@@ -87,7 +87,7 @@ export function phoneMatcher(typed: string, country: string | null): (stored: st
   };
 }
 
-/** The same, for a whole number instead of a part of one. */
+/** A test for phones that are the typed number as a whole, in any spelling. */
 export function samePhoneAs(typed: string, country: string | null): (stored: string) => boolean {
   const holds = phoneMatcher(typed, country);
   const ending = typed.replace('+', '').slice(-MIN_PHONE_DIGITS);

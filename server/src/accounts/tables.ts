@@ -6,7 +6,7 @@ const sessionColumns = {
   practitionerId: text(),
   /** The newest generation of refresh token that has been used. */
   generation: integer(),
-  /** Of the old and new password together, by which a repeat of this sign-in's last change is known. */
+  /** A hash of the old and new password together, which tells a repeat of this sign-in's last change. */
   passwordChangeHash: nullable(text()),
 };
 

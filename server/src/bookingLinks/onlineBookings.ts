@@ -10,7 +10,7 @@ const columns = {
   timeZone: nullable(text()),
   locale: nullable(text()),
   visitorHash: text(),
-  /** Of the form that booked it, and its service and start. */
+  /** A hash of the booking form's id, the service and the start, which tells a form that is sent again. */
   requestHash: nullable(text()),
   /** Off for one that confirmed itself under a known client's name: their zone changes only once they have come. */
   setsClientClock: flagColumn(true),

@@ -54,7 +54,7 @@ async function eraseFrom(write: Write, table: Table, clientId: string, limit: nu
 /** Says whether more is left. The client's own row goes last, so an erasure that was cut short can be repeated. */
 export async function eraseSome(write: Write, clientId: string, sendsLastMail = false): Promise<boolean> {
   const client = await clients.get(write, clientId);
-  // Or what an unfinished merge has yet to bring would be left behind.
+  // Unfinished merges are finished first, since the rows that they have yet to move must be erased too.
   for (const merge of await mergesInto(write, clientId)) if (await continueMerge(write, merge)) return true;
   if ((await upcomingAppointments(write, 'clientId', clientId, 1)).length > 0)
     throw new Refusal('has_upcoming', 'This client has upcoming appointments. Cancel those first.');

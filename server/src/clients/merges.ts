@@ -8,7 +8,7 @@ const columns = {
   practitionerId: text(),
   /** The client who remains. A later merge moves this like any other `clientId`, so no chain forms. */
   clientId: text(),
-  // They may book under these again.
+  // The former client's name and email, under which they may book again.
   fullName: text(),
   email: nullable(text()),
   /** While rows are still being moved: the version of the former client whose details were taken over. */

@@ -26,7 +26,7 @@ export interface Account {
   chargedMinor: number;
   paidMinor: number;
   closingMinor: number;
-  /** With all that came after the period. */
+  /** The balance today, which includes all that came after the period. */
   todayMinor: number;
 }
 
@@ -116,7 +116,7 @@ export async function readStatement(scope: SteppedScope, request: Request): Prom
     const practitioner = await getPractitioner(scope);
     const today = dateAt(now, practitioner.timeZone);
     const period = { from, to: request.to ?? today };
-    // Only now is the last day known.
+    // Checked here, since the period's last day may be today in the practice's zone.
     parseOrRefuse(statementQuery, period);
     const accounts = await readAccounts(scope, request, period, practitioner.timeZone);
     if (await changedSince(scope, clientId, practitioner.changeCounter)) continue;

@@ -44,7 +44,7 @@ export async function changeForm(
   return withWordingKept(write, await forms.revise(write, form, changes));
 }
 
-/** Its responses stay, with their wordings. Its links lead nowhere, and go when they expire. */
+/** A deleted form's responses stay, with their wordings. Its links lead nowhere, and go when they expire. */
 export async function deleteForm(write: Write, id: string): Promise<void> {
   const { version } = await forms.get(write, id);
   for (const service of await services.select(write).where('formId', '=', id).execute())

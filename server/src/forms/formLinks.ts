@@ -18,13 +18,13 @@ const columns = {
   practitionerId: text(),
   clientId: text(),
   formId: text(),
-  /** As it was when the link was made. */
+  /** The form's version when the link was made. */
   formVersion: integer(),
   channel: text<Channel>(),
-  /** Of the email or phone that it went to. */
+  /** A hash of the email or phone that the link went to. */
   addressHash: nullable(text()),
   responses: integer(),
-  /** Of the last answers that it took, to know them if they are sent again. */
+  /** A hash of the last answers that the link took, to know them if they are sent again. */
   lastSentHash: nullable(text()),
   /** The stamp at which it was made. */
   sequence: integer(),

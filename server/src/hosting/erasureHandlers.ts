@@ -48,7 +48,7 @@ export const erasureHandlers = {
         erasureNoticeTo: mayUseEmail(write.settings, practitioner) ? practitioner.email : null,
       });
       await endAllSessions(write, 'account_deleted');
-      // Or another practice could take over the link that this one's clients still have.
+      // The link's name is reserved, so that no other practice can take over the link that this one's clients still have.
       await reserveSlug(write, practitioner.bookingSlug);
     });
     // The account is closed. If either of these fails, the erasure job does it before any row goes.

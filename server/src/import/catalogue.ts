@@ -32,7 +32,7 @@ export type Service = Pick<
 export class Catalogue {
   private readonly services = new Map<string, Service>();
   private readonly places = new Map<string, string>();
-  /** Those that are planned, but stored only once a visit needs them. */
+  /** Services that are planned, but stored only once a visit needs them. */
   private readonly unstored = new Set<Service>();
   private sketches?: Map<string, ServiceSketch>;
   private readonly keys = new Map<string, string>();
@@ -52,7 +52,7 @@ export class Catalogue {
   async load(scope: Scope): Promise<void> {
     for (const map of [this.services, this.places, this.unstored]) map.clear();
     const stored = await services.select(scope).orderBy('id').execute();
-    // Of two with one name, the one in use wins.
+    // Of two services with one name, the one that is not archived wins.
     for (const service of stored.sort((a, b) => b.archived - a.archived))
       this.services.set(this.keyOf(service.name), service);
     for (const service of stored) await this.addFirstName(scope, service);

@@ -6,9 +6,9 @@ import { identityOf } from './namesakes';
 
 /** What files have said of a client before this one. */
 export interface History {
-  /** By the latest file of this kind. */
+  /** What the latest file of this kind said of the client. */
   said: Said;
-  /** By files of the other kind. */
+  /** What files of the other kind said of the client. */
   others: Said[];
   mayChange: boolean;
   /** A newer file of this kind has been imported since this one first was. */

@@ -22,7 +22,7 @@ const firstWordOf = (name: string): string => name.split(' ', 1)[0]!;
 
 /** Says which client each person of a file is. */
 export class ClientMatches {
-  /** By the person's row. Undefined for somebody new. */
+  /** The client that each person is, by the person's row. Undefined for somebody new. */
   private readonly matches = new Map<number, Known | undefined>();
   private readonly deleted: DeletedClients;
   /** Of imports that kept no sources, nothing else is left of a deleted client. */

@@ -69,7 +69,7 @@ async function hasDeletedNote({ db }: Scope, clientId: string): Promise<boolean>
 interface Stored {
   client: ClientRow;
   known: Known;
-  /** Those about this person, without those of anyone who was merged with them. */
+  /** The sources about this person, without those of anyone who was merged with them. */
   sources: ClientSource[];
 }
 

@@ -90,7 +90,7 @@ export interface ServiceSketch {
   durationMin: number;
   priceMinor: number;
   bufferMin: number;
-  /** Its largest class, if it has one. */
+  /** The size of the service's largest class, if it has one. */
   capacity: number | null;
   /** False if its few classes are the exception. */
   isClass: boolean;

@@ -62,7 +62,7 @@ export class ImportedIds {
     return this.ofRow(row).slice(0, -NO_MARK.length) + markOf(ref);
   }
 
-  /** These sort by start. */
+  /** A visit's id. These ids sort by the visit's start. */
   ofVisit(start: number, row: number): string {
     return this.prefix + hex(Math.max(0, start) / MINUTE_MS, 7) + hex(row % 0x100000, 5);
   }

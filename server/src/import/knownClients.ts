@@ -14,7 +14,7 @@ export interface Known {
   firstId: string;
   /** Under which they are kept now. Null once they have been deleted. */
   id: string | null;
-  /** As they are here, and then as files have had them. */
+  /** The client's name and details as they are here, and then as files have had them. */
   identities: Identity[];
   /** Their ids in the products that wrote those files. */
   refs: string[];
@@ -40,7 +40,7 @@ const searchKeysOf = ({ name, email, phoneEnding }: Identity): string[] =>
 export class KnownClients {
   readonly byId = new Map<string, Known>();
   readonly byRef = new Map<string, Known[]>();
-  /** Those who were imported and then edited before sources were kept, so that their first name is not known. */
+  /** Clients who were imported and then edited before sources were kept, so that their first name is not known. */
   readonly untraced = new Set<Known>();
   private readonly untracedByKey = new Map<string, Known[]>();
   private readonly namesakes = new Namesakes<Alias>();
@@ -85,7 +85,7 @@ export class KnownClients {
     }
   }
 
-  /** Those of a person's name, with or without a middle one, the first added first. */
+  /** The clients with a person's name, with or without a middle one, the first added first. */
   namesakesOf(identity: Identity): Alias[] {
     return this.namesakes.of(identity, withoutMiddle(identity.name)).filter(({ known }) => known.id);
   }

@@ -32,7 +32,7 @@ export function identityOf({ fullName, phone, email, birthDate }: Contact, ref?:
 export const isBare = ({ email, phoneEnding, birthDate }: Identity): boolean =>
   !email && !phoneEnding && !birthDate;
 
-/** Of two with one name. They are `possible` if neither has anything that the other has. */
+/** Compares two people with one name. It gives `possible` if they have no kind of detail in common to compare. */
 export function likenessOf(one: Identity, other: Identity): 'same' | 'possible' | 'different' {
   const agree = (field: keyof Identity): boolean | undefined =>
     one[field] && other[field] ? one[field] === other[field] : undefined;
@@ -54,7 +54,7 @@ const keysOf = ({ name, ref, email, phoneEnding, birthDate }: Identity): string[
 /** Finds people by name. Families share an email or a phone, so nothing else makes two people one. */
 export class Namesakes<Item extends { identity: Identity }> {
   private readonly byName = new Map<string, Item[]>();
-  /** For those beyond the first few of their name. */
+  /** An index by email, phone and birth date, for people beyond the first few with one name. */
   private readonly byDetail = new Map<string, Item[]>();
 
   add(item: Item, name = item.identity.name): void {

@@ -102,7 +102,7 @@ export async function visitsByTime(
   };
 }
 
-/** By their id in the product that wrote the file. */
+/** Stored visits, by their id in the product that wrote the file. */
 export async function visitsByRef(
   scope: Scope,
   run: ImportRun,

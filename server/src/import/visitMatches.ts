@@ -67,7 +67,7 @@ export class VisitMatches {
     ];
   }
 
-  /** Of the other rows, those that have moved or have a new id. Every row must have been through `inPlace`. */
+  /** Matches the remaining rows to visits that have moved or have a new id. Every row must have been through `inPlace`. */
   async elsewhere(scope: Scope, batch: VisitEntry[]): Promise<VisitMatch[]> {
     const entries = batch.filter(({ row }) => !this.matchedRows.has(row));
     if (entries.length === 0) return [];
@@ -183,7 +183,7 @@ export class VisitMatches {
   private readonly isSameService: Sign = ({ serviceName }, { visit, source }) =>
     this.catalogue.keyOf(serviceName) === this.catalogue.keyOf(source?.serviceName ?? visit.serviceName);
 
-  /** Also if the visit has been given to somebody else here. */
+  /** A visit counts as the person's even if it has since been given to somebody else here. */
   private readonly isTheirs: Sign = ({ person }, { visit: { clientId }, source }) => {
     if (!person || !clientId) return !person && !clientId;
     const { byId } = this.clients.known;

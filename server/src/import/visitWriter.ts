@@ -52,7 +52,7 @@ function firstHeldIn({ held }: StoredDiary, span: Interval): Interval | undefine
 interface Batch {
   diary: StoredDiary;
   additions: Additions;
-  /** Those who get an upcoming visit. */
+  /** The ids of the clients who get an upcoming visit. */
   expected: Set<string>;
 }
 

@@ -56,7 +56,7 @@ const changeColumns = {
   clientId: text(),
   /** Null if the client was changed. */
   appointmentId: nullable(text()),
-  /** Of a change to a client. */
+  /** The source behind a change to a client. */
   sourceId: nullable(text()),
   // JSON: the columns that were changed, and the source as it was, if there was one.
   before: text(),

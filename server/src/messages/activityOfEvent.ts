@@ -26,12 +26,12 @@ const ACTIVITY_OF = {
 /** On how many dates one action did the same to a client's visits. Only the first of them is told in Activity. */
 function datesChangedWith(first: AppointmentEvent, events: Write['events']): number | null {
   const { seriesId, classId, clientId, startsAt } = first.appointment;
-  if (first.followsFirst || !(seriesId || classId)) return null;
+  if (first.isLaterInBatch || !(seriesId || classId)) return null;
   const starts = new Set([startsAt]);
   for (const event of events)
     if (
       event.type === 'appointment' &&
-      event.followsFirst &&
+      event.isLaterInBatch &&
       event.change === first.change &&
       event.appointment.clientId === clientId
     )

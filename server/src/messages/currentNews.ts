@@ -5,7 +5,7 @@ import { clientMails, knownBefore, mailsAbout, type ClientMailRow } from './clie
 
 /** What a mail says now that its turn has come. */
 export interface CurrentNews {
-  /** Its entry, with what it has taken over from earlier ones. */
+  /** The visit's entry in the log, with what it has taken over from earlier entries. */
   mail: ClientMailRow;
   news: News;
   visit: VisitFacts;

@@ -125,7 +125,7 @@ async function prepareDocument(write: Write, mailId: string, statement?: Stateme
   // A merge has come between reading the statement and now.
   if (statement && statement.client.id !== mail.clientId) return new Deferral(0);
   const payment = mail.paymentId ? await payments.get(write, mail.paymentId) : undefined;
-  // It was voided after the mail was asked for.
+  // The payment was voided after the mail was asked for.
   if (payment?.voidedAt && payment.stamp > mail.sequence)
     return void (await clientMails.update(write, mail, { status: 'skipped', reason: 'outdated' }));
   const recipient = await admit(write, [mail]);

@@ -21,7 +21,7 @@ type Request = Parsed<'createPayment', 'body'>;
 type Terms = Partial<Pick<PaymentRow, 'taxMinor' | 'taxName' | 'taxThousandths'>> &
   Omit<Effect, 'amountMinor'>;
 
-/** Its payments and refunds that are not void, oldest first. */
+/** An item's payments and refunds that are not void, oldest first. */
 async function entriesOf(write: Write, { column, id }: Payable): Promise<PaymentRow[]> {
   const entries = await write.db.selectFrom('payments').selectAll().where(column, '=', id).execute();
   return entries

@@ -64,7 +64,7 @@ export function notesBefore(
   return rowsAfter(ofClient, 'createdAt', before, limit, 'desc').execute();
 }
 
-/** Those with measures, oldest first. The client must be known to be the caller's. */
+/** A client's notes that have measures, oldest first. The client must be known to be the caller's. */
 export function measuredNotesAfter(
   db: Database,
   clientId: string,
@@ -96,7 +96,7 @@ export function detachNotes(write: Write, { id }: AppointmentRow): Promise<void>
   return updateNotesOfVisit(write, id, { appointmentId: null, visitAt: null });
 }
 
-/** For an appointment that has moved. */
+/** Gives the notes of an appointment that has moved its new date. */
 export function redateNotes(write: Write, { id, startsAt }: AppointmentRow): Promise<void> {
   return updateNotesOfVisit(write, id, { visitAt: startsAt });
 }

@@ -18,7 +18,7 @@ const columns = {
   dueAt: nullable(integer()),
   /** When the latest reading began. */
   readAt: integer(),
-  /** Of all that the stored busy times were worked out from. */
+  /** A hash of all that the stored busy times were worked out from. */
   digest: nullable(text()),
   /** This many broken events were there from the start, or have been dismissed. */
   acceptedBroken: initially(0, integer()),

@@ -30,7 +30,7 @@ export interface Reading {
 
 export type Reader = Scope & { context: Context };
 
-/** Those that are, or once were, the ids of this practice's appointments and classes. */
+/** Those of `ids` that are, or once were, the ids of this practice's appointments and classes. */
 async function ownAmong({ db, practitionerId }: Scope, ids: string[]): Promise<Set<unknown>> {
   const own = new Set();
   for (let first = 0; first < ids.length; first += IDS_PER_QUERY) {

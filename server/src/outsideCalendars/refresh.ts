@@ -9,7 +9,7 @@ import { readCalendar, type Reader } from './reading';
 import { storeReading } from './storeReading';
 
 const AT_ONCE = 12;
-/** So that a host that hangs leaves room for the others. */
+/** Limited, so that a host that hangs leaves room for the others. */
 const AT_ONCE_PER_HOST = 4;
 /** A round starts no reading after this, so that one host's queue cannot hold up the next round. */
 const ROUND_MS = 40_000;

@@ -128,7 +128,7 @@ export async function storeReading(
       .updateTable('calendars')
       .set(bookkeepingOf(calendar, reading))
       .where('id', '=', calendar.id)
-      // Otherwise something else has changed it during the reading.
+      // A different stamp means that something else has changed the calendar during the reading.
       .where('stamp', '=', calendar.stamp)
       .where('readAt', '<=', reading.startedAt)
       .returningAll()

@@ -101,13 +101,13 @@ export async function correctBooker(
     .set(bookerIn(write, request, client, appointment))
     .where('appointmentId', '=', appointment.id)
     .execute();
-  const followsFirst = write.events.some(({ type }) => type === 'appointment');
+  const isLaterInBatch = write.events.some(({ type }) => type === 'appointment');
   write.events.push({
     type: 'appointment',
     change: isRequest ? 'requested' : 'booked',
     appointment,
     before,
-    followsFirst,
+    isLaterInBatch,
   });
   return appointment;
 }

@@ -51,7 +51,7 @@ async function bookAnew(write: Write, request: TypedRequest, start: number, ip: 
     bookedPhone: phone,
     // The hours have just been checked, under the same lock.
     overrideAvailability: true,
-    followsFirst: events.some(({ type }) => type === 'appointment'),
+    isLaterInBatch: events.some(({ type }) => type === 'appointment'),
   });
   await insertOnlineBooking(db, {
     ...bookerIn(write, request, client, appointment),

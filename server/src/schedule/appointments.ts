@@ -76,7 +76,7 @@ export interface AppointmentEvent {
   /** False if the client is not to be told. */
   notifyClient?: boolean;
   /** One of several that the same action changed for a client, and not the first, which stands for all in Activity. */
-  followsFirst?: boolean;
+  isLaterInBatch?: boolean;
   /** The practitioner's words for the client. */
   message?: string | null;
   /** What the practitioner chose to charge with this change. */

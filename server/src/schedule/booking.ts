@@ -46,7 +46,7 @@ export type BookingRequest = Omit<Parsed<'createAppointment', 'body'>, 'id' | 's
   bookedPhone?: string | null;
 };
 
-type Visit = Pick<AppointmentEvent, 'followsFirst'> & { id?: string; membership?: Membership };
+type Visit = Pick<AppointmentEvent, 'isLaterInBatch'> & { id?: string; membership?: Membership };
 
 /** Checks a request once, to book it at any number of times, for the practitioner and for clients alike. */
 export async function bookerOf(
@@ -62,7 +62,7 @@ export async function bookerOf(
   const service = await getActiveService(write, request.serviceId);
   await checkPlace(write, request.placeId);
   const length = { durationMin: request.durationMin ?? service.durationMin, bufferMin: service.bufferMin };
-  return async (start, { id, membership, followsFirst }) => {
+  return async (start, { id, membership, isLaterInBatch }) => {
     const claimed = {
       placeId: request.placeId ?? service.placeId,
       ...(await claimVisit(write, { start, service, length, overrideAvailability, hours })),
@@ -87,7 +87,7 @@ export async function bookerOf(
       id,
     );
     const change = isRequest ? 'requested' : 'booked';
-    write.events.push({ type: 'appointment', change, appointment, notifyClient, followsFirst });
+    write.events.push({ type: 'appointment', change, appointment, notifyClient, isLaterInBatch });
     return appointment;
   };
 }

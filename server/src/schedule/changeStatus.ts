@@ -52,7 +52,7 @@ export async function changeStatus(
   write: Write,
   appointment: AppointmentRow,
   request: Omit<Parsed<'setAppointmentStatus', 'body'>, 'version' | 'scope'> &
-    Pick<AppointmentEvent, 'message' | 'followsFirst'>,
+    Pick<AppointmentEvent, 'message' | 'isLaterInBatch'>,
 ): Promise<AppointmentRow> {
   const {
     status,
@@ -61,7 +61,7 @@ export async function changeStatus(
     lateCancellation,
     notifyClient,
     message,
-    followsFirst,
+    isLaterInBatch,
     chargeMinor,
     packId,
   } = request;
@@ -98,7 +98,7 @@ export async function changeStatus(
     before: appointment,
     notifyClient,
     message,
-    followsFirst,
+    isLaterInBatch,
     charge: chargeMinor === undefined && packId === undefined ? undefined : { chargeMinor, packId },
   });
   return changed;

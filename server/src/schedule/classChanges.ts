@@ -111,7 +111,7 @@ export async function editClass(
   await release(write, 'classes', changing);
 
   const hours = await hoursFor(write, editing);
-  const followsFirst = seenBefore();
+  const isLaterInBatch = seenBefore();
   const [edited] = await onEveryDate(editing, async ({ row, to: start, place }) => {
     const moved = start !== row.startsAt;
     const claim = {
@@ -141,7 +141,7 @@ export async function editClass(
         appointment,
         before,
         notifyClient,
-        followsFirst: followsFirst(before),
+        isLaterInBatch: isLaterInBatch(before),
       });
     }
     return revised;
@@ -163,13 +163,13 @@ export async function cancelClasses(
   cancelling: ClassRow[],
   { message, notifyClient }: Pick<Parsed<'cancelClass', 'body'>, 'message' | 'notifyClient'>,
 ): Promise<ClassRow[]> {
-  const followsFirst = seenBefore();
+  const isLaterInBatch = seenBefore();
   for (const seat of await seatsGoingAlong(write, cancelling, notifyClient))
     await changeStatus(write, seat, {
       status: 'cancelled',
       message,
       notifyClient,
-      followsFirst: followsFirst(seat),
+      isLaterInBatch: isLaterInBatch(seat),
     });
   const cancelled: ClassRow[] = [];
   for (const row of cancelling) cancelled.push(await classes.revise(write, row, { status: 'cancelled' }));

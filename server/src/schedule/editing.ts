@@ -16,7 +16,7 @@ export type EditRequest = Omit<Parsed<'updateAppointment', 'body'>, 'version' | 
 export interface InSeries {
   place: Pick<AppointmentRow, 'seriesDate' | 'seriesStartsAt'>;
   hours: WorkingHours;
-  followsFirst: boolean;
+  isLaterInBatch: boolean;
 }
 
 const SETTLED = { status: 'confirmed', movedFrom: null, movedFromClassId: null } as const;
@@ -110,8 +110,8 @@ export async function edit(
     practitionerNote,
   });
   const change = moved ? 'moved' : 'changed';
-  const { followsFirst } = inSeries ?? {};
+  const { isLaterInBatch } = inSeries ?? {};
   if (isNews)
-    write.events.push({ type: 'appointment', change, appointment, before, notifyClient, followsFirst });
+    write.events.push({ type: 'appointment', change, appointment, before, notifyClient, isLaterInBatch });
   return appointment;
 }

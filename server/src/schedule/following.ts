@@ -55,7 +55,7 @@ export async function editFollowing(
   const [edited] = (await onEveryDate(editing, ({ row, to, place }, index) => {
     const practitionerNote = index === 0 ? request.practitionerNote : undefined;
     const own = { ...request, startsAt: isoOf(to), priceMinor: priceOf(row), practitionerNote };
-    return edit(write, row, own, { place, hours, followsFirst: write.events.length > eventsBefore });
+    return edit(write, row, own, { place, hours, isLaterInBatch: write.events.length > eventsBefore });
   })) as [AppointmentRow];
   if (stored?.clientId === chosen.clientId) {
     const starts = targets.map(({ to }) => to);
@@ -83,7 +83,7 @@ export async function cancelFollowing(
   const { targets, stored } = await planVisits(write, chosen, request);
   const cancelled = await changeStatus(write, chosen, request);
   for (const { row } of targets.slice(1).filter(({ skipped }) => !skipped))
-    await changeStatus(write, row, { ...request, ...ONLY_FOR_THE_FIRST, followsFirst: true });
+    await changeStatus(write, row, { ...request, ...ONLY_FOR_THE_FIRST, isLaterInBatch: true });
   // A series that has gone to another client goes on for them.
   if (stored?.clientId === chosen.clientId) await endSeries(write, chosen);
   return cancelled;

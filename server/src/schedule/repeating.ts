@@ -70,7 +70,7 @@ async function planOf(
 
 type Maker<Row> = (
   start: number,
-  made: { id?: string; membership: Membership; followsFirst: boolean },
+  made: { id?: string; membership: Membership; isLaterInBatch: boolean },
 ) => Promise<Row>;
 
 function makeAll<Row>(
@@ -89,7 +89,7 @@ function makeAll<Row>(
         seriesDate: date,
         seriesStartsAt: usual,
       },
-      followsFirst: index > 0,
+      isLaterInBatch: index > 0,
     }),
   );
 }

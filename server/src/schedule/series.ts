@@ -9,7 +9,7 @@ const columns = {
   placeId: nullable(text()),
   durationMin: nullable(integer()),
   priceMinor: nullable(integer()),
-  /** Of `priceMinor`. */
+  /** The currency of `priceMinor`. */
   currency: nullable(text()),
   capacity: nullable(integer()),
   /** JSON. */

@@ -16,7 +16,7 @@ export function atOldTime(
     : { ...timesAt(appointment.movedFrom, lengthOf(appointment)), movedFrom: null };
 }
 
-/** The same for storing, where a seat must take its old class's very length and place. */
+/** Puts a waiting move back at its old time, for storing. A seat must take its old class's very length and place. */
 export async function backAtOldTime(
   write: Write,
   appointment: AppointmentRow,

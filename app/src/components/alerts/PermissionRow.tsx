@@ -6,7 +6,7 @@ import { ActionRow } from '../ui/ActionRow';
 import { IconDisc } from '../ui/Badges';
 import { Button } from '../ui/Button';
 
-/** For a device that could get pushes, and may not. */
+/** Offers to turn pushes on, on a device that could get them but lacks permission. */
 export function PermissionRow(): ReactNode {
   const dispatch = useAppDispatch();
   const canAsk = useAppSelector((state) => state.alerts.permission === 'unasked');

@@ -104,7 +104,7 @@ function Footer({ visit, wrapUp, onDone }: PartsProps & { onDone: () => void }):
 interface Props {
   visit: Appointment;
   open: boolean;
-  /** It is open, behind another visit's sheet. */
+  /** True while this sheet is open behind another visit's. */
   waiting: boolean;
   /** It also opens itself, to say what failed after it was closed. */
   setOpen: (open: boolean) => void;

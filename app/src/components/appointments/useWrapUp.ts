@@ -16,7 +16,7 @@ export interface WrapUpState {
   rebooking: Rebooking;
   /** Read from the records, so that a part whose reply was lost counts once it has synced. */
   done: Record<Part, boolean>;
-  /** Of the last try, less those that turned out to have gone through. */
+  /** The parts that failed at the last try, without those that sync has since shown to be saved. */
   failures: Failures;
   /** A try left something undone. */
   isResumed: boolean;

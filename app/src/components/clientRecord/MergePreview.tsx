@@ -17,7 +17,7 @@ import { ContactLines, FieldDetail } from './ClientDetails';
 import { KeptChooser } from './KeptChooser';
 
 interface Props {
-  /** The first is kept, until the other is chosen. */
+  /** The two clients. The first is proposed as the one to keep. */
   pair: [Client, Client];
   onMerged: (remaining: Client) => void;
   onChooseAnother: () => void;

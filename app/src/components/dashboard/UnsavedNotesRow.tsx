@@ -6,7 +6,7 @@ import { unsavedNoteRows } from '../notes/UnfinishedNotes';
 import { IconDisc } from '../ui/Badges';
 import { FoldedRow } from './FoldedRow';
 
-/** Their client's own screen may be gone. */
+/** Unsaved notes are listed here too, since their client, and that client's screen, may be gone. */
 export function UnsavedNotesRow(): ReactNode {
   const unsaved = useAppSelector(selectUnsavedNotes);
   return (

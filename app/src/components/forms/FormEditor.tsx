@@ -24,7 +24,7 @@ import { Toggle } from '../ui/Toggle';
 import { PreviewButton } from './PreviewButton';
 import { QuestionList } from './QuestionList';
 
-/** By service, for the switches that were touched. */
+/** Whether each service asks for the form. It holds only the switches that were touched. */
 type Asked = Record<string, boolean>;
 
 function AskingServices({

@@ -12,7 +12,7 @@ export const REMINDER_QUESTION = 'Send reminders for imported visits?';
 export const REMINDER_ADVICE =
   'Your old system may still send its own. If you agree, these clients are emailed before each visit, by your settings.';
 
-/** Both answers while there is none, and afterwards the other one. */
+/** Offers both answers until one is given, and then only the change to the other. */
 export function ReminderButtons({
   record: { id, reminders },
   grow,

@@ -6,7 +6,7 @@ interface Props<Value> {
   label: string;
   hint?: string;
   options: Option<Value>[];
-  /** One that is not among the options is shown as it is. */
+  /** A value that is not among the options is shown as it is. */
   value: string;
   onChange: (value: Value) => void;
 }

@@ -5,7 +5,7 @@ import { STATUS_LOOK } from '../appointments/statusLook';
 
 interface Setting {
   timeZone: string;
-  /** Of the row's visit, if it has one. */
+  /** The currency of the row's visit, if it has one. */
   currency?: string;
 }
 

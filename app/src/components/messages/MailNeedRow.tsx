@@ -17,7 +17,7 @@ import { describePeriod, explainOutcome, mailLookOf, nameOutcome } from './mailW
 
 interface Props {
   mails: StuckMail;
-  /** The one that the row describes. */
+  /** The mail that the row describes. */
   mail: ClientMail;
   about: string | null | undefined;
   link: Link;

@@ -11,7 +11,7 @@ export function TextButton({ label, ...news }: TextNews & { label?: string }): R
   const [opened, setOpened] = useState(false);
   if (!client?.phone) return null;
   const { phone, fullName } = client;
-  // In a list of clients, this keeps one's place.
+  // "Opened" shows how far she has got in a list of clients to text.
   const short = opened ? 'Opened' : 'Text';
   return (
     <ActionButton

@@ -42,7 +42,7 @@ function MailedRow({ mail }: { mail: ClientMail }): ReactNode {
   );
 }
 
-/** Those to whom the cancellation of these visits has been mailed, or is about to be. */
+/** The clients to whom the cancellation of these visits has been mailed, or is about to be. */
 export function MailedClients({ cancelled }: { cancelled: Appointment[] }): ReactNode {
   const mails = useAppSelector(
     (state) =>

@@ -13,7 +13,7 @@ export interface Choice {
 /** Things to add to a note. They look like chips, but none stays chosen. */
 export function Choices({ label, choices }: { label: string; choices: Choice[] }): ReactNode {
   const styles = useStyles();
-  // They open below a field, where the keyboard may be.
+  // The choices open below a field, where the keyboard may be.
   const ref = useRevealed(label);
   return (
     <Row ref={ref} collapsable={false} wrap gap="sm" role="group" aria-label={label}>

@@ -25,7 +25,7 @@ export function StartChoices({
     label: name,
     choose: () => startWith('template', body.replace(/:$/gm, ': ')),
   }));
-  // Its values are left out, or an old one could pass for today's.
+  // The last note's measured values are left out, so that an old value cannot pass for today's.
   if (last)
     choices.unshift({
       label: 'Start from the last note',

@@ -26,7 +26,7 @@ export function unsavedNoteRows({ refused, corrections }: UnsavedNotes): ReactNo
   ];
 }
 
-/** For a screen whose client is gone. */
+/** Shows unfinished notes on a screen whose client is gone. */
 export function UnfinishedNotes(): ReactNode {
   const unsaved = useAppSelector(selectUnsavedNotes);
   if (unsaved.count === 0) return null;

@@ -10,7 +10,7 @@ import { GUTTER_WIDTH, placeOnTimeline, POINTS_PER_MINUTE } from './timelineScal
 
 interface Props {
   visible: Interval;
-  /** For each column. */
+  /** The working hours of each column's day. */
   open: Interval[][];
 }
 

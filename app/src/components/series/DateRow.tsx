@@ -20,7 +20,7 @@ import { space } from '../ui/theme';
 
 export interface Mark {
   label: string;
-  /** It cannot be booked even on purpose. */
+  /** True if the date cannot be booked, even by overriding the hours. */
   refused: boolean;
 }
 
@@ -55,7 +55,7 @@ interface RowProps {
   name: string;
   struck?: boolean;
   mark?: Mark;
-  /** By their labels. */
+  /** What can be done about the date, by its button's label. */
   actions: Record<string, () => void>;
 }
 

@@ -23,7 +23,7 @@ export interface Following<Member = SeriesMember> {
   /** The chosen one first. Empty while only that one changes. */
   changes: PlannedChange<Member>[];
   ids: string[];
-  /** The same before she has decided anything about single dates. */
+  /** The plan as it is before she skips, moves or includes any date. */
   proposed: PlannedChange<Member>[];
   choices: Choices;
   choose: (choices: Choices) => void;

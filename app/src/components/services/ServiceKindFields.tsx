@@ -10,7 +10,7 @@ import { Notice } from '../ui/Notice';
 import { TextField } from '../ui/TextField';
 import { Toggle } from '../ui/Toggle';
 
-/** Each is null while it is switched off. */
+/** What makes a service a class, or gives it its own hours. A field is null while its switch is off. */
 interface Kind {
   capacity: string | null;
   hours: HoursRule[] | null;

@@ -73,7 +73,7 @@ function MovingInto({ span }: { span: Interval }): ReactNode {
 interface Props {
   span: Interval;
   when: string;
-  /** It is not time off yet, and becomes so. */
+  /** True if the span is to be saved as time off too. */
   blocksIt?: boolean;
 }
 

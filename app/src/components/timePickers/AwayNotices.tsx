@@ -11,7 +11,7 @@ import { Notice } from '../ui/Notice';
 
 interface Props {
   date: LocalDate;
-  /** Without it, time off is only named. */
+  /** Opens a time off. Without this, time off is named but cannot be tapped. */
   onEdit?: (timeOffId: string) => void;
 }
 

@@ -50,7 +50,7 @@ interface Props {
   anyTime?: boolean;
   /** Leaves out the way to a time that is not on offer. */
   freeOnly?: boolean;
-  /** For a seat, that way is to schedule a class. */
+  /** For a seat, "another time" schedules a class through this. */
   onScheduleClass?: (date: LocalDate, time: string | undefined) => void;
   startsAt: string;
   onChange: (startsAt: string) => void;

@@ -14,7 +14,7 @@ const PAGING_DISTANCE = 48;
 const FOLLOWED_SHARE = 0.4;
 const SETTLE_MS = 140;
 
-// Or a browser would take a sideways drag for its own Back gesture.
+// Without this style, a browser takes a sideways drag for its own Back gesture.
 const LEAVES_SIDEWAYS_DRAGS = Platform.select({ web: { touchAction: 'pan-y pinch-zoom' } as ViewStyle });
 
 interface Props {

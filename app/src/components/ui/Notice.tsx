@@ -7,7 +7,7 @@ import { Text } from './Text';
 import { radius, space, tones, useColors, type Tone } from './theme';
 
 interface Props {
-  /** Without one, nothing is shown. */
+  /** The notice is hidden while it has no message. */
   message?: string | null | false;
   tone?: Tone;
   icon?: IconName;

@@ -37,7 +37,7 @@ export function Picker({ mode, label, value, onChange, compact, invalid }: Picke
   }
   const style: CSSProperties = {
     boxSizing: 'border-box',
-    // Its own width decides when a row wraps, and then it fills its column.
+    // This width decides when a row of pickers wraps. The picker then grows to fill its column.
     width: mode === 'time' ? '5.8em' : '9em',
     minWidth: '100%',
     maxWidth: '100%',

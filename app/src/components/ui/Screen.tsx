@@ -20,7 +20,7 @@ export interface ScreenLayout {
   footer?: ReactNode;
   /** The content is a list or grid that scrolls by itself. */
   ownScroll?: boolean;
-  /** It takes a wide window's whole width. */
+  /** Lets the screen fill a wide window. */
   fullWidth?: boolean;
   aboveTabBar?: boolean;
 }

@@ -5,7 +5,7 @@ import type { GestureResponderEvent } from 'react-native';
 const REACTION_MS = 400;
 /** How long a finger counts as still being where it tapped, as it is while a slow save runs. */
 const LINGER_MS = 3000;
-/** In points. Under half a control's least size, so that a quick tap on its neighbour counts. */
+/** A page's size in points. Under half a control's least size, so that a quick tap on its neighbour counts. */
 const SAME_PLACE = 20;
 
 interface Control {

@@ -5,7 +5,7 @@ import type { PushPermission } from '../../types/device';
 import { signedOut } from '../session/slice';
 
 export interface Banner extends PushData {
-  /** Of its Activity item. A reminder has none. */
+  /** The detail of the alert's Activity item. A reminder has none. */
   detail?: Activity['detail'];
 }
 

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { dateAt, isOpen, SLOT_BLOCKING_STATUSES, type Appointment, type LocalDate } from '@wellness/core';
+import { dateAt, isOpen, type Appointment, type LocalDate } from '@wellness/core';
 import { isClassEntry, type DayEntry } from '../../utils/schedule/classEntries';
 import { asItStands, type ScheduleEntry } from '../../utils/schedule/waitingMoves';
 import { sortedBy } from '../../utils/sortedBy';
@@ -31,10 +31,6 @@ export const selectAppointmentsByDay = createSelector(
     }
     return days;
   },
-);
-
-export const selectTimeHolders = createSelector([selectAppointmentsInOrder], (appointments) =>
-  appointments.filter(({ status }) => SLOT_BLOCKING_STATUSES.includes(status)),
 );
 
 export const selectOpenAppointments = createSelector([selectAppointmentsInOrder], (appointments) =>

@@ -14,7 +14,7 @@ export function persistRecords(reducer: Reducer<RootState>, cache: RecordCache):
     whitelist: ['records'],
     serialize: false,
     deserialize: false,
-    // Its default gives up on a slow read, and then saves the empty state.
+    // By default redux-persist gives up on a slow read, and then saves the empty state.
     timeout: 0,
     storage: {
       // An unreadable cache starts empty, and is rebuilt from the server.

@@ -21,7 +21,7 @@ interface Manifest {
   cursor: string | null;
   keptFrom: number;
   chunks: Partial<Record<Resource, string[]>>;
-  /** Those of the chunks that hold only dormant clients' records. */
+  /** The keys of the chunks that hold only dormant clients' records. */
   dormant?: string[];
 }
 

@@ -19,7 +19,7 @@ const byName = (isArchived: boolean) =>
     ),
   );
 
-/** Without those who are archived. */
+/** Clients in order of name, without the archived ones. */
 export const selectClientsByName = byName(false);
 export const selectArchivedClients = byName(true);
 

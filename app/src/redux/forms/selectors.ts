@@ -86,7 +86,7 @@ export function partByFlag(
 
 /** What a client has said on one form. */
 export interface LatestAnswers {
-  /** Their newest. */
+  /** The client's newest response. */
   response: WordedResponse;
   flagged: DatedAnswer[];
   others: DatedAnswer[];

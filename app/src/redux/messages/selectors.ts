@@ -12,7 +12,7 @@ export type MailedDocument = Pick<ClientMail, 'paymentId' | 'period'> & {
   formId?: string | null;
 };
 
-/** The same for all mail about one appointment, or with one document. */
+/** A key that all mails about one appointment, or with one document, share. */
 export function subjectOf({
   appointmentId,
   paymentId,
@@ -49,7 +49,7 @@ export const selectMailedStatements = createSelector(
     inOrder(Object.values(mails).filter((mail) => mail.period && mail.clientId === clientId)),
 );
 
-/** It has left, or is about to. */
+/** Whether a mail has been sent, or is about to be. */
 export const isOnItsWay = (mail: ClientMail): boolean =>
   mail.status === 'sent' || (mail.status === 'waiting' && !isStuck(mail));
 
@@ -64,7 +64,7 @@ export const selectUnsettledBySubject = createSelector([selectMailsBySubject], (
     .filter((mails): mails is StuckMail => mails.length > 0),
 );
 
-/** It holds news that the client cannot do without. */
+/** Whether any of these mails holds news that the client must be told. */
 export const isOwed = (mails: StuckMail): boolean => mails.some(({ mustBeTold }) => mustBeTold);
 
 /** Other mail that did not go, such as a reminder or a receipt. A mail has a record for each visit that it is about. */

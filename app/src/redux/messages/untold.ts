@@ -14,7 +14,7 @@ export interface Untold {
   /** Null once they are deleted. */
   clientId: string | null;
   mails: StuckMail;
-  /** One for each visit, the earliest first. */
+  /** What the client has not been told, for each visit, the earliest first. */
   news: [TextNews, ...TextNews[]];
 }
 

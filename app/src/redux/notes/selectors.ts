@@ -74,7 +74,7 @@ export const selectMeasureSeries = createSelector([selectNotesOf], (notes) =>
 export const selectDraft = (state: RootState, subject: NoteSubject): TypedNote =>
   state.unsent.drafts[draftKeyOf(subject)] ?? BLANK_NOTE;
 
-/** Those with something in them. */
+/** The drafts that are not empty. */
 export const selectDrafts = createSelector([(state: RootState) => state.unsent.drafts], (drafts) =>
   Object.values(drafts).filter(hasContent),
 );

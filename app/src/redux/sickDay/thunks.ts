@@ -50,7 +50,7 @@ export function cancelAll(
         const { records } = getState();
         const latest = (entry: DayEntry) =>
           records[isClassEntry(entry) ? 'classes' : 'appointments'][entry.id];
-        // Those that are closed already need nothing: a try whose reply was lost got through, or the client cancelled.
+        // Entries that are already closed are left out: a try whose reply was lost got through, or the client cancelled.
         const open = batch.filter((entry) => {
           const status = latest(entry)?.status ?? 'cancelled';
           return status === 'scheduled' || isOpen(status);

@@ -14,12 +14,12 @@ interface Booking {
   id: string;
   start: number;
   notifyClient: boolean;
-  /** In place of the service's. */
+  /** Terms that replace the service's for this visit. */
   terms?: Partial<Pick<Appointment, 'durationMin' | 'priceMinor' | 'placeId'>>;
 }
 
 export interface WrapUp {
-  /** As the user saw it. */
+  /** The visit as the user saw it, whose version the change is sent with. */
   visit: Appointment;
   settling: Settling;
   booking?: Booking;

@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 
-// Its own check would call a third party. Only the practice's server can say whether it is reachable.
+// NetInfo's own check would call a third party. Only the practice's server can say whether it is reachable.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export function watchNetwork(listener: () => void): () => void {

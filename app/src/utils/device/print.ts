@@ -6,7 +6,7 @@ import { fileToShare } from './sharedFile';
 
 export { forgetSharedFile as forgetPrinted } from './sharedFile';
 
-// In points. Only iOS reads these; Android goes by the page's own style.
+// A page's size in points. Only iOS reads these; Android goes by the page's own style.
 const margins = { top: 45, right: 45, bottom: 45, left: 45 };
 
 /** Opens the system's print dialog for a page. */

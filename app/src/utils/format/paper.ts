@@ -1,4 +1,4 @@
-/** In points. */
+/** A page's size in points. */
 export interface Paper {
   width: number;
   height: number;

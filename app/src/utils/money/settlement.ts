@@ -22,14 +22,14 @@ export interface PaymentChoice {
   how: How;
   packId?: string;
   amount?: string;
-  /** For `owes`. */
+  /** The amount typed, if the choice is `owes`. */
   charge?: string;
   /** Set once a second method has been asked for. */
   secondMethod?: PaymentMethod;
   secondAmount?: string;
   /** Set once a tip has been asked for. */
   tip?: string;
-  /** For a tip that comes with no payment. */
+  /** How a tip was paid, if it comes with no payment. */
   tipMethod?: PaymentMethod;
   /** Paying less is a discount, and paying more a higher price. Otherwise the difference is owed, or credit. */
   changesCharge?: boolean;

@@ -5,13 +5,13 @@ export interface VisitAccount {
   visit: Appointment;
   /** What the client owes apart from this visit, in its currency. Negative is credit. */
   otherOwedMinor: number;
-  /** Those that it can use. The one that it does use comes first. */
+  /** The packs that the visit can use. The one that it does use comes first. */
   packs: Pack[];
-  /** Those that it could use, had their last day not passed. */
+  /** The packs that the visit could use if they had not expired. */
   expiredPacks: Pack[];
 }
 
-/** Its charge, or else the one that a payment would give it. */
+/** A visit's charge, or else the charge that a payment would give it. */
 export const costOf = ({ chargeMinor, priceMinor }: Appointment): number => chargeMinor ?? priceMinor;
 
 /** How much of a charge the client's credit from elsewhere covers. No money moves: their balance evens out. */

@@ -22,7 +22,7 @@ const hasValue = ({ value }: TypedMeasure): boolean => value.trim() !== '';
 
 const withoutSpaces = (text: string): string => text.replace(/\s/g, '');
 
-/** Its text is still what it was begun with. */
+/** Whether a note's text is still the template that it was begun with. */
 export const isUntouched = ({ body, start }: TypedNote): boolean =>
   !!start && body.trim() !== '' && withoutSpaces(body) === withoutSpaces(start.body);
 

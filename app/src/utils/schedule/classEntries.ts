@@ -5,7 +5,7 @@ import type { ScheduleEntry } from './waitingMoves';
 /** A class as the Schedule has it: one entry, with a visit's status. It is completed once its register is marked. */
 export interface ClassEntry extends Omit<GroupClass, 'status'> {
   status: 'confirmed' | 'completed' | 'cancelled';
-  /** Those that take up a place in it. */
+  /** The seats that count towards the class's capacity. */
   seats: Appointment[];
 }
 

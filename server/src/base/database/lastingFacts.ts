@@ -5,7 +5,7 @@ import { declareTable } from './tables';
 export type FactKind =
   /** The highest number given so far, by the name of the count. */
   | 'count'
-  /** By the link's hash. */
+  /** Its subject is the link's hash. */
   | 'revokedLink'
   /** The hash of a client's address, by their id. It is empty if they have none. */
   | 'email'

@@ -30,7 +30,7 @@ declare module '../database/tables' {
 export const outbox = declareTable({
   name: 'outbox',
   columns,
-  // But for the address of a deleted client's last mail, which is here so that it goes with that mail.
+  // The one exception is the address for a deleted client's last mail. It is kept here so that it is removed with that mail.
   whenClientIsErased: 'holds nothing of a client',
 });
 

@@ -119,7 +119,7 @@ export class ReaderPool {
   private start(heapMb: number): ChildProcess {
     const reader = fork(this.script, {
       execArgv: [`--max-old-space-size=${heapMb}`],
-      // It needs none of the server's settings or secrets.
+      // The reader needs none of the server's settings or secrets.
       env: {},
       serialization: 'advanced',
       stdio: ['ignore', 'ignore', 'ignore', 'ipc'],

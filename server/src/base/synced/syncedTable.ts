@@ -28,7 +28,7 @@ const OWNER_UNINDEXED = sql`"practitionerId" || ''`;
 export type SyncedRow<Of extends Columns> = RowOf<typeof OWNED> & RowOf<Of>;
 
 interface Declaration<R extends Resource, Of extends Columns> {
-  /** Both the resource and its table. */
+  /** The name of both the resource and its table. */
   name: R;
   /** What messages call one. */
   noun: string;

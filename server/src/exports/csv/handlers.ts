@@ -75,7 +75,7 @@ async function* noteLines(call: SignedInCall, batches: AsyncIterable<NoteRow[]>)
   }
 }
 
-/** Those who were added within a span, or have a booking in it. An imported client was added after their visits. */
+/** The clients who were added within a span, or have a booking in it. An imported client was added after their visits. */
 async function* clientsWithin(call: SignedInCall, { start, end }: Interval): AsyncGenerator<ClientRow[]> {
   const wasAdded = ({ createdAt }: ClientRow): boolean => createdAt >= start && createdAt < end;
   const bookedAmong = (ids: string[]) =>

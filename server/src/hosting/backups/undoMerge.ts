@@ -19,7 +19,7 @@ export interface Parting {
   erasedId: string;
   /** What was noted at that deletion. */
   facts: LastingFact[];
-  /** The other one as they last were, if the replaced file tells. */
+  /** The other client of the merge as they last were, if the replaced file has them. */
   latest?: ClientRow;
 }
 

@@ -106,7 +106,7 @@ async function reapplyTo(
   const latest = await latestClientsOf(hindsight, practitionerId);
   const implied = (await impliedFacts(scope, hindsight, latest)).filter((fact) => !keys.has(keyOfFact(fact)));
   const facts = [...kept, ...implied];
-  // Or the next change would be stamped as older than those that the restore has lost.
+  // The counter is raised, so that the next change is stamped as newer than those that the restore has lost.
   await raise(
     scope,
     'changeCounter',

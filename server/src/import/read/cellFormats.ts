@@ -55,7 +55,7 @@ function formatOf(code: string): Format | undefined {
   return code.length > 200 ? undefined : (currencyFormat(section) ?? digitsFormat(section));
 }
 
-/** By the index that a cell's `s` gives. */
+/** A workbook's cell formats, by the index that a cell's `s` gives. */
 export function formatsIn(styles: string): (Format | undefined)[] {
   const byId = new Map(
     (styles.match(/<(?:\w+:)?numFmt\s(?:"[^"]*"|[^<>"])*>/g) ?? []).map((tag) => [

@@ -48,7 +48,7 @@ export function batchesOfVisits(entries: VisitEntry[], skipped: Remarks): VisitE
   return batches;
 }
 
-/** The latest of the commonest. */
+/** The value that occurs most often. In a tie the later one wins, since it is more likely to be current. */
 function usual(values: (number | undefined)[]): number | undefined {
   const counts = new Map<number, number>();
   let best: number | undefined;

@@ -11,7 +11,7 @@ export interface Column {
   rank: number;
 }
 
-/** Of these, several columns can be used at once. Of any other meaning, only the most telling one is. */
+/** Several columns can have one of these meanings at once. Of any other meaning, only the most telling one is. */
 const JOINED: ColumnMeaning[] = [
   ...(['lastName', 'company', 'mobile', 'phone', 'email', 'note', 'address', 'emergencyContact'] as const),
   ...(['detail', 'alert', 'archived', 'start', 'end', 'timeZone', 'cancelled'] as const),

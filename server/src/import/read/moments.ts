@@ -76,7 +76,7 @@ const DAY = String.raw`(?<day>\d\d?)(?:st|nd|rd|th|er|º)?`;
 const NAME = String.raw`(?<name>\p{L}{3,})\.?`;
 const GAP = '(?:[ ,./-]|de |of )*';
 
-/** The first that matches counts. */
+/** Tried in order, and the first pattern that matches wins. */
 const DATE_SPELLINGS = [
   String.raw`(?<year>\d{4}) ?[-/.年년] ?(?<month>\d\d?) ?[-/.月월] ?(?<day>\d\d?)[日일]?`,
   String.raw`(?<![\d:])(?<first>\d\d?) ?(?<mark>[-/.]) ?(?<second>\d\d?) ?\k<mark> ?${YEAR}`,

@@ -21,7 +21,7 @@ const OTHER_FORMATS: [RegExp, string][] = [
 ];
 
 export interface OpenedFile {
-  /** Those of a workbook, or the ways in which a text can be split. */
+  /** A workbook's sheets, or the ways in which a text can be split. */
   sheets: Sheet[];
   /** Null for a workbook. */
   encoding: string | null;

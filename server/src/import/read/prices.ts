@@ -66,7 +66,7 @@ export function currencyIn(text: string, usual: string | null): string | null {
   return (named.size === 1 && [...named][0]) || null;
 }
 
-/** The same for a heading, whose ordinary words are no codes: "Price (all services)" is not in lek. */
+/** The currency that a heading names. Its ordinary words are no codes: "Price (all services)" is not in lek. */
 export const currencyOfHeading = (heading: string, usual: string): string | null =>
   currencyIn(heading.match(/\b[A-Z]{3}\b|[A-Z]{0,2}\p{Sc}/gu)?.join(' ') ?? '', usual);
 

@@ -58,7 +58,7 @@ export class RowReader {
     return this.indexes.get(meaning) ?? [];
   }
 
-  /** Those that are not empty. */
+  /** The row's cells with a meaning, without the empty ones. */
   all(meaning: ColumnMeaning): Cell[] {
     const found: Cell[] = [];
     for (const index of this.columnsOf(meaning)) {
@@ -68,7 +68,7 @@ export class RowReader {
     return found;
   }
 
-  /** The first that is not empty. */
+  /** The text of the first cell with a meaning that is not empty. */
   text(meaning: ColumnMeaning): string {
     for (const index of this.columnsOf(meaning)) if (this.cells[index]) return this.cells[index];
     return '';
@@ -113,7 +113,7 @@ export class RowReader {
     this.warnings.push(remarkOn(this.row, reason, ...about));
   }
 
-  /** Those about the current row, since they were last taken. */
+  /** The warnings about the current row, since they were last taken. */
   takeWarnings(): RowRemark[] | undefined {
     return this.warnings.length > 0 ? this.warnings.splice(0) : undefined;
   }

@@ -13,7 +13,7 @@ const TOOK_PLACE =
 const NOT =
   'not?|non|never|failed|unable|(could|can|wo|has|was)nt|cant|cannot|nicht|nao|niet|pas|sin|ej|ikke|nie';
 
-/** The first that matches counts. */
+/** Tried in order, and the first pattern that matches wins. */
 const STATUS_WORDS: [WrittenStatus, RegExp][] = [
   [
     'no_show',

@@ -12,7 +12,7 @@ export interface Survey {
   /** The first date that the order decides. */
   twoWays?: { row: number; text: string };
   has24Hours: boolean;
-  /** Those with most rows first. */
+  /** The staff members, those with most rows first. */
   staff: FileLayout['staff'];
 }
 

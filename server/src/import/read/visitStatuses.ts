@@ -22,7 +22,7 @@ type StatusWord = FileLayout['statuses'][number];
 
 /** The cell that decides a row's status. */
 interface Statement {
-  /** As it is shown, and as a choice names it. */
+  /** The status word as the preview shows it, and as a choice names it. */
   word: string;
   /** Null if the word is not known. */
   says: WrittenStatus | null;
@@ -138,7 +138,7 @@ export class VisitStatuses {
     };
   }
 
-  /** Those that are not known come first, then the commonest. A file that gives no status has none. */
+  /** The file's status words: unknown ones first, then the most frequent. A file that gives no status has none. */
   listed(): StatusWord[] {
     const words = [...this.words.values()];
     if (words.every(({ word }) => !word)) return [];

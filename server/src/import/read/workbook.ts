@@ -76,7 +76,7 @@ function textOf(cell: unknown): string {
 function prepare(parts: Unzipped): void {
   const rewrite = (name: string, change: (xml: string) => string): void =>
     void (parts[name] = Buffer.from(change(bufferOf(parts[name]!).toString())));
-  // Of the two ways to write that the days count from 1904, it knows one.
+  // The library takes `date1904="1"`, and would ignore `date1904="true"`.
   rewrite('xl/workbook.xml', (xml) => xml.replace(/\sdate1904\s*=\s*["']\s*true\s*["']/i, ' date1904="1"'));
   const formats = formatsIn(bufferOf(parts['xl/styles.xml'] ?? new Uint8Array()).toString());
   if (!formats.some(Boolean)) return;

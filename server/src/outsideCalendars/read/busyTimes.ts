@@ -25,7 +25,7 @@ export interface BusyTimesRead extends Times {
   /** Events that carry an id like ours. They are busy time too, unless the id is one of this practice's. */
   withIds: (Times & { id: string })[];
   brokenEvents: number;
-  /** Those of the broken events that lack only a zone that is known. */
+  /** How many of the broken events fail only because their zone is not known. */
   inUnknownZones: number;
 }
 

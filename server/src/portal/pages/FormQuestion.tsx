@@ -5,7 +5,7 @@ import type { VNode } from 'preact';
 interface Props {
   say: Words;
   question: PublicForm['questions'][number];
-  /** Of its control, which is also the key of its error. */
+  /** The name of the question's control, which is also the key of its error. */
   name: string;
   typed: string[];
   error?: string;

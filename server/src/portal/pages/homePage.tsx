@@ -40,7 +40,7 @@ interface NextTimes {
   none: string;
 }
 
-/** Of a class its next dates with room, and otherwise the first free time of the next few days. */
+/** Gives each class its next dates with room, and any other service the first free time of its next few days. */
 async function withNextTimes(
   site: Site,
   services: OnlineService[],

@@ -11,7 +11,7 @@ import { visitorClockOf, type VisitorClock } from './visitorClock';
 /** A practice's public pages, as one request sees them. */
 export interface Site extends Scope {
   practitioner: PractitionerRow;
-  /** Of the first page. */
+  /** The path of the practice's first page. */
   path: string;
   clock: VisitorClock;
   say: Words;

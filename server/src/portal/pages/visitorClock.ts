@@ -19,7 +19,7 @@ export function localeOf(request: FastifyRequest): string | undefined {
   return tag && englishLocaleFor(tag);
 }
 
-/** For someone who has not booked yet. */
+/** The clock of a visitor who has not booked yet. */
 export function visitorClockOf(request: FastifyRequest, timeZone: string): VisitorClock {
   return withChosenZone({ timeZone, locale: localeOf(request) ?? practiceClock(timeZone).locale }, request);
 }

@@ -24,7 +24,7 @@ function summaryOf(balances: ClientBalance[]): string[] {
   return [owed && `${owed} owed to you`, credit && `${credit} in credit`].filter(Boolean);
 }
 
-/** As things stand now, whatever days are on show. */
+/** Today's debts and credit, which do not depend on the period shown. */
 export function BalancesRow(): ReactNode {
   const linkTo = useLinkTo();
   const [title, credit] = summaryOf(useAppSelector(selectBalances));

@@ -24,7 +24,7 @@ type PeriodKind = (typeof PERIOD_KINDS)[number]['value'];
 
 export interface Period {
   kind: PeriodKind;
-  /** Of the kind `range`, it is whatever has been typed so far. */
+  /** The period's days. For the kind `range`, these are whatever has been typed so far. */
   range: DayRange;
   setKind: (kind: PeriodKind) => void;
   setRange: (range: DayRange) => void;

@@ -21,12 +21,12 @@ export interface SettlingState {
   choice: PaymentChoice;
   read: ReadChoice;
   onChange: (changes: Partial<PaymentChoice>) => void;
-  /** Its payments that the server is known to have, even if their replies were lost. */
+  /** The settlement's payments that the server is known to have, even if their replies were lost. */
   recorded: Payment[];
   isSettled: boolean;
   /** Once any of it is in the ledger it cannot be chosen anew, and another try only sends the rest. */
   isLocked: boolean;
-  /** That rest. */
+  /** The entries that the server does not have yet. */
   unrecorded: Entry[];
   /** Gives what a try is to write, and keeps the choice as it is shown from then on. */
   begin: () => Settling;

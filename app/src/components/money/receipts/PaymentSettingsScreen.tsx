@@ -24,7 +24,7 @@ const valuesOf = (settings?: PaymentSettings) => ({
   taxYearStart: settings?.taxYearStart ?? '',
 });
 
-// Of a year without 29 February.
+// The days of a year without 29 February, on which no tax year can start.
 const daysOfYear = () =>
   daysFrom('2001-01-01', 365).map((date) => ({
     value: date.slice(5),

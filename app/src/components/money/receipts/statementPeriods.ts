@@ -7,7 +7,7 @@ const monthsBefore = (start: LocalDate, months: number): StatementPeriod => ({
   to: addDays(start, -1),
 });
 
-/** By their labels, each from today. */
+/** The periods that a statement can cover, by label. Each is worked out from today's date. */
 export const PERIODS = {
   'Last 3 months': (today) => ({ from: addDays(addMonths(today, -3), 1), to: today }),
   'This month': (today) => ({ from: startOfMonth(today), to: today }),
