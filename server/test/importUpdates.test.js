@@ -222,6 +222,15 @@ describe('a client', () => {
     expect(await clientNamed('Bo')).toMatchObject({ alert: 'Latex', email: 'bo@example.com' });
   });
 
+  test('keeps through an undo a detail that the file had filled in, and that was then corrected', async () => {
+    const { api, importClients, clientNamed } = await start();
+    await importClients(list('1,Ada Lee,,'));
+    const report = await importClients(list('1,Ada Lee,ada@example.com,Nuts'));
+    await api.updateClient({ id: (await clientNamed('Ada Lee')).id, alert: 'Nuts and latex' });
+    await api.undoImport(report);
+    expect(await clientNamed('Ada Lee')).toMatchObject({ alert: 'Nuts and latex', email: null });
+  });
+
   test('gets an alert from a column that is newly mapped in the same file', async () => {
     const { importClients, clientNamed } = await start();
     const file = csv('Name,Email,Flag', 'Ada,ada@example.com,Pacemaker');

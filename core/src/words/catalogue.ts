@@ -1,4 +1,4 @@
-import { createIntl, type IntlShape } from '@formatjs/intl';
+import { IntlMessageFormat } from 'intl-messageformat';
 
 type Messages = Record<string, string>;
 
@@ -21,19 +21,21 @@ export type Say<Of extends Messages> = <Id extends keyof Of & string>(
   ...values: ValuesFor<Of[Id]>
 ) => string;
 
-function speak<Of extends Messages>(intl: IntlShape<string>): Say<Of> {
-  return (id, ...[values]) => intl.formatMessage({ id }, values);
+function speak<Of extends Messages>(messages: Of, locale: string): Say<Of> {
+  const parsed = new Map<string, IntlMessageFormat>();
+  return (id, ...[values]) => {
+    let message = parsed.get(id);
+    if (!message) parsed.set(id, (message = new IntlMessageFormat(messages[id] as string, locale)));
+    return message.format(values) as string;
+  };
 }
 
-/** Gives the messages for a locale. Each locale's are kept, since parsing them costs far more than using them. */
+/** Gives the messages for a locale. Each is kept once parsed, since parsing costs far more than wording. */
 export function catalogue<Of extends Messages>(messages: Of): (locale: string) => Say<Of> {
   const kept = new Map<string, Say<Of>>();
-  const onError = (error: Error): never => {
-    throw error;
-  };
   return (locale) => {
     let say = kept.get(locale);
-    if (!say) kept.set(locale, (say = speak<Of>(createIntl({ locale, messages, onError }))));
+    if (!say) kept.set(locale, (say = speak(messages, locale)));
     return say;
   };
 }
