@@ -65,15 +65,21 @@ function whyNoMail({ practitioner }: Write, client: ClientRow, change: Change): 
   return change.notifyClient === false ? 'off_this_time' : null;
 }
 
-async function logChange(write: Write, change: Change): Promise<ClientMailRow | undefined> {
+/** `found` holds the clients that have been read, since all the visits of a series have the same one. */
+async function logChange(
+  write: Write,
+  change: Change,
+  found: Map<string, ClientRow>,
+): Promise<ClientMailRow | undefined> {
   const { appointment, before, notifyClient, message } = change;
   const { clientId } = appointment;
   if (!clientId || !isWorthTelling(appointments.recordOf(appointment), write.now)) return undefined;
   const isOwed = await mustBeTold(write, change);
   if (notifyClient === false && !isOwed) return undefined;
   // A record that a visitor made by a typing mistake is erased by the write that corrects it.
-  const client = await clients.find(write, clientId);
+  const client = found.get(clientId) ?? (await clients.find(write, clientId));
   if (!client) return undefined;
+  found.set(clientId, client);
   const reason = whyNoMail(write, client, change);
   if (reason && !isOwed) return undefined;
   return logMail(write, appointment, {
@@ -90,8 +96,9 @@ async function logChange(write: Write, change: Change): Promise<ClientMailRow | 
 /** Logs what a write's changes mean for clients, and queues the mails. News that no mail can carry is logged too. */
 export async function logNews(write: Write): Promise<void> {
   const waiting: ClientMailRow[] = [];
+  const found = new Map<string, ClientRow>();
   for (const change of changesIn(write)) {
-    const mail = await logChange(write, change);
+    const mail = await logChange(write, change, found);
     if (mail?.status === 'waiting') waiting.push(mail);
   }
   await queueClientMails(write, waiting);

@@ -59,9 +59,16 @@ export function storedValues<Of extends Columns>(columns: Of, given: RowChanges<
   return store({}, columns, given);
 }
 
+const initialRows = new WeakMap<Columns, object>();
+
 /** A row with every declared column. */
 export function wholeRow<Of extends Columns>(columns: Of, given: NewRow<Of>): RowOf<Of> {
-  const row: Record<string, unknown> = {};
-  for (const [name, { initial = null }] of Object.entries(columns)) row[name] = initial;
-  return store(row, columns, given) as RowOf<Of>;
+  let initialRow = initialRows.get(columns);
+  if (!initialRow) {
+    initialRow = Object.fromEntries(
+      Object.entries(columns).map(([name, { initial = null }]) => [name, initial]),
+    );
+    initialRows.set(columns, initialRow);
+  }
+  return store({ ...initialRow }, columns, given) as RowOf<Of>;
 }

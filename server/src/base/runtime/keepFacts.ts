@@ -8,7 +8,7 @@ const KEY = ['practitionerId', 'kind', 'subject'] as const;
 
 type NewFact = Pick<LastingFact, 'subject'> & Partial<Pick<LastingFact, 'value' | 'clientId'>>;
 
-/** Stores facts that a restore must respect. Those that are news are on disk beside the backups before the reply. */
+/** Stores facts that a restore must respect. Those that are news are written beside the backups before the reply. */
 export async function keepFacts(write: Write, kind: FactKind, facts: NewFact[]): Promise<void> {
   const { db, practitionerId, stamp } = write;
   const rows = facts.map((fact) => ({ value: '', clientId: null, ...fact, practitionerId, kind, stamp }));

@@ -1,5 +1,5 @@
-import { existsSync } from 'node:fs';
-import { appendFile, mkdir, open, readdir, rm, stat } from 'node:fs/promises';
+import { appendFileSync, close, existsSync, fsync, mkdirSync, openSync } from 'node:fs';
+import { open, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { LastingFact } from '../../base/database/lastingFacts';
 import type { Context } from '../../base/runtime/context';
@@ -47,19 +47,27 @@ export async function listedFacts(backups: string, practitionerId: string): Prom
   return facts as LastingFact[];
 }
 
-async function factFolder(settings: Settings): Promise<string> {
-  const folder = folderIn(await backupFolder(settings));
-  await mkdir(folder, { recursive: true, mode: 0o700 });
+function factFolder({ dataDir }: Settings): string {
+  const folder = folderIn(join(dataDir, 'backups'));
+  mkdirSync(folder, { recursive: true, mode: 0o700 });
   return folder;
 }
 
+/**
+ * The lines outlast the process once this resolves. A reply does not wait for them to reach the disk too, which would
+ * double a payment's time: after a power cut the database still has them.
+ */
 export async function listFacts(
   settings: Settings,
   practitionerId: string,
   facts: LastingFact[],
 ): Promise<void> {
-  const file = join(await factFolder(settings), practitionerId);
-  await appendFile(file, facts.map(lineOf).join(''), { mode: 0o600, flush: true });
+  const file = openSync(join(factFolder(settings), practitionerId), 'a', 0o600);
+  try {
+    appendFileSync(file, facts.map(lineOf).join(''));
+  } finally {
+    fsync(file, () => close(file));
+  }
 }
 
 async function listMissingFacts({ db, settings }: Context, practitionerId: string): Promise<void> {
@@ -71,7 +79,7 @@ async function listMissingFacts({ db, settings }: Context, practitionerId: strin
 
 /** A restore deletes a closed account again, so it needs none of its facts. */
 export async function removeFactsOfClosed(settings: Settings): Promise<void> {
-  const folder = await factFolder(settings);
+  const folder = factFolder(settings);
   const closed = new Set(await markedAccounts(await backupFolder(settings)));
   for (const id of await readdir(folder)) if (closed.has(id)) await rm(join(folder, id), { force: true });
 }
@@ -84,7 +92,7 @@ export async function listAllFacts(context: Context, stopping: AbortSignal): Pro
   const { db, settings, heavyWork } = context;
   const compared = lastCompared.get(context) ?? new Map<string, string>();
   lastCompared.set(context, compared);
-  const folder = await factFolder(settings);
+  const folder = factFolder(settings);
   const accounts = await db
     .selectFrom('lastingFacts')
     .innerJoin('practitioners', 'practitioners.id', 'practitionerId')
