@@ -16,6 +16,8 @@ export default defineConfig({
     testTimeout: 120_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 20_000 } },
+    // The default leaves a core idle, which on two cores doubles the time.
+    maxWorkers: '100%',
     projects: [
       project('core', 'core/test/*.test.js', SHARED_MODULES),
       project('store', 'app/test/store/*.test.js', { globalSetup: READER }),

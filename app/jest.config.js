@@ -37,4 +37,5 @@ module.exports = {
   globalSetup: '<rootDir>/test/support/startServer.js',
   globalTeardown: '<rootDir>/test/support/stopServer.js',
   testTimeout: 180_000,
+  maxWorkers: '100%',
 };

@@ -2,14 +2,14 @@ import { test as base, expect } from 'vitest';
 import { cursorAt } from '../../server/src/sync/cursor';
 import { newPractice } from '../../server/test/support/apiClient';
 import { startServer } from '../../server/test/support/testServer';
-import { chromiumPath, launchChromium } from './chromium';
+import { chromiumPath, FOR_SHORT_VISITS, launchChromium } from './chromium';
 import { openDevice, userOf } from './user';
 
 const withBrowser = base.extend({
   browser: [
     // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's needs from this pattern
     async ({}, provide) => {
-      const browser = await launchChromium();
+      const browser = await launchChromium(FOR_SHORT_VISITS);
       await provide(browser);
       await browser.close();
     },

@@ -11,6 +11,17 @@ export const chromiumPath =
     existsSync,
   );
 
-export function launchChromium() {
-  return chromium.launch({ executablePath: chromiumPath, args: ['--disable-gpu', '--disable-quic'] });
+/** A test's page lives for seconds, so optimising its code and parting it into processes only cost time. */
+export const FOR_SHORT_VISITS = [
+  '--js-flags=--no-opt --no-maglev',
+  '--in-process-gpu',
+  '--enable-features=NetworkServiceInProcess2',
+  '--num-raster-threads=1',
+];
+
+export function launchChromium(flags = []) {
+  return chromium.launch({
+    executablePath: chromiumPath,
+    args: ['--disable-gpu', '--disable-quic', ...flags],
+  });
 }

@@ -262,14 +262,15 @@ describe('two processes on PostgreSQL', () => {
         'confirmed',
       );
     const smtp = await startSmtpServer({ port });
-    await expect.poll(() => smtp.received.length, { timeout: 90_000 }).toBeGreaterThanOrEqual(60);
+    // Each booking is mailed to its client, and to the practitioner, who has no push.
+    await expect.poll(() => smtp.received.length, { timeout: 90_000 }).toBeGreaterThanOrEqual(120);
     // Every reminder falls due at once, for both processes to find.
     await api.updatePractitioner({ clientReminderHours: 168 });
-    await expect.poll(() => smtp.received.length, { timeout: 90_000 }).toBeGreaterThanOrEqual(120);
+    await expect.poll(() => smtp.received.length, { timeout: 90_000 }).toBeGreaterThanOrEqual(180);
     await sleep(22_000);
     expect([
       smtp.received.length,
       new Set(smtp.received.map(({ to, subject }) => to.text + subject)).size,
-    ]).toEqual([120, 120]);
+    ]).toEqual([180, 180]);
   });
 });

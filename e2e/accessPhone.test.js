@@ -1,0 +1,3 @@
+import { axeEveryScreen } from './support/axeEveryScreen';
+
+axeEveryScreen('light', 320);
