@@ -1,4 +1,5 @@
 import { defineConfig } from 'vitest/config';
+import { BaseSequencer } from 'vitest/node';
 
 const project = (name, include, options) => ({
   extends: true,
@@ -10,6 +11,14 @@ const READER = 'server/test/support/provideReader.js';
 // Loading the server takes longer than most files' tests, so a worker does it once. `vi.mock` then has no effect.
 const SHARED_MODULES = { isolate: false, restoreMocks: true };
 
+/** Vitest starts the largest files first. Those that read every screen are the smallest, and take the longest. */
+class SlowestFirst extends BaseSequencer {
+  async sort(files) {
+    const isSlow = ({ moduleId }) => /access(Phone|Laptop)/.test(moduleId);
+    return (await super.sort(files)).sort((a, b) => isSlow(b) - isSlow(a));
+  }
+}
+
 export default defineConfig({
   test: {
     // Generous, since a slow machine must not fail a test. Speed is the benchmarks' job.
@@ -18,6 +27,7 @@ export default defineConfig({
     expect: { poll: { timeout: 20_000 } },
     // The default leaves a core idle, which on two cores doubles the time.
     maxWorkers: '100%',
+    sequence: { sequencer: SlowestFirst },
     projects: [
       project('core', 'core/test/*.test.js', SHARED_MODULES),
       project('store', 'app/test/store/*.test.js', { globalSetup: READER }),
