@@ -163,18 +163,22 @@ const remarks = { skipped: z.array(rowRemark), warnings: z.array(rowRemark) };
 export const importReport = importRecord.extend(remarks);
 export type ImportReport = z.infer<typeof importReport>;
 
+export const IMPORTED_CLIENT_FIELDS = [
+  'fullName',
+  'phone',
+  'email',
+  'birthDate',
+  'address',
+  'emergencyContact',
+  'alert',
+  'preferences',
+  'messages',
+  'archived',
+] as const;
+
 const fieldChange = z.object({
   field: z.enum([
-    'fullName',
-    'phone',
-    'email',
-    'birthDate',
-    'address',
-    'emergencyContact',
-    'alert',
-    'preferences',
-    'messages',
-    'archived',
+    ...IMPORTED_CLIENT_FIELDS,
     'note',
     'client',
     'startsAt',

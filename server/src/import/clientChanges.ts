@@ -1,6 +1,7 @@
+import { IMPORTED_CLIENT_FIELDS } from '@wellness/core';
 import type { FieldChange } from '@wellness/core';
 import type { ClientRow } from '../clients/clients';
-import { CLIENT_FIELDS, detailOf, type ClientField, type Described, type Said } from './clientSources';
+import { detailOf, type ClientField, type Described, type Said } from './clientSources';
 import type { ImportRun } from './importRun';
 import { identityOf } from './namesakes';
 
@@ -81,7 +82,7 @@ export function compareDetails(
 ): { changes: DetailChange[]; said: Said } {
   const changes: DetailChange[] = [];
   const said = { ...history.said };
-  for (const field of CLIENT_FIELDS) {
+  for (const field of IMPORTED_CLIENT_FIELDS) {
     const [from, to] = [detailOf(client, field), detailOf(person, field)];
     const verdict =
       to === null && wasMisread(run, field, from, person, history)

@@ -1,3 +1,4 @@
+import { IMPORTED_CLIENT_FIELDS } from '@wellness/core';
 import type { ClientSource } from '../importHistory/sources';
 import type { ClientDetails, Contact, Person } from './entries';
 import { fingerprintOf } from './fingerprint';
@@ -6,19 +7,7 @@ import { identityOf, type Identity } from './namesakes';
 /** A diary's person has none of the details. */
 export type Described = Person & Partial<ClientDetails>;
 
-export const CLIENT_FIELDS = [
-  'fullName',
-  'phone',
-  'email',
-  'birthDate',
-  'address',
-  'emergencyContact',
-  'alert',
-  'preferences',
-  'messages',
-  'archived',
-] as const;
-export type ClientField = (typeof CLIENT_FIELDS)[number];
+export type ClientField = (typeof IMPORTED_CLIENT_FIELDS)[number];
 
 export type Said = { [Field in ClientField]?: string | null } & {
   /** A fingerprint of each line of their notes. Missing where that is not known. */
@@ -37,7 +26,7 @@ export const noteLinesOf = ({ notes }: Person): string[] => notes.flatMap((note)
 
 export function saidBy(person: Described): Said {
   const said: Said = { lines: noteLinesOf(person).map(fingerprintOf) };
-  for (const field of CLIENT_FIELDS) said[field] = detailOf(person, field) ?? undefined;
+  for (const field of IMPORTED_CLIENT_FIELDS) said[field] = detailOf(person, field) ?? undefined;
   return said;
 }
 
